@@ -1,0 +1,140 @@
+import { AppError } from '../errors';
+import { asBytes, type ByteString, decodeUtf8, encodeUtf8 } from './byteString';
+
+/** Text for an input field, and how to turn it back into bytes. */
+export interface EditableText {
+  text: string;
+  isEscaped: boolean;
+}
+
+interface TextOptions {
+  /** Leaves line feeds and tabs as they are. */
+  isMultiline?: boolean;
+}
+
+/** A well-formed multi-byte UTF-8 sequence (RFC 3629, section 4), C1 controls aside. */
+const UTF8_SEQUENCE = [
+  '\\xc2[\\xa0-\\xbf]',
+  '[\\xc3-\\xdf][\\x80-\\xbf]',
+  '\\xe0[\\xa0-\\xbf][\\x80-\\xbf]',
+  '[\\xe1-\\xec\\xee\\xef][\\x80-\\xbf]{2}',
+  '\\xed[\\x80-\\x9f][\\x80-\\xbf]',
+  '\\xf0[\\x90-\\xbf][\\x80-\\xbf]{2}',
+  '[\\xf1-\\xf3][\\x80-\\xbf]{3}',
+  '\\xf4[\\x80-\\x8f][\\x80-\\xbf]{2}',
+].join('|');
+
+/** Characters that hide or reorder text: zero-width space, line and paragraph separators, bidirectional controls, BOM. */
+const INVISIBLE_SEQUENCE =
+  '\\xe2\\x80[\\x8b\\xa8-\\xae]|\\xe2\\x81[\\xa6-\\xa9]|\\xef\\xbb\\xbf';
+
+const READABLE_SEQUENCE = `(?!${INVISIBLE_SEQUENCE})(?:${UTF8_SEQUENCE})`;
+const READABLE_SEQUENCES = new RegExp(READABLE_SEQUENCE, 'g');
+const SEQUENCE_OR_SPECIAL_BYTE = new RegExp(
+  `${READABLE_SEQUENCE}|[^\\x20-\\x5b\\x5d-\\x7e]`,
+  'g',
+);
+const UNPRINTABLE_BYTE = /[^\x20-\x7e]/;
+const UNPRINTABLE_MULTILINE_BYTE = /[^\t\n\x20-\x7e]/;
+const ESCAPE_SEQUENCE = /\\(x[\da-fA-F]{2}|[^]?)/g;
+
+const ESCAPE_BY_BYTE: Record<string, string> = {
+  '\\': '\\\\',
+  '\n': '\\n',
+  '\r': '\\r',
+  '\t': '\\t',
+};
+const BYTE_BY_ESCAPE = new Map(
+  Object.entries(ESCAPE_BY_BYTE).map(([byte, escape]) => [escape, byte]),
+);
+
+/** True if `bytes` is UTF-8 that a text field shows and returns unaltered. */
+export function isPlainText(
+  bytes: ByteString,
+  { isMultiline = false }: TextOptions = {},
+): boolean {
+  const unprintable = isMultiline
+    ? UNPRINTABLE_MULTILINE_BYTE
+    : UNPRINTABLE_BYTE;
+  return (
+    !unprintable.test(bytes) ||
+    !unprintable.test(bytes.replace(READABLE_SEQUENCES, ''))
+  );
+}
+
+/** Keeps readable UTF-8 and writes every other byte as `\xHH`, `\n`, `\r`, `\t` or `\\`. */
+export function escapeBytes(
+  bytes: ByteString,
+  { isMultiline = false }: TextOptions = {},
+): string {
+  const escaped = bytes.replace(SEQUENCE_OR_SPECIAL_BYTE, (match) => {
+    if (match.length > 1) return match;
+    if (isMultiline && (match === '\n' || match === '\t')) return match;
+    const hex = match.charCodeAt(0).toString(16).padStart(2, '0');
+    return ESCAPE_BY_BYTE[match] ?? `\\x${hex}`;
+  });
+  return decodeUtf8(asBytes(escaped));
+}
+
+/** The inverse of `escapeBytes`. Throws `common.invalidEscape`. */
+export function unescapeText(text: string): ByteString {
+  const unescaped = encodeUtf8(text).replace(
+    ESCAPE_SEQUENCE,
+    (match: string, body: string) => {
+      if (body.length === 3) {
+        return String.fromCharCode(parseInt(body.slice(1), 16));
+      }
+      const byte = BYTE_BY_ESCAPE.get(match);
+      if (byte !== undefined) return byte;
+      const sequence = decodeUtf8(asBytes(match));
+      throw new AppError(
+        'common.invalidEscape',
+        `Invalid escape sequence ${sequence}`,
+        { params: { sequence } },
+      );
+    },
+  );
+  return asBytes(unescaped);
+}
+
+export function toEditableText(
+  bytes: ByteString,
+  options?: TextOptions,
+): EditableText {
+  return isPlainText(bytes, options)
+    ? { text: decodeUtf8(bytes), isEscaped: false }
+    : { text: escapeBytes(bytes, options), isEscaped: true };
+}
+
+/** The inverse of `toEditableText`. Throws `common.invalidEscape`. */
+export function parseEditableText({
+  text,
+  isEscaped,
+}: EditableText): ByteString {
+  return isEscaped ? unescapeText(text) : encodeUtf8(text);
+}
+
+export function toDisplayText(
+  bytes: ByteString,
+  options?: TextOptions,
+): string {
+  return toEditableText(bytes, options).text;
+}
+
+/** Cuts `bytes` to at most `maxByteCount` without splitting a UTF-8 sequence. */
+export function truncateBytes(
+  bytes: ByteString,
+  maxByteCount: number,
+): ByteString {
+  if (bytes.length <= maxByteCount) return bytes;
+  const minimumEnd = Math.max(0, maxByteCount - 3);
+  let end = maxByteCount;
+  while (end > minimumEnd && (bytes.charCodeAt(end) & 0xc0) === 0x80) end--;
+  return asBytes(bytes.slice(0, end));
+}
+
+/** One line for a list row. Its cost does not depend on the length of `bytes`. */
+export function toPreviewText(bytes: ByteString, maxByteCount = 200): string {
+  const preview = toDisplayText(truncateBytes(bytes, maxByteCount));
+  return bytes.length > maxByteCount ? `${preview}…` : preview;
+}

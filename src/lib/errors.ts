@@ -1,0 +1,55 @@
+import type * as resources from '../translations/resources/en';
+
+type Resources = typeof resources;
+
+/** `<namespace>.<name>` for each entry under `errors` in a translation namespace. */
+export type ErrorCode = {
+  [Namespace in keyof Resources]: Resources[Namespace] extends {
+    errors: infer Errors;
+  }
+    ? `${Namespace}.${keyof Errors & string}`
+    : never;
+}[keyof Resources];
+
+export type ErrorParams = Record<string, string | number>;
+
+/** The serializable form of an error, as held in Redux state. */
+export interface ErrorInfo {
+  /** Selects the text that the user sees. */
+  code: ErrorCode;
+  /** Interpolation values for that text. Never a secret. */
+  params?: ErrorParams;
+  /** The server's or the platform's own message, shown verbatim. */
+  detail?: string;
+}
+
+/** An expected failure. `message` is for developers; `info` is for the user. */
+export class AppError extends Error {
+  readonly info: ErrorInfo;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    context: Omit<ErrorInfo, 'code'> = {},
+  ) {
+    super(message);
+    this.info = { code, ...context };
+  }
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ErrorCode[]
+): error is AppError {
+  return error instanceof AppError && codes.includes(error.code);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function toErrorInfo(error: unknown): ErrorInfo {
+  return error instanceof AppError
+    ? error.info
+    : { code: 'common.unexpected', detail: getErrorMessage(error) };
+}

@@ -1,0 +1,44 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type {
+  Connector,
+  ConnectorOptions,
+  CredentialParser,
+} from '../lib/connection/Connector';
+import type { SecretStore } from '../lib/connection/SecretStore';
+import type { Unsubscribe } from '../lib/Emitter';
+import type { KeyValueStorage } from '../lib/storage/KeyValueStorage';
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state once it is known, then on each change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Clipboard {
+  getText(): Promise<string>;
+  setText(text: string): void;
+}
+
+/** `unavailable` means that the device has neither biometrics nor a passcode. */
+export type AuthenticationResult = 'success' | 'failure' | 'unavailable';
+
+export interface BlurViewProps {
+  colorScheme: 'light' | 'dark';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Everything that differs by device. Each entry point passes its own to `<App>`. */
+export interface DeviceServices {
+  createConnector: (options: ConnectorOptions) => Connector;
+  credentialParser: CredentialParser;
+  secretStore: SecretStore;
+  storage: KeyValueStorage;
+  networkMonitor: NetworkMonitor;
+  /** Opens the share sheet. Resolves when it closes, also if the user cancels. */
+  shareText: (content: { title: string; text: string }) => Promise<void>;
+  clipboard: Clipboard;
+  /** Asks for the device's biometrics or passcode. */
+  authenticateUser: (prompt: string) => Promise<AuthenticationResult>;
+  /** Blurs whatever lies behind it. */
+  BlurView: ComponentType<BlurViewProps>;
+}
