@@ -1,0 +1,11 @@
+import type {
+  Connector,
+  ConnectorOptions,
+} from '../../src/lib/connection/Connector';
+import { createConnector } from '../../src/lib/tunnel/createConnector';
+import { nodeSockets } from './nodeSockets';
+
+/** The app's connector on Node's sockets. */
+export function createNodeConnector(options: ConnectorOptions): Connector {
+  return createConnector(options, { sockets: nodeSockets });
+}
