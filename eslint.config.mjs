@@ -1,0 +1,143 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+/** Matches a relative import that climbs to one of the named directories. */
+const forbidDirectories = (names, message) => ({
+  regex: `^(\\.\\./)+(${names.join('|')})(/|$)`,
+  message,
+});
+
+const developmentCode = forbidDirectories(
+  ['dev', 'test', 'bench', 'scripts'],
+  'src/ never imports development code.',
+);
+
+const iconIndex = {
+  regex: '^lucide-react-native(/icons)?$',
+  allowTypeImports: true,
+  message: 'Import each icon from lucide-react-native/icons/NAME.',
+};
+
+const nativeOnlyLibraries = {
+  group: [
+    '@react-native-clipboard/clipboard',
+    '@react-native-community/blur',
+    '@react-native-community/netinfo',
+    'react-native-keychain',
+    'react-native-mmkv',
+    'react-native-quick-base64',
+    'react-native-quick-crypto',
+    'react-native-share',
+    'react-native-tcp-socket',
+    '**/services/native',
+  ],
+  message: 'Only src/services/native uses this. Go through DeviceServices.',
+};
+
+const frameworks = {
+  regex: '^(@?react|@?redux|i18next|lucide|@shopify)',
+  message: 'src/lib is plain TypeScript, without React or Redux.',
+};
+
+const bufferPackage = {
+  regex: '^(node:)?buffer$',
+  message: 'Buffer behaves differently on Hermes. Use ByteString.',
+};
+
+const DIRECTION = 'Imports point from screens to components, store and lib.';
+const UI_DIRECTORIES = ['components', 'hooks', 'contexts', 'theme'];
+const aboveComponents = forbidDirectories(['screens'], DIRECTION);
+const aboveStore = forbidDirectories(
+  ['screens', 'navigators', ...UI_DIRECTORIES],
+  DIRECTION,
+);
+const aboveLib = forbidDirectories(
+  ['screens', 'navigators', ...UI_DIRECTORIES, 'store', 'services'],
+  DIRECTION,
+);
+
+const restrictImports = (files, ...patterns) => ({
+  files: [files],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [developmentCode, iconIndex, ...patterns] },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores(['android/', 'ios/', 'build/', 'coverage/', 'vendor/']),
+  js.configs.recommended,
+  { rules: { eqeqeq: 'error' } },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['test/**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommended],
+  },
+  {
+    files: ['{src,dev,bench,scripts}/**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: { 'no-console': 'error' },
+  },
+  restrictImports('src/**', nativeOnlyLibraries),
+  restrictImports('src/services/native/**'),
+  restrictImports(
+    'src/{components,hooks,contexts,theme}/**',
+    nativeOnlyLibraries,
+    aboveComponents,
+  ),
+  restrictImports('src/store/**', nativeOnlyLibraries, aboveStore),
+  restrictImports(
+    'src/lib/**',
+    nativeOnlyLibraries,
+    aboveLib,
+    frameworks,
+    bufferPackage,
+  ),
+  restrictImports(
+    'src/lib/tunnel/**',
+    nativeOnlyLibraries,
+    aboveLib,
+    frameworks,
+  ),
+  {
+    files: ['src/lib/**'],
+    ignores: ['src/lib/tunnel/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'Buffer', message: bufferPackage.message },
+      ],
+    },
+  },
+);
