@@ -1,0 +1,119 @@
+import { AppError, hasErrorCode } from '../errors';
+import { createNotConnectedError, RespClient } from '../resp/RespClient';
+import type { Connector, ConnectorOptions, Endpoint } from './Connector';
+import {
+  authenticate,
+  type ConnectStage,
+  type Credentials,
+  selectAndPing,
+} from './handshake';
+
+export const CONNECT_TIMEOUT_MS = 10_000;
+export const HEARTBEAT_TIMEOUT_MS = 8_000;
+
+export interface OpenOptions<Probe> {
+  endpoint: Endpoint;
+  credentials: Credentials;
+  dbIndex: number;
+  onStage?: (stage: ConnectStage) => void;
+  /** Returns false while a heartbeat PING would disturb the socket's owner. */
+  canPing?: () => boolean;
+  /** Runs in the same round trip as the handshake's PING. */
+  probe: (client: RespClient) => Promise<Probe>;
+}
+
+export interface OpenedClient<Probe> {
+  client: RespClient;
+  roundTripMs: number;
+  probeResult: Probe;
+}
+
+/** Opens sockets through one connector, and tracks them for the heartbeat and for closing. */
+export class ClientPool {
+  private readonly pingConditions = new Map<RespClient, () => boolean>();
+  private isClosed = false;
+
+  constructor(
+    private readonly connector: Connector,
+    private readonly usesTls: boolean,
+  ) {}
+
+  /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, PING. */
+  async open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
+    if (this.isClosed) throw createNotConnectedError();
+    const transport = this.connector.createTransport(options.endpoint);
+    const client = new RespClient(transport);
+    let isReady = false;
+    let hasTimedOut = false;
+    this.pingConditions.set(
+      client,
+      () => isReady && (options.canPing?.() ?? true),
+    );
+    client.closed.subscribe(() => this.pingConditions.delete(client));
+    const timer = setTimeout(() => {
+      hasTimedOut = true;
+      client.close();
+    }, CONNECT_TIMEOUT_MS);
+
+    try {
+      await transport.connect(options.onStage);
+      options.onStage?.('auth');
+      await authenticate(client, options.credentials);
+      options.onStage?.('ping');
+      const [roundTripMs, probeResult] = await Promise.all([
+        selectAndPing(client, options.dbIndex),
+        options.probe(client),
+      ]);
+      isReady = true;
+      return { client, roundTripMs, probeResult };
+    } catch (error) {
+      client.close();
+      if (hasTimedOut) throw createTimeoutError();
+      const wasUnsent = hasErrorCode(error, 'connection.notConnected');
+      throw this.explainFailure(wasUnsent ? (client.failure ?? error) : error);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  /** Pings each idle socket. One that stays silent closes, which its owner observes. */
+  sendHeartbeat(): void {
+    for (const [client, canPing] of this.pingConditions) {
+      if (!client.isIdle || !canPing()) continue;
+      client
+        .runBatch([['PING']], { timeoutMs: HEARTBEAT_TIMEOUT_MS })
+        .catch(() => client.close());
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const client of [...this.pingConditions.keys()]) client.close();
+    this.connector.close();
+  }
+
+  /** A TLS port closes a plain connection without a reply. */
+  private explainFailure(error: unknown): unknown {
+    if (!hasErrorCode(error, 'connection.lost')) return error;
+    return new AppError(
+      this.usesTls ? 'connection.closedOverTls' : 'connection.closedWithoutTls',
+      'The server closed the connection during the handshake',
+      { detail: error.info.detail },
+    );
+  }
+}
+
+function createTimeoutError(): AppError {
+  return new AppError(
+    'connection.connectTimeout',
+    `Not connected within ${CONNECT_TIMEOUT_MS} ms`,
+    { params: { seconds: CONNECT_TIMEOUT_MS / 1000 } },
+  );
+}
+
+export function createClientPool(
+  createConnector: (options: ConnectorOptions) => Connector,
+  options: ConnectorOptions,
+): ClientPool {
+  return new ClientPool(createConnector(options), options.tls !== undefined);
+}

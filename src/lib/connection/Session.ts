@@ -1,0 +1,215 @@
+import { createId } from '../createId';
+import { Emitter } from '../Emitter';
+import {
+  AppError,
+  type ErrorCode,
+  type ErrorInfo,
+  hasErrorCode,
+  toErrorInfo,
+} from '../errors';
+import type { KeyChange } from '../keys/KeyChange';
+import { createNotConnectedError, type RespClient } from '../resp/RespClient';
+import { type ClientPool, createClientPool } from './ClientPool';
+import type { Connection } from './Connection';
+import { listMissingSecrets, readSecrets } from './connectionSecrets';
+import type { Connector, ConnectorOptions } from './Connector';
+import { createSessionExecutor } from './createSessionExecutor';
+import { getConnectorOptions } from './getConnectorOptions';
+import { type DedicatedClientOptions, type Link, openLink } from './openLink';
+import type { SecretStore } from './SecretStore';
+import type { ServerProfile } from './serverProfile';
+
+export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+export const HEARTBEAT_INTERVAL_MS = 15_000;
+
+/** Failures that a retry cannot fix, and that could lock an account if repeated. */
+const PERMANENT_FAILURES: ErrorCode[] = [
+  'connection.wrongPassword',
+  'connection.passwordRequired',
+  'connection.secretMissing',
+  'transport.unknownHostKey',
+  'transport.changedHostKey',
+  'transport.sshAuthenticationFailed',
+  'transport.certificateRejected',
+  'transport.localNetworkDenied',
+];
+
+export interface SessionState {
+  status: 'idle' | 'connecting' | 'connected' | 'error';
+  /** Why the status is `error`, or why the session is reconnecting. */
+  error?: ErrorInfo;
+  /** From the latest connect; kept while reconnecting. */
+  profile?: ServerProfile;
+  roundTripMs?: number;
+  /** The number of successful connects, so a value above 1 follows a gap. */
+  connectCount: number;
+}
+
+export interface SessionOptions {
+  /** Read before each attempt, so that a newly trusted host key takes effect. */
+  getConnection: () => Connection;
+  dbIndex: number;
+  createConnector: (options: ConnectorOptions) => Connector;
+  secretStore: SecretStore;
+}
+
+/**
+ * The use of one database of one connection, across drops and reconnects.
+ * Switching either creates a new Session, so work that holds the old one can
+ * never reach the new server.
+ */
+export class Session {
+  readonly id = createId();
+  readonly connectionId: string;
+  readonly dbIndex: number;
+  /** For screens. */
+  readonly main = createSessionExecutor(() => this.getLink().mainExecutor);
+  /** For long jobs, on sockets of their own that open on first use. */
+  readonly jobs = createSessionExecutor(() => this.getLink().jobExecutor);
+  readonly stateChanges = new Emitter<SessionState>();
+  readonly keyChanges = new Emitter<KeyChange>();
+
+  private currentState: SessionState = { status: 'idle', connectCount: 0 };
+  private pool?: ClientPool;
+  private link?: Link;
+  /** Incremented to invalidate the attempt that is under way. */
+  private attemptId = 0;
+  private isOnline = true;
+  private isForeground = true;
+  private isClosed = false;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private heartbeatTimer?: ReturnType<typeof setInterval>;
+
+  constructor(private readonly options: SessionOptions) {
+    this.connectionId = options.getConnection().id;
+    this.dbIndex = options.dbIndex;
+  }
+
+  get state(): SessionState {
+    return this.currentState;
+  }
+
+  /** Makes one attempt, without retries. Resolves when it has succeeded or failed. */
+  connect(): Promise<void> {
+    return this.attemptConnect([]);
+  }
+
+  /** Opens a socket for the caller's sole use. It closes when the session drops or closes. */
+  async openClient(options?: DedicatedClientOptions): Promise<RespClient> {
+    return this.getLink().openClient(options);
+  }
+
+  setOnline(isOnline: boolean): void {
+    if (isOnline === this.isOnline) return;
+    this.isOnline = isOnline;
+    if (this.canResume()) void this.attemptConnect(RETRY_DELAYS_MS);
+  }
+
+  setForeground(isForeground: boolean): void {
+    if (isForeground === this.isForeground) return;
+    this.isForeground = isForeground;
+    if (!isForeground) return;
+    this.pool?.sendHeartbeat();
+    // The retries may have run out while the system had suspended the network.
+    const { status, connectCount } = this.state;
+    if (status === 'error' && connectCount > 0 && this.canResume()) {
+      void this.attemptConnect(RETRY_DELAYS_MS);
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.disconnect();
+    this.setState({ status: 'idle', error: undefined });
+  }
+
+  private canResume(): boolean {
+    const { status, error } = this.state;
+    const isPermanent = error && PERMANENT_FAILURES.includes(error.code);
+    return status !== 'idle' && !isPermanent;
+  }
+
+  private getLink(): Link {
+    if (this.link === undefined) throw createNotConnectedError();
+    return this.link;
+  }
+
+  private async attemptConnect(retryDelaysMs: number[]): Promise<void> {
+    if (this.isClosed) return;
+    this.disconnect();
+    this.setState({ status: 'connecting', error: undefined });
+    if (!this.isOnline) return;
+
+    const { attemptId } = this;
+    try {
+      const link = await this.createLink(attemptId);
+      if (attemptId === this.attemptId) this.adoptLink(link);
+    } catch (error) {
+      if (attemptId === this.attemptId) this.retry(error, retryDelaysMs);
+    }
+  }
+
+  private async createLink(attemptId: number): Promise<Link> {
+    const connection = this.options.getConnection();
+    const secrets = await readSecrets(connection, this.options.secretStore);
+    if (attemptId !== this.attemptId) throw createNotConnectedError();
+    const missingFields = listMissingSecrets(connection, secrets);
+    if (missingFields.length > 0) {
+      throw new AppError(
+        'connection.secretMissing',
+        `The secure store has no value for ${missingFields.join(', ')}`,
+      );
+    }
+    const pool = createClientPool(
+      this.options.createConnector,
+      getConnectorOptions(connection, secrets),
+    );
+    this.pool = pool;
+    return openLink({ pool, connection, secrets, dbIndex: this.dbIndex });
+  }
+
+  private adoptLink(link: Link): void {
+    this.link = link;
+    link.dropped.subscribe((error) => {
+      if (this.link === link) this.retry(error, RETRY_DELAYS_MS);
+    });
+    this.heartbeatTimer = setInterval(() => {
+      if (this.isForeground) this.pool?.sendHeartbeat();
+    }, HEARTBEAT_INTERVAL_MS);
+    this.setState({
+      status: 'connected',
+      profile: link.profile,
+      roundTripMs: link.roundTripMs,
+      connectCount: this.state.connectCount + 1,
+    });
+  }
+
+  private retry(error: unknown, retryDelaysMs: number[]): void {
+    this.disconnect();
+    const [delayMs, ...laterDelaysMs] = retryDelaysMs;
+    if (delayMs === undefined || hasErrorCode(error, ...PERMANENT_FAILURES)) {
+      this.setState({ status: 'error', error: toErrorInfo(error) });
+      return;
+    }
+    this.retryTimer = setTimeout(
+      () => void this.attemptConnect(laterDelaysMs),
+      delayMs,
+    );
+    this.setState({ status: 'connecting', error: toErrorInfo(error) });
+  }
+
+  private disconnect(): void {
+    const { pool } = this;
+    this.attemptId++;
+    this.link = undefined;
+    this.pool = undefined;
+    clearTimeout(this.retryTimer);
+    clearInterval(this.heartbeatTimer);
+    pool?.close();
+  }
+
+  private setState(changes: Partial<SessionState>): void {
+    this.currentState = { ...this.currentState, ...changes };
+    this.stateChanges.emit(this.currentState);
+  }
+}

@@ -1,0 +1,35 @@
+import type { Command } from './encodeCommands';
+import { expectValue, type RespReply, type RespValue } from './reply';
+
+export interface RunOptions {
+  /** The longest silence before the socket is closed. */
+  timeoutMs?: number;
+}
+
+/** Sends commands to one server. Commands issued in one tick share a round trip. */
+export interface CommandRunner {
+  /**
+   * Returns one reply per command, with error replies in position. Rejects only
+   * if the connection fails. A SCAN must be the last command.
+   */
+  runBatch(
+    commands: readonly Command[],
+    options?: RunOptions,
+  ): Promise<RespReply[]>;
+}
+
+/** A runner whose socket no other caller can use. */
+export interface ExclusiveRunner extends CommandRunner {
+  /** Closes the socket, for when its transaction state cannot be reset. */
+  close(): void;
+}
+
+/** Runs one command, and rejects with its error reply. */
+export async function runCommand(
+  runner: CommandRunner,
+  command: Command,
+  options?: RunOptions,
+): Promise<RespValue> {
+  const [reply] = await runner.runBatch([command], options);
+  return expectValue(reply);
+}

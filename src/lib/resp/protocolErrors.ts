@@ -1,0 +1,23 @@
+import { asBytes } from '../bytes/byteString';
+import { toPreviewText } from '../bytes/escapedText';
+import { AppError, type ErrorCode } from '../errors';
+
+const PREVIEW_BYTE_COUNT = 60;
+
+/** `receivedBytes` starts at the reply that is not valid RESP2. */
+export function createProtocolError(receivedBytes: string): AppError {
+  const code = identifyProtocol(receivedBytes);
+  return new AppError(code, 'Received bytes that are not RESP2', {
+    detail: toPreviewText(asBytes(receivedBytes), PREVIEW_BYTE_COUNT),
+  });
+}
+
+function identifyProtocol(bytes: string): ErrorCode {
+  if (/^(HTTP\/|<)/.test(bytes)) return 'connection.httpServer';
+  if (bytes.startsWith('SSH-')) return 'connection.sshServer';
+  // The header of a TLS alert or handshake record.
+  if (bytes.startsWith('\x15\x03') || bytes.startsWith('\x16\x03')) {
+    return 'connection.tlsServer';
+  }
+  return 'connection.notResp';
+}

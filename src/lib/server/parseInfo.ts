@@ -1,0 +1,29 @@
+/** INFO fields by lower-case section name, in the server's order. */
+export type InfoSections = Map<string, Map<string, string>>;
+
+export function parseInfo(text: string): InfoSections {
+  const sections: InfoSections = new Map();
+  let sectionName = '';
+  for (const line of text.split(/\r?\n/)) {
+    if (line.startsWith('#')) {
+      sectionName = line.slice(1).trim().toLowerCase();
+      continue;
+    }
+    const separatorIndex = line.indexOf(':');
+    if (separatorIndex <= 0) continue;
+    const fields = sections.get(sectionName) ?? new Map<string, string>();
+    fields.set(line.slice(0, separatorIndex), line.slice(separatorIndex + 1));
+    sections.set(sectionName, fields);
+  }
+  return sections;
+}
+
+/** Parses a compound INFO value such as `keys=1,expires=0`. */
+export function parseInfoAttributes(value: string): Map<string, string> {
+  return new Map(
+    value.split(',').map((pair) => {
+      const [name = '', ...valueParts] = pair.split('=');
+      return [name, valueParts.join('=')];
+    }),
+  );
+}

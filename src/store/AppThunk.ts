@@ -1,0 +1,19 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Session } from '../lib/connection/Session';
+import type { DocumentStore } from '../lib/storage/DocumentStore';
+import type { DeviceServices } from '../services/DeviceServices';
+import type { RootState } from './createRootReducer';
+
+/** What thunks use that is not serializable state. */
+export interface StoreContext {
+  services: DeviceServices;
+  documents: DocumentStore;
+  session?: Session;
+}
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreContext,
+  UnknownAction
+>;

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import {
+  type Connection,
+  connectionSchema,
+} from '../lib/connection/Connection';
+import type { DocumentFormat } from '../lib/storage/DocumentStore';
+
+export interface ConnectionsState {
+  items: Connection[];
+}
+
+export const CONNECTIONS_FORMAT: DocumentFormat<ConnectionsState> = {
+  key: 'connections',
+  version: 1,
+  schema: v.object({ items: v.array(connectionSchema) }),
+};
+
+const initialState: ConnectionsState = { items: [] };
+
+export const connectionsSlice = createSlice({
+  name: 'connections',
+  initialState,
+  reducers: {
+    /** Adds each connection, or replaces the one with its id. */
+    connectionsSaved(state, action: PayloadAction<Connection[]>) {
+      for (const connection of action.payload) {
+        const index = state.items.findIndex(({ id }) => id === connection.id);
+        state.items[index === -1 ? state.items.length : index] = connection;
+      }
+    },
+    connectionUpdated(
+      state,
+      action: PayloadAction<{ id: string; changes: Partial<Connection> }>,
+    ) {
+      const connection = state.items.find(({ id }) => id === action.payload.id);
+      if (connection) Object.assign(connection, action.payload.changes);
+    },
+    connectionRemoved(state, action: PayloadAction<string>) {
+      state.items = state.items.filter(({ id }) => id !== action.payload);
+    },
+  },
+});
+
+export const { connectionsSaved, connectionUpdated, connectionRemoved } =
+  connectionsSlice.actions;

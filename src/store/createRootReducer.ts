@@ -1,0 +1,22 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import type { DocumentStore } from '../lib/storage/DocumentStore';
+import { CONNECTIONS_FORMAT, connectionsSlice } from './connectionsSlice';
+import { deviceSlice } from './deviceSlice';
+import { persistSlice } from './persistSlice';
+import { sessionSlice } from './sessionSlice';
+import { SETTINGS_FORMAT, settingsSlice } from './settingsSlice';
+
+export function createRootReducer(documents: DocumentStore) {
+  return combineReducers({
+    connections: persistSlice(
+      connectionsSlice.reducer,
+      CONNECTIONS_FORMAT,
+      documents,
+    ),
+    settings: persistSlice(settingsSlice.reducer, SETTINGS_FORMAT, documents),
+    device: deviceSlice.reducer,
+    session: sessionSlice.reducer,
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Connection } from '../lib/connection/Connection';
+import { groupConnections } from '../lib/connection/groupConnections';
+import { evaluateWritePolicy } from '../lib/connection/writePolicy';
+import type { RootState } from './createRootReducer';
+
+export function selectConnection(
+  state: RootState,
+  connectionId: string | undefined,
+): Connection | undefined {
+  return state.connections.items.find(({ id }) => id === connectionId);
+}
+
+export function selectActiveConnection(
+  state: RootState,
+): Connection | undefined {
+  return selectConnection(state, state.session.active?.connectionId);
+}
+
+export function selectIsConnected(state: RootState): boolean {
+  return state.session.status === 'connected';
+}
+
+export const selectConnectionGroups = createSelector(
+  (state: RootState) => state.connections.items,
+  groupConnections,
+);
+
+export const selectWriteDecision = createSelector(
+  selectActiveConnection,
+  (state: RootState) => state.settings.readOnlyConfirm,
+  (state: RootState) => state.device.isOnline,
+  selectIsConnected,
+  (connection, readOnlyConfirm, isOnline, isConnected) =>
+    evaluateWritePolicy({
+      connection: connection ?? { group: '', isReadOnly: false },
+      readOnlyConfirm,
+      isOnline,
+      isConnected,
+    }),
+);
