@@ -1,0 +1,32 @@
+import type { ComponentType, ReactElement } from 'react';
+import type { RefreshControlProps } from 'react-native';
+import type { ByteString } from '../../lib/bytes/byteString';
+import type { ValueReader } from '../../lib/keys/ValueReader';
+
+export interface KeyBodyProps<Value> {
+  keyName: ByteString;
+  /** Replaced after each refresh and after each write to the key. */
+  value: Value;
+  /** Rendered first inside the body's scroll view. */
+  header: ReactElement;
+  refreshControl: ReactElement<RefreshControlProps>;
+  /**
+   * While `isEditing` is true, auto-refresh pauses and the body stays mounted
+   * even if the key is deleted or changes type.
+   */
+  onEditingChange: (isEditing: boolean) => void;
+  reload: () => Promise<void>;
+}
+
+export interface KeyStat {
+  value: string;
+  label: string;
+}
+
+/** How Key Detail reads and shows the value of one key type. */
+export interface KeyBody<Value> {
+  reader: ValueReader<Value>;
+  Component: ComponentType<KeyBodyProps<Value>>;
+  /** The figure beside TTL and memory, such as the element count. */
+  getStat?: (value: Value) => KeyStat | undefined;
+}

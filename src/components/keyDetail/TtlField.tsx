@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeError } from '../../lib/describeError';
+import { formatDuration } from '../../lib/format';
+import { parseTtl } from '../../lib/keys/ttl';
+import { createStyles, spacing } from '../../theme';
+import { Chip, TextField } from '../ui';
+
+const PRESETS = [
+  { name: 'none', text: '' },
+  { name: 'minute', text: '60' },
+  { name: 'hour', text: '3600' },
+  { name: 'day', text: '86400' },
+  { name: 'week', text: '604800' },
+] as const;
+
+interface TtlFieldProps {
+  /** The typed number of seconds; read it with `parseTtl`. */
+  value: string;
+  onChangeText: (text: string) => void;
+  label?: string;
+  error?: string;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+}
+
+/** Returns the message for `text` that `parseTtl` rejects. */
+export function validateTtl(text: string): string | undefined {
+  try {
+    parseTtl(text);
+    return undefined;
+  } catch (error) {
+    return describeError(error).message;
+  }
+}
+
+export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
+  const { t } = useTranslation('keyDetail');
+  const styles = useStyles();
+  const { value, onChangeText } = fieldProps;
+  const ttlSeconds = validateTtl(value) === undefined ? parseTtl(value) : null;
+  const hint =
+    ttlSeconds === null
+      ? t('ttl.noExpiryHint')
+      : t('ttl.durationHint', { duration: formatDuration(ttlSeconds) });
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        {...fieldProps}
+        label={label ?? t('ttl.label')}
+        placeholder={t('ttl.presets.none')}
+        hint={hint}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        isData
+      />
+      <View style={styles.presets}>
+        {PRESETS.map(({ name, text }) => (
+          <Chip
+            key={name}
+            label={t(`ttl.presets.${name}`)}
+            isSelected={value.trim() === text}
+            onPress={() => onChangeText(text)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  container: { gap: spacing.xs },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

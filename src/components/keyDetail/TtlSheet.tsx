@@ -1,0 +1,60 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseTtl, type TtlSeconds } from '../../lib/keys/ttl';
+import { Button, SheetLayout } from '../ui';
+import { TtlField, validateTtl } from './TtlField';
+
+export interface TtlPromptOptions {
+  title?: string;
+  message?: string;
+  initialSeconds?: TtlSeconds;
+}
+
+interface TtlSheetProps extends TtlPromptOptions {
+  onClose: (ttlSeconds?: TtlSeconds) => void;
+}
+
+export function TtlSheet({
+  title,
+  message,
+  initialSeconds,
+  onClose,
+}: TtlSheetProps) {
+  const { t } = useTranslation(['keyDetail', 'common']);
+  const [text, setText] = useState(String(initialSeconds ?? ''));
+  const error = validateTtl(text);
+
+  const submit = () => {
+    if (error === undefined) onClose(parseTtl(text));
+  };
+
+  return (
+    <SheetLayout
+      icon={Timer}
+      title={title ?? t('ttl.title')}
+      message={message}
+      buttons={
+        <>
+          <Button
+            label={t('common:cancel')}
+            variant="secondary"
+            onPress={() => onClose()}
+          />
+          <Button
+            label={t('ttl.submit')}
+            isDisabled={error !== undefined}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <TtlField
+        value={text}
+        onChangeText={setText}
+        error={error}
+        onSubmit={submit}
+      />
+    </SheetLayout>
+  );
+}
