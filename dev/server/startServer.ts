@@ -4,10 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Endpoint } from '../../src/lib/connection/Connector';
 import { getErrorMessage } from '../../src/lib/errors';
+import { LOOPBACK_HOST } from '../../src/lib/tunnel/SocketProvider';
 import { findExecutable } from '../findExecutable';
 import { ServerProcess } from './ServerProcess';
-
-export const LOOPBACK_HOST = '127.0.0.1';
 
 /**
  * These ports and their cluster bus ports (port + 10000) lie below the

@@ -5,8 +5,12 @@ type Operation = keyof SecretStore;
 export const REFUSAL_MESSAGE = 'The secure store refused access.';
 
 export class MemorySecretStore implements SecretStore {
-  readonly secrets = new Map<string, string>();
+  readonly secrets: Map<string, string>;
   private readonly remainingCallCounts = new Map<Operation, number>();
+
+  constructor(initialSecrets: Record<string, string> = {}) {
+    this.secrets = new Map(Object.entries(initialSecrets));
+  }
 
   /** Makes `operation` reject, once `afterCallCount` more calls have succeeded. */
   refuse(operation: Operation, { afterCallCount = 0 } = {}): void {

@@ -13,3 +13,9 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+// Real sockets update the store at any time, outside `act`. React then schedules
+// renders as it does on a device, and tests wait with `findBy` and `waitFor`.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -1,0 +1,43 @@
+import { TrafficRecorder } from '../../dev/server/TrafficRecorder';
+import { nodeCredentialParser } from '../../dev/transport/nodeCredentialParser';
+import type { DeviceServices } from '../../src/services/DeviceServices';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { MemorySecretStore } from '../fakes/MemorySecretStore';
+import { MemoryStorage } from '../fakes/MemoryStorage';
+
+export type TestDevice = ReturnType<typeof createTestServices>;
+
+/** Returns DeviceServices on real sockets and in-memory fakes, and a handle to each fake. */
+export function createTestServices(overrides: Partial<DeviceServices> = {}) {
+  const recorder = new TrafficRecorder(overrides.createConnector);
+  const network = new FakeNetworkMonitor();
+  const storage = new MemoryStorage();
+  const secretStore = new MemorySecretStore();
+  const shares: { title: string; text: string }[] = [];
+  const clipboard = { text: '' };
+
+  const services: DeviceServices = {
+    credentialParser: nodeCredentialParser,
+    secretStore,
+    storage,
+    networkMonitor: network,
+    shareText: async (content) => void shares.push(content),
+    clipboard: {
+      getText: async () => clipboard.text,
+      setText: (text) => void (clipboard.text = text),
+    },
+    authenticateUser: async () => 'success',
+    BlurView: () => null,
+    ...overrides,
+    createConnector: recorder.createConnector,
+  };
+  return {
+    services,
+    recorder,
+    network,
+    storage,
+    secretStore,
+    shares,
+    clipboard,
+  };
+}
