@@ -1,0 +1,35 @@
+import type { Page } from 'playwright-core';
+
+type TextMatch = string | RegExp;
+
+export function pressButton(page: Page, name: TextMatch): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function pressTab(page: Page, name: TextMatch): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Replaces the text of the field with the accessibility label `label`. */
+export function typeText(page: Page, label: TextMatch, text: string) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export function waitForText(page: Page, text: TextMatch): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Presses a section or a connection in the drawer, which wide windows always show. */
+export async function openSection(page: Page, name: TextMatch): Promise<void> {
+  const drawer = page.getByRole('navigation');
+  const menuButton = page.getByRole('button', { name: 'Open menu' });
+  await drawer.or(menuButton).first().waitFor();
+  if (await menuButton.isVisible()) await menuButton.click();
+  await drawer.getByRole('button', { name, exact: true }).click();
+}
+
+/** Connects from the drawer and waits for the Keys screen. */
+export async function openConnection(page: Page, name = 'Checkout cache') {
+  await openSection(page, name);
+  await page.getByRole('heading', { name: 'Keys', exact: true }).waitFor();
+}

@@ -1,0 +1,68 @@
+import type { SecretStore } from '../../src/lib/connection/SecretStore';
+import type { KeyValueStorage } from '../../src/lib/storage/KeyValueStorage';
+import type {
+  DeviceServices,
+  NetworkMonitor,
+} from '../../src/services/DeviceServices';
+import { createProxyServices } from '../transport/proxyServices';
+import { CssBlurView } from './CssBlurView';
+
+function createStorage(webStorage: Storage, prefix: string): KeyValueStorage {
+  return {
+    get: (key) => webStorage.getItem(prefix + key) ?? undefined,
+    set: (key, value) => webStorage.setItem(prefix + key, value),
+    remove: (key) => webStorage.removeItem(prefix + key),
+  };
+}
+
+/** A browser has no secure store, so the preview holds secrets unencrypted. */
+function createSecretStore(storage: KeyValueStorage): SecretStore {
+  return {
+    get: (ref) => Promise.resolve(storage.get(ref)),
+    set: (ref, value) => Promise.resolve(storage.set(ref, value)),
+    remove: (ref) => Promise.resolve(storage.remove(ref)),
+  };
+}
+
+const networkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    reportState();
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};
+
+/** Stands in for the share sheet. */
+function downloadText({ title, text }: { title: string; text: string }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
+  link.download = `${title}.txt`;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}
+
+export function createBrowserServices(
+  proxyUrl: string,
+  webStorage: Storage,
+): DeviceServices {
+  return {
+    ...createProxyServices(proxyUrl),
+    storage: createStorage(webStorage, 'app/'),
+    secretStore: createSecretStore(createStorage(webStorage, 'secret/')),
+    networkMonitor,
+    shareText: downloadText,
+    clipboard: {
+      getText: () => navigator.clipboard.readText(),
+      setText: (text) => void navigator.clipboard.writeText(text),
+    },
+    authenticateUser: (prompt) =>
+      Promise.resolve(window.confirm(prompt) ? 'success' : 'failure'),
+    BlurView: CssBlurView,
+  };
+}

@@ -1,0 +1,29 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { applySeed } from '../AppSeed';
+import { createBrowserServices } from './createBrowserServices';
+import { PREVIEW_CONFIG_PATH, type PreviewConfig } from './PreviewConfig';
+
+const RUN_ID_KEY = 'preview/runId';
+
+async function renderPreview(container: HTMLElement): Promise<void> {
+  const response = await fetch(PREVIEW_CONFIG_PATH);
+  const { proxyUrl, runId, seed } = (await response.json()) as PreviewConfig;
+
+  // Session storage starts empty in each tab and survives a reload.
+  const isFreshInstall = new URLSearchParams(location.search).has('empty');
+  const webStorage = isFreshInstall ? sessionStorage : localStorage;
+  const services = createBrowserServices(proxyUrl, webStorage);
+  if (!isFreshInstall && webStorage.getItem(RUN_ID_KEY) !== runId) {
+    await applySeed(seed, services);
+    webStorage.setItem(RUN_ID_KEY, runId);
+  }
+
+  // On the web, detaching a screen that holds a long FlashList hangs the page.
+  createRoot(container).render(
+    <App services={services} detachInactiveScreens={false} />,
+  );
+}
+
+const container = document.getElementById('root');
+if (container) void renderPreview(container);

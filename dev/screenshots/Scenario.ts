@@ -1,0 +1,33 @@
+import type { Page } from 'playwright-core';
+import type { AppSeed, ConnectionSeed } from '../AppSeed';
+import type { DeviceName } from '../browser/devices';
+import type { AdminClient } from '../server/AdminClient';
+import type { LinkProxy } from '../server/startLinkProxy';
+
+/** Every scenario has freshly seeded servers of its own. */
+export interface ScenarioEnvironment {
+  /** The real sample server, on database 0. */
+  server: AdminClient;
+  /** The fake server behind the connection "JSON documents". */
+  jsonServer: AdminClient;
+  /** Lies between the app and `server`. */
+  link: LinkProxy;
+  /** The sample connections, with "Checkout cache" first. */
+  connections: ConnectionSeed[];
+}
+
+export interface Scenario {
+  /** `screen` and `state` are the first two parts of the file name, in kebab case. */
+  screen: string;
+  state: string;
+  /** Defaults to all devices. */
+  devices?: DeviceName[];
+  /** Makes the sample connections sign in as an ACL user with these rules. */
+  aclRules?: string;
+  /** Runs before the app starts. A returned seed overrides the sample seed field by field. */
+  prepare?: (
+    environment: ScenarioEnvironment,
+  ) => AppSeed | void | Promise<AppSeed | void>;
+  /** Drives the app from its first screen, and resolves once the state is visible. */
+  run: (context: ScenarioEnvironment & { page: Page }) => Promise<unknown>;
+}

@@ -1,0 +1,67 @@
+import { NativeModules } from 'react-native';
+
+// Stand-ins for native modules, below each library's real JavaScript. Import
+// this before the libraries, which read their native modules as they load.
+
+type KeychainOptions = { service: string };
+
+const keychainItems = new Map<string, string>();
+
+export const keychainModule = {
+  setGenericPasswordForOptions: jest.fn(
+    async (
+      { service }: KeychainOptions,
+      _username: string,
+      password: string,
+    ) => {
+      // As on Android.
+      if (password === '')
+        throw new Error('you passed empty or null username/password');
+      keychainItems.set(service, password);
+      return { service };
+    },
+  ),
+  getGenericPasswordForOptions: jest.fn(
+    async ({ service }: KeychainOptions) =>
+      keychainItems.has(service) && { password: keychainItems.get(service) },
+  ),
+  resetGenericPasswordForOptions: async ({ service }: KeychainOptions) => {
+    keychainItems.delete(service);
+    return true;
+  },
+  isPasscodeAuthAvailable: jest.fn(async () => true),
+  getSupportedBiometryType: async () => null,
+};
+
+export const shareModule = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+  open: jest.fn(async (_options: Record<string, unknown>) => ({
+    success: true,
+  })),
+};
+
+export const clipboardModule = {
+  getString: async () => 'pasted',
+  setString: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
+Object.assign(NativeModules, {
+  RNKeychainManager: keychainModule,
+  RNShare: shareModule,
+  RNCClipboard: clipboardModule,
+  RNCNetInfo: {
+    configure: jest.fn(),
+    // As on iOS, which leaves the reachability check to JavaScript.
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+});
+
+beforeEach(() => {
+  keychainItems.clear();
+  jest.clearAllMocks();
+});
