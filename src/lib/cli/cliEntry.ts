@@ -1,0 +1,89 @@
+import * as v from 'valibot';
+import type { ByteString } from '../bytes/byteString';
+import { describeError } from '../describeError';
+import { type CommandOutcome, isErrorOutcome } from './commandOutcome';
+import { formatReply, truncateText } from './formatReply';
+import { createReplyMask, maskArguments } from './maskSecrets';
+import type { CommandArguments } from './parseCommandLine';
+import { quoteArgument } from './quoteArgument';
+import { tokenizeCommandLine } from './tokenizeCommandLine';
+
+export const MAX_STORED_COMMAND_LENGTH = 4000;
+export const MAX_STORED_RESPONSE_LENGTH = 12_000;
+
+/** One item of the transcript, as stored and exported: bounded in size, with secrets masked. */
+export const cliEntrySchema = v.object({
+  id: v.string(),
+  connectionId: v.string(),
+  /** Milliseconds since the epoch. */
+  at: v.number(),
+  /** `failure` has the app's explanation as its response, and `notice` has no command. */
+  kind: v.picklist(['reply', 'failure', 'notice']),
+  dbIndex: v.number(),
+  /** The address of the cluster node that answered. */
+  node: v.optional(v.string()),
+  command: v.string(),
+  isCommandTruncated: v.boolean(),
+  response: v.string(),
+  isResponseTruncated: v.boolean(),
+  isError: v.boolean(),
+  durationMs: v.number(),
+});
+
+export type CliEntry = v.InferOutput<typeof cliEntrySchema>;
+
+export interface ParsedLine {
+  line: string;
+  args: CommandArguments;
+}
+
+/** Returns the line as typed, without a pasted prompt, and with the arguments that differ in `newArgs` replaced. */
+export function rewriteLine(
+  { line, args }: ParsedLine,
+  newArgs: CommandArguments,
+): string {
+  return tokenizeCommandLine(line)
+    .map(({ start, end, bytes }, index) => {
+      const argument = newArgs[index] ?? bytes;
+      return argument === args[index]
+        ? line.slice(start, end)
+        : quoteArgument(argument);
+    })
+    .join(' ');
+}
+
+function formatFailure(error: unknown) {
+  const { message, detail } = describeError(error);
+  return { text: [message, detail].join(' ').trim(), isTruncated: false };
+}
+
+/** Returns the fields of an entry that follow from the command and its outcome. */
+export function summarizeOutcome(
+  parsedLine: ParsedLine,
+  outcome: CommandOutcome,
+  knownSecrets: readonly ByteString[],
+) {
+  const { args } = parsedLine;
+  const reply = outcome.kind === 'reply' ? outcome.reply : undefined;
+  const maskOptions = { knownSecrets, reply };
+  const command = truncateText(
+    rewriteLine(parsedLine, maskArguments(args, maskOptions)),
+    MAX_STORED_COMMAND_LENGTH,
+  );
+  const response =
+    outcome.kind === 'reply'
+      ? formatReply(outcome.reply, args, {
+          maxLength: MAX_STORED_RESPONSE_LENGTH,
+          filter: createReplyMask(args, maskOptions),
+        })
+      : formatFailure(outcome.error);
+  return {
+    kind: outcome.kind,
+    command: command.text,
+    isCommandTruncated: command.isTruncated,
+    response: response.text,
+    isResponseTruncated: response.isTruncated,
+    isError: isErrorOutcome(outcome),
+    durationMs: outcome.durationMs,
+  } satisfies Partial<CliEntry>;
+}

@@ -1,0 +1,139 @@
+import { asBytes, type ByteString, encodeUtf8 } from '../bytes/byteString';
+import type { ConnectionSecrets } from '../connection/connectionSecrets';
+import { type RespReply, ServerError } from '../resp/reply';
+import { getCommandName, getKeyword, getSubcommandName } from './commandNames';
+import type { ReplyFilter } from './formatReply';
+import type { CommandArguments } from './parseCommandLine';
+
+export const SECRET_MASK = '••••••';
+
+const MASK_BYTES = encodeUtf8(SECRET_MASK);
+const SECRET_CONFIG_NAME =
+  /^(requirepass|masterauth|primaryauth|auth-pass|sentinel-pass|tls-(client-)?key-file-pass)$/i;
+/** An ACL rule that adds or removes a password or its hash. */
+const PASSWORD_RULE = /^[><#!]/;
+const PASSWORD_HASH = /\b[\da-f]{64}\b/g;
+const ECHOED_ARGUMENTS = /(with args beginning with: )[^]+/;
+/** Commands whose reply can hold configuration values or password hashes. */
+const REVEALING_COMMAND = /^(ACL|CONFIG|SENTINEL|EXEC|SLOWLOG|COMMANDLOG)$/;
+
+export interface MaskOptions {
+  /** Values to mask wherever they appear. */
+  knownSecrets?: readonly ByteString[];
+  /** The command's reply. An error widens the masking, since a typo can hide which argument is the secret. */
+  reply?: RespReply;
+}
+
+/** True for a configuration parameter whose value is a password. */
+export function isSecretConfigName(name: string): boolean {
+  return SECRET_CONFIG_NAME.test(name);
+}
+
+/** The values of `secrets`, for `MaskOptions.knownSecrets`. */
+export function listKnownSecrets(secrets: ConnectionSecrets): ByteString[] {
+  return Object.values(secrets).filter(Boolean).map(encodeUtf8);
+}
+
+function isSecretByPosition(args: CommandArguments, index: number): boolean {
+  const follows = (keyword: string, distance: number) =>
+    getKeyword(args, index - distance) === keyword;
+  switch (getCommandName(args)) {
+    case 'AUTH':
+      return args.length !== 3 || index === 2;
+    case 'HELLO':
+      return follows('AUTH', 2) || (follows('AUTH', 1) && !args[index + 1]);
+    case 'MIGRATE':
+      return follows('AUTH', 1) || follows('AUTH2', 2);
+    case 'ACL':
+      return index > 1 && PASSWORD_RULE.test(args[index] ?? '');
+    case 'CONFIG':
+    case 'SENTINEL':
+      return (
+        getKeyword(args, 1) !== 'GET' &&
+        isSecretConfigName(args[index - 1] ?? '')
+      );
+    default:
+      return false;
+  }
+}
+
+function isSecretAfterError(
+  args: CommandArguments,
+  index: number,
+  error: ServerError,
+): boolean {
+  if (/^ERR unknown command/i.test(error.message)) return true;
+  const name = getSubcommandName(args);
+  // A misspelled parameter name, or a password without its ACL prefix.
+  return (name === 'CONFIG SET' || name === 'ACL SETUSER') && index > 2;
+}
+
+/** The passwords that `args` contains, without ACL rule prefixes. */
+export function findSecrets(args: CommandArguments): ByteString[] {
+  const prefixLength = getCommandName(args) === 'ACL' ? 1 : 0;
+  return args
+    .filter((_argument, index) => index > 0 && isSecretByPosition(args, index))
+    .map((argument) => asBytes(argument.slice(prefixLength)))
+    .filter(Boolean);
+}
+
+function replaceSecrets(
+  bytes: ByteString,
+  secrets: readonly ByteString[],
+): ByteString {
+  // Longest first, so that a secret that contains another leaves no remainder.
+  const found = secrets
+    .filter((secret) => bytes.includes(secret))
+    .sort((first, second) => second.length - first.length);
+  return found.reduce(
+    (masked, secret) => asBytes(masked.split(secret).join(MASK_BYTES)),
+    bytes,
+  );
+}
+
+/** Returns `args` with each secret replaced by the mask. */
+export function maskArguments(
+  args: CommandArguments,
+  { knownSecrets = [], reply }: MaskOptions = {},
+): ByteString[] {
+  const isSecret = (index: number) =>
+    isSecretByPosition(args, index) ||
+    (reply instanceof ServerError && isSecretAfterError(args, index, reply));
+  return args.map((argument, index) =>
+    index > 0 && argument !== '' && isSecret(index)
+      ? MASK_BYTES
+      : replaceSecrets(argument, knownSecrets),
+  );
+}
+
+/** Returns the `formatReply` filter that masks the secrets in the reply to `args`. */
+export function createReplyMask(
+  args: CommandArguments,
+  { knownSecrets = [], reply }: MaskOptions = {},
+): ReplyFilter {
+  if (reply instanceof ServerError) {
+    const maskedArgs = maskArguments(args, { reply });
+    const echoedSecrets = args.filter(
+      (argument, index) =>
+        maskedArgs[index] !== argument &&
+        reply.message.includes(`'${argument}'`),
+    );
+    const secrets = [...knownSecrets, ...findSecrets(args), ...echoedSecrets];
+    return (bytes) =>
+      replaceSecrets(
+        asBytes(bytes.replace(ECHOED_ARGUMENTS, `$1${MASK_BYTES}`)),
+        secrets,
+      );
+  }
+  if (getSubcommandName(args) === 'ACL GENPASS') return () => MASK_BYTES;
+  if (!REVEALING_COMMAND.test(getCommandName(args))) {
+    return (bytes) => replaceSecrets(bytes, knownSecrets);
+  }
+  return (bytes, previous) => {
+    const isSecretValue =
+      typeof previous === 'string' && isSecretConfigName(previous);
+    if (isSecretValue && bytes !== '') return MASK_BYTES;
+    const withoutHashes = asBytes(bytes.replace(PASSWORD_HASH, MASK_BYTES));
+    return replaceSecrets(withoutHashes, knownSecrets);
+  };
+}
