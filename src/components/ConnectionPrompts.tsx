@@ -1,0 +1,3 @@
+export function ConnectionPrompts() {
+  return null;
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DrawerContext } from '../../contexts/DrawerContext';
+import { spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A header does not scroll, so it grows less than the content does. */
+export const HEADER_MAX_FONT_SCALE = 1.4;
+
+export interface HeaderProps {
+  title: string;
+  leading?: 'menu' | 'back' | 'none' | ReactElement;
+  subtitle?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({
+  title,
+  leading = 'menu',
+  subtitle,
+  actions,
+}: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDrawer = useContext(DrawerContext);
+
+  const leadingButtons = {
+    menu: openDrawer && (
+      <IconButton icon={Menu} label={t('openMenu')} onPress={openDrawer} />
+    ),
+    back: (
+      <IconButton
+        icon={ChevronLeft}
+        label={t('back')}
+        onPress={() => navigation.goBack()}
+      />
+    ),
+    none: undefined,
+  };
+  const leadingButton =
+    typeof leading === 'string' ? leadingButtons[leading] : leading;
+
+  return (
+    <View style={styles.header}>
+      {leadingButton}
+      <View style={[styles.titles, !leadingButton && styles.indented]}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  indented: { paddingLeft: spacing.md },
+});

@@ -1,0 +1,134 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { describeError } from '../../lib/describeError';
+import {
+  type ColorName,
+  radius,
+  spacing,
+  useLayout,
+  useTheme,
+  withAlpha,
+} from '../../theme';
+import { Button } from './Button';
+import { CARD_PADDING } from './Card';
+import { Icon, type IconComponent } from './Icon';
+import { RichText } from './RichText';
+import { Text } from './Text';
+import type { PressHandler } from './Touchable';
+
+export const TONES = {
+  info: { icon: Info, color: 'secondaryText', tint: 'secondaryText' },
+  warning: { icon: TriangleAlert, color: 'accentText', tint: 'accentStroke' },
+  danger: { icon: CircleAlert, color: 'dangerText', tint: 'dangerText' },
+  success: { icon: CircleCheck, color: 'successText', tint: 'successFill' },
+} satisfies Record<
+  string,
+  { icon: IconComponent; color: ColorName; tint: ColorName }
+>;
+
+export type Tone = keyof typeof TONES;
+
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+}
+
+interface NoticeProps {
+  tone?: Tone;
+  title?: string;
+  message?: string;
+  /** Verbatim text from the server or the platform. */
+  detail?: string;
+  icon?: IconComponent;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  detail,
+  icon = TONES[tone].icon,
+  action,
+  style,
+}: NoticeProps) {
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const { color, tint } = TONES[tone];
+  const toneStyle = {
+    backgroundColor: withAlpha(colors[tint], 0.08),
+    borderColor: withAlpha(colors[tint], 0.28),
+  };
+  return (
+    <View style={[styles.notice, !isCompact && styles.row, toneStyle, style]}>
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={[styles.body, !isCompact && styles.fill]}
+      >
+        <Icon icon={icon} color={color} />
+        <View style={[styles.texts, styles.fill]}>
+          {!!title && (
+            <Text variant="label" weight="semibold">
+              {title}
+            </Text>
+          )}
+          {!!message && (
+            <RichText
+              variant="label"
+              weight="regular"
+              color={title ? 'secondaryText' : 'text'}
+            >
+              {message}
+            </RichText>
+          )}
+          {!!detail && (
+            <Text selectable variant="dataSmall" color="secondaryText">
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && (
+        <Button variant="link" {...action} style={isCompact && styles.below} />
+      )}
+    </View>
+  );
+}
+
+interface ErrorNoticeProps extends Pick<NoticeProps, 'title' | 'style'> {
+  /** An ErrorInfo or anything thrown. */
+  error: unknown;
+  onRetry?: PressHandler;
+}
+
+export function ErrorNotice({ error, onRetry, ...props }: ErrorNoticeProps) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="danger"
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+      {...describeError(error)}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: CARD_PADDING,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  body: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
+  fill: { flex: 1 },
+  texts: { gap: 2 },
+  below: { alignSelf: 'flex-end', marginTop: -spacing.md },
+});

@@ -1,0 +1,50 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, spacing, useLayout } from '../../theme';
+import { Text } from './Text';
+
+const MIN_CELL_WIDTH = 100;
+
+const IsInRowContext = createContext(false);
+
+interface StatProps {
+  value: string;
+  label: string;
+  color?: ColorName;
+}
+
+/** A figure above its caption. */
+export function Stat({ value, label, color }: StatProps) {
+  const isInRow = useContext(IsInRowContext);
+  const { fontScale } = useLayout();
+  return (
+    <View
+      accessible
+      style={[
+        styles.stat,
+        isInRow && { flexGrow: 1, minWidth: MIN_CELL_WIDTH * fontScale },
+      ]}
+    >
+      <Text variant="title" color={color}>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Figures side by side. They wrap instead of being cut off. */
+export function StatRow({ children }: { children: ReactNode }) {
+  return (
+    <IsInRowContext value>
+      <View style={styles.row}>{children}</View>
+    </IsInRowContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,113 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { describeError } from '../../lib/describeError';
+import { createStyles, radius, spacing } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { type Action, type Tone, TONES } from './Notice';
+import { RichText } from './RichText';
+import { Text } from './Text';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+/** Clears a bottom bar or a floating button. */
+const BOTTOM_OFFSET = 88;
+
+interface ToastOptions {
+  message: string;
+  /** Verbatim text from the server or the platform. */
+  detail?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+/** Replaces the toast on screen, if there is one. */
+export function showToast(options: ToastOptions): void {
+  const needsAttention =
+    options.action !== undefined || options.tone === 'danger';
+  Toast.show({
+    type: 'app',
+    props: options,
+    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+/** Accepts an ErrorInfo or anything thrown. */
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'danger', ...describeError(error) });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function ToastCard({
+  message,
+  detail,
+  tone = 'success',
+  action,
+}: ToastOptions) {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <Icon icon={TONES[tone].icon} color={TONES[tone].color} />
+      <View style={styles.texts}>
+        <RichText numberOfLines={4}>{message}</RichText>
+        {!!detail && (
+          <Text variant="dataSmall" color="secondaryText" numberOfLines={4}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            hideToast();
+            return action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig = {
+  // The library keeps a hidden toast mounted, where its action would stay reachable.
+  app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastCard {...props} />,
+  // The library renders this type until the first toast is shown.
+  success: () => null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    width: '92%',
+    maxWidth: 480,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: radius.card,
+    backgroundColor: colors.opaqueSurface,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
+}));

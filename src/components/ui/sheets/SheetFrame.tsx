@@ -1,0 +1,150 @@
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../../../hooks/useBackHandler';
+import {
+  createStyles,
+  radius,
+  spacing,
+  useLayout,
+  useTheme,
+} from '../../../theme';
+import { OverlayBackground } from '../OverlayBackground';
+import { SHEET_PADDING } from './SheetLayout';
+import { SheetScrollView } from './SheetScrollView';
+
+/** CloseRequestType.BACK_PRESS, which the library does not export. */
+const BACK_PRESS_REQUEST = 1;
+
+interface SheetFrameProps {
+  /** Turning it off plays the exit animation, after which `onClosed` is called. */
+  isOpen: boolean;
+  /** Only the top sheet takes input. */
+  isTop: boolean;
+  /** The user swiped down, tapped the backdrop or pressed Back. */
+  onDismissRequest: () => void;
+  onClosed: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, or a centered dialog on a wide window. Both have the same
+ * element tree, so the content keeps its state when the device rotates.
+ */
+export function SheetFrame({
+  isOpen,
+  isTop,
+  onDismissRequest,
+  onClosed,
+  children,
+}: SheetFrameProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.show();
+    else sheetRef.current?.hide();
+  }, [isOpen]);
+
+  useBackHandler(isTop, onDismissRequest);
+
+  // ActionSheet keeps the first `onRequestClose` that it receives.
+  const dismissRef = useRef(onDismissRequest);
+  useLayoutEffect(() => {
+    dismissRef.current = onDismissRequest;
+  });
+  const handleCloseRequest = useCallback((requestType: number) => {
+    // ActionSheet lets a refused Back press through to the navigator, so useBackHandler takes it.
+    if (requestType !== BACK_PRESS_REQUEST) dismissRef.current();
+    return false;
+  }, []);
+
+  return (
+    <View
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        gestureEnabled={!isWide}
+        overdrawEnabled={false}
+        disableElevation
+        useBottomSafeAreaPadding={false}
+        overlayColor={colors.backdrop}
+        defaultOverlayOpacity={1}
+        backdropProps={{ role: 'button', 'aria-label': t('dismiss') }}
+        CustomHeaderComponent={<></>}
+        containerStyle={isWide ? styles.dialogContainer : styles.sheetContainer}
+        onRequestClose={handleCloseRequest}
+        onClose={onClosed}
+      >
+        {isWide && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onDismissRequest}
+          />
+        )}
+        <View
+          role="dialog"
+          onAccessibilityEscape={onDismissRequest}
+          style={[styles.panel, isWide ? styles.dialog : styles.sheet]}
+        >
+          <OverlayBackground />
+          {!isWide && <View style={styles.handle} />}
+          <SheetScrollView
+            paddingTop={isWide ? SHEET_PADDING : spacing.xs}
+            paddingBottom={isWide ? SHEET_PADDING : insets.bottom + spacing.lg}
+          >
+            {children}
+          </SheetScrollView>
+        </View>
+      </ActionSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  sheetContainer: { maxWidth: 560, backgroundColor: 'transparent' },
+  dialogContainer: {
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: 'transparent',
+  },
+  panel: { flexShrink: 1, overflow: 'hidden', borderColor: colors.separator },
+  sheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: {
+    width: 480,
+    marginVertical: spacing.xl,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.switchTrack,
+  },
+}));

@@ -1,0 +1,12 @@
+import { type Context, useContext } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | undefined>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === undefined) {
+    throw new Error(`The component must be rendered inside ${providerName}`);
+  }
+  return value;
+}

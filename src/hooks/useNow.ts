@@ -1,0 +1,35 @@
+import { useSyncExternalStore } from 'react';
+
+const TICK_INTERVAL_MS = 1000;
+
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+let nowMs = Date.now();
+
+function publishTime() {
+  nowMs = Date.now();
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void) {
+  if (listeners.size === 0) timer = setInterval(publishTime, TICK_INTERVAL_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
+}
+
+function getTime() {
+  // The time goes stale while the timer is stopped or the app is suspended.
+  if (Date.now() - nowMs > TICK_INTERVAL_MS) nowMs = Date.now();
+  return nowMs;
+}
+
+/**
+ * The time in milliseconds, up to a second old. One timer serves every
+ * caller, so that all countdowns change in the same render.
+ */
+export function useNow(): number {
+  return useSyncExternalStore(subscribe, getTime);
+}

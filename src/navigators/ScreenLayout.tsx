@@ -1,0 +1,60 @@
+import type { Route } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashState } from '../components/shell/CrashState';
+import { Button, ErrorBoundary, Header, Screen } from '../components/ui';
+import { DraftScopeContext } from '../contexts/DraftContext';
+import { useOpenSection } from '../hooks/useOpenSection';
+import { isSectionName, type RouteName } from './routes';
+import { SessionGate } from './SessionGate';
+
+const SESSION_ROUTE_NAMES: RouteName[] = [
+  'Keys',
+  'KeyDetail',
+  'Value',
+  'NewKey',
+  'Cli',
+  'PubSub',
+  'Bulk',
+  'Analysis',
+  'Server',
+];
+
+interface ScreenLayoutProps {
+  route: Route<RouteName>;
+  children: ReactNode;
+}
+
+/** What surrounds each screen: its error boundary, its draft scope and, if it needs a session, the gate. */
+export function ScreenLayout({ route, children }: ScreenLayoutProps) {
+  const { t } = useTranslation('shell');
+  const openSection = useOpenSection();
+  const headerProps = {
+    title: t(`routes.${route.name}`),
+    leading: isSectionName(route.name) ? 'menu' : 'back',
+  } as const;
+
+  const screen = (
+    <ErrorBoundary
+      renderFallback={(error, remount) => (
+        <Screen>
+          <Header {...headerProps} />
+          <CrashState error={error} onRetry={remount}>
+            {route.name !== 'Connections' && (
+              <Button
+                variant="secondary"
+                label={t('allConnections')}
+                onPress={() => openSection('Connections')}
+              />
+            )}
+          </CrashState>
+        </Screen>
+      )}
+    >
+      <DraftScopeContext value={route.key}>{children}</DraftScopeContext>
+    </ErrorBoundary>
+  );
+
+  if (!SESSION_ROUTE_NAMES.includes(route.name)) return screen;
+  return <SessionGate {...headerProps}>{screen}</SessionGate>;
+}

@@ -1,0 +1,112 @@
+import Activity from 'lucide-react-native/icons/activity';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Database from 'lucide-react-native/icons/database';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Layers from 'lucide-react-native/icons/layers';
+import Radio from 'lucide-react-native/icons/radio';
+import Settings from 'lucide-react-native/icons/settings';
+import Terminal from 'lucide-react-native/icons/terminal';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppMark } from '../../components/AppMark';
+import { DrawerJobProgress } from '../../components/DrawerJobProgress';
+import { Text } from '../../components/ui';
+import { useOpenConnection } from '../../hooks/useOpenConnection';
+import { useOpenSection } from '../../hooks/useOpenSection';
+import { createStyles, spacing } from '../../theme';
+import type { SectionName } from '../routes';
+import { DrawerItem } from './DrawerItem';
+import { RecentConnections } from './RecentConnections';
+import { SessionCard } from './SessionCard';
+
+const SECTIONS = [
+  { name: 'Keys', icon: KeyRound },
+  { name: 'Cli', icon: Terminal },
+  { name: 'PubSub', icon: Radio },
+  { name: 'Bulk', icon: Layers },
+  { name: 'Analysis', icon: ChartPie },
+  { name: 'Server', icon: Activity },
+  { name: 'Settings', icon: Settings },
+] as const;
+
+interface DrawerContentProps {
+  activeSection?: SectionName;
+  /** Called when the user chooses a section, a connection or a database. */
+  onNavigate?: () => void;
+}
+
+export function DrawerContent({
+  activeSection,
+  onNavigate,
+}: DrawerContentProps) {
+  const { t } = useTranslation('shell');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const openSection = useOpenSection();
+  const openConnection = useOpenConnection();
+
+  const selectSection = (sectionName: SectionName) => {
+    onNavigate?.();
+    openSection(sectionName);
+  };
+
+  return (
+    <ScrollView
+      role="navigation"
+      style={{ marginTop: insets.top, marginLeft: insets.left }}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.lg },
+      ]}
+    >
+      <View style={styles.brand}>
+        <AppMark size={34} />
+        <Text variant="title">{t('appName')}</Text>
+      </View>
+      <SessionCard
+        onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
+      />
+      <DrawerJobProgress />
+      {SECTIONS.map(({ name, icon }) => (
+        <DrawerItem
+          key={name}
+          icon={icon}
+          label={t(`routes.${name}`)}
+          isSelected={name === activeSection}
+          onPress={() => selectSection(name)}
+        />
+      ))}
+      <View style={styles.separator} />
+      <RecentConnections
+        onSelect={(connectionId) => {
+          onNavigate?.();
+          void openConnection(connectionId);
+        }}
+      />
+      <DrawerItem
+        icon={Database}
+        label={t('allConnections')}
+        color="secondaryText"
+        isSelected={activeSection === 'Connections'}
+        onPress={() => selectSection('Connections')}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { paddingHorizontal: spacing.md },
+  brand: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+  },
+  separator: {
+    height: 1,
+    marginVertical: spacing.sm,
+    backgroundColor: colors.separator,
+  },
+}));

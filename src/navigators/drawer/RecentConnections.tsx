@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SectionLabel, StatusDot } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { isProductionGroup } from '../../lib/connection/Connection';
+import { groupConnections } from '../../lib/connection/groupConnections';
+import type { RootState } from '../../store/createRootReducer';
+import { spacing } from '../../theme';
+import { DrawerItem } from './DrawerItem';
+
+export const MAX_RECENT_CONNECTION_COUNT = 12;
+
+const selectRecentGroups = createSelector(
+  (state: RootState) => state.connections.items,
+  (state: RootState) => state.session.active?.connectionId,
+  (connections, activeId) =>
+    groupConnections(
+      connections
+        .filter(({ id }) => id !== activeId)
+        .sort((a, b) => (b.lastUsedAt ?? 0) - (a.lastUsedAt ?? 0))
+        .slice(0, MAX_RECENT_CONNECTION_COUNT),
+    ),
+);
+
+/** The most recently used connections other than the active one, by group. */
+export function RecentConnections({
+  onSelect,
+}: {
+  onSelect: (connectionId: string) => void;
+}) {
+  const { t } = useTranslation('shell');
+  const groups = useAppSelector(selectRecentGroups);
+  return groups.map(({ name, connections }) => (
+    <View key={name}>
+      <SectionLabel
+        title={name || t('ungrouped')}
+        color={isProductionGroup(name) ? 'dangerText' : 'secondaryText'}
+        style={styles.label}
+      />
+      {connections.map((connection) => (
+        <DrawerItem
+          key={connection.id}
+          label={connection.name}
+          leading={<StatusDot status="idle" />}
+          onPress={() => onSelect(connection.id)}
+        />
+      ))}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.md, paddingTop: 6 },
+});

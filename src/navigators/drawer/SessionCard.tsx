@@ -1,0 +1,115 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Card,
+  Chip,
+  StatusDot,
+  Text,
+  useSheet,
+} from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import {
+  useConfirmDiscard,
+  useDraftRegistry,
+} from '../../hooks/useUnsavedChanges';
+import {
+  isProductionGroup,
+  MAX_DB_INDEX,
+} from '../../lib/connection/Connection';
+import { formatMilliseconds } from '../../lib/format';
+import { selectActiveConnection } from '../../store/selectors';
+import { openSession } from '../../store/sessionThunks';
+import { spacing } from '../../theme';
+import { DatabasePicker } from './DatabasePicker';
+
+/** The active connection, its status and the database picker. */
+export function SessionCard({
+  onDatabaseChange,
+}: {
+  onDatabaseChange: () => void;
+}) {
+  const { t } = useTranslation('shell');
+  const dispatch = useAppDispatch();
+  const showSheet = useSheet();
+  const drafts = useDraftRegistry();
+  const confirmDiscard = useConfirmDiscard();
+  const connection = useAppSelector(selectActiveConnection);
+  const isOnline = useAppSelector((state) => state.device.isOnline);
+  const { active, status, profile, roundTripMs } = useAppSelector(
+    (state) => state.session,
+  );
+  if (connection === undefined || active === undefined) return null;
+
+  // Without a profile the picker still offers a way out of a database that the server refused.
+  const databaseCount = profile?.databaseCount ?? MAX_DB_INDEX + 1;
+  const databaseName = t('database.name', { dbIndex: active.dbIndex });
+
+  const changeDatabase = async () => {
+    const dbIndex = await showSheet<number>((close) => (
+      <DatabasePicker databaseCount={databaseCount} onSelect={close} />
+    ));
+    if (dbIndex === undefined || dbIndex === active.dbIndex) return;
+    if (!(await confirmDiscard())) return;
+    drafts.clear();
+    onDatabaseChange();
+    void dispatch(openSession(connection.id, dbIndex));
+  };
+
+  const statusText = t(`status.${isOnline ? status : 'offline'}`);
+  const product = profile?.product;
+  const productText = product && `${product.name} ${product.version}`;
+  const summary =
+    status === 'connected' && roundTripMs !== undefined
+      ? `${productText ?? statusText} · ${formatMilliseconds(roundTripMs)}`
+      : statusText;
+
+  return (
+    <Card style={styles.card}>
+      <View accessible accessibilityHint={statusText} style={styles.texts}>
+        <View style={styles.nameRow}>
+          <StatusDot status={status} />
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {connection.name}
+          </Text>
+        </View>
+        <View style={styles.summaryRow}>
+          <Text variant="caption" color="secondaryText">
+            {summary}
+          </Text>
+          {isProductionGroup(connection.group) && (
+            <Badge label={t('marks.production')} color="dangerText" />
+          )}
+        </View>
+      </View>
+      <Chip
+        label={databaseName}
+        accessibilityLabel={t('database.change', { name: databaseName })}
+        trailingIcon={ChevronDown}
+        isDisabled={databaseCount <= 1 || !isOnline}
+        onPress={changeDatabase}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: 10,
+    paddingVertical: 10,
+    paddingRight: 10,
+  },
+  texts: { flex: 1, gap: 2 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  summaryRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+});

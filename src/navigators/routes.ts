@@ -1,0 +1,57 @@
+import {
+  createStackNavigator,
+  type StackScreenProps,
+} from '@react-navigation/stack';
+import type { ByteString } from '../lib/bytes/byteString';
+
+// React Navigation needs a type alias here: an interface has no index signature.
+export type RouteParams = {
+  Connections: undefined;
+  ConnectionEditor: { connectionId?: string; url?: string } | undefined;
+  ImportConnections: undefined;
+  Keys: { pattern?: string } | undefined;
+  KeyDetail: { keyName: ByteString; keyType?: string };
+  Value: { title: string; bytes: ByteString; totalByteCount?: number };
+  NewKey: undefined;
+  Cli: undefined;
+  PubSub: undefined;
+  Bulk: { pattern?: string } | undefined;
+  Analysis: undefined;
+  Server: undefined;
+  Settings: undefined;
+  Licenses: undefined;
+};
+
+export const Stack = createStackNavigator<RouteParams>();
+
+type StackType = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types `useNavigation`
+  interface RootNavigator extends StackType {}
+}
+
+export type RouteName = keyof RouteParams;
+
+export type ScreenProps<Name extends RouteName> = StackScreenProps<
+  RouteParams,
+  Name
+>;
+
+/** The routes that the drawer opens. They show the menu button instead of Back. */
+const SECTION_NAMES = [
+  'Connections',
+  'Keys',
+  'Cli',
+  'PubSub',
+  'Bulk',
+  'Analysis',
+  'Server',
+  'Settings',
+] as const satisfies RouteName[];
+
+export type SectionName = (typeof SECTION_NAMES)[number];
+
+export function isSectionName(routeName: string): routeName is SectionName {
+  return SECTION_NAMES.some((sectionName) => sectionName === routeName);
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '../../components/ui';
+
+export function ConnectionsScreen() {
+  const { t } = useTranslation('shell');
+  return (
+    <Screen>
+      <Header title={t('routes.Connections')} />
+    </Screen>
+  );
+}

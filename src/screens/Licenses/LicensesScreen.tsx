@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  EmptyState,
+  GroupedRow,
+  Header,
+  ListRow,
+  Screen,
+  SearchField,
+  SheetLayout,
+  Text,
+  useListContentStyle,
+  useSheet,
+} from '../../components/ui';
+import { spacing } from '../../theme';
+import licenses from './licenses.json';
+
+type LicensedPackage = (typeof licenses.packages)[number];
+
+export function LicensesScreen() {
+  const { t } = useTranslation('settings');
+  const showSheet = useSheet();
+  const listContentStyle = useListContentStyle();
+  const [query, setQuery] = useState('');
+  const normalizedQuery = query.trim().toLowerCase();
+  const packages = licenses.packages.filter(({ name }) =>
+    name.toLowerCase().includes(normalizedQuery),
+  );
+
+  const showLicense = ({ name, license, textIndex }: LicensedPackage) =>
+    showSheet(() => (
+      <SheetLayout title={name} message={license}>
+        <Text selectable variant="caption" color="secondaryText">
+          {licenses.texts[textIndex] || t('licenses.noText')}
+        </Text>
+      </SheetLayout>
+    ));
+
+  return (
+    <Screen>
+      <Header title={t('licenses.title')} leading="back" />
+      <SearchField
+        label={t('licenses.search')}
+        value={query}
+        onChangeText={setQuery}
+        containerStyle={styles.search}
+      />
+      {packages.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('licenses.noMatchTitle')}
+          message={t('licenses.noMatchMessage')}
+        />
+      ) : (
+        <FlashList
+          key={normalizedQuery}
+          data={packages}
+          keyExtractor={({ name }) => name}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={listContentStyle}
+          renderItem={({ item, index }) => (
+            <GroupedRow
+              isFirst={index === 0}
+              isLast={index === packages.length - 1}
+            >
+              <ListRow
+                title={item.name}
+                subtitle={item.license}
+                hasChevron
+                onPress={() => showLicense(item)}
+              />
+            </GroupedRow>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

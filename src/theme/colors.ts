@@ -1,0 +1,110 @@
+export type ColorScheme = 'light' | 'dark';
+
+/** Returns `hexColor` (`#RRGGBB`) with an opacity from 0 to 1, as `#RRGGBBAA`. */
+export function withAlpha(hexColor: string, alpha: number): string {
+  const alphaByte = Math.round(alpha * 255);
+  return hexColor + alphaByte.toString(16).padStart(2, '0');
+}
+
+/** The opacity of a color used as the fill behind text of the same color. */
+export const TINT_ALPHA = 0.14;
+
+const WHITE = '#FFFFFF';
+const BLACK = '#000000';
+const STONE = '#1C1917';
+const AMBER = '#FBBF24';
+const ORANGE = '#F97316';
+
+const lightColors = {
+  background: '#FAFAF9',
+  backgroundGradient: withAlpha(AMBER, 0.26),
+  secondaryGradient: withAlpha(ORANGE, 0.1),
+  surface: withAlpha(WHITE, 0.78),
+  overlaySurface: withAlpha(WHITE, 0.82),
+  opaqueSurface: WHITE,
+  controlSurface: withAlpha(STONE, 0.055),
+  raisedSurface: WHITE,
+  pressedSurface: withAlpha(STONE, 0.07),
+  selectedSurface: withAlpha(AMBER, 0.2),
+  separator: withAlpha(STONE, 0.09),
+  backdrop: withAlpha(STONE, 0.4),
+  shadow: withAlpha(STONE, 0.18),
+  text: STONE,
+  secondaryText: '#57534E',
+  accent: AMBER,
+  onAccent: '#0C0A09',
+  accentText: '#92400E',
+  accentStroke: '#D97706',
+  successText: '#166534',
+  successFill: '#22C55E',
+  dangerText: '#B91C1C',
+  dangerFill: '#DC2626',
+  onDanger: WHITE,
+  inactiveFill: '#A8A29E',
+  switchTrack: withAlpha(STONE, 0.14),
+  switchActiveTrack: '#F59E0B',
+  switchThumb: WHITE,
+  string: '#6D28D9',
+  hash: '#075985',
+  list: '#166534',
+  set: '#9A3412',
+  zset: '#9D174D',
+  json: '#115E59',
+  stream: '#4338CA',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+  ...lightColors,
+  background: '#0C0A09',
+  backgroundGradient: withAlpha(AMBER, 0.16),
+  secondaryGradient: withAlpha(ORANGE, 0.09),
+  surface: withAlpha(WHITE, 0.055),
+  overlaySurface: withAlpha(STONE, 0.78),
+  opaqueSurface: STONE,
+  controlSurface: withAlpha(WHITE, 0.08),
+  raisedSurface: withAlpha(WHITE, 0.16),
+  pressedSurface: withAlpha(WHITE, 0.08),
+  selectedSurface: withAlpha(AMBER, 0.15),
+  separator: withAlpha(WHITE, 0.09),
+  backdrop: withAlpha(BLACK, 0.5),
+  shadow: withAlpha(BLACK, 0.4),
+  text: '#FAFAF9',
+  secondaryText: '#A8A29E',
+  accentText: AMBER,
+  accentStroke: AMBER,
+  successText: '#4ADE80',
+  dangerText: '#F87171',
+  inactiveFill: '#78716C',
+  switchTrack: withAlpha(WHITE, 0.18),
+  string: '#C4B5FD',
+  hash: '#7DD3FC',
+  list: '#4ADE80',
+  set: '#FDBA74',
+  zset: '#F9A8D4',
+  json: '#5EEAD4',
+  stream: '#A5B4FC',
+};
+
+export const colorsByScheme: Record<ColorScheme, Colors> = {
+  light: lightColors,
+  dark: darkColors,
+};
+
+const COLOR_NAME_BY_KEY_TYPE = new Map<string, ColorName>([
+  ['string', 'string'],
+  ['hash', 'hash'],
+  ['list', 'list'],
+  ['set', 'set'],
+  ['zset', 'zset'],
+  ['json', 'json'],
+  ['ReJSON-RL', 'json'],
+  ['stream', 'stream'],
+]);
+
+/** `keyType` is a TYPE reply. Types of other modules are neutral. */
+export function getTypeColorName(keyType: string): ColorName {
+  return COLOR_NAME_BY_KEY_TYPE.get(keyType) ?? 'secondaryText';
+}

@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+
+const WIDE_MIN_WIDTH = 720;
+/** Keeps a phone in landscape on the phone layout. */
+const WIDE_MIN_HEIGHT = 480;
+const PERMANENT_DRAWER_MIN_WIDTH = 1000;
+const COMPACT_MAX_WIDTH = 340;
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= WIDE_MIN_WIDTH && height >= WIDE_MIN_HEIGHT;
+  return {
+    /** Split view, dialogs instead of bottom sheets. */
+    isWide,
+    hasPermanentDrawer: isWide && width >= PERMANENT_DRAWER_MIN_WIDTH,
+    /** A narrow window or large text: rows of controls should stack. */
+    isCompact: width / fontScale <= COMPACT_MAX_WIDTH,
+    fontScale,
+  };
+}
