@@ -1,9 +1,6 @@
-import type { CredentialParser } from '../../src/lib/connection/Connector';
+import { createCredentialParser } from '../../src/lib/tunnel/createCredentialParser';
+import * as cryptography from '../../src/lib/tunnel/cryptography';
 
-const rejectCredential = () => Promise.reject(new Error('Not supported'));
-
-export const nodeCredentialParser: CredentialParser = {
-  parseSshKey: rejectCredential,
-  parseCertificates: rejectCredential,
-  parseClientIdentity: rejectCredential,
-};
+export const nodeCredentialParser = createCredentialParser(() =>
+  Promise.resolve(cryptography),
+);

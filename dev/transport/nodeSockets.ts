@@ -81,10 +81,9 @@ function connectTls(
     isTcpConnected = true;
     events.onStage('tls');
   });
-  socket.once('secureConnect', () => {
-    socket.off('error', handleConnectError);
-    events.onOpen();
-  });
+  socket.once('secureConnect', events.onOpen);
+  // In TLS 1.3 a server refuses the client's certificate after the handshake.
+  socket.once('data', () => socket.off('error', handleConnectError));
   return socket;
 }
 
@@ -99,7 +98,13 @@ export const nodeSockets: SocketProvider = {
 
   async listen(onAccept) {
     const server = net.createServer((socket) =>
-      onAccept((events) => attachSocket(socket, events)),
+      onAccept((events) => {
+        events.onOpen();
+        return {
+          ...attachSocket(socket, events),
+          close: () => socket.destroySoon(),
+        };
+      }),
     );
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     const { port } = server.address() as net.AddressInfo;

@@ -6,10 +6,10 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 /** What a stream reports. `StreamTransport` ignores events that follow `onClose`. */
 export interface StreamEvents {
-  onStage(stage: TransportStage): void;
-  onOpen(): void;
-  onData(chunk: ByteString): void;
-  onClose(error?: Error): void;
+  onStage: (stage: TransportStage) => void;
+  onOpen: () => void;
+  onData: (chunk: ByteString) => void;
+  onClose: (error?: Error) => void;
 }
 
 /** `StreamTransport` calls `write` only while the stream is open, and `close` once. */
@@ -18,7 +18,7 @@ export interface ByteStream {
   close(): void;
 }
 
-/** Starts a stream. It reports no event but `onStage` before it returns. */
+/** Starts a stream, which reports `onOpen` before any data. */
 export type StreamOpener = (events: StreamEvents) => ByteStream;
 
 export interface LoopbackListener {
@@ -34,7 +34,10 @@ export interface SocketProvider {
     tls: TlsOptions | undefined,
     events: StreamEvents,
   ): ByteStream;
-  /** Listens on a free port of `LOOPBACK_HOST`. */
+  /**
+   * Listens on a free port of `LOOPBACK_HOST`. An accepted stream flushes its
+   * writes before it closes.
+   */
   listen(
     onAccept: (openStream: StreamOpener) => void,
   ): Promise<LoopbackListener>;

@@ -32,7 +32,7 @@ export class StreamTransport implements RespTransport {
         onData: (chunk) => this.handleData(chunk),
         onClose: (error) => this.handleClose(error),
       });
-      // `onStage` may have called `close` before the stream was returned.
+      // The transport may have closed before the stream was returned.
       if (this.state === 'closed') this.stream.close();
     });
   }
@@ -63,8 +63,6 @@ export class StreamTransport implements RespTransport {
   }
 
   private handleData(chunk: ByteString): void {
-    // Android starts reading before it reports the connection.
-    this.handleOpen();
     if (this.state === 'open') this.dataEmitter.emit(chunk);
   }
 
