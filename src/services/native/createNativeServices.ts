@@ -1,0 +1,39 @@
+import { createConnector } from '../../lib/tunnel/createConnector';
+import { createCredentialParser } from '../../lib/tunnel/createCredentialParser';
+import type { DeviceServices } from '../DeviceServices';
+import { BlurView } from './BlurView';
+import { clipboard } from './clipboard';
+import { authenticateUser, secretStore } from './keychain';
+import { createMmkvStorage } from './mmkvStorage';
+import { nativeSockets } from './nativeSockets';
+import { createNetworkMonitor } from './networkMonitor';
+import { shareText } from './shareText';
+
+/** ssh2, quick-crypto and readable-stream are evaluated on the first call. */
+const loadCryptography = () => import('./nativeCryptography');
+
+/** Decrypting a key can block for seconds, so the progress state is drawn first. */
+async function loadCryptographyAfterFrame() {
+  await new Promise((resolve) =>
+    requestAnimationFrame(() => requestAnimationFrame(resolve)),
+  );
+  return loadCryptography();
+}
+
+export function createNativeServices(): DeviceServices {
+  return {
+    createConnector: (options) =>
+      createConnector(options, {
+        sockets: nativeSockets,
+        loadSsh: loadCryptography,
+      }),
+    credentialParser: createCredentialParser(loadCryptographyAfterFrame),
+    secretStore,
+    storage: createMmkvStorage(),
+    networkMonitor: createNetworkMonitor(),
+    shareText,
+    clipboard,
+    authenticateUser,
+    BlurView,
+  };
+}
