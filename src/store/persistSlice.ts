@@ -18,7 +18,8 @@ export function persistSlice<State extends object>(
     // The default timeout would rehydrate as empty and then overwrite the document.
     timeout: 0,
     storage: {
-      getItem: () => Promise.resolve(documents.load(format)),
+      // This is called inside a reducer, where a load failure could not be dispatched.
+      getItem: () => Promise.resolve().then(() => documents.load(format)),
       setItem: (_key: string, state: State) =>
         Promise.resolve(documents.save(format, state)),
       removeItem: () => Promise.resolve(documents.remove(format.key)),

@@ -5,7 +5,7 @@ import {
   authenticate,
   type ConnectStage,
   type Credentials,
-  selectAndPing,
+  selectDatabase,
 } from './handshake';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
@@ -18,13 +18,12 @@ export interface OpenOptions<Probe> {
   onStage?: (stage: ConnectStage) => void;
   /** Returns false while a heartbeat PING would disturb the socket's owner. */
   canPing?: () => boolean;
-  /** Runs in the same round trip as the handshake's PING. */
+  /** Runs in the same round trip as SELECT, and within the connect timeout. */
   probe: (client: RespClient) => Promise<Probe>;
 }
 
 export interface OpenedClient<Probe> {
   client: RespClient;
-  roundTripMs: number;
   probeResult: Probe;
 }
 
@@ -38,7 +37,7 @@ export class ClientPool {
     private readonly usesTls: boolean,
   ) {}
 
-  /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, PING. */
+  /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, then the caller's probe. */
   async open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
     if (this.isClosed) throw createNotConnectedError();
     const transport = this.connector.createTransport(options.endpoint);
@@ -60,12 +59,12 @@ export class ClientPool {
       options.onStage?.('auth');
       await authenticate(client, options.credentials);
       options.onStage?.('ping');
-      const [roundTripMs, probeResult] = await Promise.all([
-        selectAndPing(client, options.dbIndex),
+      const [, probeResult] = await Promise.all([
+        selectDatabase(client, options.dbIndex),
         options.probe(client),
       ]);
       isReady = true;
-      return { client, roundTripMs, probeResult };
+      return { client, probeResult };
     } catch (error) {
       client.close();
       if (hasTimedOut) throw createTimeoutError();

@@ -66,3 +66,7 @@ export interface CredentialParser {
 export function formatEndpoint({ host, port }: Endpoint): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }
+
+export function isSameEndpoint(first: Endpoint, second: Endpoint): boolean {
+  return first.host === second.host && first.port === second.port;
+}

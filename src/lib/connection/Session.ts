@@ -1,38 +1,21 @@
 import { createId } from '../createId';
 import { Emitter } from '../Emitter';
-import {
-  AppError,
-  type ErrorCode,
-  type ErrorInfo,
-  hasErrorCode,
-  toErrorInfo,
-} from '../errors';
+import { AppError, type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
 import type { KeyChange } from '../keys/KeyChange';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
 import { type ClientPool, createClientPool } from './ClientPool';
 import type { Connection } from './Connection';
 import { listMissingSecrets, readSecrets } from './connectionSecrets';
-import type { Connector, ConnectorOptions } from './Connector';
+import type { Connector, ConnectorOptions, Endpoint } from './Connector';
 import { createSessionExecutor } from './createSessionExecutor';
 import { getConnectorOptions } from './getConnectorOptions';
 import { type DedicatedClientOptions, type Link, openLink } from './openLink';
+import { PERMANENT_FAILURES } from './permanentFailures';
 import type { SecretStore } from './SecretStore';
 import type { ServerProfile } from './serverProfile';
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];
 export const HEARTBEAT_INTERVAL_MS = 15_000;
-
-/** Failures that a retry cannot fix, and that could lock an account if repeated. */
-const PERMANENT_FAILURES: ErrorCode[] = [
-  'connection.wrongPassword',
-  'connection.passwordRequired',
-  'connection.secretMissing',
-  'transport.unknownHostKey',
-  'transport.changedHostKey',
-  'transport.sshAuthenticationFailed',
-  'transport.certificateRejected',
-  'transport.localNetworkDenied',
-];
 
 export interface SessionState {
   status: 'idle' | 'connecting' | 'connected' | 'error';
@@ -63,15 +46,20 @@ export class Session {
   readonly connectionId: string;
   readonly dbIndex: number;
   /** For screens. */
-  readonly main = createSessionExecutor(() => this.getLink().mainExecutor);
+  readonly main = createSessionExecutor(
+    () => this.getLink().routing.mainExecutor,
+  );
   /** For long jobs, on sockets of their own that open on first use. */
-  readonly jobs = createSessionExecutor(() => this.getLink().jobExecutor);
+  readonly jobs = createSessionExecutor(
+    () => this.getLink().routing.jobExecutor,
+  );
   readonly stateChanges = new Emitter<SessionState>();
   readonly keyChanges = new Emitter<KeyChange>();
 
   private currentState: SessionState = { status: 'idle', connectCount: 0 };
   private pool?: ClientPool;
   private link?: Link;
+  private peers: Endpoint[] = [];
   /** Incremented to invalidate the attempt that is under way. */
   private attemptId = 0;
   private isOnline = true;
@@ -109,7 +97,7 @@ export class Session {
     if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
     if (!isForeground) return;
-    this.pool?.sendHeartbeat();
+    this.checkLink();
     // The retries may have run out while the system had suspended the network.
     const { status, connectCount } = this.state;
     if (status === 'error' && connectCount > 0 && this.canResume()) {
@@ -121,6 +109,11 @@ export class Session {
     this.isClosed = true;
     this.disconnect();
     this.setState({ status: 'idle', error: undefined });
+  }
+
+  private checkLink(): void {
+    this.pool?.sendHeartbeat();
+    this.link?.routing.refresh();
   }
 
   private canResume(): boolean {
@@ -165,7 +158,8 @@ export class Session {
       getConnectorOptions(connection, secrets),
     );
     this.pool = pool;
-    return openLink({ pool, connection, secrets, dbIndex: this.dbIndex });
+    const { dbIndex, peers } = this;
+    return openLink({ pool, connection, secrets, dbIndex, peers });
   }
 
   private adoptLink(link: Link): void {
@@ -174,7 +168,7 @@ export class Session {
       if (this.link === link) this.retry(error, RETRY_DELAYS_MS);
     });
     this.heartbeatTimer = setInterval(() => {
-      if (this.isForeground) this.pool?.sendHeartbeat();
+      if (this.isForeground) this.checkLink();
     }, HEARTBEAT_INTERVAL_MS);
     this.setState({
       status: 'connected',
@@ -200,6 +194,7 @@ export class Session {
 
   private disconnect(): void {
     const { pool } = this;
+    this.peers = this.link?.routing.listPeers() ?? this.peers;
     this.attemptId++;
     this.link = undefined;
     this.pool = undefined;

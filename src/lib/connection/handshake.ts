@@ -28,19 +28,16 @@ export async function authenticate(
   throw new AppError('connection.wrongPassword', detail, { detail });
 }
 
-/** Sends SELECT, unless `dbIndex` is 0, and PING. Returns the round-trip time in milliseconds. */
-export async function selectAndPing(
+/** Skips database 0, since proxies and some ACL users reject SELECT. */
+export async function selectDatabase(
   runner: CommandRunner,
   dbIndex: number,
-): Promise<number> {
-  const [, roundTripMs] = await Promise.all([
-    dbIndex === 0 ? undefined : runCommand(runner, ['SELECT', dbIndex]),
-    measurePing(runner),
-  ]);
-  return roundTripMs;
+): Promise<void> {
+  if (dbIndex !== 0) await runCommand(runner, ['SELECT', dbIndex]);
 }
 
-async function measurePing(runner: CommandRunner): Promise<number> {
+/** Returns the round-trip time in milliseconds. */
+export async function measurePing(runner: CommandRunner): Promise<number> {
   const startedAt = Date.now();
   const [reply] = await runner.runBatch([['PING']]);
   // An ACL user may be denied PING, which still proves the connection.

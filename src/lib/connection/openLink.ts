@@ -1,15 +1,12 @@
-import type { Emitter } from '../Emitter';
+import { createClusterRouting } from '../cluster/createClusterRouting';
+import { Emitter } from '../Emitter';
 import type { AppError } from '../errors';
 import type { RespClient } from '../resp/RespClient';
-import type { ClientPool } from './ClientPool';
-import type { CommandExecutor } from './CommandExecutor';
-import type { Connection } from './Connection';
-import type { ConnectionSecrets } from './connectionSecrets';
 import type { Endpoint } from './Connector';
-import { createStandaloneExecutor } from './createStandaloneExecutor';
-import type { ConnectStage } from './handshake';
-import { LazyClient } from './LazyClient';
-import { fetchServerProfile, type ServerProfile } from './serverProfile';
+import { createStandaloneRouting } from './createStandaloneRouting';
+import { getCredentials, openSeed, type SeedOptions } from './openSeed';
+import type { Routing, SeedServer } from './Routing';
+import type { ServerProfile } from './serverProfile';
 
 export interface DedicatedClientOptions {
   /** Defaults to the server that the link connected to. */
@@ -20,69 +17,57 @@ export interface DedicatedClientOptions {
   canPing?: () => boolean;
 }
 
-/** One successful connect. It lasts until its main socket drops. */
+/** One successful connect. */
 export interface Link {
   profile: ServerProfile;
   roundTripMs: number;
-  mainExecutor: CommandExecutor;
-  jobExecutor: CommandExecutor;
+  routing: Routing;
   openClient(options?: DedicatedClientOptions): Promise<RespClient>;
+  /** Fires when the main socket closes, or when a Sentinel primary turns out to be demoted. */
   dropped: Emitter<AppError | undefined>;
 }
 
-export interface LinkOptions {
-  pool: ClientPool;
-  connection: Connection;
-  secrets: ConnectionSecrets;
-  dbIndex: number;
-  onStage?: (stage: ConnectStage) => void;
-}
+/** The caller closes `options.pool`, which holds every socket of the link. */
+export async function openLink(options: SeedOptions): Promise<Link> {
+  const { endpoint, client, identity, roundTripMs } = await openSeed(options);
+  const dropped = new Emitter<AppError | undefined>();
+  client.closed.subscribe((cause) => dropped.emit(cause));
 
-/** The caller closes `pool`, which holds every socket of the link. */
-export async function openLink({
-  pool,
-  connection,
-  secrets,
-  dbIndex,
-  onStage,
-}: LinkOptions): Promise<Link> {
-  const endpoint = { host: connection.host, port: connection.port };
-  const credentials = {
-    username: connection.username,
-    password: secrets.secretRef,
+  const watchDemotion = (watchedClient: RespClient) => {
+    if (!options.connection.sentinelEnabled) return;
+    watchedClient.readOnlyReplies.subscribe((error) => dropped.emit(error));
   };
-  const {
-    client,
-    roundTripMs,
-    probeResult: profile,
-  } = await pool.open({
-    endpoint,
-    credentials,
-    dbIndex,
-    onStage,
-    probe: fetchServerProfile,
-  });
+  watchDemotion(client);
 
-  const openClient = async (options: DedicatedClientOptions = {}) => {
-    const opened = await pool.open({
-      endpoint: options.endpoint ?? endpoint,
-      credentials,
-      dbIndex: options.dbIndex ?? dbIndex,
-      canPing: options.canPing,
+  const openClient = async (overrides: DedicatedClientOptions = {}) => {
+    const opened = await options.pool.open({
+      endpoint: overrides.endpoint ?? endpoint,
+      credentials: getCredentials(options),
+      dbIndex: overrides.dbIndex ?? options.dbIndex,
+      canPing: overrides.canPing,
+      // The main socket's PING has proved the server, so this one saves the round trip.
       probe: () => Promise.resolve(),
     });
+    watchDemotion(opened.client);
     return opened.client;
   };
 
-  return {
-    profile,
-    roundTripMs,
-    mainExecutor: createStandaloneExecutor(
-      new LazyClient(openClient, client),
-      endpoint,
-    ),
-    jobExecutor: createStandaloneExecutor(new LazyClient(openClient), endpoint),
-    openClient,
-    dropped: client.closed,
+  const seed: SeedServer = {
+    endpoint,
+    client,
+    openClient: (nodeEndpoint) => openClient({ endpoint: nodeEndpoint }),
   };
+  const isCluster = identity.mode === 'cluster';
+  const routing = isCluster
+    ? await createClusterRouting(seed)
+    : createStandaloneRouting(seed);
+  if (client.failure) throw client.failure;
+
+  const profile = {
+    ...identity,
+    // Commands go to the primaries, whichever node was dialed.
+    isReplica: identity.isReplica && !isCluster,
+    databaseCount: Math.max(routing.databaseCount, options.dbIndex + 1),
+  };
+  return { profile, roundTripMs, routing, openClient, dropped };
 }

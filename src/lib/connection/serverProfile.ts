@@ -2,7 +2,6 @@ import { decodeUtf8 } from '../bytes/byteString';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { expectMap, type RespReply } from '../resp/reply';
 import { type InfoSections, parseInfo } from '../server/parseInfo';
-import { MAX_DB_INDEX } from './Connection';
 
 export interface ServerProduct {
   name: 'Valkey' | 'KeyDB' | 'Redis';
@@ -10,15 +9,18 @@ export interface ServerProduct {
 }
 
 /** What a server is and what it can do, as detected on connect. */
-export interface ServerProfile {
+export interface ServerIdentity {
   /** Absent if the server answers neither INFO nor HELLO. */
   product?: ServerProduct;
   mode: 'standalone' | 'cluster' | 'sentinel';
   isReplica: boolean;
-  /** How many databases the picker offers. */
-  databaseCount: number;
   hasJson: boolean;
   hasHashFieldTtl: boolean;
+}
+
+export interface ServerProfile extends ServerIdentity {
+  /** How many databases the picker offers. */
+  databaseCount: number;
 }
 
 export function identifyProduct(info: InfoSections): ServerProduct | undefined {
@@ -44,9 +46,9 @@ function identifyProductByHello(
 }
 
 /** Takes one round trip. A denied or missing command only leaves its part unknown. */
-export async function fetchServerProfile(
+export async function fetchServerIdentity(
   runner: CommandRunner,
-): Promise<ServerProfile> {
+): Promise<ServerIdentity> {
   const [infoReply, helloReply, commandReply] = await runner.runBatch([
     ['INFO'],
     ['HELLO'],
@@ -69,7 +71,6 @@ export async function fetchServerProfile(
     product: identifyProduct(info) ?? identifyProductByHello(hello),
     mode: mode === 'cluster' || mode === 'sentinel' ? mode : 'standalone',
     isReplica: role === 'slave' || role === 'replica',
-    databaseCount: MAX_DB_INDEX + 1,
     hasJson: Array.isArray(jsonEntry),
     hasHashFieldTtl: Array.isArray(fieldTtlEntry),
   };

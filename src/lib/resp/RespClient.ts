@@ -22,6 +22,7 @@ interface Request {
   endsWithScan: boolean;
   timeoutMs: number;
   replies: RespReply[];
+  readOnlyError?: ServerError;
   resolve(replies: RespReply[]): void;
   reject(error: AppError): void;
 }
@@ -38,6 +39,8 @@ export function createNotConnectedError(): AppError {
 export class RespClient implements CommandRunner {
   /** Fires once, with the cause unless `close` was called. */
   readonly closed = new Emitter<AppError | undefined>();
+  /** Fires after a request that drew a READONLY error has been answered in full. */
+  readonly readOnlyReplies = new Emitter<ServerError>();
   /** Sees each reply first, and returns true to consume it as a Pub/Sub message. */
   pushHandler?: (reply: RespReply) => boolean;
 
@@ -187,6 +190,9 @@ export class RespClient implements CommandRunner {
         ? reply
         : new AppError('connection.unexpectedReply', 'Reply without a request');
     }
+    if (reply instanceof ServerError && reply.prefix === 'READONLY') {
+      request.readOnlyError = reply;
+    }
     if (request.replies.push(reply) < request.commandCount) return;
     this.sentRequests.remove();
     if (request.endsWithScan) {
@@ -195,6 +201,7 @@ export class RespClient implements CommandRunner {
     }
     if (this.sentRequests.size === 0) clearTimeout(this.timer);
     request.resolve(request.replies);
+    if (request.readOnlyError) this.readOnlyReplies.emit(request.readOnlyError);
   }
 
   /** Closes the socket if the oldest request is overdue, or checks again when it will be. */

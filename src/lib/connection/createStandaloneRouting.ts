@@ -3,10 +3,12 @@ import {
   runRequests,
   type ServerNode,
 } from './CommandExecutor';
+import { MAX_DB_INDEX } from './Connection';
 import type { Endpoint } from './Connector';
-import type { LazyClient } from './LazyClient';
+import { LazyClient } from './LazyClient';
+import type { Routing, SeedServer } from './Routing';
 
-export function createStandaloneExecutor(
+function createExecutor(
   client: LazyClient,
   endpoint: Endpoint,
 ): CommandExecutor {
@@ -22,5 +24,20 @@ export function createStandaloneExecutor(
     forNode: () => node,
     locateKey: () => endpoint,
     groupBySlot: (keys) => (keys.length === 0 ? [] : [[...keys]]),
+  };
+}
+
+export function createStandaloneRouting({
+  endpoint,
+  client,
+  openClient,
+}: SeedServer): Routing {
+  const openSocket = () => openClient(endpoint);
+  return {
+    mainExecutor: createExecutor(new LazyClient(openSocket, client), endpoint),
+    jobExecutor: createExecutor(new LazyClient(openSocket), endpoint),
+    databaseCount: MAX_DB_INDEX + 1,
+    refresh: () => undefined,
+    listPeers: () => [],
   };
 }

@@ -1,0 +1,103 @@
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+import { waitUntil } from '../../support/waitUntil';
+
+const server = setUpServer();
+const KEY = asBytes('k');
+
+beforeEach(() => server.run('SET', KEY, 'old'));
+
+function saveValue(session, overrides = {}) {
+  return runCheckAndSet(session.main, {
+    key: KEY,
+    expectedType: 'string',
+    reads: [['GET', KEY]],
+    planWrites: () => [['SET', KEY, 'new']],
+    ...overrides,
+  });
+}
+
+test('writes in two round trips', async () => {
+  const { session, recorder } = await openTestSession(server);
+
+  await saveValue(session);
+
+  expect(await server.run('GET', KEY)).toBe('new');
+  expect(recorder.roundTripCount).toBe(2);
+});
+
+test('a change between the read and the write is a conflict', async () => {
+  const { session, recorder } = await openTestSession(server);
+  recorder.holdReplies();
+  const outcome = saveValue(session).catch((error) => error.code);
+  await waitUntil(async () =>
+    (await server.run('CLIENT', 'LIST')).includes('cmd=multi'),
+  );
+
+  await server.run('SET', KEY, 'theirs');
+  recorder.releaseReplies();
+
+  expect(await outcome).toBe('connection.conflict');
+  expect(await server.run('GET', KEY)).toBe('theirs');
+});
+
+test('a key that is gone is not recreated', async () => {
+  const { session } = await openTestSession(server);
+  await server.run('DEL', KEY);
+
+  await expect(saveValue(session)).rejects.toMatchObject({
+    code: 'connection.keyMissing',
+  });
+  expect(await server.run('EXISTS', KEY)).toBe(0);
+});
+
+test('a failed check leaves the socket outside a transaction', async () => {
+  const { session } = await openTestSession(server);
+  await saveValue(session, { expectedType: 'hash' }).catch(() => {});
+
+  const replies = await session.main.forKey(KEY).runBatch([['GET', KEY]]);
+
+  expect(replies).toEqual(['old']);
+});
+
+test.each(['-multi', '-watch'])(
+  'nothing is written for a user with %s',
+  async (rule) => {
+    const user = await server.createUser(`~* +@all ${rule}`);
+    const { session } = await openTestSession(server, user);
+
+    await expect(saveValue(session)).rejects.toMatchObject({
+      code: 'connection.transactionDenied',
+    });
+    expect(await server.run('GET', KEY)).toBe('old');
+  },
+);
+
+test('an unchecked write works without transactions', async () => {
+  const user = await server.createUser('~* +@all -@transaction');
+  const { session } = await openTestSession(server, user);
+
+  await saveValue(session, { isUnchecked: true });
+
+  expect(await server.run('GET', KEY)).toBe('new');
+});
+
+test('a denied write reports the refusal, not the aborted transaction', async () => {
+  const user = await server.createUser('~* +@all -set');
+  const { session } = await openTestSession(server, user);
+
+  await expect(saveValue(session)).rejects.toMatchObject({ prefix: 'NOPERM' });
+});
+
+test('a drop after the write was sent leaves its outcome unknown', async () => {
+  const { session, recorder } = await openTestSession(server);
+  recorder.holdReplies('EXEC');
+  const outcome = saveValue(session).catch((error) => error.code);
+  await waitUntil(() => recorder.commandNames.includes('EXEC'));
+
+  recorder.dropSockets();
+
+  expect(await outcome).toBe('connection.outcomeUnknown');
+});
