@@ -38,7 +38,7 @@ const nativeOnlyLibraries = {
 };
 
 const frameworks = {
-  regex: '^(@?react|@?redux|i18next|lucide|@shopify)',
+  regex: '^(@?react|@?redux|lucide|@shopify)',
   message: 'src/lib is plain TypeScript, without React or Redux.',
 };
 

@@ -64,7 +64,7 @@ export async function applySeed(
     storage.set(key, value);
   }
   const secretEntries = [seed, ...expanded].flatMap(({ secrets = {} }) =>
-    Object.entries(secrets),
+    Object.entries<string>(secrets),
   );
   for (const [ref, value] of secretEntries) await secretStore.set(ref, value);
 }

@@ -1,10 +1,16 @@
+import { parseArgs } from 'node:util';
 import { startDevServer } from './preview/startDevServer';
 import {
   type Backend,
   startJsonBackend,
   startShopBackend,
 } from './sample-data/sampleBackends';
+import { startClusterBackend } from './sample-data/startClusterBackend';
 import { findServerBinary } from './server/startServer';
+
+const { values: flags } = parseArgs({
+  options: { cluster: { type: 'boolean' } },
+});
 
 async function startBackends(): Promise<Backend[]> {
   const backends: Backend[] = [await startJsonBackend()];
@@ -15,6 +21,7 @@ async function startBackends(): Promise<Backend[]> {
     return backends;
   }
   backends.push(await startShopBackend());
+  if (flags.cluster) backends.push(await startClusterBackend());
   return backends;
 }
 

@@ -28,8 +28,12 @@ export async function openSection(page: Page, name: TextMatch): Promise<void> {
   await drawer.getByRole('button', { name, exact: true }).click();
 }
 
-/** Connects from the drawer and waits for the Keys screen. */
+/** Connects from the drawer and waits until the header shows the session as connected. */
 export async function openConnection(page: Page, name = 'Checkout cache') {
   await openSection(page, name);
-  await page.getByRole('heading', { name: 'Keys', exact: true }).waitFor();
+  await waitForText(page, `${name} · db`);
+  await page
+    .getByRole('img', { name: 'Connected', exact: true })
+    .first()
+    .waitFor();
 }

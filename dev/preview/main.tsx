@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { applySeed } from '../AppSeed';
 import { createBrowserServices } from './createBrowserServices';
+import { installBackKey } from './installBackKey';
 import { PREVIEW_CONFIG_PATH, type PreviewConfig } from './PreviewConfig';
 
 const RUN_ID_KEY = 'preview/runId';
@@ -25,5 +26,6 @@ async function renderPreview(container: HTMLElement): Promise<void> {
   );
 }
 
+installBackKey();
 const container = document.getElementById('root');
 if (container) void renderPreview(container);

@@ -9,14 +9,14 @@ import type { Endpoint } from '../../src/lib/connection/Connector';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import { createConnectionSeed } from './createConnectionSeed';
 import { createTestServices } from './createTestServices';
-import { openSection } from './screenActions';
+import { openConnection } from './screenActions';
 
 export interface RenderAppOptions extends AppSeed {
   /** Saves a connection to this server, before those in `connections`. */
   server?: Endpoint;
   /** Overrides fields of that connection. */
   connection?: Partial<ConnectionSeed>;
-  /** Opens that connection and waits for the Keys screen. Defaults to true. */
+  /** Opens that connection and waits until it is connected. Defaults to true. */
   isConnected?: boolean;
   services?: Partial<DeviceServices>;
 }
@@ -38,10 +38,7 @@ export async function renderApp({
   await applySeed({ ...seed, connections }, device.services);
   await render(<App services={device.services} />);
 
-  if (primary && isConnected) {
-    await openSection(primary.name);
-    await screen.findByRole('heading', { name: 'Keys' });
-  }
+  if (primary && isConnected) await openConnection(primary.name);
   return {
     ...device,
     /** Starts the app again on the same storage and secure store. */

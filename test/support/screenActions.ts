@@ -1,4 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 type TextMatch = string | RegExp;
 
@@ -22,8 +27,26 @@ export async function submitField(label: TextMatch): Promise<void> {
   await fireEvent(await screen.findByLabelText(label), 'submitEditing');
 }
 
-/** Opens the drawer and presses a section or a connection in it. */
+const listDrawers = () =>
+  screen.container.queryAll(({ props }) => props.role === 'navigation');
+
+/** Presses a section or a connection in the drawer, which wide windows always show. */
 export async function openSection(name: TextMatch): Promise<void> {
-  await pressButton('Open menu');
-  await pressButton(name);
+  const menuButton = await waitFor(() => {
+    const button = screen.queryByRole('button', { name: 'Open menu' });
+    if (button || listDrawers().length > 0) return button;
+    throw new Error('Neither the drawer nor its button is on screen.');
+  });
+  if (menuButton) await fireEvent.press(menuButton);
+  const item = await waitFor(() =>
+    within(listDrawers()[0]).getByRole('button', { name }),
+  );
+  await fireEvent.press(item);
+}
+
+/** Connects from the drawer and waits until the header shows the session as connected. */
+export async function openConnection(name: string): Promise<void> {
+  await openSection(name);
+  await screen.findAllByText(`${name} · db`, { exact: false });
+  await screen.findAllByRole('img', { name: 'Connected' });
 }

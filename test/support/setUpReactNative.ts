@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../../src/translations';
+import { setWindowSize } from './setWindowSize';
 import { WAIT_TIMEOUT_MS } from './waitUntil';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -13,6 +14,8 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+beforeEach(() => setWindowSize('phone'));
 
 // Real sockets update the store at any time, outside `act`. React then schedules
 // renders as it does on a device, and tests wait with `findBy` and `waitFor`.
