@@ -7,7 +7,9 @@ import type { ByteString } from '../lib/bytes/byteString';
 // React Navigation needs a type alias here: an interface has no index signature.
 export type RouteParams = {
   Connections: undefined;
-  ConnectionEditor: { connectionId?: string; url?: string } | undefined;
+  /** A URL may hold a password, so the editor reads it from the clipboard itself. */
+  ConnectionEditor:
+    { connectionId?: string; shouldPasteUrl?: boolean } | undefined;
   ImportConnections: undefined;
   Keys: { pattern?: string } | undefined;
   KeyDetail: { keyName: ByteString; keyType?: string };

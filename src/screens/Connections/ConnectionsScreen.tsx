@@ -1,11 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Screen } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import {
+  EmptyState,
+  Fab,
+  Header,
+  IconButton,
+  markBold,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsVisible } from '../../hooks/useIsVisible';
+import { searchConnections } from '../../lib/connectionList/searchConnections';
+import { selectConnectionGroups } from '../../store/selectors';
+import { spacing } from '../../theme';
+import { ConnectionList } from './components/ConnectionList';
+import { NoConnections } from './components/NoConnections';
+import { useListMenu } from './hooks/useListMenu';
 
 export function ConnectionsScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['connections', 'common']);
+  const navigation = useNavigation();
+  const showListMenu = useListMenu();
+  const isVisible = useIsVisible();
+  const groups = useAppSelector(selectConnectionGroups);
+  /** Undefined while the search field is closed. */
+  const [query, setQuery] = useState<string>();
+  const isSearching = query !== undefined && groups.length > 0;
+  const matchingGroups = useMemo(
+    () => searchConnections(groups, query ?? ''),
+    [groups, query],
+  );
+  useBackHandler(isSearching && isVisible, () => setQuery(undefined));
+
+  if (groups.length === 0) {
+    return (
+      <Screen>
+        <Header title={t('list.title')} />
+        <NoConnections />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <Header title={t('routes.Connections')} />
+      <Header
+        title={t('list.title')}
+        actions={
+          <>
+            <IconButton
+              icon={Search}
+              label={t(isSearching ? 'list.closeSearch' : 'list.openSearch')}
+              isSelected={isSearching}
+              onPress={() => setQuery(isSearching ? undefined : '')}
+            />
+            <IconButton
+              icon={Ellipsis}
+              label={t('common:more')}
+              onPress={showListMenu}
+            />
+          </>
+        }
+      />
+      <OfflineBanner />
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('list.search')}
+          placeholder={t('list.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+          containerStyle={styles.search}
+        />
+      )}
+      {matchingGroups.length > 0 ? (
+        <ConnectionList groups={matchingGroups} />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title={t('list.noMatchTitle')}
+          message={t('list.noMatchMessage', { query: markBold(query ?? '') })}
+        />
+      )}
+      <Fab
+        label={t('list.add')}
+        onPress={() => {
+          setQuery(undefined);
+          navigation.navigate('ConnectionEditor');
+        }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useFormState } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useSubmitDraft } from '../../../components/connections/ConnectionForm';
+import { KeyCheckProgress } from '../../../components/connections/KeyCheckProgress';
+import {
+  BottomBar,
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  showToast,
+} from '../../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { getSecretChanges } from '../../../lib/connectionList/applyFormValues';
+import type { ConnectionDraft } from '../../../lib/connectionList/connectionForm';
+import { saveConnection } from '../../../store/connectionThunks';
+import { useConnectionTest } from '../hooks/useConnectionTest';
+import { TestResultCard } from './TestResultCard';
+
+const MAX_RESULT_HEIGHT_FRACTION = 0.35;
+
+interface EditorActionsProps {
+  original: ConnectionDraft;
+  onBeforeSubmit: () => void;
+}
+
+/** Test and Save, with their outcome, which stays in view however long the form is. */
+export function EditorActions({
+  original,
+  onBeforeSubmit,
+}: EditorActionsProps) {
+  const { t } = useTranslation(['connections', 'common']);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { height } = useWindowDimensions();
+  const isOnline = useAppSelector((state) => state.device.isOnline);
+  const { values, initialValues, submitting } = useFormState();
+  // The form's own `dirty` ignores fields that are not mounted.
+  const { markSaved } = useUnsavedChanges(!shallowEqual(values, initialValues));
+
+  const submitForm = useSubmitDraft();
+  const submitDraft = () => {
+    onBeforeSubmit();
+    return submitForm();
+  };
+
+  const test = useConnectionTest(submitDraft);
+  const save = useAsyncAction(async () => {
+    const draft = await submitDraft();
+    if (!draft) return;
+    const { hasOrphanedSecret } = await dispatch(
+      saveConnection(draft.connection, getSecretChanges(original, draft)),
+    );
+    const { name } = draft.connection;
+    showToast(
+      hasOrphanedSecret
+        ? { tone: 'warning', message: t('editor.savedWithOrphan', { name }) }
+        : { message: t('editor.saved', { name }) },
+    );
+    markSaved();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  const error = save.error ?? test.error;
+
+  return (
+    <BottomBar isNarrow>
+      {(error ?? test.progress) && (
+        <ScrollView style={{ maxHeight: height * MAX_RESULT_HEIGHT_FRACTION }}>
+          {error ? (
+            <ErrorNotice error={error} />
+          ) : (
+            test.progress && <TestResultCard progress={test.progress} />
+          )}
+        </ScrollView>
+      )}
+      <KeyCheckProgress />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={PlugZap}
+          label={t('editor.test')}
+          isLoading={test.isPending}
+          isDisabled={!isOnline || save.isPending}
+          onPress={() => {
+            save.clearError();
+            return test.run();
+          }}
+        />
+        <Button
+          label={t('common:save')}
+          isLoading={save.isPending}
+          isDisabled={submitting}
+          onPress={save.run}
+        />
+      </ButtonRow>
+    </BottomBar>
+  );
+}

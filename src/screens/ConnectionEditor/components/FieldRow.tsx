@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useField } from 'react-final-form';
+import { View } from 'react-native';
+import { ConnectionField } from '../../../components/connections/ConnectionField';
+import { FieldError } from '../../../components/ui';
+import { createStyles, radius, spacing, useLayout } from '../../../theme';
+
+const NUMBER_FIELD_WIDTH = 80;
+const STACKED_MIN_FONT_SCALE = 1.4;
+
+interface FieldRowProps {
+  numberFieldName: 'port' | 'sshPort' | 'dbIndex';
+  /** The wide field. */
+  children: ReactNode;
+}
+
+/** A wide field beside a number field, whose error takes the full width below both. */
+export function FieldRow({ numberFieldName, children }: FieldRowProps) {
+  const styles = useStyles();
+  const { fontScale } = useLayout();
+  const { meta } = useField(numberFieldName);
+  const shownError: unknown = meta.touched && meta.error;
+  const error = typeof shownError === 'string' ? shownError : undefined;
+  const isStacked = fontScale >= STACKED_MIN_FONT_SCALE;
+
+  return (
+    <View style={styles.container}>
+      <View style={isStacked ? styles.column : styles.row}>
+        <View style={!isStacked && styles.wideField}>{children}</View>
+        <ConnectionField
+          name={numberFieldName}
+          isData
+          inputMode="numeric"
+          selectTextOnFocus
+          error=""
+          accessibilityHint={error}
+          inputStyle={error !== undefined && styles.invalidInput}
+          containerStyle={
+            !isStacked && { width: NUMBER_FIELD_WIDTH * fontScale }
+          }
+        />
+      </View>
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { gap: 6 },
+  row: { flexDirection: 'row', gap: 10 },
+  column: { gap: spacing.md },
+  wideField: { flex: 1 },
+  invalidInput: {
+    borderRadius: radius.control,
+    boxShadow: `inset 0 0 0 1px ${colors.dangerText}`,
+  },
+}));

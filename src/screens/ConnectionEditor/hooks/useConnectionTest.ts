@@ -1,0 +1,107 @@
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-final-form';
+import {
+  isHostKeyError,
+  useHostKeyPrompt,
+} from '../../../components/connections/useHostKeyPrompt';
+import { usePrimaryPrompt } from '../../../components/connections/usePrimaryPrompt';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { ConnectStage } from '../../../lib/connection/handshake';
+import {
+  listConnectStages,
+  testConnection,
+  type TestResult,
+} from '../../../lib/connection/testConnection';
+import {
+  type ConnectionDraft,
+  toFormValues,
+} from '../../../lib/connectionList/connectionForm';
+import { convertToSentinel } from '../../../lib/connectionList/convertToSentinel';
+import type { ErrorInfo } from '../../../lib/errors';
+import { useChangeValues } from './useChangeValues';
+
+export interface TestProgress {
+  stages: ConnectStage[];
+  currentStage?: ConnectStage;
+  /** Absent while the test runs. */
+  result?: TestResult;
+}
+
+/** Tests the form's current values. Any edit cancels the test and clears its result. */
+export function useConnectionTest(
+  submitDraft: () => Promise<ConnectionDraft | undefined>,
+) {
+  const { createConnector } = useServices();
+  const form = useForm();
+  const changeValues = useChangeValues();
+  const promptForHostKey = useHostKeyPrompt();
+  const promptForPrimary = usePrimaryPrompt();
+  const [progress, setProgress] = useState<TestProgress>();
+  const controllerRef = useRef<AbortController>(undefined);
+
+  useEffect(() => {
+    const cancelTest = () => {
+      controllerRef.current?.abort();
+      setProgress(undefined);
+    };
+    const unsubscribe = form.subscribe(cancelTest, { values: true });
+    return () => {
+      unsubscribe();
+      cancelTest();
+    };
+  }, [form]);
+
+  /** Returns true if the user's answer changed the form, so that another test can pass. */
+  const resolveError = async (draft: ConnectionDraft, error: ErrorInfo) => {
+    if (isHostKeyError(error)) {
+      const fingerprint = await promptForHostKey(draft.connection, error);
+      if (!fingerprint) return false;
+      changeValues({
+        sshHostKeyFingerprint: fingerprint,
+        sshHostKeyAddress: toFormValues(draft).sshHostKeyAddress,
+      });
+      return true;
+    }
+    if (error.code !== 'cluster.isSentinel') return false;
+    const primaryName = await promptForPrimary(error);
+    if (!primaryName) return false;
+    const values = toFormValues(convertToSentinel(draft, primaryName));
+    changeValues({
+      sentinelEnabled: true,
+      sentinelAddresses: values.sentinelAddresses,
+      sentinelPrimaryName: values.sentinelPrimaryName,
+      sentinelUsername: values.sentinelUsername,
+      sentinelPassword: values.sentinelPassword,
+    });
+    return true;
+  };
+
+  const runTest = async (): Promise<void> => {
+    // Submitting may itself change the host field, so the controller starts after that call.
+    const submission = submitDraft();
+    const controller = new AbortController();
+    const { signal } = controller;
+    controllerRef.current = controller;
+    const draft = await submission;
+    if (!draft || signal.aborted) return;
+
+    const stages = listConnectStages(draft.connection);
+    setProgress({ stages, currentStage: stages[0] });
+    const result = await testConnection({
+      ...draft,
+      createConnector,
+      signal,
+      onStage: (currentStage) => {
+        if (!signal.aborted) setProgress({ stages, currentStage });
+      },
+    });
+    if (signal.aborted) return;
+    setProgress({ stages, result });
+    if (!result.isSuccess && (await resolveError(draft, result.error))) {
+      await runTest();
+    }
+  };
+
+  return { ...useAsyncAction(runTest), progress };
+}

@@ -1,0 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { GroupedConnectionList } from '../../../components/connections/GroupedConnectionList';
+import type { ConnectionGroup } from '../../../lib/connection/groupConnections';
+import { useConnectionActions } from '../hooks/useConnectionActions';
+import { ConnectionRow } from './ConnectionRow';
+
+export function ConnectionList({ groups }: { groups: ConnectionGroup[] }) {
+  const actions = useConnectionActions();
+  const [openRowId, setOpenRowId] = useState<string>();
+  const [nowMs, setNowMs] = useState(Date.now);
+  useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
+
+  const setRowOpen = (id: string, isOpen: boolean) => {
+    if (isOpen) setOpenRowId(id);
+    else setOpenRowId((current) => (current === id ? undefined : current));
+  };
+
+  return (
+    <GroupedConnectionList
+      hasFab
+      groups={groups}
+      onScrollBeginDrag={() => setOpenRowId(undefined)}
+      renderRow={(connection) => (
+        <ConnectionRow
+          connection={connection}
+          actions={actions}
+          nowMs={nowMs}
+          isOpen={openRowId === connection.id}
+          onOpenChange={(isOpen) => setRowOpen(connection.id, isOpen)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ConnectionListRow } from '../../../components/connections/ConnectionListRow';
+import { StatusDot, Text } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import type { Connection } from '../../../lib/connection/Connection';
+import { formatRelativeTime } from '../../../lib/format';
+import type { ConnectionActions } from '../hooks/useConnectionActions';
+import { SwipeActions } from './SwipeActions';
+
+interface ConnectionRowProps {
+  connection: Connection;
+  actions: ConnectionActions;
+  nowMs: number;
+  /** Whether its swipe actions show. The list keeps this, since rows are recycled. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+export function ConnectionRow({
+  connection,
+  actions,
+  nowMs,
+  isOpen,
+  onOpenChange,
+}: ConnectionRowProps) {
+  const { t } = useTranslation('connections');
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const status = useAppSelector(({ session }) =>
+    session.active?.connectionId === connection.id ? session.status : 'idle',
+  );
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isOpen]);
+
+  const lastUse = connection.lastUsedAt
+    ? formatRelativeTime(connection.lastUsedAt, nowMs)
+    : t('list.neverUsed');
+  const statusLabel = status === 'idle' ? lastUse : t(`status.${status}`);
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableWillClose={() => onOpenChange(false)}
+      renderRightActions={(_progress, translation) => (
+        <SwipeActions
+          options={actions.options}
+          translation={translation}
+          isOpen={isOpen}
+          onSelect={(name) => {
+            onOpenChange(false);
+            return actions.runAction(name, connection);
+          }}
+        />
+      )}
+    >
+      <ConnectionListRow
+        connection={connection}
+        isActive={status !== 'idle'}
+        statusLabel={statusLabel}
+        status={
+          <View style={styles.status}>
+            {status !== 'idle' && <StatusDot status={status} />}
+            <Text variant="caption" color="secondaryText">
+              {statusLabel}
+            </Text>
+          </View>
+        }
+        onPress={() => isOpen || actions.openConnection(connection.id)}
+        onLongPress={() => isOpen || actions.showActionMenu(connection)}
+        accessibilityHint={t('list.rowHint')}
+        accessibilityActions={actions.options.map(({ value, label }) => ({
+          name: value,
+          label,
+        }))}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          const option = actions.options.find(
+            ({ value }) => value === actionName,
+          );
+          if (option) void actions.runAction(option.value, connection);
+        }}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,86 @@
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import {
+  HEADER_MAX_FONT_SCALE,
+  Icon,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { createStyles, spacing } from '../../../theme';
+import type {
+  ActionName,
+  ConnectionActions,
+} from '../hooks/useConnectionActions';
+
+const ACTION_WIDTH = 72;
+
+interface SwipeActionsProps {
+  options: ConnectionActions['options'];
+  /** The row's horizontal offset. */
+  translation: SharedValue<number>;
+  isOpen: boolean;
+  onSelect: (name: ActionName) => unknown;
+}
+
+export function SwipeActions({
+  options,
+  translation,
+  isOpen,
+  onSelect,
+}: SwipeActionsProps) {
+  const styles = useStyles();
+  const width = options.length * ACTION_WIDTH;
+  // Rows are translucent, so the actions follow the row's edge instead of lying behind it.
+  const offsetStyle = useAnimatedStyle(() => ({
+    left: width + translation.get(),
+  }));
+
+  return (
+    <Animated.View aria-hidden={!isOpen} style={[styles.actions, offsetStyle]}>
+      {options.map(({ value, label, icon, isDestructive }, index) => {
+        const color = isDestructive ? 'onDanger' : 'text';
+        return (
+          <Touchable
+            key={value}
+            aria-label={label}
+            feedback="opacity"
+            tabIndex={isOpen ? 0 : -1}
+            onPress={() => onSelect(value)}
+            style={[
+              styles.action,
+              index > 0 && styles.separated,
+              isDestructive && styles.destructive,
+            ]}
+          >
+            <Icon icon={icon} color={color} />
+            <Text
+              variant="caption"
+              weight="medium"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  actions: { flexDirection: 'row' },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.controlSurface,
+  },
+  separated: { borderLeftWidth: 1, borderColor: colors.separator },
+  destructive: { borderLeftWidth: 0, backgroundColor: colors.dangerFill },
+}));

@@ -1,0 +1,160 @@
+import type { Connection } from '../lib/connection/Connection';
+import {
+  type ConnectionSecrets,
+  readSecrets,
+} from '../lib/connection/connectionSecrets';
+import {
+  findUnusedName,
+  getNameKey,
+} from '../lib/connectionList/connectionNames';
+import { planImport } from '../lib/connectionList/planImport';
+import {
+  listSecretRefs,
+  mapSecretRefs,
+  removeSecrets,
+  writeSecrets,
+} from '../lib/connectionList/secretRefs';
+import { createId } from '../lib/createId';
+import { AppError } from '../lib/errors';
+import { removeConnectionDocuments } from '../lib/storage/connectionDocuments';
+import type { AppThunk } from './AppThunk';
+import {
+  connectionRemoved,
+  CONNECTIONS_FORMAT,
+  connectionsSaved,
+  connectionsSlice,
+} from './connectionsSlice';
+import { selectConnection } from './selectors';
+import { closeSession, openSession } from './sessionThunks';
+
+type ConnectionsAction = ReturnType<
+  typeof connectionsSaved | typeof connectionRemoved
+>;
+
+export interface SaveResult {
+  /** True if the secure store refused to remove a secret that was replaced. */
+  hasOrphanedSecret: boolean;
+}
+
+/** Writes before dispatching: redux-persist writes later, too late to report a refusal. */
+function commitAction(action: ConnectionsAction): AppThunk {
+  return (dispatch, getState, { documents }) => {
+    const { items } = connectionsSlice.reducer(getState().connections, action);
+    if (!documents.save(CONNECTIONS_FORMAT, { items })) {
+      throw new AppError(
+        'connections.storageRefused',
+        `Storage refused ${action.type}`,
+      );
+    }
+    dispatch(action);
+  };
+}
+
+/**
+ * Writes `secretChanges` under new refs, commits, and only then removes the
+ * secrets that they replace, so a failure leaves the saved connection usable.
+ * An empty value removes that secret.
+ */
+export function storeConnection(
+  connection: Connection,
+  secretChanges: ConnectionSecrets = {},
+): AppThunk<Promise<SaveResult>> {
+  return async (dispatch, getState, { services: { secretStore } }) => {
+    const newRefs = await writeSecrets(secretChanges, secretStore);
+    // The saved refs and last use may be newer than the caller's copy.
+    const saved = selectConnection(getState(), connection.id) ?? connection;
+    const updated = {
+      ...connection,
+      lastUsedAt: saved.lastUsedAt,
+      ...mapSecretRefs(saved, (ref) => ref),
+      ...newRefs,
+    };
+    try {
+      dispatch(commitAction(connectionsSaved([updated])));
+    } catch (error) {
+      await removeSecrets(listSecretRefs(newRefs), secretStore);
+      throw error;
+    }
+    const usedRefs = listSecretRefs(updated);
+    const oldRefs = listSecretRefs(saved).filter(
+      (ref) => !usedRefs.includes(ref),
+    );
+    return { hasOrphanedSecret: !(await removeSecrets(oldRefs, secretStore)) };
+  };
+}
+
+/** Stores `connection` and, if it is the active one, reopens its session with the new settings. */
+export function saveConnection(
+  connection: Connection,
+  secretChanges: ConnectionSecrets,
+): AppThunk<Promise<SaveResult>> {
+  return async (dispatch, getState) => {
+    const previous = selectConnection(getState(), connection.id);
+    const result = await dispatch(storeConnection(connection, secretChanges));
+    const { active } = getState().session;
+    if (active?.connectionId === connection.id) {
+      const isSameDatabase = previous?.dbIndex === connection.dbIndex;
+      const dbIndex = isSameDatabase ? active.dbIndex : connection.dbIndex;
+      void dispatch(openSession(connection.id, dbIndex));
+    }
+    return result;
+  };
+}
+
+/** Returns the copy's name: `copyName`, with a number if that is in use. */
+export function duplicateConnection(
+  original: Connection,
+  copyName: string,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { services }) => {
+    const secrets = await readSecrets(original, services.secretStore);
+    const name = findUnusedName(
+      { group: original.group, name: copyName },
+      new Set(getState().connections.items.map(getNameKey)),
+    );
+    const copy = {
+      ...original,
+      // A secret that the original lacks stays missing, under a ref of the copy's own.
+      ...mapSecretRefs(original, createId),
+      id: createId(),
+      name,
+      createdAt: Date.now(),
+      lastUsedAt: undefined,
+    };
+    await dispatch(storeConnection(copy, secrets));
+    return name;
+  };
+}
+
+/** Removes the secrets first: without the connection, nothing would refer to them for a retry. */
+export function deleteConnection(
+  connectionId: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, documents }) => {
+    const refs = listSecretRefs(
+      selectConnection(getState(), connectionId) ?? {},
+    );
+    if (!(await removeSecrets(refs, services.secretStore))) {
+      throw new AppError(
+        'connections.secretNotRemoved',
+        `The secure store refused to remove a secret of connection ${connectionId}`,
+      );
+    }
+    dispatch(commitAction(connectionRemoved(connectionId)));
+    if (getState().session.active?.connectionId === connectionId) {
+      dispatch(closeSession());
+    }
+    removeConnectionDocuments(documents, connectionId);
+  };
+}
+
+/** Returns how many of the `imported` connections were added. */
+export function importConnections(imported: Connection[]): AppThunk<number> {
+  return (dispatch, getState) => {
+    const additions = planImport(imported, getState().connections.items)
+      .filter(({ action }) => action !== 'skip')
+      .map(({ connection }) => connection);
+    dispatch(commitAction(connectionsSaved(additions)));
+    return additions.length;
+  };
+}
