@@ -1,4 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { KeyBrowser } from '../lib/browser/KeyBrowser';
 import type { Session } from '../lib/connection/Session';
 import type { DocumentStore } from '../lib/storage/DocumentStore';
 import type { DeviceServices } from '../services/DeviceServices';
@@ -9,6 +10,7 @@ export interface StoreContext {
   services: DeviceServices;
   documents: DocumentStore;
   session?: Session;
+  keyBrowser?: KeyBrowser;
 }
 
 export type AppThunk<Result = void> = ThunkAction<

@@ -1,0 +1,211 @@
+import type { ByteString } from '../bytes/byteString';
+import type { Session } from '../connection/Session';
+import { Emitter } from '../Emitter';
+import { type ErrorInfo, toErrorInfo } from '../errors';
+import type { ScanCoverage } from '../scan/NodeCursor';
+import type { KeyList } from './KeyList';
+import { KeyListing, type ListingExtent } from './KeyListing';
+import type { KeyQuery } from './KeyQuery';
+import { KeySummaryCache } from './KeySummaryCache';
+import { PendingChanges } from './PendingChanges';
+
+/** The shortest interval between two states that only report progress. */
+const PROGRESS_INTERVAL_MS = 200;
+
+export type BrowserActivity =
+  'idle' | 'loading' | 'refreshing' | 'loadingMore' | 'searching';
+
+export interface BrowserState {
+  query: KeyQuery;
+  /** A new array whenever `list` has changed. */
+  names: readonly ByteString[];
+  list: KeyList;
+  activity: BrowserActivity;
+  extent: ListingExtent;
+  coverage: ScanCoverage;
+  /** Why the latest activity failed. The rows found before it remain. */
+  error?: ErrorInfo;
+  /** Incremented when a written key is inserted at the top. */
+  insertionCount: number;
+}
+
+/** The state of the Key Browser. It runs one activity at a time: a new one cancels the last. */
+export class KeyBrowser {
+  readonly stateChanges = new Emitter();
+  readonly summaries: KeySummaryCache;
+  state: BrowserState;
+
+  private listing: KeyListing;
+  private readonly pendingChanges = new PendingChanges();
+  private activityController?: AbortController;
+  private progressTimer?: ReturnType<typeof setTimeout>;
+  private publishedAt = 0;
+  private isActive = true;
+
+  constructor(
+    private readonly session: Session,
+    query: KeyQuery,
+    private readonly getPageSize: () => number,
+  ) {
+    this.summaries = new KeySummaryCache(session.main);
+    this.summaries.loaded.subscribe((loaded) =>
+      this.listing.removeUnlistable(loaded),
+    );
+    this.listing = this.createListing(query);
+    this.state = {
+      ...this.readListing(),
+      activity: 'loading',
+      insertionCount: 0,
+    };
+  }
+
+  /** Loads the first page and follows the session's changes. Returns the function that ends both. */
+  start(): () => void {
+    const stopKeyChanges = this.session.keyChanges.subscribe((change) => {
+      this.summaries.invalidate(
+        this.pendingChanges.record(change, this.listing),
+      );
+      this.publishProgress();
+      void this.applyPendingChanges();
+    });
+    const stopStateChanges = this.session.stateChanges.subscribe(
+      ({ status }) => {
+        if (status === 'connected') this.resumeAfterReconnect();
+        this.setActive(this.isActive);
+      },
+    );
+    void this.open(this.listing.query);
+    return () => {
+      stopKeyChanges();
+      stopStateChanges();
+      this.activityController?.abort();
+      clearTimeout(this.progressTimer);
+      this.progressTimer = undefined;
+    };
+  }
+
+  /** While inactive, changes are noted and their requests are deferred. */
+  setActive(isActive: boolean): void {
+    this.isActive = isActive;
+    this.summaries.setPaused(!this.canSendRequests);
+    void this.applyPendingChanges();
+  }
+
+  open(query: KeyQuery): Promise<void> {
+    this.summaries.clear();
+    this.pendingChanges.clear();
+    const listing = (this.listing = this.createListing(query));
+    return this.runActivity('loading', (signal) =>
+      listing.loadFirstPage(this.getPageSize(), signal),
+    );
+  }
+
+  /** Repeats a search of all keys if the rows came from one, and otherwise loads the first page. */
+  refresh(): Promise<void> {
+    if (!this.listing.hasSearchedAll) return this.reloadFirstPage();
+    this.summaries.clear();
+    this.listing = this.createListing(this.listing.query);
+    return this.searchAll();
+  }
+
+  async loadMore(): Promise<void> {
+    const { listing } = this;
+    if (this.state.activity !== 'idle' || !hasNextPage(listing.extent)) return;
+    await this.runActivity('loadingMore', (signal) =>
+      listing.loadPage(this.getPageSize(), signal),
+    );
+  }
+
+  searchAll(): Promise<void> {
+    const { listing } = this;
+    return this.runActivity('searching', (signal) => listing.searchAll(signal));
+  }
+
+  stopSearch(): void {
+    this.activityController?.abort();
+    this.publish({ activity: 'idle' });
+  }
+
+  private get canSendRequests(): boolean {
+    return this.isActive && this.session.state.status === 'connected';
+  }
+
+  /** The current rows stay until the new page is complete. */
+  private reloadFirstPage(): Promise<void> {
+    if (this.listing.list.size === 0) return this.open(this.listing.query);
+    this.pendingChanges.clear();
+    const listing = this.createListing(this.listing.query);
+    return this.runActivity('refreshing', async (signal) => {
+      await listing.loadFirstPage(this.getPageSize(), signal);
+      if (!signal.aborted) this.listing = listing;
+    });
+  }
+
+  /** A cursor does not survive a restart or a failover, so an unfinished page scan starts again. */
+  private resumeAfterReconnect(): void {
+    this.summaries.invalidate();
+    if (hasNextPage(this.listing.extent) || this.state.error) {
+      this.pendingChanges.needsReload = true;
+    }
+  }
+
+  private async applyPendingChanges(): Promise<void> {
+    const { listing, pendingChanges } = this;
+    if (!this.canSendRequests) return;
+    if (pendingChanges.needsReload) return this.reloadFirstPage();
+    if (this.state.activity === 'refreshing' || pendingChanges.isEmpty) return;
+    const hasInserted = await pendingChanges.apply(listing, this.session.main);
+    if (!hasInserted) return this.publishProgress();
+    this.publish({ insertionCount: this.state.insertionCount + 1 });
+  }
+
+  private async runActivity(
+    activity: BrowserActivity,
+    run: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    this.activityController?.abort();
+    const controller = (this.activityController = new AbortController());
+    this.publish({ activity, error: undefined });
+    const error = await run(controller.signal).then(
+      () => undefined,
+      toErrorInfo,
+    );
+    if (controller.signal.aborted) return;
+    // If one node has failed, this ends the requests to the others.
+    controller.abort();
+    this.publish({ activity: 'idle', error });
+    await this.applyPendingChanges();
+  }
+
+  private createListing(query: KeyQuery): KeyListing {
+    return new KeyListing(query, this.session, this.summaries, () =>
+      this.publishProgress(),
+    );
+  }
+
+  private readListing() {
+    const { query, list, extent, coverage } = this.listing;
+    return { query, list, names: list.getNames(), extent, coverage };
+  }
+
+  /** The first rows appear at once; later progress is throttled. */
+  private publishProgress(): void {
+    const hasFirstRows =
+      this.state.names.length === 0 && this.listing.list.size > 0;
+    const delayMs = this.publishedAt + PROGRESS_INTERVAL_MS - Date.now();
+    if (hasFirstRows || delayMs <= 0) this.publish();
+    else this.progressTimer ??= setTimeout(() => this.publish(), delayMs);
+  }
+
+  private publish(changes?: Partial<BrowserState>): void {
+    clearTimeout(this.progressTimer);
+    this.progressTimer = undefined;
+    this.publishedAt = Date.now();
+    this.state = { ...this.state, ...this.readListing(), ...changes };
+    this.stateChanges.emit();
+  }
+}
+
+export function hasNextPage(extent: ListingExtent): boolean {
+  return extent === 'fullPage' || extent === 'sparsePage';
+}
