@@ -4,11 +4,7 @@ import { type CheckAndSet, runCheckAndSet } from '../lib/keys/checkAndSet';
 import type { RespValue } from '../lib/resp/reply';
 import { useSession } from './useSession';
 import { useUncheckedFallback } from './useUncheckedFallback';
-import { useWriteGuard } from './useWriteGuard';
-
-export type EditConfirmation = Parameters<
-  ReturnType<typeof useWriteGuard>['confirmWrite']
->[0];
+import { useWriteGuard, type WriteRequest } from './useWriteGuard';
 
 export type EditOutcome =
   | { status: 'saved'; replies: RespValue[] }
@@ -32,7 +28,7 @@ export function useKeyEdit() {
    */
   const runEdit = async (
     edit: CheckAndSet,
-    confirmation: EditConfirmation | null,
+    confirmation: WriteRequest | null,
   ): Promise<EditOutcome> => {
     if (isRunning.current) return CANCELLED;
     isRunning.current = true;

@@ -1,12 +1,21 @@
-import { useTranslation } from 'react-i18next';
-import { SessionHeader } from '../../components/SessionHeader';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { KeyDetailPane } from '../../components/keyDetail/KeyDetailPane';
 import { Screen } from '../../components/ui';
+import type { ScreenProps } from '../../navigators/routes';
 
-export function KeyDetailScreen() {
-  const { t } = useTranslation('shell');
+export function KeyDetailScreen({ route }: ScreenProps<'KeyDetail'>) {
+  const navigation = useNavigation();
+  const [keyName, setKeyName] = useState(route.params.keyName);
   return (
     <Screen>
-      <SessionHeader title={t('routes.KeyDetail')} leading="back" />
+      <KeyDetailPane
+        keyName={keyName}
+        keyType={route.params.keyType}
+        isSplitView={false}
+        onClose={() => navigation.goBack()}
+        onKeyNameChange={setKeyName}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,121 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCopy } from '../../hooks/useCopy';
+import { useDeleteKeys } from '../../hooks/useDeleteKeys';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { toDisplayText } from '../../lib/bytes/escapedText';
+import type { KeyMetadata } from '../../lib/keys/keySnapshot';
+import { spacing } from '../../theme';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  KeyName,
+  TypeBadge,
+  useSheet,
+} from '../ui';
+import { useKeyTtlEdit } from './hooks/useKeyTtlEdit';
+import type { KeyStat } from './KeyBody';
+import { KeyNameSheet } from './KeyNameSheet';
+import { KeyStats } from './KeyStats';
+
+interface KeyCardProps {
+  keyName: ByteString;
+  type?: string;
+  /** Undefined while the key loads, and if it is gone. */
+  metadata?: KeyMetadata;
+  stat?: KeyStat;
+  onDeleted: () => void;
+}
+
+/** The name, figures and actions that every key type has. */
+export function KeyCard({
+  keyName,
+  type,
+  metadata,
+  stat,
+  onDeleted,
+}: KeyCardProps) {
+  const { t } = useTranslation(['keyDetail', 'common']);
+  const copy = useCopy();
+  const showSheet = useSheet();
+  const editTtl = useKeyTtlEdit(keyName, metadata?.expiresAt);
+  const deleteKeys = useDeleteKeys();
+  const isDisabled = !useWriteGuard().canWrite || metadata === undefined;
+
+  const deletion = useAsyncAction(async () => {
+    if (await deleteKeys([keyName])) onDeleted();
+  });
+  const showRenameSheet = () =>
+    showSheet<void>((close) => (
+      <KeyNameSheet kind="rename" keyName={keyName} onClose={() => close()} />
+    ));
+
+  return (
+    <Card>
+      <View style={styles.nameRow}>
+        {type !== undefined && <TypeBadge type={type} />}
+        <KeyName
+          name={keyName}
+          numberOfLines={4}
+          isProminent
+          style={styles.name}
+        />
+        <IconButton
+          icon={Copy}
+          label={t('actions.copyName')}
+          size={18}
+          color="secondaryText"
+          onPress={() => copy(toDisplayText(keyName))}
+        />
+      </View>
+      <KeyStats metadata={metadata} stat={stat} />
+      <ButtonRow>
+        <Button
+          label={t('actions.rename')}
+          icon={Pencil}
+          variant="secondary"
+          size="small"
+          isDisabled={isDisabled}
+          onPress={showRenameSheet}
+        />
+        <Button
+          label={t('actions.ttl')}
+          icon={Timer}
+          variant="secondary"
+          size="small"
+          isDisabled={isDisabled}
+          onPress={editTtl}
+        />
+        <Button
+          label={t('common:delete')}
+          icon={Trash}
+          variant="dangerSecondary"
+          size="small"
+          isDisabled={isDisabled}
+          isLoading={deletion.isPending}
+          onPress={deletion.run}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    // The copy button's touch target reaches into the card's padding.
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  name: { flex: 1, marginVertical: spacing.sm },
+});

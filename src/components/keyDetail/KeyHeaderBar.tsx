@@ -1,0 +1,117 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TimerReset from 'lucide-react-native/icons/timer-reset';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { selectIsConnected } from '../../store/selectors';
+import { SessionHeader } from '../SessionHeader';
+import { Header, IconButton, useMenu, useSheet } from '../ui';
+import { KeyNameSheet } from './KeyNameSheet';
+
+/** In seconds; 0 stands for off. */
+const REFRESH_INTERVALS = [0, 2, 5, 15, 60];
+
+interface KeyHeaderBarProps {
+  keyName: ByteString;
+  isSplitView: boolean;
+  isKeyPresent: boolean;
+  refreshIntervalSeconds: number | null;
+  onRefreshIntervalChange: (seconds: number | null) => void;
+  onRefresh: () => Promise<void>;
+  onBack?: () => void;
+}
+
+export function KeyHeaderBar({
+  keyName,
+  isSplitView,
+  isKeyPresent,
+  refreshIntervalSeconds,
+  onRefreshIntervalChange,
+  onRefresh,
+  onBack,
+}: KeyHeaderBarProps) {
+  const { t } = useTranslation(['keyDetail', 'common']);
+  const showMenu = useMenu();
+  const showSheet = useSheet();
+  const { canWrite } = useWriteGuard();
+  const isConnected = useAppSelector(selectIsConnected);
+  const selectedInterval = refreshIntervalSeconds ?? 0;
+
+  const formatInterval = (count: number) =>
+    count === 0 ? t('autoRefresh.off') : t('autoRefresh.every', { count });
+
+  const chooseInterval = async () => {
+    const seconds = await showMenu({
+      title: t('autoRefresh.title'),
+      options: REFRESH_INTERVALS.map((value) => ({
+        value,
+        label: formatInterval(value),
+      })),
+      selectedValue: selectedInterval,
+    });
+    if (seconds !== undefined) onRefreshIntervalChange(seconds || null);
+  };
+
+  const showActions = async () => {
+    const action = await showMenu({
+      options: [
+        {
+          value: 'duplicate',
+          label: t('duplicate.title'),
+          icon: CopyPlus,
+          isDisabled: !canWrite || !isKeyPresent,
+        },
+        {
+          value: 'autoRefresh',
+          label: t('autoRefresh.title'),
+          icon: TimerReset,
+          detail: formatInterval(selectedInterval),
+        },
+      ],
+    });
+    if (action === 'autoRefresh') await chooseInterval();
+    if (action !== 'duplicate') return;
+    await showSheet<void>((close) => (
+      <KeyNameSheet
+        kind="duplicate"
+        keyName={keyName}
+        onClose={() => close()}
+      />
+    ));
+  };
+
+  const actions = (
+    <>
+      <IconButton
+        icon={RefreshCw}
+        label={t('common:refresh')}
+        color={refreshIntervalSeconds === null ? undefined : 'accentText'}
+        isDisabled={!isConnected}
+        onPress={onRefresh}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more')}
+        onPress={showActions}
+      />
+    </>
+  );
+
+  const backButton = onBack && (
+    <IconButton icon={ChevronLeft} label={t('common:back')} onPress={onBack} />
+  );
+
+  return isSplitView ? (
+    <Header title={t('title')} leading="none" actions={actions} />
+  ) : (
+    <SessionHeader
+      title={t('title')}
+      leading={backButton ?? 'back'}
+      actions={actions}
+    />
+  );
+}

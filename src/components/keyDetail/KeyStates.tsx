@@ -1,0 +1,69 @@
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { toPreviewText } from '../../lib/bytes/escapedText';
+import type { ErrorInfo } from '../../lib/errors';
+import { Button, EmptyState, ErrorState, markCode } from '../ui';
+
+interface MissingKeyStateProps {
+  keyName: ByteString;
+  onRetry: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function MissingKeyState({
+  keyName,
+  onRetry,
+  onClose,
+}: MissingKeyStateProps) {
+  const { t } = useTranslation(['keyDetail', 'common']);
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('missing.title')}
+      message={t('missing.message', { name: markCode(toPreviewText(keyName)) })}
+    >
+      <Button label={t('common:close')} onPress={onClose} />
+      <Button
+        label={t('missing.retry')}
+        variant="secondary"
+        onPress={onRetry}
+      />
+    </EmptyState>
+  );
+}
+
+interface KeyErrorStateProps {
+  error: ErrorInfo;
+  /** The key's metadata loaded and is shown above. */
+  isInline?: boolean;
+  onRetry: () => Promise<void>;
+}
+
+export function KeyErrorState({ error, ...props }: KeyErrorStateProps) {
+  const { t } = useTranslation('keyDetail');
+  const isDenied =
+    error.code === 'connection.denied' ||
+    error.code === 'connection.unsupported';
+  return (
+    <ErrorState
+      error={error}
+      isDenied={isDenied}
+      title={t(props.isInline ? 'loadFailed.value' : 'loadFailed.key')}
+      {...props}
+    />
+  );
+}
+
+export function ModuleTypeState({ type }: { type: string }) {
+  const { t } = useTranslation('keyDetail');
+  return (
+    <EmptyState
+      icon={Puzzle}
+      title={t('moduleType.title')}
+      message={t('moduleType.message', { type: markCode(type) })}
+      isInline
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import { useEffect, useMemo, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { MISSING_TYPE } from '../../lib/keys/keyType';
+import { spacing, useTheme } from '../../theme';
+import { ScreenScrollView, SkeletonRows } from '../ui';
+import { useKeySnapshot } from './hooks/useKeySnapshot';
+import { useScheduledRefresh } from './hooks/useScheduledRefresh';
+import type { KeyBody } from './KeyBody';
+import { KeyCard } from './KeyCard';
+import { KeyHeaderBar } from './KeyHeaderBar';
+import { KeyNotices } from './KeyNotices';
+import { KeyErrorState, MissingKeyState, ModuleTypeState } from './KeyStates';
+
+export interface KeyViewProps {
+  keyName: ByteString;
+  /** Undefined until the server has reported it. */
+  type?: string;
+  previousType?: string;
+  isSplitView: boolean;
+  refreshIntervalSeconds: number | null;
+  onRefreshIntervalChange: (seconds: number | null) => void;
+  onTypeChange: (type: string) => void;
+  onBack?: () => void;
+  onClose: () => void;
+}
+
+/** Loads and shows a key of one type. Without `body`, it shows only the metadata. */
+export function KeyView<Value>({
+  keyName,
+  type,
+  previousType,
+  body,
+  onTypeChange,
+  onClose,
+  ...headerBarProps
+}: KeyViewProps & { body?: KeyBody<Value> }) {
+  const { colors } = useTheme();
+  const { refreshIntervalSeconds } = headerBarProps;
+  const [isEditing, setIsEditing] = useState(false);
+  const { snapshot, lastValue, error, isPending, reload } = useKeySnapshot(
+    keyName,
+    type,
+    body?.reader,
+  );
+  const pullToRefresh = useAsyncAction(reload);
+  useScheduledRefresh({
+    reload,
+    intervalSeconds: refreshIntervalSeconds,
+    expiresAt: error ? null : snapshot?.expiresAt,
+    isPaused: isEditing || isPending,
+  });
+
+  const value = isEditing ? lastValue : snapshot?.value;
+  const stat = useMemo(
+    () => (value === undefined ? undefined : body?.getStat?.(value)),
+    [body, value],
+  );
+  const currentType = snapshot?.type;
+  const isMissing = currentType === MISSING_TYPE;
+  const metadata = currentType === type ? snapshot : undefined;
+
+  useEffect(() => {
+    if (currentType === undefined || isMissing || isEditing) return;
+    if (currentType !== type) onTypeChange(currentType);
+  }, [currentType, type, isMissing, isEditing, onTypeChange]);
+
+  const header = (
+    <View style={styles.header}>
+      <KeyCard
+        keyName={keyName}
+        type={type}
+        metadata={metadata}
+        stat={stat}
+        onDeleted={onClose}
+      />
+      <KeyNotices
+        displayedType={type}
+        currentType={currentType}
+        previousType={previousType}
+        refreshError={error ?? (isEditing ? snapshot?.valueError : undefined)}
+        refreshIntervalSeconds={refreshIntervalSeconds}
+        isEditing={isEditing}
+        onRetry={reload}
+      />
+    </View>
+  );
+  const refreshControl = (
+    <RefreshControl
+      refreshing={pullToRefresh.isPending}
+      tintColor={colors.secondaryText}
+      onRefresh={() => void pullToRefresh.run()}
+    />
+  );
+
+  const renderPlaceholder = () => {
+    if (!metadata) return <SkeletonRows rowCount={6} />;
+    if (!metadata.valueError) return <ModuleTypeState type={metadata.type} />;
+    return (
+      <KeyErrorState error={metadata.valueError} isInline onRetry={reload} />
+    );
+  };
+
+  const renderContent = () => {
+    if (body && value !== undefined) {
+      return (
+        <body.Component
+          keyName={keyName}
+          value={value}
+          header={header}
+          refreshControl={refreshControl}
+          onEditingChange={setIsEditing}
+          reload={reload}
+        />
+      );
+    }
+    if (error && !metadata) {
+      return <KeyErrorState error={error} onRetry={reload} />;
+    }
+    if (isMissing) {
+      return (
+        <MissingKeyState keyName={keyName} onRetry={reload} onClose={onClose} />
+      );
+    }
+    return (
+      <ScreenScrollView refreshControl={refreshControl}>
+        {header}
+        {renderPlaceholder()}
+      </ScreenScrollView>
+    );
+  };
+
+  return (
+    <View style={styles.pane}>
+      <KeyHeaderBar
+        {...headerBarProps}
+        keyName={keyName}
+        isKeyPresent={metadata !== undefined}
+        onRefresh={reload}
+      />
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  header: { gap: spacing.md },
+});

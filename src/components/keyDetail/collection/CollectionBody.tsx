@@ -1,0 +1,160 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
+import type {
+  CollectionElement,
+  ElementPage,
+} from '../../../lib/values/Collection';
+import { spacing } from '../../../theme';
+import {
+  ErrorNotice,
+  GroupedRow,
+  Notice,
+  SkeletonRows,
+  useListContentStyle,
+  useSheet,
+} from '../../ui';
+import type { KeyBodyProps } from '../KeyBody';
+import { CollectionToolbar } from './CollectionToolbar';
+import type { CollectionView } from './CollectionView';
+import { ElementRow } from './ElementRow';
+import { ElementSheet } from './ElementSheet';
+import { ListingFooter } from './ListingFooter';
+import { useElementExpiries } from './useElementExpiries';
+import { useElementListing } from './useElementListing';
+import { useElementQuery } from './useElementQuery';
+
+interface CollectionBodyProps<
+  Element extends CollectionElement,
+> extends KeyBodyProps<ElementPage<Element>> {
+  view: CollectionView<Element>;
+}
+
+/** The body of a hash, list, set, sorted set or stream. */
+export function CollectionBody<Element extends CollectionElement>({
+  view,
+  keyName,
+  value: firstPage,
+  header,
+  refreshControl,
+  onEditingChange,
+}: CollectionBodyProps<Element>) {
+  const { t } = useTranslation('collections');
+  const session = useSession();
+  const showSheet = useSheet();
+  const contentStyle = useListContentStyle();
+  const hasFieldTtl = useAppSelector(
+    (state) => state.session.profile?.hasHashFieldTtl === true,
+  );
+  const { collection } = view;
+  const source = useMemo(
+    () => ({ executor: session.main, key: keyName, collection }),
+    [session, keyName, collection],
+  );
+  const { query, filterText, setFilterText, toggleOrder } = useElementQuery();
+  const { listing, isPending, error, reload, loadMore, restart } =
+    useElementListing(source, firstPage, query);
+  const elements = useMemo(
+    () => listing?.elements.slice(0, listing.visibleCount) ?? [],
+    [listing],
+  );
+  const { expiresAtById, error: expiryError } = useElementExpiries(
+    source,
+    elements,
+    hasFieldTtl && firstPage.mayHaveExpiries === true,
+  );
+
+  const openElement = async (element?: Element) => {
+    onEditingChange(true);
+    await showSheet<void>((close) => (
+      <ElementSheet
+        view={view}
+        keyName={keyName}
+        element={element}
+        expiresAt={element && expiresAtById?.get(element.id)}
+        hasFieldTtl={hasFieldTtl}
+        onClose={() => close()}
+      />
+    ));
+    onEditingChange(false);
+  };
+
+  const listHeader = (
+    <View style={styles.header}>
+      {header}
+      <CollectionToolbar
+        type={collection.type}
+        filterText={filterText}
+        onFilterTextChange={setFilterText}
+        isReversed={query.isReversed}
+        onToggleOrder={view.isReversible ? toggleOrder : undefined}
+        onAdd={() => openElement()}
+      />
+      {expiryError && (
+        <ErrorNotice title={t('expiriesFailed')} error={expiryError} />
+      )}
+      {listing?.startCursor !== undefined && (
+        <Notice
+          message={t('earlierUnloaded')}
+          action={{ label: t('backToStart'), onPress: restart }}
+        />
+      )}
+    </View>
+  );
+
+  const listFooter = (
+    <>
+      {error && (
+        <ErrorNotice error={error} onRetry={reload} style={styles.error} />
+      )}
+      {!listing && !error && <SkeletonRows rowCount={4} />}
+      {listing && (
+        <ListingFooter
+          type={collection.type}
+          listing={listing}
+          totalCount={firstPage.totalCount}
+          isPending={isPending}
+          onLoadMore={loadMore}
+          onClearFilter={() => setFilterText('')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FlashList
+      // Elements that replace the earlier ones start at the top.
+      key={listing?.startCursor}
+      data={elements}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GroupedRow
+          isFirst={index === 0}
+          isLast={index === elements.length - 1}
+        >
+          <ElementRow
+            {...view.summarize(item)}
+            type={collection.type}
+            expiresAt={expiresAtById?.get(item.id)}
+            onPress={() => openElement(item)}
+          />
+        </GroupedRow>
+      )}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={listFooter}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  error: { marginTop: spacing.md },
+});

@@ -1,0 +1,67 @@
+import ArrowDownNarrowWide from 'lucide-react-native/icons/arrow-down-narrow-wide';
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import type { CollectionType } from '../../../lib/values/Collection';
+import { spacing, useLayout } from '../../../theme';
+import { Button, IconButton, SearchField } from '../../ui';
+
+const MIN_FILTER_WIDTH = 140;
+
+interface CollectionToolbarProps {
+  type: CollectionType;
+  filterText: string;
+  onFilterTextChange: (text: string) => void;
+  isReversed: boolean;
+  /** Undefined if the type has one order only. */
+  onToggleOrder?: () => void;
+  onAdd: () => Promise<void>;
+}
+
+export function CollectionToolbar({
+  type,
+  filterText,
+  onFilterTextChange,
+  isReversed,
+  onToggleOrder,
+  onAdd,
+}: CollectionToolbarProps) {
+  const { t } = useTranslation(['collections', 'common']);
+  const { canWrite } = useWriteGuard();
+  const { fontScale } = useLayout();
+  return (
+    <View style={styles.toolbar}>
+      <SearchField
+        label={t(`${type}.filter`)}
+        value={filterText}
+        onChangeText={onFilterTextChange}
+        containerStyle={[
+          styles.filter,
+          { minWidth: MIN_FILTER_WIDTH * fontScale },
+        ]}
+      />
+      {onToggleOrder && (
+        <IconButton
+          icon={isReversed ? ArrowDownWideNarrow : ArrowDownNarrowWide}
+          label={t(isReversed ? 'order.lowestFirst' : 'order.highestFirst')}
+          variant="secondary"
+          onPress={onToggleOrder}
+        />
+      )}
+      <Button
+        label={t('common:add')}
+        icon={Plus}
+        size="small"
+        isDisabled={!canWrite}
+        onPress={onAdd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  filter: { flex: 1 },
+});

@@ -1,0 +1,140 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCopy } from '../../../hooks/useCopy';
+import { useShare } from '../../../hooks/useShare';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { toDisplayText, toPreviewText } from '../../../lib/bytes/escapedText';
+import type { ErrorCode } from '../../../lib/errors';
+import type { CollectionElement } from '../../../lib/values/Collection';
+import { type ColorName, createStyles, radius, spacing } from '../../../theme';
+import {
+  ErrorNotice,
+  Icon,
+  type IconComponent,
+  Notice,
+  Text,
+  Touchable,
+} from '../../ui';
+import type { ElementContext } from './CollectionView';
+import { useElementRemoval } from './useElementRemoval';
+
+const CONFLICT_CODES: ErrorCode[] = [
+  'collections.elementChanged',
+  'collections.elementMissing',
+  'collections.elementMoved',
+  'collections.listChanged',
+];
+
+interface ActionTileProps {
+  icon: IconComponent;
+  label: string;
+  color?: ColorName;
+  isDisabled?: boolean;
+  onPress: () => void | Promise<void>;
+}
+
+function ActionTile({
+  icon,
+  label,
+  color = 'text',
+  ...props
+}: ActionTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      feedback="opacity"
+      style={styles.tile}
+      {...props}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="caption" weight="medium" color={color} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ElementActionsProps<
+  Element extends CollectionElement,
+> extends ElementContext<Element> {
+  element: Element;
+  onView: (bytes: ByteString) => Promise<void>;
+  onRemoved: () => void;
+}
+
+/** What can be done with a stored element besides editing it. */
+export function ElementActions<Element extends CollectionElement>({
+  element,
+  onView,
+  onRemoved,
+  ...context
+}: ElementActionsProps<Element>) {
+  const { t } = useTranslation(['collections', 'common']);
+  const styles = useStyles();
+  const copy = useCopy();
+  const share = useShare();
+  const { canWrite } = useWriteGuard();
+  const { removeElement, isPending, error } = useElementRemoval(context);
+  const getContent = () => context.view.getContent(element);
+  const getText = () => toDisplayText(getContent(), { isMultiline: true });
+
+  return (
+    <>
+      <View style={styles.tiles}>
+        <ActionTile
+          icon={Maximize}
+          label={t('actions.view')}
+          onPress={() => onView(getContent())}
+        />
+        <ActionTile
+          icon={Copy}
+          label={t('common:copy')}
+          onPress={() => copy(getText())}
+        />
+        <ActionTile
+          icon={Share}
+          label={t('common:share')}
+          onPress={() =>
+            share({ title: toPreviewText(context.keyName), text: getText() })
+          }
+        />
+        <ActionTile
+          icon={Trash}
+          label={t('common:delete')}
+          color="dangerText"
+          isDisabled={!canWrite || isPending}
+          onPress={async () => {
+            if (await removeElement(element)) onRemoved();
+          }}
+        />
+      </View>
+      {error &&
+        (CONFLICT_CODES.includes(error.code) ? (
+          <Notice tone="danger" message={t('removeConflict')} />
+        ) : (
+          <ErrorNotice error={error} />
+        ))}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 60,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.controlSurface,
+  },
+}));

@@ -1,0 +1,121 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useConfirmDiscard,
+  useUnsavedChanges,
+} from '../../../hooks/useUnsavedChanges';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { describeError } from '../../../lib/describeError';
+import { getRemainingSeconds } from '../../../lib/keys/ttl';
+import type { CollectionElement } from '../../../lib/values/Collection';
+import { EMPTY_DRAFT } from '../../../lib/values/elementEdits';
+import { Button, Notice, SheetLayout } from '../../ui';
+import type { ElementContext } from './CollectionView';
+import { ElementActions } from './ElementActions';
+import { isSameDraft, parseFormValues, toFormValues } from './elementForm';
+import { ElementInputs } from './ElementInputs';
+import { useElementSave } from './useElementSave';
+
+export interface ElementEditorProps<
+  Element extends CollectionElement,
+> extends ElementContext<Element> {
+  /** Undefined to add an element. */
+  element?: Element;
+  expiresAt?: number;
+  hasFieldTtl: boolean;
+  onView: (bytes: ByteString) => Promise<void>;
+  onClose: () => void;
+}
+
+export function ElementEditor<Element extends CollectionElement>({
+  element,
+  expiresAt,
+  hasFieldTtl,
+  onView,
+  onClose,
+  ...context
+}: ElementEditorProps<Element>) {
+  const { t } = useTranslation(['collections', 'common']);
+  const { view } = context;
+  const { type } = view.collection;
+  const { canWrite } = useWriteGuard();
+  const confirmDiscard = useConfirmDiscard();
+  const { target, save, detachDraft, isPending, error } = useElementSave(
+    context,
+    element,
+  );
+
+  const [initial] = useState(() => {
+    const draft = { ...EMPTY_DRAFT, ...(element && view.toDraft(element)) };
+    const ttlSeconds = expiresAt && getRemainingSeconds(expiresAt, Date.now());
+    return { draft, values: toFormValues(draft, ttlSeconds) };
+  });
+  const [values, setValues] = useState(initial.values);
+  const draft = useMemo(
+    () => parseFormValues(view.inputs, values, initial.values),
+    [view, values, initial],
+  );
+  const isDirty = draft
+    ? !isSameDraft(draft, initial.draft)
+    : values !== initial.values;
+  useUnsavedChanges(isDirty);
+
+  const inputs = view.inputs.filter((name) => {
+    if (name === 'ttl') return hasFieldTtl;
+    return name !== 'listEnd' || target === undefined;
+  });
+
+  return (
+    <SheetLayout
+      title={
+        target
+          ? t(`${type}.editTitle`, { id: target.id })
+          : t(`${type}.addTitle`)
+      }
+      buttons={
+        <>
+          <Button
+            label={t(isDirty || !target ? 'common:cancel' : 'common:close')}
+            variant="secondary"
+            onPress={async () => {
+              if (await confirmDiscard()) onClose();
+            }}
+          />
+          <Button
+            label={t('common:save')}
+            isDisabled={!canWrite || !draft || (!!target && !isDirty)}
+            isLoading={isPending}
+            onPress={async () => {
+              if (draft && (await save(draft))) onClose();
+            }}
+          />
+        </>
+      }
+    >
+      {target && (
+        <ElementActions
+          {...context}
+          element={target}
+          onView={onView}
+          onRemoved={onClose}
+        />
+      )}
+      <ElementInputs
+        type={type}
+        inputs={inputs}
+        values={values}
+        onChange={(changes) =>
+          setValues((current) => ({ ...current, ...changes }))
+        }
+      />
+      {error && (
+        <Notice
+          tone="danger"
+          {...describeError(error)}
+          action={detachDraft && { label: t('addAsNew'), onPress: detachDraft }}
+        />
+      )}
+    </SheetLayout>
+  );
+}

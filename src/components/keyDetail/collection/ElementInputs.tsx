@@ -1,0 +1,106 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { describeError } from '../../../lib/describeError';
+import type { CollectionType } from '../../../lib/values/Collection';
+import { parseScore } from '../../../lib/values/sortedSetScore';
+import { Button, SegmentedControl, TextField } from '../../ui';
+import { BytesField } from '../../value/BytesField';
+import { TtlField, validateTtl } from '../TtlField';
+import type { ElementInputName } from './CollectionView';
+import type { ElementFormValues } from './elementForm';
+import { PairInputs } from './PairInputs';
+
+function validateScore(text: string): string | undefined {
+  try {
+    parseScore(text);
+    return undefined;
+  } catch (error) {
+    return describeError(error).message;
+  }
+}
+
+interface ElementInputsProps {
+  type: CollectionType;
+  inputs: readonly ElementInputName[];
+  values: ElementFormValues;
+  onChange: (changes: Partial<ElementFormValues>) => void;
+}
+
+export function ElementInputs({
+  type,
+  inputs,
+  values,
+  onChange,
+}: ElementInputsProps) {
+  const { t } = useTranslation('collections');
+  const [isTtlExpanded, setIsTtlExpanded] = useState(values.ttl !== '');
+  const isMember = type === 'set' || type === 'zset';
+
+  return (
+    <>
+      {inputs.includes('field') && (
+        <BytesField
+          label={t('inputs.field')}
+          value={values.field}
+          onChange={(field) => onChange({ field })}
+        />
+      )}
+      {inputs.includes('value') && (
+        <BytesField
+          label={t(isMember ? 'inputs.member' : 'inputs.value')}
+          value={values.value}
+          onChange={(value) => onChange({ value })}
+          multiline
+        />
+      )}
+      {inputs.includes('score') && (
+        <TextField
+          label={t('inputs.score')}
+          value={values.score}
+          onChangeText={(score) => onChange({ score })}
+          error={values.score === '' ? undefined : validateScore(values.score)}
+          hint={t('inputs.scoreHint')}
+          keyboardType="numbers-and-punctuation"
+          isData
+        />
+      )}
+      {inputs.includes('listEnd') && (
+        <SegmentedControl
+          options={[
+            { value: 'left', label: t('inputs.pushLeft') },
+            { value: 'right', label: t('inputs.pushRight') },
+          ]}
+          value={values.listEnd}
+          onChange={(listEnd) => onChange({ listEnd })}
+        />
+      )}
+      {inputs.includes('pairs') && (
+        <PairInputs
+          pairs={values.pairs}
+          onChange={(pairs) => onChange({ pairs })}
+        />
+      )}
+      {inputs.includes('ttl') && isTtlExpanded && (
+        <TtlField
+          label={t('inputs.ttl')}
+          value={values.ttl}
+          onChangeText={(ttl) => onChange({ ttl })}
+          error={validateTtl(values.ttl)}
+        />
+      )}
+      {inputs.includes('ttl') && !isTtlExpanded && (
+        <Button
+          label={t('inputs.addTtl')}
+          icon={Timer}
+          variant="link"
+          style={styles.link}
+          onPress={() => setIsTtlExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

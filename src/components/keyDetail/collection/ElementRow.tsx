@@ -1,0 +1,112 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../../hooks/useNow';
+import { formatDuration } from '../../../lib/format';
+import { getRemainingSeconds } from '../../../lib/keys/ttl';
+import type { CollectionType } from '../../../lib/values/Collection';
+import { spacing } from '../../../theme';
+import { Icon, ListRow, Text } from '../../ui';
+import type { ElementSummary } from './CollectionView';
+
+function Countdown({ expiresAt }: { expiresAt: number }) {
+  const { t } = useTranslation('collections');
+  const seconds = getRemainingSeconds(expiresAt, useNow());
+  return (
+    <View style={styles.countdown}>
+      <Icon icon={Timer} size={12} color="secondaryText" />
+      <Text variant="caption" color="secondaryText">
+        {seconds === 0 ? t('row.expired') : formatDuration(seconds)}
+      </Text>
+    </View>
+  );
+}
+
+interface ElementRowProps extends ElementSummary {
+  type: CollectionType;
+  expiresAt?: number;
+  onPress: () => void | Promise<void>;
+}
+
+export function ElementRow({
+  type,
+  label,
+  index,
+  text,
+  detail,
+  expiresAt,
+  onPress,
+}: ElementRowProps) {
+  const { t } = useTranslation('collections');
+  const displayedText = text || t('row.empty');
+  const displayedLabel = label === '' ? t('row.empty') : label;
+  const hasLabel = label !== undefined;
+
+  const labelLine = hasLabel && (
+    <View style={styles.labelLine}>
+      <Text
+        variant="dataSmall"
+        color={type}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {displayedLabel}
+      </Text>
+      {expiresAt !== undefined && <Countdown expiresAt={expiresAt} />}
+      {detail !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <ListRow
+      aria-label={[index, displayedLabel, displayedText, detail]
+        .filter((part) => part !== undefined)
+        .join(', ')}
+      leading={
+        index !== undefined && (
+          <Text variant="dataSmall" color={type} style={styles.index}>
+            {index}
+          </Text>
+        )
+      }
+      title={labelLine}
+      subtitle={
+        <Text
+          variant="data"
+          color={text === '' ? 'secondaryText' : 'text'}
+          numberOfLines={1}
+        >
+          {displayedText}
+        </Text>
+      }
+      trailing={
+        !hasLabel &&
+        detail !== undefined && (
+          <Text variant="data" color={type} align="right" style={styles.score}>
+            {detail}
+          </Text>
+        )
+      }
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  index: { minWidth: 18 },
+  score: { maxWidth: '55%' },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,43 @@
+import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import type { CollectionElement } from '../../../lib/values/Collection';
+import { countElementBytes } from '../../../lib/values/elementListing';
+import { MAX_EDITABLE_BYTE_COUNT } from '../../../lib/values/stringLimits';
+import { useValueViewer } from '../../value/useValueViewer';
+import { ElementDetails } from './ElementDetails';
+import { ElementEditor, type ElementEditorProps } from './ElementEditor';
+
+/** Opens an element for editing, or for reading if it cannot be edited. */
+export function ElementSheet<Element extends CollectionElement>({
+  expiresAt,
+  hasFieldTtl,
+  ...props
+}: Omit<ElementEditorProps<Element>, 'onView'>) {
+  const { view, keyName, element, onClose } = props;
+  const viewValue = useValueViewer();
+  const confirmDiscard = useConfirmDiscard();
+
+  const openViewer = async (bytes: ByteString) => {
+    if (!(await confirmDiscard())) return;
+    onClose();
+    const label = element && view.summarize(element).label;
+    viewValue({ title: label ?? toPreviewText(keyName), bytes });
+  };
+
+  const isReadOnly =
+    element !== undefined &&
+    (!view.collection.planUpdate ||
+      countElementBytes(view.collection, [element]) > MAX_EDITABLE_BYTE_COUNT);
+
+  return isReadOnly ? (
+    <ElementDetails {...props} element={element} onView={openViewer} />
+  ) : (
+    <ElementEditor
+      {...props}
+      expiresAt={expiresAt}
+      hasFieldTtl={hasFieldTtl}
+      onView={openViewer}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { formatSize } from '../../../lib/format';
+import type { CollectionType } from '../../../lib/values/Collection';
+import {
+  type ElementListing,
+  hasMoreElements,
+  isListingFull,
+  MAX_LISTING_BYTE_COUNT,
+} from '../../../lib/values/elementListing';
+import { selectIsConnected } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { Button, EmptyState, Text } from '../../ui';
+
+interface ListingFooterProps {
+  type: CollectionType;
+  listing: ElementListing<unknown>;
+  totalCount: number;
+  isPending: boolean;
+  onLoadMore: () => Promise<void> | undefined;
+  onClearFilter: () => void;
+}
+
+/** Says how much of the key is listed, and loads more of it. */
+export function ListingFooter({
+  type,
+  listing,
+  totalCount,
+  isPending,
+  onLoadMore,
+  onClearFilter,
+}: ListingFooterProps) {
+  const { t } = useTranslation(['collections', 'common']);
+  const isConnected = useAppSelector(selectIsConnected);
+  const count = Math.min(listing.elements.length, listing.visibleCount);
+  const isFiltered = listing.query.filter !== '';
+  const hasMore = hasMoreElements(listing);
+  const isComplete = !hasMore && listing.startCursor === undefined;
+
+  if (isComplete && count === 0) {
+    return isFiltered ? (
+      <EmptyState
+        icon={SearchX}
+        title={t('footer.noMatchesTitle')}
+        message={t('footer.noMatchesMessage')}
+        isInline
+      >
+        <Button
+          label={t('footer.clearFilter')}
+          variant="secondary"
+          onPress={onClearFilter}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon={Inbox}
+        title={t('footer.emptyTitle')}
+        message={t('footer.emptyMessage')}
+        isInline
+      />
+    );
+  }
+  if (isComplete && !isFiltered) return null;
+
+  const isFull = hasMore && isListingFull(listing);
+  const getStatus = () => {
+    if (!isFiltered) return t(`${type}.progress`, { count, totalCount });
+    return t(hasMore ? 'footer.matchesSoFar' : 'footer.matches', { count });
+  };
+  const getButtonLabel = () => {
+    if (isFull) return t('footer.showNext');
+    return isFiltered ? t('footer.keepSearching') : t('common:loadMore');
+  };
+
+  return (
+    <View style={styles.footer}>
+      <Text variant="caption" color="secondaryText" align="center">
+        {getStatus()}
+      </Text>
+      {isFull && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('footer.full', { size: formatSize(MAX_LISTING_BYTE_COUNT) })}
+        </Text>
+      )}
+      {hasMore && (
+        <Button
+          label={getButtonLabel()}
+          variant="secondary"
+          isDisabled={!isConnected}
+          isLoading={isPending}
+          onPress={onLoadMore}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

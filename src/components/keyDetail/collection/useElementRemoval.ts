@@ -1,0 +1,99 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { useKeyEdit } from '../../../hooks/useKeyEdit';
+import { useSession } from '../../../hooks/useSession';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { describeError } from '../../../lib/describeError';
+import { formatSize } from '../../../lib/format';
+import type { CheckAndSet } from '../../../lib/keys/checkAndSet';
+import { MAX_UNDO_BYTE_COUNT } from '../../../lib/keys/undoableDelete';
+import type { CollectionElement } from '../../../lib/values/Collection';
+import {
+  createElementRemoval,
+  parseElementRemoval,
+} from '../../../lib/values/elementEdits';
+import { ElementConflictError } from '../../../lib/values/elementErrors';
+import { countElementBytes } from '../../../lib/values/elementListing';
+import { markCode, showToast } from '../../ui';
+import type { ElementContext } from './CollectionView';
+
+/** Removes an element and offers Undo. */
+export function useElementRemoval<Element extends CollectionElement>({
+  view: { collection },
+  keyName,
+}: ElementContext<Element>) {
+  const { t } = useTranslation(['collections', 'common']);
+  const session = useSession();
+  const { runEdit, isPending, error } = useKeyEdit();
+  const { type } = collection;
+  const name = markCode(toPreviewText(keyName));
+
+  const createUndoAction = (undo: CheckAndSet) => ({
+    label: t('common:undo'),
+    onPress: () => restoreElement(undo),
+  });
+
+  const restoreElement = async (undo: CheckAndSet) => {
+    const outcome = await runEdit(undo, {
+      title: t('undo.confirmTitle'),
+      message: t('confirmMessage', { name }),
+      confirmLabel: t('undo.confirm'),
+    });
+    if (outcome.status === 'saved') {
+      showToast({ message: t('undo.done') });
+      return;
+    }
+    // The toast is the only owner of the removed element, so it offers Undo again.
+    const hasFailed = outcome.status === 'failed';
+    const cause = hasFailed ? describeError(outcome.error) : undefined;
+    showToast({
+      tone: hasFailed ? 'danger' : 'info',
+      message: [t('undo.notRestored'), cause?.message].join(' ').trim(),
+      detail: cause?.detail,
+      action: createUndoAction(undo),
+    });
+  };
+
+  const getUndoObstacle = (element: Element) => {
+    if (!collection.planRestore) return t('undo.immutable');
+    if (countElementBytes(collection, [element]) > MAX_UNDO_BYTE_COUNT) {
+      return t('undo.tooLarge', { size: formatSize(MAX_UNDO_BYTE_COUNT) });
+    }
+    return undefined;
+  };
+
+  /** Resolves to true if `element` was removed. */
+  const removeElement = async (element: Element): Promise<boolean> => {
+    const obstacle = getUndoObstacle(element);
+    const edit = createElementRemoval(collection, keyName, element);
+    const outcome = await runEdit(edit, {
+      icon: Trash,
+      title: t(`${type}.confirmRemove`),
+      message: [t('confirmMessage', { name }), obstacle].join(' ').trim(),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+      alwaysConfirm: obstacle !== undefined,
+    });
+    if (outcome.status === 'cancelled') return false;
+    if (outcome.status === 'failed') {
+      if (outcome.error instanceof ElementConflictError) {
+        session.keyChanges.emit({ kind: 'written', keys: [keyName] });
+      }
+      return false;
+    }
+
+    const { isKeyDeleted, undo } = parseElementRemoval(
+      collection,
+      keyName,
+      element,
+      outcome.replies,
+    );
+    showToast({
+      message: isKeyDeleted ? t('lastRemoved') : t(`${type}.removed`),
+      action: undo && !obstacle ? createUndoAction(undo) : undefined,
+    });
+    return true;
+  };
+
+  return { removeElement, isPending, error };
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyEdit } from '../../../hooks/useKeyEdit';
+import { useSession } from '../../../hooks/useSession';
+import type { WriteRequest } from '../../../hooks/useWriteGuard';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import type {
+  CollectionElement,
+  ElementDraft,
+} from '../../../lib/values/Collection';
+import {
+  createElementSave,
+  EMPTY_DRAFT,
+} from '../../../lib/values/elementEdits';
+import { ElementConflictError } from '../../../lib/values/elementErrors';
+import { markCode, showToast } from '../../ui';
+import { useConflictResolver } from '../../value/useConflictResolver';
+import type { ElementContext } from './CollectionView';
+import { getMutableBytes } from './elementForm';
+
+/** Saves a draft over `element`, or as a new element, and resolves conflicts with the user. */
+export function useElementSave<Element extends CollectionElement>(
+  { view, keyName }: ElementContext<Element>,
+  element: Element | undefined,
+) {
+  const { t } = useTranslation(['collections', 'common']);
+  const session = useSession();
+  const resolveConflict = useConflictResolver();
+  const { runEdit, isPending, error, clearError } = useKeyEdit();
+  const [target, setTarget] = useState(element);
+  const { type } = view.collection;
+
+  const write = async (
+    seen: Element | undefined,
+    draft: ElementDraft,
+    confirmation: WriteRequest | null,
+  ): Promise<boolean> => {
+    const edit = createElementSave(view.collection, keyName, seen, draft);
+    const outcome = await runEdit(edit, confirmation);
+    if (outcome.status === 'cancelled') return false;
+    if (outcome.status === 'saved') {
+      showToast({ message: t(seen ? `${type}.saved` : `${type}.added`) });
+      return true;
+    }
+    if (!(outcome.error instanceof ElementConflictError)) return false;
+
+    session.keyChanges.emit({ kind: 'written', keys: [keyName] });
+    const { code, current } = outcome.error as ElementConflictError<Element>;
+    if (current === undefined) return false;
+    if (code === 'collections.elementMoved') {
+      setTarget(current);
+      return false;
+    }
+    const choice = await resolveConflict({
+      mine: getMutableBytes(draft),
+      theirs: getMutableBytes({ ...EMPTY_DRAFT, ...view.toDraft(current) }),
+    });
+    return choice === 'mine'
+      ? write(current, draft, null)
+      : choice === 'theirs';
+  };
+
+  const isTargetLost =
+    error?.code === 'collections.elementMissing' ||
+    error?.code === 'collections.listChanged';
+
+  return {
+    /** The element that the draft replaces; undefined if it is added. */
+    target,
+    isPending,
+    error,
+    /** Resolves to true if the draft is no longer needed. */
+    save: (draft: ElementDraft) =>
+      write(target, draft, {
+        title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
+        message: t('confirmMessage', {
+          name: markCode(toPreviewText(keyName)),
+        }),
+        confirmLabel: t('common:save'),
+      }),
+    /** Defined if the target no longer exists. Turns the draft into a new element. */
+    detachDraft: isTargetLost
+      ? () => {
+          setTarget(undefined);
+          clearError();
+        }
+      : undefined,
+  };
+}

@@ -1,0 +1,160 @@
+import type { ByteString } from '../bytes/byteString';
+import { awaitWrite } from '../connection/awaitWrite';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import { AppError } from '../errors';
+import type { Command } from '../resp/encodeCommands';
+import {
+  expectBytes,
+  expectNumber,
+  expectOptionalBytes,
+  expectValue,
+  type RespReply,
+  ServerError,
+} from '../resp/reply';
+import type { CheckAndSet } from './checkAndSet';
+import {
+  checkKeySizes,
+  createRestoreCommand,
+  isBusyKeyError,
+  listDumpCommands,
+} from './keyDump';
+
+/** A copy across cluster slots passes through the device. */
+export const MAX_TRANSFER_BYTE_COUNT = 64 * 1024 * 1024;
+/** Allows for clock drift when two PTTL replies are compared. */
+const TTL_TOLERANCE_MS = 1000;
+
+export interface KeyTransfer {
+  source: ByteString;
+  target: ByteString;
+  shouldOverwrite: boolean;
+}
+
+export type TransferResult =
+  | { status: 'targetExists' }
+  /** A rename across slots is complete only after `sourceRemoval` has run. */
+  | { status: 'written'; sourceRemoval?: CheckAndSet };
+
+function createSourceMissingError(): AppError {
+  return new AppError('connection.keyMissing', 'The source key does not exist');
+}
+
+function checkDistinct({ source, target }: KeyTransfer): void {
+  if (source === target) {
+    throw new AppError('keyDetail.sameName', 'target equals source');
+  }
+}
+
+function isSameSlot(
+  executor: CommandExecutor,
+  { source, target }: KeyTransfer,
+): boolean {
+  return executor.groupBySlot([source, target]).length === 1;
+}
+
+function runWrites(
+  executor: CommandExecutor,
+  key: ByteString,
+  commands: Command[],
+): Promise<RespReply[]> {
+  return awaitWrite(executor.forKey(key).runBatch(commands));
+}
+
+/** Keeps the value and the TTL. */
+export async function renameKey(
+  executor: CommandExecutor,
+  transfer: KeyTransfer,
+): Promise<TransferResult> {
+  checkDistinct(transfer);
+  if (!isSameSlot(executor, transfer)) {
+    return copyAcrossSlots(executor, transfer);
+  }
+  const { source, target, shouldOverwrite } = transfer;
+  const [reply] = await runWrites(executor, source, [
+    [shouldOverwrite ? 'RENAME' : 'RENAMENX', source, target],
+  ]);
+  if (reply instanceof ServerError && reply.message.includes('no such key')) {
+    throw createSourceMissingError();
+  }
+  return { status: expectValue(reply) === 0 ? 'targetExists' : 'written' };
+}
+
+/** Copies the value and the TTL. */
+export async function duplicateKey(
+  executor: CommandExecutor,
+  transfer: KeyTransfer,
+): Promise<TransferResult> {
+  checkDistinct(transfer);
+  if (!isSameSlot(executor, transfer)) {
+    const { status } = await copyAcrossSlots(executor, transfer);
+    return { status };
+  }
+  const { source, target, shouldOverwrite } = transfer;
+  const [copyReply, existsReply] = await runWrites(executor, source, [
+    ['COPY', source, target, ...(shouldOverwrite ? ['REPLACE'] : [])],
+    ['EXISTS', source],
+  ]);
+  if (expectNumber(copyReply) === 1) return { status: 'written' };
+  if (expectNumber(existsReply) === 0) throw createSourceMissingError();
+  return { status: 'targetExists' };
+}
+
+async function copyAcrossSlots(
+  executor: CommandExecutor,
+  { source, target, shouldOverwrite }: KeyTransfer,
+): Promise<TransferResult> {
+  const size = await checkKeySizes(executor, [source], MAX_TRANSFER_BYTE_COUNT);
+  if (size === 'tooLarge') {
+    throw new AppError(
+      'keyDetail.transferTooLarge',
+      `The source key exceeds ${MAX_TRANSFER_BYTE_COUNT} bytes`,
+      { params: { limitMb: MAX_TRANSFER_BYTE_COUNT / 1024 / 1024 } },
+    );
+  }
+
+  const requestTime = Date.now();
+  const [typeReply, ttlReply, dumpReply] = await executor
+    .forKey(source)
+    .runBatch([['TYPE', source], ...listDumpCommands(source)]);
+  const payload = expectOptionalBytes(dumpReply);
+  if (payload === null) throw createSourceMissingError();
+  const ttlMs = expectNumber(ttlReply);
+
+  const restore = createRestoreCommand({ key: target, payload, ttlMs });
+  const [restoreReply] = await runWrites(executor, target, [
+    shouldOverwrite ? [...restore, 'REPLACE'] : restore,
+  ]);
+  if (isBusyKeyError(restoreReply)) return { status: 'targetExists' };
+  expectValue(restoreReply);
+
+  return {
+    status: 'written',
+    sourceRemoval: {
+      key: source,
+      expectedType: expectBytes(typeReply),
+      reads: listDumpCommands(source),
+      planWrites: ([currentTtlReply, currentDumpReply]) => {
+        const isUnchanged =
+          expectOptionalBytes(currentDumpReply) === payload &&
+          isSameExpiry(ttlMs, expectNumber(currentTtlReply), requestTime);
+        if (isUnchanged) return [['UNLINK', source]];
+        throw new AppError(
+          'keyDetail.sourceChanged',
+          'The source key changed after it was copied',
+        );
+      },
+    },
+  };
+}
+
+/** True if `earlierTtlMs`, requested at `requestTime`, can have counted down to `laterTtlMs`. */
+function isSameExpiry(
+  earlierTtlMs: number,
+  laterTtlMs: number,
+  requestTime: number,
+): boolean {
+  if (earlierTtlMs < 0 || laterTtlMs < 0) return earlierTtlMs === laterTtlMs;
+  const decreaseMs = earlierTtlMs - laterTtlMs;
+  const elapsedMs = Date.now() - requestTime;
+  return decreaseMs >= 0 && decreaseMs <= elapsedMs + TTL_TOLERANCE_MS;
+}

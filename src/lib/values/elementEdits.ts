@@ -1,0 +1,78 @@
+import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
+import type { CheckAndSet } from '../keys/checkAndSet';
+import { MISSING_TYPE } from '../keys/keyType';
+import { expectBytes, expectNumber, type RespValue } from '../resp/reply';
+import type { Collection, CollectionElement, ElementDraft } from './Collection';
+
+export const EMPTY_DRAFT: ElementDraft = {
+  field: EMPTY_BYTES,
+  value: EMPTY_BYTES,
+  score: '',
+  listEnd: 'right',
+  pairs: [],
+};
+
+/** Replaces `seen` with `draft`, or adds `draft` if `seen` is undefined. */
+export function createElementSave<Element extends CollectionElement>(
+  collection: Collection<Element>,
+  key: ByteString,
+  seen: Element | undefined,
+  draft: ElementDraft,
+): CheckAndSet {
+  const plan = seen
+    ? collection.planUpdate?.(key, seen, draft)
+    : collection.planInsert(key, draft);
+  if (!plan) throw new TypeError(`${collection.type} elements are immutable`);
+  return { key, expectedType: collection.type, ...plan };
+}
+
+/** Pass the replies to `parseElementRemoval`. */
+export function createElementRemoval<Element extends CollectionElement>(
+  collection: Collection<Element>,
+  key: ByteString,
+  seen: Element,
+): CheckAndSet {
+  const { reads, planWrites } = collection.planRemove(key, seen);
+  return {
+    key,
+    expectedType: collection.type,
+    reads,
+    planWrites: (replies) => [
+      ['PTTL', key],
+      ...planWrites(replies),
+      ['TYPE', key],
+    ],
+  };
+}
+
+export interface ElementRemoval {
+  /** True if the element was the last one, which deletes the key. */
+  isKeyDeleted: boolean;
+  /** Restores the element, and a deleted key with its TTL unless the name is in use again. */
+  undo?: CheckAndSet;
+}
+
+export function parseElementRemoval<Element extends CollectionElement>(
+  collection: Collection<Element>,
+  key: ByteString,
+  removed: Element,
+  replies: RespValue[],
+): ElementRemoval {
+  const keyTtlMs = expectNumber(replies[0]);
+  const isKeyDeleted = expectBytes(replies.at(-1)) === MISSING_TYPE;
+  const plan = collection.planRestore?.(key, removed, replies.slice(1, -1));
+  const ttlWrites =
+    isKeyDeleted && keyTtlMs >= 0 ? [['PEXPIRE', key, keyTtlMs]] : [];
+  return {
+    isKeyDeleted,
+    undo: plan && {
+      key,
+      expectedType: isKeyDeleted ? MISSING_TYPE : collection.type,
+      reads: plan.reads,
+      planWrites: (readReplies) => [
+        ...plan.planWrites(readReplies),
+        ...ttlWrites,
+      ],
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type { ByteString } from '../bytes/byteString';
+import type { ErrorInfo } from '../errors';
+import type { ValueReader } from '../keys/ValueReader';
+import {
+  expectArray,
+  expectBytes,
+  expectMap,
+  expectNumber,
+  type RespReply,
+  ServerError,
+} from '../resp/reply';
+import type { ElementPage } from './Collection';
+import { createFirstPageReader } from './elementListing';
+import { STREAM, type StreamEntry } from './stream';
+
+export interface ConsumerGroup {
+  name: ByteString;
+  consumerCount: number;
+  pendingCount: number;
+  /** Entries not yet delivered. Undefined before Redis 7, and after some deletions. */
+  lag?: number;
+}
+
+export interface StreamValue {
+  page: ElementPage<StreamEntry>;
+  groups: ConsumerGroup[];
+  groupsError?: ErrorInfo;
+}
+
+function parseGroup(reply: RespReply): ConsumerGroup {
+  const fields = expectMap(reply);
+  const lag = fields.get('lag');
+  return {
+    name: expectBytes(fields.get('name')),
+    consumerCount: expectNumber(fields.get('consumers')),
+    pendingCount: expectNumber(fields.get('pending')),
+    lag: typeof lag === 'number' ? lag : undefined,
+  };
+}
+
+const pageReader = createFirstPageReader(STREAM);
+
+/** Reads the newest entries together with the consumer groups. */
+export const STREAM_READER: ValueReader<StreamValue> = {
+  listCommands: (key) => [
+    ['XINFO', 'GROUPS', key],
+    ...pageReader.listCommands(key),
+  ],
+  parseReplies: ([groupsReply, ...pageReplies]) => {
+    const page = pageReader.parseReplies(pageReplies);
+    return groupsReply instanceof ServerError
+      ? { page, groups: [], groupsError: groupsReply.info }
+      : { page, groups: expectArray(groupsReply).map(parseGroup) };
+  },
+};
