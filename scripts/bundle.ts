@@ -11,13 +11,17 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function listDevelopmentSources(sourceMapPath: string): string[] {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
-    sources: string[];
-  };
-  const relativePaths = sources.map((source) =>
-    path.relative(PROJECT_DIRECTORY, source),
-  );
+  const { sections } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  ) as IndexedSourceMap;
+  const relativePaths = sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative(PROJECT_DIRECTORY, source));
   if (!relativePaths.includes(path.join('src', 'App.tsx'))) {
     throw new Error(`${sourceMapPath} does not name src/App.tsx.`);
   }
