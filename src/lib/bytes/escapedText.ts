@@ -1,4 +1,4 @@
-import { AppError } from '../errors';
+import { AppError, hasErrorCode } from '../errors';
 import { asBytes, type ByteString, decodeUtf8, encodeUtf8 } from './byteString';
 
 /** Text for an input field, and how to turn it back into bytes. */
@@ -6,6 +6,8 @@ export interface EditableText {
   text: string;
   isEscaped: boolean;
 }
+
+export const EMPTY_TEXT: EditableText = { text: '', isEscaped: false };
 
 interface TextOptions {
   /** Leaves line feeds and tabs as they are. */
@@ -32,6 +34,10 @@ const READABLE_SEQUENCE = `(?!${INVISIBLE_SEQUENCE})(?:${UTF8_SEQUENCE})`;
 const READABLE_SEQUENCES = new RegExp(READABLE_SEQUENCE, 'g');
 const SEQUENCE_OR_SPECIAL_BYTE = new RegExp(
   `${READABLE_SEQUENCE}|[^\\x20-\\x5b\\x5d-\\x7e]`,
+  'g',
+);
+const SEQUENCE_OR_UNREADABLE_BYTE = new RegExp(
+  `${READABLE_SEQUENCE}|[^\\t\\n\\x20-\\x7e]`,
   'g',
 );
 const UNPRINTABLE_BYTE = /[^\x20-\x7e]/;
@@ -67,13 +73,29 @@ export function escapeBytes(
   bytes: ByteString,
   { isMultiline = false }: TextOptions = {},
 ): string {
-  const escaped = bytes.replace(SEQUENCE_OR_SPECIAL_BYTE, (match) => {
-    if (match.length > 1) return match;
-    if (isMultiline && (match === '\n' || match === '\t')) return match;
-    const hex = match.charCodeAt(0).toString(16).padStart(2, '0');
-    return ESCAPE_BY_BYTE[match] ?? `\\x${hex}`;
-  });
+  const escaped = bytes.replace(SEQUENCE_OR_SPECIAL_BYTE, (match) =>
+    isMultiline && (match === '\n' || match === '\t')
+      ? match
+      : escapeMatch(match),
+  );
   return decodeUtf8(asBytes(escaped));
+}
+
+/**
+ * Like `escapeBytes`, but leaves backslashes, tabs and line feeds. For showing
+ * JSON, which has its own escapes and in which `\xHH` cannot occur.
+ */
+export function escapeUnreadableBytes(bytes: ByteString): string {
+  return decodeUtf8(
+    asBytes(bytes.replace(SEQUENCE_OR_UNREADABLE_BYTE, escapeMatch)),
+  );
+}
+
+/** Escapes a single byte, and keeps a multi-byte sequence. */
+function escapeMatch(match: string): string {
+  if (match.length > 1) return match;
+  const hex = match.charCodeAt(0).toString(16).padStart(2, '0');
+  return ESCAPE_BY_BYTE[match] ?? `\\x${hex}`;
 }
 
 /** The inverse of `escapeBytes`. Throws `common.invalidEscape`. */
@@ -114,6 +136,35 @@ export function parseEditableText({
   return isEscaped ? unescapeText(text) : encodeUtf8(text);
 }
 
+/** Like `parseEditableText`, but returns undefined for an invalid escape. */
+export function tryParseEditableText(
+  editableText: EditableText,
+): ByteString | undefined {
+  try {
+    return parseEditableText(editableText);
+  } catch (error) {
+    if (hasErrorCode(error, 'common.invalidEscape')) return undefined;
+    throw error;
+  }
+}
+
+/**
+ * The same bytes in the other form, or undefined if they have no plain form or
+ * an escape is invalid.
+ */
+export function toggleEscaping(
+  editableText: EditableText,
+  options?: TextOptions,
+): EditableText | undefined {
+  const bytes = tryParseEditableText(editableText);
+  if (bytes === undefined) return undefined;
+  if (!editableText.isEscaped) {
+    return { text: escapeBytes(bytes, options), isEscaped: true };
+  }
+  const converted = toEditableText(bytes, options);
+  return converted.isEscaped ? undefined : converted;
+}
+
 export function toDisplayText(
   bytes: ByteString,
   options?: TextOptions,
@@ -121,16 +172,29 @@ export function toDisplayText(
   return toEditableText(bytes, options).text;
 }
 
+/** The last offset up to `offset` that does not split a UTF-8 sequence. */
+export function findCharacterBoundary(
+  bytes: ByteString,
+  offset: number,
+): number {
+  if (offset >= bytes.length) return bytes.length;
+  const minimumOffset = Math.max(0, offset - 3);
+  let boundary = offset;
+  while (
+    boundary > minimumOffset &&
+    (bytes.charCodeAt(boundary) & 0xc0) === 0x80
+  ) {
+    boundary--;
+  }
+  return boundary;
+}
+
 /** Cuts `bytes` to at most `maxByteCount` without splitting a UTF-8 sequence. */
 export function truncateBytes(
   bytes: ByteString,
   maxByteCount: number,
 ): ByteString {
-  if (bytes.length <= maxByteCount) return bytes;
-  const minimumEnd = Math.max(0, maxByteCount - 3);
-  let end = maxByteCount;
-  while (end > minimumEnd && (bytes.charCodeAt(end) & 0xc0) === 0x80) end--;
-  return asBytes(bytes.slice(0, end));
+  return asBytes(bytes.slice(0, findCharacterBoundary(bytes, maxByteCount)));
 }
 
 /** One line for a list row. Its cost does not depend on the length of `bytes`. */

@@ -1,12 +1,67 @@
+import { useState } from 'react';
+import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
-import { Screen } from '../../components/ui';
+import { markCode, Screen, showToast } from '../../components/ui';
+import { useKeyEdit } from '../../hooks/useKeyEdit';
+import { toPreviewText } from '../../lib/bytes/escapedText';
+import { describeError } from '../../lib/describeError';
+import { hasErrorCode } from '../../lib/errors';
+import { planKeyCreation } from '../../lib/keys/createKey';
+import { NewKeyForm } from './components/NewKeyForm';
+import {
+  createInitialValues,
+  type NewKeyValues,
+  toNewKey,
+  validateNewKey,
+} from './newKeyForm';
 
 export function NewKeyScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation('value');
+  const [initialValues] = useState(createInitialValues);
+  const { runEdit, isPending, error, clearError } = useKeyEdit();
+  const [isCreated, setIsCreated] = useState(false);
+
+  async function createKey(values: NewKeyValues) {
+    const newKey = toNewKey(values);
+    const outcome = await runEdit(planKeyCreation(newKey), {
+      title: t('newKey.confirmTitle'),
+      message: t('newKey.confirmMessage', {
+        key: markCode(toPreviewText(newKey.key)),
+      }),
+      confirmLabel: t('newKey.confirmLabel'),
+    });
+    if (outcome.status === 'saved') {
+      showToast({ message: t('newKey.created') });
+      setIsCreated(true);
+    }
+    if (
+      outcome.status === 'failed' &&
+      hasErrorCode(outcome.error, 'connection.keyExists')
+    ) {
+      clearError();
+      return { name: describeError(outcome.error).message };
+    }
+    return undefined;
+  }
+
   return (
     <Screen>
-      <SessionHeader title={t('routes.NewKey')} leading="back" />
+      <SessionHeader title={t('newKey.title')} leading="back" />
+      <Form
+        initialValues={initialValues}
+        validate={validateNewKey}
+        onSubmit={createKey}
+      >
+        {({ values }) => (
+          <NewKeyForm
+            values={values}
+            isSaving={isPending}
+            isCreated={isCreated}
+            saveError={error}
+          />
+        )}
+      </Form>
     </Screen>
   );
 }

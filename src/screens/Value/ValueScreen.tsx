@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { Screen } from '../../components/ui';
+import { ValueViewer } from '../../components/value/ValueViewer';
+import type { ScreenProps } from '../../navigators/routes';
 
-export function ValueScreen() {
-  const { t } = useTranslation('shell');
+export function ValueScreen({ route }: ScreenProps<'Value'>) {
   return (
     <Screen>
-      <SessionHeader title={t('routes.Value')} leading="back" />
+      <SessionHeader title={route.params.title} leading="back" />
+      <ValueViewer {...route.params} />
     </Screen>
   );
 }

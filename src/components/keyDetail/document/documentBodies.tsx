@@ -1,0 +1,32 @@
+import { t } from 'i18next';
+import { formatCount, formatSize } from '../../../lib/format';
+import type { DocumentValue } from '../../../lib/values/DocumentValue';
+import { countRootChildren, JSON_READER } from '../../../lib/values/jsonValue';
+import { STRING_READER } from '../../../lib/values/stringValue';
+import type { KeyBody, KeyStat } from '../KeyBody';
+import { DocumentView } from './DocumentView';
+
+function getLengthStat({ totalByteCount }: DocumentValue): KeyStat {
+  return { value: formatSize(totalByteCount), label: t('value:stats.length') };
+}
+
+function getJsonStat(value: DocumentValue): KeyStat {
+  const root = countRootChildren(value);
+  if (!root) return getLengthStat(value);
+  return {
+    value: formatCount(root.childCount),
+    label: t(root.isObject ? 'value:stats.properties' : 'value:stats.items'),
+  };
+}
+
+export const STRING_BODY: KeyBody<DocumentValue> = {
+  reader: STRING_READER,
+  Component: (props) => <DocumentView {...props} isJsonKey={false} />,
+  getStat: getLengthStat,
+};
+
+export const JSON_BODY: KeyBody<DocumentValue> = {
+  reader: JSON_READER,
+  Component: (props) => <DocumentView {...props} isJsonKey />,
+  getStat: getJsonStat,
+};

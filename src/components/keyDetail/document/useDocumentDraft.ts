@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EditableText } from '../../../lib/bytes/escapedText';
+import {
+  createDraft,
+  type DocumentDraft,
+  type DraftMode,
+  reformatDraft,
+} from '../../../lib/values/documentDraft';
+import type { DocumentValue } from '../../../lib/values/DocumentValue';
+import { showToast } from '../../ui';
+
+export type DocumentDraftState = ReturnType<typeof useDocumentDraft>;
+
+/** The text being edited. A changed draft keeps its base when `latestValue` changes. */
+export function useDocumentDraft(
+  latestValue: DocumentValue,
+  isJsonKey: boolean,
+) {
+  const { t } = useTranslation(['value', 'common']);
+  const [storedDraft, setDraft] = useState<
+    DocumentDraft & { isTyped?: boolean }
+  >();
+  const [isFormatted, setIsFormatted] = useState(isJsonKey);
+  const draft =
+    storedDraft?.isChanged || storedDraft?.base === latestValue
+      ? storedDraft
+      : undefined;
+  const base = draft?.base ?? latestValue;
+
+  function getMode(isShownFormatted: boolean): DraftMode {
+    if (isJsonKey) return 'json';
+    return isShownFormatted ? 'formattedText' : 'text';
+  }
+
+  function changeText(text: EditableText, isBaseJson: boolean) {
+    const mode = getMode(isFormatted && isBaseJson);
+    setDraft({ ...createDraft(base, text, mode), isTyped: true });
+  }
+
+  function changeFormat(shouldFormat: boolean) {
+    const nextDraft = draft?.isChanged
+      ? reformatDraft(draft, shouldFormat, getMode(shouldFormat))
+      : undefined;
+    if (draft?.isChanged && !nextDraft) {
+      showToast({ tone: 'danger', message: t('editor.fixFirst') });
+      return;
+    }
+    setDraft(nextDraft);
+    setIsFormatted(shouldFormat);
+  }
+
+  /** Undo brings the draft back, as an edit of `undoBase`. */
+  function discardDraft(undoBase = base) {
+    setDraft(undefined);
+    if (!draft) return;
+    showToast({
+      tone: 'info',
+      message: t('editor.discarded'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => setDraft({ ...draft, base: undoBase }),
+      },
+    });
+  }
+
+  return {
+    base,
+    draft,
+    isFormatted,
+    /** False once typing may have disturbed the indentation. */
+    isIndented: isFormatted && !draft?.isTyped,
+    changeText,
+    changeFormat,
+    discardDraft,
+    clearDraft: () => setDraft(undefined),
+  };
+}

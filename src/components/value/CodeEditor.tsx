@@ -1,0 +1,158 @@
+import { memo, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { highlightJson } from '../../lib/json/highlightJson';
+import { createStyles, radius, useTheme, withAlpha } from '../../theme';
+import { dataInputProps } from '../ui';
+import { MAX_FONT_SCALE } from '../ui/Text';
+import {
+  CODE_PADDING,
+  CodeLine,
+  codeTextStyle,
+  useGutterWidth,
+} from './CodeLine';
+
+const MAX_DECORATED_LENGTH = 8 * 1024;
+const MAX_DECORATED_LINE_COUNT = 200;
+
+/** True if `text` is short enough to redraw with line numbers and colors on every keystroke. */
+export function canDecorateText(text: string): boolean {
+  return (
+    text.length <= MAX_DECORATED_LENGTH &&
+    text.split('\n').length <= MAX_DECORATED_LINE_COUNT
+  );
+}
+
+interface CodeEditorProps {
+  /** The accessibility label. */
+  label: string;
+  text: string;
+  onChangeText: (text: string) => void;
+  isJson?: boolean;
+  errorLineNumber?: number;
+  placeholder?: string;
+  isReadOnly?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
+}
+
+/**
+ * A native text input under a layer of numbered, highlighted lines that wrap as
+ * it does. Long text is edited without that layer, in a field that scrolls.
+ */
+export function CodeEditor({
+  label,
+  text,
+  onChangeText,
+  isJson = false,
+  errorLineNumber,
+  placeholder,
+  isReadOnly = false,
+  onFocusChange,
+}: CodeEditorProps) {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isDecorated = canDecorateText(text);
+  const lines = isDecorated ? text.split('\n') : [];
+  const gutterWidth = useGutterWidth(lines.length);
+
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  return (
+    <View
+      style={[
+        styles.card,
+        !isDecorated && styles.scrollingCard,
+        isFocused && styles.focusedCard,
+      ]}
+    >
+      <TextInput
+        {...dataInputProps}
+        aria-label={label}
+        multiline
+        disableFullscreenUI
+        editable={!isReadOnly}
+        scrollEnabled={!isDecorated}
+        textBreakStrategy="simple"
+        keyboardAppearance={colorScheme}
+        cursorColor={colors.accentStroke}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholder={placeholder}
+        placeholderTextColor={colors.secondaryText}
+        value={text}
+        onChangeText={onChangeText}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.input,
+          { paddingLeft: gutterWidth },
+          isJson && isDecorated && styles.coveredInput,
+        ]}
+      />
+      <View aria-hidden style={styles.lines}>
+        {lines.map((line, index) => (
+          <EditorLine
+            key={index}
+            line={line}
+            number={index + 1}
+            gutterWidth={gutterWidth}
+            isJson={isJson}
+            hasError={index + 1 === errorLineNumber}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface EditorLineProps {
+  line: string;
+  number: number;
+  gutterWidth: number;
+  isJson: boolean;
+  hasError: boolean;
+}
+
+const EditorLine = memo(function EditorLine({
+  line,
+  isJson,
+  ...lineProps
+}: EditorLineProps) {
+  return (
+    <CodeLine
+      {...lineProps}
+      spans={isJson ? highlightJson(line) : [{ role: 'plain', text: line }]}
+      isTextHidden={!isJson}
+    />
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    minHeight: 136,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.separator,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  scrollingCard: { height: 320 },
+  focusedCard: { borderColor: colors.accentStroke },
+  lines: { paddingVertical: CODE_PADDING, pointerEvents: 'none' },
+  input: {
+    ...codeTextStyle,
+    paddingTop: CODE_PADDING,
+    paddingBottom: CODE_PADDING,
+    paddingRight: CODE_PADDING,
+    color: colors.text,
+    textAlignVertical: 'top',
+    // The card shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  // Not fully transparent, which Android can read as "no color".
+  coveredInput: { color: withAlpha(colors.text, 0.01) },
+}));

@@ -1,0 +1,53 @@
+import type { ByteString } from '../bytes/byteString';
+import { truncateBytes } from '../bytes/escapedText';
+import { AppError } from '../errors';
+import { MAX_EDITABLE_BYTE_COUNT, PREVIEW_BYTE_COUNT } from './stringLimits';
+
+/** The value of a string or JSON key. */
+export interface DocumentValue {
+  /** Only the start of the value, if shorter than `totalByteCount`. */
+  bytes: ByteString;
+  totalByteCount: number;
+  /** All of a partial value, if the server cannot send just its start. */
+  fullBytes?: ByteString;
+}
+
+/** A save found another value than the user saw. */
+export class DocumentConflictError extends AppError {
+  constructor(readonly current: DocumentValue) {
+    super('connection.conflict', 'The value changed after it was read');
+  }
+}
+
+export function createCompleteValue(bytes: ByteString): DocumentValue {
+  return { bytes, totalByteCount: bytes.length };
+}
+
+export function createPartialValue(
+  bytes: ByteString,
+  totalByteCount: number,
+): DocumentValue {
+  return { bytes: truncateBytes(bytes, PREVIEW_BYTE_COUNT), totalByteCount };
+}
+
+export function isPartialValue(value: DocumentValue): boolean {
+  return value.bytes.length < value.totalByteCount;
+}
+
+export function isEditableValue(value: DocumentValue): boolean {
+  return (
+    !isPartialValue(value) && value.totalByteCount <= MAX_EDITABLE_BYTE_COUNT
+  );
+}
+
+/** Throws `DocumentConflictError` unless `current` is what the user saw. */
+export function checkUnchanged(
+  expected: DocumentValue,
+  current: DocumentValue,
+): void {
+  const isUnchanged =
+    current.totalByteCount === expected.totalByteCount &&
+    current.bytes === expected.bytes &&
+    current.fullBytes === expected.fullBytes;
+  if (!isUnchanged) throw new DocumentConflictError(current);
+}

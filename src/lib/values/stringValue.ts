@@ -1,0 +1,55 @@
+import type { ByteString } from '../bytes/byteString';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import type { CheckAndSet } from '../keys/checkAndSet';
+import type { ValueReader } from '../keys/ValueReader';
+import { runCommand } from '../resp/CommandRunner';
+import { expectBytes, expectNumber, expectOptionalBytes } from '../resp/reply';
+import {
+  checkUnchanged,
+  createCompleteValue,
+  createPartialValue,
+  type DocumentValue,
+} from './DocumentValue';
+import { PREVIEW_BYTE_COUNT } from './stringLimits';
+
+export const STRING_READER: ValueReader<DocumentValue> = {
+  // The range is inclusive. Its extra byte tells whether more follows, even if
+  // the value changes between the two commands.
+  listCommands: (key) => [
+    ['GETRANGE', key, 0, PREVIEW_BYTE_COUNT],
+    ['STRLEN', key],
+  ],
+  parseReplies([rangeReply, lengthReply]) {
+    const bytes = expectBytes(rangeReply);
+    if (bytes.length <= PREVIEW_BYTE_COUNT) return createCompleteValue(bytes);
+    const totalByteCount = Math.max(bytes.length, expectNumber(lengthReply));
+    return createPartialValue(bytes, totalByteCount);
+  },
+};
+
+/** Returns null if `key` no longer exists. */
+export async function fetchFullString(
+  executor: CommandExecutor,
+  key: ByteString,
+): Promise<ByteString | null> {
+  return expectOptionalBytes(
+    await runCommand(executor.forKey(key), ['GET', key]),
+  );
+}
+
+/** Replaces `expected` with `bytes` and keeps the TTL. Fails with `DocumentConflictError`. */
+export function createStringEdit(
+  key: ByteString,
+  expected: DocumentValue,
+  bytes: ByteString,
+): CheckAndSet {
+  return {
+    key,
+    expectedType: 'string',
+    reads: STRING_READER.listCommands(key),
+    planWrites(replies) {
+      checkUnchanged(expected, STRING_READER.parseReplies(replies));
+      return [['SET', key, bytes, 'XX', 'KEEPTTL']];
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { useField } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Text } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import {
+  JSON_TYPE,
+  KEY_TYPES,
+  type KnownKeyType,
+} from '../../../lib/keys/keyType';
+import { spacing } from '../../../theme';
+
+export function TypePicker() {
+  const { t } = useTranslation('value');
+  const { input } = useField<KnownKeyType>('type');
+  const hasJson = useAppSelector((state) => state.session.profile?.hasJson);
+  const types = KEY_TYPES.filter((type) => type !== JSON_TYPE || hasJson);
+  return (
+    <View style={styles.picker}>
+      <Text variant="caption" color="secondaryText">
+        {t('newKey.type')}
+      </Text>
+      <View style={styles.chips}>
+        {types.map((type) => (
+          <Chip
+            key={type}
+            label={t(`newKey.types.${type}`)}
+            isSelected={type === input.value}
+            onPress={() => input.onChange(type)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets already pad them.
+  picker: { marginBottom: -spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,168 @@
+import type { ValidationErrors } from 'final-form';
+import { t } from 'i18next';
+import { validateTtl } from '../../components/keyDetail/TtlField';
+import { describeJsonError } from '../../components/value/describeJsonError';
+import { validateEscapes } from '../../components/value/EscapeToggle';
+import { encodeUtf8 } from '../../lib/bytes/byteString';
+import {
+  type EditableText,
+  EMPTY_TEXT,
+  parseEditableText,
+  tryParseEditableText,
+} from '../../lib/bytes/escapedText';
+import { createId } from '../../lib/createId';
+import { describeError } from '../../lib/describeError';
+import { findJsonError } from '../../lib/json/validateJson';
+import type { InitialValue, NewKey } from '../../lib/keys/createKey';
+import { JSON_TYPE, type KnownKeyType } from '../../lib/keys/keyType';
+import { parseTtl } from '../../lib/keys/ttl';
+import { parseScore } from '../../lib/values/sortedSetScore';
+
+export type CollectionType = Exclude<KnownKeyType, 'string' | typeof JSON_TYPE>;
+
+/** One element of a collection. Each type reads only the inputs that it shows. */
+export interface ElementRow {
+  id: string;
+  field: EditableText;
+  value: EditableText;
+  score: string;
+}
+
+/** Holds the input of every type, so that switching the type loses nothing. */
+export interface NewKeyValues {
+  name: EditableText;
+  type: KnownKeyType;
+  text: EditableText;
+  json: string;
+  rows: ElementRow[];
+  ttl: string;
+}
+
+export function createRow(): ElementRow {
+  return { id: createId(), field: EMPTY_TEXT, value: EMPTY_TEXT, score: '' };
+}
+
+export function createInitialValues(): NewKeyValues {
+  return {
+    name: EMPTY_TEXT,
+    type: 'string',
+    text: EMPTY_TEXT,
+    json: '',
+    rows: [createRow()],
+    ttl: '',
+  };
+}
+
+export function hasFieldNames(type: KnownKeyType): boolean {
+  return type === 'hash' || type === 'stream';
+}
+
+export function hasInput({
+  name,
+  text,
+  json,
+  rows,
+  ttl,
+}: NewKeyValues): boolean {
+  const rowTexts = rows.flatMap((row) => [
+    row.field.text,
+    row.value.text,
+    row.score,
+  ]);
+  return [name.text, text.text, json, ttl, ...rowTexts].some(Boolean);
+}
+
+export function validateNewKey(values: NewKeyValues): ValidationErrors {
+  return {
+    name:
+      values.name.text === ''
+        ? t('value:newKey.nameRequired')
+        : validateEscapes(values.name),
+    ttl: validateTtl(values.ttl),
+    ...validateInitialValue(values),
+  };
+}
+
+function validateInitialValue({ type, text, json, rows }: NewKeyValues) {
+  if (type === 'string') return { text: validateEscapes(text) };
+  if (type !== JSON_TYPE) return { rows: validateRows(type, rows) };
+  const jsonError = findJsonError(json);
+  return { json: jsonError && describeJsonError(jsonError) };
+}
+
+function validateRows(type: CollectionType, rows: ElementRow[]) {
+  const fields = rows.map((row) => tryParseEditableText(row.field));
+  const members = rows.map((row) => tryParseEditableText(row.value));
+  return rows.map((row, index) => {
+    const repeatsField =
+      type === 'hash' && fields.indexOf(fields[index]) < index;
+    const repeatsMember =
+      (type === 'set' || type === 'zset') &&
+      members.indexOf(members[index]) < index;
+    const fieldError = hasFieldNames(type)
+      ? validateEscapes(row.field)
+      : undefined;
+    return {
+      field: repeatsField ? t('value:newKey.duplicateField') : fieldError,
+      value: repeatsMember
+        ? t('value:newKey.duplicateMember')
+        : validateEscapes(row.value),
+      score: type === 'zset' ? validateScore(row.score) : undefined,
+    };
+  });
+}
+
+function validateScore(text: string): string | undefined {
+  try {
+    parseScore(text);
+    return undefined;
+  } catch (error) {
+    return describeError(error).message;
+  }
+}
+
+/** `values` must have passed `validateNewKey`. */
+export function toNewKey(values: NewKeyValues): NewKey {
+  return {
+    key: parseEditableText(values.name),
+    value: toInitialValue(values),
+    ttlSeconds: parseTtl(values.ttl),
+  };
+}
+
+function toInitialValue({
+  type,
+  text,
+  json,
+  rows,
+}: NewKeyValues): InitialValue {
+  switch (type) {
+    case 'string':
+      return { type, bytes: parseEditableText(text) };
+    case JSON_TYPE:
+      return { type, bytes: encodeUtf8(json) };
+    case 'list':
+    case 'set':
+      return {
+        type,
+        elements: rows.map((row) => parseEditableText(row.value)),
+      };
+    case 'hash':
+    case 'stream':
+      return {
+        type,
+        fields: rows.map((row) => [
+          parseEditableText(row.field),
+          parseEditableText(row.value),
+        ]),
+      };
+    case 'zset':
+      return {
+        type,
+        members: rows.map((row) => [
+          parseScore(row.score),
+          parseEditableText(row.value),
+        ]),
+      };
+  }
+}
