@@ -1,8 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import type { DocumentStore } from '../lib/storage/DocumentStore';
+import { cliSlice } from './cliSlice';
 import { CONNECTIONS_FORMAT, connectionsSlice } from './connectionsSlice';
 import { deviceSlice } from './deviceSlice';
 import { persistSlice } from './persistSlice';
+import { pubSubSlice } from './pubSubSlice';
 import { sessionSlice } from './sessionSlice';
 import { SETTINGS_FORMAT, settingsSlice } from './settingsSlice';
 
@@ -16,6 +18,8 @@ export function createRootReducer(documents: DocumentStore) {
     settings: persistSlice(settingsSlice.reducer, SETTINGS_FORMAT, documents),
     device: deviceSlice.reducer,
     session: sessionSlice.reducer,
+    cli: cliSlice.reducer,
+    pubSub: pubSubSlice.reducer,
   });
 }
 

@@ -87,3 +87,16 @@ export function summarizeOutcome(
     durationMs: outcome.durationMs,
   } satisfies Partial<CliEntry>;
 }
+
+/** Returns the fields of an entry that tells the user `message` and has no command. */
+export function createNoticeFields(message: string) {
+  return {
+    kind: 'notice',
+    command: '',
+    isCommandTruncated: false,
+    response: message,
+    isResponseTruncated: false,
+    isError: false,
+    durationMs: 0,
+  } satisfies Partial<CliEntry>;
+}
