@@ -21,9 +21,12 @@ const FONTS = [
 
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)/i;
 
+const HORIZONTAL_RULE = /^[-=]{3,}\s*$/gm;
+
 /** Joins hard-wrapped lines, so that the text reflows on a narrow screen. */
 function readLicenseText(file: string): string {
   return readFileSync(file, 'utf8')
+    .replace(HORIZONTAL_RULE, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n')

@@ -2,8 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../theme';
 
+interface OverlayBackgroundProps {
+  /** Denser, for a surface above a dimmed backdrop. */
+  isModal?: boolean;
+}
+
 /** The blurred, translucent fill of the drawer, sheets and bottom bars. It fills its parent. */
-export function OverlayBackground() {
+export function OverlayBackground({ isModal = false }: OverlayBackgroundProps) {
   const { BlurView } = useServices();
   const { colors, colorScheme } = useTheme();
   return (
@@ -12,7 +17,11 @@ export function OverlayBackground() {
       <View
         style={[
           StyleSheet.absoluteFill,
-          { backgroundColor: colors.overlaySurface },
+          {
+            backgroundColor: isModal
+              ? colors.modalSurface
+              : colors.overlaySurface,
+          },
         ]}
       />
     </>

@@ -11,6 +11,13 @@ export const MAX_FONT_SCALE = 2;
 
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** Inter's tabular set also widens hyphens, which would split words. */
+function canUseTabularFigures(children: NativeTextProps['children']): boolean {
+  return typeof children === 'string'
+    ? !children.includes('-')
+    : typeof children === 'number';
+}
+
 function getFontFamily(weight: FontWeight, isMono: boolean): string {
   if (!isMono) return fonts[weight];
   return weight === 'regular' ? fonts.mono : fonts.monoBold;
@@ -33,15 +40,13 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const isMono = typography[variant].fontFamily === fonts.mono;
-  // Inter's tabular set also widens hyphens, so prose keeps proportional figures.
-  const isProse = variant === 'body' || variant === 'heading';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],
-        !isProse && tabularFigures,
+        canUseTabularFigures(props.children) && tabularFigures,
         { color: colors[color], textAlign: align },
         weight && { fontFamily: getFontFamily(weight, isMono) },
         style,

@@ -4,7 +4,6 @@ import { ErrorNotice, MenuSheet } from '../../components/ui';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useSession } from '../../hooks/useSession';
 import { fetchKeyspace } from '../../lib/server/keyspace';
-import { spacing } from '../../theme';
 
 interface DatabasePickerProps {
   databaseCount: number;
@@ -33,20 +32,16 @@ export function DatabasePicker({
   });
 
   return (
-    <>
-      {error && (
-        <ErrorNotice
-          title={t('database.countsUnavailable')}
-          error={error}
-          style={{ marginHorizontal: spacing.lg, marginBottom: spacing.md }}
-        />
-      )}
-      <MenuSheet
-        title={t('database.title')}
-        options={options}
-        selectedValue={session.dbIndex}
-        onSelect={onSelect}
-      />
-    </>
+    <MenuSheet
+      title={t('database.title')}
+      notice={
+        error && (
+          <ErrorNotice title={t('database.countsUnavailable')} error={error} />
+        )
+      }
+      options={options}
+      selectedValue={session.dbIndex}
+      onSelect={onSelect}
+    />
   );
 }

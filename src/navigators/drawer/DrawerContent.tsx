@@ -52,50 +52,63 @@ export function DrawerContent({
   };
 
   return (
-    <ScrollView
+    <View
       role="navigation"
-      style={{ marginTop: insets.top, marginLeft: insets.left }}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + spacing.lg },
+      style={[
+        styles.drawer,
+        {
+          marginTop: insets.top,
+          marginLeft: insets.left,
+          marginBottom: Math.max(insets.bottom, spacing.sm),
+        },
       ]}
     >
-      <View style={styles.brand}>
-        <AppMark size={34} />
-        <Text variant="title">{t('appName')}</Text>
-      </View>
-      <SessionCard
-        onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
-      />
-      <DrawerJobProgress />
-      {SECTIONS.map(({ name, icon }) => (
-        <DrawerItem
-          key={name}
-          icon={icon}
-          label={t(`routes.${name}`)}
-          isSelected={name === activeSection}
-          onPress={() => selectSection(name)}
+      <ScrollView
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.brand}>
+          <AppMark size={34} />
+          <Text variant="title">{t('appName')}</Text>
+        </View>
+        <SessionCard
+          onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
         />
-      ))}
-      <View style={styles.separator} />
-      <RecentConnections
-        onSelect={(connectionId) => {
-          onNavigate?.();
-          void openConnection(connectionId);
-        }}
-      />
-      <DrawerItem
-        icon={Database}
-        label={t('allConnections')}
-        color="secondaryText"
-        isSelected={activeSection === 'Connections'}
-        onPress={() => selectSection('Connections')}
-      />
-    </ScrollView>
+        <DrawerJobProgress />
+        {SECTIONS.map(({ name, icon }) => (
+          <DrawerItem
+            key={name}
+            icon={icon}
+            label={t(`routes.${name}`)}
+            isSelected={name === activeSection}
+            onPress={() => selectSection(name)}
+          />
+        ))}
+        <View style={styles.separator} />
+        <RecentConnections
+          onSelect={(connectionId) => {
+            onNavigate?.();
+            void openConnection(connectionId);
+          }}
+        />
+      </ScrollView>
+      <View style={styles.content}>
+        <DrawerItem
+          icon={Database}
+          label={t('allConnections')}
+          color="secondaryText"
+          isSelected={activeSection === 'Connections'}
+          onPress={() => selectSection('Connections')}
+        />
+      </View>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  drawer: { flex: 1 },
+  // The last item follows a short list, and stays in view below a long one.
+  scrollView: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.md },
   brand: {
     minHeight: 64,

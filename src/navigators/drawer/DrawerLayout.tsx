@@ -75,7 +75,7 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
                 ]}
               />
               <Animated.View style={[styles.panel, { width }, slideStyle]}>
-                <OverlayBackground />
+                <OverlayBackground isModal />
                 <DrawerContent
                   activeSection={activeSection}
                   onNavigate={close}

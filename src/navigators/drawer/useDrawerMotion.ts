@@ -25,10 +25,13 @@ export function useDrawerMotion(width: number, isSwipeEnabled: boolean) {
   }, [progress]);
 
   const close = useCallback(() => {
+    // The drawer may have been opened again by the time this runs.
+    const finishClosing = () =>
+      setPhase((current) => (current === 'open' ? current : 'closed'));
     setPhase('moving');
     progress.set(
       withTiming(0, { duration: ANIMATION_DURATION_MS }, (isFinished) => {
-        if (isFinished) scheduleOnRN(setPhase, 'closed');
+        if (isFinished) scheduleOnRN(finishClosing);
       }),
     );
   }, [progress]);

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import {
@@ -20,9 +21,12 @@ import {
 import { OverlayBackground } from '../OverlayBackground';
 import { SHEET_PADDING } from './SheetLayout';
 import { SheetScrollView } from './SheetScrollView';
+import { useExitAnimation } from './useExitAnimation';
 
 /** CloseRequestType.BACK_PRESS, which the library does not export. */
 const BACK_PRESS_REQUEST = 1;
+
+const EXIT_DISTANCE = 320;
 
 interface SheetFrameProps {
   /** Turning it off plays the exit animation, after which `onClosed` is called. */
@@ -53,10 +57,16 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<ActionSheetRef>(null);
 
-  useEffect(() => {
-    if (isOpen) sheetRef.current?.show();
-    else sheetRef.current?.hide();
-  }, [isOpen]);
+  useEffect(() => sheetRef.current?.show(), []);
+
+  // ActionSheet's own exit runs on a timer that outlives the component, and
+  // dismisses the keyboard of the next sheet. `animated` and `closable` turn both off.
+  const hideSheet = useCallback(() => sheetRef.current?.hide(), []);
+  const { fadeStyle, slideStyle } = useExitAnimation(
+    isOpen,
+    isWide ? spacing.lg : EXIT_DISTANCE,
+    hideSheet,
+  );
 
   useBackHandler(isTop, onDismissRequest);
 
@@ -72,13 +82,15 @@ export function SheetFrame({
   }, []);
 
   return (
-    <View
+    <Animated.View
       aria-hidden={!isTop}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing, fadeStyle]}
     >
       <ActionSheet
         ref={sheetRef}
         isModal={false}
+        animated={isOpen}
+        closable={isOpen}
         gestureEnabled={!isWide}
         overdrawEnabled={false}
         disableElevation
@@ -99,12 +111,16 @@ export function SheetFrame({
             onPress={onDismissRequest}
           />
         )}
-        <View
+        <Animated.View
           role="dialog"
           onAccessibilityEscape={onDismissRequest}
-          style={[styles.panel, isWide ? styles.dialog : styles.sheet]}
+          style={[
+            styles.panel,
+            isWide ? styles.dialog : styles.sheet,
+            slideStyle,
+          ]}
         >
-          <OverlayBackground />
+          <OverlayBackground isModal />
           {!isWide && <View style={styles.handle} />}
           <SheetScrollView
             paddingTop={isWide ? SHEET_PADDING : spacing.xs}
@@ -112,9 +128,9 @@ export function SheetFrame({
           >
             {children}
           </SheetScrollView>
-        </View>
+        </Animated.View>
       </ActionSheet>
-    </View>
+    </Animated.View>
   );
 }
 

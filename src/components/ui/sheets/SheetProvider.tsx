@@ -75,6 +75,7 @@ export function SheetProvider({ resetKey, children }: SheetProviderProps) {
       new Promise((resolve) => {
         const id = createId();
         const close: typeof resolve = (result) => {
+          Keyboard.dismiss();
           resolve(result);
           setEntries((current) =>
             current.map((entry) =>

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../../theme';
 import { Icon, type IconComponent } from '../Icon';
@@ -27,12 +27,19 @@ interface MenuOptions<Value> {
   selectedValue?: Value;
 }
 
+interface MenuSheetProps<Value> extends MenuOptions<Value> {
+  onSelect: (value: Value) => void;
+  /** Shown between the title and the options. */
+  notice?: ReactNode;
+}
+
 export function MenuSheet<Value>({
   title,
   options,
   selectedValue,
   onSelect,
-}: MenuOptions<Value> & { onSelect: (value: Value) => void }) {
+  notice,
+}: MenuSheetProps<Value>) {
   return (
     <View style={styles.menu}>
       {!!title && (
@@ -45,6 +52,7 @@ export function MenuSheet<Value>({
           {title}
         </Text>
       )}
+      {notice && <View style={styles.notice}>{notice}</View>}
       {options.map((option, index) => {
         const isSelected =
           selectedValue !== undefined && option.value === selectedValue;
@@ -95,6 +103,7 @@ const ROW_PADDING = SHEET_PADDING - spacing.sm;
 const styles = StyleSheet.create({
   menu: { paddingHorizontal: spacing.sm },
   title: { paddingHorizontal: ROW_PADDING, marginBottom: spacing.sm },
+  notice: { marginBottom: spacing.sm },
   row: {
     minHeight: 48,
     paddingHorizontal: ROW_PADDING,
