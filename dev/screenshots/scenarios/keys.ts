@@ -1,0 +1,169 @@
+import type { Page } from 'playwright-core';
+import { longPressElement } from '../../browser/gestures';
+import {
+  openConnection,
+  pressButton,
+  waitForText,
+} from '../../browser/pageActions';
+import type { Scenario } from '../Scenario';
+import { searchKeys } from '../steps/keys';
+
+const getRows = (page: Page, role: 'button' | 'checkbox' = 'button') =>
+  page.getByTestId('key-list').getByRole(role);
+
+async function openList(page: Page, connectionName?: string) {
+  await openConnection(page, connectionName);
+  await waitForText(page, /^(no expiry|no access|\d+[dhm] \d+[hms])$/);
+}
+
+async function openTree(page: Page) {
+  await openList(page);
+  await pressButton(page, 'Search all keys');
+  await waitForText(page, /^[\d,]+ keys$/);
+  await pressButton(page, 'Show as tree');
+}
+
+const keysScenarios: Omit<Scenario, 'screen'>[] = [
+  { state: 'list', run: ({ page }) => openList(page) },
+  {
+    state: 'loading',
+    run: async ({ page, link }) => {
+      link.holdReplies('SCAN');
+      await openConnection(page);
+      await waitForText(page, 'Looking for keys');
+    },
+  },
+  {
+    state: 'empty',
+    run: async ({ page }) => {
+      await openConnection(page, 'Laptop');
+      await waitForText(page, 'No keys yet');
+    },
+  },
+  {
+    state: 'tree',
+    run: async ({ page }) => {
+      await openTree(page);
+      await pressButton(page, 'cache:');
+      await pressButton(page, 'cache:catalog:');
+      await waitForText(page, 'export');
+    },
+  },
+  {
+    state: 'prefix-actions',
+    run: async ({ page }) => {
+      await openTree(page);
+      await pressButton(page, 'Actions for cache:');
+      await waitForText(page, 'Copy pattern');
+    },
+  },
+  {
+    state: 'selection',
+    run: async ({ page }) => {
+      await openList(page, 'Sessions EU');
+      await longPressElement(getRows(page).first());
+      await getRows(page, 'checkbox').nth(2).click();
+      await waitForText(page, '2 selected');
+    },
+  },
+  {
+    state: 'searching',
+    run: async ({ page, link }) => {
+      await openList(page);
+      link.holdReplies('SCAN');
+      await pressButton(page, 'Search all keys');
+      await page
+        .getByRole('progressbar', { name: 'Search progress' })
+        .waitFor();
+    },
+  },
+  {
+    state: 'nothing-found-yet',
+    run: async ({ page, link }) => {
+      await openList(page);
+      link.setDelay(400);
+      await searchKeys(page, 'invoice:*');
+      await waitForText(page, 'Nothing found yet');
+    },
+  },
+  {
+    state: 'no-matches',
+    run: async ({ page }) => {
+      await openList(page, 'Job queue');
+      await searchKeys(page, 'invoice:*');
+      await waitForText(page, 'No matching keys');
+    },
+  },
+  {
+    state: 'name-not-found',
+    run: async ({ page }) => {
+      await openList(page);
+      await searchKeys(page, 'product');
+      await waitForText(page, 'No key with this name');
+    },
+  },
+  {
+    state: 'recent-patterns',
+    run: async ({ page }) => {
+      await openList(page);
+      for (const pattern of ['user:10??', 'lock:*', 'cache:*']) {
+        await searchKeys(page, pattern);
+      }
+      await pressButton(page, 'Recent patterns');
+      await waitForText(page, 'Clear recent patterns');
+    },
+  },
+  {
+    state: 'no-recent-patterns',
+    run: async ({ page }) => {
+      await openList(page);
+      await pressButton(page, 'Recent patterns');
+      await waitForText(page, 'No recent patterns');
+    },
+  },
+  {
+    state: 'options',
+    run: async ({ page }) => {
+      await openList(page);
+      await pressButton(page, 'List options');
+      await waitForText(page, 'Select keys');
+    },
+  },
+  {
+    state: 'restricted-keys',
+    aclRules: '~cache:* ~user:* +@all',
+    run: ({ page }) => openList(page),
+  },
+  {
+    state: 'denied',
+    aclRules: '~* +@all -scan',
+    run: async ({ page }) => {
+      await openConnection(page);
+      await waitForText(page, 'type its exact name');
+    },
+  },
+  {
+    state: 'offline',
+    run: async ({ page }) => {
+      await openList(page);
+      await page.context().setOffline(true);
+      await waitForText(page, /offline/i);
+    },
+  },
+  {
+    state: 'open-key',
+    run: async ({ page }) => {
+      await openList(page);
+      await page
+        .getByRole('button', { name: /^user:\d+$/ })
+        .first()
+        .click();
+      await waitForText(page, 'Fields');
+    },
+  },
+];
+
+export const scenarios: Scenario[] = keysScenarios.map((scenario) => ({
+  screen: 'keys',
+  ...scenario,
+}));

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Layers from 'lucide-react-native/icons/layers';
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { SessionHeader } from '../../../components/SessionHeader';
+import { IconButton, useMenu } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
+import { selectIsConnected } from '../../../store/selectors';
+import { useLayout } from '../../../theme';
+
+interface BrowserHeaderProps {
+  browser: KeyBrowser;
+  state: BrowserState;
+  isTree: boolean;
+  onTreeChange: (isTree: boolean) => void;
+  onStartSelection: () => void;
+}
+
+export function BrowserHeader({
+  browser,
+  state,
+  isTree,
+  onTreeChange,
+  onStartSelection,
+}: BrowserHeaderProps) {
+  const { t } = useTranslation(['browser', 'common']);
+  const navigation = useNavigation();
+  const openSection = useOpenSection();
+  const showMenu = useMenu();
+  const { isWide } = useLayout();
+  const { canWrite } = useWriteGuard();
+  const isConnected = useAppSelector(selectIsConnected);
+
+  const showOptions = async () => {
+    const action = await showMenu({
+      options: [
+        {
+          value: 'refresh',
+          label: t('common:refresh'),
+          icon: RefreshCw,
+          isDisabled: !isConnected,
+        },
+        {
+          value: 'select',
+          label: t('options.select'),
+          icon: ListChecks,
+          isDisabled: state.names.length === 0,
+        },
+        {
+          value: 'bulk',
+          label: t('openInBulk'),
+          description: t('openInBulkDescription'),
+          icon: Layers,
+          // Bulk has no type filter, so it would act on more keys than the list shows.
+          isDisabled: state.query.type !== undefined,
+        },
+      ],
+    });
+    if (action === 'refresh') await browser.refresh();
+    if (action === 'select') onStartSelection();
+    if (action === 'bulk') openSection('Bulk', { pattern: state.query.text });
+  };
+
+  return (
+    <SessionHeader
+      title={t('title')}
+      actions={
+        <>
+          <IconButton
+            icon={isTree ? List : ListTree}
+            label={t(isTree ? 'showList' : 'showTree')}
+            onPress={() => onTreeChange(!isTree)}
+          />
+          {isWide && (
+            <IconButton
+              icon={Plus}
+              label={t('newKey')}
+              isDisabled={!canWrite}
+              onPress={() => navigation.navigate('NewKey')}
+            />
+          )}
+          <IconButton
+            icon={Ellipsis}
+            label={t('options.label')}
+            onPress={showOptions}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fab } from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useSession } from '../../../hooks/useSession';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { createKeyQuery } from '../../../lib/browser/KeyQuery';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { saveRecentPattern } from '../../../store/recentPatternThunks';
+import { useLayout } from '../../../theme';
+import { useKeyBrowser } from '../hooks/useKeyBrowser';
+import { useKeySelection } from '../hooks/useKeySelection';
+import { BrowserHeader } from './BrowserHeader';
+import { CoverageBar, CoverageNotices } from './CoverageBar';
+import { KeyRowList } from './KeyRowList';
+import { PatternField } from './PatternField';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
+import { TypeChips } from './TypeChips';
+
+interface BrowserPaneProps {
+  /** A pattern that another screen asks to show. */
+  requestedPattern?: string;
+  onRequestHandled: () => void;
+  openName?: ByteString;
+  onOpenKey: (name: ByteString, type?: string) => unknown;
+}
+
+export function BrowserPane({
+  requestedPattern,
+  onRequestHandled,
+  openName,
+  onOpenKey,
+}: BrowserPaneProps) {
+  const { t } = useTranslation('browser');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { connectionId } = useSession();
+  const { canWrite } = useWriteGuard();
+  const { isWide } = useLayout();
+  const { browser, state } = useKeyBrowser();
+  const selection = useKeySelection(state);
+  const { selectedNames, selectNames, endSelection } = selection;
+  const [patternText, setPatternText] = useState(state.query.text);
+  const [isTree, setIsTree] = useState(false);
+  const hasFab = !isWide && selectedNames === undefined;
+
+  const searchKeys = useCallback(
+    (text: string, type?: string) => {
+      const query = createKeyQuery(text, type);
+      setPatternText(query.text);
+      endSelection();
+      dispatch(saveRecentPattern(connectionId, text));
+      void browser.open(query);
+    },
+    [browser, connectionId, dispatch, endSelection],
+  );
+
+  const showRequestedPattern = useEffectEvent((text: string) => {
+    searchKeys(text);
+    onRequestHandled();
+  });
+  useEffect(() => {
+    if (requestedPattern !== undefined) showRequestedPattern(requestedPattern);
+  }, [requestedPattern]);
+
+  useBackHandler(useIsFocused() && selectedNames !== undefined, endSelection);
+
+  return (
+    <>
+      {selectedNames ? (
+        <SelectionHeader
+          listedNames={state.names}
+          selectedCount={selectedNames.size}
+          onSelect={selectNames}
+          onCancel={endSelection}
+        />
+      ) : (
+        <BrowserHeader
+          browser={browser}
+          state={state}
+          isTree={isTree}
+          onTreeChange={setIsTree}
+          onStartSelection={() => selectNames([])}
+        />
+      )}
+      <PatternField
+        text={patternText}
+        onChangeText={setPatternText}
+        onSearch={(text) => searchKeys(text, state.query.type)}
+      />
+      <TypeChips
+        selectedType={state.query.type}
+        onSelect={(type) => searchKeys(patternText, type)}
+      />
+      <CoverageBar browser={browser} state={state} />
+      <CoverageNotices browser={browser} state={state} />
+      <KeyRowList
+        browser={browser}
+        state={state}
+        selection={selection}
+        isTree={isTree}
+        hasFab={hasFab}
+        openName={openName}
+        onOpenKey={onOpenKey}
+        onSearch={searchKeys}
+      />
+      {selectedNames && (
+        <SelectionBar selectedNames={selectedNames} onDone={endSelection} />
+      )}
+      {hasFab && (
+        <Fab
+          label={t('newKey')}
+          isDisabled={!canWrite}
+          onPress={() => navigation.navigate('NewKey')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, KeyName, Touchable, TypeBadge } from '../../../components/ui';
+import type { KeySummary } from '../../../lib/browser/KeySummary';
+import type { KeySummaryCache } from '../../../lib/browser/KeySummaryCache';
+import { getTreePosition } from '../../../lib/browser/KeyTree';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatDateTime, formatTtl } from '../../../lib/format';
+import { MISSING_TYPE } from '../../../lib/keys/keyType';
+import { createStyles, radius, useLayout } from '../../../theme';
+import { useKeySummary } from '../hooks/useKeySummary';
+import { getIndentStyle, rowStyle } from './rowLayout';
+import { TtlLabel } from './TtlLabel';
+
+/** From this text size on, the name has a line of its own. */
+const STACKED_MIN_FONT_SCALE = 1.3;
+
+interface KeyRowProps {
+  name: ByteString;
+  summaries: KeySummaryCache;
+  isInTree: boolean;
+  /** True while the detail pane shows this key. */
+  isOpen: boolean;
+  /** Undefined outside multi-select. */
+  isChecked?: boolean;
+  onOpen: (name: ByteString, type?: string) => unknown;
+  onToggle: (name: ByteString) => void;
+}
+
+/** For screen readers. It names the time of expiry, which unlike the countdown stays true. */
+function describeSummary(
+  { type, expiresAt, error }: KeySummary,
+  t: TFunction<'browser'>,
+) {
+  const parts = [error ? t('row.unavailable') : type];
+  if (expiresAt === null) parts.push(formatTtl(-1));
+  if (expiresAt)
+    parts.push(t('row.expiresAt', { time: formatDateTime(expiresAt) }));
+  return parts.join(', ');
+}
+
+export const KeyRow = memo(function KeyRow({
+  name,
+  summaries,
+  isInTree,
+  isOpen,
+  isChecked,
+  onOpen,
+  onToggle,
+}: KeyRowProps) {
+  const { t } = useTranslation(['browser', 'common']);
+  const styles = useStyles();
+  const isStacked = useLayout().fontScale >= STACKED_MIN_FONT_SCALE;
+  const summary = useKeySummary(summaries, name);
+  const type = summary?.type === MISSING_TYPE ? undefined : summary?.type;
+  const { depth, segment } = isInTree
+    ? getTreePosition(name)
+    : { depth: 0, segment: name };
+  const isSelecting = isChecked !== undefined;
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={toPreviewText(name) || t('common:emptyKeyName')}
+      aria-checked={isChecked}
+      aria-selected={isSelecting ? undefined : isOpen}
+      accessibilityHint={summary && describeSummary(summary, t)}
+      accessibilityActions={[{ name: 'select', label: t('row.select') }]}
+      onAccessibilityAction={() => onToggle(name)}
+      onPress={() => (isSelecting ? onToggle(name) : onOpen(name, type))}
+      onLongPress={() => onToggle(name)}
+      style={[
+        styles.row,
+        getIndentStyle(depth),
+        isStacked && styles.stackedRow,
+        (isChecked ?? isOpen) && styles.markedRow,
+      ]}
+    >
+      {isSelecting && (
+        <View style={[styles.checkbox, isChecked && styles.checkedBox]}>
+          {isChecked && <Icon icon={Check} size={14} color="onAccent" />}
+        </View>
+      )}
+      <TypeBadge type={type ?? (summary?.error ? '?' : ' ')} />
+      <KeyName
+        name={segment}
+        style={isStacked ? styles.stackedName : styles.name}
+      />
+      {summary && (
+        <TtlLabel
+          summary={summary}
+          onExpired={() => summaries.invalidate([name])}
+        />
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  row: rowStyle,
+  stackedRow: { flexWrap: 'wrap', rowGap: 2, paddingVertical: 10 },
+  markedRow: { backgroundColor: colors.selectedSurface },
+  name: { flex: 1 },
+  stackedName: { flexGrow: 1, flexBasis: '60%' },
+  checkbox: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.badge,
+    borderColor: colors.secondaryText,
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

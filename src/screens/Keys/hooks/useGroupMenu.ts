@@ -1,0 +1,41 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Layers from 'lucide-react-native/icons/layers';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMenu } from '../../../components/ui';
+import { useCopy } from '../../../hooks/useCopy';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { formatPrefixPattern } from '../../../lib/scan/pattern';
+
+/** The returned function offers the actions for all keys under a prefix. */
+export function useGroupMenu(onSearch: (patternText: string) => void) {
+  const { t } = useTranslation('browser');
+  const showMenu = useMenu();
+  const openSection = useOpenSection();
+  const copy = useCopy();
+
+  return useCallback(
+    async (prefix: ByteString) => {
+      const pattern = formatPrefixPattern(prefix);
+      const action = await showMenu({
+        title: pattern,
+        options: [
+          { value: 'search', label: t('group.showKeys'), icon: Search },
+          {
+            value: 'bulk',
+            label: t('openInBulk'),
+            description: t('openInBulkDescription'),
+            icon: Layers,
+          },
+          { value: 'copy', label: t('group.copyPattern'), icon: Copy },
+        ],
+      });
+      if (action === 'search') onSearch(pattern);
+      if (action === 'bulk') openSection('Bulk', { pattern });
+      if (action === 'copy') copy(pattern);
+    },
+    [copy, onSearch, openSection, showMenu, t],
+  );
+}

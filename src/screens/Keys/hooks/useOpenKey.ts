@@ -1,0 +1,44 @@
+import { useRoute } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { createId } from '../../../lib/createId';
+
+export interface OpenKey {
+  /** Stays the same across a rename, so that the pane and its drafts do too. */
+  paneId: string;
+  name: ByteString;
+  type?: string;
+}
+
+/** The key that the detail pane shows. */
+export function useOpenKey() {
+  const route = useRoute();
+  const confirmDiscard = useConfirmDiscard();
+  const [openKey, setOpenKey] = useState<OpenKey>();
+  const openName = openKey?.name;
+
+  const confirmLeave = useCallback(
+    () => confirmDiscard(route.key),
+    [confirmDiscard, route.key],
+  );
+
+  const showKey = useCallback(
+    async (name: ByteString, type?: string) => {
+      if (name === openName || !(await confirmLeave())) return;
+      Keyboard.dismiss();
+      setOpenKey({ paneId: createId(), name, type });
+    },
+    [confirmLeave, openName],
+  );
+
+  const closeKey = useCallback(() => setOpenKey(undefined), []);
+  const renameKey = useCallback(
+    (name: ByteString) =>
+      setOpenKey((current) => current && { ...current, name }),
+    [],
+  );
+
+  return { openKey, showKey, closeKey, renameKey, confirmLeave };
+}

@@ -1,0 +1,348 @@
+import type { BrowserState } from '../../../src/lib/browser/KeyBrowser';
+import { createKeyQuery } from '../../../src/lib/browser/KeyQuery';
+import { PAGE_TIME_LIMIT_MS } from '../../../src/lib/browser/PageScan';
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { formatPrefixPattern } from '../../../src/lib/scan/pattern';
+import { openScriptedScanSession } from '../../support/openScriptedScanSession';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+import { waitUntil } from '../../support/waitUntil';
+import {
+  getSortedNames,
+  loadAllPages,
+  openBrowser,
+  startBrowser,
+  waitForRows,
+} from './startBrowser';
+
+const server = setUpServer();
+const seedKeys = (count: number) =>
+  server.seedKeys(count, (index) => ['SET', `k:${index}`, 'x']);
+
+/** Keeps the page's time limit and the search's COUNT independent of the machine's load. */
+const freezeClock = () => jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+afterEach(() => jest.restoreAllMocks());
+
+describe('the first page', () => {
+  test('has its names after 1 round trip', async () => {
+    await seedKeys(1000);
+    const { session, recorder } = await openTestSession(server);
+    recorder.holdReplies('TYPE');
+
+    const browser = startBrowser(session);
+    await waitUntil(() => browser.state.names.length >= 200);
+
+    expect(browser.summaries.get(browser.state.names[0])).toBeUndefined();
+  });
+
+  test('has its types and TTLs after 2 round trips, without KEYS', async () => {
+    await seedKeys(1000);
+    const { session, recorder } = await openTestSession(server);
+
+    await openBrowser(session);
+
+    expect(recorder.roundTripCount).toBe(2);
+    expect([...new Set(recorder.commandNames)]).toEqual([
+      'DBSIZE',
+      'SCAN',
+      'TYPE',
+      'PTTL',
+    ]);
+  });
+
+  test('uses the page size as COUNT', async () => {
+    const { session, recorder } = await openTestSession(server);
+
+    await openBrowser(session, { pattern: 'a:*', pageSize: 50 });
+
+    expect(recorder.commands).toContainEqual([
+      'SCAN',
+      '0',
+      'MATCH',
+      'a:*',
+      'COUNT',
+      '50',
+    ]);
+  });
+
+  test('of 20,000 keys is marked partial, with the total', async () => {
+    await seedKeys(20_000);
+    const { session } = await openTestSession(server);
+
+    const { state } = await openBrowser(session);
+
+    expect(state).toMatchObject({
+      extent: 'fullPage',
+      coverage: { totalKeyCount: 20_000 },
+    });
+  });
+
+  test('holds only keys of the chosen type', async () => {
+    await server.runAll([
+      ['SET', 'a', 1],
+      ['HSET', 'h', 'f', 1],
+    ]);
+    const { session } = await openTestSession(server);
+
+    expect((await openBrowser(session, { type: 'hash' })).state.names).toEqual([
+      'h',
+    ]);
+  });
+
+  test('lists a key whose TYPE is denied, with the reason', async () => {
+    await server.run('MSET', 'app:1', 1, 'other:1', 1);
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~app:* +@all'),
+    );
+
+    const browser = await openBrowser(session);
+
+    expect(getSortedNames(browser)).toEqual(['app:1', 'other:1']);
+    expect(browser.summaries.get(asBytes('other:1'))?.error?.code).toBe(
+      'connection.denied',
+    );
+  });
+
+  test('loads for a user who is denied dangerous commands', async () => {
+    await seedKeys(3);
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~* +@all -@dangerous'),
+    );
+
+    expect((await openBrowser(session)).state.names).toHaveLength(3);
+  });
+
+  test('of the prefix a[1] does not include a1', async () => {
+    await server.run('MSET', 'a[1]:x', 1, 'a1:y', 2);
+    const { session } = await openTestSession(server);
+
+    const browser = await openBrowser(session, {
+      pattern: formatPrefixPattern(asBytes('a[1]:')),
+    });
+
+    expect(browser.state.names).toEqual(['a[1]:x']);
+  });
+});
+
+describe('further pages', () => {
+  test('keep the order of the rows before them', async () => {
+    await seedKeys(1000);
+    const { session } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    const firstNames = browser.state.names;
+
+    await loadAllPages(browser);
+
+    expect(browser.state.names).toHaveLength(1000);
+    expect(browser.state.names.slice(0, firstNames.length)).toEqual(firstNames);
+  });
+
+  test('list a repeated key once', async () => {
+    const { session } = await openScriptedScanSession({
+      0: ['7', ['a', 'b', 'a']],
+      7: ['0', ['b', 'c']],
+    });
+
+    expect((await openBrowser(session)).state.names).toEqual(['a', 'b', 'c']);
+  });
+
+  test('send a large cursor back with the same digits', async () => {
+    const cursor = '144115188075855873';
+    const { session } = await openScriptedScanSession({
+      0: [cursor, []],
+      [cursor]: ['0', ['a']],
+    });
+
+    expect((await openBrowser(session)).state.names).toEqual(['a']);
+  });
+});
+
+describe('a sparse pattern', () => {
+  beforeEach(async () => {
+    await seedKeys(50_000);
+    await server.run('SET', 'rare:1', 'x');
+  });
+
+  test('continues through empty replies and is never complete without its match', async () => {
+    const { session } = await openTestSession(server);
+    const browser = startBrowser(session, { pattern: 'rare:*' });
+    const states: BrowserState[] = [];
+    browser.stateChanges.subscribe(() => states.push(browser.state));
+
+    await waitForRows(browser);
+    await loadAllPages(browser);
+
+    expect(browser.state.names).toEqual(['rare:1']);
+    expect(states).not.toContainEqual(
+      expect.objectContaining({ extent: 'complete', names: [] }),
+    );
+  });
+
+  test('pauses at the time limit with its coverage', async () => {
+    const { session } = await openTestSession(server);
+    const clock = freezeClock();
+    const browser = startBrowser(session, { pattern: 'none:*' });
+
+    clock.mockReturnValue(Date.now() + PAGE_TIME_LIMIT_MS);
+    await waitForRows(browser);
+
+    expect(browser.state).toMatchObject({
+      extent: 'sparsePage',
+      coverage: { scannedKeyCount: 200, totalKeyCount: 50_001 },
+    });
+  });
+});
+
+describe('an exact name', () => {
+  test('is looked up in 1 round trip, also where SCAN is denied', async () => {
+    await server.run('SET', 'user:1', 'x');
+    const { session, recorder } = await openTestSession(
+      server,
+      await server.createUser('~* +@all -scan'),
+    );
+
+    const browser = await openBrowser(session, { pattern: ' user:1 ' });
+
+    expect(browser.state.names).toEqual(['user:1']);
+    expect(recorder.roundTripCount).toBe(1);
+  });
+
+  test.each([
+    ['\\x00\\xffid', '\x00\xffid'],
+    ['a[1]:x', 'a[1]:x'],
+    ['App\\new', 'App\\new'],
+    ['padded ', 'padded '],
+  ])('is found when typed as %s', async (pattern, name) => {
+    await server.run('SET', name, 'x');
+    const { session } = await openTestSession(server);
+
+    expect((await openBrowser(session, { pattern })).state.names).toEqual([
+      name,
+    ]);
+  });
+
+  test('that does not exist gives a complete, empty list', async () => {
+    const { session } = await openTestSession(server);
+
+    const { state } = await openBrowser(session, { pattern: 'absent' });
+
+    expect(state).toMatchObject({
+      names: [],
+      extent: 'complete',
+      error: undefined,
+    });
+  });
+
+  test('that an ACL denies is an error rather than absent', async () => {
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~app:* +@all'),
+    );
+
+    const { state } = await openBrowser(session, { pattern: 'other' });
+
+    expect(state.error?.code).toBe('connection.denied');
+  });
+});
+
+describe('overlapping requests', () => {
+  test('three refreshes list each row once', async () => {
+    await seedKeys(50);
+    const { session, recorder } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    recorder.holdReplies();
+
+    const refreshes = [browser.refresh(), browser.refresh(), browser.refresh()];
+    recorder.releaseReplies();
+    await Promise.all(refreshes);
+
+    expect(new Set(browser.state.names).size).toBe(50);
+    expect(browser.state.names).toHaveLength(50);
+  });
+
+  test('the rows stay while a refresh waits', async () => {
+    await seedKeys(5);
+    const { session, recorder } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    recorder.holdReplies();
+
+    void browser.refresh();
+
+    expect(browser.state.names).toHaveLength(5);
+  });
+
+  test('a late reply to an earlier pattern is discarded', async () => {
+    await server.run('MSET', 'a:1', 1, 'b:1', 1);
+    const { session } = await openTestSession(server);
+    const browser = startBrowser(session, { pattern: 'a:*' });
+
+    await browser.open(createKeyQuery('b:*'));
+
+    expect(browser.state.names).toEqual(['b:1']);
+  });
+});
+
+describe('searching all keys', () => {
+  test('lists 100,000 keys in at most 8 round trips, and fetches only observed summaries', async () => {
+    await seedKeys(100_000);
+    const { session, recorder } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    recorder.reset();
+    freezeClock();
+
+    await browser.searchAll();
+    const lastName = browser.state.names[99_999];
+    browser.summaries.observe(lastName);
+    await waitUntil(() => browser.summaries.get(lastName));
+
+    expect(browser.state.names).toHaveLength(100_000);
+    expect(recorder.roundTripCount).toBeLessThanOrEqual(8);
+    expect(recorder.commands.filter(([name]) => name === 'TYPE')).toEqual([
+      ['TYPE', lastName],
+    ]);
+  });
+
+  test('keeps the rows and stays incomplete when stopped', async () => {
+    await seedKeys(1000);
+    const { session, recorder } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    const { names } = browser.state;
+    recorder.holdReplies();
+    const search = browser.searchAll();
+
+    browser.stopSearch();
+    await search;
+
+    expect(browser.state).toMatchObject({
+      names,
+      activity: 'idle',
+      extent: 'searchStopped',
+    });
+  });
+
+  test('is repeated by a refresh', async () => {
+    await seedKeys(1000);
+    const { session } = await openTestSession(server);
+    const browser = await openBrowser(session);
+    await browser.searchAll();
+    await server.run('SET', 'new', 'x');
+
+    await browser.refresh();
+
+    expect(browser.state.names).toHaveLength(1001);
+  });
+});
+
+test('a page that a drop interrupted loads after the reconnect', async () => {
+  await seedKeys(3);
+  const { session, recorder } = await openTestSession(server);
+  recorder.holdReplies();
+  const browser = startBrowser(session);
+
+  recorder.dropSockets();
+  await waitUntil(() => browser.state.names.length > 0);
+
+  expect(browser.state.error).toBeUndefined();
+});
