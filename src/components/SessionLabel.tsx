@@ -5,8 +5,17 @@ import { isProductionGroup } from '../lib/connection/Connection';
 import { selectActiveConnection } from '../store/selectors';
 import { Badge, HEADER_MAX_FONT_SCALE, StatusDot, Text } from './ui';
 
+interface SessionLabelProps {
+  isProminent?: boolean;
+  /** Defaults to the session's database. */
+  dbIndex?: number;
+}
+
 /** The active connection and database, with their status and marks. */
-export function SessionLabel({ isProminent = false }) {
+export function SessionLabel({
+  isProminent = false,
+  dbIndex,
+}: SessionLabelProps) {
   const { t } = useTranslation('shell');
   const connection = useAppSelector(selectActiveConnection);
   const { active, status, profile } = useAppSelector((state) => state.session);
@@ -29,7 +38,7 @@ export function SessionLabel({ isProminent = false }) {
         >
           {t('sessionLabel', {
             name: connection.name,
-            dbIndex: active.dbIndex,
+            dbIndex: dbIndex ?? active.dbIndex,
           })}
         </Text>
         {isProductionGroup(connection.group) && (

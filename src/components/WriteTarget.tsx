@@ -3,11 +3,11 @@ import { createStyles, radius, spacing } from '../theme';
 import { SessionLabel } from './SessionLabel';
 
 /** Names the connection and database in the confirmation of a write. */
-export function WriteTarget() {
+export function WriteTarget({ dbIndex }: { dbIndex?: number }) {
   const styles = useStyles();
   return (
     <View style={styles.target}>
-      <SessionLabel isProminent />
+      <SessionLabel isProminent dbIndex={dbIndex} />
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { useSession } from './useSession';
 export interface WriteRequest extends ConfirmOptions {
   /** Asks also where the write policy would not. `typedConfirmation` implies it. */
   alwaysConfirm?: boolean;
+  /** The database that the write goes to, if it is not the session's. */
+  dbIndex?: number;
 }
 
 /** The write policy as the user meets it. Every write awaits `confirmWrite` first. */
@@ -22,7 +24,7 @@ export function useWriteGuard() {
   );
 
   const confirmWrite = useCallback(
-    async ({ alwaysConfirm = false, ...options }: WriteRequest) => {
+    async ({ alwaysConfirm = false, dbIndex, ...options }: WriteRequest) => {
       const checkPolicy = () => {
         const state = store.getState();
         if (state.session.active?.id !== session.id) return 'refuse';
@@ -45,7 +47,7 @@ export function useWriteGuard() {
       const content = (
         <>
           {options.content}
-          <WriteTarget />
+          <WriteTarget dbIndex={dbIndex} />
         </>
       );
       const isConfirmed = await confirm({ ...options, content });

@@ -11,7 +11,7 @@ interface CoverProps {
 export function Cover({ cover, children }: CoverProps) {
   return (
     <>
-      <View aria-hidden={!!cover} style={styles.content}>
+      <View collapsable={false} aria-hidden={!!cover} style={styles.content}>
         {children}
       </View>
       {!!cover && <View style={StyleSheet.absoluteFill}>{cover}</View>}

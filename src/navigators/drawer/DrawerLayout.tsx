@@ -53,7 +53,7 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
         </View>
       )}
       <GestureDetector gesture={openGesture}>
-        <View aria-hidden={isOpen} style={styles.content}>
+        <View collapsable={false} aria-hidden={isOpen} style={styles.content}>
           <DrawerContext value={hasPermanentDrawer ? undefined : open}>
             {children}
           </DrawerContext>

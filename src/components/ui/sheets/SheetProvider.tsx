@@ -109,7 +109,11 @@ export function SheetProvider({ resetKey, children }: SheetProviderProps) {
 
   return (
     <SheetContext value={showSheet}>
-      <View aria-hidden={topEntry !== undefined} style={styles.content}>
+      <View
+        collapsable={false}
+        aria-hidden={topEntry !== undefined}
+        style={styles.content}
+      >
         {children}
       </View>
       {currentEntries.map((entry) => (
