@@ -85,7 +85,7 @@ describe('the reply size limit', () => {
   });
 });
 
-test('decodes any reply the same, whatever the chunking', () => {
+test('decodes any reply the same, whatever the chunking', async () => {
   const { reply } = fc.letrec((tie) => ({
     reply: fc.oneof(
       { maxDepth: 3 },
@@ -102,7 +102,7 @@ test('decodes any reply the same, whatever the chunking', () => {
     return `*${value.length}\r\n${value.map(encodeReply).join('')}`;
   };
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(reply),
       fc.integer({ min: 1, max: 40 }),
@@ -115,7 +115,7 @@ test('decodes any reply the same, whatever the chunking', () => {
   );
 });
 
-test('any input gives replies or an AppError, whatever the chunking', () => {
+test('any input gives replies or an AppError, whatever the chunking', async () => {
   const token = fc.constantFrom(...'*$:+-012x\r\n\xff', '\r\n', '-1', '*2\r\n');
   const decodeOutcome = (chunks) => {
     try {
@@ -126,7 +126,7 @@ test('any input gives replies or an AppError, whatever the chunking', () => {
     }
   };
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(token),
       fc.integer({ min: 1, max: 5 }),

@@ -19,13 +19,13 @@ test('keyspaces of several primaries add up, with a weighted average TTL', () =>
   ]);
 });
 
-test('any text gives keyspace figures that are numbers', () => {
+test('any text gives keyspace figures that are numbers', async () => {
   const token = fc.constantFrom(
     ...['# Keyspace\n', '#', '\r\n', 'db0:', ':', 'keys=', 'expires=', ','],
     ...['avg_ttl=', '7', '-', 'x', '__proto__'],
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token, { maxLength: 40, size: 'max' }), (tokens) => {
       const databases = sumKeyspaces([parseInfo(tokens.join(''))]);
       expect(databases.flatMap(Object.values)).not.toContain(NaN);
