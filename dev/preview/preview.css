@@ -47,3 +47,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone colors the caret apart from the text, which the code editor hides. */
+textarea {
+  caret-color: #d97706;
+}

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from './yieldToEventLoop';
+
 /** Long synchronous work that yields wherever it may be paused, about once a millisecond. */
 export type Task<Result> = Generator<void, Result, void>;
 
@@ -19,4 +21,16 @@ export function runSlice<Result>(
   let step = task.next();
   while (!step.done && Date.now() < deadlineMs) step = task.next();
   return step;
+}
+
+/** Runs `task` to its end, with input and rendering between the slices. */
+export async function runTaskInSlices<Result>(
+  task: Task<Result>,
+): Promise<Result> {
+  let step = runSlice(task);
+  while (!step.done) {
+    await yieldToEventLoop();
+    step = runSlice(task);
+  }
+  return step.value;
 }

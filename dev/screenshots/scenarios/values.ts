@@ -1,0 +1,170 @@
+import type { Page } from 'playwright-core';
+import {
+  openConnection,
+  pressButton,
+  pressTab,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
+import type { Scenario } from '../Scenario';
+import { openKey } from '../steps/keys';
+
+const INVALID_JSON = `{
+  "id": 9007199254740993,
+  "name": "Express checkout",
+  "enabled": true,
+  "regions": [
+    "eu-west",
+    "us-east"
+  ],
+  "fee": 1.50
+  "retries": 3
+}`;
+
+async function openString(page: Page, name: string) {
+  await openConnection(page);
+  await openKey(page, name);
+  await page.getByRole('tab', { name: 'Hex' }).waitFor();
+}
+
+async function openDocument(page: Page) {
+  await openConnection(page, 'JSON documents');
+  await openKey(page, 'config:checkout');
+  await page.getByRole('tab', { name: 'Tree' }).waitFor();
+}
+
+async function openNewKey(page: Page, connectionName?: string) {
+  await openConnection(page, connectionName);
+  await pressButton(page, 'New key');
+  await waitForText(page, 'Sorted set');
+}
+
+/** The Key Browser has type chips of the same names, and comes first. */
+function selectType(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+const stringScenarios: Omit<Scenario, 'screen'>[] = [
+  { state: 'text', run: ({ page }) => openString(page, 'banner:home') },
+  {
+    state: 'formatted',
+    async run({ page }) {
+      await openString(page, 'cache:product:1042');
+      await pressButton(page, 'Format');
+    },
+  },
+  {
+    state: 'escaped',
+    prepare: async ({ server }) => {
+      await server.run(
+        'SET',
+        'mail:raw',
+        'Subject: Your order\r\n\r\nIt ships today.\0',
+      );
+    },
+    run: ({ page }) => openString(page, 'mail:raw'),
+  },
+  {
+    state: 'hex',
+    async run({ page }) {
+      await openString(page, 'cache:page:home');
+      await pressTab(page, 'Hex');
+    },
+  },
+  {
+    state: 'gzip',
+    async run({ page }) {
+      await openString(page, 'cache:page:home');
+      await waitForText(page, 'Decompressed to');
+    },
+  },
+  {
+    state: 'message-pack',
+    async run({ page }) {
+      await openString(page, 'cache:recommendations:1001');
+      await waitForText(page, 'Decoded from MessagePack');
+    },
+  },
+  {
+    state: 'partial',
+    async run({ page }) {
+      await openString(page, 'cache:catalog:export');
+      await waitForText(page, '"sku"');
+    },
+  },
+  {
+    state: 'conflict',
+    async run({ page, server }) {
+      await openString(page, 'banner:home');
+      await typeText(page, 'Value', 'Winter sale: 30% off until Sunday');
+      await server.run(
+        'SET',
+        'banner:home',
+        'Winter sale: 25% off until Sunday',
+      );
+      await pressButton(page, 'Save');
+      await waitForText(page, 'Now on the server');
+    },
+  },
+];
+
+const jsonScenarios: Omit<Scenario, 'screen'>[] = [
+  {
+    state: 'tree',
+    async run({ page }) {
+      await openDocument(page);
+      await pressTab(page, 'Tree');
+    },
+  },
+  {
+    state: 'parse-error',
+    async run({ page }) {
+      await openDocument(page);
+      await typeText(page, 'Value', INVALID_JSON);
+      await waitForText(page, 'Line 10, column 3');
+    },
+  },
+];
+
+const newKeyScenarios: Omit<Scenario, 'screen'>[] = [
+  { state: 'empty', run: ({ page }) => openNewKey(page) },
+  {
+    state: 'name-taken',
+    async run({ page }) {
+      await openNewKey(page);
+      await typeText(page, 'Name', 'user:1001');
+      await selectType(page, 'Hash');
+      await typeText(page, 'Field', 'email');
+      await typeText(page, 'Value', 'mia@example.com');
+      await pressButton(page, 'Add field');
+      await pressButton(page, 'Save');
+      await waitForText(page, 'already exists');
+    },
+  },
+  {
+    state: 'json',
+    async run({ page }) {
+      await openNewKey(page, 'JSON documents');
+      await typeText(page, 'Name', 'config:returns');
+      await selectType(page, 'JSON');
+      await typeText(page, 'Value', '{\n  "days": 30,\n  “free”: true\n}');
+      await waitForText(page, 'curly quote');
+    },
+  },
+];
+
+export const scenarios: Scenario[] = [
+  ...stringScenarios.map((scenario) => ({ screen: 'string', ...scenario })),
+  ...jsonScenarios.map((scenario) => ({ screen: 'json', ...scenario })),
+  ...newKeyScenarios.map((scenario) => ({ screen: 'new-key', ...scenario })),
+  {
+    screen: 'value',
+    state: 'full-screen',
+    async run({ page }) {
+      await openDocument(page);
+      await pressTab(page, 'Tree');
+      await pressButton(page, /^name: /);
+      await page.getByRole('tab', { name: 'Hex' }).waitFor();
+    },
+  },
+];

@@ -1,0 +1,70 @@
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
+import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
+import { JSON_TYPE } from '../../../src/lib/keys/keyType';
+import { createJsonEdit, JSON_READER } from '../../../src/lib/values/jsonValue';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpJsonServer } from '../../support/setUpServer';
+
+const server = setUpJsonServer();
+const KEY = asBytes('j');
+
+beforeEach(() => server.run('JSON.SET', KEY, '$', '{"a":1}'));
+
+async function openDocument() {
+  const { session, recorder } = await openTestSession(server);
+  recorder.reset();
+  const { value } = await fetchKeySnapshot(
+    session.main,
+    KEY,
+    JSON_TYPE,
+    JSON_READER,
+  );
+  const save = (json: string) =>
+    runCheckAndSet(session.main, createJsonEdit(KEY, value!, asBytes(json)));
+  return { save, recorder };
+}
+
+it('opens a document in one round trip', async () => {
+  const { recorder } = await openDocument();
+
+  expect(recorder.roundTripCount).toBe(1);
+});
+
+it('saves a document in two round trips', async () => {
+  const { save, recorder } = await openDocument();
+  recorder.reset();
+
+  await save('{"a":2}');
+
+  expect(recorder.roundTripCount).toBe(2);
+});
+
+it('keeps a TTL that was set after the document was opened', async () => {
+  const { save } = await openDocument();
+  await server.run('EXPIRE', KEY, 600);
+
+  await save('{"a":2}');
+
+  const ttlSeconds = await server.run('TTL', KEY);
+  expect(ttlSeconds).toBeGreaterThan(0);
+  expect(ttlSeconds).toBeLessThanOrEqual(600);
+});
+
+it('gives no TTL to a document without one', async () => {
+  const { save } = await openDocument();
+
+  await save('{"a":2}');
+
+  expect(await server.run('TTL', KEY)).toBe(-1);
+});
+
+it('reports the current document when another client changed it', async () => {
+  const { save } = await openDocument();
+  await server.run('JSON.SET', KEY, '$', '{"a":3}');
+
+  await expect(save('{"a":2}')).rejects.toMatchObject({
+    current: { bytes: '{"a":3}' },
+  });
+  expect(await server.run('JSON.GET', KEY)).toBe('{"a":3}');
+});
