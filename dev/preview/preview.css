@@ -38,6 +38,9 @@ body,
 
 #root {
   display: flex;
+  min-height: 0;
+  /* Unlike `hidden`, this stops a focused off-screen field from scrolling the page. */
+  overflow: clip;
   font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
