@@ -29,6 +29,7 @@ interface CliState {
   /** Absent until the CLI is first opened. */
   prompt?: CliPrompt;
   runningCommand?: string;
+  /** In a cluster, the node that runs commands without a key. */
   keylessEndpoint?: Endpoint;
 }
 

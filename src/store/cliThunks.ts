@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ByteString } from '../lib/bytes/byteString';
 import {
   createNoticeFields,
-  MAX_STORED_COMMAND_LENGTH,
+  formatLiveCommand,
   type ParsedLine,
   rewriteLine,
   summarizeOutcome,
@@ -11,22 +11,19 @@ import { boundHistory, getHistoryFormat } from '../lib/cli/cliHistory';
 import { CliRunner } from '../lib/cli/CliRunner';
 import type { CommandCatalog } from '../lib/cli/commandCatalog';
 import { isErrorOutcome } from '../lib/cli/commandOutcome';
-import { truncateText } from '../lib/cli/formatReply';
-import {
-  findSecrets,
-  listKnownSecrets,
-  maskArguments,
-} from '../lib/cli/maskSecrets';
+import { findSecrets, listKnownSecrets } from '../lib/cli/maskSecrets';
 import { splitReply } from '../lib/cli/replyBlocks';
 import { readSecrets } from '../lib/connection/connectionSecrets';
 import { formatEndpoint } from '../lib/connection/Connector';
+import { getFirstPrimary } from '../lib/connection/getFirstPrimary';
 import type { Session } from '../lib/connection/Session';
 import { createId } from '../lib/createId';
-import { runTaskInSlices } from '../lib/runTaskInSlices';
+import { runTaskInSlices } from '../lib/task';
 import type { AppThunk } from './AppThunk';
 import {
   commandFinished,
   commandStarted,
+  keylessNodeChosen,
   limitTranscript,
   promptChanged,
   transcriptChanged,
@@ -60,6 +57,16 @@ function reportPrompt({ state }: CliRunner) {
   return promptChanged({ dbIndex, queuedCount: queuedCommands?.length });
 }
 
+/** Fixes a cluster's node for commands without a key, so that it is the one that the screen names. */
+function chooseDefaultNode(session: Session): AppThunk {
+  return (dispatch, getState) => {
+    const { status, profile } = session.state;
+    if (status !== 'connected' || profile?.mode !== 'cluster') return;
+    if (getState().cli.keylessEndpoint !== undefined) return;
+    dispatch(keylessNodeChosen(getFirstPrimary(session.main).endpoint));
+  };
+}
+
 /** Loads the stored history on the first call for `session`. */
 export function openCli(session: Session): AppThunk<CliWorkspace> {
   return (dispatch, getState, context) => {
@@ -84,6 +91,9 @@ export function openCli(session: Session): AppThunk<CliWorkspace> {
         dispatch(appendItems(session, []));
       }
     });
+
+    dispatch(chooseDefaultNode(session));
+    session.stateChanges.subscribe(() => dispatch(chooseDefaultNode(session)));
 
     const format = getHistoryFormat(session.connectionId);
     const entries = boundHistory(
@@ -158,10 +168,7 @@ export function runCliCommand(
     const { args } = parsedLine;
     const { runner, typedLines } = dispatch(openCli(session));
     const identity = createEntryIdentity(session, runner);
-    const liveCommand = truncateText(
-      rewriteLine(parsedLine, maskArguments(args)),
-      MAX_STORED_COMMAND_LENGTH,
-    ).text;
+    const liveCommand = formatLiveCommand(parsedLine);
     dispatch(commandStarted(liveCommand));
 
     const { keylessEndpoint } = getState().cli;
@@ -188,4 +195,8 @@ export function runCliCommand(
     typedLines.set(entry.id, rewriteLine(parsedLine, args));
     dispatch(appendItems(session, [{ entry, liveCommand, liveReply }]));
   };
+}
+
+export function cancelCliCommand(session: Session): AppThunk {
+  return (dispatch) => dispatch(openCli(session)).runner.close();
 }

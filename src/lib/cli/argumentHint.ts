@@ -1,6 +1,6 @@
 import { decodeUtf8 } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import { getFirstPrimary } from '../connection/getFirstPrimary';
+import type { Session } from '../connection/Session';
 import {
   expectArray,
   expectBytes,
@@ -68,6 +68,12 @@ function parseArgumentDoc(reply: RespReply): ArgumentDoc {
   };
 }
 
+/** Reads one command's entry in the reply of COMMAND DOCS. */
+export function parseArgumentDocs(entry: RespReply | undefined): ArgumentDoc[] {
+  const docs = expectMap(entry ?? []).get('arguments');
+  return expectArray(docs ?? []).map(parseArgumentDoc);
+}
+
 /** The words that name the command, such as `['CONFIG', 'GET']`, or none if the server does not list it. */
 export function getCommandPath(
   args: CommandArguments,
@@ -80,17 +86,27 @@ export function getCommandPath(
   return subcommands.has(subcommand) ? [name, subcommand] : [name];
 }
 
-/** `docName` is the command path joined by `|`. Returns none if the server lacks or denies COMMAND DOCS. */
-export async function fetchArgumentDocs(
-  executor: CommandExecutor,
+const docsBySession = new WeakMap<Session, Map<string, ArgumentDoc[]>>();
+
+/**
+ * Fetches a command's arguments once per session. `docName` is its path joined
+ * by `|`. Returns none if the server lacks or denies COMMAND DOCS.
+ */
+export async function loadArgumentDocs(
+  session: Session,
   docName: string,
 ): Promise<ArgumentDoc[]> {
-  const [reply] = await getFirstPrimary(executor).runBatch([
+  const cache = docsBySession.get(session) ?? new Map<string, ArgumentDoc[]>();
+  docsBySession.set(session, cache);
+  const cachedDocs = cache.get(docName);
+  if (cachedDocs) return cachedDocs;
+
+  const [reply] = await getFirstPrimary(session.main).runBatch([
     ['COMMAND', 'DOCS', docName],
   ]);
-  if (!Array.isArray(reply)) return [];
-  const docs = expectMap(reply[1] ?? []).get('arguments');
-  return expectArray(docs ?? []).map(parseArgumentDoc);
+  const docs = parseArgumentDocs(Array.isArray(reply) ? reply[1] : undefined);
+  cache.set(docName, docs);
+  return docs;
 }
 
 /**

@@ -52,6 +52,12 @@ export function rewriteLine(
     .join(' ');
 }
 
+/** The command as the screen shows it, with its password arguments masked. */
+export function formatLiveCommand(parsedLine: ParsedLine): string {
+  const line = rewriteLine(parsedLine, maskArguments(parsedLine.args));
+  return truncateText(line, MAX_STORED_COMMAND_LENGTH).text;
+}
+
 function formatFailure(error: unknown) {
   const { message, detail } = describeError(error);
   return { text: [message, detail].join(' ').trim(), isTruncated: false };

@@ -46,6 +46,26 @@ export function boundHistory(
     .reverse();
 }
 
+/** The line that runs `entry` again: as typed if `typedLines` has it, or else as stored if that is whole. */
+export function getRecallableLine(
+  entry: CliEntry,
+  typedLines: ReadonlyMap<string, string>,
+): string | undefined {
+  const isWhole = entry.kind !== 'notice' && !entry.isCommandTruncated;
+  return typedLines.get(entry.id) ?? (isWhole ? entry.command : undefined);
+}
+
+/** Newest first, with consecutive repeats listed once. */
+export function listRecallableLines(
+  entries: readonly CliEntry[],
+  typedLines: ReadonlyMap<string, string>,
+): string[] {
+  return entries
+    .flatMap((entry) => getRecallableLine(entry, typedLines) ?? [])
+    .filter((line, index, lines) => line !== lines[index - 1])
+    .reverse();
+}
+
 function formatEntry(entry: CliEntry, truncationNote: string): string {
   if (entry.kind === 'notice') return `# ${entry.response}`;
   const prompt = [entry.node, `db${entry.dbIndex}>`].filter(Boolean).join(' ');

@@ -7,8 +7,8 @@ import { quoteArgument } from './quoteArgument';
 import { tokenizeCommandLine } from './tokenizeCommandLine';
 
 export const MAX_COMPLETION_COUNT = 12;
-/** Completion and hints stop beyond this offset, so that typing in a long line stays fast. */
-export const MAX_COMPLETION_OFFSET = 2000;
+/** Completion and hints stop in a longer line, so that typing stays fast. */
+export const MAX_COMPLETION_LENGTH = 2000;
 const MAX_LABEL_BYTES = 48;
 
 export interface LineEdit {
@@ -62,15 +62,15 @@ function completeKey(prefix: string, keyNames: Iterable<ByteString>) {
   return completions;
 }
 
-/** Suggests commands, subcommands or key names for the argument at the cursor. */
+/** Suggests commands, subcommands or key names for the last of `args`. */
 export function listCompletions(
-  { args }: CursorContext,
+  args: CommandArguments,
   catalog: CommandCatalog,
   keyNames: Iterable<ByteString>,
 ): Completion[] {
   const index = args.length - 1;
   const prefix = args[index] ?? '';
-  if (index === 0) return prefix ? completeName(prefix, catalog.keys()) : [];
+  if (index <= 0) return prefix ? completeName(prefix, catalog.keys()) : [];
   const subcommands = catalog.get(getCommandName(args))?.subcommands;
   if (index === 1 && subcommands?.size) {
     return completeName(prefix, subcommands.keys());

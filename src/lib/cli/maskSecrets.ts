@@ -1,5 +1,6 @@
 import { asBytes, type ByteString, encodeUtf8 } from '../bytes/byteString';
 import type { ConnectionSecrets } from '../connection/connectionSecrets';
+import { AppError } from '../errors';
 import { type RespReply, ServerError } from '../resp/reply';
 import { getCommandName, getKeyword, getSubcommandName } from './commandNames';
 import type { ReplyFilter } from './formatReply';
@@ -32,6 +33,12 @@ export function isSecretConfigName(name: string): boolean {
 /** The values of `secrets`, for `MaskOptions.knownSecrets`. */
 export function listKnownSecrets(secrets: ConnectionSecrets): ByteString[] {
   return Object.values(secrets).filter(Boolean).map(encodeUtf8);
+}
+
+/** Throws for a line from history whose secret was masked, which would send the mask as the password. */
+export function assertNoMask(line: string): void {
+  if (!line.includes(SECRET_MASK)) return;
+  throw new AppError('cli.maskedSecret', 'line contains SECRET_MASK');
 }
 
 function isSecretByPosition(args: CommandArguments, index: number): boolean {

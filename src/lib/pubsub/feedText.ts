@@ -40,5 +40,5 @@ export function formatFeed(
   { heading, gapNote }: { heading: string; gapNote: string },
 ): string {
   const lines = items.map((item) => formatItem(item, gapNote)).reverse();
-  return `${[`# ${heading}`, ...lines].join('\n')}\n`;
+  return `# ${heading}\n${lines.join('\n')}\n`;
 }

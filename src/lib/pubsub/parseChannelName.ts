@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import { escapeBytes, unescapeText } from '../bytes/escapedText';
+import { unescapeText } from '../bytes/escapedText';
 import { AppError } from '../errors';
 import { parsePattern } from '../scan/pattern';
 import type { Subscription } from './subscription';
@@ -16,9 +16,4 @@ export function parseChannelName(
     kind === 'pattern' ? parsePattern(text) : unescapeText(text.trim());
   if (name !== '') return name;
   throw new AppError('pubsub.nameRequired', `The ${kind} name is empty`);
-}
-
-/** The inverse of `parseChannelName` for a channel. */
-export function formatChannelName(name: ByteString): string {
-  return escapeBytes(name).replace(/^ | $/g, '\\x20');
 }

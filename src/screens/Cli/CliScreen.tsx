@@ -1,12 +1,73 @@
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
+import { SessionLabel } from '../../components/SessionLabel';
 import { Screen } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { useSession } from '../../hooks/useSession';
+import {
+  EMPTY_CATALOG,
+  loadCommandCatalog,
+} from '../../lib/cli/commandCatalog';
+import { type CliWorkspace, openCli } from '../../store/cliThunks';
+import { CliActions } from './components/CliActions';
+import { CliEmptyState } from './components/CliEmptyState';
+import { CommandBar } from './components/CommandBar';
+import { Transcript } from './components/Transcript';
+import { useCommandEditor } from './hooks/useCommandEditor';
+import { useCommandSubmit } from './hooks/useCommandSubmit';
+import { useEntryMenu } from './hooks/useEntryMenu';
+
+function CliBody({ workspace }: { workspace: CliWorkspace }) {
+  const session = useSession();
+  // Until the catalog arrives, commands still run: an unknown one counts as a write.
+  const { data: catalog = EMPTY_CATALOG } = useServerQuery(
+    useCallback(() => loadCommandCatalog(session), [session]),
+  );
+  const isEmpty = useAppSelector(
+    ({ cli }) => cli.items.length === 0 && cli.runningCommand === undefined,
+  );
+  const editor = useCommandEditor(workspace);
+  const { submit, error } = useCommandSubmit(editor, catalog);
+  const showEntryMenu = useEntryMenu(submit, editor.setLine);
+
+  return (
+    <>
+      {isEmpty ? (
+        <CliEmptyState onRun={submit} />
+      ) : (
+        <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
+      )}
+      <CommandBar
+        editor={editor}
+        catalog={catalog}
+        error={error}
+        onSubmit={() => void submit(editor.line)}
+      />
+    </>
+  );
+}
 
 export function CliScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation('cli');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const dbIndex = useAppSelector((state) => state.cli.prompt?.dbIndex);
+  const [workspace, setWorkspace] = useState<CliWorkspace>();
+  useLayoutEffect(
+    () => setWorkspace(dispatch(openCli(session))),
+    [dispatch, session],
+  );
+
   return (
     <Screen>
-      <SessionHeader title={t('routes.Cli')} />
+      <SessionHeader
+        title={t('title')}
+        subtitle={<SessionLabel dbIndex={dbIndex} />}
+        actions={<CliActions />}
+      />
+      {workspace && <CliBody workspace={workspace} />}
     </Screen>
   );
 }

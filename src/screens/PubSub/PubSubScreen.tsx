@@ -1,12 +1,27 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { Screen } from '../../components/ui';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useSession } from '../../hooks/useSession';
+import { openPubSub } from '../../store/pubSubThunks';
+import { Feed } from './components/Feed';
+import { FeedActions } from './components/FeedActions';
+import { PublishBar } from './components/PublishBar';
 
 export function PubSubScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation('pubsub');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  useLayoutEffect(() => {
+    dispatch(openPubSub(session));
+  }, [dispatch, session]);
+
   return (
     <Screen>
-      <SessionHeader title={t('routes.PubSub')} />
+      <SessionHeader title={t('title')} actions={<FeedActions />} />
+      <Feed />
+      <PublishBar />
     </Screen>
   );
 }

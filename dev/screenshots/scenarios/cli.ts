@@ -1,0 +1,141 @@
+import type { Page } from 'playwright-core';
+import {
+  openConnection,
+  openSection,
+  pressButton,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
+import type { Scenario } from '../Scenario';
+
+async function openCli(page: Page, connectionName?: string) {
+  await openConnection(page, connectionName);
+  await openSection(page, 'CLI');
+  await waitForText(page, 'Run any command');
+}
+
+async function submitLine(page: Page, line: string) {
+  await typeText(page, 'Command', line);
+  await pressButton(page, 'Run');
+}
+
+async function runLines(page: Page, ...lines: string[]) {
+  for (const line of lines) {
+    await submitLine(page, line);
+    await page
+      .getByRole('button', { name: line.slice(0, 8) })
+      .last()
+      .waitFor();
+  }
+}
+
+export const scenarios: Scenario[] = [
+  { screen: 'cli', state: 'empty', run: ({ page }) => openCli(page) },
+  {
+    screen: 'cli',
+    state: 'transcript',
+    prepare: async ({ server }) => {
+      await server.createUser('~* +@all', 'ops');
+      await server.run('HSET', 'user:7', 'name', 'Ada');
+    },
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(
+        page,
+        'HSET user:7 plan "pro"',
+        'HGETALL user:7',
+        'GET session:none',
+        'INCR user:7',
+        'AUTH ops ops-password',
+        'TTL cart:8f2c41',
+      );
+      await typeText(page, 'Command', 'ZRANGE leaderboard:weekly ');
+      await waitForText(page, 'stop');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'completion',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'INFO memory', 'XRANGE events:orders - + COUNT 1');
+      await typeText(page, 'Command', 'HGETALL c');
+      await waitForText(page, 'HGETALL key');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'expanded',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'HGETALL index:products');
+      await pressButton(page, /^Show all/);
+      await waitForText(page, 'Show less');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'transaction',
+    run: async ({ page, link }) => {
+      await openCli(page);
+      await runLines(page, 'SELECT 3', 'MULTI', 'INCR visits');
+      link.dropSockets();
+      await waitForText(page, 'transaction was lost');
+      await runLines(page, 'WATCH visits', 'MULTI', 'INCRBY visits 2');
+      await typeText(
+        page,
+        'Command',
+        `SET profile:7 '{"name":"Ada Lovelace","plan":"pro","seats":12}' EX 600`,
+      );
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'running',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'LLEN queue:emails');
+      await submitLine(page, 'BLPOP queue:refunds 30');
+      await page.getByRole('button', { name: 'Cancel command' }).waitFor();
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'refused',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'CLIENT LIST');
+      await submitLine(page, 'subscribe orders');
+      await waitForText(page, 'Open Pub/Sub');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'flush',
+    run: async ({ page }) => {
+      await openCli(page, 'Sessions EU');
+      await submitLine(page, 'flushdb async');
+      await waitForText(page, 'to confirm');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'entry-menu',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'HGETALL user:1001');
+      await pressButton(page, /^HGETALL/);
+      await waitForText(page, 'Run again');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'offline',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'GET banner:home');
+      await page.context().setOffline(true);
+      await waitForText(page, /offline/i);
+    },
+  },
+];

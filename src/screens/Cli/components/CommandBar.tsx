@@ -1,0 +1,138 @@
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  BottomBar,
+  Chip,
+  ChipRow,
+  IconButton,
+  Text,
+} from '../../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
+import {
+  type CommandCatalog,
+  findRoutingKey,
+} from '../../../lib/cli/commandCatalog';
+import {
+  applyCompletion,
+  getCursorContext,
+  listCompletions,
+  MAX_COMPLETION_LENGTH,
+} from '../../../lib/cli/completion';
+import { normalizePunctuation } from '../../../lib/cli/parseCommandLine';
+import type { ErrorInfo } from '../../../lib/errors';
+import { cancelCliCommand } from '../../../store/cliThunks';
+import { getLoadedKeyNames } from '../../../store/keyBrowserThunks';
+import { selectIsConnected } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import type { CommandEditor } from '../hooks/useCommandEditor';
+import { ArgumentHint } from './ArgumentHint';
+import { CommandError } from './CommandError';
+import { CommandInput } from './CommandInput';
+import { NodeChip } from './NodeChip';
+import { SymbolKeys } from './SymbolKeys';
+
+interface CommandBarProps {
+  editor: CommandEditor;
+  catalog: CommandCatalog;
+  error?: ErrorInfo;
+  onSubmit: () => void;
+}
+
+export function CommandBar({
+  editor,
+  catalog,
+  error,
+  onSubmit,
+}: CommandBarProps) {
+  const { t } = useTranslation('cli');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const isConnected = useAppSelector(selectIsConnected);
+  const isRunning = useAppSelector(
+    ({ cli }) => cli.runningCommand !== undefined,
+  );
+  const storedPrompt = useAppSelector(({ cli }) => cli.prompt);
+  const prompt = storedPrompt ?? { dbIndex: session.dbIndex };
+
+  const canAssist = !error && editor.line.length <= MAX_COMPLETION_LENGTH;
+  const args = canAssist ? getCursorContext(editor).args : [];
+  // The loaded names are those of the session's database.
+  const availableNames =
+    prompt.dbIndex === session.dbIndex ? dispatch(getLoadedKeyNames()) : [];
+  const completions = listCompletions(args, catalog, availableNames);
+  const { queuedCount } = prompt;
+  const isKeyless =
+    queuedCount === undefined && findRoutingKey(args, catalog) === undefined;
+
+  return (
+    <BottomBar>
+      {error && (
+        <CommandError
+          error={error}
+          onFixPunctuation={() =>
+            editor.setLine(normalizePunctuation(editor.line))
+          }
+        />
+      )}
+      {completions.length > 0 && (
+        <View style={styles.completions}>
+          <ChipRow>
+            {completions.map((completion) => (
+              <Chip
+                key={completion.text}
+                isData
+                label={completion.label}
+                color={completion.kind === 'key' ? 'hash' : 'accentText'}
+                onPress={() =>
+                  editor.applyEdit(applyCompletion(editor, completion))
+                }
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {canAssist && isKeyless && completions.length === 0 && <NodeChip />}
+      {queuedCount !== undefined && (
+        <Text variant="caption" color="accentText">
+          {t('queued', { count: queuedCount })}
+        </Text>
+      )}
+      <ArgumentHint args={args} catalog={catalog} />
+      <SymbolKeys editor={editor} />
+      <View style={styles.inputRow}>
+        <CommandInput
+          editor={editor}
+          prompt={prompt}
+          catalog={catalog}
+          isInvalid={error !== undefined}
+          onSubmit={onSubmit}
+        />
+        {isRunning ? (
+          <IconButton
+            variant="secondary"
+            color="dangerText"
+            icon={Square}
+            label={t('cancelCommand')}
+            onPress={() => dispatch(cancelCliCommand(session))}
+          />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon={CornerDownLeft}
+            label={t('run')}
+            isDisabled={!isConnected}
+            onPress={onSubmit}
+          />
+        )}
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  completions: { marginHorizontal: -spacing.lg, marginVertical: -6 },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+import { describeError } from '../../../lib/describeError';
+import type { ErrorInfo } from '../../../lib/errors';
+
+interface CommandErrorProps {
+  error: ErrorInfo;
+  onFixPunctuation: () => void;
+}
+
+/** Says why the line was not sent, with the action that helps if there is one. */
+export function CommandError({ error, onFixPunctuation }: CommandErrorProps) {
+  const { t } = useTranslation('cli');
+  const openSection = useOpenSection();
+
+  const getAction = () => {
+    switch (error.code) {
+      case 'cli.subscribeRefused':
+      case 'cli.monitorRefused':
+        return {
+          label: t('fix.openPubSub'),
+          onPress: () => openSection('PubSub'),
+        };
+      case 'cli.multipleLines':
+        return { label: t('fix.openBulk'), onPress: () => openSection('Bulk') };
+      case 'cli.curlyQuote':
+      case 'cli.typographicDash':
+      case 'cli.invisibleCharacter':
+        return { label: t('fix.punctuation'), onPress: onFixPunctuation };
+      default:
+        return undefined;
+    }
+  };
+  return (
+    <Notice tone="danger" {...describeError(error)} action={getAction()} />
+  );
+}

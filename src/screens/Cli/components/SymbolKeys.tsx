@@ -1,0 +1,94 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { createStyles, radius, spacing, TOUCH_TARGET } from '../../../theme';
+import type { CommandEditor } from '../hooks/useCommandEditor';
+
+const SYMBOLS = [...':*"\'{}-_.[]$\\+('];
+const KEY_MARGIN = 3;
+
+interface KeyProps {
+  label: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function Key({ label, children, ...props }: KeyProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      feedback="opacity"
+      {...props}
+      style={styles.target}
+    >
+      <View style={styles.key}>{children}</View>
+    </Touchable>
+  );
+}
+
+/** History keys, and the symbols that a phone's keyboard hides on its second page. */
+export function SymbolKeys({ editor }: { editor: CommandEditor }) {
+  const { t } = useTranslation('cli');
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Key
+        label={t('previousCommand')}
+        isDisabled={!editor.hasPrevious}
+        onPress={editor.showPrevious}
+      >
+        <Icon icon={ArrowUp} size={16} color="text" />
+      </Key>
+      <Key
+        label={t('nextCommand')}
+        isDisabled={!editor.hasNext}
+        onPress={editor.showNext}
+      >
+        <Icon icon={ArrowDown} size={16} color="text" />
+      </Key>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.symbols}
+      >
+        {SYMBOLS.map((symbol) => (
+          <Key
+            key={symbol}
+            label={t('insertSymbol', { symbol })}
+            onPress={() => editor.insertText(symbol)}
+          >
+            <Text variant="data">{symbol}</Text>
+          </Key>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    marginLeft: -KEY_MARGIN,
+    marginRight: -spacing.lg,
+    marginVertical: -KEY_MARGIN,
+  },
+  symbols: { paddingRight: spacing.lg - KEY_MARGIN },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: KEY_MARGIN,
+  },
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.controlSurface,
+  },
+}));

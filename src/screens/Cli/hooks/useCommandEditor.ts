@@ -1,0 +1,105 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { listRecallableLines } from '../../../lib/cli/cliHistory';
+import { type LineEdit, replaceRange } from '../../../lib/cli/completion';
+import type { CliWorkspace } from '../../../store/cliThunks';
+
+interface Selection {
+  start: number;
+  end: number;
+}
+
+interface EditorState {
+  line: string;
+  /** Absent while the cursor is at the end. */
+  selection?: Selection;
+  /** Moves the field's cursor once. A permanently controlled selection makes typing jump on Android. */
+  requestedSelection?: Selection;
+  /** Set while the line shows an earlier command. */
+  recall?: { index: number; draft: string };
+}
+
+export type CommandEditor = ReturnType<typeof useCommandEditor>;
+
+function createState({ line, cursor }: LineEdit): EditorState {
+  const selection = { start: cursor, end: cursor };
+  return { line, selection, requestedSelection: selection };
+}
+
+/** The command line's text, cursor and position in history. */
+export function useCommandEditor(workspace: CliWorkspace) {
+  const items = useAppSelector((state) => state.cli.items);
+  const [state, setState] = useState<EditorState>({
+    line: workspace.draft,
+  });
+  const { line, recall } = state;
+  const start = Math.min(state.selection?.start ?? Infinity, line.length);
+  const end = Math.min(state.selection?.end ?? Infinity, line.length);
+
+  useEffect(() => {
+    workspace.draft = line;
+  }, [workspace, line]);
+
+  const earlierLines = useMemo(
+    () =>
+      listRecallableLines(
+        items.map((item) => item.entry),
+        workspace.typedLines,
+      ),
+    [items, workspace],
+  );
+  const recallIndex = recall?.index ?? -1;
+  const recallLine = (index: number) => {
+    const draft = recall?.draft ?? line;
+    const text = earlierLines[index] ?? draft;
+    setState({
+      ...createState({ line: text, cursor: text.length }),
+      recall: index < 0 ? undefined : { index, draft },
+    });
+  };
+  const applyEdit = (edit: LineEdit) => setState(createState(edit));
+  const setLine = useCallback(
+    (text: string) =>
+      setState(createState({ line: text, cursor: text.length })),
+    [],
+  );
+
+  const inputProps = {
+    value: line,
+    selection: state.requestedSelection,
+    onChangeText: (text) =>
+      setState((current) => {
+        const wasAtEnd = (current.selection?.end ?? 0) >= current.line.length;
+        return {
+          line: text,
+          selection: wasAtEnd ? undefined : current.selection,
+        };
+      }),
+    onSelectionChange: ({ nativeEvent: { selection } }) =>
+      setState((current) => ({
+        ...current,
+        selection,
+        requestedSelection: undefined,
+      })),
+  } satisfies TextInputProps;
+
+  return {
+    line,
+    cursor: end,
+    inputProps,
+    hasPrevious: recallIndex + 1 < earlierLines.length,
+    hasNext: recallIndex >= 0,
+    showPrevious: () => recallLine(recallIndex + 1),
+    showNext: () => recallLine(recallIndex - 1),
+    applyEdit,
+    setLine,
+    insertText: (text: string) =>
+      applyEdit(replaceRange(line, { start, end }, text)),
+    /** Empties the field, unless the user has changed it from `sentLine`. */
+    clearLine: (sentLine: string) =>
+      setState((current) =>
+        current.line === sentLine ? { line: '' } : current,
+      ),
+  };
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSession } from '../../../hooks/useSession';
+import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
+import { assertCommandAllowed } from '../../../lib/cli/commandRules';
+import { assertNoMask } from '../../../lib/cli/maskSecrets';
+import { parseCommandLine } from '../../../lib/cli/parseCommandLine';
+import { AppError } from '../../../lib/errors';
+import { createNotConnectedError } from '../../../lib/resp/RespClient';
+import {
+  loadCliSecrets,
+  openCli,
+  runCliCommand,
+} from '../../../store/cliThunks';
+import { selectIsConnected } from '../../../store/selectors';
+import type { CommandEditor } from './useCommandEditor';
+import { useConfirmCommand } from './useConfirmCommand';
+
+/** Takes a line through the parser, the rules and the confirmations, and runs it. A line that is not sent stays in the field. */
+export function useCommandSubmit(
+  editor: CommandEditor,
+  catalog: CommandCatalog,
+) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const session = useSession();
+  const confirmCommand = useConfirmCommand(catalog);
+  const [lineAtSubmit, setLineAtSubmit] = useState('');
+
+  const { run: submit, error } = useAsyncAction(async (line: string) => {
+    setLineAtSubmit(editor.line);
+    const args = parseCommandLine(line);
+    const state = store.getState();
+    if (args.length === 0 || state.cli.runningCommand !== undefined) return;
+    assertNoMask(line);
+    assertCommandAllowed(args);
+    if (!selectIsConnected(state)) throw createNotConnectedError();
+
+    const socketState = dispatch(openCli(session)).runner.state;
+    const { pinnedEndpoint } = socketState;
+    const knownSecrets = await dispatch(loadCliSecrets(session));
+    if (!(await confirmCommand({ line, args }, socketState))) return;
+    if (socketState.pinnedEndpoint !== pinnedEndpoint) {
+      throw new AppError(
+        'cli.stateChanged',
+        'The transaction ended before the command was sent',
+      );
+    }
+    editor.clearLine(line);
+    await dispatch(
+      runCliCommand(session, { line, args }, { catalog, knownSecrets }),
+    );
+  });
+
+  return { submit, error: editor.line === lineAtSubmit ? error : undefined };
+}

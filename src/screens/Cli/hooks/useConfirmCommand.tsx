@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { markCode, Notice, useConfirm } from '../../../components/ui';
+import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { formatLiveCommand, type ParsedLine } from '../../../lib/cli/cliEntry';
+import {
+  type CommandCatalog,
+  findRoutingKey,
+} from '../../../lib/cli/commandCatalog';
+import {
+  findRiskyCommandName,
+  isWriteCommand,
+} from '../../../lib/cli/commandRules';
+import { highlightCommand } from '../../../lib/cli/highlight';
+import type { SocketState } from '../../../lib/cli/SocketState';
+import { formatEndpoint } from '../../../lib/connection/Connector';
+import { selectActiveConnection } from '../../../store/selectors';
+import { createStyles, radius, spacing } from '../../../theme';
+import { SyntaxText } from '../components/SyntaxText';
+
+const MAX_PREVIEW_LINE_COUNT = 5;
+
+/** The returned function applies the write policy and asks about risky commands. It resolves with true to run. */
+export function useConfirmCommand(catalog: CommandCatalog) {
+  const { t } = useTranslation('cli');
+  const styles = useStyles();
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const { confirmWrite } = useWriteGuard();
+  const connectionName =
+    useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+
+  return (parsedLine: ParsedLine, { dbIndex, pinnedEndpoint }: SocketState) => {
+    const { args } = parsedLine;
+    const isWrite = isWriteCommand(args, catalog);
+    const riskyName = findRiskyCommandName(args);
+    if (!isWrite && riskyName === undefined) return Promise.resolve(true);
+
+    const { keylessEndpoint } = store.getState().cli;
+    const isKeyless = findRoutingKey(args, catalog) === undefined;
+    const node =
+      isKeyless && keylessEndpoint && (pinnedEndpoint ?? keylessEndpoint);
+    const isFlush = riskyName === 'FLUSHDB' || riskyName === 'FLUSHALL';
+    const topic = riskyName ?? 'write';
+    // A flush of one node must not read like a flush of the cluster.
+    const context = node && isFlush ? 'node' : undefined;
+    const options = {
+      title: t(`confirm.${topic}.title`, { dbIndex, context }),
+      message: t(`confirm.${topic}.message`, { dbIndex, context }),
+      confirmLabel: t(`confirm.${topic}.button`, { context }),
+      isDestructive: isWrite && riskyName !== undefined,
+      content: (
+        <>
+          <View style={styles.preview}>
+            <SyntaxText
+              spans={highlightCommand(formatLiveCommand(parsedLine), catalog)}
+              numberOfLines={MAX_PREVIEW_LINE_COUNT}
+            />
+          </View>
+          {node && (
+            <Notice
+              tone="warning"
+              message={t('confirm.oneNode', {
+                address: markCode(formatEndpoint(node)),
+              })}
+            />
+          )}
+        </>
+      ),
+    };
+    if (!isWrite) return confirm(options);
+
+    const typedConfirmation = {
+      acceptedTexts: [connectionName, String(dbIndex)],
+      prompt: t('confirm.typeName', {
+        name: markCode(connectionName),
+        dbIndex: markCode(String(dbIndex)),
+      }),
+    };
+    return confirmWrite({
+      ...options,
+      dbIndex,
+      alwaysConfirm: riskyName !== undefined,
+      typedConfirmation: isFlush ? typedConfirmation : undefined,
+    });
+  };
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  preview: {
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.controlSurface,
+  },
+}));

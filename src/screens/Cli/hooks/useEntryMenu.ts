@@ -1,0 +1,79 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMenu } from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useCopy } from '../../../hooks/useCopy';
+import { useSession } from '../../../hooks/useSession';
+import { getRecallableLine } from '../../../lib/cli/cliHistory';
+import type { TranscriptItem } from '../../../store/cliSlice';
+import { openCli } from '../../../store/cliThunks';
+import { getReplyText } from '../transcriptRows';
+
+/** Android's clipboard fails above about 1 MB. */
+const MAX_COPIED_LENGTH = 250_000;
+
+/** The returned function offers to rerun, edit or copy an entry. */
+export function useEntryMenu(
+  onRun: (line: string) => unknown,
+  onEdit: (line: string) => void,
+) {
+  const { t } = useTranslation('cli');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const showMenu = useMenu();
+  const copy = useCopy();
+
+  return useCallback(
+    async (item: TranscriptItem) => {
+      const { entry, liveCommand = entry.command } = item;
+      const { typedLines, runner } = dispatch(openCli(session));
+      const line = getRecallableLine(entry, typedLines);
+      const reply = getReplyText(item);
+      const { dbIndex } = runner.state;
+      const isDisabled = line === undefined;
+      const isReplyTooLong = reply.length > MAX_COPIED_LENGTH;
+      const choice = await showMenu({
+        title: liveCommand,
+        options: [
+          {
+            value: 'run',
+            label: t('entry.rerun'),
+            description:
+              dbIndex === entry.dbIndex
+                ? undefined
+                : t('entry.otherDatabase', {
+                    dbIndex,
+                    previous: entry.dbIndex,
+                  }),
+            icon: RotateCw,
+            isDisabled,
+          },
+          { value: 'edit', label: t('entry.edit'), icon: Pencil, isDisabled },
+          {
+            value: 'copyCommand',
+            label: t('entry.copyCommand'),
+            icon: Copy,
+            isDisabled: entry.isCommandTruncated,
+          },
+          {
+            value: 'copyReply',
+            label: t('entry.copyReply'),
+            description: isReplyTooLong ? t('entry.tooLongToCopy') : undefined,
+            icon: TextAlignStart,
+            isDisabled: isReplyTooLong,
+          },
+        ],
+      });
+      if (choice === 'run' && line) onRun(line);
+      if (choice === 'edit' && line) onEdit(line);
+      if (choice === 'copyCommand') copy(liveCommand);
+      if (choice === 'copyReply')
+        copy(reply.blocks.join('').replace(/\n$/, ''));
+    },
+    [copy, dispatch, onEdit, onRun, session, showMenu, t],
+  );
+}

@@ -1,0 +1,97 @@
+import Unplug from 'lucide-react-native/icons/unplug';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  CARD_PADDING,
+  Icon,
+  Span,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { useValueViewer } from '../../../components/value/useValueViewer';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatClockTime } from '../../../lib/format';
+import type { FeedGap, FeedMessage } from '../../../lib/pubsub/MessageFeed';
+import {
+  createStyles,
+  spacing,
+  typography,
+  useLayout,
+  withAlpha,
+} from '../../../theme';
+import { getMessageColor } from '../subscriptionColors';
+
+export const MessageRow = memo(function MessageRow({
+  message,
+}: {
+  message: FeedMessage;
+}) {
+  const { t } = useTranslation('pubsub');
+  const styles = useStyles();
+  const viewValue = useValueViewer();
+  const { isCompact } = useLayout();
+  const { pattern, payload, payloadByteCount } = message;
+  const channel = toPreviewText(message.channel);
+  const shardNote = message.isSharded ? t('sharded') : undefined;
+  const note = pattern === undefined ? shardNote : toPreviewText(pattern);
+  return (
+    <Touchable
+      onPress={() =>
+        viewValue({
+          title: channel,
+          bytes: payload,
+          totalByteCount: payloadByteCount,
+        })
+      }
+      style={styles.message}
+    >
+      <View style={!isCompact && styles.heading}>
+        <Text variant="data" numberOfLines={1} style={styles.fill}>
+          <Span color={getMessageColor(message)}>{channel}</Span>
+          {note !== undefined && (
+            <Span color="secondaryText" style={styles.note}>
+              {` ${note}`}
+            </Span>
+          )}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {formatClockTime(message.receivedAt)}
+        </Text>
+      </View>
+      {payload === '' ? (
+        <Text variant="label" weight="regular" color="secondaryText">
+          {t('emptyPayload')}
+        </Text>
+      ) : (
+        <Text variant="data" numberOfLines={2}>
+          {toPreviewText(payload)}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+export function GapRow({ gap }: { gap: FeedGap }) {
+  const { t } = useTranslation('pubsub');
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.message, styles.heading, styles.gap]}>
+      <Icon icon={Unplug} size={16} color="accentText" />
+      <Text variant="caption" color="accentText" style={styles.fill}>
+        {t('gap')}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {formatClockTime(gap.receivedAt)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  message: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  note: { fontSize: typography.dataSmall.fontSize },
+  gap: { backgroundColor: withAlpha(colors.accent, 0.1) },
+}));

@@ -1,0 +1,138 @@
+import Boxes from 'lucide-react-native/icons/boxes';
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import Send from 'lucide-react-native/icons/send';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInputInstance, View } from 'react-native';
+import {
+  BottomBar,
+  Chip,
+  ErrorNotice,
+  FieldError,
+  Icon,
+  IconButton,
+  Text,
+  TextField,
+} from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { describeError } from '../../../lib/describeError';
+import { selectIsConnected } from '../../../store/selectors';
+import { spacing, useLayout } from '../../../theme';
+import { type PublishResult, usePublish } from '../hooks/usePublish';
+
+function Delivery({
+  subscriberCount,
+  isSharded,
+  isCluster,
+}: PublishResult & { isCluster: boolean }) {
+  const { t } = useTranslation('pubsub');
+  const color = subscriberCount > 0 ? 'successText' : 'secondaryText';
+  return (
+    <View accessible aria-live="polite" style={styles.delivery}>
+      <Icon icon={subscriberCount > 0 ? Check : Info} size={16} color={color} />
+      <View style={styles.fill}>
+        <Text variant="label" weight="regular" color={color}>
+          {t('publish.delivered', { total: subscriberCount })}
+        </Text>
+        {isCluster && (
+          <Text variant="caption" color="secondaryText">
+            {t(isSharded ? 'publish.perShard' : 'publish.perNode')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function PublishBar() {
+  const { t } = useTranslation('pubsub');
+  const { isCompact } = useLayout();
+  const isConnected = useAppSelector(selectIsConnected);
+  const isCluster = useAppSelector(
+    (state) => state.session.profile?.mode === 'cluster',
+  );
+  const messageRef = useRef<TextInputInstance>(null);
+  const [channel, setChannel] = useState('');
+  const [message, setMessage] = useState('');
+  const [isSharded, setIsSharded] = useState(false);
+  const { publish, result, error, isPending, clearError } = usePublish((sent) =>
+    setMessage((current) => (current === sent.message ? '' : current)),
+  );
+  useUnsavedChanges(message !== '');
+  const submit = () => publish({ channel, message, isSharded });
+  const isStacked = isCompact || isCluster;
+
+  const channelField = (
+    <TextField
+      isData
+      isLabelHidden
+      label={t('publish.channel')}
+      placeholder={t('publish.channel')}
+      value={channel}
+      onChangeText={(text) => {
+        setChannel(text);
+        clearError();
+      }}
+      returnKeyType="next"
+      submitBehavior="submit"
+      onSubmit={() => messageRef.current?.focus()}
+      containerStyle={isStacked ? styles.fill : styles.channel}
+    />
+  );
+
+  return (
+    <BottomBar>
+      {result && <Delivery {...result} isCluster={isCluster} />}
+      {error?.detail && <ErrorNotice error={error} />}
+      {error && !error.detail && (
+        <FieldError message={describeError(error).message} />
+      )}
+      {isStacked && (
+        <View style={styles.row}>
+          {channelField}
+          {isCluster && (
+            <Chip
+              icon={Boxes}
+              label={t('publish.sharded')}
+              isSelected={isSharded}
+              onPress={() => setIsSharded(!isSharded)}
+            />
+          )}
+        </View>
+      )}
+      <View style={styles.row}>
+        {!isStacked && channelField}
+        <TextField
+          ref={messageRef}
+          isData
+          isLabelHidden
+          label={t('publish.message')}
+          placeholder={t('publish.message')}
+          value={message}
+          onChangeText={setMessage}
+          returnKeyType="send"
+          submitBehavior="submit"
+          onSubmit={submit}
+          containerStyle={styles.message}
+        />
+        <IconButton
+          variant="primary"
+          icon={Send}
+          label={t('publish.send')}
+          isDisabled={!isConnected || isPending}
+          onPress={submit}
+        />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  delivery: { flexDirection: 'row', gap: 6 },
+  fill: { flex: 1 },
+  channel: { flex: 3 },
+  message: { flex: 5 },
+});

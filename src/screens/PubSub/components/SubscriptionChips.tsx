@@ -1,0 +1,78 @@
+import Boxes from 'lucide-react-native/icons/boxes';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip, ErrorNotice } from '../../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import type { SubscriptionState } from '../../../lib/pubsub/Subscriber';
+import {
+  removeSubscription,
+  retrySubscriptions,
+} from '../../../store/pubSubThunks';
+import { selectIsConnected } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { COLOR_BY_KIND } from '../subscriptionColors';
+
+/** The subscriptions, and the reason if one of them is not working. */
+export function SubscriptionChips({ onAdd }: { onAdd: () => unknown }) {
+  const { t } = useTranslation(['pubsub', 'common']);
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const states = useAppSelector((state) => state.pubSub.subscriptions);
+  const isConnected = useAppSelector(selectIsConnected);
+  // While the session is down, its own banner gives the reason.
+  const hasFailed = ({ error }: SubscriptionState) => isConnected && !!error;
+  const failure = states.find(hasFailed);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chips}
+          contentContainerStyle={styles.chipsContent}
+        >
+          {states.map((state) => {
+            const { id, kind, name } = state.subscription;
+            const label = toPreviewText(name);
+            const kindIcon = kind === 'shard' ? Boxes : undefined;
+            return (
+              <Chip
+                key={id}
+                isData
+                label={label}
+                icon={hasFailed(state) ? CircleAlert : kindIcon}
+                color={hasFailed(state) ? 'dangerText' : COLOR_BY_KIND[kind]}
+                removeLabel={t('unsubscribe', { name: label })}
+                onRemove={() => dispatch(removeSubscription(session, id))}
+              />
+            );
+          })}
+        </ScrollView>
+        <Chip isSelected icon={Plus} label={t('common:add')} onPress={onAdd} />
+      </View>
+      {failure && (
+        <ErrorNotice
+          title={t('subscriptionFailed', {
+            name: toPreviewText(failure.subscription.name),
+          })}
+          error={failure.error}
+          onRetry={() => dispatch(retrySubscriptions(session))}
+          style={styles.notice}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  // Add follows the chips, and stays in view when they overflow.
+  chips: { flexGrow: 0, flexShrink: 1, marginRight: 6 },
+  chipsContent: { gap: 6, paddingLeft: spacing.lg },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+});
