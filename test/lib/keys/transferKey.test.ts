@@ -1,0 +1,68 @@
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+
+describe.each([
+  { name: 'renameKey', transferKey: renameKey, expectedSourceValue: null },
+  { name: 'duplicateKey', transferKey: duplicateKey, expectedSourceValue: '1' },
+])('$name', ({ transferKey, expectedSourceValue }) => {
+  async function transfer(
+    source: string,
+    target: string,
+    shouldOverwrite = false,
+  ) {
+    const { session } = await openTestSession(server);
+    return transferKey(session.main, {
+      source: asBytes(source),
+      target: asBytes(target),
+      shouldOverwrite,
+    });
+  }
+
+  test('keeps the value and the TTL under a binary name', async () => {
+    await server.run('SET', '\x00\x02', '1', 'EX', 600);
+
+    await transfer('\x00\x02', '\xac\xedid');
+
+    expect(await server.run('MGET', '\x00\x02', '\xac\xedid')).toEqual([
+      expectedSourceValue,
+      '1',
+    ]);
+    expect(await server.run('TTL', '\xac\xedid')).toBeGreaterThan(500);
+  });
+
+  test('changes nothing if the target exists', async () => {
+    await server.run('MSET', 'a', '1', 'b', '2');
+
+    expect(await transfer('a', 'b')).toEqual({ status: 'targetExists' });
+    expect(await server.run('MGET', 'a', 'b')).toEqual(['1', '2']);
+  });
+
+  test('overwrites the target on request', async () => {
+    await server.run('MSET', 'a', '1', 'b', '2');
+
+    await transfer('a', 'b', true);
+
+    expect(await server.run('MGET', 'a', 'b')).toEqual([
+      expectedSourceValue,
+      '1',
+    ]);
+  });
+
+  test('reports a missing source', async () => {
+    await expect(transfer('a', 'b')).rejects.toMatchObject({
+      code: 'connection.keyMissing',
+    });
+  });
+
+  test('does not treat the same name as a conflict', async () => {
+    await server.run('SET', 'a', '1');
+
+    await expect(transfer('a', 'a')).rejects.toMatchObject({
+      code: 'keyDetail.sameName',
+    });
+  });
+});

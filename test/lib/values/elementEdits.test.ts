@@ -1,0 +1,105 @@
+import type {
+  Collection,
+  CollectionElement,
+} from '../../../src/lib/values/Collection';
+import { HASH } from '../../../src/lib/values/hash';
+import { LIST } from '../../../src/lib/values/list';
+import { SET } from '../../../src/lib/values/set';
+import { SORTED_SET } from '../../../src/lib/values/sortedSet';
+import { STREAM } from '../../../src/lib/values/stream';
+import { openCollection } from '../../support/openCollection';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+
+const RESTORABLE_CASES = [
+  { collection: HASH, seed: ['HSET', 'k', 'a', '1'] },
+  { collection: LIST, seed: ['RPUSH', 'k', 'a'] },
+  { collection: SET, seed: ['SADD', 'k', 'a'] },
+  { collection: SORTED_SET, seed: ['ZADD', 'k', '1', 'a'] },
+];
+const CASES = [
+  ...RESTORABLE_CASES,
+  { collection: STREAM, seed: ['XADD', 'k', '*', 'a', '1'] },
+];
+const DRAFT = {
+  field: 'new',
+  value: 'new',
+  score: '2',
+  pairs: [{ field: 'f', value: 'v' }],
+};
+
+async function openCase({ collection, seed }: (typeof CASES)[number]) {
+  await server.runAll([seed, ['EXPIRE', 'k', 600]]);
+  return openCollection(server, collection as Collection<CollectionElement>);
+}
+
+describe.each(CASES)('an insert into a $collection.type', (testCase) => {
+  test('takes 2 round trips', async () => {
+    const { insert, recorder } = await openCase(testCase);
+    recorder.reset();
+
+    await insert(DRAFT);
+
+    expect(recorder.roundTripCount).toBe(2);
+  });
+
+  test('does not recreate a key that another client deleted', async () => {
+    const { insert } = await openCase(testCase);
+    await server.run('DEL', 'k');
+
+    await expect(insert(DRAFT)).rejects.toMatchObject({
+      code: 'connection.keyMissing',
+    });
+    expect(await server.run('EXISTS', 'k')).toBe(0);
+  });
+
+  test('reports a key that changed type', async () => {
+    const { insert } = await openCase(testCase);
+    await server.run('SET', 'k', 'text');
+
+    await expect(insert(DRAFT)).rejects.toMatchObject({
+      code: 'connection.typeChanged',
+    });
+  });
+});
+
+describe.each(RESTORABLE_CASES)(
+  'the only element of a $collection.type',
+  (testCase) => {
+    test('is updated in 2 round trips', async () => {
+      const { update, page, recorder } = await openCase(testCase);
+      recorder.reset();
+
+      await update(page.elements[0].id, DRAFT);
+
+      expect(recorder.roundTripCount).toBe(2);
+    });
+
+    test('takes the key with it when removed', async () => {
+      const { removeElement, page } = await openCase(testCase);
+
+      expect((await removeElement(page.elements[0])).isKeyDeleted).toBe(true);
+    });
+
+    test('comes back with the TTL of the key on undo', async () => {
+      const { removeElement, page } = await openCase(testCase);
+      const dump = await server.run('DUMP', 'k');
+
+      await (await removeElement(page.elements[0])).runUndo();
+
+      expect(await server.run('DUMP', 'k')).toBe(dump);
+      expect(await server.run('TTL', 'k')).toBeGreaterThan(500);
+    });
+
+    test('is not restored into a newer key', async () => {
+      const { removeElement, page } = await openCase(testCase);
+      const removal = await removeElement(page.elements[0]);
+      await server.run(...testCase.seed);
+
+      await expect(removal.runUndo()).rejects.toMatchObject({
+        code: 'connection.keyExists',
+      });
+    });
+  },
+);

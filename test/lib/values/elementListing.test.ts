@@ -1,0 +1,126 @@
+import type { Command } from '../../../src/lib/resp/encodeCommands';
+import type {
+  Collection,
+  CollectionElement,
+} from '../../../src/lib/values/Collection';
+import {
+  hasMoreElements,
+  MAX_LISTING_BYTE_COUNT,
+  reloadListing,
+} from '../../../src/lib/values/elementListing';
+import { HASH } from '../../../src/lib/values/hash';
+import { LIST } from '../../../src/lib/values/list';
+import { SET } from '../../../src/lib/values/set';
+import { SORTED_SET } from '../../../src/lib/values/sortedSet';
+import { STREAM } from '../../../src/lib/values/stream';
+import { listIds, openCollection } from '../../support/openCollection';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+
+const CASES = [
+  { collection: HASH, createAdd: (id: string) => ['HSET', 'k', id, 'v'] },
+  { collection: LIST, createAdd: (id: string) => ['RPUSH', 'k', id] },
+  { collection: SET, createAdd: (id: string) => ['SADD', 'k', id] },
+  { collection: SORTED_SET, createAdd: (id: string) => ['ZADD', 'k', 1, id] },
+  {
+    collection: STREAM,
+    createAdd: (id: string) => ['XADD', 'k', '*', 'f', id],
+  },
+] as {
+  collection: Collection<CollectionElement>;
+  createAdd: (id: string) => Command;
+}[];
+
+/** Adds the elements inside the server, which is far faster than sending each. */
+async function seedInServer(command: Command, count: number) {
+  const luaArguments = command.map((part) =>
+    part === '$index' ? 'index' : `'${part}'`,
+  );
+  const batchSize = 100_000;
+  for (let start = 0; start < count; start += batchSize) {
+    const end = Math.min(count, start + batchSize) - 1;
+    const script = `for index = ${start}, ${end} do redis.call(${luaArguments}) end`;
+    await server.run('EVAL', script, 1, 'k');
+  }
+}
+
+async function loadAll<Element extends CollectionElement>(
+  key: Awaited<ReturnType<typeof openCollection<Element>>>,
+) {
+  const ids = new Set<string>(listIds(key.listing));
+  let maxByteCount = 0;
+  for (let listing = key.listing; hasMoreElements(listing);) {
+    listing = await key.loadMore(listing);
+    listIds(listing).forEach((id) => ids.add(id));
+    maxByteCount = Math.max(maxByteCount, listing.byteCount);
+  }
+  return { ids, maxByteCount };
+}
+
+describe.each(CASES)('a $collection.type', ({ collection, createAdd }) => {
+  test('of 1,000,000 elements opens in 1 round trip', async () => {
+    await seedInServer(createAdd('$index'), 1_000_000);
+
+    const { page, recorder } = await openCollection(server, collection);
+
+    expect(recorder.roundTripCount).toBe(1);
+    expect(page.totalCount).toBe(1_000_000);
+    expect(page.elements.length).toBeLessThan(200);
+  });
+
+  test('yields every element through its pages', async () => {
+    await server.seedKeys(950, (index) => createAdd(`e${index}`));
+
+    const { ids } = await loadAll(await openCollection(server, collection));
+
+    expect(ids.size).toBe(950);
+  });
+
+  test('is filtered beyond its first page, by literal text in any case', async () => {
+    await server.seedKeys(3000, (index) => createAdd(`a1x${index}`));
+    await server.run(...createAdd('my-A[1]*'));
+    await server.seedKeys(3000, (index) => createAdd(`a1y${index}`));
+
+    const listing = await (
+      await openCollection(server, collection)
+    ).query('a[1]*');
+
+    expect(listing.elements.flatMap(collection.listContents)).toContain(
+      'my-A[1]*',
+    );
+    expect(listing.elements).toHaveLength(1);
+  });
+});
+
+test('a scan that ignores COUNT is still shown 100 at a time', async () => {
+  await server.seedKeys(500, (index) => ['SADD', 'k', index]);
+  const set = await openCollection(server, SET);
+
+  expect(set.listing.visibleCount).toBe(100);
+  expect((await set.loadMore()).visibleCount).toBe(200);
+});
+
+test('a reload keeps the loaded pages, in 1 round trip', async () => {
+  await server.seedKeys(1000, (index) => ['RPUSH', 'k', index]);
+  const list = await openCollection(server, LIST);
+  const threePages = await list.loadMore(await list.loadMore());
+  list.recorder.reset();
+
+  const reloaded = await reloadListing(list.source, threePages);
+
+  expect(reloaded.elements).toHaveLength(300);
+  expect(list.recorder.roundTripCount).toBe(1);
+});
+
+test('a hash of 3,000 fields of 100 kB is paged through in bounded memory', async () => {
+  const script = `for index = 1, 3000 do redis.call('HSET', 'k', index, ARGV[1]) end`;
+  await server.run('EVAL', script, 1, 'k', 'x'.repeat(100_000));
+
+  const { ids, maxByteCount } = await loadAll(
+    await openCollection(server, HASH),
+  );
+
+  expect(ids.size).toBe(3000);
+  expect(maxByteCount).toBeLessThan(MAX_LISTING_BYTE_COUNT * 1.2);
+});
