@@ -53,9 +53,10 @@ export function NewKeyScreen() {
         validate={validateNewKey}
         onSubmit={createKey}
       >
-        {({ values }) => (
+        {({ values, submitFailed = false }) => (
           <NewKeyForm
             values={values}
+            submitFailed={submitFailed}
             isSaving={isPending}
             isCreated={isCreated}
             saveError={error}

@@ -28,6 +28,8 @@ export interface ElementRow {
   score: string;
 }
 
+export type RowErrors = Partial<Record<'field' | 'value' | 'score', string>>;
+
 /** Holds the input of every type, so that switching the type loses nothing. */
 export interface NewKeyValues {
   name: EditableText;
@@ -55,6 +57,24 @@ export function createInitialValues(): NewKeyValues {
 
 export function hasFieldNames(type: KnownKeyType): boolean {
   return type === 'hash' || type === 'stream';
+}
+
+export function hasMembers(type: KnownKeyType): boolean {
+  return type === 'set' || type === 'zset';
+}
+
+/** The rows to write: those with input, or else the first, as one empty element. */
+export function listUsedRows(
+  type: CollectionType,
+  rows: ElementRow[],
+): ElementRow[] {
+  const filledRows = rows.filter(
+    (row) =>
+      row.value.text !== '' ||
+      (hasFieldNames(type) && row.field.text !== '') ||
+      (type === 'zset' && row.score.trim() !== ''),
+  );
+  return filledRows.length > 0 ? filledRows : rows.slice(0, 1);
 }
 
 export function hasInput({
@@ -90,23 +110,32 @@ function validateInitialValue({ type, text, json, rows }: NewKeyValues) {
   return { json: jsonError && describeJsonError(jsonError) };
 }
 
-function validateRows(type: CollectionType, rows: ElementRow[]) {
-  const fields = rows.map((row) => tryParseEditableText(row.field));
-  const members = rows.map((row) => tryParseEditableText(row.value));
-  return rows.map((row, index) => {
-    const repeatsField =
-      type === 'hash' && fields.indexOf(fields[index]) < index;
-    const repeatsMember =
-      (type === 'set' || type === 'zset') &&
-      members.indexOf(members[index]) < index;
+export function validateRows(
+  type: CollectionType,
+  rows: ElementRow[],
+): (RowErrors | undefined)[] {
+  const usedRows = listUsedRows(type, rows);
+  const isDuplicate = (row: ElementRow, input: 'field' | 'value') => {
+    const bytes = tryParseEditableText(row[input]);
+    return (
+      row !==
+      usedRows.find((other) => tryParseEditableText(other[input]) === bytes)
+    );
+  };
+  return rows.map((row) => {
+    if (!usedRows.includes(row)) return undefined;
     const fieldError = hasFieldNames(type)
       ? validateEscapes(row.field)
       : undefined;
     return {
-      field: repeatsField ? t('value:newKey.duplicateField') : fieldError,
-      value: repeatsMember
-        ? t('value:newKey.duplicateMember')
-        : validateEscapes(row.value),
+      field:
+        type === 'hash' && isDuplicate(row, 'field')
+          ? t('value:newKey.duplicateField')
+          : fieldError,
+      value:
+        hasMembers(type) && isDuplicate(row, 'value')
+          ? t('value:newKey.duplicateMember')
+          : validateEscapes(row.value),
       score: type === 'zset' ? validateScore(row.score) : undefined,
     };
   });
@@ -145,13 +174,15 @@ function toInitialValue({
     case 'set':
       return {
         type,
-        elements: rows.map((row) => parseEditableText(row.value)),
+        elements: listUsedRows(type, rows).map((row) =>
+          parseEditableText(row.value),
+        ),
       };
     case 'hash':
     case 'stream':
       return {
         type,
-        fields: rows.map((row) => [
+        fields: listUsedRows(type, rows).map((row) => [
           parseEditableText(row.field),
           parseEditableText(row.value),
         ]),
@@ -159,7 +190,7 @@ function toInitialValue({
     case 'zset':
       return {
         type,
-        members: rows.map((row) => [
+        members: listUsedRows(type, rows).map((row) => [
           parseScore(row.score),
           parseEditableText(row.value),
         ]),

@@ -34,8 +34,8 @@ const anyBytes = fc
   .map((parts) => asBytes(parts.join('')));
 
 describe('byte strings', () => {
-  it('round-trips any byte array', () => {
-    fc.assert(
+  it('round-trips any byte array', async () => {
+    await fc.assert(
       fc.property(fc.uint8Array(), (array) => {
         expect([...toUint8Array(fromUint8Array(array))]).toEqual([...array]);
       }),
@@ -49,8 +49,8 @@ describe('byte strings', () => {
 });
 
 describe('escaping', () => {
-  it('round-trips any bytes through the escaped form', () => {
-    fc.assert(
+  it('round-trips any bytes through the escaped form', async () => {
+    await fc.assert(
       fc.property(anyBytes, fc.boolean(), (bytes, isMultiline) => {
         expect(unescapeText(escapeBytes(bytes, { isMultiline }))).toBe(bytes);
       }),
@@ -58,8 +58,8 @@ describe('escaping', () => {
     );
   });
 
-  it('round-trips any bytes through editable text', () => {
-    fc.assert(
+  it('round-trips any bytes through editable text', async () => {
+    await fc.assert(
       fc.property(anyBytes, fc.boolean(), (bytes, isMultiline) => {
         const text = toEditableText(bytes, { isMultiline });
         expect(parseEditableText(text)).toBe(bytes);
@@ -68,8 +68,8 @@ describe('escaping', () => {
     );
   });
 
-  it('produces only text that a field leaves unaltered', () => {
-    fc.assert(
+  it('produces only text that a field leaves unaltered', async () => {
+    await fc.assert(
       fc.property(anyBytes, (bytes) => {
         expect(isPlainText(encodeUtf8(escapeBytes(bytes)))).toBe(true);
       }),

@@ -177,8 +177,8 @@ describe('MessagePack', () => {
     expect(runTask(convertMessagePackToJson(fromHex(hex)))).toBeUndefined();
   });
 
-  it('turns any bytes into valid JSON or rejects them', () => {
-    fc.assert(
+  it('turns any bytes into valid JSON or rejects them', async () => {
+    await fc.assert(
       fc.property(fc.uint8Array({ maxLength: 6 }), (array) => {
         const json = runTask(convertMessagePackToJson(fromUint8Array(array)));
         expect(findJsonError(json ?? 'null')).toBeUndefined();

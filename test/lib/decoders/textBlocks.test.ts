@@ -43,20 +43,23 @@ function repeatFragments(...fragments: string[]) {
     );
 }
 
-it.each(['plain', 'json'] as const)('shows all of any text as %s', (syntax) => {
-  fc.assert(
-    fc.property(
-      repeatFragments('a', 'é', '😀', '\n', '"', '\\', '1', ':'),
-      (text) => {
-        expect(joinLines(encodeUtf8(text), syntax)).toBe(text);
-      },
-    ),
-    PROPERTY_OPTIONS,
-  );
-});
+it.each(['plain', 'json'] as const)(
+  'shows all of any text as %s',
+  async (syntax) => {
+    await fc.assert(
+      fc.property(
+        repeatFragments('a', 'é', '😀', '\n', '"', '\\', '1', ':'),
+        (text) => {
+          expect(joinLines(encodeUtf8(text), syntax)).toBe(text);
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  },
+);
 
-it('shows all of any bytes in escaped form', () => {
-  fc.assert(
+it('shows all of any bytes in escaped form', async () => {
+  await fc.assert(
     fc.property(
       repeatFragments('a', '\x80', '\xc3\xa9', '\n', '\r', '\\'),
       (bytes) => {

@@ -17,8 +17,8 @@ function removeWhitespaceOutsideStrings(text: string): string {
 }
 
 describe('formatJson', () => {
-  it('changes only the whitespace between tokens', () => {
-    fc.assert(
+  it('changes only the whitespace between tokens', async () => {
+    await fc.assert(
       fc.property(jsonDocument, ({ text, compactText }) => {
         expect(removeWhitespaceOutsideStrings(format(text))).toBe(compactText);
       }),
@@ -26,8 +26,8 @@ describe('formatJson', () => {
     );
   });
 
-  it('indents as JSON.stringify does', () => {
-    fc.assert(
+  it('indents as JSON.stringify does', async () => {
+    await fc.assert(
       fc.property(fc.jsonValue(), (value) => {
         expect(format(JSON.stringify(value))).toBe(
           JSON.stringify(value, null, 2),
@@ -37,8 +37,8 @@ describe('formatJson', () => {
     );
   });
 
-  it('gives the same result for text and for its UTF-8 bytes', () => {
-    fc.assert(
+  it('gives the same result for text and for its UTF-8 bytes', async () => {
+    await fc.assert(
       fc.property(jsonDocument, ({ text }) => {
         expect(format(encodeUtf8(text))).toBe(encodeUtf8(format(text)));
       }),
@@ -62,8 +62,8 @@ describe('formatJson', () => {
 });
 
 describe('minifyJson', () => {
-  it('removes all whitespace between tokens and nothing else', () => {
-    fc.assert(
+  it('removes all whitespace between tokens and nothing else', async () => {
+    await fc.assert(
       fc.property(jsonDocument, ({ text, compactText }) => {
         expect(minify(text)).toBe(compactText);
       }),
@@ -73,8 +73,8 @@ describe('minifyJson', () => {
 });
 
 describe('highlightJson', () => {
-  it('keeps every character of any text', () => {
-    fc.assert(
+  it('keeps every character of any text', async () => {
+    await fc.assert(
       fc.property(nearJsonText, fc.boolean(), (text, isInsideString) => {
         const spans = highlightJson(text, isInsideString);
         expect(spans.map((span) => span.text).join('')).toBe(text);

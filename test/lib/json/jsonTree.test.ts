@@ -23,8 +23,8 @@ function serializeNode(text: string, node: JsonNode): string {
     : name + text.slice(node.start, node.end);
 }
 
-it('holds every token of the document, in order', () => {
-  fc.assert(
+it('holds every token of the document, in order', async () => {
+  await fc.assert(
     fc.property(jsonDocument, ({ text, compactText }) => {
       expect(serializeNode(text, buildTree(text))).toBe(compactText);
     }),

@@ -15,8 +15,8 @@ function isAcceptedByJsonParse(text: string): boolean {
   }
 }
 
-it('accepts exactly what JSON.parse accepts', () => {
-  fc.assert(
+it('accepts exactly what JSON.parse accepts', async () => {
+  await fc.assert(
     fc.property(
       nearJsonText,
       (text) =>

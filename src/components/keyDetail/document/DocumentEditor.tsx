@@ -45,7 +45,9 @@ export function DocumentEditor({
       {(canEscape || text.isEscaped) && (
         <View style={styles.footer}>
           <Text variant="caption" color="secondaryText" style={styles.hint}>
-            {text.isEscaped ? t('escaping.hint') : hint}
+            {text.isEscaped
+              ? t('escaping.hint')
+              : (hint ?? t('escaping.plainHint'))}
           </Text>
           <EscapeToggle value={text} onChange={onChange} isMultiline />
         </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { type EditConfirmation, useKeyEdit } from '../../../hooks/useKeyEdit';
+import { useKeyEdit } from '../../../hooks/useKeyEdit';
+import type { WriteRequest } from '../../../hooks/useWriteGuard';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import {
@@ -35,7 +36,7 @@ export function useDocumentSave({
   async function saveBytes(
     bytes: ByteString,
     expected: DocumentValue,
-    confirmation: EditConfirmation | null,
+    confirmation: WriteRequest | null,
   ): Promise<void> {
     const outcome = await runEdit(
       createEdit(keyName, expected, bytes),
@@ -52,7 +53,7 @@ export function useDocumentSave({
 
   async function handleConflict(bytes: ByteString, current: DocumentValue) {
     clearError();
-    // So it is after a save whose reply was lost.
+    // The server already holds the draft, as after a save whose reply was lost.
     if (current.bytes === bytes) return finishSave(bytes);
     const choice = await resolveConflict({
       mine: bytes,

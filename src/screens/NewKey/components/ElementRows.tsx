@@ -1,39 +1,48 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   CARD_PADDING,
-  FormTextField,
   IconButton,
   ListRow,
   RowGroup,
   SectionLabel,
+  Text,
+  TextField,
 } from '../../../components/ui';
-import { FormBytesField } from '../../../components/value/BytesField';
+import { BytesField } from '../../../components/value/BytesField';
 import { spacing } from '../../../theme';
 import {
   type CollectionType,
   createRow,
   type ElementRow,
   hasFieldNames,
-  type NewKeyValues,
+  hasMembers,
+  listUsedRows,
+  type RowErrors,
+  validateRows,
 } from '../newKeyForm';
 
 interface ElementRowsProps {
   type: CollectionType;
   rows: ElementRow[];
+  onChange: (rows: ElementRow[]) => void;
+  showsErrors: boolean;
 }
 
-export function ElementRows({ type, rows }: ElementRowsProps) {
+export function ElementRows({
+  type,
+  rows,
+  onChange,
+  showsErrors,
+}: ElementRowsProps) {
   const { t } = useTranslation('value');
-  const form = useForm<NewKeyValues>();
+  const errors = showsErrors ? validateRows(type, rows) : [];
+  const replaceRow = (row: ElementRow) =>
+    onChange(rows.map((other) => (other.id === row.id ? row : other)));
   const removeRow = (row: ElementRow) =>
-    form.change(
-      'rows',
-      rows.filter((other) => other !== row),
-    );
+    onChange(rows.filter((other) => other !== row));
 
   return (
     <>
@@ -41,10 +50,12 @@ export function ElementRows({ type, rows }: ElementRowsProps) {
       <RowGroup>
         {rows.map((row, index) => (
           <ElementInputs
-            // Form fields are registered by index, so a row that moves starts afresh.
-            key={`${row.id}:${index}`}
+            key={row.id}
             type={type}
-            index={index}
+            row={row}
+            number={index + 1}
+            errors={errors[index]}
+            onChange={replaceRow}
             onRemove={rows.length > 1 ? () => removeRow(row) : undefined}
           />
         ))}
@@ -52,46 +63,65 @@ export function ElementRows({ type, rows }: ElementRowsProps) {
           icon={Plus}
           color="accentText"
           title={t(`newKey.addRow.${type}`)}
-          onPress={() => form.change('rows', [...rows, createRow()])}
+          onPress={() => onChange([...rows, createRow()])}
         />
       </RowGroup>
+      {listUsedRows(type, rows).length < rows.length && (
+        <Text variant="caption" color="secondaryText">
+          {t('newKey.blankRowsHint')}
+        </Text>
+      )}
     </>
   );
 }
 
 interface ElementInputsProps {
   type: CollectionType;
-  index: number;
+  row: ElementRow;
+  number: number;
+  errors: RowErrors | undefined;
+  onChange: (row: ElementRow) => void;
   onRemove?: () => void;
 }
 
-function ElementInputs({ type, index, onRemove }: ElementInputsProps) {
+function ElementInputs({
+  type,
+  row,
+  number,
+  errors,
+  onChange,
+  onRemove,
+}: ElementInputsProps) {
   const { t } = useTranslation('value');
-  const number = index + 1;
-  const isMember = type === 'set' || type === 'zset';
 
   function getLabel(input: 'field' | 'value' | 'member' | 'score'): string {
     const label = t(`newKey.inputs.${input}`);
-    return index === 0 ? label : t('newKey.numberedInput', { label, number });
+    return number === 1 ? label : t('newKey.numberedInput', { label, number });
   }
 
   return (
     <View style={styles.row}>
       <View style={styles.inputs}>
         {hasFieldNames(type) && (
-          <FormBytesField
-            name={`rows[${index}].field`}
+          <BytesField
             label={getLabel('field')}
+            value={row.field}
+            error={errors?.field}
+            onChange={(field) => onChange({ ...row, field })}
           />
         )}
-        <FormBytesField
-          name={`rows[${index}].value`}
-          label={getLabel(isMember ? 'member' : 'value')}
+        <BytesField
+          label={getLabel(hasMembers(type) ? 'member' : 'value')}
+          value={row.value}
+          error={errors?.value}
+          onChange={(value) => onChange({ ...row, value })}
         />
         {type === 'zset' && (
-          <FormTextField
-            name={`rows[${index}].score`}
+          <TextField
             label={getLabel('score')}
+            value={row.score}
+            error={errors?.score}
+            onChangeText={(score) => onChange({ ...row, score })}
             keyboardType="numbers-and-punctuation"
             isData
           />

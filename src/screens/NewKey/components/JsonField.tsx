@@ -1,6 +1,5 @@
 import Braces from 'lucide-react-native/icons/braces';
 import { useMemo } from 'react';
-import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, FieldError, SectionLabel } from '../../../components/ui';
@@ -13,12 +12,17 @@ import { spacing } from '../../../theme';
 
 const PLACEHOLDER = '{ "name": "value" }';
 
-export function JsonField() {
+interface JsonFieldProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  /** Reports an empty field too. */
+  isSubmitted: boolean;
+}
+
+export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
   const { t } = useTranslation('value');
-  const { input, meta } = useField<string>('json', { parse: (text) => text });
-  const jsonError = useMemo(() => findJsonError(input.value), [input.value]);
-  const shownError =
-    input.value !== '' || meta.submitFailed ? jsonError : undefined;
+  const jsonError = useMemo(() => findJsonError(text), [text]);
+  const shownError = text !== '' || isSubmitted ? jsonError : undefined;
 
   return (
     <View>
@@ -31,7 +35,7 @@ export function JsonField() {
             icon={Braces}
             label={t('format')}
             isDisabled={!!jsonError}
-            onPress={() => input.onChange(runTask(formatJson(input.value)))}
+            onPress={() => onChangeText(runTask(formatJson(text)))}
           />
         }
       />
@@ -40,8 +44,8 @@ export function JsonField() {
           isJson
           label={t('label')}
           placeholder={PLACEHOLDER}
-          text={input.value}
-          onChangeText={input.onChange}
+          text={text}
+          onChangeText={onChangeText}
           errorLineNumber={shownError?.line}
         />
         {shownError && <FieldError message={describeJsonError(shownError)} />}

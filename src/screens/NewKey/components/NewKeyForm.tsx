@@ -11,7 +11,10 @@ import {
   ErrorNotice,
   ScreenScrollView,
 } from '../../../components/ui';
-import { FormBytesField } from '../../../components/value/BytesField';
+import {
+  BytesField,
+  FormBytesField,
+} from '../../../components/value/BytesField';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { ErrorInfo } from '../../../lib/errors';
@@ -23,6 +26,7 @@ import { TypePicker } from './TypePicker';
 
 interface NewKeyFormProps {
   values: NewKeyValues;
+  submitFailed: boolean;
   isSaving: boolean;
   isCreated: boolean;
   saveError: ErrorInfo | undefined;
@@ -30,6 +34,7 @@ interface NewKeyFormProps {
 
 export function NewKeyForm({
   values,
+  submitFailed,
   isSaving,
   isCreated,
   saveError,
@@ -73,14 +78,31 @@ export function NewKeyForm({
           />
           <TypePicker />
         </Card>
+        {/* These inputs come and go with the type, and `useField` resets its value on each mount. */}
         {type === 'string' && (
           <Card>
-            <FormBytesField name="text" label={t('label')} multiline />
+            <BytesField
+              multiline
+              label={t('label')}
+              value={values.text}
+              onChange={(text) => form.change('text', text)}
+            />
           </Card>
         )}
-        {type === JSON_TYPE && <JsonField />}
+        {type === JSON_TYPE && (
+          <JsonField
+            text={values.json}
+            onChangeText={(json) => form.change('json', json)}
+            isSubmitted={submitFailed}
+          />
+        )}
         {type !== 'string' && type !== JSON_TYPE && (
-          <ElementRows type={type} rows={values.rows} />
+          <ElementRows
+            type={type}
+            rows={values.rows}
+            onChange={(rows) => form.change('rows', rows)}
+            showsErrors={submitFailed}
+          />
         )}
         <Card>
           <TtlField

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  pressTab,
+  typeText,
+} from '../../../support/screenActions';
+import { setUpJsonServer } from '../../../support/setUpServer';
+import { openDocument } from './openDocument';
+
+const server = setUpJsonServer();
+
+async function openJson(json: string) {
+  await server.run('JSON.SET', 'j', '$', json);
+  await openDocument('j', { server });
+}
+
+it('saves an edit with every digit of its numbers', async () => {
+  await openJson('{"id":9007199254740993}');
+  await screen.findByDisplayValue('{\n  "id": 9007199254740993\n}');
+
+  await typeText('Value', '{\n  "key": 9007199254740993\n}');
+  await pressButton('Save');
+
+  await screen.findByText('Value saved');
+  expect(await server.run('JSON.GET', 'j')).toBe('{"key":9007199254740993}');
+});
+
+it('blocks the save of invalid JSON and shows its line and column', async () => {
+  await openJson('{"a":1}');
+
+  await typeText('Value', '{\n  "a": 1\n  "b": 2\n}');
+
+  await screen.findByText('Line 3, column 3: expected a comma or }');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('formats and then minifies a draft', async () => {
+  await openJson('{"a":1}');
+  await typeText('Value', '{"a":   2}');
+
+  await pressButton('Format');
+  await screen.findByDisplayValue('{\n  "a": 2\n}');
+  await pressButton('Minify');
+
+  expect(await screen.findByDisplayValue('{"a":2}')).toBeOnTheScreen();
+});
+
+it('keeps the draft when another client changed the document', async () => {
+  await openJson('{"a":1}');
+  await typeText('Value', '{"a": 2}');
+  await server.run('JSON.SET', 'j', '$', '{"a":3}');
+
+  await pressButton('Save');
+  await screen.findByText('{"a":3}');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('{"a": 2}')).toBeOnTheScreen();
+  expect(await server.run('JSON.GET', 'j')).toBe('{"a":3}');
+});
+
+it('collapses a branch of the tree', async () => {
+  await openJson('{"regions":["eu-west"]}');
+  await pressTab('Tree');
+  await screen.findByText('"eu-west"');
+
+  await pressButton('regions: [1 item]');
+
+  expect(screen.queryByText('"eu-west"')).toBeNull();
+});
+
+it('opens a string of the tree full-screen, with its escapes resolved', async () => {
+  await openJson('{"note":"say \\"hi\\""}');
+  await pressTab('Tree');
+
+  await pressButton(/^note: /);
+
+  expect(await screen.findByText('say "hi"')).toBeOnTheScreen();
+});
+
+it('mounts only the first lines of a 5 MB document', async () => {
+  const items = Array.from({ length: 100_000 }, (_, id) => ({
+    id,
+    name: 'x'.repeat(30),
+  }));
+  await openJson(JSON.stringify(items));
+
+  await pressButton('Load full');
+
+  await screen.findByText('"id": 0,');
+  expect(screen.getAllByText(/^\s*"id": \d+,$/).length).toBeLessThan(100);
+});
