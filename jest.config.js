@@ -27,7 +27,8 @@ const sharedOptions = {
 
 /** @type {import('jest').Config} */
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also transforms lazily loaded modules.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
