@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { Form, useForm, useFormState } from 'react-final-form';
 import { Keyboard, type TextInputInstance } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
@@ -44,6 +44,18 @@ function waitForPaint(): Promise<void> {
   );
 }
 
+/** Keeps hidden fields registered: `useField` resets an unregistered field when it mounts. */
+function FieldRegistration({ children }: { children: ReactNode }) {
+  const form = useForm();
+  useEffect(() => {
+    const unsubscribers = Object.keys(form.getState().values).map((name) =>
+      form.registerField(name, () => undefined, {}),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [form]);
+  return children;
+}
+
 interface ConnectionFormProps {
   original: ConnectionDraft;
   validate: (values: ConnectionFormValues) => FieldErrors;
@@ -77,7 +89,7 @@ export function ConnectionForm({
         subscription={{}}
         validate={(values) => describeFieldErrors(validate(values))}
         onSubmit={parseValues}
-        render={() => children}
+        render={() => <FieldRegistration>{children}</FieldRegistration>}
       />
     </FormHandlesContext>
   );

@@ -38,6 +38,8 @@ interface ConnectionListRowProps extends Omit<
 > {
   connection: Connection;
   isActive?: boolean;
+  /** Gives the name the width of the marks and the status. */
+  isCondensed?: boolean;
   /** Follows the address, or moves below it in a compact layout. */
   status: ReactNode;
   /** `status` as text, for the accessibility label. */
@@ -48,6 +50,7 @@ interface ConnectionListRowProps extends Omit<
 export function ConnectionListRow({
   connection,
   isActive = false,
+  isCondensed = false,
   status,
   statusLabel,
   ...rowProps
@@ -80,14 +83,17 @@ export function ConnectionListRow({
           >
             {connection.name}
           </Text>
-          {marks.map((mark) => (
-            <Icon
-              key={mark}
-              icon={MARK_ICONS[mark]}
-              size={14}
-              color={mark === 'tlsUnverified' ? 'dangerText' : 'secondaryText'}
-            />
-          ))}
+          {!isCondensed &&
+            marks.map((mark) => (
+              <Icon
+                key={mark}
+                icon={MARK_ICONS[mark]}
+                size={14}
+                color={
+                  mark === 'tlsUnverified' ? 'dangerText' : 'secondaryText'
+                }
+              />
+            ))}
         </View>
       }
       subtitle={
@@ -101,14 +107,14 @@ export function ConnectionListRow({
             {address}
           </Text>
           {marks.includes('tlsUnverified') && (
-            <Text variant="caption" color="dangerText">
+            <Text variant="caption" color="dangerText" numberOfLines={1}>
               {t('editor.tlsUnverified')}
             </Text>
           )}
           {isCompact && <View style={styles.compactStatus}>{status}</View>}
         </>
       }
-      trailing={!isCompact && status}
+      trailing={!isCompact && !isCondensed && status}
     />
   );
 }

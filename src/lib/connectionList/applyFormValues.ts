@@ -7,6 +7,7 @@ import {
   getConnectionName,
   getTrustedFingerprint,
 } from './connectionForm';
+import { cleanLabel } from './connectionNames';
 
 function trimOptional(text: string): string | undefined {
   return text.trim() || undefined;
@@ -69,7 +70,7 @@ export function applyFormValues(
     connection: {
       ...original.connection,
       name: getConnectionName(values),
-      group: values.group.trim(),
+      group: cleanLabel(values.group),
       username: trimOptional(values.username),
       dbIndex: Number(values.dbIndex),
       isReadOnly: values.isReadOnly,

@@ -4,6 +4,7 @@ import { formatEndpoint } from '../connection/Connector';
 import { createId } from '../createId';
 import type { ErrorInfo } from '../errors';
 import { parseHost } from './address';
+import { cleanLabel } from './connectionNames';
 import type { ConnectionUrl } from './parseConnectionUrl';
 
 /** A connection with the values of its secrets. Never put it in Redux state or route params. */
@@ -81,7 +82,7 @@ export function getConnectionName(values: ConnectionFormValues): string {
   const defaultName = values.sentinelEnabled
     ? values.sentinelPrimaryName.trim()
     : parseHost(values.host);
-  return values.name.trim() || (defaultName ?? '');
+  return cleanLabel(values.name) || (defaultName ?? '');
 }
 
 /** Returns undefined once the SSH host or port differs from the one that presented the key. */

@@ -21,36 +21,36 @@ const certificateSchema = v.pipe(
  * that a misspelled `tls` is refused instead of giving an unencrypted connection.
  */
 export const exportEntrySchema = v.strictObject({
-  name: v.optional(v.string(), ''),
-  group: v.optional(v.string(), ''),
-  host: v.optional(v.string(), ''),
-  port: v.optional(v.number(), CONNECTION_DEFAULTS.port),
-  username: v.optional(v.string()),
-  hasPassword: v.optional(v.boolean(), false),
-  dbIndex: v.optional(v.number(), 0),
-  isReadOnly: v.optional(v.boolean(), false),
-  tls: v.optional(
+  name: v.nullish(v.string(), ''),
+  group: v.nullish(v.string(), ''),
+  host: v.nullish(v.string(), ''),
+  port: v.nullish(v.number(), CONNECTION_DEFAULTS.port),
+  username: v.nullish(v.string()),
+  hasPassword: v.nullish(v.boolean(), false),
+  dbIndex: v.nullish(v.number(), 0),
+  isReadOnly: v.nullish(v.boolean(), false),
+  tls: v.nullish(
     v.strictObject({
-      verify: v.optional(v.boolean(), true),
-      serverName: v.optional(v.string()),
-      ca: v.optional(certificateSchema),
-      clientCertificate: v.optional(certificateSchema),
+      verify: v.nullish(v.boolean(), true),
+      serverName: v.nullish(v.string()),
+      ca: v.nullish(certificateSchema),
+      clientCertificate: v.nullish(certificateSchema),
     }),
   ),
-  ssh: v.optional(
+  ssh: v.nullish(
     v.strictObject({
       host: v.string(),
-      port: v.optional(v.number(), CONNECTION_DEFAULTS.sshPort),
+      port: v.nullish(v.number(), CONNECTION_DEFAULTS.sshPort),
       user: v.string(),
       auth: v.picklist(['password', 'key']),
     }),
   ),
-  sentinel: v.optional(
+  sentinel: v.nullish(
     v.strictObject({
       addresses: v.array(v.string()),
       primaryName: v.string(),
-      username: v.optional(v.string()),
-      hasPassword: v.optional(v.boolean(), false),
+      username: v.nullish(v.string()),
+      hasPassword: v.nullish(v.boolean(), false),
     }),
   ),
 });

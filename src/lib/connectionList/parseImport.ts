@@ -43,16 +43,39 @@ function tryParseJson(text: string): unknown {
   }
 }
 
-/** Reads the JSON object in `text`, whatever precedes or follows it. */
-function parseEmbeddedJson(text: string): unknown {
+/** Returns the index after the brace that closes the object at `start`, or the end of `text`. */
+function findObjectEnd(text: string, start: number): number {
+  let depth = 0;
+  let isInString = false;
+  for (let index = start; index < text.length; index++) {
+    const character = text[index];
+    if (character === '\\') index++;
+    else if (character === '"') isInString = !isInString;
+    else if (isInString) continue;
+    else if (character === '{') depth++;
+    else if (character === '}' && --depth === 0) return index + 1;
+  }
+  return text.length;
+}
+
+/** Reads the export's object, whatever precedes or follows it. Returns undefined if it is not JSON. */
+function parseFirstObject(text: string): unknown {
   const start = text.search(DOCUMENT_START);
-  const json = text.slice(Math.max(start, 0), text.lastIndexOf('}') + 1);
+  if (start === -1) return undefined;
+  const end = findObjectEnd(text, start);
+  if (DOCUMENT_START.test(text.slice(end))) {
+    throw createImportError('connections.importSeveral');
+  }
+  return tryParseJson(text.slice(start, end));
+}
+
+function parseDocument(text: string) {
   const document =
-    tryParseJson(json) ??
-    tryParseJson(
-      json.replace(TYPOGRAPHIC_QUOTES, '"').replace(TYPOGRAPHIC_SPACES, ' '),
+    parseFirstObject(text) ??
+    parseFirstObject(
+      text.replace(TYPOGRAPHIC_QUOTES, '"').replace(TYPOGRAPHIC_SPACES, ' '),
     );
-  if (document !== undefined) return document;
+  if (v.is(documentSchema, document)) return document;
   throw createImportError(
     text.includes(EXPORT_FORMAT_NAME)
       ? 'connections.importDamaged'
@@ -61,9 +84,7 @@ function parseEmbeddedJson(text: string): unknown {
 }
 
 function parseEntries(text: string): unknown[] {
-  const result = v.safeParse(documentSchema, parseEmbeddedJson(text));
-  if (!result.success) throw createImportError('connections.notExport');
-  const { version, connections } = result.output;
+  const { version, connections } = parseDocument(text);
   if (version > EXPORT_VERSION) {
     throw createImportError('connections.importVersion', { version });
   }
@@ -165,5 +186,10 @@ export function parseImport(text: string): Connection[] {
       limit: MAX_IMPORT_LENGTH,
     });
   }
-  return parseEntries(text).map(parseEntry);
+  // One creation time keeps the order of the export in lists.
+  const createdAt = Date.now();
+  return parseEntries(text).map((entry, index) => ({
+    ...parseEntry(entry, index),
+    createdAt,
+  }));
 }

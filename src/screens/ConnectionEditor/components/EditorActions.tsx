@@ -3,7 +3,6 @@ import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { useSubmitDraft } from '../../../components/connections/ConnectionForm';
 import { KeyCheckProgress } from '../../../components/connections/KeyCheckProgress';
 import {
@@ -39,9 +38,8 @@ export function EditorActions({
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
   const isOnline = useAppSelector((state) => state.device.isOnline);
-  const { values, initialValues, submitting } = useFormState();
-  // The form's own `dirty` ignores fields that are not mounted.
-  const { markSaved } = useUnsavedChanges(!shallowEqual(values, initialValues));
+  const { dirty = false, submitting } = useFormState();
+  const { markSaved } = useUnsavedChanges(dirty);
 
   const submitForm = useSubmitDraft();
   const submitDraft = () => {

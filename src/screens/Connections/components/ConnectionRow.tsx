@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { ConnectionListRow } from '../../../components/connections/ConnectionListRow';
 import { StatusDot, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -11,6 +15,9 @@ import type { Connection } from '../../../lib/connection/Connection';
 import { formatRelativeTime } from '../../../lib/format';
 import type { ConnectionActions } from '../hooks/useConnectionActions';
 import { SwipeActions } from './SwipeActions';
+
+/** The row's padding and icon tile, which a swipe may move out of view. */
+const LEADING_WIDTH = 54;
 
 interface ConnectionRowProps {
   connection: Connection;
@@ -34,6 +41,12 @@ export function ConnectionRow({
     session.active?.connectionId === connection.id ? session.status : 'idle',
   );
 
+  const rowOffset = useSharedValue(0);
+  // The name stays in view, so that the user sees which connection the actions apply to.
+  const contentStyle = useAnimatedStyle(() => ({
+    marginLeft: Math.max(0, -rowOffset.get() - LEADING_WIDTH),
+  }));
+
   useEffect(() => {
     if (!isOpen) return;
     const swipeable = swipeableRef.current;
@@ -55,6 +68,7 @@ export function ConnectionRow({
         <SwipeActions
           options={actions.options}
           translation={translation}
+          rowOffset={rowOffset}
           isOpen={isOpen}
           onSelect={(name) => {
             onOpenChange(false);
@@ -63,32 +77,35 @@ export function ConnectionRow({
         />
       )}
     >
-      <ConnectionListRow
-        connection={connection}
-        isActive={status !== 'idle'}
-        statusLabel={statusLabel}
-        status={
-          <View style={styles.status}>
-            {status !== 'idle' && <StatusDot status={status} />}
-            <Text variant="caption" color="secondaryText">
-              {statusLabel}
-            </Text>
-          </View>
-        }
-        onPress={() => isOpen || actions.openConnection(connection.id)}
-        onLongPress={() => isOpen || actions.showActionMenu(connection)}
-        accessibilityHint={t('list.rowHint')}
-        accessibilityActions={actions.options.map(({ value, label }) => ({
-          name: value,
-          label,
-        }))}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const option = actions.options.find(
-            ({ value }) => value === actionName,
-          );
-          if (option) void actions.runAction(option.value, connection);
-        }}
-      />
+      <Animated.View style={contentStyle}>
+        <ConnectionListRow
+          connection={connection}
+          isActive={status !== 'idle'}
+          statusLabel={statusLabel}
+          isCondensed={isOpen}
+          status={
+            <View style={styles.status}>
+              {status !== 'idle' && <StatusDot status={status} />}
+              <Text variant="caption" color="secondaryText">
+                {statusLabel}
+              </Text>
+            </View>
+          }
+          onPress={() => isOpen || actions.openConnection(connection.id)}
+          onLongPress={() => isOpen || actions.showActionMenu(connection)}
+          accessibilityHint={t('list.rowHint')}
+          accessibilityActions={actions.options.map(({ value, label }) => ({
+            name: value,
+            label,
+          }))}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+            const option = actions.options.find(
+              ({ value }) => value === actionName,
+            );
+            if (option) void actions.runAction(option.value, connection);
+          }}
+        />
+      </Animated.View>
     </Swipeable>
   );
 }

@@ -1,5 +1,6 @@
 import Animated, {
   type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import {
@@ -20,6 +21,8 @@ interface SwipeActionsProps {
   options: ConnectionActions['options'];
   /** The row's horizontal offset. */
   translation: SharedValue<number>;
+  /** Receives `translation`, which Swipeable gives only to its actions. */
+  rowOffset: SharedValue<number>;
   isOpen: boolean;
   onSelect: (name: ActionName) => unknown;
 }
@@ -27,6 +30,7 @@ interface SwipeActionsProps {
 export function SwipeActions({
   options,
   translation,
+  rowOffset,
   isOpen,
   onSelect,
 }: SwipeActionsProps) {
@@ -36,6 +40,11 @@ export function SwipeActions({
   const offsetStyle = useAnimatedStyle(() => ({
     left: width + translation.get(),
   }));
+
+  useAnimatedReaction(
+    () => translation.get(),
+    (offset) => rowOffset.set(offset),
+  );
 
   return (
     <Animated.View aria-hidden={!isOpen} style={[styles.actions, offsetStyle]}>

@@ -1,0 +1,32 @@
+import { planImport } from '../../../src/lib/connectionList/planImport';
+import { createConnection } from './support';
+
+const saved = [createConnection()];
+
+function summarizePlan(...imported: Parameters<typeof createConnection>[0][]) {
+  return planImport(imported.map(createConnection), saved).map(
+    ({ action, connection }) => `${action} ${connection.name}`,
+  );
+}
+
+test('adds a connection with an unused name', () => {
+  expect(summarizePlan({ name: 'Queue' })).toEqual(['add Queue']);
+});
+
+test('skips a connection that is already saved', () => {
+  expect(summarizePlan({})).toEqual(['skip Cache']);
+});
+
+test('renames each connection whose name is in use with other settings', () => {
+  expect(summarizePlan({ port: 1 }, { port: 2 })).toEqual([
+    'rename Cache 2',
+    'rename Cache 3',
+  ]);
+});
+
+test('adds a repeated entry once', () => {
+  expect(summarizePlan({ name: 'Queue' }, { name: 'Queue' })).toEqual([
+    'add Queue',
+    'skip Queue',
+  ]);
+});
