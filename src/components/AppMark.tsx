@@ -1,22 +1,26 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
-import { Icon } from './ui';
+import { APP_MARK } from '../theme/appMark';
 
 export function AppMark({ size }: { size: number }) {
   const { colors } = useTheme();
   return (
     <View
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: size * 0.27,
-        backgroundColor: colors.accent,
-      }}
+      aria-hidden
+      style={{ borderRadius: size * 0.27, backgroundColor: colors.accent }}
     >
-      <Icon icon={KeyRound} size={size * 0.6} color="onAccent" />
+      <Svg width={size} height={size} viewBox={APP_MARK.viewBox}>
+        <Path
+          d={APP_MARK.strokePath}
+          fill="none"
+          stroke={colors.onAccent}
+          strokeWidth={APP_MARK.strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        <Path d={APP_MARK.fillPath} fill={colors.onAccent} />
+      </Svg>
     </View>
   );
 }

@@ -41,10 +41,10 @@ export function SessionLabel({
             dbIndex: dbIndex ?? active.dbIndex,
           })}
         </Text>
-        {isProductionGroup(connection.group) && (
-          <Badge label={t('marks.production')} color="dangerText" />
-        )}
       </View>
+      {isProductionGroup(connection.group) && (
+        <Badge label={t('marks.production')} color="dangerText" />
+      )}
       {connection.isReadOnly && <Badge label={t('marks.readOnly')} />}
       {profile?.isReplica && <Badge label={t('marks.replica')} />}
     </View>

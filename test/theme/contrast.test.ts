@@ -35,6 +35,7 @@ function getContrast(textColor: string, layers: string[]): number {
 const TEXT_COLORS: ColorName[] = [
   'text',
   'secondaryText',
+  'placeholderText',
   'accentText',
   'successText',
   'dangerText',

@@ -23,9 +23,17 @@ export function Fab({ label, onPress, icon = Plus, isDisabled }: FabProps) {
       feedback="opacity"
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.fab, { bottom: Math.max(insets.bottom, spacing.xl) }]}
+      style={[
+        styles.fab,
+        isDisabled && styles.disabled,
+        { bottom: Math.max(insets.bottom, spacing.xl) },
+      ]}
     >
-      <Icon icon={icon} size={26} color="onAccent" />
+      <Icon
+        icon={icon}
+        size={26}
+        color={isDisabled ? 'inactiveFill' : 'onAccent'}
+      />
     </Touchable>
   );
 }
@@ -42,4 +50,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accent,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
+  // Stays opaque, since rows scroll beneath it.
+  disabled: { opacity: 1, backgroundColor: colors.opaqueSurface },
 }));

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import {
   type ColorName,
+  type Colors,
   radius,
   TINT_ALPHA,
   useTheme,
@@ -26,6 +27,12 @@ export function Icon({ icon: Glyph, size = 18, color = 'text' }: IconProps) {
   );
 }
 
+function getTileColor(colors: Colors, iconColor: ColorName): string {
+  if (iconColor === 'accentText') return colors.selectedSurface;
+  if (iconColor === 'secondaryText') return colors.controlSurface;
+  return withAlpha(colors[iconColor], TINT_ALPHA);
+}
+
 /** An icon on a tint of its color. */
 export function IconTile({
   icon,
@@ -41,10 +48,7 @@ export function IconTile({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: size > 40 ? radius.card : radius.control,
-        backgroundColor:
-          color === 'accentText'
-            ? colors.selectedSurface
-            : withAlpha(colors[color], TINT_ALPHA),
+        backgroundColor: getTileColor(colors, color),
       }}
     >
       <Icon icon={icon} size={size / 2} color={color} />

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
 /** More segments than this take the width of their labels. */
-const MAX_EQUAL_SEGMENT_COUNT = 3;
+const MAX_EQUAL_SEGMENT_COUNT = 2;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];

@@ -95,7 +95,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error}
           keyboardAppearance={colorScheme}
-          placeholderTextColor={colors.secondaryText}
+          placeholderTextColor={colors.placeholderText}
           cursorColor={colors.accentStroke}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           disableFullscreenUI

@@ -84,7 +84,7 @@ export function DrawerContent({
             onPress={() => selectSection(name)}
           />
         ))}
-        <View style={styles.separator} />
+
         <RecentConnections
           onSelect={(connectionId) => {
             onNavigate?.();
@@ -92,7 +92,7 @@ export function DrawerContent({
           }}
         />
       </ScrollView>
-      <View style={styles.content}>
+      <View style={styles.footer}>
         <DrawerItem
           icon={Database}
           label={t('allConnections')}
@@ -109,7 +109,7 @@ const useStyles = createStyles(({ colors }) => ({
   drawer: { flex: 1 },
   // The last item follows a short list, and stays in view below a long one.
   scrollView: { flexGrow: 0 },
-  content: { paddingHorizontal: spacing.md },
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   brand: {
     minHeight: 64,
     flexDirection: 'row',
@@ -117,9 +117,10 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 10,
     paddingHorizontal: spacing.md,
   },
-  separator: {
-    height: 1,
-    marginVertical: spacing.sm,
-    backgroundColor: colors.separator,
+  footer: {
+    marginHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.separator,
   },
 }));

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SectionLabel, StatusDot } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { isProductionGroup } from '../../lib/connection/Connection';
 import { groupConnections } from '../../lib/connection/groupConnections';
 import type { RootState } from '../../store/createRootReducer';
-import { spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { DrawerItem } from './DrawerItem';
 
 export const MAX_RECENT_CONNECTION_COUNT = 12;
@@ -30,9 +30,10 @@ export function RecentConnections({
   onSelect: (connectionId: string) => void;
 }) {
   const { t } = useTranslation('shell');
+  const styles = useStyles();
   const groups = useAppSelector(selectRecentGroups);
-  return groups.map(({ name, connections }) => (
-    <View key={name}>
+  return groups.map(({ name, connections }, index) => (
+    <View key={name} style={index === 0 && styles.firstGroup}>
       <SectionLabel
         title={name || t('ungrouped')}
         color={isProductionGroup(name) ? 'dangerText' : 'secondaryText'}
@@ -50,6 +51,12 @@ export function RecentConnections({
   ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  firstGroup: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.separator,
+  },
   label: { paddingHorizontal: spacing.md, paddingTop: 6 },
-});
+}));
