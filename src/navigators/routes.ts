@@ -17,7 +17,7 @@ export type RouteParams = {
   NewKey: undefined;
   Cli: undefined;
   PubSub: undefined;
-  Bulk: { pattern?: string } | undefined;
+  Bulk: { pattern?: string; commands?: string } | undefined;
   Analysis: undefined;
   Server: undefined;
   Settings: undefined;

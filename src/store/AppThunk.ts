@@ -11,6 +11,9 @@ export interface StoreContext {
   documents: DocumentStore;
   session?: Session;
   keyBrowser?: KeyBrowser;
+  /** Aborts the count on the Bulk screen. */
+  countController?: AbortController;
+  analysisController?: AbortController;
 }
 
 export type AppThunk<Result = void> = ThunkAction<

@@ -1,5 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import type { DocumentStore } from '../lib/storage/DocumentStore';
+import { analysisSlice } from './analysisSlice';
+import { bulkSlice } from './bulkSlice';
 import { cliSlice } from './cliSlice';
 import { CONNECTIONS_FORMAT, connectionsSlice } from './connectionsSlice';
 import { deviceSlice } from './deviceSlice';
@@ -20,6 +22,8 @@ export function createRootReducer(documents: DocumentStore) {
     session: sessionSlice.reducer,
     cli: cliSlice.reducer,
     pubSub: pubSubSlice.reducer,
+    bulk: bulkSlice.reducer,
+    analysis: analysisSlice.reducer,
   });
 }
 

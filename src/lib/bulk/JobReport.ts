@@ -1,0 +1,53 @@
+import type { ErrorInfo } from '../errors';
+
+export type JobStatus = 'running' | 'cancelled' | 'finished' | 'failed';
+
+/** How many keys or commands had each outcome. The rest were not sent. */
+export interface OutcomeCounts {
+  succeeded: number;
+  /** The key exists, and the job's options exclude it or it needs no change. */
+  unchanged: number;
+  /** The key had expired or been deleted. */
+  missing: number;
+  failed: number;
+  /** The command was sent, and the socket closed before its reply. */
+  unknown: number;
+}
+
+export interface JobReport {
+  /** `failed` means that the job stopped early. Error replies do not stop it. */
+  status: JobStatus;
+  totalCount: number;
+  counts: OutcomeCounts;
+  /** Why the status is `failed`. */
+  error?: ErrorInfo;
+}
+
+export interface JobOptions<Report extends JobReport> {
+  /** Read before each batch. */
+  isCancelled?: () => boolean;
+  /** Throttled, and never called after the job has ended. */
+  onProgress?: (report: Report) => void;
+}
+
+export const ZERO_COUNTS: OutcomeCounts = {
+  succeeded: 0,
+  unchanged: 0,
+  missing: 0,
+  failed: 0,
+  unknown: 0,
+};
+
+export function getProcessedCount(counts: OutcomeCounts): number {
+  const { succeeded, unchanged, missing, failed, unknown } = counts;
+  return succeeded + unchanged + missing + failed + unknown;
+}
+
+export function getUnsentCount({ totalCount, counts }: JobReport): number {
+  return totalCount - getProcessedCount(counts);
+}
+
+/** True if the job ran to its end without a failure. */
+export function isSuccessful({ status, counts }: JobReport): boolean {
+  return status === 'finished' && counts.failed === 0;
+}

@@ -1,0 +1,129 @@
+import { CliRunner } from '../cli/CliRunner';
+import type { CommandCatalog } from '../cli/commandCatalog';
+import type { CommandOutcome } from '../cli/commandOutcome';
+import { type BoundedText, formatReply } from '../cli/formatReply';
+import { createReplyMask } from '../cli/maskSecrets';
+import type { Session } from '../connection/Session';
+import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
+import type { ErrorInfo } from '../errors';
+import { type RespReply, ServerError } from '../resp/reply';
+import {
+  type JobOptions,
+  type JobReport,
+  type JobStatus,
+  ZERO_COUNTS,
+} from './JobReport';
+import type { BatchLine } from './parseBatch';
+
+/** The characters of reply text that a batch keeps, shared equally among its lines. */
+export const MAX_TOTAL_REPLY_LENGTH = 20_000_000;
+export const MAX_REPLY_LENGTH = 12_000;
+
+export interface LineResult {
+  line: BatchLine;
+  outcome: 'succeeded' | 'failed' | 'unknown' | 'unsent';
+  /** With secrets masked. Absent if the outcome is `unknown` or `unsent`. */
+  reply?: BoundedText;
+}
+
+export interface BatchReport extends JobReport {
+  /** In line order. Once the job has ended, there is one for every line. */
+  results: readonly LineResult[];
+  /** True if the job stopped between a MULTI and the reply to its EXEC. */
+  hasOpenTransaction: boolean;
+}
+
+/** The reply to EXEC holds the errors of its queued commands. */
+function hasError(reply: RespReply): boolean {
+  const replies = Array.isArray(reply) ? reply : [reply];
+  return replies.some((element) => element instanceof ServerError);
+}
+
+function createResult(
+  line: BatchLine,
+  outcome: CommandOutcome,
+  maxLength: number,
+): LineResult {
+  if (outcome.kind === 'failure') {
+    return { line, outcome: outcome.wasSent ? 'unknown' : 'unsent' };
+  }
+  const { reply } = outcome;
+  const filter = createReplyMask(line.args, { reply });
+  return {
+    line,
+    outcome: hasError(reply) ? 'failed' : 'succeeded',
+    reply: formatReply(reply, line.args, { maxLength, filter }),
+  };
+}
+
+/** Runs `lines` on sockets of their own, so that a SELECT ends with the batch. Never rejects. */
+export async function runCommandBatch(
+  session: Session,
+  lines: readonly BatchLine[],
+  catalog: CommandCatalog,
+  { isCancelled, onProgress }: JobOptions<BatchReport> = {},
+): Promise<BatchReport> {
+  const maxReplyLength = Math.min(
+    MAX_REPLY_LENGTH,
+    Math.floor(MAX_TOTAL_REPLY_LENGTH / lines.length),
+  );
+  const results: LineResult[] = [];
+  const counts = { ...ZERO_COUNTS };
+  let error: ErrorInfo | undefined;
+  let hasOpenTransaction = false;
+
+  const createReport = (status: JobStatus): BatchReport => ({
+    status,
+    totalCount: lines.length,
+    counts: { ...counts },
+    // Immer does not traverse a frozen array.
+    results: Object.freeze(results.slice()),
+    hasOpenTransaction,
+  });
+  const throttle = createThrottle(
+    () => onProgress?.(createReport('running')),
+    PROGRESS_INTERVAL_MS,
+  );
+  const addOutcome = (outcome: CommandOutcome) => {
+    const line = lines[results.length];
+    if (line === undefined) throw new RangeError('More outcomes than lines');
+    const result = createResult(line, outcome, maxReplyLength);
+    results.push(result);
+    if (result.outcome !== 'unsent') counts[result.outcome]++;
+    if (outcome.kind === 'failure') error ??= outcome.error;
+  };
+
+  const runner = new CliRunner(session);
+  runner.stateLost.subscribe((lostState) => {
+    hasOpenTransaction ||= lostState === 'transaction';
+  });
+  await runner.runBatch(
+    lines.map(({ args }) => args),
+    {
+      catalog,
+      onProgress: (outcomes) => {
+        outcomes.forEach(addOutcome);
+        throttle.schedule();
+        return !isCancelled?.();
+      },
+    },
+  );
+  runner.close();
+  throttle.cancel();
+
+  const lastResult = results[results.length - 1];
+  const unsentLines = lines.slice(results.length);
+  for (const line of unsentLines) results.push({ line, outcome: 'unsent' });
+
+  if (error) return { ...createReport('failed'), error };
+  if (unsentLines.length === 0) return createReport('finished');
+  if (isCancelled?.()) return createReport('cancelled');
+  const lineNumber = lastResult?.line.lineNumber ?? 0;
+  return {
+    ...createReport('failed'),
+    error:
+      lastResult?.outcome === 'failed'
+        ? { code: 'bulk.preconditionRefused', params: { lineNumber } }
+        : { code: 'connection.lost' },
+  };
+}

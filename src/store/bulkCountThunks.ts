@@ -1,0 +1,48 @@
+import { countKeys } from '../lib/bulk/countKeys';
+import type { Session } from '../lib/connection/Session';
+import { toErrorInfo } from '../lib/errors';
+import { parsePattern } from '../lib/scan/pattern';
+import type { AppThunk } from './AppThunk';
+import { bulkPatternChanged, countChanged, type CountState } from './bulkSlice';
+
+/** Stops the count if it is running, and forgets its keys. */
+export function discardCount(): AppThunk {
+  return (dispatch, _getState, context) => {
+    context.countController?.abort();
+    dispatch(countChanged(undefined));
+  };
+}
+
+export function changeBulkPattern(patternText: string): AppThunk {
+  return (dispatch, getState) => {
+    if (patternText === getState().bulk.patternText) return;
+    dispatch(discardCount());
+    dispatch(bulkPatternChanged(patternText));
+  };
+}
+
+/** Counts the matches of the form's pattern, in place of any earlier count. */
+export function startCount(session: Session): AppThunk<Promise<void>> {
+  return async (dispatch, getState, context) => {
+    if (context.session !== session) return;
+    context.countController?.abort();
+    context.countController = new AbortController();
+    const { signal } = context.countController;
+    const setCount = (count: CountState) => {
+      if (signal.aborted || context.session !== session) return;
+      dispatch(countChanged(count));
+    };
+
+    setCount({ status: 'running' });
+    try {
+      const count = await countKeys(session.jobs, {
+        pattern: parsePattern(getState().bulk.patternText),
+        signal,
+        onProgress: (progress) => setCount({ status: 'running', progress }),
+      });
+      if (count) setCount({ status: 'finished', ...count });
+    } catch (error) {
+      setCount({ status: 'failed', error: toErrorInfo(error) });
+    }
+  };
+}
