@@ -15,7 +15,7 @@ const MAX_COMMAND_LINE_COUNT = 6;
 interface CommandRowProps {
   command: string;
   catalog: CommandCatalog;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 export function CommandRow({ command, catalog, trailing }: CommandRowProps) {

@@ -130,7 +130,7 @@ export const Transcript = memo(function Transcript({
           const visibleEnd = contentOffset.y + layoutMeasurement.height;
           isAtEnd.current = contentSize.height - visibleEnd < END_THRESHOLD;
         }}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
       {expandedId !== undefined && (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { markCode, Notice, useConfirm } from '../../../components/ui';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
@@ -12,19 +11,14 @@ import {
   findRiskyCommandName,
   isWriteCommand,
 } from '../../../lib/cli/commandRules';
-import { highlightCommand } from '../../../lib/cli/highlight';
 import type { SocketState } from '../../../lib/cli/SocketState';
 import { formatEndpoint } from '../../../lib/connection/Connector';
 import { selectActiveConnection } from '../../../store/selectors';
-import { createStyles, radius, spacing } from '../../../theme';
-import { SyntaxText } from '../components/SyntaxText';
-
-const MAX_PREVIEW_LINE_COUNT = 5;
+import { CommandRow } from '../components/CommandRow';
 
 /** The returned function applies the write policy and asks about risky commands. It resolves with true to run. */
 export function useConfirmCommand(catalog: CommandCatalog) {
   const { t } = useTranslation('cli');
-  const styles = useStyles();
   const store = useAppStore();
   const confirm = useConfirm();
   const { confirmWrite } = useWriteGuard();
@@ -52,12 +46,10 @@ export function useConfirmCommand(catalog: CommandCatalog) {
       isDestructive: isWrite && riskyName !== undefined,
       content: (
         <>
-          <View style={styles.preview}>
-            <SyntaxText
-              spans={highlightCommand(formatLiveCommand(parsedLine), catalog)}
-              numberOfLines={MAX_PREVIEW_LINE_COUNT}
-            />
-          </View>
+          <CommandRow
+            command={formatLiveCommand(parsedLine)}
+            catalog={catalog}
+          />
           {node && (
             <Notice
               tone="warning"
@@ -86,11 +78,3 @@ export function useConfirmCommand(catalog: CommandCatalog) {
     });
   };
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  preview: {
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.controlSurface,
-  },
-}));

@@ -1,3 +1,4 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,11 +70,10 @@ export function FeedStatus({
         )}
       </View>
       <IconButton
-        icon={Search}
+        icon={isFilterOpen ? ChevronUp : Search}
         size={18}
         color="secondaryText"
         label={t(isFilterOpen ? 'hideFilter' : 'showFilter')}
-        isSelected={isFilterOpen}
         onPress={onToggleFilter}
       />
     </View>
