@@ -68,6 +68,12 @@ export const scenarios: Scenario[] = [
     await waitForText(page, 'with a dot');
   }),
   createScenario('field-editor', CART, ({ page }) => openCurrencyField(page)),
+  createScenario('field-ttl', CART, async ({ page, server }) => {
+    await server.run('HEXPIRE', CART, 900, 'FIELDS', 1, 'currency');
+    await pressButton(page, 'Refresh');
+    await waitForText(page, /^1[45]m/);
+    await openCurrencyField(page);
+  }),
   createScenario('field-conflict', CART, async ({ page, server }) => {
     await openCurrencyField(page);
     await typeText(page, 'Value', 'CHF');

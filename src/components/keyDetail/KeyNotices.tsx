@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type ErrorInfo } from '../../lib/errors';
+import type { ErrorInfo } from '../../lib/errors';
 import { MISSING_TYPE } from '../../lib/keys/keyType';
 import { spacing } from '../../theme';
 import { ErrorNotice, Icon, markBold, Notice, Text } from '../ui';

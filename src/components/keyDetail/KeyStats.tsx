@@ -51,7 +51,8 @@ export function KeyStats({ metadata, stat }: KeyStatsProps) {
         }
         label={t(isDenied(memoryBytes) ? 'stats.memoryDenied' : 'stats.memory')}
       />
-      {stat && <Stat {...stat} />}
+      {/* An empty third figure keeps the others from shifting when it loads. */}
+      <Stat value="" label="" {...stat} />
     </StatRow>
   );
 }

@@ -49,7 +49,7 @@ export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
       <TextField
         {...fieldProps}
         label={label ?? t('ttl.label')}
-        placeholder={t('ttl.presets.none')}
+        placeholder={t('ttl.placeholder')}
         hint={hint}
         keyboardType="number-pad"
         selectTextOnFocus
@@ -71,5 +71,5 @@ export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
 
 const useStyles = createStyles(() => ({
   container: { gap: spacing.xs },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 }));

@@ -5,6 +5,7 @@ import { toPreviewText } from '../../../lib/bytes/escapedText';
 import type { ErrorInfo } from '../../../lib/errors';
 import { formatCount } from '../../../lib/format';
 import type { ConsumerGroup } from '../../../lib/values/streamGroups';
+import { spacing } from '../../../theme';
 import {
   Button,
   ErrorNotice,
@@ -43,7 +44,7 @@ export function ConsumerGroups({ groups, error }: ConsumerGroupsProps) {
   if (groups.length === 0) return null;
 
   return (
-    <View>
+    <View style={styles.section}>
       <SectionLabel title={t('groups.title')} />
       <RowGroup>
         {groups.slice(0, visibleCount).map((group) => (
@@ -79,5 +80,6 @@ export function ConsumerGroups({ groups, error }: ConsumerGroupsProps) {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
   figure: { minWidth: 56, alignItems: 'flex-end' },
 });

@@ -1,0 +1,238 @@
+import { screen } from '@testing-library/react-native';
+import { openKeyDetail } from '../../support/openKeyDetail';
+import type { RenderAppOptions } from '../../support/renderApp';
+import { pressButton, pressTab, typeText } from '../../support/screenActions';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+
+async function editField(options: RenderAppOptions = {}) {
+  await server.run('HSET', 'k', 'a', '1', 'b', '2');
+  const app = await openKeyDetail('k', { server, ...options });
+  await pressButton('b, 2');
+  await typeText('Value', 'mine');
+  return app;
+}
+
+test('a saved field appears in its row beside a binary one', async () => {
+  await server.run('HSET', 'k', 'f', '\xff\xfe', 'g', 'ok');
+  await openKeyDetail('k', { server });
+
+  await pressButton('g, ok');
+  await typeText('Value', 'new');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'g, new' });
+  expect(
+    screen.getByRole('button', { name: 'f, \\xff\\xfe' }),
+  ).toBeOnTheScreen();
+  expect(await server.run('HGET', 'k', 'f')).toBe('\xff\xfe');
+});
+
+test('an unchanged element cannot be saved', async () => {
+  await editField();
+
+  await typeText('Value', '2');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a draft stays on its field when a refresh adds another', async () => {
+  const { recorder } = await editField();
+  await server.runAll([
+    ['DEL', 'k'],
+    ['HSET', 'k', 'added', '0', 'a', '1', 'b', '2'],
+  ]);
+  recorder.dropSockets();
+  await screen.findByText('added', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  await screen.findByText('Field saved');
+  expect(await server.run('HMGET', 'k', 'added', 'a', 'b')).toEqual([
+    '0',
+    '1',
+    'mine',
+  ]);
+});
+
+test('a conflict shows both versions and can keep the draft', async () => {
+  await editField();
+  await server.run('HSET', 'k', 'b', 'theirs');
+
+  await pressButton('Save');
+  await screen.findByText('theirs');
+  await screen.findByText('mine');
+  await pressButton('Save mine');
+
+  await screen.findByText('Field saved');
+  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+});
+
+test('a draft outlives its key, which is not recreated', async () => {
+  await editField();
+  await server.run('DEL', 'k');
+
+  await pressButton('Save');
+
+  await screen.findByText(/expired or was deleted, so nothing was saved/);
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('mine');
+  expect(await server.run('EXISTS', 'k')).toBe(0);
+});
+
+test('a draft of a deleted field can be added as new', async () => {
+  await editField();
+  await server.run('HDEL', 'k', 'b');
+
+  await pressButton('Save');
+  await pressButton('Add as new');
+  await pressButton('Save');
+
+  await screen.findByText('Field added');
+  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+});
+
+test('a user without transactions can choose an unchecked write', async () => {
+  const connection = await server.createUser('~* +@all -@transaction');
+  await editField({ connection });
+
+  await pressButton('Save');
+  await pressButton('Write unchecked');
+
+  await screen.findByText('Field saved');
+  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+});
+
+test('a production connection asks before an element is saved', async () => {
+  await editField({ connection: { group: 'production' } });
+
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Save this field?' });
+  expect(await server.run('HGET', 'k', 'b')).toBe('2');
+});
+
+test('a list element that moved is saved at its new index on request', async () => {
+  await server.run('RPUSH', 'k', 'a', 'b', 'c');
+  await openKeyDetail('k', { server });
+  await pressButton('1, b');
+  await typeText('Value', 'mine');
+  await server.run('LPUSH', 'k', 'x');
+
+  await pressButton('Save');
+  await screen.findByText(/now at index 2/);
+  await pressButton('Save');
+
+  await screen.findByText('Element saved');
+  expect(await server.run('LRANGE', 'k', 0, -1)).toEqual([
+    'x',
+    'a',
+    'mine',
+    'c',
+  ]);
+});
+
+test('an element is pushed to the left', async () => {
+  await server.run('RPUSH', 'k', 'a');
+  await openKeyDetail('k', { server });
+
+  await pressButton('Add');
+  await typeText('Value', 'x');
+  await pressTab('Push left');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: '0, x' })).toBeOnTheScreen();
+});
+
+test('an infinite score is editable', async () => {
+  await server.run('ZADD', 'k', '-inf', 'a', '+inf', 'b');
+  await openKeyDetail('k', { server });
+
+  await pressButton('a, -inf');
+  await typeText('Score', ' 2.5 ');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', { name: 'a, 2.5' }),
+  ).toBeOnTheScreen();
+});
+
+test('deleting a filtered member leaves the others', async () => {
+  await server.run('SADD', 'k', 1, 2, 10);
+  await openKeyDetail('k', { server });
+  await typeText('Filter members', '10');
+  await screen.findByText('1 match');
+
+  await pressButton('10');
+  await pressButton('Delete');
+
+  await screen.findByText('No matches');
+  expect(await server.run('SMEMBERS', 'k')).toEqual(['1', '2']);
+});
+
+test('deleting the last element says that the key is gone, and Undo restores it', async () => {
+  await server.run('SADD', 'k', 'only');
+  await openKeyDetail('k', { server });
+  await pressButton('only');
+  await pressButton('Delete');
+  await screen.findByText('This key is gone');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: 'only' })).toBeOnTheScreen();
+});
+
+test('Load more adds 100 elements', async () => {
+  await server.seedKeys(250, (index) => ['RPUSH', 'k', index]);
+  await openKeyDetail('k', { server });
+  await screen.findByText('100 of 250 elements');
+
+  await pressButton('Load more');
+
+  expect(await screen.findByText('200 of 250 elements')).toBeOnTheScreen();
+});
+
+test('an added stream entry is listed', async () => {
+  await server.run('XADD', 'k', '1-0', 'f', 'old');
+  await openKeyDetail('k', { server });
+
+  await pressButton('Add');
+  await typeText('Field 1', 'f');
+  await typeText('Value 1', 'new');
+  await pressButton('Save');
+
+  await screen.findByText('f=new');
+  expect(await server.run('XLEN', 'k')).toBe(2);
+});
+
+test('deleting a stream entry says beforehand that it cannot be undone', async () => {
+  await server.run('XADD', 'k', '1-0', 'f', 'v');
+  await openKeyDetail('k', { server });
+
+  await pressButton('1-0, f=v');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/can’t be undone/)).toBeOnTheScreen();
+});
+
+test('Share offers the whole value, not its preview', async () => {
+  const value = 'x'.repeat(1000);
+  await server.run('HSET', 'k', 'f', value);
+  const { shares } = await openKeyDetail('k', { server });
+
+  await pressButton(/^f, x/);
+  await pressButton('Share');
+
+  expect(shares).toEqual([{ title: 'k', text: value }]);
+});
+
+test('a value too large to edit opens in the full-screen view', async () => {
+  await server.run('HSET', 'k', 'f', 'x'.repeat(300_000));
+  await openKeyDetail('k', { server });
+
+  await pressButton(/^f, x/);
+  await screen.findByText(/too large to edit/);
+  await pressButton('Full screen');
+
+  expect(await screen.findByRole('heading', { name: 'f' })).toBeOnTheScreen();
+});
