@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {
   type Connection,
@@ -24,10 +24,9 @@ export const connectionsSlice = createSlice({
   reducers: {
     /** Adds each connection, or replaces the one with its id. */
     connectionsSaved(state, action: PayloadAction<Connection[]>) {
-      for (const connection of action.payload) {
-        const index = state.items.findIndex(({ id }) => id === connection.id);
-        state.items[index === -1 ? state.items.length : index] = connection;
-      }
+      const connections = [...current(state).items, ...action.payload];
+      const byId = new Map(connections.map((item) => [item.id, item]));
+      return { items: [...byId.values()] };
     },
     connectionUpdated(
       state,
