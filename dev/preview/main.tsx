@@ -4,6 +4,7 @@ import { applySeed } from '../AppSeed';
 import { createBrowserServices } from './createBrowserServices';
 import { installBackKey } from './installBackKey';
 import { PREVIEW_CONFIG_PATH, type PreviewConfig } from './PreviewConfig';
+import { suppressLongPressClick } from './suppressLongPressClick';
 
 const RUN_ID_KEY = 'preview/runId';
 
@@ -27,5 +28,6 @@ async function renderPreview(container: HTMLElement): Promise<void> {
 }
 
 installBackKey();
+suppressLongPressClick();
 const container = document.getElementById('root');
 if (container) void renderPreview(container);
