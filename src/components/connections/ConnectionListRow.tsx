@@ -78,7 +78,7 @@ export function ConnectionListRow({
         <View style={styles.title}>
           <Text
             variant="heading"
-            numberOfLines={isCompact ? 2 : 1}
+            numberOfLines={isCompact && !isCondensed ? 2 : 1}
             style={styles.name}
           >
             {connection.name}

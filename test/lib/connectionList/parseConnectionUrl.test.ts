@@ -66,7 +66,7 @@ test('keeps the password out of an error', () => {
   );
 });
 
-test('reads back every part of a URL built from arbitrary parts', () => {
+test('reads back every part of a URL built from arbitrary parts', async () => {
   const partsArbitrary = fc.record({
     host: fc.oneof(fc.domain(), fc.ipV4(), fc.constantFrom('::1', 'fd00::2a')),
     port: fc.integer({ min: 1, max: 65535 }),
@@ -76,7 +76,7 @@ test('reads back every part of a URL built from arbitrary parts', () => {
     tls: fc.boolean(),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(partsArbitrary, (parts) => {
       const scheme = parts.tls ? 'rediss' : 'redis';
       const userInfo = [parts.username, parts.password].map(encodeURIComponent);
@@ -88,7 +88,7 @@ test('reads back every part of a URL built from arbitrary parts', () => {
   );
 });
 
-test('gives a result or a typed error for any text', () => {
+test('gives a result or a typed error for any text', async () => {
   const token = fc.oneof(
     fc.constantFrom(
       'redis://',
@@ -101,7 +101,7 @@ test('gives a result or a typed error for any text', () => {
     fc.string({ unit: 'binary', maxLength: 3 }),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token), (tokens) => {
       expect(() =>
         captureError(() => parseConnectionUrl(tokens.join(''))),

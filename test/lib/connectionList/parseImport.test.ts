@@ -135,12 +135,12 @@ test('refuses deep nesting with a typed error', () => {
   expect(getImportError(text)?.code).toMatch(/^connections\.import/);
 });
 
-test('reads back any username, also after its quotes were restyled', () => {
+test('reads back any username, also after its quotes were restyled', async () => {
   const usernameArbitrary = fc
     .string({ unit: 'binary' })
     .map((text) => `a${text}z`);
 
-  fc.assert(
+  await fc.assert(
     fc.property(usernameArbitrary, (username) => {
       const text = exportConnections([createConnection({ username })]);
 
@@ -157,8 +157,8 @@ function expectTypedOutcome(text: string): void {
   ).not.toThrow();
 }
 
-test('gives valid connections or a typed error for any edit of an export', () => {
-  fc.assert(
+test('gives valid connections or a typed error for any edit of an export', async () => {
+  await fc.assert(
     fc.property(
       fc.nat(exportText.length),
       fc.nat(8),
@@ -174,10 +174,10 @@ test('gives valid connections or a typed error for any edit of an export', () =>
   );
 });
 
-test('gives valid connections or a typed error for any value of any field', () => {
+test('gives valid connections or a typed error for any value of any field', async () => {
   const entry = toExportEntry(connections[1]);
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.constantFrom(...Object.keys(entry)),
       fc.jsonValue(),

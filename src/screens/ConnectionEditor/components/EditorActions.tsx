@@ -11,10 +11,14 @@ import {
   ButtonRow,
   ErrorNotice,
   showToast,
+  useConfirm,
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import {
+  useDraftRegistry,
+  useUnsavedChanges,
+} from '../../../hooks/useUnsavedChanges';
 import { getSecretChanges } from '../../../lib/connectionList/applyFormValues';
 import type { ConnectionDraft } from '../../../lib/connectionList/connectionForm';
 import { saveConnection } from '../../../store/connectionThunks';
@@ -36,6 +40,11 @@ export function EditorActions({
   const { t } = useTranslation(['connections', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const drafts = useDraftRegistry();
+  const isActive = useAppSelector(
+    ({ session }) => session.active?.connectionId === original.connection.id,
+  );
   const { height } = useWindowDimensions();
   const isOnline = useAppSelector((state) => state.device.isOnline);
   const { dirty = false, submitting } = useFormState();
@@ -47,10 +56,22 @@ export function EditorActions({
     return submitForm();
   };
 
+  /** Saving the active connection reopens its session, which discards the drafts of other screens. */
+  const confirmReconnect = async () => {
+    markSaved();
+    if (!isActive || !drafts.hasDrafts()) return true;
+    return confirm({
+      title: t('editor.reconnectTitle'),
+      message: t('editor.reconnectMessage'),
+      confirmLabel: t('editor.reconnectConfirm'),
+      isDestructive: true,
+    });
+  };
+
   const test = useConnectionTest(submitDraft);
   const save = useAsyncAction(async () => {
     const draft = await submitDraft();
-    if (!draft) return;
+    if (!draft || !(await confirmReconnect())) return;
     const { hasOrphanedSecret } = await dispatch(
       saveConnection(draft.connection, getSecretChanges(original, draft)),
     );

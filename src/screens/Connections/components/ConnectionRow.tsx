@@ -53,6 +53,9 @@ export function ConnectionRow({
     return () => swipeable?.close();
   }, [isOpen]);
 
+  // A cancelled swipe returns the row without an event, so `isOpen` alone can be stale.
+  const isSwiped = () => isOpen && rowOffset.get() < 0;
+
   const lastUse = connection.lastUsedAt
     ? formatRelativeTime(connection.lastUsedAt, nowMs)
     : t('list.neverUsed');
@@ -86,13 +89,18 @@ export function ConnectionRow({
           status={
             <View style={styles.status}>
               {status !== 'idle' && <StatusDot status={status} />}
-              <Text variant="caption" color="secondaryText">
+              <Text
+                variant="caption"
+                color="secondaryText"
+                numberOfLines={1}
+                style={styles.statusLabel}
+              >
                 {statusLabel}
               </Text>
             </View>
           }
-          onPress={() => isOpen || actions.openConnection(connection.id)}
-          onLongPress={() => isOpen || actions.showActionMenu(connection)}
+          onPress={() => isSwiped() || actions.openConnection(connection.id)}
+          onLongPress={() => isSwiped() || actions.showActionMenu(connection)}
           accessibilityHint={t('list.rowHint')}
           accessibilityActions={actions.options.map(({ value, label }) => ({
             name: value,
@@ -111,5 +119,11 @@ export function ConnectionRow({
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
+  statusLabel: { flexShrink: 1 },
 });
