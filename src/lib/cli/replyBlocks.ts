@@ -5,7 +5,7 @@ import type { CommandArguments } from './parseCommandLine';
 
 /** The first block is what a collapsed reply shows. */
 const FIRST_BLOCK = { lineCount: 12, length: 600 };
-const LATER_BLOCK = { lineCount: 40, length: 2000 };
+const LATER_BLOCK = { lineCount: 24, length: 2000 };
 
 /** A reply's text, in blocks that each become one row of a virtualized list. */
 export interface ReplyText {

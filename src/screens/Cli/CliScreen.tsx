@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { SessionLabel } from '../../components/SessionLabel';
@@ -55,10 +55,14 @@ export function CliScreen() {
   const session = useSession();
   const dbIndex = useAppSelector((state) => state.cli.prompt?.dbIndex);
   const [workspace, setWorkspace] = useState<CliWorkspace>();
-  useLayoutEffect(
-    () => setWorkspace(dispatch(openCli(session))),
-    [dispatch, session],
-  );
+  useEffect(() => {
+    // Reading a full history in the task that mounts the screen would delay it.
+    const timer = setTimeout(() => {
+      const opened = dispatch(openCli(session));
+      startTransition(() => setWorkspace(opened));
+    });
+    return () => clearTimeout(timer);
+  }, [dispatch, session]);
 
   return (
     <Screen>

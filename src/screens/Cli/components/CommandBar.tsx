@@ -21,7 +21,6 @@ import {
   listCompletions,
   MAX_COMPLETION_LENGTH,
 } from '../../../lib/cli/completion';
-import { normalizePunctuation } from '../../../lib/cli/parseCommandLine';
 import type { ErrorInfo } from '../../../lib/errors';
 import { cancelCliCommand } from '../../../store/cliThunks';
 import { getLoadedKeyNames } from '../../../store/keyBrowserThunks';
@@ -69,14 +68,7 @@ export function CommandBar({
 
   return (
     <BottomBar>
-      {error && (
-        <CommandError
-          error={error}
-          onFixPunctuation={() =>
-            editor.setLine(normalizePunctuation(editor.line))
-          }
-        />
-      )}
+      {error && <CommandError error={error} editor={editor} />}
       {completions.length > 0 && (
         <View style={styles.completions}>
           <ChipRow>

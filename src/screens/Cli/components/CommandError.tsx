@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { useOpenSection } from '../../../hooks/useOpenSection';
+import { normalizePunctuation } from '../../../lib/cli/parseCommandLine';
 import { describeError } from '../../../lib/describeError';
 import type { ErrorInfo } from '../../../lib/errors';
+import type { CommandEditor } from '../hooks/useCommandEditor';
 
 interface CommandErrorProps {
   error: ErrorInfo;
-  onFixPunctuation: () => void;
+  editor: CommandEditor;
 }
 
 /** Says why the line was not sent, with the action that helps if there is one. */
-export function CommandError({ error, onFixPunctuation }: CommandErrorProps) {
+export function CommandError({ error, editor }: CommandErrorProps) {
   const { t } = useTranslation('cli');
   const openSection = useOpenSection();
 
@@ -23,11 +25,17 @@ export function CommandError({ error, onFixPunctuation }: CommandErrorProps) {
           onPress: () => openSection('PubSub'),
         };
       case 'cli.multipleLines':
-        return { label: t('fix.openBulk'), onPress: () => openSection('Bulk') };
+        return {
+          label: t('fix.openBulk'),
+          onPress: () => openSection('Bulk', { commands: editor.line }),
+        };
       case 'cli.curlyQuote':
       case 'cli.typographicDash':
       case 'cli.invisibleCharacter':
-        return { label: t('fix.punctuation'), onPress: onFixPunctuation };
+        return {
+          label: t('fix.punctuation'),
+          onPress: () => editor.setLine(normalizePunctuation(editor.line)),
+        };
       default:
         return undefined;
     }

@@ -15,7 +15,7 @@ import {
   useTheme,
 } from '../../../theme';
 import type { CommandEditor } from '../hooks/useCommandEditor';
-import { SyntaxText } from './SyntaxText';
+import { SyntaxText } from '../../../components/SyntaxText';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
 const VERTICAL_PADDING = (TOUCH_TARGET - typography.data.lineHeight) / 2;
@@ -80,6 +80,7 @@ export function CommandInput({
             style={styles.text}
           />
           <TextInput
+            ref={editor.inputRef}
             {...dataInputProps}
             {...editor.inputProps}
             aria-label={t('command')}

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/ui';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { highlightCommand } from '../../../lib/cli/highlight';
 import { spacing, typography } from '../../../theme';
-import { SyntaxText } from './SyntaxText';
+import { SyntaxText } from '../../../components/SyntaxText';
 
 /** The width of the prompt mark, by which replies are indented. */
 export const PROMPT_WIDTH = 20;

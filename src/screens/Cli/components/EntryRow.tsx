@@ -1,6 +1,6 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Server from 'lucide-react-native/icons/server';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../../components/ui';
@@ -11,7 +11,7 @@ import type { TranscriptItem } from '../../../store/cliSlice';
 import { spacing } from '../../../theme';
 import { getReplyText, isReplyPartial } from '../transcriptRows';
 import { CommandRow, PROMPT_WIDTH } from './CommandRow';
-import { SyntaxText } from './SyntaxText';
+import { SyntaxText } from '../../../components/SyntaxText';
 
 interface EntryRowProps {
   item: TranscriptItem;
@@ -24,7 +24,7 @@ interface EntryRowProps {
 }
 
 /** A command and the first block of its reply. */
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   item,
   catalog,
   isExpanded,
@@ -90,7 +90,23 @@ export function EntryRow({
       )}
     </View>
   );
-}
+});
+
+/** A later block of an expanded reply. */
+export const BlockRow = memo(function BlockRow({
+  text,
+  startsMidLine,
+}: {
+  text: string;
+  startsMidLine: boolean;
+}) {
+  return (
+    <SyntaxText
+      spans={highlightReply(text, startsMidLine)}
+      style={entryStyles.block}
+    />
+  );
+});
 
 export function PartialReplyNote() {
   const { t } = useTranslation('cli');

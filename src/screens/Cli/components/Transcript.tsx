@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { FloatingPill } from '../../../components/FloatingPill';
 import { Notice, Spinner } from '../../../components/ui';
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
-import { highlightReply } from '../../../lib/cli/highlight';
 import type { TranscriptItem } from '../../../store/cliSlice';
 import { createStyles, spacing } from '../../../theme';
 import {
@@ -16,11 +15,12 @@ import {
   type TranscriptRow,
 } from '../transcriptRows';
 import { CommandRow } from './CommandRow';
-import { EntryRow, entryStyles, PartialReplyNote } from './EntryRow';
-import { SyntaxText } from './SyntaxText';
+import { BlockRow, EntryRow, entryStyles, PartialReplyNote } from './EntryRow';
 
 /** Within this distance of its end, the list follows the keyboard and the command bar. */
 const END_THRESHOLD = 48;
+/** Rows are tall and hold many spans, so few are rendered ahead. */
+const DRAW_DISTANCE = 100;
 
 interface TranscriptProps {
   catalog: CommandCatalog;
@@ -33,6 +33,7 @@ export const Transcript = memo(function Transcript({
 }: TranscriptProps) {
   const { t } = useTranslation('cli');
   const styles = useStyles();
+  const store = useAppStore();
   const { items, runningCommand, prompt } = useAppSelector(({ cli }) => cli);
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
   const isAtEnd = useRef(true);
@@ -57,6 +58,10 @@ export const Transcript = memo(function Transcript({
     listHeight.current = nativeEvent.layout.height;
     if (hasShrunk && isAtEnd.current) scrollToEnd();
   };
+  const expand = useCallback(
+    (id: string) => setExpansion({ id, items: store.getState().cli.items }),
+    [store],
+  );
   const collapse = () => {
     const index = rows.findIndex((row) => row.key === expandedId);
     void listRef.current?.scrollToIndex({ index, animated: false });
@@ -73,16 +78,11 @@ export const Transcript = memo(function Transcript({
             isExpanded={row.key === expandedId}
             isOtherDatabase={row.item.entry.dbIndex !== prompt?.dbIndex}
             onPress={onEntryPress}
-            onExpand={(id) => setExpansion({ id, items })}
+            onExpand={expand}
           />
         );
       case 'block':
-        return (
-          <SyntaxText
-            spans={highlightReply(row.text, row.startsMidLine)}
-            style={entryStyles.block}
-          />
-        );
+        return <BlockRow text={row.text} startsMidLine={row.startsMidLine} />;
       case 'replyEnd':
         return (
           <View style={[entryStyles.block, styles.replyEnd]}>
@@ -123,6 +123,7 @@ export const Transcript = memo(function Transcript({
             {renderRow(row)}
           </>
         )}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialScrollIndex}
         onLoad={scrollToEnd}
         onScroll={({ nativeEvent }) => {

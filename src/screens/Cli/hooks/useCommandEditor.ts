@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { TextInputInstance, TextInputProps } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { listRecallableLines } from '../../../lib/cli/cliHistory';
 import { type LineEdit, replaceRange } from '../../../lib/cli/completion';
@@ -33,6 +33,7 @@ export function useCommandEditor(workspace: CliWorkspace) {
   const [state, setState] = useState<EditorState>({
     line: workspace.draft,
   });
+  const inputRef = useRef<TextInputInstance>(null);
   const { line, recall } = state;
   const start = Math.min(state.selection?.start ?? Infinity, line.length);
   const end = Math.min(state.selection?.end ?? Infinity, line.length);
@@ -58,11 +59,13 @@ export function useCommandEditor(workspace: CliWorkspace) {
       recall: index < 0 ? undefined : { index, draft },
     });
   };
-  const applyEdit = (edit: LineEdit) => setState(createState(edit));
+  const applyEdit = useCallback((edit: LineEdit) => {
+    inputRef.current?.focus();
+    setState(createState(edit));
+  }, []);
   const setLine = useCallback(
-    (text: string) =>
-      setState(createState({ line: text, cursor: text.length })),
-    [],
+    (text: string) => applyEdit({ line: text, cursor: text.length }),
+    [applyEdit],
   );
 
   const inputProps = {
@@ -87,6 +90,7 @@ export function useCommandEditor(workspace: CliWorkspace) {
   return {
     line,
     cursor: end,
+    inputRef,
     inputProps,
     hasPrevious: recallIndex + 1 < earlierLines.length,
     hasNext: recallIndex >= 0,

@@ -58,6 +58,8 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
             )}
           </GroupedRow>
         )}
+        // A burst replaces every rendered row on each update.
+        drawDistance={isHeld ? undefined : 0}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > HOLD_OFFSET)
