@@ -8,8 +8,8 @@ import {
 import type { Scenario } from '../Scenario';
 import { searchKeys } from '../steps/keys';
 
-const getRows = (page: Page, role: 'button' | 'checkbox' = 'button') =>
-  page.getByTestId('key-list').getByRole(role);
+const getRows = (page: Page) =>
+  page.getByTestId('key-list').getByRole('button');
 
 async function openList(page: Page, connectionName?: string) {
   await openConnection(page, connectionName);
@@ -62,7 +62,7 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     run: async ({ page }) => {
       await openList(page, 'Sessions EU');
       await longPressElement(getRows(page).first());
-      await getRows(page, 'checkbox').nth(2).click();
+      await getRows(page).nth(2).click();
       await waitForText(page, '2 selected');
     },
   },
@@ -139,7 +139,7 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await openConnection(page);
-      await waitForText(page, 'type its exact name');
+      await waitForText(page, 'exact name to open it');
     },
   },
   {

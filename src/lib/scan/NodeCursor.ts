@@ -5,6 +5,7 @@ import { formatEndpoint } from '../connection/Connector';
 import type { Command } from '../resp/encodeCommands';
 import { expectScanReply, type RespReply } from '../resp/reply';
 import { MATCH_ALL } from './pattern';
+import { runPipeline } from './runPipeline';
 
 export interface ScanFilter {
   pattern: ByteString;
@@ -57,7 +58,7 @@ export class NodeCursor {
   }
 
   /**
-   * Sends `commands` and the next SCAN in one write, with DBSIZE the first
+   * Sends `commands` and the next SCAN in one round trip, with DBSIZE the first
    * time. Returns undefined if this node of a cluster fails.
    */
   async advance(
@@ -101,7 +102,7 @@ export class NodeCursor {
     commands: readonly Command[],
   ): Promise<RespReply[] | undefined> {
     try {
-      return await this.node.runBatch(commands);
+      return await runPipeline(this.node, commands);
     } catch (error) {
       if (!(error instanceof NodeFailure)) throw error;
       this.isUnreachable = true;

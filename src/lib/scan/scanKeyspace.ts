@@ -38,7 +38,7 @@ export interface ScanResult extends ScanProgress {
 }
 
 export interface ScanOptions extends ScanFilter {
-  /** Commands to run for each match. They share a write with the next SCAN. */
+  /** Read commands to run for each match. They share a round trip with the next SCAN. */
   getKeyCommands?: (key: ByteString) => readonly Command[];
   /** The scan stops after this many matches. */
   keyLimit?: number;

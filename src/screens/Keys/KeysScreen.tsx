@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigators/routes';
 import { createStyles, useLayout } from '../../theme';
@@ -11,6 +12,7 @@ import { useOpenKey } from './hooks/useOpenKey';
 export function KeysScreen({ route, navigation }: ScreenProps<'Keys'>) {
   const { t } = useTranslation('browser');
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const { openKey, showKey, closeKey, renameKey, confirmLeave } = useOpenKey();
   const isListCovered = !isWide && openKey !== undefined;
@@ -36,6 +38,9 @@ export function KeysScreen({ route, navigation }: ScreenProps<'Keys'>) {
             onOpenKey={showKey}
           />
         </View>
+        {isWide && (
+          <View style={[styles.divider, { marginTop: -insets.top }]} />
+        )}
         {openKey && (
           <DetailPane
             key={openKey.paneId}
@@ -63,10 +68,6 @@ export function KeysScreen({ route, navigation }: ScreenProps<'Keys'>) {
 const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  listColumn: {
-    width: '46%',
-    maxWidth: 480,
-    borderRightWidth: 1,
-    borderColor: colors.separator,
-  },
+  listColumn: { width: '46%', maxWidth: 480 },
+  divider: { width: 1, backgroundColor: colors.separator },
 }));

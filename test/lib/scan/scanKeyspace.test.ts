@@ -54,6 +54,21 @@ test('runs per-key commands on 10,000 keys in 3 round trips', async () => {
   expect(recorder.roundTripCount).toBe(3);
 });
 
+test('pairs replies with keys when a batch takes several writes', async () => {
+  await seedKeys(5000);
+  const { session } = await openTestSession(server);
+
+  const { keys } = await collectScan(session, {
+    getKeyCommands: (key) => Array.from({ length: 7 }, () => ['GET', key]),
+  });
+
+  expect(
+    keys.filter(({ key, replies }) =>
+      replies.every((reply) => key === `k:${reply}`),
+    ),
+  ).toHaveLength(5000);
+});
+
 test('hands over keys in bounded slices', async () => {
   await seedKeys(12_000);
   const { session } = await openTestSession(server);

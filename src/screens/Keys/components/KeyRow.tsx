@@ -61,13 +61,12 @@ export const KeyRow = memo(function KeyRow({
     ? getTreePosition(name)
     : { depth: 0, segment: name };
   const isSelecting = isChecked !== undefined;
+  const isMarked = isChecked ?? isOpen;
 
   return (
     <Touchable
-      role={isSelecting ? 'checkbox' : 'button'}
       aria-label={toPreviewText(name) || t('common:emptyKeyName')}
-      aria-checked={isChecked}
-      aria-selected={isSelecting ? undefined : isOpen}
+      aria-selected={isMarked}
       accessibilityHint={summary && describeSummary(summary, t)}
       accessibilityActions={[{ name: 'select', label: t('row.select') }]}
       onAccessibilityAction={() => onToggle(name)}
@@ -77,7 +76,7 @@ export const KeyRow = memo(function KeyRow({
         styles.row,
         getIndentStyle(depth),
         isStacked && styles.stackedRow,
-        (isChecked ?? isOpen) && styles.markedRow,
+        isMarked && styles.markedRow,
       ]}
     >
       {isSelecting && (

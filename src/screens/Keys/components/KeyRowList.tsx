@@ -3,7 +3,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { GroupedRow, useListContentStyle } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -14,6 +14,7 @@ import { selectIsConnected } from '../../../store/selectors';
 import { useTheme } from '../../../theme';
 import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
+import { useRowWindow } from '../hooks/useRowWindow';
 import { useTreeRows } from '../hooks/useTreeRows';
 import { EmptyList } from './EmptyList';
 import { GroupRow } from './GroupRow';
@@ -30,6 +31,9 @@ interface KeyRowListProps {
   onOpenKey: (name: ByteString, type?: string) => unknown;
   onSearch: (patternText: string, type?: string) => void;
 }
+
+/** About five rows are rendered beyond each edge. */
+const DRAW_DISTANCE = 250;
 
 const getRowType = (row: TreeRow) =>
   typeof row === 'string' ? 'key' : 'group';
@@ -56,9 +60,18 @@ export function KeyRowList({
     useCallback((text) => onSearch(text, query.type), [onSearch, query.type]),
   );
 
+  // A change of any of these returns the list to its top.
+  const resetKey = useMemo(
+    () => [list, isTree, insertionCount],
+    [list, isTree, insertionCount],
+  );
+  const { windowRows, hasRowsBeyondWindow, extendWindow } = useRowWindow(
+    rows,
+    resetKey,
+  );
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list, isTree, insertionCount]);
+  }, [resetKey]);
 
   const refresh = () => {
     setIsPulled(true);
@@ -100,16 +113,18 @@ export function KeyRowList({
     <FlashList
       ref={listRef}
       testID="key-list"
-      data={rows}
+      data={windowRows}
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={useListContentStyle({ hasFab })}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => {
-        if (loadsOnScroll) void browser.loadMore();
+        if (hasRowsBeyondWindow) extendWindow();
+        else if (loadsOnScroll) void browser.loadMore();
       }}
       onEndReachedThreshold={1}
       refreshControl={
@@ -125,7 +140,11 @@ export function KeyRowList({
       ListEmptyComponent={
         <EmptyList browser={browser} state={state} onSearch={onSearch} />
       }
-      ListFooterComponent={<ListFooter browser={browser} state={state} />}
+      ListFooterComponent={
+        hasRowsBeyondWindow ? null : (
+          <ListFooter browser={browser} state={state} />
+        )
+      }
     />
   );
 }

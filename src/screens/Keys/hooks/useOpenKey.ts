@@ -33,7 +33,11 @@ export function useOpenKey() {
     [confirmLeave, openName],
   );
 
-  const closeKey = useCallback(() => setOpenKey(undefined), []);
+  // A slow deletion may close its pane after the user has opened another.
+  const closeKey = () =>
+    setOpenKey((current) =>
+      current?.paneId === openKey?.paneId ? undefined : current,
+    );
   const renameKey = useCallback(
     (name: ByteString) =>
       setOpenKey((current) => current && { ...current, name }),
