@@ -28,6 +28,9 @@ export interface RunningCluster extends Endpoint {
 }
 
 function getCommandKey(command: Command): string {
+  if (command[0] === 'XREADGROUP') {
+    return String(command[command.indexOf('STREAMS') + 1]);
+  }
   return String(command[command[0] === 'XGROUP' ? 2 : 1]);
 }
 
