@@ -3,8 +3,8 @@ import {
   analyzeKeyspace,
 } from '../lib/analysis/analyzeKeyspace';
 import type { Session } from '../lib/connection/Session';
-import { MATCH_ALL, parsePattern } from '../lib/scan/pattern';
-import { analysisRunChanged } from './analysisSlice';
+import { parsePattern } from '../lib/scan/pattern';
+import { analysisRunChanged, normalizeQuery } from './analysisSlice';
 import type { AppThunk } from './AppThunk';
 
 /** Keeps the totals so far. */
@@ -12,18 +12,13 @@ export function stopAnalysis(): AppThunk {
   return (_dispatch, _getState, context) => context.analysisController?.abort();
 }
 
-/** Analyzes the form's query, in place of any earlier run. A blank pattern matches every key. */
+/** Analyzes the form's query, in place of any earlier run. */
 export function startAnalysis(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     dispatch(stopAnalysis());
     const controller = new AbortController();
     context.analysisController = controller;
-    const { patternText, keyLimit } = getState().analysis.query;
-    const pattern = parsePattern(patternText) || MATCH_ALL;
-    const query = {
-      patternText: pattern === MATCH_ALL ? MATCH_ALL : patternText.trim(),
-      keyLimit,
-    };
+    const query = normalizeQuery(getState().analysis.query);
     const startedAt = Date.now();
     const setReport = (report: AnalysisReport) => {
       const isCurrent =
@@ -34,8 +29,8 @@ export function startAnalysis(session: Session): AppThunk<Promise<void>> {
 
     setReport(
       await analyzeKeyspace(session.jobs, {
-        pattern,
-        keyLimit,
+        pattern: parsePattern(query.patternText),
+        keyLimit: query.keyLimit,
         signal: controller.signal,
         onProgress: setReport,
       }),

@@ -6,7 +6,10 @@ import {
   MAX_BLOCKING_TIMEOUT_MS,
 } from '../cli/commandRules';
 import { assertNoMask } from '../cli/maskSecrets';
-import { parseCommandLine } from '../cli/parseCommandLine';
+import {
+  normalizePunctuation,
+  parseCommandLine,
+} from '../cli/parseCommandLine';
 import { AppError, type ErrorInfo, toErrorInfo } from '../errors';
 import type { Task } from '../task';
 
@@ -31,15 +34,29 @@ export interface LineError {
   error: ErrorInfo;
 }
 
-export type ParsedBatch =
-  | { kind: 'valid'; lines: BatchLine[] }
-  | { kind: 'invalid'; lineErrors: LineError[]; errorCount: number };
+export interface InvalidBatch {
+  kind: 'invalid';
+  lineErrors: LineError[];
+  errorCount: number;
+}
+
+export type ParsedBatch = { kind: 'valid'; lines: BatchLine[] } | InvalidBatch;
 
 /** Returns at most `maxLineCount` lines. A final line break starts no line. */
 export function splitLines(text: string, maxLineCount: number): string[] {
   const lines = text.split(LINE_BREAK, maxLineCount + 1);
   if (lines[lines.length - 1] === '') lines.pop();
   return lines.slice(0, maxLineCount);
+}
+
+/** Undoes smart punctuation in the given lines only, since other lines may hold it as data. */
+export function normalizeLines(text: string, lineNumbers: number[]): string {
+  return text
+    .split(LINE_BREAK)
+    .map((line, index) =>
+      lineNumbers.includes(index + 1) ? normalizePunctuation(line) : line,
+    )
+    .join('\n');
 }
 
 /** Throws `bulk.batchTooLong` or `bulk.tooManyLines`. */

@@ -74,7 +74,7 @@ export function DrawerContent({
         <SessionCard
           onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
         />
-        <DrawerJobProgress />
+        <DrawerJobProgress onSelect={selectSection} />
         {SECTIONS.map(({ name, icon }) => (
           <DrawerItem
             key={name}

@@ -1,12 +1,49 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
-import { Screen } from '../../components/ui';
+import { IconButton, Screen } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useSession } from '../../hooks/useSession';
+import { useShare } from '../../hooks/useShare';
+import { selectActiveConnection } from '../../store/selectors';
+import { AnalysisContent } from './components/AnalysisContent';
+import { QueryRow } from './components/QueryRow';
+import { formatAnalysisText } from './formatAnalysisText';
+import { useAnalyze } from './hooks/useAnalyze';
 
 export function AnalysisScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['analysis', 'common']);
+  const { dbIndex } = useSession();
+  const share = useShare();
+  const { canAnalyze, analyze } = useAnalyze();
+  const run = useAppSelector((state) => state.analysis.run);
+  const name =
+    useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+  const isRunning = run?.report.status === 'running';
+
+  const actions = run && (
+    <>
+      <IconButton
+        icon={Share}
+        label={t('common:share')}
+        isDisabled={isRunning || run.report.total.keyCount === 0}
+        onPress={() => share(formatAnalysisText(run, { name, dbIndex }))}
+      />
+      <IconButton
+        icon={RefreshCw}
+        label={t('analyzeAgain')}
+        isDisabled={isRunning || !canAnalyze}
+        onPress={() => analyze()}
+      />
+    </>
+  );
+
   return (
     <Screen>
-      <SessionHeader title={t('routes.Analysis')} />
+      <SessionHeader title={t('title')} actions={actions} />
+      <QueryRow />
+      <AnalysisContent run={run} />
     </Screen>
   );
 }

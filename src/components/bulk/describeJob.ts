@@ -1,0 +1,103 @@
+import { t } from 'i18next';
+import {
+  getProcessedCount,
+  getUnsentCount,
+  type OutcomeCounts,
+} from '../../lib/bulk/JobReport';
+import type { TtlOptions } from '../../lib/bulk/TtlWriter';
+import { formatCount, formatDuration } from '../../lib/format';
+import type { BulkJob } from '../../store/bulkSlice';
+import { markBold, markCode } from '../ui';
+
+export type OutcomeName = keyof OutcomeCounts | 'unsent';
+
+export interface OutcomeDescription {
+  name: OutcomeName;
+  count: number;
+  label: string;
+}
+
+export function getTtlOperation({ ttlSeconds }: TtlOptions) {
+  return ttlSeconds === null ? 'persist' : 'expire';
+}
+
+function getOperation(job: BulkJob) {
+  return job.kind === 'ttl' ? getTtlOperation(job) : job.kind;
+}
+
+/** `Deleting keys`, `Delete finished` */
+export function getJobTitle(job: BulkJob): string {
+  const operation = getOperation(job);
+  const { status } = job.report;
+  return status === 'running'
+    ? t(`bulk:job.running.${operation}`)
+    : t(`bulk:job.ended.${status}`, { name: t(`bulk:job.name.${operation}`) });
+}
+
+export function describeProgress({ report }: BulkJob) {
+  const done = getProcessedCount(report.counts);
+  const total = report.totalCount;
+  return {
+    fraction: done / total,
+    text: t('bulk:job.progress', { done, total }),
+  };
+}
+
+function getOutcomeLabel(job: BulkJob, name: OutcomeName): string {
+  const operation = getOperation(job);
+  if (name === 'succeeded') return t(`bulk:job.outcome.succeeded.${operation}`);
+  if (name !== 'unchanged') return t(`bulk:job.outcome.${name}`);
+  const ttlOperation = operation === 'persist' ? 'persist' : 'expire';
+  return t(`bulk:job.outcome.unchanged.${ttlOperation}`);
+}
+
+/** The outcomes that every job of this kind reports, and any other that occurred. */
+export function listOutcomes(job: BulkJob): OutcomeDescription[] {
+  const { report } = job;
+  const counts = {
+    ...report.counts,
+    unsent: report.status === 'running' ? 0 : getUnsentCount(report),
+  };
+  const regularNames: OutcomeName[] =
+    job.kind === 'batch'
+      ? ['succeeded', 'failed']
+      : ['succeeded', 'missing', 'failed'];
+  const occasionalNames = (['unchanged', 'unknown', 'unsent'] as const).filter(
+    (name) => counts[name] > 0,
+  );
+  return [...regularNames, ...occasionalNames].map((name) => ({
+    name,
+    count: counts[name],
+    label: getOutcomeLabel(job, name),
+  }));
+}
+
+/** `1,197 deleted, 3 failed` */
+export function formatOutcomes(job: BulkJob): string {
+  return listOutcomes(job)
+    .filter(({ name, count }) => count > 0 || name === 'succeeded')
+    .map(({ count, label }) => `${formatCount(count)} ${label}`)
+    .join(', ');
+}
+
+/** The texts of the confirmation. Without `patternText`, they refer to a selection. */
+export function describeTtlChange(
+  options: TtlOptions,
+  count: number,
+  patternText?: string,
+) {
+  const operation = getTtlOperation(options);
+  const subject =
+    patternText === undefined
+      ? t('bulk:ttl.selectionSubject')
+      : t('bulk:ttl.subject', { pattern: markCode(patternText.trim()) });
+  return {
+    title: t(`bulk:ttl.${operation}.title`, { count }),
+    message: t(`bulk:ttl.${operation}.message`, {
+      subject,
+      duration: markBold(formatDuration(options.ttlSeconds ?? 0)),
+      context: options.isOnlyWithoutTtl ? 'onlyWithoutTtl' : undefined,
+    }),
+    confirmLabel: t(`bulk:ttl.${operation}.confirm`),
+  };
+}

@@ -1,0 +1,115 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  ErrorState,
+  markCode,
+  Notice,
+  ScreenScrollView,
+  SkeletonRows,
+} from '../../../components/ui';
+import { useSession } from '../../../hooks/useSession';
+import { MATCH_ALL } from '../../../lib/scan/pattern';
+import type { AnalysisRun } from '../../../store/analysisSlice';
+import { describeCoverage, listRefusals } from '../describeAnalysis';
+import { useAnalyze } from '../hooks/useAnalyze';
+import { AnalysisBar } from './AnalysisBar';
+import { ReportCards } from './ReportCards';
+
+function NoKeys({ run: { query, report } }: { run: AnalysisRun }) {
+  const { t } = useTranslation('analysis');
+  const { dbIndex } = useSession();
+  const { canAnalyze, analyze } = useAnalyze();
+  const isConclusive =
+    report.status === 'finished' &&
+    report.coverage.unreachableNodes.length === 0 &&
+    report.refusals.type === undefined;
+  const pattern = markCode(query.patternText);
+
+  return (
+    <EmptyState
+      isInline
+      icon={SearchX}
+      title={t(isConclusive ? 'empty.title' : 'empty.stoppedTitle')}
+      message={
+        isConclusive
+          ? t('empty.message', { dbIndex, pattern })
+          : describeCoverage(report, dbIndex)
+      }
+    >
+      {isConclusive && query.patternText !== MATCH_ALL && (
+        <Button
+          variant="secondary"
+          label={t('empty.analyzeAll')}
+          isDisabled={!canAnalyze}
+          onPress={() => analyze({ patternText: MATCH_ALL })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+/** Everything under the query: the introduction, an error or the report. */
+export function AnalysisContent({ run }: { run?: AnalysisRun }) {
+  const { t } = useTranslation('analysis');
+  const { canAnalyze, analyze } = useAnalyze();
+  const retry = canAnalyze ? () => analyze() : undefined;
+
+  if (run === undefined) {
+    return (
+      <EmptyState
+        icon={ChartPie}
+        title={t('intro.title')}
+        message={t('intro.message')}
+      >
+        <Button
+          label={t('analyze')}
+          isDisabled={!canAnalyze}
+          onPress={() => analyze()}
+        />
+      </EmptyState>
+    );
+  }
+
+  const { status, error, total, coverage } = run.report;
+  const hasKeys = total.keyCount > 0;
+  if (error && !hasKeys) {
+    const isDenied =
+      error.code === 'connection.denied' ||
+      error.code === 'connection.unsupported';
+    return (
+      <ErrorState
+        title={isDenied ? undefined : t('failed')}
+        error={error}
+        isDenied={isDenied}
+        onRetry={retry}
+      />
+    );
+  }
+
+  const isRunning = status === 'running';
+  return (
+    <>
+      <ScreenScrollView>
+        {error && (
+          <ErrorNotice
+            title={t('stoppedEarly')}
+            error={error}
+            onRetry={retry}
+          />
+        )}
+        <UnreachableNodesNotice addresses={coverage.unreachableNodes} />
+        {listRefusals(run.report).map((refusal, index) => (
+          <Notice key={index} tone="warning" {...refusal} />
+        ))}
+        {hasKeys && <ReportCards report={run.report} />}
+        {!hasKeys && (isRunning ? <SkeletonRows /> : <NoKeys run={run} />)}
+      </ScreenScrollView>
+      <AnalysisBar run={run} />
+    </>
+  );
+}

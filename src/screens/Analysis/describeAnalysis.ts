@@ -1,0 +1,112 @@
+import { t } from 'i18next';
+import type { AnalysisReport } from '../../lib/analysis/analyzeKeyspace';
+import { hasSizes } from '../../lib/analysis/KeyStatistics';
+import type { Usage } from '../../lib/analysis/usage';
+import { describeError } from '../../lib/describeError';
+import { formatCount, formatPercent, formatSize } from '../../lib/format';
+import { getScannedFraction } from '../../lib/scan/NodeCursor';
+
+const MIN_SHOWN_FRACTION = 0.01;
+const MAX_PARTIAL_FRACTION = 0.99;
+
+/** A part never reads as 0% or 100%. */
+export function formatShare(fraction: number): string {
+  if (fraction > 0 && fraction < MIN_SHOWN_FRACTION) {
+    return t('analysis:underOnePercent');
+  }
+  const isPart = fraction < 1;
+  return formatPercent(isPart ? Math.min(fraction, MAX_PARTIAL_FRACTION) : 1);
+}
+
+/** What bars and shares compare: the size, or the key count if no size is available. */
+export function getWeight(usage: Usage, report: AnalysisReport): number {
+  return hasSizes(report) ? usage.byteCount : usage.keyCount;
+}
+
+export function getShare(usage: Usage, report: AnalysisReport): number {
+  return getWeight(usage, report) / getWeight(report.total, report);
+}
+
+export function formatKeyCount({ keyCount }: Usage): string {
+  return t('analysis:keyCount', { count: keyCount });
+}
+
+/** States the share of the keyspace that the totals describe. */
+export function describeCoverage(
+  { status, coverage }: AnalysisReport,
+  dbIndex: number,
+): string {
+  const fraction = getScannedFraction(coverage);
+  const hasAllNodes = coverage.unreachableNodes.length === 0;
+  if (status === 'finished') {
+    const key = hasAllNodes ? 'complete' : 'reachable';
+    return t(`analysis:coverage.${key}`, { dbIndex });
+  }
+  if (fraction === undefined) {
+    if (status !== 'running') {
+      return t('analysis:coverage.unknownShare', { dbIndex });
+    }
+    const count = coverage.scannedKeyCount;
+    return count === 0
+      ? t('analysis:coverage.starting')
+      : t('analysis:coverage.progressWithoutTotal', { count });
+  }
+  const sampleKey = hasAllNodes ? 'sample' : 'sampleOfReachable';
+  const key = status === 'running' ? 'progress' : sampleKey;
+  return t(`analysis:coverage.${key}`, {
+    share: formatShare(Math.min(fraction, MAX_PARTIAL_FRACTION)),
+    total: coverage.totalKeyCount,
+    dbIndex,
+  });
+}
+
+/** The headline figures, each marked as partial if a node is missing. */
+export function listFigures(report: AnalysisReport) {
+  const { total, largestKeys, coverage } = report;
+  const [largestKey] = largestKeys;
+  const figures: { label: string; value: string }[] = [
+    { label: t('analysis:summary.keys'), value: formatCount(total.keyCount) },
+  ];
+  if (largestKey) {
+    figures.push(
+      { label: t('analysis:summary.size'), value: formatSize(total.byteCount) },
+      {
+        label: t('analysis:summary.largest'),
+        value: formatSize(largestKey.byteCount),
+      },
+    );
+  }
+  if (coverage.unreachableNodes.length === 0) return figures;
+  return figures.map(({ label, value }) => ({
+    label: t('analysis:summary.partial', { label }),
+    value,
+  }));
+}
+
+/** What the server refused to tell, each with its first error reply. */
+export function listRefusals(report: AnalysisReport) {
+  return (['type', 'ttl', 'size'] as const).flatMap((command) => {
+    const refusal = report.refusals[command];
+    if (refusal === undefined) return [];
+    const message: string =
+      command === 'size' && !hasSizes(report)
+        ? t('analysis:refusal.noSizes')
+        : t(`analysis:refusal.${command}`, { count: refusal.keyCount });
+    return [{ message, detail: describeError(refusal.error).detail }];
+  });
+}
+
+/** The groups of keys that the prefix ranking leaves out. */
+export function listRemainders({ prefixes }: AnalysisReport) {
+  return [
+    { label: t('analysis:prefixes.other'), usage: prefixes.other },
+    { label: t('analysis:prefixes.none'), usage: prefixes.unprefixed },
+  ].filter(({ usage }) => usage.keyCount > 0);
+}
+
+/** The non-empty ranges of time to expiry, soonest first. */
+export function listExpiryRanges({ expiring, persistent }: AnalysisReport) {
+  return [...expiring, { ...persistent, name: 'never' as const }]
+    .filter(({ keyCount }) => keyCount > 0)
+    .map((usage) => ({ label: t(`analysis:expiry.${usage.name}`), usage }));
+}

@@ -1,0 +1,23 @@
+import { Keyboard } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
+import {
+  type AnalysisQuery,
+  analysisQueryChanged,
+} from '../../../store/analysisSlice';
+import { startAnalysis } from '../../../store/analysisThunks';
+import { selectIsConnected } from '../../../store/selectors';
+
+/** `analyze` applies `changes` to the form, and runs it if the session is connected. */
+export function useAnalyze() {
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const canAnalyze = useAppSelector(selectIsConnected);
+
+  const analyze = (changes: Partial<AnalysisQuery> = {}) => {
+    Keyboard.dismiss();
+    dispatch(analysisQueryChanged(changes));
+    if (canAnalyze) void dispatch(startAnalysis(session));
+  };
+  return { canAnalyze, analyze };
+}

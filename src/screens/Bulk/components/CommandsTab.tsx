@@ -1,0 +1,145 @@
+import { FlashList } from '@shopify/flash-list';
+import Play from 'lucide-react-native/icons/play';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  BottomBar,
+  Button,
+  Chip,
+  ErrorNotice,
+  GroupedRow,
+  SectionLabel,
+  useListContentStyle,
+} from '../../../components/ui';
+import { NARROW_CONTENT_WIDTH } from '../../../components/ui/Screen';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import { useServerQuery } from '../../../hooks/useServerQuery';
+import { useSession } from '../../../hooks/useSession';
+import { normalizeLines } from '../../../lib/bulk/parseBatch';
+import type { LineResult } from '../../../lib/bulk/runCommandBatch';
+import {
+  EMPTY_CATALOG,
+  loadCommandCatalog,
+} from '../../../lib/cli/commandCatalog';
+import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
+import { selectIsConnected } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { useBatchSubmit } from '../hooks/useBatchSubmit';
+import { useVisibleJob } from '../hooks/useVisibleJob';
+import { CancelJobBar } from './CancelJobBar';
+import { CommandsEditor } from './CommandsEditor';
+import { JobCard } from './JobCard';
+import { LineErrors } from './LineErrors';
+import { ResultRow } from './ResultRow';
+
+const NO_RESULTS: readonly LineResult[] = [];
+
+export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
+  const { t } = useTranslation('bulk');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const contentStyle = useListContentStyle();
+  const text = useAppSelector((state) => state.bulk.commandsText);
+  const isConnected = useAppSelector(selectIsConnected);
+  const isJobRunning = useAppSelector(selectIsJobRunning);
+  const job = useVisibleJob();
+  const { submit, isPending, error, invalidBatch } = useBatchSubmit(
+    text,
+    launchJob,
+  );
+  const { data: catalog = EMPTY_CATALOG } = useServerQuery(
+    useCallback(() => loadCommandCatalog(session), [session]),
+  );
+
+  const [isFilterOn, setIsFilterOn] = useState(false);
+  const results = job?.kind === 'batch' ? job.report.results : NO_RESULTS;
+  const hasProblems = results.length > (job?.report.counts.succeeded ?? 0);
+  const isFiltered = isFilterOn && hasProblems;
+  const rows = useMemo(
+    () =>
+      isFiltered
+        ? results.filter(({ outcome }) => outcome !== 'succeeded')
+        : results,
+    [isFiltered, results],
+  );
+
+  const fixPunctuation = (lineNumbers: number[]) =>
+    dispatch(
+      bulkDraftChanged({ commandsText: normalizeLines(text, lineNumbers) }),
+    );
+
+  const header = (
+    <View style={styles.header}>
+      <CommandsEditor text={text} />
+      {error && <ErrorNotice title={t('batch.nothingRun')} error={error} />}
+      {invalidBatch && (
+        <LineErrors batch={invalidBatch} onFixPunctuation={fixPunctuation} />
+      )}
+      {job && <JobCard job={job} />}
+      {results.length > 0 && (
+        <SectionLabel
+          title={t('batch.results')}
+          style={hasProblems && styles.filterLabel}
+          trailing={
+            hasProblems && (
+              <Chip
+                label={t('batch.onlyProblems')}
+                isSelected={isFiltered}
+                onPress={() => setIsFilterOn(!isFiltered)}
+              />
+            )
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.list}>
+        <FlashList
+          data={rows}
+          keyExtractor={({ line }) => String(line.lineNumber)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={header}
+          renderItem={({ item, index }) => (
+            <GroupedRow
+              isFirst={index === 0}
+              isLast={index === rows.length - 1}
+            >
+              <ResultRow result={item} catalog={catalog} />
+            </GroupedRow>
+          )}
+        />
+      </View>
+      {isJobRunning ? (
+        <CancelJobBar />
+      ) : (
+        <BottomBar isNarrow>
+          <Button
+            icon={Play}
+            label={t('batch.run')}
+            isDisabled={!isConnected || text === ''}
+            isLoading={isPending}
+            onPress={submit}
+          />
+        </BottomBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flex: 1,
+    width: '100%',
+    maxWidth: NARROW_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  filterLabel: { paddingTop: 0, paddingRight: 0 },
+});

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
+import {
+  Badge,
+  Card,
+  ErrorNotice,
+  Notice,
+  ProgressBar,
+  Spinner,
+  Stat,
+  Text,
+} from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
+import { MAX_BULK_KEY_COUNT } from '../../../lib/bulk/countKeys';
+import type { KeyAction } from '../../../lib/bulk/runKeyJob';
+import { formatCount } from '../../../lib/format';
+import { getScannedFraction } from '../../../lib/scan/NodeCursor';
+import type { ScanProgress } from '../../../lib/scan/scanKeyspace';
+import { startCount } from '../../../store/bulkCountThunks';
+import type { CountState } from '../../../store/bulkSlice';
+
+function RunningCount({ progress }: { progress?: ScanProgress }) {
+  const { t } = useTranslation('bulk');
+  const matchCount = progress?.matchCount ?? 0;
+  const fraction = progress && getScannedFraction(progress);
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Stat
+          value={formatCount(matchCount)}
+          label={t('count.running', { count: matchCount })}
+        />
+        <Spinner />
+      </View>
+      {progress && fraction !== undefined && (
+        <>
+          <ProgressBar label={t('count.progress')} progress={fraction} />
+          <Text variant="caption" color="secondaryText">
+            {t('count.scanned', {
+              scanned: progress.scannedKeyCount,
+              total: progress.totalKeyCount,
+            })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+interface CountCardProps {
+  count: CountState;
+  kind: KeyAction['kind'];
+}
+
+export function CountCard({ count, kind }: CountCardProps) {
+  const { t } = useTranslation('bulk');
+  const dispatch = useAppDispatch();
+  const session = useSession();
+
+  if (count.status === 'running') {
+    return <RunningCount progress={count.progress} />;
+  }
+  if (count.status === 'failed') {
+    // The pattern field shows this error.
+    if (count.error.code === 'bulk.emptyPattern') return null;
+    return (
+      <ErrorNotice
+        title={t('count.failed')}
+        error={count.error}
+        onRetry={() => dispatch(startCount(session))}
+      />
+    );
+  }
+
+  const { keys, hasMore, unreachableNodes } = count;
+  return (
+    <>
+      <Card aria-live="polite" style={styles.row}>
+        <Stat
+          value={formatCount(keys.length)}
+          label={t('count.matches', {
+            count: keys.length,
+            dbIndex: session.dbIndex,
+          })}
+        />
+        {(hasMore || unreachableNodes.length > 0) && (
+          <Badge label={t('partial')} color="accentText" />
+        )}
+      </Card>
+      {hasMore && (
+        <Notice
+          tone="warning"
+          title={t('count.hasMoreTitle')}
+          message={t(`count.hasMore.${kind}`, { limit: MAX_BULK_KEY_COUNT })}
+        />
+      )}
+      <UnreachableNodesNotice addresses={unreachableNodes} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

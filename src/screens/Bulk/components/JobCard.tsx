@@ -1,0 +1,117 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  describeProgress,
+  getJobTitle,
+  listOutcomes,
+  type OutcomeName,
+} from '../../../components/bulk/describeJob';
+import {
+  Card,
+  Icon,
+  IconButton,
+  markCode,
+  ProgressBar,
+  RichText,
+  Spinner,
+  Stat,
+  StatRow,
+  Text,
+} from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { isSuccessful, type JobReport } from '../../../lib/bulk/JobReport';
+import { formatCount } from '../../../lib/format';
+import { type BulkJob, jobDismissed } from '../../../store/bulkSlice';
+import { type ColorName, spacing } from '../../../theme';
+import { JobNotices } from './JobNotices';
+
+const COLOR_BY_OUTCOME: Partial<Record<OutcomeName, ColorName>> = {
+  failed: 'dangerText',
+  unknown: 'accentText',
+};
+
+function StatusIcon({ report }: { report: JobReport }) {
+  if (report.status === 'running') return <Spinner />;
+  if (report.status === 'cancelled') {
+    return <Icon icon={CircleStop} size={22} color="secondaryText" />;
+  }
+  return isSuccessful(report) ? (
+    <Icon icon={CircleCheck} size={22} color="successText" />
+  ) : (
+    <Icon icon={CircleAlert} size={22} color="dangerText" />
+  );
+}
+
+/** A job's progress while it runs, and its account afterwards. */
+export function JobCard({ job }: { job: BulkJob }) {
+  const { t } = useTranslation('bulk');
+  const dispatch = useAppDispatch();
+  const title = getJobTitle(job);
+  const progress = describeProgress(job);
+  const isRunning = job.report.status === 'running';
+
+  const getSubject = () => {
+    if (job.kind === 'batch') return [];
+    const { patternText } = job;
+    return [patternText ? markCode(patternText.trim()) : t('job.selection')];
+  };
+  const subtitle = [...getSubject(), t('job.target', { ...job.target })];
+
+  return (
+    <>
+      <Card>
+        <View style={styles.header}>
+          <StatusIcon report={job.report} />
+          <View accessible aria-live="polite" style={styles.titles}>
+            <Text variant="heading" weight="semibold">
+              {title}
+            </Text>
+            <RichText variant="caption" color="secondaryText">
+              {subtitle.join(' · ')}
+            </RichText>
+          </View>
+          {!isRunning && (
+            <IconButton
+              icon={X}
+              size={18}
+              color="secondaryText"
+              label={t('job.dismiss')}
+              style={styles.dismissButton}
+              onPress={() => dispatch(jobDismissed())}
+            />
+          )}
+        </View>
+        {isRunning && (
+          <View style={styles.progress}>
+            <ProgressBar label={title} progress={progress.fraction} />
+            <Text variant="caption" color="secondaryText" align="right">
+              {progress.text}
+            </Text>
+          </View>
+        )}
+        <StatRow>
+          {listOutcomes(job).map(({ name, count, label }) => (
+            <Stat
+              key={name}
+              value={formatCount(count)}
+              label={label}
+              color={count === 0 ? 'secondaryText' : COLOR_BY_OUTCOME[name]}
+            />
+          ))}
+        </StatRow>
+      </Card>
+      {!isRunning && <JobNotices job={job} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: 1 },
+  dismissButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  progress: { gap: 6 },
+});

@@ -1,0 +1,100 @@
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import {
+  describeTtlChange,
+  getTtlOperation,
+} from '../../../components/bulk/describeJob';
+import {
+  parseTtlForm,
+  type TtlForm,
+} from '../../../components/bulk/TtlJobFields';
+import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
+import { BottomBar, Button, markCode } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import { useSession } from '../../../hooks/useSession';
+import { useWriteGuard, type WriteRequest } from '../../../hooks/useWriteGuard';
+import type { KeyCount } from '../../../lib/bulk/countKeys';
+import type { KeyAction } from '../../../lib/bulk/runKeyJob';
+import { startKeyJob } from '../../../store/bulkJobThunks';
+
+interface KeyActionBarProps {
+  kind: KeyAction['kind'];
+  keyCount: KeyCount;
+  ttlForm: TtlForm;
+  launchJob: LaunchJob;
+}
+
+/** The button that confirms and starts a job on the counted keys. */
+export function KeyActionBar({
+  kind,
+  keyCount: { keys, unreachableNodes },
+  ttlForm,
+  launchJob,
+}: KeyActionBarProps) {
+  const { t } = useTranslation('bulk');
+  const session = useSession();
+  const { canWrite, confirmWrite } = useWriteGuard();
+  const patternText = useAppSelector((state) => state.bulk.patternText);
+  const ttlOptions = parseTtlForm(ttlForm);
+  const count = keys.length;
+
+  const runJob = async (action: KeyAction, request: WriteRequest) => {
+    Keyboard.dismiss();
+    const content = <UnreachableNodesNotice addresses={unreachableNodes} />;
+    if (!(await confirmWrite({ ...request, content }))) return;
+    await launchJob(
+      startKeyJob(session, {
+        action,
+        keys,
+        patternText,
+        uncountedNodes: unreachableNodes,
+      }),
+    );
+  };
+  const deleteKeys = () =>
+    runJob(
+      { kind: 'delete' },
+      {
+        title: t('delete.title', { count }),
+        message: t('delete.message', { pattern: markCode(patternText.trim()) }),
+        confirmLabel: t('delete.button', { count }),
+        isDestructive: true,
+        typedConfirmation: { acceptedTexts: [patternText.trim()] },
+      },
+    );
+  const setTtl = () =>
+    ttlOptions &&
+    runJob(
+      { kind: 'ttl', ...ttlOptions },
+      {
+        ...describeTtlChange(ttlOptions, count, patternText),
+        icon: Timer,
+        alwaysConfirm: true,
+      },
+    );
+
+  const operation = ttlOptions ? getTtlOperation(ttlOptions) : 'expire';
+  return (
+    <BottomBar isNarrow>
+      {kind === 'delete' ? (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('delete.button', { count })}
+          isDisabled={!canWrite}
+          onPress={deleteKeys}
+        />
+      ) : (
+        <Button
+          icon={Timer}
+          label={t(`ttl.${operation}.button`, { count })}
+          isDisabled={!canWrite || ttlOptions === undefined}
+          onPress={setTtl}
+        />
+      )}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  KeyName,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '../../../components/ui';
+import type { ByteString } from '../../../lib/bytes/byteString';
+import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { TOUCH_TARGET } from '../../../theme';
+
+const SAMPLE_KEY_COUNT = 20;
+
+/** The first of the counted keys. Each opens in Key Detail. */
+export const KeySample = memo(function KeySample({
+  keys,
+}: {
+  keys: readonly ByteString[];
+}) {
+  const { t } = useTranslation('bulk');
+  const navigation = useNavigation();
+  if (keys.length === 0) return null;
+  const sample = keys.slice(0, SAMPLE_KEY_COUNT).sort();
+
+  return (
+    <>
+      <SectionLabel title={t('count.sample')} />
+      <RowGroup>
+        {sample.map((keyName) => (
+          <ListRow
+            key={keyName}
+            aria-label={toPreviewText(keyName)}
+            title={<KeyName name={keyName} />}
+            hasChevron
+            style={styles.row}
+            onPress={() => navigation.navigate('KeyDetail', { keyName })}
+          />
+        ))}
+      </RowGroup>
+      {keys.length > sample.length && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('count.more', { count: keys.length - sample.length })}
+        </Text>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET } });
