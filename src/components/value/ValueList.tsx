@@ -1,20 +1,12 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useMemo,
-  useState,
-} from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RefreshControlProps, View } from 'react-native';
 import type { TaskState } from '../../hooks/useTask';
 import { EMPTY_BYTES } from '../../lib/bytes/byteString';
 import type { DecodedValue } from '../../lib/decoders/decodeValue';
-import type { HexBlock } from '../../lib/decoders/hexDump';
-import type { TextBlock } from '../../lib/decoders/textBlocks';
+import type { ValueView } from '../../lib/decoders/inspectValue';
 import { formatSize } from '../../lib/format';
-import { listTreeRows, type TreeRow } from '../../lib/json/jsonTree';
 import { createStyles, radius, spacing } from '../../theme';
 import {
   Card,
@@ -26,16 +18,16 @@ import {
 } from '../ui';
 import { CODE_PADDING } from './CodeLine';
 import { JsonTreeRow } from './JsonTreeRow';
+import { useValueItems, type ValueItem } from './useValueItems';
 import { HexBlockLines, TextBlockLines } from './ValueBlocks';
 
-type ValueItem = TextBlock | HexBlock | TreeRow;
-
-const NO_IDS: ReadonlySet<string> = new Set();
+const MAX_RECYCLED_ITEM_COUNT = 4;
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getItemType = (item: ValueItem) => item.kind;
 
 interface ValueListProps {
+  view: ValueView;
   decoding: TaskState<DecodedValue | undefined>;
   /** Scrolls with the value. */
   header: ReactNode;
@@ -44,6 +36,7 @@ interface ValueListProps {
 
 /** Shows a decoded value with only its visible lines mounted. It fills its parent. */
 export function ValueList({
+  view,
   decoding,
   header,
   refreshControl,
@@ -71,28 +64,19 @@ export function ValueList({
     }
   }
 
-  function renderItem({ item, index }: ListRenderItemInfo<ValueItem>) {
-    const isFirst = index === 0;
-    const isLast = index === items.length - 1;
-    const padding = decoded?.tree ? 0 : CODE_PADDING;
-    return (
-      <View
-        style={[
-          styles.item,
-          isFirst && [styles.firstItem, { paddingTop: padding }],
-          isLast && [styles.lastItem, { paddingBottom: padding }],
-        ]}
-      >
-        {renderContent(item)}
-      </View>
-    );
-  }
+  // The card's top and bottom are outside the items, which keeps those equally high.
+  const hasItems = items.length > 0;
 
   return (
     <FlashList
+      // Tree rows are far shorter than blocks, so measurements must not carry over.
+      key={view === 'tree' ? 'rows' : 'blocks'}
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <View style={styles.side}>{renderContent(item)}</View>
+      )}
       getItemType={getItemType}
+      maxItemsInRecyclePool={MAX_RECYCLED_ITEM_COUNT}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
@@ -100,33 +84,20 @@ export function ValueList({
         <View style={styles.header}>
           {header}
           {decoded && <DecodingNote decoded={decoded} />}
+          {hasItems ? (
+            <View style={[styles.side, styles.edge, styles.topEdge]} />
+          ) : (
+            <EmptyContent decoding={decoding} />
+          )}
         </View>
       }
-      ListEmptyComponent={<EmptyContent decoding={decoding} />}
+      ListFooterComponent={
+        hasItems ? (
+          <View style={[styles.side, styles.edge, styles.bottomEdge]} />
+        ) : null
+      }
     />
   );
-}
-
-function useValueItems(decoded: DecodedValue | undefined) {
-  const tree = decoded?.tree;
-  // Row IDs are offsets, so they mean nothing in another tree.
-  const [toggled, setToggled] = useState({ tree, ids: NO_IDS });
-  const toggledIds = toggled.tree === tree ? toggled.ids : NO_IDS;
-
-  const items = useMemo<ValueItem[]>(() => {
-    if (!decoded?.bytes) return [];
-    return tree ? listTreeRows(tree, toggledIds) : decoded.blocks;
-  }, [decoded, tree, toggledIds]);
-
-  const toggleRow = useCallback(
-    (rowId: string) => {
-      const ids = new Set(toggledIds);
-      if (!ids.delete(rowId)) ids.add(rowId);
-      setToggled({ tree, ids });
-    },
-    [tree, toggledIds],
-  );
-  return { items, toggleRow };
 }
 
 function DecodingNote({ decoded }: { decoded: DecodedValue }) {
@@ -164,20 +135,20 @@ function EmptyContent({ decoding }: Pick<ValueListProps, 'decoding'>) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  item: {
-    overflow: 'hidden',
+  header: { gap: spacing.md },
+  side: {
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.surface,
   },
-  firstItem: {
+  edge: { height: CODE_PADDING + 1 },
+  topEdge: {
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  lastItem: {
+  bottomEdge: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,

@@ -42,6 +42,7 @@ export function ValueViewer({
 
   return (
     <ValueList
+      view={display.view}
       decoding={decoding}
       header={
         <>

@@ -1,6 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 
-const LINES_PER_BLOCK = 24;
+const LINES_PER_BLOCK = 16;
 const MIN_OFFSET_DIGIT_COUNT = 4;
 
 /** One list item of a hex dump. */

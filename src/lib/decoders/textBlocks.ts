@@ -35,7 +35,7 @@ export interface TextLine {
 
 const MAX_BLOCK_LINE_COUNT = 16;
 /** An escaped byte takes up to four characters. */
-const BLOCK_BYTE_COUNT = { plain: 1024, json: 768, escaped: 384 };
+const BLOCK_BYTE_COUNT = { plain: 1024, json: 512, escaped: 384 };
 const BLOCKS_PER_YIELD = 32;
 
 /** Splits `bytes` into blocks, without decoding any. Returns them with the number of lines. */

@@ -19,7 +19,6 @@ export type JsonTokenProblem =
 /** Bounds the work for one token, so that a caller can pause inside a long string. */
 const STRING_PART_LENGTH = 256;
 
-const TAB = 0x09;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const SPACE = 0x20;
@@ -30,7 +29,6 @@ const ESCAPE = /\\(?:["\\/bfnrt]|u[\da-fA-F]{4})/y;
 /** The lookahead rejects a number that continues wrongly, such as `01` or `1.`. */
 const NUMBER = /-?(?:0|[1-9]\d*)(?:\.\d+)?(?:[eE][+-]?\d+)?(?![\d.eE])/y;
 const NUMBER_LIKE = /[-\d][-+\d.eE]*/y;
-const LITERAL = /true|false|null/y;
 
 /**
  * Splits JSON (RFC 8259) into tokens without converting them, so their spelling
@@ -66,41 +64,52 @@ export class JsonTokenizer {
     return this.kind;
   }
 
+  /** Hermes indexes a string several times faster than it calls `charCodeAt` or a RegExp. */
   private readAfterWhitespace(): JsonTokenKind {
     const { text } = this;
-    let offset = this.end;
-    let code = text.charCodeAt(offset);
-    while (
-      code <= SPACE &&
-      (code === SPACE ||
-        code === LINE_FEED ||
-        code === CARRIAGE_RETURN ||
-        code === TAB)
-    ) {
-      code = text.charCodeAt(++offset);
+    for (let offset = this.end; offset < text.length; offset++) {
+      this.start = offset;
+      this.end = offset + 1;
+      const character = text[offset];
+      switch (character) {
+        case '"':
+          return this.readString(offset + 1);
+        case ':':
+        case ',':
+        case '{':
+        case '}':
+        case '[':
+        case ']':
+          return character;
+        case ' ':
+        case '\n':
+        case '\r':
+        case '\t':
+          continue;
+        case 't':
+          return this.readLiteral('true');
+        case 'f':
+          return this.readLiteral('false');
+        case 'n':
+          return this.readLiteral('null');
+        default:
+          return this.readNumber();
+      }
     }
-    this.start = offset;
-    this.end = offset + 1;
+    this.start = this.end;
+    return 'end';
+  }
 
-    const character = text[offset];
-    switch (character) {
-      case '"':
-        return this.readString(offset + 1);
-      case ':':
-      case ',':
-      case '{':
-      case '}':
-      case '[':
-      case ']':
-        return character;
-      case undefined:
-        this.end = offset;
-        return 'end';
-    }
+  private readLiteral(literal: string): JsonTokenKind {
+    if (!this.text.startsWith(literal, this.start)) return 'invalid';
+    this.end = this.start + literal.length;
+    return 'literal';
+  }
+
+  private readNumber(): JsonTokenKind {
     if (this.readMatch(NUMBER)) return 'number';
-    if (this.readMatch(LITERAL)) return 'literal';
     if (this.readMatch(NUMBER_LIKE)) {
-      this.problem = { reason: 'invalidNumber', offset };
+      this.problem = { reason: 'invalidNumber', offset: this.start };
     }
     return 'invalid';
   }

@@ -152,6 +152,7 @@ export function DocumentView({
         </ScreenScrollView>
       ) : (
         <ValueList
+          view={display.view}
           decoding={decoding}
           header={top}
           refreshControl={refreshControl}

@@ -44,7 +44,7 @@ export function NewKeyForm({
   const form = useForm<NewKeyValues>();
   const { canWrite } = useWriteGuard();
   const nameInput = useRef<TextInputInstance>(null);
-  const ttl = useField<string>('ttl', { parse: (text) => text });
+  const ttl = useField<string>('ttl', { parse: (text: string) => text });
   const ttlError = ttl.meta.error as string | undefined;
   const { type, name } = values;
 
