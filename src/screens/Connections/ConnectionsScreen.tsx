@@ -49,6 +49,16 @@ export function ConnectionsScreen() {
     );
   }
 
+  const fab = (
+    <Fab
+      label={t('list.add')}
+      onPress={() => {
+        setQuery(undefined);
+        navigation.navigate('ConnectionEditor');
+      }}
+    />
+  );
+
   return (
     <Screen>
       <Header
@@ -81,21 +91,17 @@ export function ConnectionsScreen() {
         />
       )}
       {matchingGroups.length > 0 ? (
-        <ConnectionList groups={matchingGroups} />
+        <ConnectionList groups={matchingGroups} fab={fab} />
       ) : (
-        <EmptyState
-          icon={SearchX}
-          title={t('list.noMatchTitle')}
-          message={t('list.noMatchMessage', { query: markBold(query ?? '') })}
-        />
+        <>
+          <EmptyState
+            icon={SearchX}
+            title={t('list.noMatchTitle')}
+            message={t('list.noMatchMessage', { query: markBold(query ?? '') })}
+          />
+          {fab}
+        </>
       )}
-      <Fab
-        label={t('list.add')}
-        onPress={() => {
-          setQuery(undefined);
-          navigation.navigate('ConnectionEditor');
-        }}
-      />
     </Screen>
   );
 }
