@@ -1,22 +1,26 @@
-import { asBytes, type ByteString, decodeUtf8 } from '../bytes/byteString';
+import { type ByteString, decodeUtf8 } from '../bytes/byteString';
 import { AppError } from '../errors';
 import { createProtocolError } from './protocolErrors';
 import { type RespReply, ServerError, StatusReply } from './reply';
 
 export const MAX_REPLY_BYTES = 128 * 1024 * 1024;
 export const MAX_REPLY_DEPTH = 128;
-/** The longest simple string, error or header line. */
+/** The longest simple string or error. */
 export const MAX_LINE_BYTES = 1024 * 1024;
 
 /** The shortest element, `+\r\n`. */
 const MIN_ELEMENT_BYTES = 3;
-const LENGTH = /^(-1|\d+)$/;
-const INTEGER = /^-?\d{1,20}$/;
-const TYPE_MARKERS = '$*+:-';
+/** The longest 64-bit integer has 20 digits. */
+const MAX_DIGIT_COUNT = 20;
+/** Up to this many digits always fit a `number`. */
+const SAFE_DIGIT_COUNT = 15;
+const CHAR_CODE_ZERO = 48;
 
 interface OpenArray {
   elements: RespReply[];
   expectedLength: number;
+  parent?: OpenArray;
+  depth: number;
 }
 
 function createSizeError(): AppError {
@@ -25,6 +29,11 @@ function createSizeError(): AppError {
     `Reply exceeds ${MAX_REPLY_BYTES} bytes`,
     { params: { limitMb: MAX_REPLY_BYTES / 1024 / 1024 } },
   );
+}
+
+function parseLargeInteger(digits: string): number | bigint {
+  const integer = Number(digits);
+  return Number.isSafeInteger(integer) ? integer : BigInt(digits);
 }
 
 /**
@@ -40,7 +49,7 @@ export class RespDecoder {
   private requiredLength = 0;
   /** Decoded bytes of the reply that is still incomplete. */
   private partialReplyLength = 0;
-  private readonly openArrays: OpenArray[] = [];
+  private openArray?: OpenArray;
 
   constructor(private readonly onReply: (reply: RespReply) => void) {}
 
@@ -58,93 +67,116 @@ export class RespDecoder {
     }
   }
 
-  /** Returns the offset of the first element that is incomplete. */
+  /**
+   * Returns the offset of the first element that is incomplete. This is one
+   * loop because on Hermes a function call costs as much as a short element.
+   */
   private decodeElements(input: string): number {
+    const inputLength = input.length;
     let offset = 0;
     let replyOffset = -this.partialReplyLength;
     this.requiredLength = 0;
 
-    while (offset < input.length) {
-      const marker = input.charAt(offset);
-      const lineEnd = input.indexOf('\r\n', offset);
-      if (lineEnd === -1) {
-        const isTooLong = input.length - offset > MAX_LINE_BYTES + 1;
-        if (isTooLong || !TYPE_MARKERS.includes(marker)) {
-          throw createProtocolError(input.slice(offset));
-        }
-        break;
-      }
-      const line = input.slice(offset + 1, lineEnd);
-      let end = lineEnd + 2;
+    while (offset < inputLength) {
+      const marker = input[offset];
+      let end: number;
       let element: RespReply | undefined;
 
-      if (marker === '$' && LENGTH.test(line)) {
-        const length = Number(line);
-        if (length === -1) {
+      if (marker === '$' || marker === ':' || marker === '*') {
+        const isNegative = input[offset + 1] === '-';
+        const digitsStart = offset + (isNegative ? 2 : 1);
+        let digitsEnd = digitsStart;
+        let integer = 0;
+        for (;;) {
+          const digit = input.charCodeAt(digitsEnd) - CHAR_CODE_ZERO;
+          if (!(digit >= 0 && digit <= 9)) break;
+          integer = integer * 10 + digit;
+          digitsEnd++;
+        }
+        const digitCount = digitsEnd - digitsStart;
+        if (digitCount > MAX_DIGIT_COUNT)
+          throw createProtocolError(input, offset);
+        end = digitsEnd + 2;
+        if (end > inputLength) break;
+        if (
+          digitCount === 0 ||
+          input[digitsEnd] !== '\r' ||
+          input[digitsEnd + 1] !== '\n'
+        ) {
+          throw createProtocolError(input, offset);
+        }
+
+        if (marker === ':') {
+          if (digitCount > SAFE_DIGIT_COUNT) {
+            element = parseLargeInteger(input.slice(offset + 1, digitsEnd));
+          } else {
+            element = isNegative ? -integer : integer;
+          }
+        } else if (isNegative) {
+          if (integer !== 1) throw createProtocolError(input, offset);
           element = null;
+        } else if (marker === '*') {
+          element = this.startArray(integer);
         } else {
           const start = end;
-          end += length + 2;
-          if (end > input.length) {
+          end += integer + 2;
+          if (end > inputLength) {
             this.requiredLength = end - offset;
             break;
           }
-          if (!input.startsWith('\r\n', end - 2)) {
-            throw createProtocolError(input.slice(offset));
+          if (input[end - 2] !== '\r' || input[end - 1] !== '\n') {
+            throw createProtocolError(input, offset);
           }
-          element = asBytes(input.slice(start, end - 2));
+          element = input.slice(start, end - 2) as ByteString;
         }
-      } else if (marker === '*' && LENGTH.test(line)) {
-        element = this.openArray(Number(line));
-      } else if (marker === ':' && INTEGER.test(line)) {
-        const integer = Number(line);
-        element = Number.isSafeInteger(integer) ? integer : BigInt(line);
-      } else if (marker === '+' && line.length < MAX_LINE_BYTES) {
-        element = new StatusReply(asBytes(line));
-      } else if (marker === '-' && line.length < MAX_LINE_BYTES) {
-        element = new ServerError(decodeUtf8(asBytes(line)));
+      } else if (marker === '+' || marker === '-') {
+        const lineEnd = input.indexOf('\r\n', offset);
+        const lineLength =
+          (lineEnd === -1 ? inputLength - 1 : lineEnd) - offset;
+        if (lineLength > MAX_LINE_BYTES)
+          throw createProtocolError(input, offset);
+        if (lineEnd === -1) break;
+        const line = input.slice(offset + 1, lineEnd) as ByteString;
+        element =
+          marker === '+'
+            ? new StatusReply(line)
+            : new ServerError(decodeUtf8(line));
+        end = lineEnd + 2;
       } else {
-        throw createProtocolError(input.slice(offset));
+        throw createProtocolError(input, offset);
       }
 
       offset = end;
-      if (element !== undefined && this.addElement(element)) {
-        replyOffset = offset;
+      while (element !== undefined) {
+        const array = this.openArray;
+        if (array === undefined) {
+          replyOffset = offset;
+          this.onReply(element);
+          break;
+        }
+        if (array.elements.push(element) < array.expectedLength) break;
+        element = array.elements;
+        this.openArray = array.parent;
       }
     }
     this.partialReplyLength = offset - replyOffset;
     return offset;
   }
 
-  /** Returns the array if its header completes it. */
-  private openArray(length: number): RespReply | undefined {
-    if (length === -1) return null;
+  /** Returns the array if it is empty, and so already complete. */
+  private startArray(length: number): RespReply | undefined {
     if (length === 0) return [];
     if (length * MIN_ELEMENT_BYTES > MAX_REPLY_BYTES) throw createSizeError();
-    if (this.openArrays.length === MAX_REPLY_DEPTH) {
+    const parent = this.openArray;
+    const depth = (parent?.depth ?? 0) + 1;
+    if (depth > MAX_REPLY_DEPTH) {
       throw new AppError(
         'connection.replyTooDeep',
         `Reply nests more than ${MAX_REPLY_DEPTH} arrays`,
         { params: { limit: MAX_REPLY_DEPTH } },
       );
     }
-    this.openArrays.push({ elements: [], expectedLength: length });
+    this.openArray = { elements: [], expectedLength: length, parent, depth };
     return undefined;
-  }
-
-  /** Returns true if `element` completed a reply. */
-  private addElement(element: RespReply): boolean {
-    const { openArrays } = this;
-    let completed = element;
-    for (;;) {
-      const parent = openArrays[openArrays.length - 1];
-      if (parent === undefined) {
-        this.onReply(completed);
-        return true;
-      }
-      if (parent.elements.push(completed) < parent.expectedLength) return false;
-      openArrays.pop();
-      completed = parent.elements;
-    }
   }
 }

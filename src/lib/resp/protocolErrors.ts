@@ -4,8 +4,9 @@ import { AppError, type ErrorCode } from '../errors';
 
 const PREVIEW_BYTE_COUNT = 60;
 
-/** `receivedBytes` starts at the reply that is not valid RESP2. */
-export function createProtocolError(receivedBytes: string): AppError {
+/** `offset` is that of the element of `input` that is not valid RESP2. */
+export function createProtocolError(input: string, offset: number): AppError {
+  const receivedBytes = input.slice(offset);
   const code = identifyProtocol(receivedBytes);
   return new AppError(code, 'Received bytes that are not RESP2', {
     detail: toPreviewText(asBytes(receivedBytes), PREVIEW_BYTE_COUNT),
