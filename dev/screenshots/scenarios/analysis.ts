@@ -1,0 +1,145 @@
+import type { Page } from 'playwright-core';
+import {
+  openConnection,
+  openSection,
+  pressButton,
+  pressTab,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
+import type { Scenario } from '../Scenario';
+
+async function openAnalysis(page: Page) {
+  await openConnection(page);
+  await openSection(page, 'Analysis');
+}
+
+async function analyzeKeys(page: Page, pattern = '*') {
+  await openAnalysis(page);
+  await typeText(page, 'Pattern', pattern);
+  await pressButton(page, 'Analyze');
+}
+
+async function showPrefixes(page: Page) {
+  await analyzeKeys(page);
+  await waitForText(page, 'Covers all');
+  await pressTab(page, 'Prefixes');
+  await page.getByText('Sizes are the server’s').scrollIntoViewIfNeeded();
+}
+
+const seedSessions: Scenario['prepare'] = ({ server }) =>
+  server.seedKeys(30_000, (index) => ['SET', `visit:${index}`, 'x', 'EX', 900]);
+
+/** Leaves the analysis waiting for a reply after its first results. */
+const holdAnalysis: Scenario['run'] = async ({ page, link }) => {
+  await openAnalysis(page);
+  link.setDelay(1000);
+  await pressButton(page, 'Analyze');
+  await waitForText(page, 'Keys scanned');
+  link.holdReplies();
+};
+
+const states: Omit<Scenario, 'screen'>[] = [
+  {
+    state: 'intro',
+    run: async ({ page }) => {
+      await openAnalysis(page);
+      await waitForText(page, 'See what fills');
+    },
+  },
+  {
+    state: 'loading',
+    devices: ['phone'],
+    run: async ({ page, link }) => {
+      await openAnalysis(page);
+      link.holdReplies();
+      await pressButton(page, 'Analyze');
+      await waitForText(page, 'Waiting for the first keys');
+    },
+  },
+  { state: 'running', prepare: seedSessions, run: holdAnalysis },
+  {
+    state: 'dropped',
+    devices: ['phone'],
+    prepare: seedSessions,
+    run: async (context) => {
+      await holdAnalysis(context);
+      context.link.dropSockets();
+      await waitForText(context.page, 'stopped early');
+    },
+  },
+  {
+    state: 'results',
+    run: async ({ page }) => {
+      await analyzeKeys(page);
+      await waitForText(page, 'Covers all');
+    },
+  },
+  {
+    state: 'largest-keys',
+    run: async ({ page }) => {
+      await analyzeKeys(page);
+      await waitForText(page, 'Covers all');
+      await page
+        .getByRole('button', { name: /, (string|hash), / })
+        .nth(5)
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    state: 'prefixes',
+    devices: ['phone', 'small'],
+    run: ({ page }) => showPrefixes(page),
+  },
+  {
+    state: 'prefix-menu',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await showPrefixes(page);
+      await pressButton(page, /^cache:, /);
+      await waitForText(page, 'Open in Bulk');
+    },
+  },
+  {
+    state: 'sampled',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await openAnalysis(page);
+      await pressButton(page, /^Sample limit/);
+      await page.getByText('Up to 1,000', { exact: true }).click();
+      await pressButton(page, 'Analyze');
+      await waitForText(page, 'Sampled');
+      await typeText(page, 'Pattern', 'cache:*');
+    },
+  },
+  {
+    state: 'empty',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await analyzeKeys(page, 'invoice:*');
+      await waitForText(page, 'No keys match');
+    },
+  },
+  {
+    state: 'without-sizes',
+    aclRules: '~* +@all -memory',
+    run: async ({ page }) => {
+      await analyzeKeys(page);
+      await waitForText(page, 'Covers all');
+    },
+  },
+  {
+    state: 'denied',
+    devices: ['phone'],
+    aclRules: '~* +@all -scan',
+    run: async ({ page }) => {
+      await analyzeKeys(page);
+      await waitForText(page, 'The server doesn’t allow this');
+    },
+  },
+];
+
+export const scenarios: Scenario[] = states.map((state) => ({
+  screen: 'analysis',
+  ...state,
+}));

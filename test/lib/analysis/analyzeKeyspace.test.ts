@@ -1,0 +1,195 @@
+import { analyzeKeyspace } from '../../../src/lib/analysis/analyzeKeyspace';
+import { hasSizes } from '../../../src/lib/analysis/KeyStatistics';
+import { getScannedFraction } from '../../../src/lib/scan/NodeCursor';
+import { parsePattern } from '../../../src/lib/scan/pattern';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+
+const WRITE_COMMANDS = {
+  string: (key, value) => ['SET', key, value],
+  hash: (key, value) => ['HSET', key, 'field', value],
+  list: (key, value) => ['RPUSH', key, value],
+  set: (key, value) => ['SADD', key, value],
+  zset: (key, value) => ['ZADD', key, 1, value],
+};
+const TYPES = Object.keys(WRITE_COMMANDS);
+const PREFIXES = ['user:', 'cart:', 'cache:'];
+/** One TTL in each range of time to expiry, then none. */
+const TTLS = [59, 1800, 40_000, 300_000, 9_000_000, undefined, undefined];
+
+/** Seeds keys of every type, size and TTL, and measures each with a command of its own. */
+async function seedMixedKeys() {
+  const seeds = Array.from({ length: 420 }, (_, index) => ({
+    key: `${PREFIXES[index % 3]}${index}`,
+    type: TYPES[index % 5],
+    ttlSeconds: TTLS[index % 7],
+    value: 'x'.repeat(index * 37),
+  }));
+  await server.runAll([
+    ...seeds.map(({ key, type, value }) => WRITE_COMMANDS[type](key, value)),
+    ...seeds
+      .filter(({ ttlSeconds }) => ttlSeconds)
+      .map(({ key, ttlSeconds }) => ['EXPIRE', key, ttlSeconds]),
+  ]);
+  return Promise.all(
+    seeds.map(async (seed) => ({
+      ...seed,
+      byteCount: await server.run('MEMORY', 'USAGE', seed.key),
+    })),
+  );
+}
+
+const sumUsage = (keys) => ({
+  keyCount: keys.length,
+  byteCount: keys.reduce((sum, { byteCount }) => sum + byteCount, 0),
+});
+
+const seedStrings = (count: number) =>
+  server.seedKeys(count, (index) => ['SET', `k:${index}`, 'x']);
+
+async function analyzeServer({ patternText = '*', user, ...options } = {}) {
+  const { session, recorder } = await openTestSession(server, user);
+  const report = await analyzeKeyspace(session.jobs, {
+    pattern: parsePattern(patternText),
+    ...options,
+  });
+  return { report, recorder };
+}
+
+describe('totals equal those computed key by key', () => {
+  test('overall', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer();
+
+    expect(report.total).toEqual(sumUsage(keys));
+  });
+
+  test('by type, largest first', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer();
+
+    expect(report.types).toEqual(
+      TYPES.map((type) => ({
+        type,
+        ...sumUsage(keys.filter((key) => key.type === type)),
+      })).sort((a, b) => b.byteCount - a.byteCount),
+    );
+  });
+
+  test('by prefix, largest first', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer();
+
+    expect(report.prefixes.largest).toEqual(
+      PREFIXES.map((prefix) => ({
+        prefix,
+        ...sumUsage(keys.filter(({ key }) => key.startsWith(prefix))),
+      })).sort((a, b) => b.byteCount - a.byteCount),
+    );
+  });
+
+  test('by time to expiry', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer();
+
+    expect([...report.expiring, report.persistent]).toMatchObject(
+      [...new Set(TTLS)].map((ttlSeconds) =>
+        sumUsage(keys.filter((key) => key.ttlSeconds === ttlSeconds)),
+      ),
+    );
+  });
+
+  test('for the 20 largest keys', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer();
+
+    expect(report.largestKeys.map(({ byteCount }) => byteCount)).toEqual(
+      keys
+        .map(({ byteCount }) => byteCount)
+        .sort((a, b) => b - a)
+        .slice(0, 20),
+    );
+  });
+
+  test('for a pattern', async () => {
+    const keys = await seedMixedKeys();
+
+    const { report } = await analyzeServer({ patternText: 'cart:*' });
+
+    expect(report.total).toEqual(
+      sumUsage(keys.filter(({ key }) => key.startsWith('cart:'))),
+    );
+  });
+});
+
+test('analyzes 10,000 keys in at most 4 round trips', async () => {
+  await seedStrings(10_000);
+
+  const { report, recorder } = await analyzeServer();
+
+  expect(report.total.keyCount).toBe(10_000);
+  expect(recorder.roundTripCount).toBeLessThanOrEqual(4);
+});
+
+test('samples 10,000 of 100,000 keys in at most 4 round trips, and gives the share', async () => {
+  await seedStrings(100_000);
+
+  const { report, recorder } = await analyzeServer({ keyLimit: 10_000 });
+
+  expect(report.status).toBe('limitReached');
+  expect(report.total.keyCount).toBe(10_000);
+  expect(getScannedFraction(report.coverage)).toBeCloseTo(0.1);
+  expect(recorder.roundTripCount).toBeLessThanOrEqual(4);
+});
+
+test('counts keys without MEMORY USAGE', async () => {
+  await seedMixedKeys();
+  const user = await server.createUser('~* +@all -memory');
+
+  const { report } = await analyzeServer({ user });
+
+  expect(hasSizes(report)).toBe(false);
+  expect(report.types.map(({ keyCount }) => keyCount)).toEqual([
+    84, 84, 84, 84, 84,
+  ]);
+  expect(report.persistent.keyCount).toBe(120);
+});
+
+test('stops sending MEMORY USAGE once it is denied', async () => {
+  await seedStrings(12_000);
+  const user = await server.createUser('~* +@all -memory');
+
+  const { report, recorder } = await analyzeServer({ user });
+
+  const sentCount = recorder.commandNames.filter(
+    (name) => name === 'MEMORY',
+  ).length;
+  expect(report.total.keyCount).toBe(12_000);
+  expect(sentCount).toBeLessThan(6000);
+});
+
+test('leaves out and counts the keys that the user may not read', async () => {
+  await seedMixedKeys();
+  const user = await server.createUser('~user:* +@all');
+
+  const { report } = await analyzeServer({ user });
+
+  expect(report.total.keyCount).toBe(140);
+  expect(report.refusals.type?.keyCount).toBe(280);
+});
+
+test('a denied SCAN fails with the reply of the server', async () => {
+  const user = await server.createUser('~* +@all -scan');
+
+  const { report } = await analyzeServer({ user });
+
+  expect(report.status).toBe('failed');
+  expect(report.error?.detail).toMatch(/^NOPERM/);
+});

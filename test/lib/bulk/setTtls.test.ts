@@ -1,0 +1,79 @@
+import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+import { createTtlAction, listNames } from './support';
+
+const server = setUpServer();
+const KEYS = ['persistent', 'expiring', 'absent'].map(asBytes);
+
+beforeEach(() =>
+  server.runAll([
+    ['SET', 'persistent', 'x'],
+    ['SET', 'expiring', 'x', 'EX', 600],
+  ]),
+);
+
+test('sets the TTL of every existing key', async () => {
+  const { session } = await openTestSession(server);
+
+  const { counts } = await runKeyJob(session, createTtlAction(7200), KEYS);
+
+  expect(counts).toMatchObject({ succeeded: 2, unchanged: 0, missing: 1 });
+  expect(await server.run('TTL', 'persistent')).toBeGreaterThan(7000);
+  expect(await server.run('TTL', 'expiring')).toBeGreaterThan(7000);
+});
+
+test('no TTL runs PERSIST and deletes nothing', async () => {
+  const { session } = await openTestSession(server);
+
+  const { counts } = await runKeyJob(session, createTtlAction(null), KEYS);
+
+  expect(counts).toMatchObject({ succeeded: 1, unchanged: 1, missing: 1 });
+  expect(await server.run('TTL', 'expiring')).toBe(-1);
+  expect(await server.run('DBSIZE')).toBe(2);
+});
+
+test('"only keys without a TTL" keeps an existing TTL', async () => {
+  const { session } = await openTestSession(server);
+  const action = createTtlAction(7200, true);
+
+  const { counts } = await runKeyJob(session, action, KEYS);
+
+  expect(counts).toMatchObject({ succeeded: 1, unchanged: 1, missing: 1 });
+  expect(await server.run('TTL', 'persistent')).toBeGreaterThan(7000);
+  expect(await server.run('TTL', 'expiring')).toBeLessThanOrEqual(600);
+});
+
+test('"only keys without a TTL" reaches the keys of every batch', async () => {
+  await server.seedKeys(1200, (index) => ['SET', `k:${index}`, 'x']);
+  const { session } = await openTestSession(server);
+  const action = createTtlAction(7200, true);
+
+  const { counts } = await runKeyJob(session, action, listNames('k:', 1200));
+
+  expect(counts.succeeded).toBe(1200);
+  expect(await server.run('TTL', 'k:1199')).toBeGreaterThan(7000);
+});
+
+test('sets 500 TTLs per round trip', async () => {
+  const { session, recorder } = await openTestSession(server);
+
+  await runKeyJob(session, createTtlAction(60), listNames('k:', 1200));
+
+  expect(recorder.roundTripCount).toBe(3);
+});
+
+test('a forbidden key fails alone', async () => {
+  const user = await server.createUser('~persistent +@all');
+  const { session } = await openTestSession(server, user);
+
+  const report = await runKeyJob(
+    session,
+    createTtlAction(7200),
+    KEYS.slice(0, 2),
+  );
+
+  expect(report.counts).toMatchObject({ succeeded: 1, failed: 1 });
+  expect(report.failures).toMatchObject([{ key: 'expiring' }]);
+});

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../support/renderApp';
+import {
+  openSection,
+  pressButton,
+  pressTab,
+  typeText,
+} from '../../support/screenActions';
+import { setUpServer } from '../../support/setUpServer';
+import { findStat } from './bulkActions';
+
+const server = setUpServer();
+const EDITOR_LABEL = 'Commands, one per line';
+
+async function typeCommands(text: string, connection = {}) {
+  await renderApp({ server, connection });
+  await openSection('Bulk');
+  await pressTab('Commands');
+  await typeText(EDITOR_LABEL, text);
+}
+
+async function submitCommands(text: string, connection = {}) {
+  await typeCommands(text, connection);
+  await pressButton('Run commands');
+}
+
+test('one confirmation covers the writes, and each line shows its reply', async () => {
+  await submitCommands('SET a x\n\nINCR a\nSTRLEN a', { group: 'production' });
+
+  await pressButton('Run');
+
+  expect(await screen.findByText('OK')).toBeOnTheScreen();
+  expect(screen.getByText(/^\(error\) ERR/)).toBeOnTheScreen();
+  expect(screen.getByText('(integer) 1')).toBeOnTheScreen();
+});
+
+test('a quoting error names its line and runs nothing', async () => {
+  await submitCommands('SET a 1\nSET b "open');
+
+  expect(
+    await screen.findByText('Line 2: The quote at column 7 is never closed.'),
+  ).toBeOnTheScreen();
+  expect(await server.run('DBSIZE')).toBe(0);
+});
+
+test('a batch with FLUSHDB needs the typed confirmation', async () => {
+  await submitCommands('GET a\nFLUSHDB');
+
+  expect(await screen.findByRole('button', { name: 'Run' })).toBeDisabled();
+});
+
+test('a read-only connection runs a batch of reads', async () => {
+  await submitCommands('GET a', { isReadOnly: true });
+
+  expect(await screen.findByText('(nil)')).toBeOnTheScreen();
+});
+
+test('a read-only connection refuses a batch with a write', async () => {
+  await submitCommands('GET a\nSET a 1', { isReadOnly: true });
+
+  expect(await screen.findByText(/is read-only/)).toBeOnTheScreen();
+  expect(await server.run('DBSIZE')).toBe(0);
+});
+
+test('a 10,000-line batch renders only the visible results', async () => {
+  await submitCommands('INCR n\n'.repeat(10_000));
+
+  await pressButton('Run');
+
+  expect(await findStat('10,000', 'succeeded')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^\(integer\) \d/).length).toBeLessThan(100);
+});
+
+test('the commands are kept while another screen is open', async () => {
+  await typeCommands('GET a');
+
+  await openSection('Settings');
+  await openSection('Bulk');
+
+  expect(await screen.findByLabelText(EDITOR_LABEL)).toHaveDisplayValue(
+    'GET a',
+  );
+});
+
+test('Undo restores cleared commands', async () => {
+  await typeCommands('GET a');
+  await pressButton('Clear');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText(EDITOR_LABEL)).toHaveDisplayValue('GET a');
+});
