@@ -8,7 +8,13 @@ import { useShare } from '../../hooks/useShare';
 import type { ValueView } from '../../lib/decoders/inspectValue';
 import { formatSize } from '../../lib/format';
 import { MAX_COPIED_BYTE_COUNT } from '../../lib/values/stringLimits';
-import { createStyles, radius, spacing, TOUCH_TARGET } from '../../theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useLayout,
+} from '../../theme';
 import {
   Icon,
   IconButton,
@@ -103,6 +109,8 @@ export function ValueToolbar({
 function FormatButton({ label, isSelected, onPress }: FormatControl) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
+  // A toggle shares its row with three views, which leaves a narrow window no room for its label.
+  const isLabelHidden = useLayout().isCompact && isSelected !== undefined;
   return (
     <Touchable
       aria-label={label}
@@ -112,9 +120,11 @@ function FormatButton({ label, isSelected, onPress }: FormatControl) {
       style={[styles.format, isSelected && styles.selectedFormat]}
     >
       <Icon icon={Braces} size={16} color={color} />
-      <Text variant="label" weight="semibold" color={color}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" weight="semibold" color={color}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -124,6 +134,8 @@ const useStyles = createStyles(({ colors }) => ({
   views: { flexGrow: 1, maxWidth: '100%' },
   format: {
     minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

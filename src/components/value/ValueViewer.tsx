@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toExportText } from '../../lib/decoders/exportValue';
@@ -14,8 +14,7 @@ interface ValueViewerProps {
   /** Greater than the length of `bytes` if they are only the start of the value. */
   totalByteCount?: number;
   /** Names the shared text. */
-  title?: string;
-  header?: ReactElement;
+  title: string;
 }
 
 /** Read-only. It is a virtualized list that fills its parent, so it cannot be in a sheet. */
@@ -23,7 +22,6 @@ export function ValueViewer({
   bytes,
   totalByteCount = bytes.length,
   title,
-  header,
 }: ValueViewerProps) {
   const { t } = useTranslation('value');
   const [isFormatted, setIsFormatted] = useState(true);
@@ -46,10 +44,9 @@ export function ValueViewer({
       decoding={decoding}
       header={
         <>
-          {header}
           <ValueToolbar
             display={display}
-            title={title ?? t('label')}
+            title={title}
             formatControl={display.profile?.isJson ? formatControl : undefined}
             getExportText={() =>
               isPartial

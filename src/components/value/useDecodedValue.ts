@@ -7,7 +7,7 @@ import { useLayout } from '../../theme';
 import type { ValueDisplay } from './useValueDisplay';
 
 /** The window widths, in points at the default text size, that fit a line of the hex dump. */
-const MIN_WIDTH_FOR_8_BYTES = 372;
+const MIN_WIDTH_FOR_8_BYTES = 356;
 const MIN_WIDTH_FOR_16_BYTES = 1340;
 
 function useHexBytesPerLine(): number {

@@ -4,6 +4,7 @@ import {
   toEditableText,
   tryParseEditableText,
 } from '../bytes/escapedText';
+import { AppError } from '../errors';
 import { formatJson, minifyJson } from '../json/formatJson';
 import { findJsonError, type JsonError } from '../json/validateJson';
 import { runTask } from '../task';
@@ -49,25 +50,23 @@ export function createDraft(
 }
 
 /**
- * Returns `draft` indented or not, or undefined if it is invalid JSON that
- * would have to be indented. A string is minified only if it was stored that way.
+ * Returns `draft` indented or not. A string is minified only if it was stored
+ * that way. Throws `value.invalidDraft` or `value.formatTooLarge`.
  */
 export function reformatDraft(
   draft: DocumentDraft,
   isFormatted: boolean,
   mode: DraftMode,
-): DocumentDraft | undefined {
-  const typedBytes = tryParseEditableText(draft.text);
-  if (typedBytes === undefined || !isValidJson(typedBytes)) {
-    return mode === 'text'
-      ? createDraft(draft.base, draft.text, mode)
-      : undefined;
+): DocumentDraft {
+  const { base, text } = draft;
+  let bytes = tryParseEditableText(text);
+  if (bytes === undefined || !isValidJson(bytes)) {
+    if (mode === 'text') return createDraft(base, text, mode);
+    throw new AppError('value.invalidDraft', 'The draft is not valid JSON');
   }
-  let bytes = typedBytes;
-  if (isFormatted) bytes = runTask(formatJson(typedBytes));
-  else if (isMinified(draft.base.bytes))
-    bytes = runTask(minifyJson(typedBytes));
-  return createDraft(draft.base, toDraftText(bytes), mode);
+  if (isFormatted) bytes = runTask(formatJson(bytes));
+  else if (isMinified(base.bytes)) bytes = runTask(minifyJson(bytes));
+  return createDraft(base, toDraftText(bytes), mode);
 }
 
 function isValidJson(bytes: ByteString): boolean {

@@ -7,6 +7,9 @@ export const PREVIEW_BYTE_COUNT = MB;
 /** A native text field lays out all of its text at once, so a longer value is read-only. */
 export const MAX_EDITABLE_BYTE_COUNT = 256 * KB;
 
+/** JSON that indentation makes longer than this can be edited only unformatted. */
+export const MAX_FORMATTED_DRAFT_BYTE_COUNT = MB;
+
 /** "Load full" is not offered above this size. */
 export const MAX_LOADED_BYTE_COUNT = 32 * MB;
 

@@ -53,10 +53,11 @@ export function NewKeyScreen() {
         validate={validateNewKey}
         onSubmit={createKey}
       >
-        {({ values, submitFailed = false }) => (
+        {({ values, submitFailed = false, hasValidationErrors = false }) => (
           <NewKeyForm
             values={values}
             submitFailed={submitFailed}
+            hasValidationErrors={hasValidationErrors}
             isSaving={isPending}
             isCreated={isCreated}
             saveError={error}

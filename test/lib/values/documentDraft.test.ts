@@ -34,11 +34,11 @@ it('lets an unformatted string become invalid JSON', () => {
 it('minifies an edit when Format is turned off on a minified string', () => {
   const draft = editValue('[1]', '[\n  2\n]', 'formattedText');
 
-  expect(reformatDraft(draft, false, 'text')?.bytes).toBe('[2]');
+  expect(reformatDraft(draft, false, 'text').bytes).toBe('[2]');
 });
 
 it('leaves an edit alone when Format is turned off on a string with whitespace', () => {
   const draft = editValue('[ 1 ]', '[\n  2\n]', 'formattedText');
 
-  expect(reformatDraft(draft, false, 'text')?.bytes).toBe('[\n  2\n]');
+  expect(reformatDraft(draft, false, 'text').bytes).toBe('[\n  2\n]');
 });

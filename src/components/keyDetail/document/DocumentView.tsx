@@ -11,7 +11,10 @@ import {
   isEditableValue,
   isPartialValue,
 } from '../../../lib/values/DocumentValue';
-import { MAX_EDITABLE_BYTE_COUNT } from '../../../lib/values/stringLimits';
+import {
+  MAX_EDITABLE_BYTE_COUNT,
+  MAX_FORMATTED_DRAFT_BYTE_COUNT,
+} from '../../../lib/values/stringLimits';
 import {
   BottomBar,
   Button,
@@ -82,7 +85,10 @@ export function DocumentView({
     isTextView && isEditableValue(base) ? decoding.result?.bytes : undefined;
   const storedText = useMemo(
     () =>
-      editableBytes === undefined ? undefined : toDraftText(editableBytes),
+      editableBytes === undefined ||
+      editableBytes.length > MAX_FORMATTED_DRAFT_BYTE_COUNT
+        ? undefined
+        : toDraftText(editableBytes),
     [editableBytes],
   );
   const canEdit = canWrite && storedText !== undefined;

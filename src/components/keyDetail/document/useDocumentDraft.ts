@@ -8,7 +8,7 @@ import {
   reformatDraft,
 } from '../../../lib/values/documentDraft';
 import type { DocumentValue } from '../../../lib/values/DocumentValue';
-import { showToast } from '../../ui';
+import { showErrorToast, showToast } from '../../ui';
 
 export type DocumentDraftState = ReturnType<typeof useDocumentDraft>;
 
@@ -39,15 +39,16 @@ export function useDocumentDraft(
   }
 
   function changeFormat(shouldFormat: boolean) {
-    const nextDraft = draft?.isChanged
-      ? reformatDraft(draft, shouldFormat, getMode(shouldFormat))
-      : undefined;
-    if (draft?.isChanged && !nextDraft) {
-      showToast({ tone: 'danger', message: t('editor.fixFirst') });
-      return;
+    try {
+      setDraft(
+        draft?.isChanged
+          ? reformatDraft(draft, shouldFormat, getMode(shouldFormat))
+          : undefined,
+      );
+      setIsFormatted(shouldFormat);
+    } catch (error) {
+      showErrorToast(error);
     }
-    setDraft(nextDraft);
-    setIsFormatted(shouldFormat);
   }
 
   /** Undo brings the draft back, as an edit of `undoBase`. */

@@ -2,7 +2,12 @@ import Braces from 'lucide-react-native/icons/braces';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, FieldError, SectionLabel } from '../../../components/ui';
+import {
+  Button,
+  FieldError,
+  SectionLabel,
+  showErrorToast,
+} from '../../../components/ui';
 import { CodeEditor } from '../../../components/value/CodeEditor';
 import { describeJsonError } from '../../../components/value/describeJsonError';
 import { formatJson } from '../../../lib/json/formatJson';
@@ -24,6 +29,14 @@ export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
   const jsonError = useMemo(() => findJsonError(text), [text]);
   const shownError = text !== '' || isSubmitted ? jsonError : undefined;
 
+  function formatText() {
+    try {
+      onChangeText(runTask(formatJson(text)));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
   return (
     <View>
       <SectionLabel
@@ -35,7 +48,7 @@ export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
             icon={Braces}
             label={t('format')}
             isDisabled={!!jsonError}
-            onPress={() => onChangeText(runTask(formatJson(text)))}
+            onPress={formatText}
           />
         }
       />

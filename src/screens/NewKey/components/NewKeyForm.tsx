@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   ErrorNotice,
+  FieldError,
   ScreenScrollView,
 } from '../../../components/ui';
 import {
@@ -27,6 +28,7 @@ import { TypePicker } from './TypePicker';
 interface NewKeyFormProps {
   values: NewKeyValues;
   submitFailed: boolean;
+  hasValidationErrors: boolean;
   isSaving: boolean;
   isCreated: boolean;
   saveError: ErrorInfo | undefined;
@@ -35,6 +37,7 @@ interface NewKeyFormProps {
 export function NewKeyForm({
   values,
   submitFailed,
+  hasValidationErrors,
   isSaving,
   isCreated,
   saveError,
@@ -113,6 +116,9 @@ export function NewKeyForm({
         </Card>
       </ScreenScrollView>
       <BottomBar isNarrow>
+        {submitFailed && hasValidationErrors && (
+          <FieldError message={t('newKey.invalid')} />
+        )}
         {saveError && <ErrorNotice error={saveError} />}
         <Button
           label={t('common:save')}
