@@ -228,9 +228,6 @@ const states: Omit<Scenario, 'screen'>[] = [
       );
       await openBulk(page, 'Checkout cache');
       await pressTab(page, 'Commands');
-      await page
-        .context()
-        .grantPermissions(['clipboard-read', 'clipboard-write']);
       await page.evaluate(
         (text) => navigator.clipboard.writeText(text),
         lines.join('\n'),

@@ -6,10 +6,7 @@ import {
   MAX_BLOCKING_TIMEOUT_MS,
 } from '../cli/commandRules';
 import { assertNoMask } from '../cli/maskSecrets';
-import {
-  normalizePunctuation,
-  parseCommandLine,
-} from '../cli/parseCommandLine';
+import { parseCommandLine } from '../cli/parseCommandLine';
 import { AppError, type ErrorInfo, toErrorInfo } from '../errors';
 import type { Task } from '../task';
 
@@ -47,16 +44,6 @@ export function splitLines(text: string, maxLineCount: number): string[] {
   const lines = text.split(LINE_BREAK, maxLineCount + 1);
   if (lines[lines.length - 1] === '') lines.pop();
   return lines.slice(0, maxLineCount);
-}
-
-/** Undoes smart punctuation in the given lines only, since other lines may hold it as data. */
-export function normalizeLines(text: string, lineNumbers: number[]): string {
-  return text
-    .split(LINE_BREAK)
-    .map((line, index) =>
-      lineNumbers.includes(index + 1) ? normalizePunctuation(line) : line,
-    )
-    .join('\n');
 }
 
 /** Throws `bulk.batchTooLong` or `bulk.tooManyLines`. */

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
+import { fixPunctuation } from '../../../src/lib/bulk/fixPunctuation';
 import {
   MAX_BATCH_LENGTH,
   MAX_BATCH_LINE_COUNT,
   MAX_LISTED_LINE_ERROR_COUNT,
-  normalizeLines,
   parseBatch,
 } from '../../../src/lib/bulk/parseBatch';
 import { AppError } from '../../../src/lib/errors';
@@ -86,7 +86,7 @@ test('refuses text past the length limit', () => {
 });
 
 test('fixing punctuation leaves other lines as they are', () => {
-  expect(normalizeLines('SET a “x”\nSET b "it’s"', [1])).toBe(
+  expect(runTask(fixPunctuation('SET a “x”\nSET b "it’s"'))).toBe(
     'SET a "x"\nSET b "it’s"',
   );
 });

@@ -17,12 +17,13 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import type { LaunchJob } from '../../../hooks/useJobLauncher';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
-import { normalizeLines } from '../../../lib/bulk/parseBatch';
+import { fixPunctuation } from '../../../lib/bulk/fixPunctuation';
 import type { LineResult } from '../../../lib/bulk/runCommandBatch';
 import {
   EMPTY_CATALOG,
   loadCommandCatalog,
 } from '../../../lib/cli/commandCatalog';
+import { runTaskInSlices } from '../../../lib/task';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
@@ -65,17 +66,17 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
     [isFiltered, results],
   );
 
-  const fixPunctuation = (lineNumbers: number[]) =>
-    dispatch(
-      bulkDraftChanged({ commandsText: normalizeLines(text, lineNumbers) }),
-    );
+  const fixText = async () => {
+    const commandsText = await runTaskInSlices(fixPunctuation(text));
+    dispatch(bulkDraftChanged({ commandsText }));
+  };
 
   const header = (
     <View style={styles.header}>
       <CommandsEditor text={text} />
       {error && <ErrorNotice title={t('batch.nothingRun')} error={error} />}
       {invalidBatch && (
-        <LineErrors batch={invalidBatch} onFixPunctuation={fixPunctuation} />
+        <LineErrors batch={invalidBatch} onFixPunctuation={fixText} />
       )}
       {job && <JobCard job={job} />}
       {results.length > 0 && (

@@ -19,14 +19,13 @@ import {
   RichText,
   Spinner,
   Stat,
-  StatRow,
   Text,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { isSuccessful, type JobReport } from '../../../lib/bulk/JobReport';
 import { formatCount } from '../../../lib/format';
 import { type BulkJob, jobDismissed } from '../../../store/bulkSlice';
-import { type ColorName, spacing } from '../../../theme';
+import { type ColorName, spacing, useLayout } from '../../../theme';
 import { JobNotices } from './JobNotices';
 
 const COLOR_BY_OUTCOME: Partial<Record<OutcomeName, ColorName>> = {
@@ -50,6 +49,7 @@ function StatusIcon({ report }: { report: JobReport }) {
 export function JobCard({ job }: { job: BulkJob }) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
+  const { fontScale } = useLayout();
   const title = getJobTitle(job);
   const progress = describeProgress(job);
   const isRunning = job.report.status === 'running';
@@ -93,16 +93,20 @@ export function JobCard({ job }: { job: BulkJob }) {
             </Text>
           </View>
         )}
-        <StatRow>
+        <View style={styles.outcomes}>
           {listOutcomes(job).map(({ name, count, label }) => (
-            <Stat
+            <View
               key={name}
-              value={formatCount(count)}
-              label={label}
-              color={count === 0 ? 'secondaryText' : COLOR_BY_OUTCOME[name]}
-            />
+              style={fontScale > 1 ? styles.wideCell : styles.cell}
+            >
+              <Stat
+                value={formatCount(count)}
+                label={label}
+                color={count === 0 ? 'secondaryText' : COLOR_BY_OUTCOME[name]}
+              />
+            </View>
           ))}
-        </StatRow>
+        </View>
       </Card>
       {!isRunning && <JobNotices job={job} />}
     </>
@@ -114,4 +118,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 1 },
   dismissButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   progress: { gap: 6 },
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { width: '33.3%' },
+  wideCell: { width: '50%' },
 });

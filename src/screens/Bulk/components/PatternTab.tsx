@@ -2,7 +2,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { TtlJobFields } from '../../../components/bulk/TtlJobFields';
-import { EmptyState, Notice, ScreenScrollView } from '../../../components/ui';
+import {
+  EmptyState,
+  Notice,
+  ScreenScrollView,
+  SkeletonRows,
+} from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import type { LaunchJob } from '../../../hooks/useJobLauncher';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
@@ -55,6 +60,9 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
           />
         )}
         {hasMatches && <KeySample keys={count.keys} />}
+        {count?.status === 'running' && !isJobRunning && (
+          <SkeletonRows rowCount={4} />
+        )}
         {!count && !job && (
           <EmptyState
             isInline

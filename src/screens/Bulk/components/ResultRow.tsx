@@ -71,7 +71,7 @@ function ResultSheet({
   const { line, reply } = props.result;
   return (
     <SheetLayout
-      title={t('batch.resultTitle', { lineNumber: line.lineNumber })}
+      title={t('batch.line', { lineNumber: line.lineNumber })}
       message={reply?.isTruncated ? t('batch.shortened') : undefined}
       buttons={
         <>
