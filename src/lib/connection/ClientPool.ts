@@ -1,6 +1,15 @@
 import { AppError, hasErrorCode } from '../errors';
-import { createNotConnectedError, RespClient } from '../resp/RespClient';
-import type { Connector, ConnectorOptions, Endpoint } from './Connector';
+import {
+  createNotConnectedError,
+  REPLY_TIMEOUT_MS,
+  RespClient,
+} from '../resp/RespClient';
+import {
+  type Connector,
+  type ConnectorOptions,
+  type Endpoint,
+  formatEndpoint,
+} from './Connector';
 import {
   authenticate,
   type ConnectStage,
@@ -30,6 +39,8 @@ export interface OpenedClient<Probe> {
 /** Opens sockets through one connector, and tracks them for the heartbeat and for closing. */
 export class ClientPool {
   private readonly pingConditions = new Map<RespClient, () => boolean>();
+  /** By address. A rejected password is not sent there again, which could lock the account. */
+  private readonly passwordErrors = new Map<string, AppError>();
   private isClosed = false;
 
   constructor(
@@ -40,6 +51,10 @@ export class ClientPool {
   /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, then the caller's probe. */
   async open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
     if (this.isClosed) throw createNotConnectedError();
+    const address = formatEndpoint(options.endpoint);
+    const passwordError = this.passwordErrors.get(address);
+    if (passwordError) throw passwordError;
+
     const transport = this.connector.createTransport(options.endpoint);
     const client = new RespClient(transport);
     let isReady = false;
@@ -68,6 +83,9 @@ export class ClientPool {
     } catch (error) {
       client.close();
       if (hasTimedOut) throw createTimeoutError();
+      if (hasErrorCode(error, 'connection.wrongPassword')) {
+        this.passwordErrors.set(address, error);
+      }
       const wasUnsent = hasErrorCode(error, 'connection.notConnected');
       throw this.explainFailure(wasUnsent ? (client.failure ?? error) : error);
     } finally {
@@ -77,11 +95,14 @@ export class ClientPool {
 
   /** Pings each idle socket. One that stays silent closes, which its owner observes. */
   sendHeartbeat(): void {
+    // A slow command on one socket blocks the server, or fills the link, for all of them.
+    const isIdle = [...this.pingConditions.keys()].every(
+      (client) => client.isIdle,
+    );
+    const timeoutMs = isIdle ? HEARTBEAT_TIMEOUT_MS : REPLY_TIMEOUT_MS;
     for (const [client, canPing] of this.pingConditions) {
       if (!client.isIdle || !canPing()) continue;
-      client
-        .runBatch([['PING']], { timeoutMs: HEARTBEAT_TIMEOUT_MS })
-        .catch(() => client.close());
+      client.runBatch([['PING']], { timeoutMs }).catch(() => client.close());
     }
   }
 

@@ -130,10 +130,10 @@ export class Session {
   private async attemptConnect(retryDelaysMs: number[]): Promise<void> {
     if (this.isClosed) return;
     this.disconnect();
+    const { attemptId } = this;
     this.setState({ status: 'connecting', error: undefined });
     if (!this.isOnline) return;
 
-    const { attemptId } = this;
     try {
       const link = await this.createLink(attemptId);
       if (attemptId === this.attemptId) this.adoptLink(link);

@@ -16,6 +16,8 @@ export async function awaitWrite<Result>(
       'connection.lost',
       'connection.replyTimeout',
       'connection.notResp',
+      'connection.replyTooLarge',
+      'connection.replyTooDeep',
       'cluster.nodeLost',
     );
     if (!isUnanswered) throw error;

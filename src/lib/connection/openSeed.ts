@@ -1,3 +1,4 @@
+import { NodeFailure } from '../cluster/NodeFailure';
 import { fetchPrimaryNames, resolvePrimary } from '../cluster/sentinel';
 import { AppError, hasErrorCode } from '../errors';
 import type { RespClient } from '../resp/RespClient';
@@ -48,7 +49,9 @@ export function openSeed(options: SeedOptions): Promise<OpenedSeed> {
     .filter((peer) => !isSameEndpoint(peer, saved))
     .slice(0, MAX_PEER_COUNT);
   return tryInOrder([saved, ...otherPeers], (endpoint) =>
-    openServer(endpoint, options),
+    endpoint === saved
+      ? openServer(saved, options)
+      : openPeer(endpoint, options),
   );
 }
 
@@ -96,6 +99,17 @@ async function openServer(
     );
   }
   return { endpoint, client, roundTripMs, identity };
+}
+
+/** The address of a former cluster node may have passed to an unrelated server. */
+async function openPeer(
+  endpoint: Endpoint,
+  options: SeedOptions,
+): Promise<OpenedSeed> {
+  const seed = await openServer(endpoint, options);
+  if (seed.identity.mode === 'cluster') return seed;
+  seed.client.close();
+  throw new NodeFailure(endpoint, false, 'Not a cluster node');
 }
 
 async function openThroughSentinel(

@@ -2,7 +2,7 @@ import type { ByteString } from '../bytes/byteString';
 import { awaitWrite } from '../connection/awaitWrite';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
-import type { ExclusiveRunner } from '../resp/CommandRunner';
+import { type ExclusiveRunner, runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectArray,
@@ -14,6 +14,8 @@ import {
   ServerError,
 } from '../resp/reply';
 import { MISSING_TYPE } from './keyType';
+
+const EXEC_REFUSAL = /^EXECABORT Transaction discarded because of: (.*)/;
 
 export interface CheckAndSet {
   key: ByteString;
@@ -82,8 +84,11 @@ async function runChecked(
 
   const replies = await awaitWrite(runner.runBatch([...writes, ['EXEC']]));
   const execReply = replies.pop();
+  // A server that lacks EXEC leaves the transaction open; one that refuses it does not.
+  if (isUnavailable(execReply)) await resetSocket(runner, 'DISCARD');
   // A write that the server refused to queue explains more than EXEC's own error.
   replies.forEach(expectValue);
+  checkTransactionReply(unwrapExecRefusal(execReply));
   if (execReply === null) throw createConflictError();
   return expectArray(execReply).map(expectValue);
 }
@@ -130,6 +135,15 @@ function checkTransactionReply(reply: RespReply | undefined): void {
   expectValue(reply);
 }
 
+/** Returns the error, such as NOPERM or OOM, that an EXECABORT names as its cause. */
+function unwrapExecRefusal(
+  reply: RespReply | undefined,
+): RespReply | undefined {
+  const cause =
+    reply instanceof ServerError && EXEC_REFUSAL.exec(reply.message)?.[1];
+  return cause ? new ServerError(cause) : reply;
+}
+
 /** Leaves the socket with no watched key and no open transaction, or closes it. */
 async function resetTransaction(
   runner: ExclusiveRunner,
@@ -138,9 +152,15 @@ async function resetTransaction(
 ): Promise<void> {
   const isOpen = !(multiReply instanceof ServerError);
   if (!isOpen && watchReply instanceof ServerError) return;
+  await resetSocket(runner, isOpen ? 'DISCARD' : 'UNWATCH');
+}
+
+async function resetSocket(
+  runner: ExclusiveRunner,
+  commandName: 'DISCARD' | 'UNWATCH',
+): Promise<void> {
   try {
-    const [reply] = await runner.runBatch([[isOpen ? 'DISCARD' : 'UNWATCH']]);
-    expectValue(reply);
+    await runCommand(runner, [commandName]);
   } catch {
     runner.close();
   }

@@ -15,6 +15,10 @@ import type { RespTransport } from './RespTransport';
 export const REPLY_TIMEOUT_MS = 30_000;
 /** A request's timeout grows by the time its upload takes at 128 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
+/** A timer that is later than this shows that the app was suspended or blocked. */
+const MAX_TIMER_LAG_MS = 1000;
+/** The time for replies that arrived during a suspension to be delivered. */
+const RESUME_GRACE_MS = 2000;
 
 interface Request {
   bytes: ByteString;
@@ -176,8 +180,10 @@ export class RespClient implements CommandRunner {
     try {
       this.decoder.push(chunk);
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      this.terminate(error);
+      if (error instanceof AppError) return this.terminate(error);
+      // The decoder would deliver the replies of this chunk a second time.
+      this.terminate(new AppError('connection.lost', 'A reply listener threw'));
+      throw error;
     }
   }
 
@@ -209,10 +215,7 @@ export class RespClient implements CommandRunner {
     const request = this.sentRequests.peek();
     if (request === undefined) return;
     const remainingMs = this.lastActivityAt + request.timeoutMs - Date.now();
-    if (remainingMs > 0) {
-      this.timer = setTimeout(() => this.checkTimeout(), remainingMs);
-      return;
-    }
+    if (remainingMs > 0) return this.scheduleTimeoutCheck(remainingMs);
     this.terminate(
       new AppError(
         'connection.replyTimeout',
@@ -220,6 +223,15 @@ export class RespClient implements CommandRunner {
         { params: { seconds: Math.round(request.timeoutMs / 1000) } },
       ),
     );
+  }
+
+  private scheduleTimeoutCheck(delayMs: number): void {
+    const dueAt = Date.now() + delayMs;
+    this.timer = setTimeout(() => {
+      const wasSuspended = Date.now() - dueAt > MAX_TIMER_LAG_MS;
+      if (wasSuspended) this.scheduleTimeoutCheck(RESUME_GRACE_MS);
+      else this.checkTimeout();
+    }, delayMs);
   }
 
   private terminate(cause: AppError | undefined): void {

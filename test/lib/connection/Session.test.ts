@@ -147,3 +147,15 @@ test('closing cancels a connect that is under way', async () => {
   expect(session.state.status).toBe('idle');
   expect(transports.map(({ isClosed }) => isClosed)).toEqual([true]);
 });
+
+test('a session that a listener closes as it starts to connect opens no socket', async () => {
+  const { session, transports } = createSession(HEALTHY);
+  const unsubscribe = session.stateChanges.subscribe(() => {
+    unsubscribe();
+    session.close();
+  });
+
+  await session.connect();
+
+  expect(transports).toEqual([]);
+});

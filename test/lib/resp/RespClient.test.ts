@@ -1,5 +1,7 @@
+import { awaitWrite } from '../../../src/lib/connection/awaitWrite';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { REPLY_TIMEOUT_MS, RespClient } from '../../../src/lib/resp/RespClient';
+import { MAX_REPLY_BYTES } from '../../../src/lib/resp/RespDecoder';
 import { ScriptedTransport } from '../../fakes/ScriptedTransport';
 
 beforeEach(() => jest.useFakeTimers());
@@ -100,4 +102,31 @@ test('text that is not encoded as bytes is refused, not corrupted', async () => 
 
   await expect(client.runBatch([['SET', 'k', '€']])).rejects.toThrow('UTF-8');
   expect(transport.writes).toEqual([]);
+});
+
+test('a listener that throws closes the socket, so no reply is decoded twice', async () => {
+  const { client, transport } = createClient();
+  client.pushHandler = jest
+    .fn()
+    .mockReturnValueOnce(false)
+    .mockImplementation(() => {
+      throw new TypeError('Listener failed');
+    });
+  void client.runBatch([['A']]);
+  const outcome = settleCode(client.runBatch([['B']]));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(() => transport.emitData(':1\r\n$-1\r\n')).toThrow(TypeError);
+
+  expect(transport.isClosed).toBe(true);
+  expect(await outcome).toBe('connection.lost');
+});
+
+test('a write behind an oversized reply has an unknown outcome', async () => {
+  const { client } = createClient([`$${MAX_REPLY_BYTES + 1}\r\n`]);
+  void settleCode(client.runBatch([['GET', 'big']]));
+
+  const outcome = settleCode(awaitWrite(client.runBatch([['INCR', 'n']])));
+
+  expect(await outcome).toBe('connection.outcomeUnknown');
 });
