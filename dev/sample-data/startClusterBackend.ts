@@ -1,11 +1,15 @@
-import { startCluster } from '../server/startCluster';
+import { type RunningCluster, startCluster } from '../server/startCluster';
 import { createCheckoutData } from './checkoutData';
 import type { Backend } from './sampleBackends';
 
-export async function startClusterBackend(): Promise<Backend> {
+export async function startSampleCluster(): Promise<RunningCluster> {
   const cluster = await startCluster({ hasReplicas: true });
   await cluster.runAll(createCheckoutData());
-  const { host, port, stop } = cluster;
+  return cluster;
+}
+
+export async function startClusterBackend(): Promise<Backend> {
+  const { host, port, stop } = await startSampleCluster();
   return {
     description: 'Sample cluster',
     host,

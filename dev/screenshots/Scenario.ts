@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import type { AppSeed, ConnectionSeed } from '../AppSeed';
 import type { DeviceName } from '../browser/devices';
 import type { AdminClient } from '../server/AdminClient';
+import type { RunningCluster } from '../server/startCluster';
 import type { LinkProxy } from '../server/startLinkProxy';
 
 /** Every scenario has freshly seeded servers of its own. */
@@ -14,6 +15,8 @@ export interface ScenarioEnvironment {
   link: LinkProxy;
   /** The sample connections, with "Checkout cache" first. */
   connections: ConnectionSeed[];
+  /** Three primaries with replicas and the sample keys, started on the first call. */
+  getCluster: () => Promise<RunningCluster>;
 }
 
 export interface Scenario {

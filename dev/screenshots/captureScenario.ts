@@ -8,7 +8,9 @@ import {
   startJsonBackend,
   startShopBackend,
 } from '../sample-data/sampleBackends';
+import { startSampleCluster } from '../sample-data/startClusterBackend';
 import { AdminClient } from '../server/AdminClient';
+import type { RunningCluster } from '../server/startCluster';
 import { startLinkProxy } from '../server/startLinkProxy';
 import type { Scenario } from './Scenario';
 
@@ -41,12 +43,19 @@ async function startEnvironment({ aclRules }: Scenario) {
     ...shop.connections.map((seed) => ({ ...seed, ...user, port: link.port })),
     ...json.connections,
   ];
+  let cluster: Promise<RunningCluster> | undefined;
+  const getCluster = () => (cluster ??= startSampleCluster());
   const stop = async () => {
     server.close();
     jsonServer.close();
     await Promise.all([link.stop(), json.stop(), shop.stop()]);
+    // A cluster that failed to start has already failed the scenario.
+    await cluster?.then(
+      ({ stop }) => stop(),
+      () => undefined,
+    );
   };
-  return { server, jsonServer, link, connections, stop };
+  return { server, jsonServer, link, connections, getCluster, stop };
 }
 
 async function saveImage(page: Page, name: string): Promise<string> {
