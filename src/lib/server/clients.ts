@@ -1,0 +1,135 @@
+import {
+  asBytes,
+  type ByteString,
+  decodeUtf8,
+  encodeUtf8,
+} from '../bytes/byteString';
+import { awaitWrite } from '../connection/awaitWrite';
+import { type CommandRunner, runCommand } from '../resp/CommandRunner';
+import { expectBytes, expectNumber } from '../resp/reply';
+import { runTaskInSlices, type Task } from '../task';
+
+const LINES_PER_STEP = 100;
+
+export interface ClientEntry {
+  /** Kept as text, since it can exceed 2^53. */
+  id: string;
+  address: string;
+  name: string;
+  lastCommand: string;
+  ageSeconds: number;
+  idleSeconds: number;
+  memoryBytes: number;
+  /** The socket that read the list. */
+  isOwn: boolean;
+  /** In lower case: the id, address, name, user, library and last command. */
+  searchText: string;
+  /** The client's line of CLIENT LIST. */
+  line: string;
+}
+
+export const CLIENT_ORDERS = ['memory', 'idle', 'oldest', 'newest'] as const;
+export type ClientOrder = (typeof CLIENT_ORDERS)[number];
+
+const COMPARATORS: Record<
+  ClientOrder,
+  (first: ClientEntry, second: ClientEntry) => number
+> = {
+  memory: (first, second) => second.memoryBytes - first.memoryBytes,
+  idle: (first, second) => second.idleSeconds - first.idleSeconds,
+  oldest: (first, second) => second.ageSeconds - first.ageSeconds,
+  newest: (first, second) => first.ageSeconds - second.ageSeconds,
+};
+
+/** A line has about 35 fields, so only those that a row shows are extracted. */
+function parseClientLine(line: string, ownId?: string): ClientEntry {
+  const paddedLine = ` ${line} `;
+  const getText = (fieldName: string) => {
+    const fieldStart = paddedLine.indexOf(` ${fieldName}=`);
+    if (fieldStart === -1) return '';
+    const valueStart = fieldStart + fieldName.length + 2;
+    return paddedLine.slice(valueStart, paddedLine.indexOf(' ', valueStart));
+  };
+  const getNumber = (fieldName: string) =>
+    parseInt(getText(fieldName), 10) || 0;
+
+  const id = getText('id');
+  const address = getText('addr');
+  const name = getText('name');
+  const command = getText('cmd');
+  const lastCommand = command === 'NULL' ? '' : command.replace('|', ' ');
+  return {
+    id,
+    address,
+    name,
+    lastCommand,
+    ageSeconds: getNumber('age'),
+    idleSeconds: getNumber('idle'),
+    memoryBytes: getNumber('tot-mem'),
+    isOwn: id === ownId,
+    searchText:
+      `${id} ${address} ${name} ${getText('user')} ${getText('lib-name')} ${lastCommand}`.toLowerCase(),
+    line,
+  };
+}
+
+/** Parses the reply of CLIENT LIST, without lines that have no id. */
+export function* parseClientList(
+  reply: ByteString,
+  ownId?: string,
+): Task<ClientEntry[]> {
+  const clients: ClientEntry[] = [];
+  for (const [index, line] of reply.split('\n').entries()) {
+    const client = parseClientLine(decodeUtf8(asBytes(line)).trim(), ownId);
+    if (client.id !== '') clients.push(client);
+    if (index % LINES_PER_STEP === 0) yield;
+  }
+  return clients;
+}
+
+/** Returns every `[name, value]` of the client, in the server's order. */
+export function listClientFields({ line }: ClientEntry): [string, string][] {
+  return line.split(' ').map((field) => {
+    const [name = '', ...valueParts] = field.split('=');
+    return [name, valueParts.join('=')];
+  });
+}
+
+export async function fetchClients(
+  node: CommandRunner,
+): Promise<ClientEntry[]> {
+  const [list, ownId] = await node.runBatch([
+    ['CLIENT', 'LIST'],
+    ['CLIENT', 'ID'],
+  ]);
+  const ownIdText = typeof ownId === 'number' ? String(ownId) : undefined;
+  return runTaskInSlices(parseClientList(expectBytes(list), ownIdText));
+}
+
+export function sortClients(
+  clients: readonly ClientEntry[],
+  order: ClientOrder,
+): ClientEntry[] {
+  return [...clients].sort(COMPARATORS[order]);
+}
+
+export function searchClients(
+  clients: readonly ClientEntry[],
+  query: string,
+): ClientEntry[] {
+  const term = query.trim().toLowerCase();
+  return clients.filter((client) => client.searchText.includes(term));
+}
+
+/** Resolves with false if the client had already disconnected. */
+export async function killClient(
+  node: CommandRunner,
+  { id, address }: ClientEntry,
+): Promise<boolean> {
+  // Ids start over after a restart, so the address has to match as well.
+  const filters = ['ID', encodeUtf8(id), 'ADDR', encodeUtf8(address)];
+  const reply = await awaitWrite(
+    runCommand(node, ['CLIENT', 'KILL', ...filters]),
+  );
+  return expectNumber(reply) > 0;
+}

@@ -1,0 +1,87 @@
+import {
+  type ByteString,
+  decodeUtf8,
+  EMPTY_BYTES,
+  encodeUtf8,
+} from '../bytes/byteString';
+import { toDisplayText } from '../bytes/escapedText';
+import {
+  createReplyMask,
+  isSecretConfigName,
+  SECRET_MASK,
+} from '../cli/maskSecrets';
+import { awaitWrite } from '../connection/awaitWrite';
+import { type CommandRunner, runCommand } from '../resp/CommandRunner';
+import {
+  expectMap,
+  expectOptionalBytes,
+  type RespReply,
+  ServerError,
+} from '../resp/reply';
+
+export interface ConfigParameter {
+  name: string;
+  isSecret: boolean;
+  /** Empty for a secret, whose value is never kept. */
+  value: ByteString;
+  /** The value as shown: escaped, or masked. */
+  displayValue: string;
+}
+
+export function createParameter(
+  name: string,
+  value: ByteString,
+): ConfigParameter {
+  const isSecret = isSecretConfigName(name);
+  return {
+    name,
+    isSecret,
+    value: isSecret ? EMPTY_BYTES : value,
+    displayValue: isSecret && value !== '' ? SECRET_MASK : toDisplayText(value),
+  };
+}
+
+/** Parses the reply of CONFIG GET, sorted by name. */
+export function parseConfiguration(
+  reply: RespReply | undefined,
+): ConfigParameter[] {
+  return [...expectMap(reply)]
+    .map(([name, value]) =>
+      createParameter(name, expectOptionalBytes(value) ?? EMPTY_BYTES),
+    )
+    .sort((first, second) => (first.name < second.name ? -1 : 1));
+}
+
+export async function fetchConfiguration(
+  node: CommandRunner,
+): Promise<ConfigParameter[]> {
+  return parseConfiguration(await runCommand(node, ['CONFIG', 'GET', '*']));
+}
+
+/** Keeps the parameters whose name or shown value has every word of `query`. */
+export function searchConfiguration(
+  parameters: readonly ConfigParameter[],
+  query: string,
+): ConfigParameter[] {
+  const terms = query.toLowerCase().split(/[\s_]+/);
+  return parameters.filter(({ name, displayValue }) => {
+    const text = `${name} ${displayValue}`.toLowerCase();
+    return terms.every((term) => text.includes(term));
+  });
+}
+
+/** Rejects with the server's refusal, in which an echoed secret is masked. */
+export async function setParameter(
+  node: CommandRunner,
+  name: string,
+  value: ByteString,
+): Promise<void> {
+  const args = [...['CONFIG', 'SET', name].map(encodeUtf8), value];
+  const [reply] = await awaitWrite(node.runBatch([args]));
+  if (!(reply instanceof ServerError)) return;
+  if (!isSecretConfigName(name)) throw reply;
+  const maskSecrets = createReplyMask(args, { reply });
+  throw new ServerError(
+    decodeUtf8(maskSecrets(encodeUtf8(reply.message), undefined)),
+  );
+}

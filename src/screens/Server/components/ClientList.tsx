@@ -1,0 +1,135 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, ListRow, Text, useSheet } from '../../../components/ui';
+import type { Endpoint } from '../../../lib/connection/Connector';
+import { formatDuration, formatSize } from '../../../lib/format';
+import {
+  CLIENT_ORDERS,
+  type ClientEntry,
+  type ClientOrder,
+  searchClients,
+  sortClients,
+} from '../../../lib/server/clients';
+import { ClientSheet } from './ClientSheet';
+import { EntryList } from './EntryList';
+import { SortChip } from './SortChip';
+
+interface ClientRowProps {
+  client: ClientEntry;
+  /** Shows the age of the connection instead of its idle time. */
+  showsAge: boolean;
+  onPress: () => Promise<void>;
+}
+
+function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
+  const { t } = useTranslation('server');
+  const { address, name, lastCommand } = client;
+  const time = showsAge
+    ? t('clients.age', { duration: formatDuration(client.ageSeconds) })
+    : t('clients.idle', { duration: formatDuration(client.idleSeconds) });
+  return (
+    <ListRow
+      title={
+        <View style={styles.title}>
+          <Text variant="data" numberOfLines={1} style={styles.name}>
+            {name || address}
+          </Text>
+          {client.isOwn && (
+            <Badge label={t('clients.own')} color="accentText" />
+          )}
+        </View>
+      }
+      subtitle={
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          {[name && address, lastCommand.toUpperCase()]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      }
+      trailing={
+        <View style={styles.figures}>
+          <Text variant="label" weight="semibold">
+            {formatSize(client.memoryBytes)}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {time}
+          </Text>
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+interface ClientListProps {
+  clients: readonly ClientEntry[];
+  endpoint: Endpoint;
+  reload: () => Promise<void>;
+}
+
+export function ClientList({ clients, endpoint, reload }: ClientListProps) {
+  const { t } = useTranslation('server');
+  const showSheet = useSheet();
+  const [order, setOrder] = useState<ClientOrder>('memory');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const sortedClients = useMemo(
+    () => sortClients(clients, order),
+    [clients, order],
+  );
+  const matches = useMemo(
+    () => searchClients(sortedClients, deferredQuery),
+    [sortedClients, deferredQuery],
+  );
+
+  const openClient = async (client: ClientEntry) => {
+    await showSheet((close) => (
+      <ClientSheet
+        client={client}
+        endpoint={endpoint}
+        onKilled={() => void reload()}
+        onClose={() => close(undefined)}
+      />
+    ));
+  };
+
+  const counts = { count: matches.length, totalCount: clients.length };
+  const isFiltered = counts.count < counts.totalCount;
+  return (
+    <EntryList
+      entries={matches}
+      getKey={(client) => client.id}
+      renderEntry={(client) => (
+        <ClientRow
+          client={client}
+          showsAge={order === 'oldest' || order === 'newest'}
+          onPress={() => openClient(client)}
+        />
+      )}
+      order={order}
+      caption={t(isFiltered ? 'clients.matchCount' : 'clients.count', counts)}
+      sortControl={
+        <SortChip
+          orders={CLIENT_ORDERS}
+          order={order}
+          getLabel={(value) => t(`clients.order.${value}`)}
+          onChange={setOrder}
+        />
+      }
+      search={{
+        label: t('clients.search'),
+        query,
+        onChange: setQuery,
+        noMatchesMessage: t('clients.noMatches'),
+      }}
+      reload={reload}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  figures: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,85 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ListRow, Text, useSheet } from '../../../components/ui';
+import type { Endpoint } from '../../../lib/connection/Connector';
+import {
+  type ConfigParameter,
+  searchConfiguration,
+} from '../../../lib/server/configuration';
+import { ConfigSheet } from './ConfigSheet';
+import { EntryList } from './EntryList';
+
+interface ConfigListProps {
+  parameters: readonly ConfigParameter[];
+  endpoint: Endpoint;
+  reload: () => Promise<void>;
+}
+
+export function ConfigList({ parameters, endpoint, reload }: ConfigListProps) {
+  const { t } = useTranslation('server');
+  const showSheet = useSheet();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => searchConfiguration(parameters, query),
+    [parameters, query],
+  );
+
+  const renderParameter = (parameter: ConfigParameter) => {
+    const { name, displayValue } = parameter;
+    const valueText = displayValue || t('emptyValue');
+    return (
+      <ListRow
+        aria-label={name}
+        accessibilityHint={valueText}
+        title={<Text variant="data">{name}</Text>}
+        subtitle={
+          <Text
+            variant="dataSmall"
+            color={displayValue ? 'hash' : 'secondaryText'}
+            numberOfLines={2}
+          >
+            {valueText}
+          </Text>
+        }
+        hasChevron
+        onPress={() =>
+          showSheet((close) => (
+            <ConfigSheet
+              parameter={parameter}
+              endpoint={endpoint}
+              onSaved={() => void reload()}
+              onClose={() => close(undefined)}
+            />
+          ))
+        }
+      />
+    );
+  };
+
+  const counts = { count: matches.length, totalCount: parameters.length };
+  const isFiltered = counts.count < counts.totalCount;
+  return (
+    <EntryList
+      entries={matches}
+      getKey={(parameter) => parameter.name}
+      renderEntry={renderParameter}
+      caption={t(isFiltered ? 'config.matchCount' : 'config.count', counts)}
+      search={{
+        label: t('config.search'),
+        query,
+        onChange: setQuery,
+        noMatchesMessage: t('config.noMatches'),
+      }}
+      emptyState={
+        <EmptyState
+          isInline
+          icon={SlidersHorizontal}
+          title={t('config.emptyTitle')}
+          message={t('config.emptyMessage')}
+        />
+      }
+      reload={reload}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  SheetLayout,
+  showToast,
+  TextField,
+} from '../../../components/ui';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSession } from '../../../hooks/useSession';
+import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import {
+  parseEditableText,
+  toEditableText,
+} from '../../../lib/bytes/escapedText';
+import {
+  type Endpoint,
+  formatEndpoint,
+} from '../../../lib/connection/Connector';
+import {
+  type ConfigParameter,
+  createParameter,
+  setParameter,
+} from '../../../lib/server/configuration';
+import { useIsCluster } from '../hooks/useIsCluster';
+import { FieldTable } from './FieldTable';
+
+interface ConfigSheetProps {
+  parameter: ConfigParameter;
+  /** The node that the parameter belongs to. */
+  endpoint: Endpoint;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function ConfigSheet({
+  parameter,
+  endpoint,
+  onSaved,
+  onClose,
+}: ConfigSheetProps) {
+  const { t } = useTranslation(['server', 'common']);
+  const session = useSession();
+  const isCluster = useIsCluster();
+  const { canWrite, confirmWrite } = useWriteGuard();
+  const { name, isSecret, displayValue } = parameter;
+  const original = toEditableText(parameter.value);
+  const [text, setText] = useState(original.text);
+  const isDirty = text !== original.text;
+  useUnsavedChanges(isDirty);
+  // The field of a secret starts empty, and saving it empty removes the secret.
+  const canSave = canWrite && (isDirty || (isSecret && displayValue !== ''));
+
+  const save = useAsyncAction(async () => {
+    const value = parseEditableText({
+      ...original,
+      text: isSecret ? text : text.trim(),
+    });
+    const newDisplayValue = createParameter(name, value).displayValue;
+    const isConfirmed = await confirmWrite({
+      title: t('config.confirmTitle', { name }),
+      message: isCluster
+        ? t('config.confirmMessageNode', { address: formatEndpoint(endpoint) })
+        : t('config.confirmMessage'),
+      content: (
+        <Card>
+          <FieldTable
+            fields={[
+              [t('config.from'), displayValue || t('emptyValue')],
+              [t('config.to'), newDisplayValue || t('emptyValue')],
+            ]}
+          />
+        </Card>
+      ),
+      confirmLabel: t('config.confirm'),
+      alwaysConfirm: true,
+    });
+    if (!isConfirmed) return;
+    await setParameter(session.main.forNode(endpoint), name, value);
+    showToast({ tone: 'success', message: t('config.saved', { name }) });
+    onSaved();
+    onClose();
+  });
+
+  return (
+    <SheetLayout
+      icon={SlidersHorizontal}
+      title={name}
+      message={t('config.editMessage')}
+      buttons={
+        <>
+          <Button
+            variant="secondary"
+            label={t('common:cancel')}
+            onPress={onClose}
+          />
+          <Button
+            label={t('common:save')}
+            isDisabled={!canSave}
+            isLoading={save.isPending}
+            onPress={() => save.run()}
+          />
+        </>
+      }
+    >
+      <TextField
+        isData
+        isSecret={isSecret}
+        label={t('config.value')}
+        hint={isSecret ? t('config.secretHint') : undefined}
+        value={text}
+        onChangeText={setText}
+        onSubmit={() => canSave && save.run()}
+      />
+      {save.error && <ErrorNotice error={save.error} />}
+    </SheetLayout>
+  );
+}

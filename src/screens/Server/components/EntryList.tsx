@@ -1,0 +1,124 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  GroupedRow,
+  SearchField,
+  Text,
+  useListContentStyle,
+} from '../../../components/ui';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { spacing, useTheme } from '../../../theme';
+
+interface Search {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+  noMatchesMessage: string;
+}
+
+interface EntryListProps<Entry> {
+  entries: readonly Entry[];
+  getKey: (entry: Entry) => string;
+  renderEntry: (entry: Entry) => ReactNode;
+  /** A new value scrolls back to the first entry. */
+  order?: string;
+  caption: string;
+  sortControl?: ReactNode;
+  search?: Search;
+  emptyState?: ReactElement;
+  reload: () => Promise<void>;
+}
+
+/** A virtualized list below its search field, count and sort control. */
+export function EntryList<Entry>({
+  entries,
+  getKey,
+  renderEntry,
+  order,
+  caption,
+  sortControl,
+  search,
+  emptyState,
+  reload,
+}: EntryListProps<Entry>) {
+  const { t } = useTranslation('server');
+  const { colors } = useTheme();
+  const contentStyle = useListContentStyle();
+  const pullToRefresh = useAsyncAction(reload);
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const query = search?.query;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [order, query]);
+
+  const noMatchesState = search?.query ? (
+    <EmptyState
+      isInline
+      icon={SearchX}
+      title={t('noMatches')}
+      message={search.noMatchesMessage}
+    />
+  ) : undefined;
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        {search && (
+          <SearchField
+            label={search.label}
+            value={search.query}
+            onChangeText={search.onChange}
+          />
+        )}
+        <View style={styles.captionRow}>
+          <Text variant="caption" color="secondaryText" style={styles.caption}>
+            {caption}
+          </Text>
+          {sortControl}
+        </View>
+      </View>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <GroupedRow
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+          >
+            {renderEntry(item)}
+          </GroupedRow>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+        ListEmptyComponent={noMatchesState ?? emptyState}
+        refreshControl={
+          <RefreshControl
+            refreshing={pullToRefresh.isPending}
+            tintColor={colors.secondaryText}
+            onRefresh={() => void pullToRefresh.run()}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.lg },
+  captionRow: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
+  caption: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup, Spinner } from '../../../components/ui';
+import { useSession } from '../../../hooks/useSession';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useFlush } from '../hooks/useFlush';
+import { useIsCluster } from '../hooks/useIsCluster';
+
+export function FlushRow({ onFlushed }: { onFlushed: () => void }) {
+  const { t } = useTranslation('server');
+  const { dbIndex } = useSession();
+  const isCluster = useIsCluster();
+  const { canWrite } = useWriteGuard();
+  const flush = useFlush(onFlushed);
+  const description = t(
+    isCluster ? 'flush.descriptionCluster' : 'flush.description',
+    { dbIndex },
+  );
+  return (
+    <RowGroup>
+      <ListRow
+        aria-label={t('flush.action')}
+        accessibilityHint={description}
+        icon={Trash2}
+        color="dangerText"
+        title={t('flush.action')}
+        subtitle={description}
+        trailing={flush.isPending && <Spinner />}
+        isDisabled={!canWrite}
+        onPress={() => flush.run()}
+      />
+    </RowGroup>
+  );
+}

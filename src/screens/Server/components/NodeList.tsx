@@ -1,0 +1,95 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Server from 'lucide-react-native/icons/server';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  CardColumns,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  StatusDot,
+  Text,
+} from '../../../components/ui';
+import type { Endpoint } from '../../../lib/connection/Connector';
+import type { NodeStatus } from '../../../lib/server/StatusReader';
+import { describeNode } from '../describeMetrics';
+
+interface NodeListProps {
+  /** Each primary is followed by its replicas. */
+  nodes: readonly NodeStatus[];
+  onSelect: (endpoint: Endpoint) => void;
+}
+
+function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
+  const { t } = useTranslation('server');
+  const { role, slots, memory, link, isHealthy } = describeNode(node);
+  const roleAndSlots = slots ? `${role} · ${slots}` : role;
+  return (
+    <ListRow
+      aria-label={t('nodes.show', { address: node.address })}
+      accessibilityHint={`${roleAndSlots}, ${memory}, ${link}`}
+      icon={node.role === 'primary' ? Server : CornerDownRight}
+      title={<Text variant="data">{node.address}</Text>}
+      subtitle={
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {roleAndSlots}
+        </Text>
+      }
+      trailing={
+        <View style={styles.figures}>
+          <Text variant="label" weight="semibold">
+            {memory}
+          </Text>
+          <View style={styles.link}>
+            <StatusDot status={isHealthy ? 'connected' : 'error'} />
+            <Text
+              variant="caption"
+              color={isHealthy ? 'secondaryText' : 'dangerText'}
+            >
+              {link}
+            </Text>
+          </View>
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function groupByShard(nodes: readonly NodeStatus[]): NodeStatus[][] {
+  const shards: NodeStatus[][] = [];
+  for (const node of nodes) {
+    const shard = shards.at(-1);
+    if (shard && node.role === 'replica') shard.push(node);
+    else shards.push([node]);
+  }
+  return shards;
+}
+
+/** One card per primary, with its replicas. */
+export function NodeList({ nodes, onSelect }: NodeListProps) {
+  const { t } = useTranslation('server');
+  return (
+    <>
+      <SectionLabel title={t('nodes.title')} />
+      <CardColumns>
+        {groupByShard(nodes).map((shard) => (
+          <RowGroup key={shard[0]?.address}>
+            {shard.map((node) => (
+              <NodeRow
+                key={node.address}
+                node={node}
+                onPress={() => onSelect(node.endpoint)}
+              />
+            ))}
+          </RowGroup>
+        ))}
+      </CardColumns>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: 2 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+});

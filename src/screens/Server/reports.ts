@@ -1,0 +1,82 @@
+import { t } from 'i18next';
+import { formatDateTime, formatMilliseconds } from '../../lib/format';
+import type { NodeStatus } from '../../lib/server/StatusReader';
+import { summarizeNodes } from '../../lib/server/summarizeNodes';
+import { listWarnings } from '../../lib/server/warnings';
+import {
+  describeDatabase,
+  describeFailure,
+  describeMetrics,
+  describeNode,
+} from './describeMetrics';
+import { listInfoSections } from './infoSections';
+import type { Listing } from './tabs';
+
+function formatNodeLine(node: NodeStatus): string {
+  const { role, slots, memory, link } = describeNode(node);
+  return [node.address, role, slots, memory, link].filter(Boolean).join(' · ');
+}
+
+function listInfoLines({ info }: NodeStatus): string[] {
+  if (info === undefined) return [];
+  return listInfoSections(info).flatMap(({ title, summary, fields }) => [
+    '',
+    summary ? `# ${title} (${summary})` : `# ${title}`,
+    ...[...fields].map(([name, value]) => `${name}:${value}`),
+  ]);
+}
+
+/** The Overview as plain text: of the node at `address`, or of all primaries. */
+export function formatOverviewReport(
+  nodes: readonly NodeStatus[],
+  address: string | undefined,
+): string {
+  const { metrics, keyspace, answeredNodes, failedNodes } = summarizeNodes(
+    nodes,
+    address,
+  );
+  const showsNodes = address === undefined && nodes.length > 1;
+  const warningTitles = answeredNodes
+    .flatMap(({ info }) => (info ? listWarnings(info) : []))
+    .map(({ kind }) => t(`server:warnings.${kind}.title`));
+  return [
+    ...failedNodes.map(
+      (node) => `${t('server:partial')}: ${describeFailure(node)}`,
+    ),
+    ...new Set(warningTitles),
+    ...Object.values(describeMetrics(metrics, answeredNodes.length)).map(
+      ({ label, value }) => `${label}: ${value}`,
+    ),
+    '',
+    `# ${t('server:keyspace.title')}`,
+    ...keyspace.map((database) =>
+      t('server:keyspace.row', describeDatabase(database)),
+    ),
+    ...(showsNodes
+      ? ['', `# ${t('server:nodes.title')}`, ...nodes.map(formatNodeLine)]
+      : answeredNodes.flatMap(listInfoLines)),
+  ].join('\n');
+}
+
+/** A list tab as plain text. Its secrets were masked when it was read. */
+export function formatListingReport(listing: Listing): string {
+  switch (listing.tab) {
+    case 'slowLog':
+      return listing.slowLog.entries
+        .map(({ atMs, durationMs, clientAddress, commandLine }) =>
+          [
+            formatDateTime(atMs),
+            formatMilliseconds(durationMs),
+            clientAddress,
+            commandLine,
+          ].join('  '),
+        )
+        .join('\n');
+    case 'clients':
+      return listing.clients.map(({ line }) => line).join('\n');
+    case 'config':
+      return listing.parameters
+        .map(({ name, displayValue }) => `${name} ${displayValue}`)
+        .join('\n');
+  }
+}
