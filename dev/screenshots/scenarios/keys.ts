@@ -34,6 +34,14 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'names-only',
+    run: async ({ page, link }) => {
+      link.holdReplies('TYPE');
+      await openConnection(page);
+      await waitForText(page, /of [\d,]+ keys/);
+    },
+  },
+  {
     state: 'empty',
     run: async ({ page }) => {
       await openConnection(page, 'Laptop');

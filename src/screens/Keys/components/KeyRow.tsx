@@ -11,13 +11,10 @@ import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatDateTime, formatTtl } from '../../../lib/format';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
-import { createStyles, radius, useLayout } from '../../../theme';
+import { createStyles, radius, spacing, useLayout } from '../../../theme';
 import { useKeySummary } from '../hooks/useKeySummary';
 import { getIndentStyle, rowStyle } from './rowLayout';
 import { TtlLabel } from './TtlLabel';
-
-/** From this text size on, the name has a line of its own. */
-const STACKED_MIN_FONT_SCALE = 1.3;
 
 interface KeyRowProps {
   name: ByteString;
@@ -54,7 +51,7 @@ export const KeyRow = memo(function KeyRow({
 }: KeyRowProps) {
   const { t } = useTranslation(['browser', 'common']);
   const styles = useStyles();
-  const isStacked = useLayout().fontScale >= STACKED_MIN_FONT_SCALE;
+  const { isCompact } = useLayout();
   const summary = useKeySummary(summaries, name);
   const type = summary?.type === MISSING_TYPE ? undefined : summary?.type;
   const { depth, segment } = isInTree
@@ -62,6 +59,15 @@ export const KeyRow = memo(function KeyRow({
     : { depth: 0, segment: name };
   const isSelecting = isChecked !== undefined;
   const isMarked = isChecked ?? isOpen;
+
+  // A blank badge holds the position until the type arrives.
+  const badge = <TypeBadge type={type ?? (summary?.error ? '?' : '\u00a0')} />;
+  const ttlLabel = summary && (
+    <TtlLabel
+      summary={summary}
+      onExpired={() => summaries.invalidate([name])}
+    />
+  );
 
   return (
     <Touchable
@@ -72,28 +78,27 @@ export const KeyRow = memo(function KeyRow({
       onAccessibilityAction={() => onToggle(name)}
       onPress={() => (isSelecting ? onToggle(name) : onOpen(name, type))}
       onLongPress={() => onToggle(name)}
-      style={[
-        styles.row,
-        getIndentStyle(depth),
-        isStacked && styles.stackedRow,
-        isMarked && styles.markedRow,
-      ]}
+      style={[styles.row, getIndentStyle(depth), isMarked && styles.markedRow]}
     >
       {isSelecting && (
         <View style={[styles.checkbox, isChecked && styles.checkedBox]}>
           {isChecked && <Icon icon={Check} size={14} color="onAccent" />}
         </View>
       )}
-      <TypeBadge type={type ?? (summary?.error ? '?' : ' ')} />
-      <KeyName
-        name={segment}
-        style={isStacked ? styles.stackedName : styles.name}
-      />
-      {summary && (
-        <TtlLabel
-          summary={summary}
-          onExpired={() => summaries.invalidate([name])}
-        />
+      {isCompact ? (
+        <View style={styles.lines}>
+          <KeyName name={segment} />
+          <View style={styles.secondLine}>
+            {badge}
+            {ttlLabel}
+          </View>
+        </View>
+      ) : (
+        <>
+          {badge}
+          <KeyName name={segment} style={styles.name} />
+          {ttlLabel}
+        </>
       )}
     </Touchable>
   );
@@ -101,10 +106,10 @@ export const KeyRow = memo(function KeyRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: rowStyle,
-  stackedRow: { flexWrap: 'wrap', rowGap: 2, paddingVertical: 10 },
   markedRow: { backgroundColor: colors.selectedSurface },
   name: { flex: 1 },
-  stackedName: { flexGrow: 1, flexBasis: '60%' },
+  lines: { flex: 1, gap: spacing.xs, paddingVertical: 2 },
+  secondLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   checkbox: {
     width: 20,
     height: 20,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { JSON_TYPE, KEY_TYPES } from '../../../lib/keys/keyType';
+import { selectIsConnected } from '../../../store/selectors';
 
 interface TypeChipsProps {
   selectedType?: string;
@@ -11,6 +12,7 @@ interface TypeChipsProps {
 export function TypeChips({ selectedType, onSelect }: TypeChipsProps) {
   const { t } = useTranslation('browser');
   const hasJson = useAppSelector(({ session }) => session.profile?.hasJson);
+  const isConnected = useAppSelector(selectIsConnected);
   const types = KEY_TYPES.filter((type) => hasJson || type !== JSON_TYPE);
   return (
     <ChipRow>
@@ -19,6 +21,7 @@ export function TypeChips({ selectedType, onSelect }: TypeChipsProps) {
           key={type ?? 'all'}
           label={t(`types.${type ?? 'all'}`)}
           isSelected={type === selectedType}
+          isDisabled={!isConnected}
           onPress={() => onSelect(type)}
         />
       ))}

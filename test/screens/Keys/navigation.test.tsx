@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { setUpBackButton } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
+import {
+  openSection,
+  pressButton,
+  pressTab,
+} from '../../support/screenActions';
+import { setUpServer } from '../../support/setUpServer';
+
+const server = setUpServer();
+const pressBack = setUpBackButton();
+
+beforeEach(() => server.run('MSET', 'a:1', 'first', 'b:1', 'second'));
+
+test('a prefix chosen in Analysis becomes the pattern', async () => {
+  await renderApp({ server });
+  await openSection('Analysis');
+  await pressButton('Analyze');
+  await pressTab('Prefixes');
+
+  await pressButton(/^a:, /);
+  await pressButton('Show keys');
+
+  expect(await screen.findByText('1 match in 2 keys')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pattern')).toHaveDisplayValue('a:*');
+});
+
+test('the Back button of Android returns from a key to the list', async () => {
+  await renderApp({ server });
+  await pressButton('a:1');
+  await screen.findByDisplayValue('first');
+
+  await pressBack();
+
+  expect(await screen.findByRole('button', { name: 'b:1' })).toBeOnTheScreen();
+});
+
+test('the Back button of Android ends multi-select', async () => {
+  await renderApp({ server });
+  await fireEvent(
+    await screen.findByRole('button', { name: 'a:1' }),
+    'longPress',
+  );
+  await screen.findByText('1 selected');
+
+  await pressBack();
+
+  expect(
+    await screen.findByRole('heading', { name: 'Keys' }),
+  ).toBeOnTheScreen();
+});
