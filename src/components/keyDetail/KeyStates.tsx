@@ -41,7 +41,11 @@ interface KeyErrorStateProps {
   onRetry: () => Promise<void>;
 }
 
-export function KeyErrorState({ error, ...props }: KeyErrorStateProps) {
+export function KeyErrorState({
+  error,
+  isInline,
+  onRetry,
+}: KeyErrorStateProps) {
   const { t } = useTranslation('keyDetail');
   const isDenied =
     error.code === 'connection.denied' ||
@@ -50,8 +54,9 @@ export function KeyErrorState({ error, ...props }: KeyErrorStateProps) {
     <ErrorState
       error={error}
       isDenied={isDenied}
-      title={t(props.isInline ? 'loadFailed.value' : 'loadFailed.key')}
-      {...props}
+      title={t(isInline ? 'loadFailed.value' : 'loadFailed.key')}
+      isInline={isInline}
+      onRetry={error.code === 'connection.replyTooLarge' ? undefined : onRetry}
     />
   );
 }

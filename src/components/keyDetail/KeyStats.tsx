@@ -52,7 +52,8 @@ export function KeyStats({ metadata, stat }: KeyStatsProps) {
         label={t(isDenied(memoryBytes) ? 'stats.memoryDenied' : 'stats.memory')}
       />
       {/* An empty third figure keeps the others from shifting when it loads. */}
-      <Stat value="" label="" {...stat} />
+      {!metadata && !stat && <Stat value="" label="" />}
+      {stat && <Stat {...stat} />}
     </StatRow>
   );
 }

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { MAX_REPLY_BYTES } from '../../../src/lib/resp/RespDecoder';
 import { openKeyDetail } from '../../support/openKeyDetail';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/screenActions';
+import { findKeyOn, setUpCluster } from '../../support/setUpCluster';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -175,4 +177,34 @@ test('a read-only connection offers no write', async () => {
   for (const name of ['Rename', 'TTL', 'Delete', 'Add']) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
+});
+
+test('a page too large to load leaves the header usable', async () => {
+  const script = `redis.call('RPUSH', 'k', string.rep('x', ARGV[1]))`;
+  await server.run('EVAL', script, 1, 'k', MAX_REPLY_BYTES);
+
+  await openKeyDetail('k', { server });
+
+  expect(screen.getByText(/larger than 128 MB/)).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Delete', disabled: false });
+});
+
+describe('in a cluster', () => {
+  const cluster = setUpCluster();
+
+  test('a rename across slots moves the key to its new node', async () => {
+    const source = findKeyOn(cluster, 1);
+    const target = findKeyOn(cluster, 2);
+    await cluster.runAll([['SADD', source, 'a']]);
+    await openKeyDetail(source, { server: cluster });
+
+    await pressButton('Rename');
+    await typeText('New name', target);
+    await pressButton('Rename');
+
+    await screen.findByText(`Renamed to ${target}`);
+    const [, sourceNode, targetNode] = cluster.primaries;
+    expect(await sourceNode.client.run('DBSIZE')).toBe(0);
+    expect(await targetNode.client.run('SMEMBERS', target)).toEqual(['a']);
+  });
 });

@@ -11,7 +11,13 @@ import type { ByteString } from '../../../lib/bytes/byteString';
 import { toDisplayText, toPreviewText } from '../../../lib/bytes/escapedText';
 import type { ErrorCode } from '../../../lib/errors';
 import type { CollectionElement } from '../../../lib/values/Collection';
-import { type ColorName, createStyles, radius, spacing } from '../../../theme';
+import {
+  type ColorName,
+  createStyles,
+  radius,
+  spacing,
+  useLayout,
+} from '../../../theme';
 import {
   ErrorNotice,
   Icon,
@@ -22,6 +28,8 @@ import {
 } from '../../ui';
 import type { ElementContext } from './CollectionView';
 import { useElementRemoval } from './useElementRemoval';
+
+const MIN_TILE_WIDTH = 60;
 
 const CONFLICT_CODES: ErrorCode[] = [
   'collections.elementChanged',
@@ -45,11 +53,12 @@ function ActionTile({
   ...props
 }: ActionTileProps) {
   const styles = useStyles();
+  const { fontScale } = useLayout();
   return (
     <Touchable
       aria-label={label}
       feedback="opacity"
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
       {...props}
     >
       <Icon icon={icon} color={color} />
@@ -128,7 +137,6 @@ const useStyles = createStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 60,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',

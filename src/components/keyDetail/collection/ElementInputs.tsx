@@ -2,24 +2,14 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { describeError } from '../../../lib/describeError';
 import type { CollectionType } from '../../../lib/values/Collection';
-import { parseScore } from '../../../lib/values/sortedSetScore';
 import { Button, SegmentedControl, TextField } from '../../ui';
 import { BytesField } from '../../value/BytesField';
 import { TtlField, validateTtl } from '../TtlField';
+import { validateScore } from '../validateScore';
 import type { ElementInputName } from './CollectionView';
 import type { ElementFormValues } from './elementForm';
 import { PairInputs } from './PairInputs';
-
-function validateScore(text: string): string | undefined {
-  try {
-    parseScore(text);
-    return undefined;
-  } catch (error) {
-    return describeError(error).message;
-  }
-}
 
 interface ElementInputsProps {
   type: CollectionType;
