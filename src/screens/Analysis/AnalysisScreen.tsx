@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { IconButton, Screen } from '../../components/ui';
@@ -20,6 +21,8 @@ export function AnalysisScreen() {
   const run = useAppSelector((state) => state.analysis.run);
   const name =
     useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+  // A store update renders in one task. The deferred report renders in slices.
+  const deferredRun = useDeferredValue(run);
   const isRunning = run?.report.status === 'running';
 
   const actions = run && (
@@ -43,7 +46,7 @@ export function AnalysisScreen() {
     <Screen>
       <SessionHeader title={t('title')} actions={actions} />
       <QueryRow />
-      <AnalysisContent run={run} />
+      <AnalysisContent run={deferredRun} />
     </Screen>
   );
 }

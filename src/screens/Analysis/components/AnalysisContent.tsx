@@ -1,5 +1,6 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
 import {
@@ -54,7 +55,11 @@ function NoKeys({ run: { query, report } }: { run: AnalysisRun }) {
 }
 
 /** Everything under the query: the introduction, an error or the report. */
-export function AnalysisContent({ run }: { run?: AnalysisRun }) {
+export const AnalysisContent = memo(function AnalysisContent({
+  run,
+}: {
+  run?: AnalysisRun;
+}) {
   const { t } = useTranslation('analysis');
   const { canAnalyze, analyze } = useAnalyze();
   const retry = canAnalyze ? () => analyze() : undefined;
@@ -112,4 +117,4 @@ export function AnalysisContent({ run }: { run?: AnalysisRun }) {
       <AnalysisBar run={run} />
     </>
   );
-}
+});

@@ -39,7 +39,12 @@ export function RankingRow({
               {detail}
             </Text>
           )}
-          <Text variant="label" weight="semibold">
+          <Text
+            variant="label"
+            weight="semibold"
+            align="right"
+            style={detail !== undefined && styles.valueColumn}
+          >
             {value}
           </Text>
         </View>
@@ -56,5 +61,6 @@ export function RankingRow({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
+  valueColumn: { minWidth: 64 },
   bar: { paddingTop: spacing.xs },
 });

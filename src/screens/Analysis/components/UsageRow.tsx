@@ -8,7 +8,7 @@ import { formatSize } from '../../../lib/format';
 import { spacing, useLayout } from '../../../theme';
 import { formatShare, getShare } from '../describeAnalysis';
 
-const SIZE_WIDTH = 62;
+const SIZE_WIDTH = 70;
 const SHARE_WIDTH = 34;
 
 interface UsageRowProps {
