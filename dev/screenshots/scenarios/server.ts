@@ -1,0 +1,284 @@
+import type { Page } from 'playwright-core';
+import {
+  openConnection,
+  openSection,
+  pressButton,
+  pressTab,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
+import { AdminClient } from '../../server/AdminClient';
+import { startTcpServer } from '../../server/startTcpServer';
+import type { Scenario, ScenarioEnvironment } from '../Scenario';
+
+const RESTRICTED_RULES = '~* &* +@all -@dangerous';
+const CLUSTER_NAME = 'Catalog cluster';
+const LOAD_STEP_COUNT = 60;
+const LOAD_STEP_MS = 300;
+
+async function openServer(page: Page, connectionName?: string) {
+  await openConnection(page, connectionName);
+  await openSection(page, 'Server');
+}
+
+async function openOverview(page: Page, connectionName?: string) {
+  await openServer(page, connectionName);
+  await waitForText(page, 'Operations per second');
+}
+
+async function openTab(page: Page, tab: string, expectedText: string | RegExp) {
+  await openServer(page);
+  await pressTab(page, tab);
+  await waitForText(page, expectedText);
+}
+
+function scrollToText(page: Page, text: string) {
+  return page
+    .getByText(text, { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Varies the load for long enough to give the charts a shape. */
+async function generateLoad(page: Page, server: AdminClient) {
+  for (let step = 0; step < LOAD_STEP_COUNT; step++) {
+    const count = Math.round(1500 + 900 * Math.sin(step / 5));
+    await server.seedKeys(count, (index) =>
+      index % 30 === 0
+        ? ['SET', `load:${step}:${index}`, 'x'.repeat(400)]
+        : ['GET', index % 40 === 1 ? 'missing' : 'banner:home'],
+    );
+    await page.waitForTimeout(LOAD_STEP_MS);
+  }
+}
+
+async function seedSlowLog({ server }: ScenarioEnvironment) {
+  await server.runAll([
+    ['CLIENT', 'SETNAME', 'checkout-api'],
+    ['CONFIG', 'SET', 'slowlog-log-slower-than', 0],
+    ['CONFIG', 'SET', 'masterauth', 'sample-secret'],
+    ['HGETALL', 'index:products'],
+    ['KEYS', 'cache:*'],
+    ['ZRANGE', 'leaderboard:weekly', 0, -1, 'WITHSCORES'],
+    ['EVAL', 'for i = 1, 3000000 do end return 1', 0],
+    ['CONFIG', 'SET', 'slowlog-log-slower-than', 10_000],
+  ]);
+}
+
+async function connectClients(page: Page, { link }: ScenarioEnvironment) {
+  const names = ['checkout-api', 'cart-worker', 'email-sender', 'metrics'];
+  for (const name of names) {
+    const client = new AdminClient(link);
+    page.on('close', () => client.close());
+    await client.run('CLIENT', 'SETNAME', name);
+    await client.run('HGETALL', 'user:1001');
+  }
+}
+
+async function seedCluster({ getCluster }: ScenarioEnvironment) {
+  const { host, port } = await getCluster();
+  return {
+    connections: [{ name: CLUSTER_NAME, group: 'staging', host, port }],
+  };
+}
+
+/** Leaves a shard without any node, so that no failover repairs it. */
+async function killShard({ getCluster }: ScenarioEnvironment) {
+  const { primaries, replicas } = await getCluster();
+  await replicas[2]?.kill();
+  await primaries[2]?.kill();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    screen: 'server',
+    state: 'overview',
+    prepare: async ({ server }) => {
+      await server.run('CONFIG', 'SET', 'maxmemory', '32mb');
+    },
+    run: async ({ page, server }) => {
+      await openOverview(page);
+      await generateLoad(page, server);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'touched-point',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await openOverview(page);
+      await page.waitForTimeout(5000);
+      const chart = page.getByRole('img', { name: /^Operations per second/ });
+      await chart.hover({ position: { x: 305, y: 60 } });
+      await page.mouse.down();
+      await waitForText(page, /^At \d\d:/);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'details',
+    run: async ({ page }) => {
+      await openOverview(page);
+      await pressButton(page, /^Clients \d/);
+      await scrollToText(page, 'Details');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'warnings',
+    devices: ['phone'],
+    run: async ({ page, server }) => {
+      const brokenPrimary = await startTcpServer((socket) => socket.destroy());
+      page.on('close', () => void brokenPrimary.stop());
+      await server.runAll([
+        ['CONFIG', 'SET', 'maxmemory-policy', 'allkeys-lru'],
+        ['CONFIG', 'SET', 'maxmemory', '3mb'],
+        ['REPLICAOF', brokenPrimary.host, brokenPrimary.port],
+      ]);
+      await openOverview(page);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'loading',
+    devices: ['phone'],
+    run: async ({ page, link }) => {
+      await openConnection(page);
+      link.holdReplies('INFO');
+      await openSection(page, 'Server');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'offline',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await openOverview(page);
+      await page.context().setOffline(true);
+      await waitForText(page, 'Not updating');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'denied',
+    aclRules: RESTRICTED_RULES,
+    run: ({ page }) => openTab(page, 'Overview', 'figures aren’t available'),
+  },
+  {
+    screen: 'server',
+    state: 'flush',
+    run: async ({ page }) => {
+      await openOverview(page, 'Sessions EU');
+      await pressButton(page, 'Flush DB');
+      await typeText(page, 'Confirmation', 'Sessions');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'slow-log',
+    prepare: seedSlowLog,
+    run: ({ page }) => openTab(page, 'Slow log', 'HGETALL'),
+  },
+  {
+    screen: 'server',
+    state: 'slow-log-entry',
+    devices: ['phone'],
+    prepare: seedSlowLog,
+    run: async ({ page }) => {
+      await openTab(page, 'Slow log', 'HGETALL');
+      await pressButton(page, /^EVAL/);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'slow-log-empty',
+    devices: ['phone'],
+    prepare: async ({ server }) => {
+      await server.run('CONFIG', 'SET', 'slowlog-log-slower-than', 500_000);
+      await server.run('SLOWLOG', 'RESET');
+    },
+    run: ({ page }) => openTab(page, 'Slow log', 'No slow commands'),
+  },
+  {
+    screen: 'server',
+    state: 'clients',
+    run: async ({ page, ...environment }) => {
+      await connectClients(page, environment);
+      await openTab(page, 'Clients', 'cart-worker');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'client',
+    devices: ['phone', 'tablet'],
+    run: async ({ page, ...environment }) => {
+      await connectClients(page, environment);
+      await openTab(page, 'Clients', 'cart-worker');
+      await pressButton(page, /^cart-worker/);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'config',
+    run: async ({ page }) => {
+      await openTab(page, 'Config', /\d+ parameters/);
+      await typeText(page, 'Search configuration', 'max');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'config-edit',
+    devices: ['phone'],
+    run: async ({ page }) => {
+      await openTab(page, 'Config', /\d+ parameters/);
+      await typeText(page, 'Search configuration', 'maxmemory-policy');
+      await pressButton(page, 'maxmemory-policy');
+      await typeText(page, 'Value', 'allkeys-lru');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'cluster',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openOverview(page, CLUSTER_NAME);
+      await scrollToText(page, 'Nodes');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'cluster-picker',
+    devices: ['phone'],
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openOverview(page, CLUSTER_NAME);
+      await pressButton(page, /^Choose node/);
+      await waitForText(page, 'Cluster node');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'cluster-partial',
+    devices: ['phone', 'tablet'],
+    prepare: seedCluster,
+    run: async ({ page, ...environment }) => {
+      await openOverview(page, CLUSTER_NAME);
+      await killShard(environment);
+      await waitForText(page, 'Partial totals');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'cluster-flush-failed',
+    devices: ['phone'],
+    prepare: seedCluster,
+    run: async ({ page, ...environment }) => {
+      await openOverview(page, CLUSTER_NAME);
+      await killShard(environment);
+      await pressButton(page, 'Flush DB');
+      await typeText(page, 'Confirmation', '0');
+      await pressButton(page, 'Flush');
+      await waitForText(page, 'only partly flushed');
+    },
+  },
+];

@@ -1,0 +1,186 @@
+import { AdminClient } from '../../../dev/server/AdminClient';
+import { encodeUtf8 } from '../../../src/lib/bytes/byteString';
+import { getFirstPrimary } from '../../../src/lib/connection/getFirstPrimary';
+import {
+  fetchClients,
+  killClient,
+  searchClients,
+} from '../../../src/lib/server/clients';
+import {
+  fetchConfiguration,
+  searchConfiguration,
+  setParameter,
+} from '../../../src/lib/server/configuration';
+import { flushDatabase } from '../../../src/lib/server/flushDatabase';
+import { fetchSlowLog } from '../../../src/lib/server/slowLog';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+import { waitUntil } from '../../support/waitUntil';
+
+const server = setUpServer({ config: ['slowlog-log-slower-than 0'] });
+
+async function openNode() {
+  const { session, recorder } = await openTestSession(server);
+  return { session, recorder, node: getFirstPrimary(session.main) };
+}
+
+describe('slow log', () => {
+  test('lists the newest command first, in one round trip', async () => {
+    const { node, recorder } = await openNode();
+    await server.run('SET', 'a b', '\xff');
+
+    const { entries, thresholdMs } = await fetchSlowLog(node, []);
+
+    expect(entries[0].commandLine).toBe('SET "a b" "\\xff"');
+    expect(thresholdMs).toBe(0);
+    expect(recorder.roundTripCount).toBe(1);
+  });
+
+  test('masks the connection’s own secret in any command', async () => {
+    const { node } = await openNode();
+    await server.run('SET', 'url', 'redis://:hunter2@db');
+
+    const { entries } = await fetchSlowLog(node, [encodeUtf8('hunter2')]);
+
+    expect(entries[0].commandLine).toBe('SET url redis://:••••••@db');
+  });
+});
+
+describe('clients', () => {
+  let worker: AdminClient;
+  beforeEach(async () => {
+    worker = new AdminClient(server);
+    await worker.run('CLIENT', 'SETNAME', 'Worker=1');
+  });
+  afterEach(() => worker.close());
+
+  test('marks only the socket that read the list as its own', async () => {
+    const { node } = await openNode();
+
+    const clients = await fetchClients(node);
+
+    expect(clients.filter((client) => client.isOwn)).toMatchObject([
+      { lastCommand: expect.stringMatching(/^client/) as string },
+    ]);
+  });
+
+  test('a search ignores letter case and surrounding spaces', async () => {
+    const { node } = await openNode();
+
+    const matches = searchClients(await fetchClients(node), ' WORKER ');
+
+    expect(matches).toMatchObject([{ name: 'Worker=1' }]);
+  });
+
+  test('a kill disconnects the client', async () => {
+    const { node } = await openNode();
+    const [client] = searchClients(await fetchClients(node), 'worker');
+
+    expect(await killClient(node, client)).toBe(true);
+
+    expect(await server.run('CLIENT', 'LIST')).not.toContain('Worker');
+  });
+
+  test('a kill spares a client that has the id but another address', async () => {
+    const { node } = await openNode();
+    const [client] = searchClients(await fetchClients(node), 'worker');
+
+    const staleClient = { ...client, address: '127.0.0.1:1' };
+
+    expect(await killClient(node, staleClient)).toBe(false);
+  });
+});
+
+describe('configuration', () => {
+  test('never holds the value of a secret', async () => {
+    const { node } = await openNode();
+    await server.run('CONFIG', 'SET', 'masterauth', 'hunter2');
+
+    const parameters = await fetchConfiguration(node);
+
+    expect(JSON.stringify(parameters)).not.toContain('hunter2');
+    expect(searchConfiguration(parameters, 'masterauth')).toMatchObject([
+      { displayValue: '••••••' },
+    ]);
+  });
+
+  test('a search accepts a name as INFO spells it', async () => {
+    const { node } = await openNode();
+
+    const parameters = await fetchConfiguration(node);
+
+    expect(searchConfiguration(parameters, 'MaxMemory_Policy ')).toMatchObject([
+      { name: 'maxmemory-policy' },
+    ]);
+  });
+
+  test('a change that is not answered has an unknown outcome', async () => {
+    const { node, recorder } = await openNode();
+    recorder.holdReplies();
+
+    const change = setParameter(node, 'timeout', encodeUtf8('0'));
+    await waitUntil(() => recorder.commandNames.includes('CONFIG'));
+    recorder.dropSockets();
+
+    await expect(change).rejects.toMatchObject({
+      code: 'connection.outcomeUnknown',
+    });
+  });
+
+  describe('with CONFIG disabled', () => {
+    const lockedServer = setUpServer({ config: ['rename-command CONFIG ""'] });
+
+    test('a refusal does not echo the secret', async () => {
+      const { session } = await openTestSession(lockedServer);
+
+      const error = await setParameter(
+        getFirstPrimary(session.main),
+        'requirepass',
+        encodeUtf8('hunter2'),
+      ).catch((thrown: unknown) => thrown);
+
+      expect(error).toMatchObject({ code: 'connection.unsupported' });
+      expect(JSON.stringify(error)).not.toContain('hunter2');
+    });
+  });
+});
+
+describe('flush', () => {
+  test('empties only the session’s database', async () => {
+    await server.runAll([
+      ['SET', 'kept', 1],
+      ['SELECT', 3],
+      ['SET', 'flushed', 1],
+    ]);
+    const { session } = await openTestSession(server, { dbIndex: 3 });
+
+    await flushDatabase(session);
+
+    expect(
+      await server.runAll([['DBSIZE'], ['SELECT', 0], ['DBSIZE']]),
+    ).toEqual([0, 'OK', 1]);
+  });
+
+  test('announces that any key may have changed', async () => {
+    const { session } = await openNode();
+    const listener = jest.fn();
+    session.keyChanges.subscribe(listener);
+
+    await flushDatabase(session);
+
+    expect(listener.mock.calls).toEqual([[{ kind: 'unknown' }]]);
+  });
+
+  test('has an unknown outcome if the connection drops before the reply', async () => {
+    const { session, recorder } = await openNode();
+    recorder.holdReplies();
+
+    const flush = flushDatabase(session);
+    await waitUntil(() => recorder.commandNames.includes('FLUSHDB'));
+    recorder.dropSockets();
+
+    expect((await flush).failures).toMatchObject([
+      { error: { code: 'connection.outcomeUnknown' } },
+    ]);
+  });
+});
