@@ -182,7 +182,7 @@ export function runCliCommand(
     const isCluster = session.state.profile?.mode === 'cluster';
     const entry = {
       ...identity,
-      ...summarizeOutcome(parsedLine, outcome, knownSecrets),
+      ...summarizeOutcome(parsedLine, outcome, { catalog, knownSecrets }),
       node:
         isCluster && outcome.endpoint
           ? formatEndpoint(outcome.endpoint)

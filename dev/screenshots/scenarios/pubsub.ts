@@ -38,7 +38,7 @@ async function publishSamples(page: Page, server: AdminClient, roundCount = 1) {
   await waitForText(page, /^Live/);
   const rounds = Array.from({ length: roundCount }, () => SAMPLE_MESSAGES);
   await server.runAll(rounds.flat().map((message) => ['PUBLISH', ...message]));
-  await waitForText(page, 'Half time');
+  await waitForText(page, /^[1-9][\d,]* messages$/);
 }
 
 async function openFeed(page: Page, server: AdminClient, roundCount?: number) {
@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
       await typeText(page, 'Channel', 'news.x');
       await typeText(page, 'Message', 'hi');
       await pressButton(page, 'Publish');
-      await waitForText(page, /^hi$/);
+      await waitForText(page, 'Delivered to');
     },
   },
   {
@@ -85,9 +85,8 @@ export const scenarios: Scenario[] = [
     state: 'scrolled',
     run: async ({ page, server }) => {
       await openFeed(page, server, 200);
-      await page.getByText('Half time').first().hover();
+      await page.getByLabel('Messages', { exact: true }).hover();
       await page.mouse.wheel(0, 300);
-      await page.getByText('Half time').nth(1).hover();
       await publishSamples(page, server);
       await waitForText(page, /new messages?/);
     },

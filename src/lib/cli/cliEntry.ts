@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import type { ByteString } from '../bytes/byteString';
 import { describeError } from '../describeError';
+import type { CommandCatalog } from './commandCatalog';
+import { getCommandName } from './commandNames';
 import { type CommandOutcome, isErrorOutcome } from './commandOutcome';
 import { formatReply, truncateText } from './formatReply';
 import { createReplyMask, maskArguments } from './maskSecrets';
@@ -31,6 +33,11 @@ export const cliEntrySchema = v.object({
 });
 
 export type CliEntry = v.InferOutput<typeof cliEntrySchema>;
+
+interface MaskContext {
+  catalog: CommandCatalog;
+  knownSecrets: readonly ByteString[];
+}
 
 export interface ParsedLine {
   line: string;
@@ -67,11 +74,13 @@ function formatFailure(error: unknown) {
 export function summarizeOutcome(
   parsedLine: ParsedLine,
   outcome: CommandOutcome,
-  knownSecrets: readonly ByteString[],
+  { catalog, knownSecrets }: MaskContext,
 ) {
   const { args } = parsedLine;
   const reply = outcome.kind === 'reply' ? outcome.reply : undefined;
-  const maskOptions = { knownSecrets, reply };
+  const isUnrecognized =
+    reply === undefined && !catalog.has(getCommandName(args));
+  const maskOptions = { knownSecrets, reply, isUnrecognized };
   const command = truncateText(
     rewriteLine(parsedLine, maskArguments(args, maskOptions)),
     MAX_STORED_COMMAND_LENGTH,

@@ -23,6 +23,8 @@ export interface MaskOptions {
   knownSecrets?: readonly ByteString[];
   /** The command's reply. An error widens the masking, since a typo can hide which argument is the secret. */
   reply?: RespReply;
+  /** Masks every argument, for a command that has no reply and may be a misspelled AUTH. */
+  isUnrecognized?: boolean;
 }
 
 /** True for a configuration parameter whose value is a password. */
@@ -101,9 +103,10 @@ function replaceSecrets(
 /** Returns `args` with each secret replaced by the mask. */
 export function maskArguments(
   args: CommandArguments,
-  { knownSecrets = [], reply }: MaskOptions = {},
+  { knownSecrets = [], reply, isUnrecognized = false }: MaskOptions = {},
 ): ByteString[] {
   const isSecret = (index: number) =>
+    isUnrecognized ||
     isSecretByPosition(args, index) ||
     (reply instanceof ServerError && isSecretAfterError(args, index, reply));
   return args.map((argument, index) =>

@@ -6,6 +6,7 @@ import {
 import { maskArguments } from '../../../src/lib/cli/maskSecrets';
 import { parseCommandLine } from '../../../src/lib/cli/parseCommandLine';
 import { formatCommandLine } from '../../../src/lib/cli/quoteArgument';
+import '../../../src/translations';
 import { openTestCli } from '../../support/openTestCli';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -13,11 +14,14 @@ const server = setUpServer({ config: ['masterauth hunter2'] });
 
 /** Runs the lines, and returns the last one as history stores it. */
 async function summarize(lines: string[], knownSecrets: string[] = []) {
-  const { runBatch } = await openTestCli(server);
+  const { catalog, runBatch } = await openTestCli(server);
   const outcome = (await runBatch(lines)).at(-1)!;
   const line = lines.at(-1)!;
   const parsedLine = { line, args: parseCommandLine(line) };
-  return summarizeOutcome(parsedLine, outcome, knownSecrets.map(encodeUtf8));
+  return summarizeOutcome(parsedLine, outcome, {
+    catalog,
+    knownSecrets: knownSecrets.map(encodeUtf8),
+  });
 }
 
 test.each([
@@ -99,4 +103,19 @@ test('leaves no part of a known secret where the stored reply is cut', async () 
 
   expect(isResponseTruncated).toBe(true);
   expect(response.slice(-6)).toBe('xx••••');
+});
+
+test('stores no argument of an unknown command that got no reply', async () => {
+  const { session, catalog, runBatch } = await openTestCli(server);
+  const line = 'AUHT hunter2';
+  session.close();
+
+  const [outcome] = await runBatch([line]);
+  const entry = summarizeOutcome(
+    { line, args: parseCommandLine(line) },
+    outcome,
+    { catalog, knownSecrets: [] },
+  );
+
+  expect(entry).toMatchObject({ kind: 'failure', command: 'AUHT ••••••' });
 });

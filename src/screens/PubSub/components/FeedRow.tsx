@@ -2,24 +2,13 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  CARD_PADDING,
-  Icon,
-  Span,
-  Text,
-  Touchable,
-} from '../../../components/ui';
+import { CARD_PADDING, Icon, Text, Touchable } from '../../../components/ui';
 import { useValueViewer } from '../../../components/value/useValueViewer';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatClockTime } from '../../../lib/format';
 import type { FeedGap, FeedMessage } from '../../../lib/pubsub/MessageFeed';
-import {
-  createStyles,
-  spacing,
-  typography,
-  useLayout,
-  withAlpha,
-} from '../../../theme';
+import { createStyles, spacing, withAlpha } from '../../../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { getMessageColor } from '../subscriptionColors';
 
 export const MessageRow = memo(function MessageRow({
@@ -30,7 +19,7 @@ export const MessageRow = memo(function MessageRow({
   const { t } = useTranslation('pubsub');
   const styles = useStyles();
   const viewValue = useValueViewer();
-  const { isCompact } = useLayout();
+  const isLargeText = useIsLargeText();
   const { pattern, payload, payloadByteCount } = message;
   const channel = toPreviewText(message.channel);
   const shardNote = message.isSharded ? t('sharded') : undefined;
@@ -46,15 +35,27 @@ export const MessageRow = memo(function MessageRow({
       }
       style={styles.message}
     >
-      <View style={!isCompact && styles.heading}>
-        <Text variant="data" numberOfLines={1} style={styles.fill}>
-          <Span color={getMessageColor(message)}>{channel}</Span>
+      <View style={!isLargeText && styles.heading}>
+        <View style={[styles.heading, styles.fill]}>
+          <Text
+            variant="data"
+            color={getMessageColor(message)}
+            numberOfLines={1}
+            style={styles.channel}
+          >
+            {channel}
+          </Text>
           {note !== undefined && (
-            <Span color="secondaryText" style={styles.note}>
-              {` ${note}`}
-            </Span>
+            <Text
+              variant="dataSmall"
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.note}
+            >
+              {note}
+            </Text>
           )}
-        </Text>
+        </View>
         <Text variant="caption" color="secondaryText">
           {formatClockTime(message.receivedAt)}
         </Text>
@@ -92,6 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
   message: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flexGrow: 1, flexShrink: 1 },
-  note: { fontSize: typography.dataSmall.fontSize },
+  channel: { flexShrink: 1 },
+  note: { flexShrink: 3 },
   gap: { backgroundColor: withAlpha(colors.accent, 0.1) },
 }));

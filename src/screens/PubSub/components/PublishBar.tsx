@@ -19,7 +19,8 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { describeError } from '../../../lib/describeError';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing, useLayout } from '../../../theme';
+import { spacing } from '../../../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { type PublishResult, usePublish } from '../hooks/usePublish';
 
 function Delivery({
@@ -48,7 +49,7 @@ function Delivery({
 
 export function PublishBar() {
   const { t } = useTranslation('pubsub');
-  const { isCompact } = useLayout();
+  const isLargeText = useIsLargeText();
   const isConnected = useAppSelector(selectIsConnected);
   const isCluster = useAppSelector(
     (state) => state.session.profile?.mode === 'cluster',
@@ -62,7 +63,7 @@ export function PublishBar() {
   );
   useUnsavedChanges(message !== '');
   const submit = () => publish({ channel, message, isSharded });
-  const isStacked = isCompact || isCluster;
+  const isStacked = isLargeText || isCluster;
 
   const channelField = (
     <TextField
