@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { startSshServer } from '../../dev/server/startSshServer';
 import { startServer } from '../../dev/server/startServer';
 import type { Connection } from '../../src/lib/connection/Connection';
 import {
@@ -10,7 +11,6 @@ import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressButton, typeText } from '../support/screenActions';
 import { setUpServer } from '../support/setUpServer';
 import { setUpCleanup } from '../support/transport/setUpCleanup';
-import { startSshServer } from '../support/transport/startSshServer';
 
 const server = setUpServer();
 const cleanUp = setUpCleanup();

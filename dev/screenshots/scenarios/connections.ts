@@ -1,6 +1,5 @@
 import type { Page } from 'playwright-core';
 import { exportConnections } from '../../../src/lib/connectionList/exportConnections';
-import { startSshServer } from '../../../test/support/transport/startSshServer';
 import { type ConnectionSeed, expandConnectionSeed } from '../../AppSeed';
 import { swipeElement } from '../../browser/gestures';
 import {
@@ -12,6 +11,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import { startServer } from '../../server/startServer';
+import { startSshServer } from '../../server/startSshServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
 
 type Context = ScenarioEnvironment & { page: Page };

@@ -1,4 +1,5 @@
 import { WebSocket } from 'ws';
+import { startSshServer } from '../../../dev/server/startSshServer';
 import { startServer } from '../../../dev/server/startServer';
 import { createProxyServices } from '../../../dev/transport/proxyServices';
 import { startSocketProxy } from '../../../dev/transport/startSocketProxy';
@@ -9,7 +10,6 @@ import {
   waitForClose,
 } from '../../support/transport/exchange';
 import { setUpCleanup } from '../../support/transport/setUpCleanup';
-import { startSshServer } from '../../support/transport/startSshServer';
 import { waitUntil } from '../../support/waitUntil';
 
 const PREVIEW_ORIGIN = 'http://127.0.0.1:5173';

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { startSshServer } from '../../../dev/server/startSshServer';
 import { startServer } from '../../../dev/server/startServer';
 import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
 import { asBytes } from '../../../src/lib/bytes/byteString';
@@ -17,7 +18,6 @@ import {
   waitForClose,
 } from '../../support/transport/exchange';
 import { setUpCleanup } from '../../support/transport/setUpCleanup';
-import { startSshServer } from '../../support/transport/startSshServer';
 import { startTlsServer } from '../../support/transport/startTlsServer';
 import { waitUntil } from '../../support/waitUntil';
 

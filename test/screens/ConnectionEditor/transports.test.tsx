@@ -3,6 +3,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import tls from 'node:tls';
+import { startSshServer } from '../../../dev/server/startSshServer';
 import {
   fillFields,
   findConnectionRow,
@@ -15,7 +16,6 @@ import { pressButton, pressTab, typeText } from '../../support/screenActions';
 import { setUpServer } from '../../support/setUpServer';
 import { createCertificate } from '../../support/transport/createCertificate';
 import { setUpCleanup } from '../../support/transport/setUpCleanup';
-import { startSshServer } from '../../support/transport/startSshServer';
 import { startTlsServer } from '../../support/transport/startTlsServer';
 
 const server = setUpServer();

@@ -2,8 +2,8 @@ import { createHash, generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 import { type AuthContext, type Connection, Server, utils } from 'ssh2';
-import type { SshOptions } from '../../../src/lib/connection/Connector';
-import { LOOPBACK_HOST } from '../../../src/lib/tunnel/SocketProvider';
+import type { SshOptions } from '../../src/lib/connection/Connector';
+import { LOOPBACK_HOST } from '../../src/lib/tunnel/SocketProvider';
 
 const USERNAME = 'deploy';
 const PASSWORD = 'tunnel pässword';
