@@ -1,6 +1,7 @@
 import type { ValidationErrors } from 'final-form';
 import { t } from 'i18next';
 import { validateTtl } from '../../components/keyDetail/TtlField';
+import { validateScore } from '../../components/keyDetail/validateScore';
 import { describeJsonError } from '../../components/value/describeJsonError';
 import { validateEscapes } from '../../components/value/EscapeToggle';
 import { encodeUtf8 } from '../../lib/bytes/byteString';
@@ -11,7 +12,6 @@ import {
   tryParseEditableText,
 } from '../../lib/bytes/escapedText';
 import { createId } from '../../lib/createId';
-import { describeError } from '../../lib/describeError';
 import { findJsonError } from '../../lib/json/validateJson';
 import type { InitialValue, NewKey } from '../../lib/keys/createKey';
 import { JSON_TYPE, type KnownKeyType } from '../../lib/keys/keyType';
@@ -139,15 +139,6 @@ export function validateRows(
       score: type === 'zset' ? validateScore(row.score) : undefined,
     };
   });
-}
-
-function validateScore(text: string): string | undefined {
-  try {
-    parseScore(text);
-    return undefined;
-  } catch (error) {
-    return describeError(error).message;
-  }
 }
 
 /** `values` must have passed `validateNewKey`. */
