@@ -8,6 +8,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
+import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
 
 async function openAnalysis(page: Page) {
   await openConnection(page);
@@ -110,6 +111,18 @@ const states: Omit<Scenario, 'screen'>[] = [
       await pressButton(page, 'Analyze');
       await waitForText(page, 'Sampled');
       await typeText(page, 'Pattern', 'cache:*');
+    },
+  },
+  {
+    state: 'cluster-partial',
+    devices: ['phone'],
+    prepare: seedCluster,
+    run: async ({ page, ...environment }) => {
+      await openConnection(page, CLUSTER_NAME);
+      await openSection(page, 'Analysis');
+      await killShard(environment);
+      await pressButton(page, 'Analyze');
+      await waitForText(page, 'Covers the nodes');
     },
   },
   {

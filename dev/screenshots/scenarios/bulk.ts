@@ -8,6 +8,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
+import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
 
 const COMMANDS_LABEL = 'Commands, one per line';
 const BATCH_TEXT = `# Move Ada to the pro plan
@@ -158,6 +159,17 @@ const states: Omit<Scenario, 'screen'>[] = [
       await confirmDeletion(page);
       await pressButton(page, DELETE_LABEL);
       await waitForText(page, 'Failed keys');
+    },
+  },
+  {
+    state: 'cluster-partial',
+    devices: ['phone'],
+    prepare: seedCluster,
+    run: async ({ page, ...environment }) => {
+      await openBulk(page, CLUSTER_NAME);
+      await killShard(environment);
+      await countKeys(page, 'cart:*');
+      await waitForText(page, 'can’t be reached');
     },
   },
   { state: 'ttl', run: ({ page }) => countForTtl(page) },

@@ -1,5 +1,7 @@
+import { startLinkProxy } from '../../../dev/server/startLinkProxy';
 import { analyzeKeyspace } from '../../../src/lib/analysis/analyzeKeyspace';
 import { hasSizes } from '../../../src/lib/analysis/KeyStatistics';
+import { PROGRESS_INTERVAL_MS } from '../../../src/lib/createThrottle';
 import { getScannedFraction } from '../../../src/lib/scan/NodeCursor';
 import { parsePattern } from '../../../src/lib/scan/pattern';
 import { openTestSession } from '../../support/openTestSession';
@@ -147,6 +149,48 @@ test('samples 10,000 of 100,000 keys in at most 4 round trips, and gives the sha
   expect(report.total.keyCount).toBe(10_000);
   expect(getScannedFraction(report.coverage)).toBeCloseTo(0.1);
   expect(recorder.roundTripCount).toBeLessThanOrEqual(4);
+});
+
+describe('on a slow link', () => {
+  let link;
+
+  beforeEach(async () => {
+    await seedStrings(12_000);
+    link = await startLinkProxy(server);
+    link.setDelay(2 * PROGRESS_INTERVAL_MS);
+  });
+  afterEach(() => link.stop());
+
+  /** Calls `interrupt` once the first totals have been reported. */
+  async function analyzeUntilFirstTotals(interrupt, signal?: AbortSignal) {
+    const { session } = await openTestSession(link);
+    return analyzeKeyspace(session.jobs, {
+      pattern: parsePattern('*'),
+      signal,
+      onProgress: ({ total }) => total.keyCount > 0 && interrupt(),
+    });
+  }
+
+  test('stopping keeps the totals so far', async () => {
+    const controller = new AbortController();
+
+    const report = await analyzeUntilFirstTotals(
+      () => controller.abort(),
+      controller.signal,
+    );
+
+    expect(report.status).toBe('cancelled');
+    expect(report.total.keyCount).toBeGreaterThan(0);
+    expect(report.total.keyCount).toBeLessThan(12_000);
+  });
+
+  test('a drop keeps the totals so far, with its error', async () => {
+    const report = await analyzeUntilFirstTotals(() => link.dropSockets());
+
+    expect(report.status).toBe('failed');
+    expect(report.error).toBeDefined();
+    expect(report.total.keyCount).toBeGreaterThan(0);
+  });
 });
 
 test('counts keys without MEMORY USAGE', async () => {

@@ -89,3 +89,16 @@ test('Undo restores cleared commands', async () => {
 
   expect(screen.getByLabelText(EDITOR_LABEL)).toHaveDisplayValue('GET a');
 });
+
+test('lines pasted in the CLI open as a batch', async () => {
+  await renderApp({ server });
+  await openSection('CLI');
+  await typeText('Command', 'GET a\nGET b');
+  await pressButton('Run');
+
+  await pressButton('Open Bulk');
+
+  expect(await screen.findByLabelText(EDITOR_LABEL)).toHaveDisplayValue(
+    'GET a\nGET b',
+  );
+});

@@ -111,7 +111,7 @@ export const AnalysisContent = memo(function AnalysisContent({
         {listRefusals(run.report).map((refusal, index) => (
           <Notice key={index} tone="warning" {...refusal} />
         ))}
-        {hasKeys && <ReportCards report={run.report} />}
+        {hasKeys && <ReportCards run={run} />}
         {!hasKeys && (isRunning ? <SkeletonRows /> : <NoKeys run={run} />)}
       </ScreenScrollView>
       <AnalysisBar run={run} />

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  rows: { gap: 10, paddingTop: 2 },
+  rows: { flexGrow: 1, justifyContent: 'space-around', gap: 10, paddingTop: 2 },
   range: { flexGrow: 1 },
 });

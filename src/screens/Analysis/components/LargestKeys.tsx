@@ -5,7 +5,7 @@ import type { AnalysisReport } from '../../../lib/analysis/analyzeKeyspace';
 import type { KeyUsage } from '../../../lib/analysis/KeyStatistics';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatSize } from '../../../lib/format';
-import { getTypeColorName } from '../../../theme';
+import { getTypeColorName, useLayout } from '../../../theme';
 import { RankingRow } from './RankingRow';
 
 interface KeyRowProps {
@@ -15,12 +15,13 @@ interface KeyRowProps {
 
 const KeyRow = memo(function KeyRow({ usage, maxByteCount }: KeyRowProps) {
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const { key, type, byteCount } = usage;
   return (
     <RankingRow
       label={`${toPreviewText(key)}, ${type}`}
       leading={<TypeBadge type={type} />}
-      name={<KeyName name={key} />}
+      name={<KeyName name={key} numberOfLines={isCompact ? 2 : 1} />}
       value={formatSize(byteCount)}
       fraction={byteCount / maxByteCount}
       color={getTypeColorName(type)}

@@ -7,8 +7,8 @@ import {
   SegmentedControl,
   Text,
 } from '../../../components/ui';
-import type { AnalysisReport } from '../../../lib/analysis/analyzeKeyspace';
 import { hasSizes } from '../../../lib/analysis/KeyStatistics';
+import type { AnalysisRun } from '../../../store/analysisSlice';
 import { spacing, useLayout } from '../../../theme';
 import { ExpiryCard } from './ExpiryCard';
 import { LargestKeys } from './LargestKeys';
@@ -16,10 +16,11 @@ import { Prefixes } from './Prefixes';
 import { SummaryCard } from './SummaryCard';
 
 /** A phone shows one ranking at a time, and a wide window shows both. */
-export function ReportCards({ report }: { report: AnalysisReport }) {
+export function ReportCards({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation('analysis');
   const { isWide } = useLayout();
   const [ranking, setRanking] = useState<'keys' | 'prefixes'>('keys');
+  const { report } = run;
   const hasBothRankings = hasSizes(report);
 
   const prefixSection = (
@@ -58,7 +59,7 @@ export function ReportCards({ report }: { report: AnalysisReport }) {
   return (
     <>
       <CardColumns>
-        <SummaryCard report={report} />
+        <SummaryCard run={run} />
         <ExpiryCard report={report} />
       </CardColumns>
       {hasBothRankings ? (

@@ -1,27 +1,21 @@
 import { View } from 'react-native';
 import { Card, Stat, StatRow, Text, TypeBadge } from '../../../components/ui';
-import { useSession } from '../../../hooks/useSession';
-import type { AnalysisReport } from '../../../lib/analysis/analyzeKeyspace';
+import type { AnalysisRun } from '../../../store/analysisSlice';
 import {
   createStyles,
   getTypeColorName,
   radius,
-  spacing,
   useTheme,
 } from '../../../theme';
-import {
-  describeCoverage,
-  formatKeyCount,
-  getShare,
-  listFigures,
-} from '../describeAnalysis';
+import { formatKeyCount, getShare, listFigures } from '../describeAnalysis';
+import { CoverageNote } from './CoverageNote';
 import { UsageRow } from './UsageRow';
 
 /** The totals, by type. */
-export function SummaryCard({ report }: { report: AnalysisReport }) {
+export function SummaryCard({ run }: { run: AnalysisRun }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { dbIndex } = useSession();
+  const { report } = run;
   const { status, types } = report;
 
   return (
@@ -53,20 +47,12 @@ export function SummaryCard({ report }: { report: AnalysisReport }) {
           </UsageRow>
         ))}
       </View>
-      {status !== 'running' && (
-        <Text
-          variant="caption"
-          color={status === 'finished' ? 'secondaryText' : 'accentText'}
-          style={styles.coverage}
-        >
-          {describeCoverage(report, dbIndex)}
-        </Text>
-      )}
+      {status !== 'running' && <CoverageNote run={run} />}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(() => ({
   card: { flexGrow: 1 },
   bar: {
     height: 12,
@@ -77,9 +63,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   segment: { flexBasis: 2 },
   rows: { gap: 10 },
-  coverage: {
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.separator,
-  },
 }));

@@ -20,7 +20,8 @@ interface UsageRowProps {
 
 /** A line of a card's table. */
 export function UsageRow({ usage, report, children }: UsageRowProps) {
-  const { fontScale } = useLayout();
+  const { fontScale, isCompact } = useLayout();
+  const hasShare = !isCompact || !hasSizes(report);
   return (
     <View accessible style={styles.row}>
       <View style={styles.label}>{children}</View>
@@ -34,14 +35,16 @@ export function UsageRow({ usage, report, children }: UsageRowProps) {
           {formatSize(usage.byteCount)}
         </Text>
       )}
-      <Text
-        variant="caption"
-        color="secondaryText"
-        align="right"
-        style={{ minWidth: SHARE_WIDTH * fontScale }}
-      >
-        {formatShare(getShare(usage, report))}
-      </Text>
+      {hasShare && (
+        <Text
+          variant="caption"
+          color="secondaryText"
+          align="right"
+          style={{ minWidth: SHARE_WIDTH * fontScale }}
+        >
+          {formatShare(getShare(usage, report))}
+        </Text>
+      )}
     </View>
   );
 }
