@@ -13,7 +13,7 @@ import type { Scenario, ScenarioEnvironment } from '../Scenario';
 
 const RESTRICTED_RULES = '~* &* +@all -@dangerous';
 const CLUSTER_NAME = 'Catalog cluster';
-const LOAD_STEP_COUNT = 60;
+const LOAD_STEP_COUNT = 75;
 const LOAD_STEP_MS = 300;
 
 async function openServer(page: Page, connectionName?: string) {
@@ -154,7 +154,7 @@ export const scenarios: Scenario[] = [
     run: async ({ page }) => {
       await openOverview(page);
       await page.context().setOffline(true);
-      await waitForText(page, 'Not updating');
+      await waitForText(page, 'Figures from');
     },
   },
   {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { formatDateTime, formatMilliseconds } from '../../lib/format';
+import { formatDateTime } from '../../lib/format';
 import type { NodeStatus } from '../../lib/server/StatusReader';
 import { summarizeNodes } from '../../lib/server/summarizeNodes';
 import { listWarnings } from '../../lib/server/warnings';
@@ -8,6 +8,7 @@ import {
   describeFailure,
   describeMetrics,
   describeNode,
+  formatLatency,
 } from './describeMetrics';
 import { listInfoSections } from './infoSections';
 import type { Listing } from './tabs';
@@ -66,7 +67,7 @@ export function formatListingReport(listing: Listing): string {
         .map(({ atMs, durationMs, clientAddress, commandLine }) =>
           [
             formatDateTime(atMs),
-            formatMilliseconds(durationMs),
+            formatLatency(durationMs),
             clientAddress,
             commandLine,
           ].join('  '),

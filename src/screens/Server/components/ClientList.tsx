@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ListRow, Text, useSheet } from '../../../components/ui';
@@ -73,14 +73,13 @@ export function ClientList({ clients, endpoint, reload }: ClientListProps) {
   const showSheet = useSheet();
   const [order, setOrder] = useState<ClientOrder>('memory');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const sortedClients = useMemo(
     () => sortClients(clients, order),
     [clients, order],
   );
   const matches = useMemo(
-    () => searchClients(sortedClients, deferredQuery),
-    [sortedClients, deferredQuery],
+    () => searchClients(sortedClients, query),
+    [sortedClients, query],
   );
 
   const openClient = async (client: ClientEntry) => {

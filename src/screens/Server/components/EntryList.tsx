@@ -1,6 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
@@ -12,6 +18,9 @@ import {
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { spacing, useTheme } from '../../../theme';
+
+/** The first rows mount in one task, so few are mounted beyond the viewport. */
+const DRAW_DISTANCE = 100;
 
 interface Search {
   label: string;
@@ -51,6 +60,8 @@ export function EntryList<Entry>({
   const pullToRefresh = useAsyncAction(reload);
   const listRef = useRef<FlashListRef<Entry>>(null);
   const query = search?.query;
+  // The rows mount in a task after that of the toolbar and of the sorting.
+  const shownEntries = useDeferredValue(entries, []);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -84,12 +95,13 @@ export function EntryList<Entry>({
       </View>
       <FlashList
         ref={listRef}
-        data={entries}
+        data={shownEntries}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <GroupedRow
             isFirst={index === 0}
-            isLast={index === entries.length - 1}
+            isLast={index === shownEntries.length - 1}
           >
             {renderEntry(item)}
           </GroupedRow>
@@ -98,7 +110,9 @@ export function EntryList<Entry>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
-        ListEmptyComponent={noMatchesState ?? emptyState}
+        ListEmptyComponent={
+          entries.length === 0 ? (noMatchesState ?? emptyState) : undefined
+        }
         refreshControl={
           <RefreshControl
             refreshing={pullToRefresh.isPending}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   CARD_PADDING,
   ListRow,
   RowGroup,
@@ -11,6 +10,7 @@ import {
 import type { DatabaseStats } from '../../../lib/server/keyspace';
 import { spacing, useLayout } from '../../../theme';
 import { describeDatabase } from '../describeMetrics';
+import { PartialBadge } from './PartialBadge';
 
 const FIGURE_COLUMNS = ['keys', 'expires', 'averageTtl'] as const;
 
@@ -52,9 +52,7 @@ export function KeyspaceTable({ databases, isPartial }: KeyspaceTableProps) {
     <>
       <SectionLabel
         title={t('keyspace.title')}
-        trailing={
-          isPartial && <Badge label={t('partial')} color="dangerText" />
-        }
+        trailing={isPartial && <PartialBadge />}
       />
       <RowGroup>
         {databases.length === 0 && (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Badge, Card, Stat, Text } from '../../../components/ui';
+import { Card, Stat, Text } from '../../../components/ui';
 import { formatClockTime, formatDuration } from '../../../lib/format';
 import type { ChartPoint } from '../../../lib/server/metricHistory';
 import { type ColorName, spacing } from '../../../theme';
 import { formatFigure } from '../describeMetrics';
 import { MetricChart } from './MetricChart';
+import { PartialBadge } from './PartialBadge';
 
 interface MetricCardProps {
   label: string;
@@ -43,9 +44,14 @@ export function MetricCard({
   const figure = selectedPoint
     ? {
         value: formatFigure(selectedPoint.value ?? undefined, formatValue),
-        label: t('metrics.pointTime', {
-          time: formatClockTime(selectedPoint.atMs),
-        }),
+        label: t(
+          selectedPoint.isPartial
+            ? 'metrics.partialPointTime'
+            : 'metrics.pointTime',
+          {
+            time: formatClockTime(selectedPoint.atMs),
+          },
+        ),
       }
     : { value, label };
 
@@ -54,6 +60,7 @@ export function MetricCard({
       <View style={styles.header}>
         <View style={styles.figure}>
           <Stat {...figure} />
+          {isPartial && <PartialBadge />}
         </View>
         {hasRange && (
           <View accessible style={styles.range}>
@@ -66,11 +73,6 @@ export function MetricCard({
           </View>
         )}
       </View>
-      {(selectedPoint ? selectedPoint.isPartial : isPartial) && (
-        <View style={styles.partial}>
-          <Badge label={t('partial')} color="dangerText" />
-        </View>
-      )}
       <MetricChart
         points={points}
         peak={peak ?? 0}
@@ -91,7 +93,6 @@ export function MetricCard({
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between' },
   header: { flexDirection: 'row', gap: spacing.sm },
-  figure: { flex: 1 },
-  range: { justifyContent: 'flex-end', gap: 2 },
-  partial: { position: 'absolute', left: 20, bottom: 20 },
+  figure: { flex: 1, gap: spacing.xs },
+  range: { paddingTop: 10, gap: 2 },
 });

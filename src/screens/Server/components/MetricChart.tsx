@@ -23,7 +23,7 @@ interface MetricChartProps {
   onSelect: (point: ChartPoint | undefined) => void;
 }
 
-/** An area chart from zero, without axes, that fills the width of its parent. */
+/** An area chart with guide lines at zero and at `peak`. It fills the width of its parent. */
 export function MetricChart({
   points,
   peak,
@@ -68,6 +68,16 @@ export function MetricChart({
             formatXLabel={formatEmptyLabel}
             formatYLabel={formatEmptyLabel}
             legend={false}
+            referenceLines={[
+              { y: 0, color: colors.separator, strokeWidth: 1 },
+              {
+                y: peak,
+                color: stroke,
+                opacity: 0.3,
+                strokeWidth: 1,
+                strokeDasharray: [2, 4],
+              },
+            ]}
             renderDot={({ x, y, dataIndex }) =>
               isIsolated(dataIndex) && (
                 <Circle cx={x} cy={y} r={2.5} fill={stroke} />

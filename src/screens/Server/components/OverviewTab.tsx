@@ -48,12 +48,12 @@ function OverviewContent({ status, address, onSelectNode }: OverviewTabProps) {
     return renderError(failedNodes[0]?.error ?? { code: 'server.nodeGone' });
   }
 
-  const staleTitle = t('stale', { time: formatDateTime(reading.atMs) });
+  const staleText = t('stale', { time: formatDateTime(reading.atMs) });
   return (
     <>
-      {!isConnected && <Notice title={staleTitle} />}
+      {!isConnected && <Notice message={staleText} />}
       {isConnected && error && (
-        <ErrorNotice title={staleTitle} error={error} onRetry={refresh} />
+        <ErrorNotice title={staleText} error={error} onRetry={refresh} />
       )}
       <Warnings
         summary={summary}

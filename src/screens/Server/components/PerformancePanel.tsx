@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Stat, StatRow } from '../../../components/ui';
+import { Card, Stat, StatRow } from '../../../components/ui';
 import { formatCount, formatSize } from '../../../lib/format';
 import {
   listChartPoints,
@@ -10,6 +9,7 @@ import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { spacing, useLayout } from '../../../theme';
 import { describeMetrics } from '../describeMetrics';
 import { MetricCard } from './MetricCard';
+import { PartialBadge } from './PartialBadge';
 
 const LARGE_CHART_HEIGHT = 92;
 const SMALL_CHART_HEIGHT = 44;
@@ -25,7 +25,6 @@ export function PerformancePanel({
   samples,
   address,
 }: PerformancePanelProps) {
-  const { t } = useTranslation('server');
   const { isWide, isCompact } = useLayout();
   const figures = describeMetrics(
     summary.metrics,
@@ -72,11 +71,7 @@ export function PerformancePanel({
           <Stat {...figures.evicted} />
           <Stat {...figures.uptime} />
         </StatRow>
-        {isPartial && (
-          <View style={styles.badge}>
-            <Badge label={t('partial')} color="dangerText" />
-          </View>
-        )}
+        {isPartial && <PartialBadge />}
       </Card>
     </>
   );
@@ -87,5 +82,4 @@ const styles = StyleSheet.create({
   full: { width: '100%' },
   double: { flex: 2 },
   shared: { flex: 1 },
-  badge: { alignSelf: 'flex-start' },
 });

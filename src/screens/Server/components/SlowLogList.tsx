@@ -9,12 +9,13 @@ import {
   Text,
   useSheet,
 } from '../../../components/ui';
-import { formatDateTime, formatMilliseconds } from '../../../lib/format';
+import { formatDateTime } from '../../../lib/format';
 import {
   MAX_SLOW_LOG_ENTRY_COUNT,
   type SlowLog,
   type SlowLogEntry,
 } from '../../../lib/server/slowLog';
+import { formatLatency } from '../describeMetrics';
 import { EntryList } from './EntryList';
 import { SlowLogSheet } from './SlowLogSheet';
 import { SortChip } from './SortChip';
@@ -41,7 +42,7 @@ function SlowLogRow({ entry }: { entry: SlowLogEntry }) {
         .filter(Boolean)
         .join(' · ')}
       trailing={
-        <Text variant="heading">{formatMilliseconds(entry.durationMs)}</Text>
+        <Text variant="heading">{formatLatency(entry.durationMs)}</Text>
       }
       onPress={() =>
         showSheet((close) => (
@@ -68,7 +69,7 @@ function EmptySlowLog({ thresholdMs }: Pick<SlowLog, 'thresholdMs'>) {
     thresholdMs === undefined
       ? t('slowLog.emptyMessage')
       : t('slowLog.emptyThreshold', {
-          duration: formatMilliseconds(thresholdMs),
+          duration: formatLatency(thresholdMs),
         });
   return (
     <EmptyState
@@ -107,7 +108,7 @@ export function SlowLogList({ slowLog, reload }: SlowLogListProps) {
       ? countText
       : t('slowLog.threshold', {
           entries: countText,
-          duration: formatMilliseconds(thresholdMs),
+          duration: formatLatency(thresholdMs),
         });
 
   return (

@@ -2,8 +2,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SheetLayout, Text } from '../../../components/ui';
 import { useCopy } from '../../../hooks/useCopy';
-import { formatDateTime, formatMilliseconds } from '../../../lib/format';
+import { formatDateTime } from '../../../lib/format';
 import type { SlowLogEntry } from '../../../lib/server/slowLog';
+import { formatLatency } from '../describeMetrics';
 import { FieldTable } from './FieldTable';
 
 interface SlowLogSheetProps {
@@ -23,7 +24,7 @@ export function SlowLogSheet({ entry, onClose }: SlowLogSheetProps) {
     <SheetLayout
       icon={Gauge}
       title={t('slowLog.entryTitle', {
-        duration: formatMilliseconds(entry.durationMs),
+        duration: formatLatency(entry.durationMs),
       })}
       buttons={
         <>

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useSession } from '../../../hooks/useSession';
@@ -42,12 +48,15 @@ export function useServerStatus(isEnabled: boolean): ServerStatus {
 
   useEffect(() => {
     if (!isEnabled || !isVisible || reader === undefined) return;
+    // A transition renders in slices, so that a poll never blocks a scroll or a touch.
     return pollStatus(reader, (result) =>
-      setState((current) => ({
-        reading: result.error ? current.reading : result,
-        error: result.error,
-        samples: appendSample(current.samples, result),
-      })),
+      startTransition(() =>
+        setState((current) => ({
+          reading: result.error ? current.reading : result,
+          error: result.error,
+          samples: appendSample(current.samples, result),
+        })),
+      ),
     );
   }, [isEnabled, isVisible, reader, refreshCount]);
 
