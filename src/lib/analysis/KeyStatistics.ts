@@ -1,6 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ErrorInfo } from '../errors';
 import { MISSING_TYPE } from '../keys/keyType';
+import { TTL_OF_MISSING_KEY, TTL_OF_PERSISTENT_KEY } from '../keys/ttl';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectBytes,
@@ -19,9 +20,6 @@ import {
 } from './usage';
 
 export const LARGEST_KEY_COUNT = 20;
-
-const TTL_OF_PERSISTENT_KEY = -1;
-const TTL_OF_MISSING_KEY = -2;
 
 /** A key falls into the first range whose `maxSeconds` covers its TTL. */
 const EXPIRY_RANGES = [

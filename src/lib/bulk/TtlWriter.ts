@@ -1,6 +1,11 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
-import { createTtlCommand, type TtlSeconds } from '../keys/ttl';
+import {
+  createTtlCommand,
+  TTL_OF_MISSING_KEY,
+  TTL_OF_PERSISTENT_KEY,
+  type TtlSeconds,
+} from '../keys/ttl';
 import type { Command } from '../resp/encodeCommands';
 import { type RespReply, ServerError } from '../resp/reply';
 import type { KeyTally } from './KeyTally';
@@ -10,9 +15,6 @@ export interface TtlOptions {
   /** Leaves keys that have a TTL as they are. It has no effect on PERSIST. */
   isOnlyWithoutTtl: boolean;
 }
-
-const TTL_OF_PERSISTENT_KEY = -1;
-const TTL_OF_MISSING_KEY = -2;
 
 /** The reply to `EXPIRE key seconds NX` on Redis 6.2 and KeyDB. */
 function isArityError(reply: RespReply | undefined): boolean {

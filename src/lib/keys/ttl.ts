@@ -5,6 +5,10 @@ import type { Command } from '../resp/encodeCommands';
 /** A positive number of seconds, or null for no expiry. */
 export type TtlSeconds = number | null;
 
+/** The special replies of TTL and PTTL. */
+export const TTL_OF_PERSISTENT_KEY = -1;
+export const TTL_OF_MISSING_KEY = -2;
+
 const MAX_TTL_YEARS = 100;
 /** EXPIRE with a value near 2^63 overflows on older servers, which deletes the key. */
 export const MAX_TTL_SECONDS = MAX_TTL_YEARS * 365 * 24 * 60 * 60;
