@@ -14,10 +14,21 @@ const PADDING_KEY_COUNT = 3000;
 const KEY_LOAD_DELAY_MICROSECONDS = 20_000;
 const PADDING_DB_INDEX = 15;
 
-function listServerArguments(): string[] {
-  const version = execFileSync(findServerBinary() ?? '', ['--version']);
-  // Version 6 always allows DEBUG, and rejects this option.
-  return version.includes(' v=6.') ? [] : ['--enable-debug-command', 'yes'];
+/** Version 6 can neither answer promptly while it loads nor be told to finish, and rejects `LOADING_CONFIG`. */
+const CAN_HOLD_LOADING = !execFileSync(findServerBinary() ?? '', [
+  '--version',
+]).includes(' v=6.');
+const LOADING_CONFIG = [
+  'enable-debug-command yes',
+  'rdbcompression no',
+  'loading-process-events-interval-bytes 1024',
+];
+
+/** Returns the test cases, each led by a refusal, that the server under test can produce. */
+export function filterRefusalCases<
+  Case extends readonly [Refusal, ...unknown[]],
+>(cases: readonly Case[]): Case[] {
+  return cases.filter(([refusal]) => refusal !== 'LOADING' || CAN_HOLD_LOADING);
 }
 
 function waitForRefusal(server: TestServer, prefix: Refusal) {
@@ -91,12 +102,7 @@ export function setUpRefusingServer() {
   }
 
   const server = setUpServer({
-    args: listServerArguments(),
-    config: [
-      'lua-time-limit 1',
-      'rdbcompression no',
-      'loading-process-events-interval-bytes 1024',
-    ],
+    config: ['lua-time-limit 1', ...(CAN_HOLD_LOADING ? LOADING_CONFIG : [])],
   });
   afterEach(async () => {
     await stopRefusing();

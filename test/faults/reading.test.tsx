@@ -1,0 +1,97 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setUpAppState } from '../support/deviceEvents';
+import { renderApp } from '../support/renderApp';
+import { openSection, pressButton } from '../support/screenActions';
+import { waitUntil } from '../support/waitUntil';
+import { installFakeTimers } from './installFakeTimers';
+import { filterRefusalCases, setUpRefusingServer } from './setUpRefusingServer';
+
+const { server, startRefusing } = setUpRefusingServer();
+const setAppState = setUpAppState();
+
+beforeEach(() => server.run('HSET', 'k', 'f', 'stored'));
+afterEach(() => jest.useRealTimers());
+
+const expectNoSpinner = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+
+async function renderKeyList() {
+  const app = await renderApp({ server });
+  await screen.findByText('no expiry');
+  app.recorder.reset();
+  return app;
+}
+
+test.each(
+  filterRefusalCases([
+    ['LOADING', /still loading its data/],
+    ['BUSY', /^The server is busy/],
+  ]),
+)(
+  'opening a key during %s shows the cause and no spinner',
+  async (refusal, expectedMessage) => {
+    await renderKeyList();
+    await startRefusing(refusal);
+
+    await pressButton('k');
+
+    await screen.findByText(expectedMessage);
+    await expectNoSpinner();
+  },
+);
+
+test.each([
+  ['a key', () => pressButton('k'), 'TYPE', 'stored'],
+  [
+    'the Server screen',
+    () => openSection('Server'),
+    'INFO',
+    'Operations per second',
+  ],
+])(
+  '%s that a drop interrupted loads after the reconnect',
+  async (_name, openScreen, heldCommand, expectedText) => {
+    const { recorder } = await renderKeyList();
+    recorder.holdReplies(heldCommand);
+    await openScreen();
+    await waitUntil(() => recorder.commandNames.includes(heldCommand));
+
+    recorder.dropSockets();
+
+    await screen.findByText(expectedText);
+    await expectNoSpinner();
+  },
+);
+
+test('a server that stays down ends in Reconnect, which works once it is back', async () => {
+  await renderKeyList();
+  await server.process.kill();
+  await screen.findByRole('button', { name: 'Reconnect' });
+  await expectNoSpinner();
+  await server.process.restart();
+  await server.run('HSET', 'k', 'f', 'after the restart');
+
+  await pressButton('Reconnect');
+
+  await screen.findAllByRole('img', { name: 'Connected' });
+  await pressButton('k');
+  expect(await screen.findByText('after the restart')).toBeOnTheScreen();
+});
+
+test('the Server screen sends nothing in the background, and reads again on return', async () => {
+  const { recorder } = await renderKeyList();
+  await openSection('Server');
+  await screen.findByText('Operations per second');
+  installFakeTimers();
+  // This restarts the polling on the fake clock.
+  await setAppState('background');
+  await setAppState('active');
+  await setAppState('background');
+  recorder.reset();
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(recorder.commandNames).toEqual([]);
+  await setAppState('active');
+
+  await waitUntil(() => recorder.commandNames.includes('INFO'));
+});
