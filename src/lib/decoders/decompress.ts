@@ -7,6 +7,7 @@ import {
 } from '../bytes/byteString';
 import { AppError, getErrorMessage } from '../errors';
 import type { Task } from '../task';
+import { updateCrc32 } from './crc32';
 
 export type Compression = 'gzip' | 'zlib';
 
@@ -44,7 +45,7 @@ export function* decompress(
   let byteCount = 0;
   let isTruncated = false;
 
-  const inflater = INFLATER_FACTORIES[compression]((chunk) => {
+  const inflater = INFLATER_FACTORIES[compression](bytes, (chunk) => {
     const keptChunk = chunk.subarray(
       0,
       MAX_DECOMPRESSED_BYTE_COUNT - byteCount,
@@ -64,10 +65,7 @@ export function* decompress(
       start = end;
       yield;
     }
-    const trailer = new DataView(toUint8Array(asBytes(bytes.slice(-4))).buffer);
-    if (!isPartial && !isTruncated && !inflater.matchesTrailer(trailer)) {
-      throw new Error('the output does not match the trailer');
-    }
+    if (!isPartial && !isTruncated) inflater.checkEnd();
   } catch (error) {
     throw new AppError(
       'value.corruptCompression',
@@ -81,31 +79,53 @@ export function* decompress(
   return { bytes: asBytes(chunks.join('')), isTruncated };
 }
 
-/** fflate reads no trailer, and so accepts some streams that were cut short. */
+/** fflate reads no trailer, and so accepts streams that are corrupt or cut short. */
 interface Inflater {
   stream: Gunzip | Unzlib;
-  /** Compares the output with the last four bytes of the input. */
-  matchesTrailer: (trailer: DataView) => boolean;
+  /** Throws unless the output matches the trailer at the end of the input. */
+  checkEnd: () => void;
 }
 
 type ChunkHandler = (chunk: Uint8Array) => void;
 
-/** A gzip stream ends with the length of its last member. */
-function createGzipInflater(onChunk: ChunkHandler): Inflater {
-  let memberByteCount = 0;
+function readTrailer(input: ByteString, end: number, length: number): DataView {
+  return new DataView(
+    toUint8Array(asBytes(input.slice(end - length, end))).buffer,
+  );
+}
+
+/** Each member of a gzip stream ends with the CRC-32 and the length of its content. */
+function createGzipInflater(
+  input: ByteString,
+  onChunk: ChunkHandler,
+): Inflater {
+  let crc = 0;
+  let byteCount = 0;
   const stream = new Gunzip((chunk) => {
-    memberByteCount += chunk.length;
+    crc = updateCrc32(crc, chunk);
+    byteCount += chunk.length;
     onChunk(chunk);
   });
-  stream.onmember = () => (memberByteCount = 0);
-  return {
-    stream,
-    matchesTrailer: (trailer) => trailer.getUint32(0, true) === memberByteCount,
+  const endMember = (end: number) => {
+    const trailer = readTrailer(input, end, 8);
+    if (
+      trailer.getUint32(0, true) !== crc ||
+      trailer.getUint32(4, true) !== byteCount
+    ) {
+      throw new Error(`CRC-32 or length mismatch before offset ${end}`);
+    }
+    crc = 0;
+    byteCount = 0;
   };
+  stream.onmember = endMember;
+  return { stream, checkEnd: () => endMember(input.length) };
 }
 
 /** A zlib stream ends with the Adler-32 checksum of its content. */
-function createZlibInflater(onChunk: ChunkHandler): Inflater {
+function createZlibInflater(
+  input: ByteString,
+  onChunk: ChunkHandler,
+): Inflater {
   let low = 1;
   let high = 0;
   const stream = new Unzlib((chunk) => {
@@ -115,11 +135,13 @@ function createZlibInflater(onChunk: ChunkHandler): Inflater {
     });
     onChunk(chunk);
   });
-  return {
-    stream,
-    matchesTrailer: (trailer) =>
-      trailer.getUint16(0) === high && trailer.getUint16(2) === low,
+  const checkEnd = () => {
+    const trailer = readTrailer(input, input.length, 4);
+    if (trailer.getUint16(0) !== high || trailer.getUint16(2) !== low) {
+      throw new Error('Adler-32 mismatch');
+    }
   };
+  return { stream, checkEnd };
 }
 
 const INFLATER_FACTORIES = {

@@ -75,6 +75,32 @@ describe('decompression', () => {
     expect(decodeLikelyView(asBytes(gzip('ab') + gzip('c'))).bytes).toBe('abc');
   });
 
+  const corruptMember = fromUint8Array(
+    gzipSync('price=10', { level: 0 }),
+  ).replace('10', '99');
+
+  it.each([
+    ['only', corruptMember],
+    ['first', corruptMember + gzip('c')],
+  ])('reports gzip data whose %s member has a wrong CRC', (_name, bytes) => {
+    expect(() => runTask(decompress(asBytes(bytes), 'gzip', false))).toThrow(
+      expect.objectContaining({ code: 'value.corruptCompression' }),
+    );
+  });
+
+  it('joins gzip members wherever the chunks divide them', () => {
+    const inputs = Array.from({ length: 64 }, (_, index) =>
+      'x'.repeat(970 + index),
+    );
+
+    const outputs = inputs.map((input) => {
+      const bytes = fromUint8Array(gzipSync(input, { level: 0 })) + gzip('y');
+      return runTask(decompress(asBytes(bytes), 'gzip', false)).bytes;
+    });
+
+    expect(outputs).toEqual(inputs.map((input) => `${input}y`));
+  });
+
   it('reports zlib data with a wrong checksum', () => {
     const bytes = asBytes(
       `${fromUint8Array(deflateSync('hello')).slice(0, -1)}\0`,
