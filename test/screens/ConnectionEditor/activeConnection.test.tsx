@@ -28,3 +28,18 @@ test('saving the active connection asks before it discards a key’s draft', asy
   ).toBeOnTheScreen();
   expect(loadConnections(app.storage)).toMatchObject([{ dbIndex: 0 }]);
 });
+
+test('deleting the active connection asks before it discards a key’s draft', async () => {
+  setWindowSize('tablet');
+  await server.run('SET', 'banner', 'old');
+  const app = await renderApp({ server });
+  await pressButton('banner');
+  await typeText('Value', 'draft');
+  await openSection('All connections');
+  await runRowAction('delete');
+
+  await pressButton('Delete');
+  await pressButton('Keep editing');
+
+  expect(loadConnections(app.storage)).toHaveLength(1);
+});

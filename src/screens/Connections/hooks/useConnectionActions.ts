@@ -11,8 +11,9 @@ import {
   useConfirm,
   useMenu,
 } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useOpenConnection } from '../../../hooks/useOpenConnection';
+import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
 import type { Connection } from '../../../lib/connection/Connection';
 import { formatConnectionAddress } from '../../../lib/connectionList/address';
 import {
@@ -28,7 +29,9 @@ export function useConnectionActions() {
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showMenu = useMenu();
   const openConnection = useOpenConnection();
 
@@ -63,6 +66,9 @@ export function useConnectionActions() {
         isDestructive: true,
       });
       if (!isConfirmed) return;
+      // Deleting the active connection closes its session, and the drafts with it.
+      const isActive = store.getState().session.active?.connectionId === id;
+      if (isActive && !(await confirmDiscard())) return;
       await dispatch(deleteConnection(id));
       showToast({ message: t('actions.deleted', { name }) });
     },
