@@ -195,10 +195,18 @@ function filterElements<Element extends CollectionElement>(
   filter: ByteString,
 ): Element[] {
   if (filter === '' || collection.isFilteredByServer) return elements;
-  const lowerCaseFilter = filter.toLowerCase();
+  const expression = createFilterExpression(filter);
   return elements.filter((element) =>
-    collection
-      .listContents(element)
-      .some((bytes) => bytes.toLowerCase().includes(lowerCaseFilter)),
+    collection.listContents(element).some((bytes) => expression.test(bytes)),
   );
+}
+
+/** Ignores ASCII case only: `toLowerCase` and the `i` flag would also fold bytes of UTF-8. */
+function createFilterExpression(filter: ByteString): RegExp {
+  const classes = Array.from(filter, (byte) =>
+    /[a-zA-Z]/.test(byte)
+      ? `[${byte.toLowerCase()}${byte.toUpperCase()}]`
+      : `\\x${byte.charCodeAt(0).toString(16).padStart(2, '0')}`,
+  );
+  return new RegExp(classes.join(''));
 }

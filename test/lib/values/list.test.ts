@@ -1,3 +1,4 @@
+import { encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import { LIST } from '../../../src/lib/values/list';
 import { listIds, openCollection } from '../../support/openCollection';
 import { setUpServer } from '../../support/setUpServer';
@@ -101,4 +102,12 @@ test('a filtered element keeps its index in the whole list', async () => {
 
   expect(listIds(matches)).toEqual(['4321']);
   expect(await server.run('LINDEX', 'k', 4321)).toBe('item-4322');
+});
+
+test('a filter folds only ASCII case', async () => {
+  await server.run('RPUSH', 'k', encodeUtf8('Привет.A'), encodeUtf8('🙂'));
+  const list = await openCollection(server, LIST);
+
+  expect(listIds(await list.query(encodeUtf8('П')))).toEqual(['0']);
+  expect(listIds(await list.query('.a'))).toEqual(['0']);
 });
