@@ -73,7 +73,7 @@ export function useDeleteKeys() {
     const [firstKey] = keys;
     if (firstKey === undefined) return false;
     const count = keys.length;
-    // The check sends RESTORE, which must not reach a read-only connection.
+    // Where writes are refused, `confirmWrite` says why and the check is not needed.
     const undo = canWrite
       ? await checkUndoAvailability(session.main, keys)
       : 'denied';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { type ErrorInfo, toErrorInfo } from '../lib/errors';
-import { type CheckAndSet, runCheckAndSet } from '../lib/keys/checkAndSet';
+import type { CheckAndSet } from '../lib/keys/checkAndSet';
 import type { RespValue } from '../lib/resp/reply';
 import { useSession } from './useSession';
 import { useUncheckedFallback } from './useUncheckedFallback';
@@ -36,9 +36,7 @@ export function useKeyEdit() {
       if (confirmation && !(await confirmWrite(confirmation))) return CANCELLED;
       setIsPending(true);
       setError(undefined);
-      const replies = await runWithFallback((isUnchecked) =>
-        runCheckAndSet(session.main, { ...edit, isUnchecked }),
-      );
+      const replies = await runWithFallback(edit);
       if (replies === undefined) return CANCELLED;
       session.keyChanges.emit({ kind: 'written', keys: [edit.key] });
       return { status: 'saved', replies };

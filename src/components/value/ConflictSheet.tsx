@@ -16,13 +16,21 @@ import { Button, ButtonRow, IconButton, SheetLayout, Span, Text } from '../ui';
 
 export type ConflictChoice = 'mine' | 'theirs';
 
-export type ConflictVersions = Record<ConflictChoice, ByteString>;
+export interface ConflictVersions extends Record<ConflictChoice, ByteString> {
+  /** The value changed again after "Save mine", so `mine` now means an overwrite. */
+  isRepeated: boolean;
+}
 
 interface ConflictSheetProps extends ConflictVersions {
   onDone: (choice: ConflictChoice | undefined) => void;
 }
 
-export function ConflictSheet({ mine, theirs, onDone }: ConflictSheetProps) {
+export function ConflictSheet({
+  mine,
+  theirs,
+  isRepeated,
+  onDone,
+}: ConflictSheetProps) {
   const { t } = useTranslation('value');
   const [theirExcerpt, myExcerpt] = useMemo(
     () => excerptDifference(theirs, mine),
@@ -31,8 +39,8 @@ export function ConflictSheet({ mine, theirs, onDone }: ConflictSheetProps) {
   return (
     <SheetLayout
       icon={GitCompareArrows}
-      title={t('conflict.title')}
-      message={t('conflict.message')}
+      title={t(isRepeated ? 'conflict.repeatedTitle' : 'conflict.title')}
+      message={t(isRepeated ? 'conflict.repeatedMessage' : 'conflict.message')}
     >
       <Version
         title={t('conflict.theirs')}
@@ -52,7 +60,10 @@ export function ConflictSheet({ mine, theirs, onDone }: ConflictSheetProps) {
           label={t('conflict.useTheirs')}
           onPress={() => onDone('theirs')}
         />
-        <Button label={t('conflict.saveMine')} onPress={() => onDone('mine')} />
+        <Button
+          label={t(isRepeated ? 'conflict.overwrite' : 'conflict.saveMine')}
+          onPress={() => onDone('mine')}
+        />
       </ButtonRow>
       <Button
         variant="link"

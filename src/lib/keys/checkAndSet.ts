@@ -2,7 +2,7 @@ import type { ByteString } from '../bytes/byteString';
 import { awaitWrite } from '../connection/awaitWrite';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
-import { type ExclusiveRunner, runCommand } from '../resp/CommandRunner';
+import type { ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectArray,
@@ -14,7 +14,10 @@ import {
   ServerError,
 } from '../resp/reply';
 import { MISSING_TYPE } from './keyType';
+import { resetSocket } from './transaction';
 
+/** A write to another element aborts the transaction too, so each attempt compares anew. */
+export const MAX_ATTEMPT_COUNT = 3;
 const EXEC_REFUSAL = /^EXECABORT Transaction discarded because of: (.*)/;
 
 export interface CheckAndSet {
@@ -28,43 +31,53 @@ export interface CheckAndSet {
    * writes or throws. A transaction has no rollback, so the writes must be valid.
    */
   planWrites: (replies: RespReply[]) => readonly Command[];
-  /**
-   * Compares and writes without a transaction, so a change between the two
-   * steps goes unnoticed. Only for a user who chose it after
-   * `connection.transactionDenied`.
-   */
-  isUnchecked?: boolean;
-}
-
-export function createConflictError(): AppError {
-  return new AppError(
-    'connection.conflict',
-    'The key changed after it was read',
-  );
+  /** The writes address a list element by its index, which any push or pop can shift. */
+  isByIndex?: boolean;
 }
 
 /**
- * Writes only if the key is as the user saw it, in two round trips, and returns
- * the replies to the writes. Rejects with the `connection` error `conflict`,
- * `keyMissing`, `keyExists`, `typeChanged`, `transactionDenied` or
- * `outcomeUnknown`, with a ServerError, or with what `planWrites` throws.
+ * `watched` notices a change between the comparison and the writes. The others
+ * do not, and are only for a user who chose them: `unwatched` after
+ * `keyDetail.keyBusy` (the writes are still atomic), and `none` after
+ * `connection.transactionDenied`.
  */
-export function runCheckAndSet(
+export type Isolation = 'watched' | 'unwatched' | 'none';
+
+/**
+ * Writes only if the key is as the user saw it, in two round trips, and returns
+ * the replies to the writes. Rejects with `keyDetail.keyBusy`, with the
+ * `connection` error `keyMissing`, `keyExists`, `typeChanged`,
+ * `transactionDenied` or `outcomeUnknown`, with a ServerError, or with what
+ * `planWrites` throws.
+ */
+export async function runCheckAndSet(
   executor: CommandExecutor,
   edit: CheckAndSet,
+  isolation: Isolation = 'watched',
 ): Promise<RespValue[]> {
-  return executor.runExclusive(edit.key, (runner) =>
-    edit.isUnchecked ? runUnchecked(runner, edit) : runChecked(runner, edit),
+  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+    const replies = await executor.runExclusive(edit.key, (runner) =>
+      isolation === 'none'
+        ? runWithoutTransaction(runner, edit)
+        : runTransaction(runner, edit, isolation === 'watched'),
+    );
+    if (replies !== null) return replies;
+  }
+  throw new AppError(
+    'keyDetail.keyBusy',
+    `Another client wrote to the key during each of ${MAX_ATTEMPT_COUNT} attempts`,
   );
 }
 
-async function runChecked(
+/** Returns null if a write to the watched key aborted the transaction, so that nothing ran. */
+async function runTransaction(
   runner: ExclusiveRunner,
   edit: CheckAndSet,
-): Promise<RespValue[]> {
+  isWatched: boolean,
+): Promise<RespValue[] | null> {
   // The writes wait for MULTI's reply: if an ACL denies MULTI, they would run unguarded.
   const [watchReply, ...readReplies] = await runner.runBatch([
-    ['WATCH', edit.key],
+    isWatched ? ['WATCH', edit.key] : ['UNWATCH'],
     ['TYPE', edit.key],
     ...edit.reads,
     ['MULTI'],
@@ -89,11 +102,10 @@ async function runChecked(
   // A write that the server refused to queue explains more than EXEC's own error.
   replies.forEach(expectValue);
   checkTransactionReply(unwrapExecRefusal(execReply));
-  if (execReply === null) throw createConflictError();
-  return expectArray(execReply).map(expectValue);
+  return execReply === null ? null : expectArray(execReply).map(expectValue);
 }
 
-async function runUnchecked(
+async function runWithoutTransaction(
   runner: ExclusiveRunner,
   edit: CheckAndSet,
 ): Promise<RespValue[]> {
@@ -153,15 +165,4 @@ async function resetTransaction(
   const isOpen = !(multiReply instanceof ServerError);
   if (!isOpen && watchReply instanceof ServerError) return;
   await resetSocket(runner, isOpen ? 'DISCARD' : 'UNWATCH');
-}
-
-async function resetSocket(
-  runner: ExclusiveRunner,
-  commandName: 'DISCARD' | 'UNWATCH',
-): Promise<void> {
-  try {
-    await runCommand(runner, [commandName]);
-  } catch {
-    runner.close();
-  }
 }

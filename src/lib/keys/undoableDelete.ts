@@ -1,13 +1,8 @@
-import { asBytes, type ByteString } from '../bytes/byteString';
+import type { ByteString } from '../bytes/byteString';
 import { NodeFailure } from '../cluster/NodeFailure';
 import { awaitWrite } from '../connection/awaitWrite';
-import type {
-  CommandExecutor,
-  KeyRequest,
-} from '../connection/CommandExecutor';
-import { createId } from '../createId';
-import type { Command } from '../resp/encodeCommands';
-import { isUnavailable, type RespReply, ServerError } from '../resp/reply';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import { type RespReply, ServerError } from '../resp/reply';
 import {
   checkKeySizes,
   createRestoreCommand,
@@ -15,6 +10,7 @@ import {
   type KeyDump,
   listDumpCommands,
 } from './keyDump';
+import { canRunTransaction, runTransactions } from './transaction';
 
 export const MAX_UNDO_BYTE_COUNT = 16 * 1024 * 1024;
 export const MAX_UNDO_KEY_COUNT = 5000;
@@ -39,30 +35,26 @@ export interface RestoreResult {
   error?: unknown;
 }
 
-/** Both commands address a key that does not exist, and an empty payload is never restored. */
-async function canDumpAndRestore(
+function canDumpAndRestore(
   executor: CommandExecutor,
   key: ByteString,
 ): Promise<boolean> {
-  // The prefix keeps the name inside the user's ACL key pattern.
-  const probeKey = asBytes(`${key}:${createId()}`);
-  const replies = await executor.forKey(probeKey).runBatch([
-    ['DUMP', probeKey],
-    ['RESTORE', probeKey, 0, ''],
+  return canRunTransaction(executor, key, [
+    ['DUMP', key],
+    ['RESTORE', key, 0, ''],
   ]);
-  return !replies.some(isUnavailable);
 }
 
-/** Changes nothing and reads no value. Takes at most two round trips. */
+/** Executes no write and reads no value. Takes at most three round trips. */
 export async function checkUndoAvailability(
   executor: CommandExecutor,
   keys: readonly ByteString[],
 ): Promise<UndoAvailability> {
   if (keys.length > MAX_UNDO_KEY_COUNT) return 'tooMany';
   const [firstKey] = keys;
-  const [isAllowed, size] = await Promise.all([
-    firstKey === undefined || canDumpAndRestore(executor, firstKey),
+  const [size, isAllowed] = await Promise.all([
     checkKeySizes(executor, keys, MAX_UNDO_BYTE_COUNT),
+    firstKey === undefined || canDumpAndRestore(executor, firstKey),
   ]);
   if (!isAllowed) return 'denied';
   return size === 'fits' ? 'available' : size;
@@ -79,26 +71,40 @@ function getWriteError(reply: RespReply | undefined): unknown {
   return reply instanceof ServerError ? reply : undefined;
 }
 
-/** Never rejects. One UNLINK per key, so that a forbidden key does not fail the others. */
+/** Returns the replies for each key. They end with UNLINK's, or with the error that prevented it. */
+async function unlinkBatch(
+  executor: CommandExecutor,
+  keys: readonly ByteString[],
+  shouldDump: boolean,
+): Promise<RespReply[][]> {
+  const requests = keys.map((key) => ({
+    key,
+    commands: [...(shouldDump ? listDumpCommands(key) : []), ['UNLINK', key]],
+  }));
+  if (!shouldDump) return executor.runForKeys(requests);
+  // A transaction keeps other clients from writing between DUMP and UNLINK.
+  const resultByKey = await runTransactions(executor, requests);
+  return keys.map((key) => {
+    const result = resultByKey.get(key) ?? null;
+    return Array.isArray(result) ? result : [result];
+  });
+}
+
+/**
+ * Never rejects. One UNLINK per key, so that a forbidden key does not fail the
+ * others. `shouldDump` requires `checkUndoAvailability` to have passed.
+ */
 export async function deleteKeys(
   executor: CommandExecutor,
   keys: readonly ByteString[],
   { shouldDump }: { shouldDump: boolean },
 ): Promise<DeleteResult> {
   const result: DeleteResult = { removedKeys: [], dumps: [] };
-  const createRequest = (key: ByteString): KeyRequest => {
-    const unlink: Command = ['UNLINK', key];
-    return {
-      key,
-      commands: shouldDump ? [...listDumpCommands(key), unlink] : [unlink],
-    };
-  };
-
   try {
     for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
       const batch = keys.slice(offset, offset + BATCH_SIZE);
       const repliesByKey = await awaitWrite(
-        executor.runForKeys(batch.map(createRequest)),
+        unlinkBatch(executor, batch, shouldDump),
       );
       batch.forEach((key, index) => {
         const replies = repliesByKey[index] ?? [];

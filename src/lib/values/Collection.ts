@@ -50,7 +50,7 @@ export interface ElementDraft extends FieldPair {
   pairs: FieldPair[];
 }
 
-export type EditPlan = Pick<CheckAndSet, 'reads' | 'planWrites'>;
+export type EditPlan = Pick<CheckAndSet, 'reads' | 'planWrites' | 'isByIndex'>;
 
 /** The commands that read and edit one collection type. `seen` is the element as displayed. */
 export interface Collection<Element extends CollectionElement> {

@@ -19,6 +19,11 @@ export class DocumentConflictError extends AppError {
   }
 }
 
+/** Returns the value as it is now, if `error` says that it changed. */
+export function getChangedDocument(error: unknown): DocumentValue | undefined {
+  return error instanceof DocumentConflictError ? error.current : undefined;
+}
+
 export function createCompleteValue(bytes: ByteString): DocumentValue {
   return { bytes, totalByteCount: bytes.length };
 }

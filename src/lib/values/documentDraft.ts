@@ -9,6 +9,10 @@ import { formatJson, minifyJson } from '../json/formatJson';
 import { findJsonError, type JsonError } from '../json/validateJson';
 import { runTask } from '../task';
 import type { DocumentValue } from './DocumentValue';
+import {
+  MAX_EDITABLE_BYTE_COUNT,
+  MAX_LIVE_VALIDATED_LENGTH,
+} from './stringLimits';
 
 /**
  * `text`: a string, as stored. `formattedText`: a string of JSON, shown
@@ -20,15 +24,37 @@ export interface DocumentDraft {
   /** The value that the edit started from. */
   base: DocumentValue;
   text: EditableText;
-  /** What a save writes. Undefined while `text` is invalid. */
+  /** What a save writes. Undefined while `text` is invalid or not yet validated. */
   bytes?: ByteString;
   jsonError?: JsonError;
   /** False if a save would write nothing new. */
   isChanged: boolean;
 }
 
-export function toDraftText(bytes: ByteString): EditableText {
+function toDraftText(bytes: ByteString): EditableText {
   return toEditableText(bytes, { isMultiline: true });
+}
+
+/** Returns undefined if the text for `bytes` is too long for a text field. */
+export function tryCreateDraftText(
+  bytes: ByteString,
+): EditableText | undefined {
+  if (bytes.length > MAX_EDITABLE_BYTE_COUNT) return undefined;
+  const draftText = toDraftText(bytes);
+  return draftText.text.length > MAX_EDITABLE_BYTE_COUNT
+    ? undefined
+    : draftText;
+}
+
+/** Like `createDraft`, but leaves long JSON unparsed, and so without `bytes`. */
+export function createTypedDraft(
+  base: DocumentValue,
+  text: EditableText,
+  mode: DraftMode,
+): DocumentDraft {
+  return mode !== 'text' && text.text.length > MAX_LIVE_VALIDATED_LENGTH
+    ? { base, text, isChanged: true }
+    : createDraft(base, text, mode);
 }
 
 export function createDraft(
@@ -51,7 +77,8 @@ export function createDraft(
 
 /**
  * Returns `draft` indented or not. A string is minified only if it was stored
- * that way. Throws `value.invalidDraft` or `value.formatTooLarge`.
+ * that way. Throws `value.invalidDraft`, `value.formatTooLarge` or
+ * `value.draftTooLarge`.
  */
 export function reformatDraft(
   draft: DocumentDraft,
@@ -66,7 +93,14 @@ export function reformatDraft(
   }
   if (isFormatted) bytes = runTask(formatJson(bytes));
   else if (isMinified(base.bytes)) bytes = runTask(minifyJson(bytes));
-  return createDraft(base, toDraftText(bytes), mode);
+  const newText = tryCreateDraftText(bytes);
+  if (newText === undefined) {
+    throw new AppError(
+      'value.draftTooLarge',
+      `The reformatted draft exceeds ${MAX_EDITABLE_BYTE_COUNT} characters`,
+    );
+  }
+  return createDraft(base, newText, mode);
 }
 
 function isValidJson(bytes: ByteString): boolean {

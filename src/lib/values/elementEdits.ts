@@ -32,14 +32,14 @@ export function createElementRemoval<Element extends CollectionElement>(
   key: ByteString,
   seen: Element,
 ): CheckAndSet {
-  const { reads, planWrites } = collection.planRemove(key, seen);
+  const plan = collection.planRemove(key, seen);
   return {
+    ...plan,
     key,
     expectedType: collection.type,
-    reads,
     planWrites: (replies) => [
       ['PTTL', key],
-      ...planWrites(replies),
+      ...plan.planWrites(replies),
       ['TYPE', key],
     ],
   };
@@ -66,9 +66,9 @@ export function parseElementRemoval<Element extends CollectionElement>(
   return {
     isKeyDeleted,
     undo: plan && {
+      ...plan,
       key,
       expectedType: isKeyDeleted ? MISSING_TYPE : collection.type,
-      reads: plan.reads,
       planWrites: (readReplies) => [
         ...plan.planWrites(readReplies),
         ...ttlWrites,

@@ -28,3 +28,13 @@ export function createElementMissingError(): AppError {
 export function createElementExistsError(noun: 'field' | 'member'): AppError {
   return new AppError(`collections.${noun}Exists`, `The ${noun} exists`);
 }
+
+/** Returns the element as it is now, if `error` says that only its value or score changed. */
+export function getChangedElement<Element extends CollectionElement>(
+  error: unknown,
+): Element | undefined {
+  return error instanceof ElementConflictError &&
+    error.code === 'collections.elementChanged'
+    ? (error.current as Element)
+    : undefined;
+}

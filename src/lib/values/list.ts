@@ -77,6 +77,7 @@ function planIndexedWrites(
 ): EditPlan {
   const { start } = seen.range;
   return {
+    isByIndex: true,
     reads: [
       ['LLEN', key],
       ['LRANGE', key, start, start + PAGE_SIZE - 1],
@@ -147,6 +148,7 @@ export const LIST: Collection<ListElement> = {
   },
 
   planRestore: (key, { index, value }) => ({
+    isByIndex: true,
     reads: [['LINDEX', key, index]],
     planWrites: ([successorReply]) => {
       const successor = expectOptionalBytes(successorReply);

@@ -227,7 +227,7 @@ test('Share offers the whole value, not its preview', async () => {
 });
 
 test('a value too large to edit opens in the full-screen view', async () => {
-  await server.run('HSET', 'k', 'f', 'x'.repeat(300_000));
+  await server.run('HSET', 'k', 'f', 'x'.repeat(1_100_000));
   await openKeyDetail('k', { server });
 
   await pressButton(/^f, x/);
@@ -235,4 +235,27 @@ test('a value too large to edit opens in the full-screen view', async () => {
   await pressButton('Full screen');
 
   expect(await screen.findByRole('heading', { name: 'f' })).toBeOnTheScreen();
+});
+
+test('a field of 1 MB can be edited', async () => {
+  await server.run('HSET', 'k', 'f', 'x'.repeat(2 ** 20));
+  await openKeyDetail('k', { server });
+
+  await pressButton(/^f, x/);
+  await typeText('Value', 'y'.repeat(2 ** 20));
+  await pressButton('Save');
+
+  await screen.findByText('Field saved');
+  expect((await server.run('HGET', 'k', 'f')).at(-1)).toBe('y');
+});
+
+test('Copy says that a value is too large for the clipboard', async () => {
+  await server.run('HSET', 'k', 'f', 'x'.repeat(300_000));
+  const { clipboard } = await openKeyDetail('k', { server });
+
+  await pressButton(/^f, x/);
+  await pressButton('Copy');
+
+  await screen.findByText(/^Not copied/);
+  expect(clipboard.text).toBe('');
 });

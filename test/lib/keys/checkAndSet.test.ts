@@ -1,7 +1,12 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
-import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
+import {
+  type Isolation,
+  MAX_ATTEMPT_COUNT,
+  runCheckAndSet,
+} from '../../../src/lib/keys/checkAndSet';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
+import { startBusyLink } from '../../support/startBusyLink';
 import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
@@ -9,14 +14,18 @@ const KEY = asBytes('k');
 
 beforeEach(() => server.run('SET', KEY, 'old'));
 
-function saveValue(session, overrides = {}) {
-  return runCheckAndSet(session.main, {
-    key: KEY,
-    expectedType: 'string',
-    reads: [['GET', KEY]],
-    planWrites: () => [['SET', KEY, 'new']],
-    ...overrides,
-  });
+function saveValue(session, overrides = {}, isolation?: Isolation) {
+  return runCheckAndSet(
+    session.main,
+    {
+      key: KEY,
+      expectedType: 'string',
+      reads: [['GET', KEY]],
+      planWrites: () => [['SET', KEY, 'new']],
+      ...overrides,
+    },
+    isolation,
+  );
 }
 
 test('writes in two round trips', async () => {
@@ -28,19 +37,58 @@ test('writes in two round trips', async () => {
   expect(recorder.roundTripCount).toBe(2);
 });
 
-test('a change between the read and the write is a conflict', async () => {
-  const { session, recorder } = await openTestSession(server);
-  recorder.holdReplies();
-  const outcome = saveValue(session).catch((error) => error.code);
-  await waitUntil(async () =>
-    (await server.run('CLIENT', 'LIST')).includes('cmd=multi'),
+test('a change between the read and the write is compared again', async () => {
+  const link = await startBusyLink(server, () =>
+    server.run('SET', KEY, 'theirs'),
+  );
+  const { session } = await openTestSession(link);
+  const planWrites = ([value]) => {
+    expect(value).toBe('old');
+    return [['SET', KEY, 'new']];
+  };
+
+  await expect(saveValue(session, { planWrites })).rejects.toThrow('theirs');
+  expect(await server.run('GET', KEY)).toBe('theirs');
+});
+
+test('a write that leaves the compared value alone only causes a retry', async () => {
+  const writeOnce = jest
+    .fn()
+    .mockImplementationOnce(() => server.run('EXPIRE', KEY, 600));
+  const { session } = await openTestSession(
+    await startBusyLink(server, writeOnce),
   );
 
-  await server.run('SET', KEY, 'theirs');
-  recorder.releaseReplies();
+  await saveValue(session);
 
-  expect(await outcome).toBe('connection.conflict');
-  expect(await server.run('GET', KEY)).toBe('theirs');
+  expect(await server.run('GET', KEY)).toBe('new');
+});
+
+describe('a key that is written to during every attempt', () => {
+  async function openBusySession() {
+    return openTestSession(
+      await startBusyLink(server, () => server.run('EXPIRE', KEY, 600)),
+    );
+  }
+
+  test('is reported as busy after a bounded number of attempts', async () => {
+    const { session, recorder } = await openBusySession();
+
+    await expect(saveValue(session)).rejects.toMatchObject({
+      code: 'keyDetail.keyBusy',
+    });
+    expect(recorder.roundTripCount).toBe(2 * MAX_ATTEMPT_COUNT);
+    expect(await server.run('GET', KEY)).toBe('old');
+  });
+
+  test('takes an unwatched write, which is still a transaction', async () => {
+    const { session, recorder } = await openBusySession();
+
+    await saveValue(session, {}, 'unwatched');
+
+    expect(await server.run('GET', KEY)).toBe('new');
+    expect(recorder.commandNames.slice(-3)).toEqual(['MULTI', 'SET', 'EXEC']);
+  });
 });
 
 test('a key that is gone is not recreated', async () => {
@@ -79,7 +127,7 @@ test('an unchecked write works without transactions', async () => {
   const user = await server.createUser('~* +@all -@transaction');
   const { session } = await openTestSession(server, user);
 
-  await saveValue(session, { isUnchecked: true });
+  await saveValue(session, {}, 'none');
 
   expect(await server.run('GET', KEY)).toBe('new');
 });

@@ -137,6 +137,17 @@ describe('during a slot migration', () => {
     expect(await readField()).toBe('new');
   });
 
+  test('a key deletion can be undone', async () => {
+    const { hash, readField } = await openMigratedHash();
+    const { executor, key } = hash.source;
+    const { dumps } = await deleteKeys(executor, [key], { shouldDump: true });
+
+    const { restoredKeys } = await restoreKeys(executor, dumps);
+
+    expect(restoredKeys).toEqual([key]);
+    expect(await readField()).toBe('old');
+  });
+
   test('a removal can be undone', async () => {
     const { hash, readField } = await openMigratedHash();
 

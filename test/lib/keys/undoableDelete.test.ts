@@ -8,6 +8,7 @@ import {
 } from '../../../src/lib/keys/undoableDelete';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
+import { startBusyLink } from '../../support/startBusyLink';
 import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
@@ -41,13 +42,32 @@ describe('checkUndoAvailability', () => {
     expect(await server.run('DBSIZE')).toBe(1);
   });
 
+  test.each(['', '-multi', '-exec', '-discard'])(
+    'never executes RESTORE for a user with +@all %s',
+    async (rule) => {
+      await server.run('SET', 'k', 'v');
+      const credentials = await server.createUser(`~* +@all ${rule}`.trim());
+      await server.run('CONFIG', 'RESETSTAT');
+
+      await checkAvailability(['k'], credentials);
+
+      expect(await server.run('INFO', 'commandstats')).not.toContain(
+        'cmdstat_restore',
+      );
+    },
+  );
+
   test('finds a large key without dumping it', async () => {
     await server.run('SETRANGE', 'k', MAX_UNDO_BYTE_COUNT, 'x');
 
-    const { availability, recorder } = await checkAvailability(['k']);
+    await server.run('CONFIG', 'RESETSTAT');
+
+    const { availability } = await checkAvailability(['k']);
 
     expect(availability).toBe('tooLarge');
-    expect(recorder.commands).not.toContainEqual(['DUMP', 'k']);
+    expect(await server.run('INFO', 'commandstats')).not.toContain(
+      'cmdstat_dump',
+    );
   });
 
   test('finds one large field that sampling misses', async () => {
@@ -74,7 +94,11 @@ describe('checkUndoAvailability', () => {
     ['~* +@all -dump', 'denied'],
     ['~* +@all -@dangerous', 'denied'],
     ['~* +@all -memory', 'sizeUnknown'],
+    ['~* +@all -multi', 'denied'],
+    ['~* +@all -exec', 'denied'],
+    ['~* +@all -discard', 'denied'],
     ['~app:* +@all', 'available'],
+    ['~app:1 +@all', 'available'],
   ])('for a user with %s is %s', async (rules, expectedAvailability) => {
     await server.run('SET', 'app:1', 'v');
     const credentials = await server.createUser(rules);
@@ -103,6 +127,33 @@ test('undo restores values and remaining TTLs', async () => {
   expect(await server.run('TTL', 'a')).toBeGreaterThan(500);
   expect(await server.run('LRANGE', 'b', 0, -1)).toEqual(['x', 'y']);
   expect(await server.run('TTL', 'b')).toBe(-1);
+});
+
+test('undo holds a write that arrives just before UNLINK', async () => {
+  await server.run('RPUSH', 'k', 'a');
+  const link = await startBusyLink(
+    server,
+    () => server.run('RPUSH', 'k', 'late'),
+    'UNLINK',
+  );
+  const { session } = await openTestSession(link);
+  const { dumps } = await deleteKeys(session.main, toKeys('k'), {
+    shouldDump: true,
+  });
+
+  await restoreKeys(session.main, dumps);
+
+  expect(await server.run('LRANGE', 'k', 0, -1)).toEqual(['a', 'late']);
+});
+
+test('a key whose DUMP is refused is not deleted', async () => {
+  await server.run('SET', 'k', 'v');
+  const credentials = await server.createUser('~* +@all -dump');
+
+  const { error } = await deleteWithUndo(['k'], credentials);
+
+  expect(error).toMatchObject({ code: 'connection.denied' });
+  expect(await server.run('EXISTS', 'k')).toBe(1);
 });
 
 test('undo skips a newer key and restores the rest', async () => {

@@ -92,6 +92,13 @@ export function ElementActions<Element extends CollectionElement>({
   const { removeElement, isPending, error } = useElementRemoval(context);
   const getContent = () => context.view.getContent(element);
   const getText = () => toDisplayText(getContent(), { isMultiline: true });
+  const runRemoval = async (options: { isForced: boolean }) => {
+    if (await removeElement(element, options)) onRemoved();
+  };
+  const forceAction = {
+    label: t('removeAnyway'),
+    onPress: () => runRemoval({ isForced: true }),
+  };
 
   return (
     <>
@@ -118,14 +125,20 @@ export function ElementActions<Element extends CollectionElement>({
           label={t('common:delete')}
           color="dangerText"
           isDisabled={!canWrite || isPending}
-          onPress={async () => {
-            if (await removeElement(element)) onRemoved();
-          }}
+          onPress={() => runRemoval({ isForced: false })}
         />
       </View>
       {error &&
         (CONFLICT_CODES.includes(error.code) ? (
-          <Notice tone="danger" message={t('removeConflict')} />
+          <Notice
+            tone="danger"
+            message={t('removeConflict')}
+            action={
+              error.code === 'collections.elementChanged'
+                ? forceAction
+                : undefined
+            }
+          />
         ) : (
           <ErrorNotice error={error} />
         ))}

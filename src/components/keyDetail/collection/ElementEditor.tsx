@@ -53,8 +53,9 @@ export function ElementEditor<Element extends CollectionElement>({
   });
   const [values, setValues] = useState(initial.values);
   const draft = useMemo(
-    () => parseFormValues(view.inputs, values, initial.values),
-    [view, values, initial],
+    () =>
+      parseFormValues(view.inputs, values, target ? initial.values.ttl : ''),
+    [view, values, target, initial],
   );
   const isDirty = draft
     ? !isSameDraft(draft, initial.draft)

@@ -43,6 +43,7 @@ export function ElementInputs({
           value={values.value}
           onChange={(value) => onChange({ value })}
           multiline
+          inputStyle={styles.value}
         />
       )}
       {inputs.includes('score') && (
@@ -93,4 +94,8 @@ export function ElementInputs({
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+  // A long value scrolls in its field, so that Save stays within reach.
+  value: { maxHeight: 240 },
+});

@@ -1,9 +1,9 @@
+import { useMemo } from 'react';
 import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import type { CollectionElement } from '../../../lib/values/Collection';
-import { countElementBytes } from '../../../lib/values/elementListing';
-import { MAX_EDITABLE_BYTE_COUNT } from '../../../lib/values/stringLimits';
+import { tryCreateDraftText } from '../../../lib/values/documentDraft';
 import { useValueViewer } from '../../value/useValueViewer';
 import { ElementDetails } from './ElementDetails';
 import { ElementEditor, type ElementEditorProps } from './ElementEditor';
@@ -25,12 +25,16 @@ export function ElementSheet<Element extends CollectionElement>({
     viewValue({ title: label ?? toPreviewText(keyName), bytes });
   };
 
-  const isReadOnly =
-    element !== undefined &&
-    (!view.collection.planUpdate ||
-      countElementBytes(view.collection, [element]) > MAX_EDITABLE_BYTE_COUNT);
+  const { collection } = view;
+  const isEditable = useMemo(
+    () =>
+      element === undefined ||
+      (collection.planUpdate !== undefined &&
+        collection.listContents(element).every(tryCreateDraftText)),
+    [collection, element],
+  );
 
-  return isReadOnly ? (
+  return element && !isEditable ? (
     <ElementDetails {...props} element={element} onView={openViewer} />
   ) : (
     <ElementEditor

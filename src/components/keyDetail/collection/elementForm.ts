@@ -45,11 +45,14 @@ function parsePair({ field, value }: PairTexts) {
   return { field: parseEditableText(field), value: parseEditableText(value) };
 }
 
-/** Returns undefined if an input is invalid or incomplete. The inputs show why. */
+/**
+ * Returns undefined if an input is invalid or incomplete. The inputs show why.
+ * `storedTtl` is the TTL text of the element being replaced; empty for a new one.
+ */
 export function parseFormValues(
   inputs: readonly ElementInputName[],
   values: ElementFormValues,
-  initialValues: ElementFormValues,
+  storedTtl: string,
 ): ElementDraft | undefined {
   try {
     const pairs = values.pairs
@@ -60,8 +63,7 @@ export function parseFormValues(
       ...parsePair(values),
       score: inputs.includes('score') ? parseScore(values.score) : '',
       // The text is a countdown's reading, so an untouched one must not be written back.
-      ttlSeconds:
-        values.ttl === initialValues.ttl ? undefined : parseTtl(values.ttl),
+      ttlSeconds: values.ttl === storedTtl ? undefined : parseTtl(values.ttl),
       listEnd: values.listEnd,
       pairs,
     };

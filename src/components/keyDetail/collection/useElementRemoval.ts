@@ -6,13 +6,17 @@ import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { describeError } from '../../../lib/describeError';
 import { formatSize } from '../../../lib/format';
 import type { CheckAndSet } from '../../../lib/keys/checkAndSet';
+import { createOverwrite } from '../../../lib/keys/createOverwrite';
 import { MAX_UNDO_BYTE_COUNT } from '../../../lib/keys/undoableDelete';
 import type { CollectionElement } from '../../../lib/values/Collection';
 import {
   createElementRemoval,
   parseElementRemoval,
 } from '../../../lib/values/elementEdits';
-import { ElementConflictError } from '../../../lib/values/elementErrors';
+import {
+  ElementConflictError,
+  getChangedElement,
+} from '../../../lib/values/elementErrors';
 import { countElementBytes } from '../../../lib/values/elementListing';
 import { markCode, showToast } from '../../ui';
 import type { ElementContext } from './CollectionView';
@@ -62,10 +66,21 @@ export function useElementRemoval<Element extends CollectionElement>({
     return undefined;
   };
 
-  /** Resolves to true if `element` was removed. */
-  const removeElement = async (element: Element): Promise<boolean> => {
+  /** Resolves to true if `element` was removed. `isForced` removes it whatever its value is by then. */
+  const removeElement = async (
+    element: Element,
+    { isForced }: { isForced: boolean },
+  ): Promise<boolean> => {
     const obstacle = getUndoObstacle(element);
-    const edit = createElementRemoval(collection, keyName, element);
+    // Undo restores the version that the last plan removed.
+    let removed = element;
+    const createEdit = (expected: Element) => {
+      removed = expected;
+      return createElementRemoval(collection, keyName, expected);
+    };
+    const edit = isForced
+      ? createOverwrite(createEdit, element, getChangedElement<Element>)
+      : createEdit(element);
     const outcome = await runEdit(edit, {
       icon: Trash,
       title: t(`${type}.confirmRemove`),
@@ -85,7 +100,7 @@ export function useElementRemoval<Element extends CollectionElement>({
     const { isKeyDeleted, undo } = parseElementRemoval(
       collection,
       keyName,
-      element,
+      removed,
       outcome.replies,
     );
     showToast({

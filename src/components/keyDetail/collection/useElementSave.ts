@@ -4,6 +4,7 @@ import { useKeyEdit } from '../../../hooks/useKeyEdit';
 import { useSession } from '../../../hooks/useSession';
 import type { WriteRequest } from '../../../hooks/useWriteGuard';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { createOverwrite } from '../../../lib/keys/createOverwrite';
 import type {
   CollectionElement,
   ElementDraft,
@@ -12,7 +13,10 @@ import {
   createElementSave,
   EMPTY_DRAFT,
 } from '../../../lib/values/elementEdits';
-import { ElementConflictError } from '../../../lib/values/elementErrors';
+import {
+  ElementConflictError,
+  getChangedElement,
+} from '../../../lib/values/elementErrors';
 import { markCode, showToast } from '../../ui';
 import { useConflictResolver } from '../../value/useConflictResolver';
 import type { ElementContext } from './CollectionView';
@@ -30,13 +34,26 @@ export function useElementSave<Element extends CollectionElement>(
   const [target, setTarget] = useState(element);
   const { type } = view.collection;
 
+  const confirmation: WriteRequest = {
+    title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
+    message: t('confirmMessage', { name: markCode(toPreviewText(keyName)) }),
+    confirmLabel: t('common:save'),
+  };
+
+  /** `conflictCount` is how often the user has chosen the draft over a newer value. */
   const write = async (
     seen: Element | undefined,
     draft: ElementDraft,
-    confirmation: WriteRequest | null,
+    conflictCount: number,
   ): Promise<boolean> => {
-    const edit = createElementSave(view.collection, keyName, seen, draft);
-    const outcome = await runEdit(edit, confirmation);
+    const createEdit = (expected: Element | undefined) =>
+      createElementSave(view.collection, keyName, expected, draft);
+    const outcome = await runEdit(
+      conflictCount > 1
+        ? createOverwrite(createEdit, seen, getChangedElement<Element>)
+        : createEdit(seen),
+      conflictCount === 0 ? confirmation : null,
+    );
     if (outcome.status === 'cancelled') return false;
     if (outcome.status === 'saved') {
       showToast({ message: t(seen ? `${type}.saved` : `${type}.added`) });
@@ -54,9 +71,10 @@ export function useElementSave<Element extends CollectionElement>(
     const choice = await resolveConflict({
       mine: getMutableBytes(draft),
       theirs: getMutableBytes({ ...EMPTY_DRAFT, ...view.toDraft(current) }),
+      isRepeated: conflictCount > 0,
     });
     return choice === 'mine'
-      ? write(current, draft, null)
+      ? write(current, draft, conflictCount + 1)
       : choice === 'theirs';
   };
 
@@ -70,14 +88,7 @@ export function useElementSave<Element extends CollectionElement>(
     isPending,
     error,
     /** Resolves to true if the draft is no longer needed. */
-    save: (draft: ElementDraft) =>
-      write(target, draft, {
-        title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
-        message: t('confirmMessage', {
-          name: markCode(toPreviewText(keyName)),
-        }),
-        confirmLabel: t('common:save'),
-      }),
+    save: (draft: ElementDraft) => write(target, draft, 0),
     /** Defined if the target no longer exists. Turns the draft into a new element. */
     detachDraft: isTargetLost
       ? () => {

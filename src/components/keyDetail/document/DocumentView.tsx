@@ -5,16 +5,13 @@ import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { toExportText } from '../../../lib/decoders/exportValue';
 import { formatSize } from '../../../lib/format';
-import { toDraftText } from '../../../lib/values/documentDraft';
+import { tryCreateDraftText } from '../../../lib/values/documentDraft';
 import {
   type DocumentValue,
   isEditableValue,
   isPartialValue,
 } from '../../../lib/values/DocumentValue';
-import {
-  MAX_EDITABLE_BYTE_COUNT,
-  MAX_FORMATTED_DRAFT_BYTE_COUNT,
-} from '../../../lib/values/stringLimits';
+import { MAX_EDITABLE_BYTE_COUNT } from '../../../lib/values/stringLimits';
 import {
   BottomBar,
   Button,
@@ -85,12 +82,13 @@ export function DocumentView({
     isTextView && isEditableValue(base) ? decoding.result?.bytes : undefined;
   const storedText = useMemo(
     () =>
-      editableBytes === undefined ||
-      editableBytes.length > MAX_FORMATTED_DRAFT_BYTE_COUNT
+      editableBytes === undefined
         ? undefined
-        : toDraftText(editableBytes),
+        : tryCreateDraftText(editableBytes),
     [editableBytes],
   );
+  const isTooLarge = !isPartial && !isEditableValue(base);
+  const isTextTooLong = editableBytes !== undefined && storedText === undefined;
   const canEdit = canWrite && storedText !== undefined;
   const opensEditor =
     canEdit && (isEditRequested || canDecorateText(storedText.text));
@@ -131,9 +129,11 @@ export function DocumentView({
         />
       )}
       {fullLoad.error && <ErrorNotice error={fullLoad.error} />}
-      {!isPartial && !isEditableValue(base) && (
+      {(isTooLarge || isTextTooLong) && (
         <Text variant="caption" color="secondaryText">
-          {t('editor.tooLarge', { limit: formatSize(MAX_EDITABLE_BYTE_COUNT) })}
+          {t(isTooLarge ? 'editor.tooLarge' : 'editor.textTooLong', {
+            limit: formatSize(MAX_EDITABLE_BYTE_COUNT),
+          })}
         </Text>
       )}
       {isChanged && !isTextView && <Notice message={t('editor.showsStored')} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EditableText } from '../../../lib/bytes/escapedText';
 import {
   createDraft,
+  createTypedDraft,
   type DocumentDraft,
   type DraftMode,
   reformatDraft,
@@ -19,7 +20,7 @@ export function useDocumentDraft(
 ) {
   const { t } = useTranslation(['value', 'common']);
   const [storedDraft, setDraft] = useState<
-    DocumentDraft & { isTyped?: boolean }
+    DocumentDraft & { typedMode?: DraftMode }
   >();
   const [isFormatted, setIsFormatted] = useState(isJsonKey);
   const draft =
@@ -35,7 +36,16 @@ export function useDocumentDraft(
 
   function changeText(text: EditableText, isBaseJson: boolean) {
     const mode = getMode(isFormatted && isBaseJson);
-    setDraft({ ...createDraft(base, text, mode), isTyped: true });
+    setDraft({ ...createTypedDraft(base, text, mode), typedMode: mode });
+  }
+
+  /** Returns the draft after any validation that typing put off, and shows its error. */
+  function validateDraft(): DocumentDraft | undefined {
+    if (!draft?.typedMode || draft.bytes !== undefined) return draft;
+    const { text, typedMode } = draft;
+    const validated = { ...createDraft(base, text, typedMode), typedMode };
+    setDraft(validated);
+    return validated;
   }
 
   function changeFormat(shouldFormat: boolean) {
@@ -70,8 +80,9 @@ export function useDocumentDraft(
     draft,
     isFormatted,
     /** False once typing may have disturbed the indentation. */
-    isIndented: isFormatted && !draft?.isTyped,
+    isIndented: isFormatted && !draft?.typedMode,
     changeText,
+    validateDraft,
     changeFormat,
     discardDraft,
     clearDraft: () => setDraft(undefined),

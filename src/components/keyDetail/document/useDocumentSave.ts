@@ -4,10 +4,12 @@ import { useKeyEdit } from '../../../hooks/useKeyEdit';
 import type { WriteRequest } from '../../../hooks/useWriteGuard';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { createOverwrite } from '../../../lib/keys/createOverwrite';
 import {
   createCompleteValue,
-  DocumentConflictError,
   type DocumentValue,
+  getChangedDocument,
+  isPartialValue,
 } from '../../../lib/values/DocumentValue';
 import { createJsonEdit } from '../../../lib/values/jsonValue';
 import { createStringEdit } from '../../../lib/values/stringValue';
@@ -32,34 +34,44 @@ export function useDocumentSave({
   const { runEdit, isPending, error, clearError } = useKeyEdit();
   const resolveConflict = useConflictResolver();
   const createEdit = isJsonKey ? createJsonEdit : createStringEdit;
+  const confirmation: WriteRequest = {
+    title: t('editor.confirmTitle'),
+    message: t('editor.confirmMessage', {
+      key: markCode(toPreviewText(keyName)),
+    }),
+    confirmLabel: t('common:save'),
+  };
 
+  /** `conflictCount` is how often the user has chosen the draft over a newer value. */
   async function saveBytes(
     bytes: ByteString,
-    expected: DocumentValue,
-    confirmation: WriteRequest | null,
+    seen: DocumentValue,
+    conflictCount: number,
   ): Promise<void> {
+    const createSave = (expected: DocumentValue) =>
+      createEdit(keyName, expected, bytes);
     const outcome = await runEdit(
-      createEdit(keyName, expected, bytes),
-      confirmation,
+      conflictCount > 1
+        ? createOverwrite(createSave, seen, getChangedDocument)
+        : createSave(seen),
+      conflictCount === 0 ? confirmation : null,
     );
     if (outcome.status === 'saved') return finishSave(bytes);
-    if (
-      outcome.status === 'failed' &&
-      outcome.error instanceof DocumentConflictError
-    ) {
-      await handleConflict(bytes, outcome.error.current);
-    }
-  }
+    const current =
+      outcome.status === 'failed' && getChangedDocument(outcome.error);
+    if (!current) return;
 
-  async function handleConflict(bytes: ByteString, current: DocumentValue) {
     clearError();
     // The server already holds the draft, as after a save whose reply was lost.
-    if (current.bytes === bytes) return finishSave(bytes);
+    if (current.bytes === bytes && !isPartialValue(current)) {
+      return finishSave(bytes);
+    }
     const choice = await resolveConflict({
       mine: bytes,
       theirs: current.bytes,
+      isRepeated: conflictCount > 0,
     });
-    if (choice === 'mine') await saveBytes(bytes, current, null);
+    if (choice === 'mine') await saveBytes(bytes, current, conflictCount + 1);
     if (choice === 'theirs') {
       setLatestValue(current);
       draftState.discardDraft(current);
@@ -73,16 +85,10 @@ export function useDocumentSave({
   }
 
   async function saveDraft() {
-    const { draft } = draftState;
+    const draft = draftState.validateDraft();
     if (draft?.bytes === undefined || !draft.isChanged) return;
     Keyboard.dismiss();
-    await saveBytes(draft.bytes, draft.base, {
-      title: t('editor.confirmTitle'),
-      message: t('editor.confirmMessage', {
-        key: markCode(toPreviewText(keyName)),
-      }),
-      confirmLabel: t('common:save'),
-    });
+    await saveBytes(draft.bytes, draft.base, 0);
   }
 
   return { saveDraft, isPending, error, clearError };

@@ -5,10 +5,7 @@ import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { describeError } from '../../../lib/describeError';
-import {
-  type CheckAndSet,
-  runCheckAndSet,
-} from '../../../lib/keys/checkAndSet';
+import type { CheckAndSet } from '../../../lib/keys/checkAndSet';
 import { duplicateKey, renameKey } from '../../../lib/keys/transferKey';
 import { markCode, showToast } from '../../ui';
 
@@ -26,10 +23,7 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   const removeSource = async (removal: CheckAndSet) => {
     let cause: string | undefined;
     try {
-      const replies = await runWithFallback((isUnchecked) =>
-        runCheckAndSet(session.main, { ...removal, isUnchecked }),
-      );
-      if (replies) return true;
+      if (await runWithFallback(removal)) return true;
     } catch (error) {
       cause = describeError(error).message;
     }

@@ -89,3 +89,30 @@ it('mounts only the first lines of a 5 MB document', async () => {
   await screen.findByText('"id": 0,');
   expect(screen.getAllByText(/^\s*"id": \d+,$/).length).toBeLessThan(100);
 });
+
+describe('a document too long to validate on each keystroke', () => {
+  const text = `["${'x'.repeat(300_000)}"]`;
+
+  beforeEach(async () => {
+    await openJson(text);
+    await pressButton('Edit');
+  });
+
+  it('is validated on Save, which then writes nothing', async () => {
+    await typeText('Value', text.slice(0, -1));
+
+    await pressButton('Save');
+
+    await screen.findByText(/^Line 1, column/);
+    expect(await server.run('JSON.GET', 'j')).toBe(text);
+  });
+
+  it('is saved if it is valid', async () => {
+    await typeText('Value', text.replace('[', '[1, '));
+
+    await pressButton('Save');
+
+    await screen.findByText('Value saved');
+    expect(await server.run('JSON.GET', 'j')).toBe(text.replace('[', '[1,'));
+  });
+});

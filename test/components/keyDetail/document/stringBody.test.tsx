@@ -148,7 +148,7 @@ describe('a large string', () => {
   it('says after "Load full" that it is too large to edit', async () => {
     await pressButton('Load full');
 
-    expect(await screen.findByText(/^Read-only: .* 256 KB/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Read-only: .* 1 MB/)).toBeOnTheScreen();
   });
 });
 
@@ -162,6 +162,26 @@ it('edits a long string after "Edit"', async () => {
     'value',
     'line\n'.repeat(5000),
   );
+});
+
+it('saves an edit of a string of 1 MB', async () => {
+  await server.run('SET', 'k', 'x'.repeat(2 ** 20));
+  await openDocument('k', { server });
+  await pressButton('Edit');
+
+  await saveText('y'.repeat(2 ** 20));
+
+  await screen.findByText('Value saved');
+  expect(await server.run('GETRANGE', 'k', -1, -1)).toBe('y');
+});
+
+it('says why binary that is too long once escaped cannot be edited', async () => {
+  await server.run('SETRANGE', 'k', 400_000, 'x');
+  await openDocument('k', { server });
+
+  await pressTab('Text');
+
+  expect(await screen.findByText(/^Read-only in this form/)).toBeOnTheScreen();
 });
 
 it('shares the content of a gzip value, which opens decompressed', async () => {

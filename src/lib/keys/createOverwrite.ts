@@ -1,0 +1,27 @@
+import type { CheckAndSet } from './checkAndSet';
+
+/**
+ * Returns the edit of `seen`, changed to replace whatever value it finds. For a
+ * user who chose that, since a counter can change faster than a conflict is
+ * answered. Every other check of the edit still applies.
+ *
+ * `getCurrent` returns the newer value if `error` reports only a changed value.
+ */
+export function createOverwrite<Value>(
+  createEdit: (expected: Value) => CheckAndSet,
+  seen: Value,
+  getCurrent: (error: unknown) => Value | undefined,
+): CheckAndSet {
+  return {
+    ...createEdit(seen),
+    planWrites(replies) {
+      try {
+        return createEdit(seen).planWrites(replies);
+      } catch (error) {
+        const current = getCurrent(error);
+        if (current === undefined) throw error;
+        return createEdit(current).planWrites(replies);
+      }
+    },
+  };
+}
