@@ -10,9 +10,9 @@ import {
 import { AdminClient } from '../../server/AdminClient';
 import { startTcpServer } from '../../server/startTcpServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
+import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
 
 const RESTRICTED_RULES = '~* &* +@all -@dangerous';
-const CLUSTER_NAME = 'Catalog cluster';
 const LOAD_STEP_COUNT = 75;
 const LOAD_STEP_MS = 300;
 
@@ -72,20 +72,6 @@ async function connectClients(page: Page, { link }: ScenarioEnvironment) {
     await client.run('CLIENT', 'SETNAME', name);
     await client.run('HGETALL', 'user:1001');
   }
-}
-
-async function seedCluster({ getCluster }: ScenarioEnvironment) {
-  const { host, port } = await getCluster();
-  return {
-    connections: [{ name: CLUSTER_NAME, group: 'staging', host, port }],
-  };
-}
-
-/** Leaves a shard without any node, so that no failover repairs it. */
-async function killShard({ getCluster }: ScenarioEnvironment) {
-  const { primaries, replicas } = await getCluster();
-  await replicas[2]?.kill();
-  await primaries[2]?.kill();
 }
 
 export const scenarios: Scenario[] = [
@@ -243,6 +229,18 @@ export const scenarios: Scenario[] = [
     run: async ({ page }) => {
       await openOverview(page, CLUSTER_NAME);
       await scrollToText(page, 'Nodes');
+    },
+  },
+  {
+    screen: 'server',
+    state: 'cluster-replica',
+    devices: ['phone'],
+    prepare: seedCluster,
+    run: async ({ page, getCluster }) => {
+      const { host, replicas } = await getCluster();
+      await openOverview(page, CLUSTER_NAME);
+      await pressButton(page, `Show node ${host}:${replicas[0]?.port}`);
+      await waitForText(page, 'Replica · link up');
     },
   },
   {

@@ -12,7 +12,11 @@ export function parseInfo(text: string): InfoSections {
     const separatorIndex = line.indexOf(':');
     if (separatorIndex <= 0) continue;
     const fields = sections.get(sectionName) ?? new Map<string, string>();
-    fields.set(line.slice(0, separatorIndex), line.slice(separatorIndex + 1));
+    const name = line.slice(0, separatorIndex);
+    const value = line.slice(separatorIndex + 1);
+    // The modules section repeats the name `module`, once for each module.
+    const earlierValue = fields.get(name);
+    fields.set(name, earlierValue ? `${earlierValue}\n${value}` : value);
     sections.set(sectionName, fields);
   }
   return sections;

@@ -2,12 +2,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NodePicker } from '../../components/NodePicker';
 import { SessionHeader } from '../../components/SessionHeader';
 import { IconButton, Screen, SegmentedControl } from '../../components/ui';
 import { type Endpoint, formatEndpoint } from '../../lib/connection/Connector';
 import { spacing } from '../../theme';
 import { ListingTab } from './components/ListingTab';
-import { NodePicker } from './components/NodePicker';
 import { OverviewTab } from './components/OverviewTab';
 import { ShareButton } from './components/ShareButton';
 import { useIsCluster } from './hooks/useIsCluster';
@@ -16,7 +16,7 @@ import { useServerStatus } from './hooks/useServerStatus';
 import { type Tab, TABS } from './tabs';
 
 export function ServerScreen() {
-  const { t } = useTranslation(['server', 'shell', 'common']);
+  const { t } = useTranslation(['server', 'shell', 'common', 'cluster']);
   const isCluster = useIsCluster();
   const [tab, setTab] = useState<Tab>('overview');
   const [selectedEndpoint, setSelectedEndpoint] = useState<Endpoint>();
@@ -26,6 +26,12 @@ export function ServerScreen() {
   const shownEndpoint = selectedEndpoint ?? listing.data?.endpoint;
   const address =
     isCluster && shownEndpoint ? formatEndpoint(shownEndpoint) : undefined;
+
+  const describeSelection = () => {
+    if (isOverview && address === undefined) return t('nodes.totals');
+    const node = status.reading?.nodes.find((node) => node.address === address);
+    return node ? t(`cluster:role.${node.role}`) : t('nodes.picker');
+  };
 
   return (
     <Screen>
@@ -58,6 +64,9 @@ export function ServerScreen() {
         />
         {isCluster && (
           <NodePicker
+            label={describeSelection()}
+            menuTitle={t('nodes.picker')}
+            style={styles.nodePicker}
             address={address}
             hasTotals={isOverview}
             onSelect={setSelectedEndpoint}
@@ -89,4 +98,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  nodePicker: { paddingLeft: spacing.xs },
 });

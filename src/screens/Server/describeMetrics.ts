@@ -131,7 +131,7 @@ export function describeNode(node: NodeStatus) {
   const linkState = getLinkState(node);
   const { usedMemoryBytes } = sumMetrics(node.info ? [node.info] : []);
   return {
-    role: t(`server:nodes.${node.role}`),
+    role: t(`cluster:role.${node.role}`),
     slots: node.role === 'primary' ? describeSlots(node.slotRanges) : undefined,
     memory: formatFigure(usedMemoryBytes, formatSize),
     link: t(`server:nodes.${linkState}`),

@@ -23,7 +23,9 @@ function listInfoLines({ info }: NodeStatus): string[] {
   return listInfoSections(info).flatMap(({ title, summary, fields }) => [
     '',
     summary ? `# ${title} (${summary})` : `# ${title}`,
-    ...[...fields].map(([name, value]) => `${name}:${value}`),
+    ...[...fields].flatMap(([name, value]) =>
+      value.split('\n').map((line) => `${name}:${line}`),
+    ),
   ]);
 }
 

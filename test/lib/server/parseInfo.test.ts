@@ -8,6 +8,12 @@ test('a value keeps its colons', () => {
   expect(info.get('server').get('bind')).toBe('::1');
 });
 
+test('a repeated field keeps every value', () => {
+  const info = parseInfo('# Modules\r\nmodule:name=a\r\nmodule:name=b\r\n');
+
+  expect(info.get('modules').get('module')).toBe('name=a\nname=b');
+});
+
 test('keyspaces of several primaries add up, with a weighted average TTL', () => {
   const infos = [
     '# Keyspace\r\ndb0:keys=10,expires=1,avg_ttl=1000,subexpiry=0\r\n',

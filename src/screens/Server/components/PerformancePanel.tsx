@@ -66,12 +66,12 @@ export function PerformancePanel({
         />
       </View>
       <Card>
+        {isPartial && <PartialBadge />}
         <StatRow>
           <Stat {...figures.hitRate} />
           <Stat {...figures.evicted} />
           <Stat {...figures.uptime} />
         </StatRow>
-        {isPartial && <PartialBadge />}
       </Card>
     </>
   );

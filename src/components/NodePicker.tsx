@@ -1,47 +1,52 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Server from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, showErrorToast, Text, useMenu } from '../../../components/ui';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSession } from '../../../hooks/useSession';
-import { fetchNodeChoices } from '../../../lib/cli/fetchNodeChoices';
-import {
-  type Endpoint,
-  formatEndpoint,
-} from '../../../lib/connection/Connector';
-import { spacing } from '../../../theme';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useSession } from '../hooks/useSession';
+import { fetchNodeChoices } from '../lib/cli/fetchNodeChoices';
+import { type Endpoint, formatEndpoint } from '../lib/connection/Connector';
+import { spacing } from '../theme';
+import { Chip, showErrorToast, Text, useMenu } from './ui';
 
 const TOTALS_OPTION = 'totals';
 
 interface NodePickerProps {
+  label: string;
+  menuTitle: string;
+  /** Undefined stands for all primaries if `hasTotals`, and else for the first. */
   address?: string;
-  /** Offers the totals of all primaries, which `onSelect` reports as undefined. */
-  hasTotals: boolean;
+  /** Offers all primaries, which `onSelect` reports as undefined. */
+  hasTotals?: boolean;
   onSelect: (endpoint: Endpoint | undefined) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function NodePicker({ address, hasTotals, onSelect }: NodePickerProps) {
-  const { t } = useTranslation('server');
+/** Names a cluster node, and lets the user choose another. */
+export function NodePicker({
+  label,
+  menuTitle,
+  address,
+  hasTotals = false,
+  onSelect,
+  style,
+}: NodePickerProps) {
+  const { t } = useTranslation('cluster');
   const session = useSession();
   const showMenu = useMenu();
-  const selection =
-    address ?? t(hasTotals ? 'nodes.allPrimaries' : 'nodes.firstPrimary');
+  const selection = address ?? t(hasTotals ? 'allPrimaries' : 'firstPrimary');
 
   const chooseNode = async () => {
     const nodes = await fetchNodeChoices(session.main);
-    const totalsOption = {
-      value: TOTALS_OPTION,
-      label: t('nodes.allPrimaries'),
-    };
+    const totalsOption = { value: TOTALS_OPTION, label: t('allPrimaries') };
     const nodeOptions = nodes.map(({ endpoint, role }) => ({
       value: formatEndpoint(endpoint),
       label: formatEndpoint(endpoint),
-      detail: t(`nodes.${role}`),
+      detail: t(`role.${role}`),
       isData: true,
     }));
     const choice = await showMenu<string>({
-      title: t('nodes.picker'),
+      title: menuTitle,
       selectedValue: address ?? TOTALS_OPTION,
       options: hasTotals ? [totalsOption, ...nodeOptions] : nodeOptions,
     });
@@ -54,15 +59,15 @@ export function NodePicker({ address, hasTotals, onSelect }: NodePickerProps) {
   const choosing = useAsyncAction(() => chooseNode().catch(showErrorToast));
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Text variant="caption" color="secondaryText" style={styles.label}>
-        {t(hasTotals && !address ? 'nodes.totals' : 'nodes.picker')}
+        {label}
       </Text>
       <Chip
         icon={Server}
         trailingIcon={ChevronDown}
         label={selection}
-        accessibilityLabel={t('nodes.choose', { selection })}
+        accessibilityLabel={t('chooseNode', { selection })}
         onPress={() => choosing.run()}
       />
     </View>
@@ -74,9 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.sm,
-    paddingLeft: spacing.xs,
+    marginVertical: -6,
   },
   label: { flex: 1 },
 });
