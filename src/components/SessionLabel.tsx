@@ -5,6 +5,12 @@ import { isProductionGroup } from '../lib/connection/Connection';
 import { selectActiveConnection } from '../store/selectors';
 import { Badge, HEADER_MAX_FONT_SCALE, StatusDot, Text } from './ui';
 
+const captionProps = {
+  variant: 'caption',
+  color: 'secondaryText',
+  maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE,
+} as const;
+
 interface SessionLabelProps {
   isProminent?: boolean;
   /** Defaults to the session's database. */
@@ -21,26 +27,28 @@ export function SessionLabel({
   const { active, status, profile } = useAppSelector((state) => state.session);
   if (connection === undefined || active === undefined) return null;
 
+  const { name } = connection;
+  const database = t('database.suffix', { dbIndex: dbIndex ?? active.dbIndex });
+
   return (
     <View style={styles.marks}>
       <View style={styles.identity}>
         <View accessible role="img" aria-label={t(`status.${status}`)}>
           <StatusDot status={status} />
         </View>
-        <Text
-          variant={isProminent ? 'label' : 'caption'}
-          color={isProminent ? 'text' : 'secondaryText'}
-          numberOfLines={isProminent ? undefined : 1}
-          // A long name must not push the database out of view.
-          ellipsizeMode="middle"
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          style={styles.name}
-        >
-          {t('sessionLabel', {
-            name: connection.name,
-            dbIndex: dbIndex ?? active.dbIndex,
-          })}
-        </Text>
+        {isProminent ? (
+          <Text variant="label" style={styles.shrinkable}>
+            {name + database}
+          </Text>
+        ) : (
+          // Two texts, so that a long name is cut instead of the database.
+          <View accessible aria-label={name + database} style={styles.line}>
+            <Text {...captionProps} numberOfLines={1} style={styles.shrinkable}>
+              {name}
+            </Text>
+            <Text {...captionProps}>{database}</Text>
+          </View>
+        )}
       </View>
       {isProductionGroup(connection.group) && (
         <Badge label={t('marks.production')} color="dangerText" />
@@ -65,5 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
-  name: { flexShrink: 1 },
+  line: { flexShrink: 1, flexDirection: 'row' },
+  shrinkable: { flexShrink: 1 },
 });

@@ -44,7 +44,7 @@ test('discarding a draft for another database asks only once', async () => {
   await pressButton(/change database/);
   await pressButton('db 3');
   await pressButton('Discard');
-  await waitForText('Test server · db 3');
+  expect(await screen.findByLabelText('Test server · db 3')).toBeOnTheScreen();
 });
 
 test('a draft survives the change from permanent to sliding drawer', async () => {

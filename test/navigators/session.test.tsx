@@ -64,7 +64,7 @@ describe('the drawer', () => {
     await openDatabasePicker();
     await pressButton('db 3');
     await waitFor(() =>
-      expect(screen.getByText('Test server · db 3')).toBeOnTheScreen(),
+      expect(screen.getByLabelText('Test server · db 3')).toBeOnTheScreen(),
     );
   });
 
@@ -73,7 +73,7 @@ describe('the drawer', () => {
     await renderApp({ server, connections: [other] });
     await openSection('Other');
     await waitFor(() =>
-      expect(screen.getByText('Other · db 1')).toBeOnTheScreen(),
+      expect(screen.getByLabelText('Other · db 1')).toBeOnTheScreen(),
     );
   });
 

@@ -47,6 +47,6 @@ export async function openSection(name: TextMatch): Promise<void> {
 /** Connects from the drawer and waits until the header shows the session as connected. */
 export async function openConnection(name: string): Promise<void> {
   await openSection(name);
-  await screen.findAllByText(`${name} · db`, { exact: false });
+  await screen.findAllByLabelText(`${name} · db`, { exact: false });
   await screen.findAllByRole('img', { name: 'Connected' });
 }

@@ -122,7 +122,7 @@ test('the account of a job that a switch stopped names its connection', async ()
 
   await openSection('Other');
   recorder.releaseReplies();
-  await screen.findAllByText('Other · db 1');
+  await screen.findAllByLabelText('Other · db 1');
   await openSection('Bulk');
 
   expect(await screen.findByText(/^You switched/)).toBeOnTheScreen();

@@ -27,7 +27,7 @@ test('SELECT changes the prompt, and the browser’s label still matches its key
   expect(
     await screen.findByRole('button', { name: 'in-zero' }),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Test server · db 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Test server · db 0')).toBeOnTheScreen();
   expect(screen.queryByText('in-three')).toBeNull();
 });
 
@@ -179,4 +179,16 @@ test('the export masks a password that the screen shows', async () => {
   await pressButton('Export');
 
   expect(app.shares[0].text).toContain('GET k\n"••••••"');
+});
+
+test('a flush names the database that its transaction selects', async () => {
+  await renderCli({ server });
+  await runCommandLine('MULTI', 'OK');
+  await runCommandLine('SELECT 3', 'QUEUED');
+
+  await submitCommand('FLUSHDB');
+
+  expect(await screen.findByText(/^Flush db \d\?$/)).toHaveTextContent(
+    'Flush db 3?',
+  );
 });
