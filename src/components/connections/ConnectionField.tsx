@@ -17,9 +17,10 @@ export interface ConnectionFieldProps extends Omit<
 
 export function ConnectionField({ name, ...props }: ConnectionFieldProps) {
   const { t } = useTranslation('connections');
-  const { inputs } = useFormHandles();
+  const { inputs, submitRef } = useFormHandles();
   return (
     <FormTextField
+      onSubmit={() => submitRef.current?.()}
       {...props}
       name={name}
       label={t(`fields.${name}`)}

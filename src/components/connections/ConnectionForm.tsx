@@ -1,4 +1,11 @@
-import { createContext, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  createRef,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useState,
+} from 'react';
 import { Form, useForm, useFormState } from 'react-final-form';
 import { Keyboard, type TextInputInstance } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
@@ -19,6 +26,8 @@ import { describeError } from '../../lib/describeError';
 interface FormHandles {
   /** The mounted inputs, by field name. */
   inputs: Map<string, TextInputInstance | null>;
+  /** What Enter runs in a single-line field. */
+  submitRef: RefObject<(() => unknown) | null>;
   /** The result of the latest valid submit. */
   draft?: ConnectionDraft;
 }
@@ -71,7 +80,10 @@ export function ConnectionForm({
   const { credentialParser } = useServices();
   const [parser] = useState(() => cacheSshKeys(credentialParser));
   const [initialValues] = useState(() => toFormValues(original));
-  const [handles] = useState<FormHandles>(() => ({ inputs: new Map() }));
+  const [handles] = useState<FormHandles>(() => ({
+    inputs: new Map(),
+    submitRef: createRef(),
+  }));
 
   const parseValues = async (values: ConnectionFormValues) => {
     // Decrypting a key blocks JavaScript, so the progress state has to show first.

@@ -21,7 +21,7 @@ interface TtlFieldProps {
   label?: string;
   error?: string;
   autoFocus?: boolean;
-  onSubmit?: () => void;
+  onSubmit?: () => unknown;
 }
 
 /** Returns the message for `text` that `parseTtl` rejects. */

@@ -7,7 +7,11 @@ import {
   toggleSwitch,
 } from '../../support/connectionActions';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, typeText } from '../../support/screenActions';
+import {
+  pressButton,
+  submitField,
+  typeText,
+} from '../../support/screenActions';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -35,6 +39,15 @@ test('a saved connection is listed after a restart', async () => {
 
   expect(await findConnectionRow('Cache')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'production' })).toBeOnTheScreen();
+});
+
+test('Enter in a field saves the connection', async () => {
+  await openNewConnection();
+  await fillFields({ Name: 'Cache', Host: 'cache.example' });
+
+  await submitField('Host');
+
+  expect(await findConnectionRow('Cache')).toBeOnTheScreen();
 });
 
 test('a URL in the clipboard fills the form', async () => {

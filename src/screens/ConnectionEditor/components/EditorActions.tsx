@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
+import { useImperativeHandle } from 'react';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { useSubmitDraft } from '../../../components/connections/ConnectionForm';
+import {
+  useFormHandles,
+  useSubmitDraft,
+} from '../../../components/connections/ConnectionForm';
 import { KeyCheckProgress } from '../../../components/connections/KeyCheckProgress';
 import {
   BottomBar,
@@ -84,6 +88,7 @@ export function EditorActions({
     markSaved();
     if (navigation.isFocused()) navigation.goBack();
   });
+  useImperativeHandle(useFormHandles().submitRef, () => save.run);
   const error = save.error ?? test.error;
 
   return (

@@ -112,6 +112,7 @@ export function NewKeyForm({
             value={ttl.input.value}
             onChangeText={ttl.input.onChange}
             error={ttlError}
+            onSubmit={canWrite ? submitForm : undefined}
           />
         </Card>
       </ScreenScrollView>
