@@ -2,7 +2,7 @@ import type { Browser, Page } from 'playwright-core';
 import type { AppSeed } from '../AppSeed';
 import type { PreviewBuild } from '../preview/buildPreview';
 import { servePreviewBuild } from '../preview/servePreviewBuild';
-import { type DeviceName, DEVICES } from './devices';
+import { type Device, type DeviceName, DEVICES } from './devices';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
@@ -27,7 +27,7 @@ export async function openPreviewPage(
   { device = 'phone', colorScheme, scale, ...seed }: PreviewPageOptions = {},
 ): Promise<PreviewPage> {
   const server = await servePreviewBuild(build, seed);
-  const { insets, ...viewport } = DEVICES[device];
+  const { insets, fontScale, ...viewport }: Device = DEVICES[device];
   const context = await browser.newContext({
     viewport,
     colorScheme,
@@ -54,7 +54,7 @@ export async function openPreviewPage(
   page.on('console', (message) => {
     if (message.type() === 'error') problems.push(message.text());
   });
-  await page.goto(server.origin);
+  await page.goto(server.origin + (fontScale ? `?fontScale=${fontScale}` : ''));
 
   return {
     page,

@@ -3,6 +3,7 @@ import { App } from '../../src/App';
 import { applySeed } from '../AppSeed';
 import { createBrowserServices } from './createBrowserServices';
 import { installBackKey } from './installBackKey';
+import { installFontScale } from './installFontScale';
 import { PREVIEW_CONFIG_PATH, type PreviewConfig } from './PreviewConfig';
 import { suppressLongPressClick } from './suppressLongPressClick';
 
@@ -12,8 +13,11 @@ async function renderPreview(container: HTMLElement): Promise<void> {
   const response = await fetch(PREVIEW_CONFIG_PATH);
   const { proxyUrl, runId, seed } = (await response.json()) as PreviewConfig;
 
+  const query = new URLSearchParams(location.search);
+  if (query.has('fontScale')) installFontScale(Number(query.get('fontScale')));
+
   // Session storage starts empty in each tab and survives a reload.
-  const isFreshInstall = new URLSearchParams(location.search).has('empty');
+  const isFreshInstall = query.has('empty');
   const webStorage = isFreshInstall ? sessionStorage : localStorage;
   const services = createBrowserServices(proxyUrl, webStorage);
   if (!isFreshInstall && webStorage.getItem(RUN_ID_KEY) !== runId) {

@@ -27,6 +27,8 @@ export interface Scenario {
   devices?: DeviceName[];
   /** Makes the sample connections sign in as an ACL user with these rules. */
   aclRules?: string;
+  /** Console errors that contain this text do not fail the scenario. */
+  expectedError?: string;
   /** Runs before the app starts. A returned seed overrides the sample seed field by field. */
   prepare?: (
     environment: ScenarioEnvironment,

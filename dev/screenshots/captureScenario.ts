@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import { getErrorMessage } from '../../src/lib/errors';
+import { auditControls } from '../browser/auditControls';
 import type { DeviceName } from '../browser/devices';
 import { openPreviewPage, type PreviewPage } from '../browser/openPreviewPage';
 import type { PreviewBuild } from '../preview/buildPreview';
@@ -90,7 +91,14 @@ export async function captureScenario(
       await page.waitForTimeout(SETTLE_MS);
       imagePaths.push(await saveImage(page, `${name}-${theme}`));
     }
-    return { imagePaths, problems: [...preview.problems] };
+    const { expectedError } = scenario;
+    const errors = preview.problems.filter(
+      (problem) => !expectedError || !problem.includes(expectedError),
+    );
+    return {
+      imagePaths,
+      problems: [...errors, ...(await auditControls(page))],
+    };
   } catch (error) {
     const problems = [getErrorMessage(error), ...(preview?.problems ?? [])];
     if (preview) {

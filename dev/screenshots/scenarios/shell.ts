@@ -5,7 +5,21 @@ import {
   pressButton,
   waitForText,
 } from '../../browser/pageActions';
-import type { Scenario } from '../Scenario';
+import type { Scenario, ScenarioEnvironment } from '../Scenario';
+
+const NAME_SUFFIX = ' of the European storefront, primary';
+const LONG_NAME = `Sessions EU${NAME_SUFFIX}`;
+const CRASH_MESSAGE = 'Incorrect locale information provided';
+
+function lengthenNames({ connections }: ScenarioEnvironment) {
+  return {
+    connections: connections.map((connection) => ({
+      ...connection,
+      name: connection.name + NAME_SUFFIX,
+      isReadOnly: true,
+    })),
+  };
+}
 
 async function openDrawer(page: Page) {
   const menuButton = page.getByRole('button', { name: 'Open menu' });
@@ -31,20 +45,17 @@ export const scenarios: Scenario[] = [
   {
     screen: 'drawer',
     state: 'long-names',
-    prepare: ({ connections }) => ({
-      connections: connections.map((connection) => ({
-        ...connection,
-        name: `${connection.name} of the European storefront, primary`,
-        isReadOnly: true,
-      })),
-    }),
+    prepare: lengthenNames,
     run: async ({ page }) => {
-      await openConnection(
-        page,
-        'Sessions EU of the European storefront, primary',
-      );
+      await openConnection(page, LONG_NAME);
       await openDrawer(page);
     },
+  },
+  {
+    screen: 'session',
+    state: 'long-name',
+    prepare: lengthenNames,
+    run: ({ page }) => openConnection(page, LONG_NAME),
   },
   {
     screen: 'drawer',
@@ -118,6 +129,44 @@ export const scenarios: Scenario[] = [
     state: 'unreadable',
     prepare: () => ({ storageEntries: { connections: '{"version":1,"da' } }),
     run: ({ page }) => waitForText(page, 'Start fresh'),
+  },
+  {
+    screen: 'storage',
+    state: 'save-failed',
+    run: async ({ page }) => {
+      await openSection(page, 'Settings');
+      await page.evaluate(
+        `Storage.prototype.setItem = () => { throw new Error('No space left on device'); }; undefined`,
+      );
+      await page.getByRole('switch', { name: /^Confirm writes/ }).click();
+      await waitForText(page, 'couldn’t be saved');
+    },
+  },
+  {
+    screen: 'app',
+    state: 'crashed',
+    expectedError: CRASH_MESSAGE,
+    run: async ({ page }) => {
+      await waitForText(page, 'Checkout cache');
+      // Settings formats its limits while it renders.
+      await page.evaluate(
+        `Object.defineProperty(Intl.NumberFormat.prototype, 'format', { get() { throw new RangeError('${CRASH_MESSAGE}'); } }); undefined`,
+      );
+      await openSection(page, 'Settings');
+      await waitForText(page, 'This screen stopped working');
+    },
+  },
+  {
+    screen: 'app',
+    state: 'in-background',
+    run: async ({ page }) => {
+      await openConnection(page);
+      await page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+      });
+      await page.getByRole('heading', { name: 'Keyloupe' }).waitFor();
+    },
   },
   {
     screen: 'lock',
