@@ -31,7 +31,7 @@ import {
 } from './cliSlice';
 import { selectConnection } from './selectors';
 
-/** What the CLI keeps for a session outside Redux state, because it may hold secrets. */
+/** What the CLI keeps for a session outside Redux state: its sockets, and the passwords as typed. */
 export interface CliWorkspace {
   runner: CliRunner;
   /** The lines as typed, by entry id. */

@@ -15,6 +15,9 @@ const SECRET_CONFIG_NAME =
 const PASSWORD_RULE = /^[><#!]/;
 const PASSWORD_HASH = /\b[\da-f]{64}\b/g;
 const ECHOED_ARGUMENTS = /(with args beginning with: )[^]+/;
+const ECHOED_COMMAND = /(unknown command )[^]+/;
+/** Any other first word of an unknown command may be a pasted password or URL. */
+const PLAUSIBLE_COMMAND_NAME = /^[a-z._-]{1,24}$/i;
 /** Commands whose reply can hold configuration values or password hashes. */
 const REVEALING_COMMAND = /^(ACL|CONFIG|SENTINEL|EXEC|SLOWLOG|COMMANDLOG)$/;
 
@@ -66,12 +69,16 @@ function isSecretByPosition(args: CommandArguments, index: number): boolean {
   }
 }
 
-function isSecretAfterError(
-  args: CommandArguments,
-  index: number,
-  error: ServerError,
-): boolean {
-  if (/^ERR unknown command/i.test(error.message)) return true;
+function isUnknownCommandError(reply: RespReply | undefined): boolean {
+  return (
+    reply instanceof ServerError && /^ERR unknown command/i.test(reply.message)
+  );
+}
+
+function isSecretAfterError(args: CommandArguments, index: number): boolean {
+  // A misspelled AUTH option.
+  if (getCommandName(args) === 'HELLO') return index > 2;
+  if (getCommandName(args) === 'MIGRATE') return index > 6;
   const name = getSubcommandName(args);
   // A misspelled parameter name, or a password without its ACL prefix.
   return (name === 'CONFIG SET' || name === 'ACL SETUSER') && index > 2;
@@ -105,12 +112,15 @@ export function maskArguments(
   args: CommandArguments,
   { knownSecrets = [], reply, isUnrecognized = false }: MaskOptions = {},
 ): ByteString[] {
-  const isSecret = (index: number) =>
-    isUnrecognized ||
-    isSecretByPosition(args, index) ||
-    (reply instanceof ServerError && isSecretAfterError(args, index, reply));
+  const isUnknown = isUnrecognized || isUnknownCommandError(reply);
+  const isSecret = (argument: ByteString, index: number) =>
+    index === 0
+      ? isUnknown && !PLAUSIBLE_COMMAND_NAME.test(argument)
+      : isUnknown ||
+        isSecretByPosition(args, index) ||
+        (reply instanceof ServerError && isSecretAfterError(args, index));
   return args.map((argument, index) =>
-    index > 0 && argument !== '' && isSecret(index)
+    argument !== '' && isSecret(argument, index)
       ? MASK_BYTES
       : replaceSecrets(argument, knownSecrets),
   );
@@ -129,11 +139,9 @@ export function createReplyMask(
         reply.message.includes(`'${argument}'`),
     );
     const secrets = [...knownSecrets, ...findSecrets(args), ...echoedSecrets];
+    const echo = maskedArgs[0] === args[0] ? ECHOED_ARGUMENTS : ECHOED_COMMAND;
     return (bytes) =>
-      replaceSecrets(
-        asBytes(bytes.replace(ECHOED_ARGUMENTS, `$1${MASK_BYTES}`)),
-        secrets,
-      );
+      replaceSecrets(asBytes(bytes.replace(echo, `$1${MASK_BYTES}`)), secrets);
   }
   if (getSubcommandName(args) === 'ACL GENPASS') return () => MASK_BYTES;
   if (!REVEALING_COMMAND.test(getCommandName(args))) {

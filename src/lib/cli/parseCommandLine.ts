@@ -12,6 +12,10 @@ const LEADING_TYPOGRAPHIC_DASH = /^[–—−](\d|inf$|$)/;
 const INVISIBLE_CHARACTER = /[\u00a0\u200b\u202f\ufeff]/;
 const SHELL_COMMAND = /^(redis|valkey|keydb)-cli$/i;
 const LINE_BREAK = /[\r\n]/;
+const JSON_START = /^[{[]+[“”]/;
+/** An argument in straight quotes, an argument with a curly quote at either end, or a word or a space. */
+const LINE_PART =
+  /("[^"\\]*(?:\\.[^"\\]*)*"|'[^']*(?:\\'[^']*)*')(?=\s|$)|(["“”„].*?["“”]|['‘’].*?['‘’])(?=\s|$)|\S+|\s/g;
 
 function findFault(token: Token, text: string): ErrorCode | undefined {
   if (token.fault === 'unterminatedQuote') {
@@ -60,12 +64,39 @@ export function parseCommandLine(line: string): CommandArguments {
   return tokens.map((token) => token.bytes);
 }
 
-/** Undoes smart punctuation, which keyboards and word processors substitute. */
-export function normalizePunctuation(line: string): string {
-  return line
-    .replace(/[“”„]/g, '"')
-    .replace(/[‘’]/g, "'")
-    .replace(/[–—−]/g, '-')
+function straightenQuotes(text: string): string {
+  return text.replace(/[“”„]/g, '"').replace(/[‘’]/g, "'");
+}
+
+/** The content is data, so it keeps its punctuation, except for the quotes that JSON needs. */
+function normalizeQuotedArgument(text: string): string {
+  const quote = straightenQuotes(text.charAt(0));
+  const content = text.slice(1, -1);
+  const newContent = JSON_START.test(content)
+    ? content.replace(/[“”]/g, '"')
+    : content;
+  return quote + newContent + quote;
+}
+
+function normalizeUnquotedText(text: string): string {
+  const visibleText = text
     .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '');
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(LEADING_TYPOGRAPHIC_DASH, '-$1');
+  return LEADING_CURLY_QUOTE.test(visibleText)
+    ? straightenQuotes(visibleText)
+    : visibleText;
+}
+
+/** Undoes the smart punctuation that `parseCommandLine` rejects, and keeps the rest as data. */
+export function normalizePunctuation(line: string): string {
+  return line.replace(
+    LINE_PART,
+    (text, straightQuoted?: string, curlyQuoted?: string) => {
+      if (straightQuoted) return text;
+      return curlyQuoted
+        ? normalizeQuotedArgument(text)
+        : normalizeUnquotedText(text);
+    },
+  );
 }

@@ -61,6 +61,11 @@ test.each([
   [['CONFIG SET requirepas hunter2']],
   [['ACL SETUSER ops hunter2']],
   [['ACL SETUSER ops <hunter2']],
+  [['HELLO 2 AUHT ops hunter2']],
+  [['MIGRATE 127.0.0.1 1 k 0 9 AUHT hunter2']],
+  [['hunter2']],
+  [['"AUTH hunter2"']],
+  [['redis://ops:hunter2@cache.example.com:6379']],
 ])('stores no password after %j', async (lines) => {
   const text = JSON.stringify(await summarize(lines));
 

@@ -128,3 +128,15 @@ test('highlights any line without changing its text', async () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  ['SET k “it’s – fine”', 'SET k "it’s – fine"'],
+  ['SET k ‘it’s’', "SET k 'it’s'"],
+  ['LSET l –1 "a – b\u00a0“c”"', 'LSET l -1 "a – b\u00a0“c”"'],
+  ['LINDEX 2024–2025 –1', 'LINDEX 2024–2025 -1'],
+  ['SET k "two words”', 'SET k "two words"'],
+  ['SET k {“a”:1}', 'SET k {"a":1}'],
+  ['SET k ‘{“a”:“b c”}’', 'SET k \'{"a":"b c"}\''],
+])('normalizes %s without changing its data', (line, expected) => {
+  expect(normalizePunctuation(line)).toBe(expected);
+});
