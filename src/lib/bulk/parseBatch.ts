@@ -1,12 +1,16 @@
 import type { ParsedLine } from '../cli/cliEntry';
-import { getCommandName } from '../cli/commandNames';
+import { getCommandName, getKeyword } from '../cli/commandNames';
 import {
   assertCommandAllowed,
   getBlockingTimeoutMs,
   MAX_BLOCKING_TIMEOUT_MS,
 } from '../cli/commandRules';
 import { assertNoMask } from '../cli/maskSecrets';
-import { parseCommandLine } from '../cli/parseCommandLine';
+import {
+  type CommandArguments,
+  parseCommandLine,
+} from '../cli/parseCommandLine';
+import { tokenizeCommandLine } from '../cli/tokenizeCommandLine';
 import { AppError, type ErrorInfo, toErrorInfo } from '../errors';
 import type { Task } from '../task';
 
@@ -19,6 +23,7 @@ export const MAX_LISTED_LINE_ERROR_COUNT = 5;
 const LINE_BREAK = /\r\n|\r|\n/;
 const BYTE_ORDER_MARK = /^\ufeff/;
 const BLANK_OR_COMMENT = /^\s*(#|$)/;
+const COMMENT_MARKER = /^(#|\/\/)$/;
 const TRANSACTION_END = /^(EXEC|DISCARD|RESET)$/;
 
 export interface BatchLine extends ParsedLine {
@@ -38,6 +43,10 @@ export interface InvalidBatch {
 }
 
 export type ParsedBatch = { kind: 'valid'; lines: BatchLine[] } | InvalidBatch;
+
+export function endsTransaction(args: CommandArguments): boolean {
+  return TRANSACTION_END.test(getCommandName(args));
+}
 
 /** Returns at most `maxLineCount` lines. A final line break starts no line. */
 export function splitLines(text: string, maxLineCount: number): string[] {
@@ -61,6 +70,24 @@ function splitBoundedText(text: string): string[] {
     'bulk.tooManyLines',
     `text exceeds ${MAX_BATCH_LINE_COUNT} lines`,
     { params: { limit: MAX_BATCH_LINE_COUNT } },
+  );
+}
+
+/** Without this, `DEL a # old session` would also delete the keys `old` and `session`. */
+function assertNoTrailingComment({ line, args }: ParsedLine): void {
+  if (!args.some((argument) => COMMENT_MARKER.test(argument))) return;
+  const marker = tokenizeCommandLine(line).find(
+    ({ bytes, isQuoted }, index) =>
+      !isQuoted &&
+      COMMENT_MARKER.test(bytes) &&
+      // `GET #` is an option of SORT.
+      getKeyword(args, index - 1) !== 'GET',
+  );
+  if (marker === undefined) return;
+  throw new AppError(
+    'bulk.trailingComment',
+    `Comment marker at offset ${marker.start}`,
+    { params: { column: marker.start + 1 } },
   );
 }
 
@@ -97,12 +124,12 @@ export function* parseBatch(text: string): Task<ParsedBatch> {
       const args = parseCommandLine(line);
       if (args.length === 0) continue;
       assertNoMask(line);
+      assertNoTrailingComment({ line, args });
       assertCommandAllowed(args);
       const timeoutMs = getBlockingTimeoutMs(args);
       if (timeoutMs > 0) assertBlockingTotal((totalTimeoutMs += timeoutMs));
-      const name = getCommandName(args);
-      if (name === 'MULTI') multiLineNumber ??= lineNumber;
-      if (TRANSACTION_END.test(name)) multiLineNumber = undefined;
+      if (getCommandName(args) === 'MULTI') multiLineNumber ??= lineNumber;
+      if (endsTransaction(args)) multiLineNumber = undefined;
       lines.push({ lineNumber, line, args });
     } catch (error) {
       addError(lineNumber, toErrorInfo(error));

@@ -1,8 +1,10 @@
 import { CliRunner } from '../cli/CliRunner';
 import type { CommandCatalog } from '../cli/commandCatalog';
+import { getCommandName } from '../cli/commandNames';
 import type { CommandOutcome } from '../cli/commandOutcome';
 import { type BoundedText, formatReply } from '../cli/formatReply';
 import { createReplyMask } from '../cli/maskSecrets';
+import { isQueuedReply } from '../cli/SocketState';
 import type { Session } from '../connection/Session';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import type { ErrorInfo } from '../errors';
@@ -13,7 +15,7 @@ import {
   type JobStatus,
   ZERO_COUNTS,
 } from './JobReport';
-import type { BatchLine } from './parseBatch';
+import { type BatchLine, endsTransaction } from './parseBatch';
 
 /** The characters of reply text that a batch keeps, shared equally among its lines. */
 export const MAX_TOTAL_REPLY_LENGTH = 20_000_000;
@@ -39,6 +41,15 @@ function hasError(reply: RespReply): boolean {
   return replies.some((element) => element instanceof ServerError);
 }
 
+/** True for an EXEC that ran none of its commands: one was refused, or a watched key changed. */
+function isAbortedExec({ args }: BatchLine, outcome: CommandOutcome): boolean {
+  return (
+    getCommandName(args) === 'EXEC' &&
+    outcome.kind === 'reply' &&
+    !Array.isArray(outcome.reply)
+  );
+}
+
 function createResult(
   line: BatchLine,
   outcome: CommandOutcome,
@@ -51,7 +62,8 @@ function createResult(
   const filter = createReplyMask(line.args, { reply });
   return {
     line,
-    outcome: hasError(reply) ? 'failed' : 'succeeded',
+    outcome:
+      hasError(reply) || isAbortedExec(line, outcome) ? 'failed' : 'succeeded',
     reply: formatReply(reply, line.args, { maxLength, filter }),
   };
 }
@@ -71,6 +83,8 @@ export async function runCommandBatch(
   const counts = { ...ZERO_COUNTS };
   let error: ErrorInfo | undefined;
   let hasOpenTransaction = false;
+  /** The indexes in `results` of the commands that await an EXEC. */
+  let queuedIndexes: number[] = [];
 
   const createReport = (status: JobStatus): BatchReport => ({
     status,
@@ -84,10 +98,22 @@ export async function runCommandBatch(
     () => onProgress?.(createReport('running')),
     PROGRESS_INTERVAL_MS,
   );
+  const failQueuedCommands = () => {
+    for (const index of queuedIndexes) {
+      const result = results[index];
+      if (result) results[index] = { ...result, outcome: 'failed' };
+    }
+    counts.succeeded -= queuedIndexes.length;
+    counts.failed += queuedIndexes.length;
+  };
   const addOutcome = (outcome: CommandOutcome) => {
     const line = lines[results.length];
     if (line === undefined) throw new RangeError('More outcomes than lines');
     const result = createResult(line, outcome, maxReplyLength);
+    if (isAbortedExec(line, outcome)) failQueuedCommands();
+    if (endsTransaction(line.args)) queuedIndexes = [];
+    if (outcome.kind === 'reply' && isQueuedReply(outcome.reply))
+      queuedIndexes.push(results.length);
     results.push(result);
     if (result.outcome !== 'unsent') counts[result.outcome]++;
     if (outcome.kind === 'failure') error ??= outcome.error;

@@ -13,7 +13,7 @@ export interface BatchSummary {
   /** The number of writes by command name. */
   writeCounts: Map<string, number>;
   riskyNames: Set<RiskyCommandName>;
-  /** The arguments of its SELECT commands. */
+  /** The databases that its SELECT and RESET commands switch to. */
   selectedDatabases: Set<string>;
   /** In a cluster, such a write reaches one node only. */
   hasKeylessWrite: boolean;
@@ -34,6 +34,7 @@ export function* summarizeBatch(
     const riskyName = findRiskyCommandName(args);
     if (riskyName) summary.riskyNames.add(riskyName);
     if (name === 'SELECT' && args[1]) summary.selectedDatabases.add(args[1]);
+    if (name === 'RESET') summary.selectedDatabases.add('0');
     // EXEC changes nothing beyond the queued writes, which are counted.
     if (name !== 'EXEC' && isWriteCommand(args, catalog)) {
       summary.writeCounts.set(name, (summary.writeCounts.get(name) ?? 0) + 1);

@@ -69,7 +69,7 @@ export class CliRunner {
    * Pipelines `commands`, which have passed `assertCommandAllowed`, and returns
    * their outcomes in order. Never rejects. The batch ends early, with fewer
    * outcomes than commands, after a failure or a refused AUTH, HELLO, MULTI,
-   * SELECT or WATCH. One batch runs at a time.
+   * SELECT or WATCH, also a SELECT in a transaction. One batch runs at a time.
    */
   async runBatch(
     commands: readonly CommandArguments[],
@@ -81,6 +81,7 @@ export class CliRunner {
     let canContinue = true;
     while (canContinue && outcomes.length < commands.length) {
       const pipeline = takePipeline(commands, outcomes.length);
+      const { targetDbIndex } = this.state;
       const preparation = this.moveUnusedTransaction(pipeline, options.catalog);
       const results = await Promise.all(
         pipeline.map(async (args) => {
@@ -90,6 +91,9 @@ export class CliRunner {
         }),
       );
       outcomes.push(...results);
+      // After a failed EXEC, the SELECT that it held has not run.
+      const isExec = pipeline.some((args) => getCommandName(args) === 'EXEC');
+      if (isExec && this.state.dbIndex !== targetDbIndex) canContinue = false;
       if (options.onProgress?.(results) === false) break;
       if (this.isCancelled || this.hasLostState) break;
     }

@@ -11,6 +11,10 @@ export function isStateCommand(args: CommandArguments): boolean {
   return STATE_COMMAND.test(getCommandName(args));
 }
 
+export function isQueuedReply(reply: RespReply): boolean {
+  return reply instanceof StatusReply && reply.bytes === 'QUEUED';
+}
+
 /** Follows the state that the user's commands give a socket on the server. */
 export class SocketState {
   /** The last successful sign-in, which a new socket repeats. It is never stored. */
@@ -29,6 +33,15 @@ export class SocketState {
     return this.queuedCommands !== undefined;
   }
 
+  /** The database that the next command acts on. A queued SELECT applies to the rest of its transaction. */
+  get targetDbIndex(): number {
+    const selection = this.queuedCommands?.findLast(
+      (args) => getCommandName(args) === 'SELECT',
+    );
+    const dbIndex = Number(selection?.[1]);
+    return Number.isInteger(dbIndex) ? dbIndex : this.dbIndex;
+  }
+
   applyReply(
     args: CommandArguments,
     reply: RespReply,
@@ -36,8 +49,7 @@ export class SocketState {
   ): void {
     const name = getCommandName(args);
     this.canMoveTransaction = false;
-    const isQueued = reply instanceof StatusReply && reply.bytes === 'QUEUED';
-    if (this.queuedCommands && isQueued) {
+    if (this.queuedCommands && isQueuedReply(reply)) {
       this.queuedCommands.push(args);
     } else if (name === 'EXEC') {
       this.applyExecReply(reply, endpoint);

@@ -36,12 +36,21 @@ test.each([
   ['SUBSCRIBE news', 'cli.subscribeRefused'],
   ['BLPOP queue 0', 'cli.blocksForever'],
   ['MULTI', 'bulk.openTransaction'],
+  ['DEL tmp:1 # keep session', 'bulk.trailingComment'],
+  ['DEL tmp:1 // keep session', 'bulk.trailingComment'],
 ])('the line %s makes the whole batch invalid', (line, code) => {
   expect(parseText(`SET a 1\n${line}\nSET b 2`)).toMatchObject({
     kind: 'invalid',
     lineErrors: [{ lineNumber: 2, error: { code } }],
   });
 });
+
+test.each(['RPUSH l "#" a', 'SADD tags #sale', 'SORT l GET # GET name:*'])(
+  'reads the # in %s as an argument',
+  (line) => {
+    expect(parseText(line).kind).toBe('valid');
+  },
+);
 
 test('blocking timeouts may total 30 seconds', () => {
   expect(parseText('BLPOP a 20\nWAIT 0 10000').kind).toBe('valid');

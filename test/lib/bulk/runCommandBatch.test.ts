@@ -81,6 +81,32 @@ test('an error inside a transaction marks its EXEC as failed', async () => {
   expect(listOutcomes(await runBatch()).at(-1)).toBe('failed');
 });
 
+test('counts the queued commands of a refused transaction as failed', async () => {
+  const { runBatch } = await prepareBatch('MULTI\nSET a 1\nSET b\nEXEC');
+
+  const report = await runBatch();
+
+  expect(listOutcomes(report)[1]).toBe('failed');
+  expect(report.counts).toMatchObject({ succeeded: 1, failed: 3 });
+});
+
+test('counts a transaction that WATCH aborted as failed', async () => {
+  const { runBatch } = await prepareBatch(
+    'WATCH a\nSET a 1\nMULTI\nSET a 2\nEXEC',
+  );
+
+  expect(listOutcomes(await runBatch()).slice(3)).toEqual(['failed', 'failed']);
+});
+
+test('stops if the SELECT of a transaction did not run', async () => {
+  await server.run('SET', 'a', 1);
+  const { runBatch } = await prepareBatch('MULTI\nSELECT 3\nGET\nEXEC\nDEL a');
+
+  await runBatch();
+
+  expect(await server.run('EXISTS', 'a')).toBe(1);
+});
+
 test('cancelling inside a transaction reports it', async () => {
   const { runBatch } = await prepareBatch('MULTI\nSET a 1\nEXEC');
 
@@ -137,4 +163,10 @@ test('the summary names the writes, risky commands and other databases', async (
     selectedDatabases: new Set(['3']),
     hasKeylessWrite: true,
   });
+});
+
+test('the summary names database 0 after RESET', async () => {
+  const { summary } = await prepareBatch('RESET\nFLUSHDB');
+
+  expect(summary.selectedDatabases).toEqual(new Set(['0']));
 });

@@ -25,7 +25,8 @@ export function useConfirmCommand(catalog: CommandCatalog) {
   const connectionName =
     useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
 
-  return (parsedLine: ParsedLine, { dbIndex, pinnedEndpoint }: SocketState) => {
+  return (parsedLine: ParsedLine, socketState: SocketState) => {
+    const { targetDbIndex: dbIndex, pinnedEndpoint } = socketState;
     const { args } = parsedLine;
     const isWrite = isWriteCommand(args, catalog);
     const riskyName = findRiskyCommandName(args);
