@@ -18,14 +18,10 @@ interface PubSub {
 
 const pubSubBySession = new WeakMap<Session, PubSub>();
 
-/** Restores the saved subscriptions on the first call. They then last as long as `session`, on any screen. */
-export function openPubSub(session: Session): AppThunk<PubSub> {
-  return (dispatch, getState, { documents }) => {
-    const existing = pubSubBySession.get(session);
-    if (existing) return existing;
-
+/** Connects a new subscriber on `session` to `feed`, and both to the store, until `session` closes. */
+function createPubSub(session: Session, feed: MessageFeed): AppThunk<PubSub> {
+  return (dispatch) => {
     const subscriber = new Subscriber(session);
-    const feed = new MessageFeed(() => getState().settings.feedCap);
     const pubSub = { subscriber, feed };
     pubSubBySession.set(session, pubSub);
     const unsubscribers = [
@@ -41,11 +37,36 @@ export function openPubSub(session: Session): AppThunk<PubSub> {
       for (const unsubscribe of unsubscribers) unsubscribe();
       feed.close();
     });
-
-    const format = getSubscriptionsFormat(session.connectionId);
-    for (const saved of documents.load(format) ?? [])
-      void subscriber.add(saved);
     return pubSub;
+  };
+}
+
+/** Restores the saved subscriptions on the first call. They then last as long as `session`, on any screen. */
+export function openPubSub(session: Session): AppThunk<PubSub> {
+  return (dispatch, getState, { documents }) => {
+    const existing = pubSubBySession.get(session);
+    if (existing) return existing;
+
+    const feed = new MessageFeed(() => getState().settings.feedCap);
+    const pubSub = dispatch(createPubSub(session, feed));
+    const format = getSubscriptionsFormat(session.connectionId);
+    for (const saved of documents.load(format) ?? []) {
+      void pubSub.subscriber.add(saved);
+    }
+    return pubSub;
+  };
+}
+
+/** Moves the feed and the subscriptions of the closed session `source` to `target`, which has yet to connect. */
+export function transferPubSub(source: Session, target: Session): AppThunk {
+  return (dispatch) => {
+    const previous = pubSubBySession.get(source);
+    if (previous === undefined) return;
+    const { subscriber, feed } = dispatch(createPubSub(target, previous.feed));
+    subscriber.adopt(
+      previous.subscriber.states.map((state) => state.subscription),
+    );
+    feed.refresh();
   };
 }
 

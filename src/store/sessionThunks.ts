@@ -1,6 +1,7 @@
 import { Session } from '../lib/connection/Session';
 import type { AppThunk } from './AppThunk';
 import { connectionUpdated } from './connectionsSlice';
+import { transferPubSub } from './pubSubThunks';
 import { selectConnection } from './selectors';
 import {
   sessionClosed,
@@ -39,6 +40,18 @@ export function openSession(
       dispatch(sessionStateChanged(state)),
     );
     await session.connect();
+  };
+}
+
+/** Opens another database of the active connection. Pub/Sub goes on, since channels belong to no database. */
+export function switchDatabase(dbIndex: number): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    const source = context.session;
+    if (source === undefined) return;
+    const connecting = dispatch(openSession(source.connectionId, dbIndex));
+    const target = dispatch(getSession());
+    if (target) dispatch(transferPubSub(source, target));
+    await connecting;
   };
 }
 

@@ -4,6 +4,7 @@ import {
   openPubSub,
   removeSubscription,
 } from '../../src/store/pubSubThunks';
+import { switchDatabase } from '../../src/store/sessionThunks';
 import { openTestStore } from '../support/openTestStore';
 import { setUpServer } from '../support/setUpServer';
 import { waitUntil } from '../support/waitUntil';
@@ -65,6 +66,32 @@ test('closes the Pub/Sub socket and empties the feed when the session changes', 
 
   expect(recorder.openSocketCount).toBe(1);
   expect(getPubSub().feed.items).toEqual([]);
+});
+
+test('resumes after a database switch, and marks the gap in the same feed', async () => {
+  const { store, getPubSub } = await openSubscribedStore();
+  await server.run('PUBLISH', target.name, 'before');
+  await waitUntil(() => getPubSub().feed.items.length === 1);
+
+  await store.dispatch(switchDatabase(3));
+  await waitUntil(() => getPubSub().subscriptions[0]?.status === 'active');
+  await server.run('PUBLISH', target.name, 'after');
+
+  await waitUntil(() => getPubSub().feed.items.length === 3);
+  expect(getPubSub().feed.items).toMatchObject([
+    { payload: 'after' },
+    { kind: 'gap' },
+    { payload: 'before' },
+  ]);
+});
+
+test('a database switch starts no saved subscription that was not running', async () => {
+  const { store, reopenSession, getPubSub } = await openSubscribedStore();
+  await reopenSession();
+
+  await store.dispatch(switchDatabase(3));
+
+  expect(getPubSub().subscriptions).toEqual([]);
 });
 
 test('refuses a duplicate subscription', async () => {

@@ -113,8 +113,16 @@ export class MessageFeed {
     this.publishSnapshot([]);
   }
 
+  /** Reports the present state at once, for a new listener. */
+  refresh(): void {
+    this.publishSnapshot();
+    this.scheduleUpdate();
+  }
+
+  /** Cancels the pending update. The feed stays usable. */
   close(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
   }
 
   private enqueue(item: FeedItem): void {

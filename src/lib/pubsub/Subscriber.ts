@@ -71,6 +71,15 @@ export class Subscriber {
     return this.subscribe(entry);
   }
 
+  /** Takes over subscriptions that an earlier session ran. They start when this one connects. */
+  adopt(subscriptions: readonly Subscription[]): void {
+    for (const subscription of subscriptions) {
+      this.entries.add({ subscription, status: 'waiting' });
+    }
+    this.wasInterrupted = subscriptions.length > 0;
+    this.stateChanges.emit(this.states);
+  }
+
   remove(subscriptionId: string): void {
     for (const entry of this.entries) {
       const { id, kind, name } = entry.subscription;

@@ -20,7 +20,7 @@ import {
 } from '../../lib/connection/Connection';
 import { formatMilliseconds } from '../../lib/format';
 import { selectActiveConnection } from '../../store/selectors';
-import { openSession } from '../../store/sessionThunks';
+import { switchDatabase } from '../../store/sessionThunks';
 import { spacing } from '../../theme';
 import { DatabasePicker } from './DatabasePicker';
 
@@ -54,7 +54,7 @@ export function SessionCard({
     if (!(await confirmDiscard())) return;
     drafts.clear();
     onDatabaseChange();
-    void dispatch(openSession(connection.id, dbIndex));
+    void dispatch(switchDatabase(dbIndex));
   };
 
   const statusText = t(`status.${isOnline ? status : 'offline'}`);
