@@ -13,9 +13,13 @@ export class RecentKeySet {
 
   constructor(private readonly capacity = RECENT_KEY_CAPACITY) {}
 
+  has(key: ByteString): boolean {
+    return this.currentKeys.has(key) || this.previousKeys.has(key);
+  }
+
   /** Returns false if `key` is already present. */
   add(key: ByteString): boolean {
-    if (this.currentKeys.has(key) || this.previousKeys.has(key)) return false;
+    if (this.has(key)) return false;
     if (this.currentKeys.size >= this.capacity) {
       this.previousKeys = this.currentKeys;
       this.currentKeys = new Set();

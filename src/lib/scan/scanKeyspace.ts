@@ -21,6 +21,9 @@ import { getNextScanCount, INITIAL_SCAN_COUNT } from './scanCount';
 /** The most keys that one task prepares or hands to `onBatch`. */
 export const SLICE_KEY_COUNT = 2_500;
 
+/** How many of each node's latest names are remembered, however many other nodes list meanwhile. */
+const NODE_TAIL_KEY_COUNT = 1_000;
+
 export interface ScannedKey {
   key: ByteString;
   /** One per command of `getKeyCommands`, with errors in position. */
@@ -102,6 +105,7 @@ class KeyspaceScan {
     let count = INITIAL_SCAN_COUNT;
     /** The batch whose commands have not been sent yet. */
     let pendingBatch: Batch | undefined;
+    const tailKeys = new RecentKeySet(NODE_TAIL_KEY_COUNT);
 
     while (cursor.hasMore && this.remainingKeyCount > 0 && !this.isStopped) {
       const startKeyCount = cursor.scannedKeyCount;
@@ -111,7 +115,14 @@ class KeyspaceScan {
       count = getNextScanCount(count, Date.now() - sentAt);
 
       if (pendingBatch) await this.deliver(cursor, pendingBatch, step.replies);
-      const batch = await this.createBatch(cursor, step.keys, startKeyCount);
+      const batch = await this.createBatch(
+        cursor,
+        step.keys,
+        tailKeys,
+        startKeyCount,
+      );
+      for (const key of step.keys.slice(-NODE_TAIL_KEY_COUNT))
+        tailKeys.add(key);
       pendingBatch = batch.commands.length > 0 ? batch : undefined;
       if (!pendingBatch) await this.deliver(cursor, batch, []);
     }
@@ -125,13 +136,14 @@ class KeyspaceScan {
   private async createBatch(
     cursor: NodeCursor,
     keys: readonly ByteString[],
+    tailKeys: RecentKeySet,
     startKeyCount: number,
   ): Promise<Batch> {
     const requests: KeyRequest[] = [];
     const commands: Command[] = [];
     let visitedCount = 0;
     for (const key of keys) {
-      if (this.recentKeys.add(key)) {
+      if (!tailKeys.has(key) && this.recentKeys.add(key)) {
         if (this.remainingKeyCount <= 0) {
           this.hasExcessKeys = true;
           break;

@@ -1,5 +1,10 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
-import { SLICE_KEY_COUNT } from '../../../src/lib/scan/scanKeyspace';
+import { MATCH_ALL } from '../../../src/lib/scan/pattern';
+import { RECENT_KEY_CAPACITY } from '../../../src/lib/scan/RecentKeySet';
+import {
+  scanKeyspace,
+  SLICE_KEY_COUNT,
+} from '../../../src/lib/scan/scanKeyspace';
 import { openScriptedScanSession } from '../../support/openScriptedScanSession';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -195,4 +200,30 @@ test('rejects when SCAN is denied', async () => {
   await expect(collectScan(session)).rejects.toMatchObject({
     code: 'connection.denied',
   });
+});
+
+test('hands over a repeated key once, however many keys other primaries list in between', async () => {
+  const otherNames = Array.from(
+    { length: 2 * RECENT_KEY_CAPACITY + 1 },
+    (_, index) => `other:${index}`,
+  );
+  const slow = await openScriptedScanSession({
+    0: ['7', ['a']],
+    7: ['0', ['a']],
+  });
+  const fast = await openScriptedScanSession({ 0: ['0', otherNames] });
+  const primaries = [slow, fast].flatMap(({ session }) =>
+    session.jobs.listPrimaries(),
+  );
+  const executor = { ...slow.session.jobs, listPrimaries: () => primaries };
+
+  const { matchCount } = await scanKeyspace(executor, {
+    pattern: MATCH_ALL,
+    onBatch: ([first]) => {
+      if (first?.key === 'a') slow.recorder.holdReplies();
+      else slow.recorder.releaseReplies();
+    },
+  });
+
+  expect(matchCount).toBe(otherNames.length + 1);
 });
