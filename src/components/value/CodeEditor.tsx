@@ -1,9 +1,8 @@
 import { memo, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { highlightJson } from '../../lib/json/highlightJson';
-import { createStyles, radius, useTheme, withAlpha } from '../../theme';
-import { dataInputProps } from '../ui';
-import { MAX_FONT_SCALE } from '../ui/Text';
+import { createStyles, radius } from '../../theme';
+import { HighlightedInput } from '../HighlightedInput';
 import {
   CODE_PADDING,
   CodeLine,
@@ -49,7 +48,6 @@ export function CodeEditor({
   onFocusChange,
 }: CodeEditorProps) {
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isDecorated = canDecorateText(text);
   const lines = isDecorated ? text.split('\n') : [];
@@ -68,42 +66,31 @@ export function CodeEditor({
         isFocused && styles.focusedCard,
       ]}
     >
-      <TextInput
-        {...dataInputProps}
+      <HighlightedInput
         aria-label={label}
-        multiline
-        disableFullscreenUI
+        isTextVisible={!isJson || !isDecorated}
         editable={!isReadOnly}
         scrollEnabled={!isDecorated}
-        textBreakStrategy="simple"
-        keyboardAppearance={colorScheme}
-        cursorColor={colors.accentStroke}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={placeholder}
-        placeholderTextColor={colors.secondaryText}
         value={text}
         onChangeText={onChangeText}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
-        style={[
-          StyleSheet.absoluteFill,
-          styles.input,
-          { paddingLeft: gutterWidth },
-          isJson && isDecorated && styles.coveredInput,
-        ]}
-      />
-      <View aria-hidden style={styles.lines}>
-        {lines.map((line, index) => (
-          <EditorLine
-            key={index}
-            line={line}
-            number={index + 1}
-            gutterWidth={gutterWidth}
-            isJson={isJson}
-            hasError={index + 1 === errorLineNumber}
-          />
-        ))}
-      </View>
+        style={[styles.input, { paddingLeft: gutterWidth }]}
+      >
+        <View style={styles.lines}>
+          {lines.map((line, index) => (
+            <EditorLine
+              key={index}
+              line={line}
+              number={index + 1}
+              gutterWidth={gutterWidth}
+              isJson={isJson}
+              hasError={index + 1 === errorLineNumber}
+            />
+          ))}
+        </View>
+      </HighlightedInput>
     </View>
   );
 }
@@ -141,18 +128,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   scrollingCard: { height: 320 },
   focusedCard: { borderColor: colors.accentStroke },
-  lines: { paddingVertical: CODE_PADDING, pointerEvents: 'none' },
+  lines: { paddingVertical: CODE_PADDING },
   input: {
     ...codeTextStyle,
     paddingTop: CODE_PADDING,
     paddingBottom: CODE_PADDING,
     paddingRight: CODE_PADDING,
-    color: colors.text,
-    textAlignVertical: 'top',
-    // The card shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-  // Not fully transparent, which Android can read as "no color".
-  coveredInput: { color: withAlpha(colors.text, 0.01) },
 }));

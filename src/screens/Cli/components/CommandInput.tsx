@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { dataInputProps, Text } from '../../../components/ui';
-import { MAX_FONT_SCALE } from '../../../components/ui/Text';
+import { ScrollView, View } from 'react-native';
+import { HighlightedInput } from '../../../components/HighlightedInput';
+import { SyntaxText } from '../../../components/SyntaxText';
+import { Text } from '../../../components/ui';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { highlightCommand } from '../../../lib/cli/highlight';
 import type { CliPrompt } from '../../../store/cliSlice';
@@ -12,10 +13,8 @@ import {
   spacing,
   TOUCH_TARGET,
   typography,
-  useTheme,
 } from '../../../theme';
 import type { CommandEditor } from '../hooks/useCommandEditor';
-import { SyntaxText } from '../../../components/SyntaxText';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
 const VERTICAL_PADDING = (TOUCH_TARGET - typography.data.lineHeight) / 2;
@@ -45,10 +44,7 @@ function Prompt({ dbIndex, queuedCount }: CliPrompt) {
   );
 }
 
-/**
- * A field with invisible text over a highlighted copy, which also sets its
- * height. It is multiline because a single-line field joins pasted lines.
- */
+/** It is multiline because a single-line field joins pasted lines. */
 export function CommandInput({
   editor,
   prompt,
@@ -58,7 +54,6 @@ export function CommandInput({
 }: CommandInputProps) {
   const { t } = useTranslation('cli');
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const spans = highlightCommand(editor.line, catalog);
   return (
@@ -72,35 +67,25 @@ export function CommandInput({
       <Prompt {...prompt} />
       <ScrollView keyboardShouldPersistTaps="always" style={styles.scrollView}>
         <View>
-          <SyntaxText
-            aria-hidden
-            // The space gives an empty last line its height.
-            spans={[...spans, { text: ' ', kind: 'plain' }]}
-            textBreakStrategy="simple"
-            style={styles.text}
-          />
-          <TextInput
+          <HighlightedInput
             ref={editor.inputRef}
-            {...dataInputProps}
             {...editor.inputProps}
             aria-label={t('command')}
             placeholder={t('placeholder')}
-            multiline
-            scrollEnabled={false}
-            disableFullscreenUI
-            textBreakStrategy="simple"
             returnKeyType="go"
             submitBehavior="submit"
-            keyboardAppearance={colorScheme}
-            placeholderTextColor={colors.secondaryText}
-            cursorColor={colors.accentStroke}
-            selectionColor={colors.accentStroke}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
             onSubmitEditing={onSubmit}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[StyleSheet.absoluteFill, styles.text, styles.input]}
-          />
+            style={[styles.text, styles.input]}
+          >
+            <SyntaxText
+              // The space gives an empty last line its height.
+              spans={[...spans, { text: ' ', kind: 'plain' }]}
+              textBreakStrategy="simple"
+              style={styles.text}
+            />
+          </HighlightedInput>
         </View>
       </ScrollView>
     </View>
@@ -126,17 +111,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   text: {
     ...typography.data,
+    includeFontPadding: false,
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  input: {
-    overflow: 'hidden',
-    // Android treats a color of all zeros as unset.
-    color: '#ffffff00',
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { overflow: 'hidden' },
 }));
