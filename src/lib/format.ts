@@ -60,6 +60,13 @@ export function formatMilliseconds(durationMs: number): string {
   return `${durationMs < 10 ? roundToTenth(durationMs) : roundedMs} ms`;
 }
 
+/** `423 µs`, `24 ms`, for durations that the server measures in microseconds. */
+export function formatLatency(durationMs: number): string {
+  return durationMs < 1
+    ? `${Math.round(durationMs * 1000)} µs`
+    : formatMilliseconds(durationMs);
+}
+
 /** `fraction` runs from 0 to 1. */
 export function formatPercent(fraction: number, fractionDigits = 0): string {
   return `${(fraction * 100).toFixed(fractionDigits)}%`;

@@ -3,6 +3,7 @@ import {
   formatClockTime,
   formatCount,
   formatDuration,
+  formatLatency,
   formatMilliseconds,
   formatPercent,
   formatRelativeTime,
@@ -47,6 +48,10 @@ test.each([
   [1540, '1.5 s'],
 ])('%d ms are %s', (durationMs, expected) => {
   expect(formatMilliseconds(durationMs)).toBe(expected);
+});
+
+test('a latency under a millisecond is in microseconds', () => {
+  expect(formatLatency(0.423)).toBe('423 µs');
 });
 
 test('a percentage has the requested fraction digits', () => {

@@ -24,13 +24,6 @@ export function formatFigure(
   return value === undefined ? t('server:unknownValue') : format(value);
 }
 
-/** The slow log measures in microseconds, which `formatMilliseconds` would round to zero. */
-export function formatLatency(durationMs: number): string {
-  return durationMs < 1
-    ? `${Math.round(durationMs * 1000)} µs`
-    : formatMilliseconds(durationMs);
-}
-
 function describeMemoryLimit(metrics: Metrics): string {
   const fraction = getMemoryFraction(metrics);
   if (fraction === undefined) return t('server:metrics.memoryUnlimited');

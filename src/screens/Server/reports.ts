@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { formatDateTime } from '../../lib/format';
+import { formatDateTime, formatLatency } from '../../lib/format';
 import type { NodeStatus } from '../../lib/server/StatusReader';
 import { summarizeNodes } from '../../lib/server/summarizeNodes';
 import { listWarnings } from '../../lib/server/warnings';
@@ -8,7 +8,6 @@ import {
   describeFailure,
   describeMetrics,
   describeNode,
-  formatLatency,
 } from './describeMetrics';
 import { listInfoSections } from './infoSections';
 import type { Listing } from './tabs';

@@ -9,13 +9,12 @@ import {
   Text,
   useSheet,
 } from '../../../components/ui';
-import { formatDateTime } from '../../../lib/format';
+import { formatDateTime, formatLatency } from '../../../lib/format';
 import {
   MAX_SLOW_LOG_ENTRY_COUNT,
   type SlowLog,
   type SlowLogEntry,
 } from '../../../lib/server/slowLog';
-import { formatLatency } from '../describeMetrics';
 import { EntryList } from './EntryList';
 import { SlowLogSheet } from './SlowLogSheet';
 import { SortChip } from './SortChip';

@@ -2,9 +2,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SheetLayout, Text } from '../../../components/ui';
 import { useCopy } from '../../../hooks/useCopy';
-import { formatDateTime } from '../../../lib/format';
+import { formatDateTime, formatLatency } from '../../../lib/format';
 import type { SlowLogEntry } from '../../../lib/server/slowLog';
-import { formatLatency } from '../describeMetrics';
 import { FieldTable } from './FieldTable';
 
 interface SlowLogSheetProps {
