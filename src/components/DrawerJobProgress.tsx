@@ -33,10 +33,11 @@ function JobRow({ title, detail, fraction, onPress }: JobRowProps) {
           variant="label"
           weight="semibold"
           color={fraction === undefined ? 'dangerText' : 'text'}
+          style={styles.text}
         >
           {title}
         </Text>
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" style={styles.text}>
           {detail}
         </Text>
       </View>
@@ -110,4 +111,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  text: { flexShrink: 1 },
 }));

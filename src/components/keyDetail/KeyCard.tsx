@@ -11,7 +11,7 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toDisplayText } from '../../lib/bytes/escapedText';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import {
   Button,
   ButtonRow,
@@ -44,6 +44,7 @@ export function KeyCard({
   onDeleted,
 }: KeyCardProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
+  const { isLargeText } = useLayout();
   const copy = useCopy();
   const showSheet = useSheet();
   const editTtl = useKeyTtlEdit(keyName, metadata?.expiresAt);
@@ -58,16 +59,13 @@ export function KeyCard({
       <KeyNameSheet kind="rename" keyName={keyName} onClose={() => close()} />
     ));
 
+  const name = <KeyName name={keyName} numberOfLines={4} isProminent />;
+
   return (
     <Card>
       <View style={styles.nameRow}>
         {type !== undefined && <TypeBadge type={type} />}
-        <KeyName
-          name={keyName}
-          numberOfLines={4}
-          isProminent
-          style={styles.name}
-        />
+        <View style={styles.name}>{!isLargeText && name}</View>
         <IconButton
           icon={Copy}
           label={t('actions.copyName')}
@@ -76,6 +74,7 @@ export function KeyCard({
           onPress={() => copy(toDisplayText(keyName))}
         />
       </View>
+      {isLargeText && name}
       <KeyStats metadata={metadata} stat={stat} />
       <ButtonRow>
         <Button

@@ -21,8 +21,6 @@ const CONTENT_COLOR_BY_VARIANT = {
   link: 'accentText',
 } satisfies Record<string, ColorName>;
 
-const STACKED_MIN_FONT_SCALE = 1.4;
-
 const IsInRowContext = createContext(false);
 
 interface ButtonProps {
@@ -94,7 +92,7 @@ export function Button({
 /** Buttons of equal width. They wrap in a narrow window, and stack under large text. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const isRow = useLayout().fontScale < STACKED_MIN_FONT_SCALE;
+  const isRow = !useLayout().isLargeText;
   return (
     <IsInRowContext value={isRow}>
       <View style={isRow ? styles.row : styles.column}>{children}</View>

@@ -60,10 +60,14 @@ export function Notice({
   const { colors } = useTheme();
   const { isCompact } = useLayout();
   const { color, tint } = TONES[tone];
-  const toneStyle = {
-    backgroundColor: withAlpha(colors[tint], 0.08),
-    borderColor: withAlpha(colors[tint], 0.28),
-  };
+  // A gray tint turns muddy on the background's glow.
+  const toneStyle =
+    tone === 'info'
+      ? { backgroundColor: colors.surface, borderColor: colors.separator }
+      : {
+          backgroundColor: withAlpha(colors[tint], 0.08),
+          borderColor: withAlpha(colors[tint], 0.28),
+        };
   return (
     <View style={[styles.notice, !isCompact && styles.row, toneStyle, style]}>
       <View

@@ -4,6 +4,8 @@ import { type ColorName, spacing, useLayout } from '../../theme';
 import { Text } from './Text';
 
 const MIN_CELL_WIDTH = 100;
+/** Lets two short figures share a phone's row under the largest text. */
+const MAX_CELL_SCALE = 1.5;
 
 const IsInRowContext = createContext(false);
 
@@ -17,13 +19,11 @@ interface StatProps {
 export function Stat({ value, label, color }: StatProps) {
   const isInRow = useContext(IsInRowContext);
   const { fontScale } = useLayout();
+  const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_CELL_SCALE);
   return (
     <View
       accessible
-      style={[
-        styles.stat,
-        isInRow && { flexGrow: 1, minWidth: MIN_CELL_WIDTH * fontScale },
-      ]}
+      style={[styles.stat, isInRow && { flexGrow: 1, minWidth }]}
     >
       <Text variant="title" color={color}>
         {value}

@@ -103,7 +103,7 @@ const ROW_PADDING = SHEET_PADDING - spacing.sm;
 const styles = StyleSheet.create({
   menu: { paddingHorizontal: spacing.sm },
   title: { paddingHorizontal: ROW_PADDING, marginBottom: spacing.sm },
-  notice: { marginBottom: spacing.sm },
+  notice: { marginHorizontal: ROW_PADDING, marginBottom: spacing.sm },
   row: {
     minHeight: 48,
     paddingHorizontal: ROW_PADDING,

@@ -6,7 +6,6 @@ import { FieldError } from '../../../components/ui';
 import { createStyles, radius, spacing, useLayout } from '../../../theme';
 
 const NUMBER_FIELD_WIDTH = 80;
-const STACKED_MIN_FONT_SCALE = 1.4;
 
 interface FieldRowProps {
   numberFieldName: 'port' | 'sshPort' | 'dbIndex';
@@ -17,11 +16,10 @@ interface FieldRowProps {
 /** A wide field beside a number field, whose error takes the full width below both. */
 export function FieldRow({ numberFieldName, children }: FieldRowProps) {
   const styles = useStyles();
-  const { fontScale } = useLayout();
+  const { fontScale, isLargeText: isStacked } = useLayout();
   const { meta } = useField(numberFieldName);
   const shownError: unknown = meta.touched && meta.error;
   const error = typeof shownError === 'string' ? shownError : undefined;
-  const isStacked = fontScale >= STACKED_MIN_FONT_SCALE;
 
   return (
     <View style={styles.container}>

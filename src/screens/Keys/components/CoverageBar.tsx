@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginTop: -spacing.xs,
   },
-  label: { flex: 1, paddingLeft: spacing.xs },
+  label: { flex: 1, paddingLeft: spacing.xs, marginVertical: spacing.sm },
   progress: {
     position: 'absolute',
     left: spacing.xs,

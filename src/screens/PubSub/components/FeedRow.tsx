@@ -7,8 +7,7 @@ import { useValueViewer } from '../../../components/value/useValueViewer';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatClockTime } from '../../../lib/format';
 import type { FeedGap, FeedMessage } from '../../../lib/pubsub/MessageFeed';
-import { createStyles, spacing, withAlpha } from '../../../theme';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { createStyles, spacing, withAlpha, useLayout } from '../../../theme';
 import { getMessageColor } from '../subscriptionColors';
 
 export const MessageRow = memo(function MessageRow({
@@ -19,7 +18,7 @@ export const MessageRow = memo(function MessageRow({
   const { t } = useTranslation('pubsub');
   const styles = useStyles();
   const viewValue = useValueViewer();
-  const isLargeText = useIsLargeText();
+  const { isLargeText } = useLayout();
   const { pattern, payload, payloadByteCount } = message;
   const channel = toPreviewText(message.channel);
   const shardNote = message.isSharded ? t('sharded') : undefined;

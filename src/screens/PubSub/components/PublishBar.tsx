@@ -19,8 +19,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { describeError } from '../../../lib/describeError';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing } from '../../../theme';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { spacing, useLayout } from '../../../theme';
 import { type PublishResult, usePublish } from '../hooks/usePublish';
 
 function Delivery({
@@ -49,7 +48,7 @@ function Delivery({
 
 export function PublishBar() {
   const { t } = useTranslation('pubsub');
-  const isLargeText = useIsLargeText();
+  const { isLargeText } = useLayout();
   const isConnected = useAppSelector(selectIsConnected);
   const isCluster = useAppSelector(
     (state) => state.session.profile?.mode === 'cluster',
