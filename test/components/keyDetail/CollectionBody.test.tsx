@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openKeyDetail } from '../../support/openKeyDetail';
 import type { RenderAppOptions } from '../../support/renderApp';
-import { pressButton, pressTab, typeText } from '../../support/screenActions';
+import {
+  pressButton,
+  pressTab,
+  submitField,
+  typeText,
+} from '../../support/screenActions';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -155,6 +160,17 @@ test('an infinite score is editable', async () => {
   expect(
     await screen.findByRole('button', { name: 'a, 2.5' }),
   ).toBeOnTheScreen();
+});
+
+test('Enter in the score saves the member', async () => {
+  await server.run('ZADD', 'k', 1, 'a');
+  await openKeyDetail('k', { server });
+  await pressButton('a, 1');
+  await typeText('Score', '2');
+
+  await submitField('Score');
+
+  expect(await screen.findByRole('button', { name: 'a, 2' })).toBeOnTheScreen();
 });
 
 test('deleting a filtered member leaves the others', async () => {

@@ -67,6 +67,11 @@ export function ElementEditor<Element extends CollectionElement>({
     return name !== 'listEnd' || target === undefined;
   });
 
+  const canSave = canWrite && !!draft && (!target || isDirty);
+  const saveDraft = async () => {
+    if (canSave && (await save(draft))) onClose();
+  };
+
   return (
     <SheetLayout
       title={
@@ -85,11 +90,9 @@ export function ElementEditor<Element extends CollectionElement>({
           />
           <Button
             label={t('common:save')}
-            isDisabled={!canWrite || !draft || (!!target && !isDirty)}
+            isDisabled={!canSave}
             isLoading={isPending}
-            onPress={async () => {
-              if (draft && (await save(draft))) onClose();
-            }}
+            onPress={saveDraft}
           />
         </>
       }
@@ -109,6 +112,7 @@ export function ElementEditor<Element extends CollectionElement>({
         onChange={(changes) =>
           setValues((current) => ({ ...current, ...changes }))
         }
+        onSubmit={isPending ? undefined : saveDraft}
       />
       {error && (
         <Notice

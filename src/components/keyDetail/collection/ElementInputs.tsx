@@ -16,6 +16,8 @@ interface ElementInputsProps {
   inputs: readonly ElementInputName[];
   values: ElementFormValues;
   onChange: (changes: Partial<ElementFormValues>) => void;
+  /** Runs on Enter in the score and the TTL. In a value, Enter is a line break. */
+  onSubmit?: () => unknown;
 }
 
 export function ElementInputs({
@@ -23,6 +25,7 @@ export function ElementInputs({
   inputs,
   values,
   onChange,
+  onSubmit,
 }: ElementInputsProps) {
   const { t } = useTranslation('collections');
   const [isTtlExpanded, setIsTtlExpanded] = useState(values.ttl !== '');
@@ -54,6 +57,7 @@ export function ElementInputs({
           error={values.score === '' ? undefined : validateScore(values.score)}
           hint={t('inputs.scoreHint')}
           keyboardType="numbers-and-punctuation"
+          onSubmit={onSubmit}
           isData
         />
       )}
@@ -79,6 +83,7 @@ export function ElementInputs({
           value={values.ttl}
           onChangeText={(ttl) => onChange({ ttl })}
           error={validateTtl(values.ttl)}
+          onSubmit={onSubmit}
         />
       )}
       {inputs.includes('ttl') && !isTtlExpanded && (

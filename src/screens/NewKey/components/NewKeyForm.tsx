@@ -112,7 +112,7 @@ export function NewKeyForm({
             value={ttl.input.value}
             onChangeText={ttl.input.onChange}
             error={ttlError}
-            onSubmit={canWrite ? submitForm : undefined}
+            onSubmit={canWrite && !isSaving ? submitForm : undefined}
           />
         </Card>
       </ScreenScrollView>
