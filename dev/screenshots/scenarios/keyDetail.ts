@@ -80,6 +80,31 @@ export const scenarios: Scenario[] = [
     await server.run('HSET', CART, 'currency', 'USD');
     await pressAndWait(page, 'Save', 'USD');
   }),
+  createScenario('field-changed-again', CART, async ({ page, server }) => {
+    await openCurrencyField(page);
+    await typeText(page, 'Value', 'CHF');
+    await server.run('HSET', CART, 'currency', 'USD');
+    await pressAndWait(page, 'Save', 'Now on the server');
+    await server.run('HSET', CART, 'currency', 'GBP');
+    await pressAndWait(page, 'Save mine', 'It changed again');
+  }),
+  createScenario('field-delete-conflict', CART, async ({ page, server }) => {
+    await openCurrencyField(page);
+    await server.run('HSET', CART, 'currency', 'USD');
+    await pressAndWait(page, 'Delete', 'Delete anyway');
+  }),
+  createScenario('busy', CART, async ({ page, server, link }) => {
+    await openCurrencyField(page);
+    await typeText(page, 'Value', 'CHF');
+    link.setDelay(300);
+    const timer = setInterval(
+      () => void server.run('HINCRBY', CART, 'views', 1),
+      20,
+    );
+    await pressAndWait(page, 'Save', 'written to so often').finally(() =>
+      clearInterval(timer),
+    );
+  }),
   createScenario('field-deleted', CART, async ({ page }) => {
     await openCurrencyField(page);
     await pressAndWait(page, 'Delete', 'Field deleted');
