@@ -44,6 +44,14 @@ export function hasErrorCode(
   return error instanceof AppError && codes.includes(error.code);
 }
 
+/** True if an ACL denies the command or the server lacks it. */
+export function isDenial(error: ErrorInfo | undefined): boolean {
+  return (
+    error?.code === 'connection.denied' ||
+    error?.code === 'connection.unsupported'
+  );
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

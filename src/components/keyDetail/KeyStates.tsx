@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toPreviewText } from '../../lib/bytes/escapedText';
-import type { ErrorInfo } from '../../lib/errors';
+import { type ErrorInfo, isDenial } from '../../lib/errors';
 import { Button, EmptyState, ErrorState, markCode } from '../ui';
 
 interface MissingKeyStateProps {
@@ -47,9 +47,7 @@ export function KeyErrorState({
   onRetry,
 }: KeyErrorStateProps) {
   const { t } = useTranslation('keyDetail');
-  const isDenied =
-    error.code === 'connection.denied' ||
-    error.code === 'connection.unsupported';
+  const isDenied = isDenial(error);
   return (
     <ErrorState
       error={error}

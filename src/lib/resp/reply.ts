@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import { AppError, type ErrorCode, type ErrorInfo } from '../errors';
+import { AppError, type ErrorCode, type ErrorInfo, isDenial } from '../errors';
 
 /** A RESP simple string, such as `+OK`. */
 export class StatusReply {
@@ -39,13 +39,9 @@ export type RespValue =
 
 export type RespReply = RespValue | ServerError;
 
-/** True if an ACL denies the command or the server lacks it. */
+/** Like `isDenial`, for a reply. */
 export function isUnavailable(reply: unknown): reply is ServerError {
-  return (
-    reply instanceof ServerError &&
-    (reply.code === 'connection.denied' ||
-      reply.code === 'connection.unsupported')
-  );
+  return reply instanceof ServerError && isDenial(reply.info);
 }
 
 function createTypeError(expectedType: string): AppError {

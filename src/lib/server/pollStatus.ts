@@ -1,5 +1,4 @@
-import { type ErrorInfo, toErrorInfo } from '../errors';
-import { isDenial } from './isDenial';
+import { type ErrorInfo, isDenial, toErrorInfo } from '../errors';
 import type { NodeStatus, StatusReader } from './StatusReader';
 
 export const POLL_INTERVAL_MS = 2000;

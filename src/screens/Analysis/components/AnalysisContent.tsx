@@ -14,6 +14,7 @@ import {
   SkeletonRows,
 } from '../../../components/ui';
 import { useSession } from '../../../hooks/useSession';
+import { isDenial } from '../../../lib/errors';
 import { MATCH_ALL } from '../../../lib/scan/pattern';
 import type { AnalysisRun } from '../../../store/analysisSlice';
 import { describeCoverage, listRefusals } from '../describeAnalysis';
@@ -83,9 +84,7 @@ export const AnalysisContent = memo(function AnalysisContent({
   const { status, error, total, coverage } = run.report;
   const hasKeys = total.keyCount > 0;
   if (error && !hasKeys) {
-    const isDenied =
-      error.code === 'connection.denied' ||
-      error.code === 'connection.unsupported';
+    const isDenied = isDenial(error);
     return (
       <ErrorState
         title={isDenied ? undefined : t('failed')}

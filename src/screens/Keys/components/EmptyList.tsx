@@ -18,6 +18,7 @@ import {
   hasNextPage,
   type KeyBrowser,
 } from '../../../lib/browser/KeyBrowser';
+import { isDenial } from '../../../lib/errors';
 import { isKnownKeyType } from '../../../lib/keys/keyType';
 import { isUnfiltered } from '../../../lib/scan/NodeCursor';
 import { formatPrefixPattern, MATCH_ALL } from '../../../lib/scan/pattern';
@@ -46,9 +47,7 @@ export function EmptyList({ browser, state, onSearch }: EmptyListProps) {
     return <SkeletonRows rowCount={isExactName ? 1 : 9} />;
 
   if (error) {
-    const isDenied =
-      error.code === 'connection.denied' ||
-      error.code === 'connection.unsupported';
+    const isDenied = isDenial(error);
     const deniedTitle = isExactName ? undefined : t('empty.scanDeniedTitle');
     return (
       <ErrorState

@@ -6,8 +6,7 @@ import {
   ErrorState,
   markCode,
 } from '../../../components/ui';
-import type { ErrorInfo } from '../../../lib/errors';
-import { isDenial } from '../../../lib/server/isDenial';
+import { type ErrorInfo, isDenial } from '../../../lib/errors';
 import type { Tab } from '../tabs';
 
 const COMMAND_BY_TAB: Record<Tab, string> = {
