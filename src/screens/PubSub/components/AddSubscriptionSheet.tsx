@@ -6,7 +6,8 @@ import {
   SheetLayout,
   TextField,
 } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { describeError } from '../../../lib/describeError';
 import { parseChannelName } from '../../../lib/pubsub/parseChannelName';
@@ -22,9 +23,7 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation(['pubsub', 'common']);
   const dispatch = useAppDispatch();
   const session = useSession();
-  const isCluster = useAppSelector(
-    (state) => state.session.profile?.mode === 'cluster',
-  );
+  const isCluster = useIsCluster();
   const [text, setText] = useState('');
   const [chosenKind, setChosenKind] = useState<Kind>();
   const [error, setError] = useState<string>();

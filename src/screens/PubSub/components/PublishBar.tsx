@@ -16,6 +16,7 @@ import {
   TextField,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { describeError } from '../../../lib/describeError';
 import { selectIsConnected } from '../../../store/selectors';
@@ -50,9 +51,7 @@ export function PublishBar() {
   const { t } = useTranslation('pubsub');
   const { isLargeText } = useLayout();
   const isConnected = useAppSelector(selectIsConnected);
-  const isCluster = useAppSelector(
-    (state) => state.session.profile?.mode === 'cluster',
-  );
+  const isCluster = useIsCluster();
   const messageRef = useRef<TextInputInstance>(null);
   const [channel, setChannel] = useState('');
   const [message, setMessage] = useState('');

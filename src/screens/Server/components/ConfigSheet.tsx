@@ -10,6 +10,7 @@ import {
   TextField,
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
@@ -26,7 +27,6 @@ import {
   createParameter,
   setParameter,
 } from '../../../lib/server/configuration';
-import { useIsCluster } from '../hooks/useIsCluster';
 import { FieldTable } from './FieldTable';
 
 interface ConfigSheetProps {

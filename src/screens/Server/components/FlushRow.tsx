@@ -1,10 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Spinner } from '../../../components/ui';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { useFlush } from '../hooks/useFlush';
-import { useIsCluster } from '../hooks/useIsCluster';
 
 export function FlushRow({ onFlushed }: { onFlushed: () => void }) {
   const { t } = useTranslation('server');

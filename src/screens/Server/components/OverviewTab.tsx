@@ -5,11 +5,11 @@ import {
   ScreenScrollView,
   SkeletonRows,
 } from '../../../components/ui';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import type { ErrorInfo } from '../../../lib/errors';
 import { formatDateTime } from '../../../lib/format';
 import { summarizeNodes } from '../../../lib/server/summarizeNodes';
-import { useIsCluster } from '../hooks/useIsCluster';
 import type { ServerStatus } from '../hooks/useServerStatus';
 import { FlushRow } from './FlushRow';
 import { InfoCards } from './InfoCards';

@@ -9,6 +9,7 @@ import {
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import {
@@ -18,7 +19,6 @@ import {
 } from '../../../lib/server/flushDatabase';
 import { selectActiveConnection } from '../../../store/selectors';
 import { FlushFailureSheet } from '../components/FlushFailureSheet';
-import { useIsCluster } from './useIsCluster';
 
 /** Counts the keys, asks for the typed confirmation, flushes and reports. */
 export function useFlush(onFlushed: () => void) {

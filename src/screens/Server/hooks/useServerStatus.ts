@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useSession } from '../../../hooks/useSession';
 import type { ErrorInfo } from '../../../lib/errors';
@@ -16,7 +17,6 @@ import {
 import { type PollResult, pollStatus } from '../../../lib/server/pollStatus';
 import { StatusReader } from '../../../lib/server/StatusReader';
 import { selectIsConnected } from '../../../store/selectors';
-import { useIsCluster } from './useIsCluster';
 
 interface StatusState {
   /** The latest poll that a node answered. */

@@ -1,4 +1,4 @@
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector } from './useAppStore';
 
 export function useIsCluster(): boolean {
   return useAppSelector((state) => state.session.profile?.mode === 'cluster');
