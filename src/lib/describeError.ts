@@ -28,3 +28,13 @@ export function describeError(error: unknown): ErrorDescription {
   });
   return { message, detail };
 }
+
+/** Returns the user's message for what `parse` throws, or undefined if it succeeds. */
+export function findParseError(parse: () => unknown): string | undefined {
+  try {
+    parse();
+    return undefined;
+  } catch (error) {
+    return describeError(error).message;
+  }
+}

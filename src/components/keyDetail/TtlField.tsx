@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeError } from '../../lib/describeError';
+import { findParseError } from '../../lib/describeError';
 import { formatDuration } from '../../lib/format';
 import { parseTtl } from '../../lib/keys/ttl';
 import { createStyles, spacing } from '../../theme';
@@ -26,12 +26,7 @@ interface TtlFieldProps {
 
 /** Returns the message for `text` that `parseTtl` rejects. */
 export function validateTtl(text: string): string | undefined {
-  try {
-    parseTtl(text);
-    return undefined;
-  } catch (error) {
-    return describeError(error).message;
-  }
+  return findParseError(() => parseTtl(text));
 }
 
 export function TtlField({ label, ...fieldProps }: TtlFieldProps) {

@@ -5,19 +5,14 @@ import {
   parseEditableText,
   toggleEscaping,
 } from '../../lib/bytes/escapedText';
-import { describeError } from '../../lib/describeError';
+import { findParseError } from '../../lib/describeError';
 import { createStyles, radius, TOUCH_TARGET } from '../../theme';
 import { showToast, Text, Touchable } from '../ui';
 
 /** Returns the message for an invalid escape in `value`. */
 export function validateEscapes(value: EditableText): string | undefined {
   if (!value.isEscaped) return undefined;
-  try {
-    parseEditableText(value);
-    return undefined;
-  } catch (error) {
-    return describeError(error).message;
-  }
+  return findParseError(() => parseEditableText(value));
 }
 
 interface EscapeToggleProps {
