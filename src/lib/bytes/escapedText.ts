@@ -1,5 +1,6 @@
 import { AppError, hasErrorCode } from '../errors';
 import { asBytes, type ByteString, decodeUtf8, encodeUtf8 } from './byteString';
+import { formatHex } from './hex';
 
 /** Text for an input field, and how to turn it back into bytes. */
 export interface EditableText {
@@ -94,7 +95,7 @@ export function escapeUnreadableBytes(bytes: ByteString): string {
 /** Escapes a single byte, and keeps a multi-byte sequence. */
 function escapeMatch(match: string): string {
   if (match.length > 1) return match;
-  const hex = match.charCodeAt(0).toString(16).padStart(2, '0');
+  const hex = formatHex(match.charCodeAt(0));
   return ESCAPE_BY_BYTE[match] ?? `\\x${hex}`;
 }
 

@@ -1,3 +1,4 @@
+import { formatHex } from '../bytes/hex';
 import type { Connection } from '../connection/Connection';
 import { formatEndpoint } from '../connection/Connector';
 import {
@@ -44,7 +45,7 @@ export function toExportEntry(connection: Connection): ExportEntry {
 }
 
 function escapeCharacter(character: string): string {
-  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return `\\u${formatHex(character.charCodeAt(0), 4)}`;
 }
 
 export function exportConnections(connections: readonly Connection[]): string {

@@ -1,5 +1,5 @@
-import type { ByteString } from '../bytes/byteString';
 import { escapeUnreadableBytes, toDisplayText } from '../bytes/escapedText';
+import { encodeHex } from '../bytes/hex';
 import { MAX_COPIED_BYTE_COUNT } from '../values/stringLimits';
 import type { DecodedValue } from './decodeValue';
 
@@ -10,14 +10,8 @@ export function toExportText({
   blocks,
 }: DecodedValue): string | undefined {
   if (bytes.length > MAX_COPIED_BYTE_COUNT) return undefined;
-  if (blocks[0]?.kind === 'hex') return toHex(bytes);
+  if (blocks[0]?.kind === 'hex') return encodeHex(bytes);
   return syntax === 'json'
     ? escapeUnreadableBytes(bytes)
     : toDisplayText(bytes, { isMultiline: true });
-}
-
-function toHex(bytes: ByteString): string {
-  return Array.from(bytes, (byte) =>
-    byte.charCodeAt(0).toString(16).padStart(2, '0'),
-  ).join('');
 }

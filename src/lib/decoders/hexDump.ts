@@ -1,4 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
+import { formatHex } from '../bytes/hex';
 
 const LINES_PER_BLOCK = 16;
 const MIN_OFFSET_DIGIT_COUNT = 4;
@@ -41,16 +42,12 @@ export function listHexLines(
   const lines: HexLine[] = [];
   for (let offset = start; offset < end; offset += bytesPerLine) {
     const line = bytes.slice(offset, offset + bytesPerLine);
-    const pairs = Array.from(line, (byte) => toHex(byte.charCodeAt(0), 2));
+    const pairs = Array.from(line, (byte) => formatHex(byte.charCodeAt(0)));
     lines.push({
-      offset: toHex(offset, digitCount),
+      offset: formatHex(offset, digitCount),
       hex: pairs.join(' ').padEnd(bytesPerLine * 3 - 1),
       ascii: line.replace(/[^\x20-\x7e]/g, '·'),
     });
   }
   return lines;
-}
-
-function toHex(value: number, digitCount: number): string {
-  return value.toString(16).padStart(digitCount, '0');
 }

@@ -11,6 +11,7 @@ import {
   fromUint8Array,
   toUint8Array,
 } from '../bytes/byteString';
+import { encodeHex } from '../bytes/hex';
 import type { Task } from '../task';
 
 /** The library cannot pause inside a value, so this bounds how long it holds the thread. */
@@ -77,7 +78,8 @@ function serializeValue(value: unknown, rawValue: unknown): string {
   if (typeof value === 'number') return serializeNumber(value);
   if (typeof value === 'bigint') return value.toString();
   if (typeof value !== 'object' || value === null) return JSON.stringify(value);
-  if (value instanceof Uint8Array) return `{"$binary":"${toHex(value)}"}`;
+  if (value instanceof Uint8Array)
+    return `{"$binary":"${encodeHex(fromUint8Array(value))}"}`;
   if (value instanceof ExtData) return serializeExtension(value);
 
   const rawChildren = Object.values(rawValue as object) as unknown[];
@@ -98,7 +100,7 @@ function serializeNumber(value: number): string {
 function serializeExtension(extension: ExtData): string {
   const data = extension.data as Uint8Array;
   if (extension.type !== EXT_TIMESTAMP) {
-    return `{"$extension":${extension.type},"$binary":"${toHex(data)}"}`;
+    return `{"$extension":${extension.type},"$binary":"${encodeHex(fromUint8Array(data))}"}`;
   }
   const { sec, nsec } = decodeTimestampToTimeSpec(data);
   const fraction = String(nsec).padStart(9, '0');
@@ -110,10 +112,4 @@ function serializeExtension(extension: ExtData): string {
 
 function toJsonString(array: Uint8Array): string {
   return JSON.stringify(fromUint8Array(array));
-}
-
-function toHex(array: Uint8Array): string {
-  return Array.from(array, (byte) => byte.toString(16).padStart(2, '0')).join(
-    '',
-  );
 }

@@ -1,4 +1,5 @@
 import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
+import { formatHex } from '../bytes/hex';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import type { ValueReader } from '../keys/ValueReader';
 import {
@@ -206,7 +207,7 @@ function createFilterExpression(filter: ByteString): RegExp {
   const classes = Array.from(filter, (byte) =>
     /[a-zA-Z]/.test(byte)
       ? `[${byte.toLowerCase()}${byte.toUpperCase()}]`
-      : `\\x${byte.charCodeAt(0).toString(16).padStart(2, '0')}`,
+      : `\\x${formatHex(byte.charCodeAt(0))}`,
   );
   return new RegExp(classes.join(''));
 }
