@@ -51,14 +51,6 @@ export function useServerQuery<Data>(load: Load<Data>) {
     void reload();
   }, [load, reload, connectCount]);
 
-  const setData = useCallback(
-    (data: Data) =>
-      setState((current) =>
-        current.load === load ? { ...current, data } : current,
-      ),
-    [load],
-  );
-
   const { data, error, isPending }: QueryState<Data> =
     state.load === load ? state : { load, isPending: true };
   return {
@@ -67,6 +59,5 @@ export function useServerQuery<Data>(load: Load<Data>) {
     isLoading: isPending && data === undefined,
     isRefreshing: isPending && data !== undefined,
     reload,
-    setData,
   };
 }

@@ -5,8 +5,6 @@ import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemorySecretStore } from '../fakes/MemorySecretStore';
 import { MemoryStorage } from '../fakes/MemoryStorage';
 
-export type TestDevice = ReturnType<typeof createTestServices>;
-
 /** Returns DeviceServices on real sockets and in-memory fakes, and a handle to each fake. */
 export function createTestServices(overrides: Partial<DeviceServices> = {}) {
   const recorder = new TrafficRecorder(overrides.createConnector);

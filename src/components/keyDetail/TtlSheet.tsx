@@ -5,22 +5,13 @@ import { parseTtl, type TtlSeconds } from '../../lib/keys/ttl';
 import { Button, SheetLayout } from '../ui';
 import { TtlField, validateTtl } from './TtlField';
 
-export interface TtlPromptOptions {
-  title?: string;
-  message?: string;
-  initialSeconds?: TtlSeconds;
-}
-
-interface TtlSheetProps extends TtlPromptOptions {
+interface TtlSheetProps {
+  message: string;
+  initialSeconds: TtlSeconds;
   onClose: (ttlSeconds?: TtlSeconds) => void;
 }
 
-export function TtlSheet({
-  title,
-  message,
-  initialSeconds,
-  onClose,
-}: TtlSheetProps) {
+export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
   const [text, setText] = useState(String(initialSeconds ?? ''));
   const error = validateTtl(text);
@@ -32,7 +23,7 @@ export function TtlSheet({
   return (
     <SheetLayout
       icon={Timer}
-      title={title ?? t('ttl.title')}
+      title={t('ttl.title')}
       message={message}
       buttons={
         <>

@@ -16,9 +16,8 @@ import { findJsonError } from '../../lib/json/validateJson';
 import type { InitialValue, NewKey } from '../../lib/keys/createKey';
 import { JSON_TYPE, type KnownKeyType } from '../../lib/keys/keyType';
 import { parseTtl } from '../../lib/keys/ttl';
+import type { CollectionType } from '../../lib/values/Collection';
 import { parseScore } from '../../lib/values/sortedSetScore';
-
-export type CollectionType = Exclude<KnownKeyType, 'string' | typeof JSON_TYPE>;
 
 /** One element of a collection. Each type reads only the inputs that it shows. */
 export interface ElementRow {

@@ -12,9 +12,9 @@ import {
   TextField,
 } from '../../../components/ui';
 import { BytesField } from '../../../components/value/BytesField';
+import type { CollectionType } from '../../../lib/values/Collection';
 import { spacing } from '../../../theme';
 import {
-  type CollectionType,
   createRow,
   type ElementRow,
   hasFieldNames,
