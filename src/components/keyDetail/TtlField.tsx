@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { findParseError } from '../../lib/describeError';
 import { formatDuration } from '../../lib/format';
 import { parseTtl } from '../../lib/keys/ttl';
-import { createStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Chip, TextField } from '../ui';
 
 const PRESETS = [
@@ -31,7 +31,6 @@ export function validateTtl(text: string): string | undefined {
 
 export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
   const { t } = useTranslation('keyDetail');
-  const styles = useStyles();
   const { value, onChangeText } = fieldProps;
   const ttlSeconds = validateTtl(value) === undefined ? parseTtl(value) : null;
   const hint =
@@ -64,7 +63,7 @@ export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-}));
+});

@@ -1,19 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Stat, StatRow, Text, TypeBadge } from '../../../components/ui';
 import type { AnalysisRun } from '../../../store/analysisSlice';
-import {
-  createStyles,
-  getTypeColorName,
-  radius,
-  useTheme,
-} from '../../../theme';
+import { getTypeColorName, radius, useTheme } from '../../../theme';
 import { formatKeyCount, getShare, listFigures } from '../describeAnalysis';
 import { CoverageNote } from './CoverageNote';
 import { UsageRow } from './UsageRow';
 
 /** The totals, by type. */
 export function SummaryCard({ run }: { run: AnalysisRun }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { report } = run;
   const { status, types } = report;
@@ -52,7 +46,7 @@ export function SummaryCard({ run }: { run: AnalysisRun }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   bar: {
     height: 12,
@@ -63,4 +57,4 @@ const useStyles = createStyles(() => ({
   },
   segment: { flexBasis: 2 },
   rows: { gap: 10 },
-}));
+});
