@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useSession } from '../hooks/useSession';
-import { fetchNodeChoices } from '../lib/cli/fetchNodeChoices';
+import { fetchNodeChoices } from '../lib/cluster/fetchNodeChoices';
 import { type Endpoint, formatEndpoint } from '../lib/connection/Connector';
 import { spacing } from '../theme';
 import { Chip, showErrorToast, Text, useMenu } from './ui';

@@ -1,4 +1,4 @@
-import { fetchNodeChoices } from '../../../src/lib/cli/fetchNodeChoices';
+import { fetchNodeChoices } from '../../../src/lib/cluster/fetchNodeChoices';
 import { describeOutcome, openTestCli } from '../../support/openTestCli';
 import {
   findKeyOn,

@@ -1,5 +1,5 @@
-import type { ClusterNode } from '../cluster/clusterNodes';
-import { fetchClusterLayout } from '../cluster/fetchClusterLayout';
+import type { ClusterNode } from './clusterNodes';
+import { fetchClusterLayout } from './fetchClusterLayout';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 
 export type NodeChoice = Pick<ClusterNode, 'endpoint' | 'role'>;
