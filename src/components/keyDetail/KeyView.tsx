@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { MISSING_TYPE } from '../../lib/keys/keyType';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { ScreenScrollView, SkeletonRows } from '../ui';
 import { useKeySnapshot } from './hooks/useKeySnapshot';
 import { useScheduledRefresh } from './hooks/useScheduledRefresh';
@@ -36,7 +36,6 @@ export function KeyView<Value>({
   onClose,
   ...headerBarProps
 }: KeyViewProps & { body?: KeyBody<Value> }) {
-  const { colors } = useTheme();
   const { refreshIntervalSeconds } = headerBarProps;
   const [isEditing, setIsEditing] = useState(false);
   const { snapshot, lastValue, error, isPending, reload } = useKeySnapshot(
@@ -44,7 +43,7 @@ export function KeyView<Value>({
     type,
     body?.reader,
   );
-  const pullToRefresh = useAsyncAction(reload);
+  const refreshControl = useRefreshControl(reload);
   useScheduledRefresh({
     reload,
     intervalSeconds: refreshIntervalSeconds,
@@ -85,13 +84,6 @@ export function KeyView<Value>({
         onRetry={reload}
       />
     </View>
-  );
-  const refreshControl = (
-    <RefreshControl
-      refreshing={pullToRefresh.isPending}
-      tintColor={colors.secondaryText}
-      onRefresh={() => void pullToRefresh.run()}
-    />
   );
 
   const renderPlaceholder = () => {

@@ -8,7 +8,7 @@ import {
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   GroupedRow,
@@ -16,8 +16,8 @@ import {
   Text,
   useListContentStyle,
 } from '../../../components/ui';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { spacing, useTheme } from '../../../theme';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { spacing } from '../../../theme';
 
 /** The first rows mount in one task, so few are mounted beyond the viewport. */
 const DRAW_DISTANCE = 100;
@@ -55,9 +55,8 @@ export function EntryList<Entry>({
   reload,
 }: EntryListProps<Entry>) {
   const { t } = useTranslation('server');
-  const { colors } = useTheme();
   const contentStyle = useListContentStyle();
-  const pullToRefresh = useAsyncAction(reload);
+  const refreshControl = useRefreshControl(reload);
   const listRef = useRef<FlashListRef<Entry>>(null);
   const query = search?.query;
   // The rows mount in a task after that of the toolbar and of the sorting.
@@ -113,13 +112,7 @@ export function EntryList<Entry>({
         ListEmptyComponent={
           entries.length === 0 ? (noMatchesState ?? emptyState) : undefined
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={pullToRefresh.isPending}
-            tintColor={colors.secondaryText}
-            onRefresh={() => void pullToRefresh.run()}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </>
   );

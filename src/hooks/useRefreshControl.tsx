@@ -1,0 +1,16 @@
+import { RefreshControl } from 'react-native';
+import { useTheme } from '../theme';
+import { useAsyncAction } from './useAsyncAction';
+
+/** The `refreshControl` of a list. It spins only for a reload that a pull started. */
+export function useRefreshControl(reload: () => Promise<void>) {
+  const { colors } = useTheme();
+  const { run, isPending } = useAsyncAction(reload);
+  return (
+    <RefreshControl
+      refreshing={isPending}
+      tintColor={colors.secondaryText}
+      onRefresh={() => void run()}
+    />
+  );
+}
