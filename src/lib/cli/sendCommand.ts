@@ -48,7 +48,7 @@ function refreshRoute({ session, routingKey }: Route): void {
     .catch(() => undefined);
 }
 
-async function exchange(
+async function runOnClient(
   client: RespClient,
   args: CommandArguments,
   isAsking: boolean,
@@ -88,7 +88,7 @@ export async function sendCommand(
       refreshRoute(route);
       throw error;
     }
-    const reply = await exchange(client, args, isAsking, delivery);
+    const reply = await runOnClient(client, args, isAsking, delivery);
     const redirection = parseRedirection(reply, endpoint);
     if (redirection?.kind === 'MOVED') refreshRoute(route);
     const canFollow =

@@ -67,11 +67,11 @@ async function tryInOrder(
     } catch (error) {
       if (hasErrorCode(error, ...PERMANENT_FAILURES)) throw error;
       // A sentinel that answered explains more than one that is down.
-      const isLessTelling =
+      const isLessSpecific =
         hasErrorCode(error, 'cluster.noSentinel') &&
         lastError instanceof AppError &&
         lastError.code !== error.code;
-      if (!isLessTelling) lastError = error;
+      if (!isLessSpecific) lastError = error;
     }
   }
   throw lastError;

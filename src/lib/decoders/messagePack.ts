@@ -44,9 +44,9 @@ export function* convertMessagePackToJson(
   const array = toUint8Array(bytes);
   try {
     // One pass tells a string from binary; the other keeps a string's exact bytes.
-    const typedValue = decodeValue(array, false);
+    const typedValue = decodeMessagePack(array, false);
     yield;
-    const rawValue = decodeValue(array, true);
+    const rawValue = decodeMessagePack(array, true);
     yield;
     return asBytes(serializeValue(typedValue, rawValue));
   } catch {
@@ -54,7 +54,7 @@ export function* convertMessagePackToJson(
   }
 }
 
-function decodeValue(array: Uint8Array, rawStrings: boolean): unknown {
+function decodeMessagePack(array: Uint8Array, rawStrings: boolean): unknown {
   let keyCount = 0;
   return decode(array, {
     rawStrings,

@@ -9,14 +9,14 @@ const EXPORT_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss.SSSZ';
 
 /** Returns a test for `query` in the channel or payload, ignoring case. It examines each message once. */
 export function createFeedFilter(query: string): (item: FeedItem) => boolean {
-  const needle = query.trim().toLowerCase();
+  const searchText = query.trim().toLowerCase();
   const results = new WeakMap<FeedMessage, boolean>();
   return (item) => {
-    if (needle === '' || item.kind === 'gap') return true;
+    if (searchText === '' || item.kind === 'gap') return true;
     const isMatch =
       results.get(item) ??
       [item.channel, item.payload].some((bytes) =>
-        decodeUtf8(bytes).toLowerCase().includes(needle),
+        decodeUtf8(bytes).toLowerCase().includes(searchText),
       );
     results.set(item, isMatch);
     return isMatch;

@@ -36,7 +36,7 @@ export function useDrawerMotion(width: number, isSwipeEnabled: boolean) {
     );
   }, [progress]);
 
-  const settle = (velocityX: number) => {
+  const finishDrag = (velocityX: number) => {
     'worklet';
     const projected = progress.get() + (velocityX * PROJECTION_SECONDS) / width;
     scheduleOnRN(projected > 0.5 ? open : close);
@@ -58,7 +58,7 @@ export function useDrawerMotion(width: number, isSwipeEnabled: boolean) {
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
-      settle(velocityX);
+      finishDrag(velocityX);
     },
   });
 
@@ -71,7 +71,7 @@ export function useDrawerMotion(width: number, isSwipeEnabled: boolean) {
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
-      settle(velocityX);
+      finishDrag(velocityX);
     },
   });
 

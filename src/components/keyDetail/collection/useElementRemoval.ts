@@ -58,7 +58,7 @@ export function useElementRemoval<Element extends CollectionElement>({
     });
   };
 
-  const getUndoObstacle = (element: Element) => {
+  const getNoUndoReason = (element: Element) => {
     if (!collection.planRestore) return t('undo.immutable');
     if (countElementBytes(collection, [element]) > MAX_UNDO_BYTE_COUNT) {
       return t('undo.tooLarge', { size: formatSize(MAX_UNDO_BYTE_COUNT) });
@@ -71,7 +71,7 @@ export function useElementRemoval<Element extends CollectionElement>({
     element: Element,
     { isForced }: { isForced: boolean },
   ): Promise<boolean> => {
-    const obstacle = getUndoObstacle(element);
+    const noUndoReason = getNoUndoReason(element);
     // Undo restores the version that the last plan removed.
     let removed = element;
     const createEdit = (expected: Element) => {
@@ -84,10 +84,10 @@ export function useElementRemoval<Element extends CollectionElement>({
     const outcome = await runEdit(edit, {
       icon: Trash,
       title: t(`${type}.confirmRemove`),
-      message: [t('confirmMessage', { name }), obstacle].join(' ').trim(),
+      message: [t('confirmMessage', { name }), noUndoReason].join(' ').trim(),
       confirmLabel: t('common:delete'),
       isDestructive: true,
-      alwaysConfirm: obstacle !== undefined,
+      alwaysConfirm: noUndoReason !== undefined,
     });
     if (outcome.status === 'cancelled') return false;
     if (outcome.status === 'failed') {
@@ -105,7 +105,7 @@ export function useElementRemoval<Element extends CollectionElement>({
     );
     showToast({
       message: isKeyDeleted ? t('lastRemoved') : t(`${type}.removed`),
-      action: undo && !obstacle ? createUndoAction(undo) : undefined,
+      action: undo && !noUndoReason ? createUndoAction(undo) : undefined,
     });
     return true;
   };

@@ -40,13 +40,13 @@ export function ActiveChannels({ kind, query, onSelect }: ActiveChannelsProps) {
       [session, kind],
     ),
   );
-  const needle = encodeUtf8(query.trim()).toLowerCase();
+  const searchText = encodeUtf8(query.trim()).toLowerCase();
   const isSubscribed = (name: ByteString) =>
     states.some(({ subscription }) =>
       isSameTarget(subscription, { kind, name }),
     );
   const names = data.filter(
-    (name) => name.toLowerCase().includes(needle) && !isSubscribed(name),
+    (name) => name.toLowerCase().includes(searchText) && !isSubscribed(name),
   );
 
   const getNote = () => {
@@ -56,7 +56,7 @@ export function ActiveChannels({ kind, query, onSelect }: ActiveChannelsProps) {
       });
     }
     if (names.length === 0)
-      return t(needle ? 'add.noActiveMatch' : 'add.noActive');
+      return t(searchText ? 'add.noActiveMatch' : 'add.noActive');
     const count = names.length - MAX_SUGGESTION_COUNT;
     return count > 0 ? t('add.moreActive', { count }) : undefined;
   };
