@@ -4,6 +4,7 @@ import net from 'node:net';
 import { type AuthContext, type Connection, Server, utils } from 'ssh2';
 import type { SshOptions } from '../../src/lib/connection/Connector';
 import { LOOPBACK_HOST } from '../../src/lib/tunnel/SocketProvider';
+import { startTcpServer } from './startTcpServer';
 
 const USERNAME = 'deploy';
 const PASSWORD = 'tunnel pässword';
@@ -43,7 +44,6 @@ export async function startSshServer(
   if (parsedKey instanceof Error) throw parsedKey;
   const digest = createHash('sha256').update(parsedKey.getPublicSSH());
   const connections = new Set<Connection>();
-  const sockets = new Set<net.Socket>();
   const authenticationMethods: string[] = [];
 
   function authenticate(context: AuthContext): void {
@@ -66,25 +66,20 @@ export async function startSshServer(
     connection.on('authentication', authenticate);
     forwardChannels(connection);
   });
-  const listener = net.createServer({ noDelay: true }, (socket) => {
-    sockets.add(socket);
-    sshServer.injectSocket(socket);
-  });
-  await once(listener.listen(0, LOOPBACK_HOST), 'listening');
+  const { host, port, stop } = await startTcpServer((socket) =>
+    sshServer.injectSocket(socket),
+  );
 
   return {
     options: {
-      host: LOOPBACK_HOST,
-      port: (listener.address() as net.AddressInfo).port,
+      host,
+      port,
       username: USERNAME,
       password: PASSWORD,
       hostKeyFingerprint: `SHA256:${digest.digest('base64').replace(/=+$/, '')}`,
     },
     connections,
     authenticationMethods,
-    async stop() {
-      for (const socket of sockets) socket.destroy();
-      await new Promise((resolve) => listener.close(resolve));
-    },
+    stop,
   };
 }
