@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
-import { applySeed, type ConnectionSeed } from '../../dev/AppSeed';
+import type { ConnectionSeed } from '../../dev/AppSeed';
 import { SheetProvider, ToastHost } from '../../src/components/ui';
 import {
   DraftRegistry,
@@ -11,14 +11,8 @@ import {
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { useAppSelector } from '../../src/hooks/useAppStore';
 import type { Endpoint } from '../../src/lib/connection/Connector';
-import { createStore } from '../../src/store/createStore';
 import { openSession } from '../../src/store/sessionThunks';
-import { createConnectionSeed } from './createConnectionSeed';
-import { createTestServices } from './createTestServices';
-import { waitUntil } from './waitUntil';
-
-const disposers: (() => void)[] = [];
-afterEach(() => disposers.splice(0).forEach((dispose) => dispose()));
+import { openTestStore } from './openTestStore';
 
 function SessionSheets({ children }: { children: ReactNode }) {
   const sessionId = useAppSelector((state) => state.session.active?.id);
@@ -31,13 +25,10 @@ export async function renderHookInSession<Props, Result>(
   useHook: (props: Props) => Result,
   options: { connection?: Partial<ConnectionSeed>; props?: Props } = {},
 ) {
-  const device = createTestServices();
-  const seed = createConnectionSeed(server, options.connection);
-  await applySeed({ connections: [seed] }, device.services);
-  const { store, persistor, dispose } = createStore(device.services);
-  disposers.push(dispose);
-  await waitUntil(() => persistor.getState().bootstrapped);
-  await store.dispatch(openSession(seed.name));
+  const device = await openTestStore(server, {
+    connection: options.connection,
+  });
+  const { store, session } = device;
 
   const drafts = new DraftRegistry();
   const result = {} as { current: Result };
@@ -66,6 +57,6 @@ export async function renderHookInSession<Props, Result>(
     result,
     rerender: (props: Props) => rerender(createTree(props)),
     switchDatabase: (dbIndex: number) =>
-      act(() => store.dispatch(openSession(seed.name, dbIndex))),
+      act(() => store.dispatch(openSession(session.connectionId, dbIndex))),
   };
 }
