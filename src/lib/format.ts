@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
+import { TTL_OF_PERSISTENT_KEY } from './keys/ttl';
 
 const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
 const SECONDS_PER_MINUTE = 60;
@@ -46,9 +47,8 @@ export function formatDuration(totalSeconds: number): string {
   return `${seconds}s`;
 }
 
-/** `ttlSeconds` is -1 for a key without an expiry. */
 export function formatTtl(ttlSeconds: number): string {
-  return ttlSeconds === -1
+  return ttlSeconds === TTL_OF_PERSISTENT_KEY
     ? t('format.noExpiry')
     : formatDuration(Math.max(0, ttlSeconds));
 }

@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatSize, formatTtl } from '../../lib/format';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
-import { getRemainingSeconds } from '../../lib/keys/ttl';
+import {
+  EXPIRY_WARNING_SECONDS,
+  getRemainingSeconds,
+  TTL_OF_PERSISTENT_KEY,
+} from '../../lib/keys/ttl';
 import { Stat, StatRow } from '../ui';
 import type { KeyStat } from './KeyBody';
 
 const UNKNOWN_VALUE = '–';
-const EXPIRY_WARNING_SECONDS = 10;
 
 function CountdownStat({ expiresAt }: { expiresAt: number }) {
   const { t } = useTranslation('keyDetail');
@@ -41,7 +44,11 @@ export function KeyStats({ metadata, stat }: KeyStatsProps) {
         <CountdownStat expiresAt={expiresAt} />
       ) : (
         <Stat
-          value={expiresAt === null ? formatTtl(-1) : UNKNOWN_VALUE}
+          value={
+            expiresAt === null
+              ? formatTtl(TTL_OF_PERSISTENT_KEY)
+              : UNKNOWN_VALUE
+          }
           label={t(isDenied(expiresAt) ? 'stats.ttlDenied' : 'stats.ttl')}
         />
       )}

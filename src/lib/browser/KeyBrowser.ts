@@ -1,5 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { Session } from '../connection/Session';
+import { PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { Emitter } from '../Emitter';
 import { type ErrorInfo, toErrorInfo } from '../errors';
 import type { ScanCoverage } from '../scan/NodeCursor';
@@ -8,9 +9,6 @@ import { KeyListing, type ListingExtent } from './KeyListing';
 import type { KeyQuery } from './KeyQuery';
 import { KeySummaryCache } from './KeySummaryCache';
 import { PendingChanges } from './PendingChanges';
-
-/** The shortest interval between two states that only report progress. */
-const PROGRESS_INTERVAL_MS = 200;
 
 export type BrowserActivity =
   'idle' | 'loading' | 'refreshing' | 'loadingMore' | 'searching';

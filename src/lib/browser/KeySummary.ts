@@ -2,10 +2,8 @@ import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { type ErrorInfo, toErrorInfo } from '../errors';
 import { MISSING_TYPE } from '../keys/keyType';
-import { toExpiryTime } from '../keys/ttl';
+import { toExpiryTime, TTL_OF_MISSING_KEY } from '../keys/ttl';
 import { expectBytes, type RespReply, ServerError } from '../resp/reply';
-
-const MISSING_KEY_TTL = -2;
 
 /** What a row shows beside the name. */
 export interface KeySummary {
@@ -27,7 +25,7 @@ function parseSummary([typeReply, ttlReply]: RespReply[]): KeySummary {
   const expiresAt =
     typeof ttlReply === 'number' ? toExpiryTime(ttlReply) : undefined;
   const fetchedAt = Date.now();
-  if (ttlReply === MISSING_KEY_TTL) return { type: MISSING_TYPE, fetchedAt };
+  if (ttlReply === TTL_OF_MISSING_KEY) return { type: MISSING_TYPE, fetchedAt };
   return typeReply instanceof ServerError
     ? { error: typeReply.info, expiresAt, fetchedAt }
     : { type: expectBytes(typeReply), expiresAt, fetchedAt };

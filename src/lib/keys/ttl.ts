@@ -9,6 +9,9 @@ export type TtlSeconds = number | null;
 export const TTL_OF_PERSISTENT_KEY = -1;
 export const TTL_OF_MISSING_KEY = -2;
 
+/** A countdown warns from this many seconds on. */
+export const EXPIRY_WARNING_SECONDS = 10;
+
 const MAX_TTL_YEARS = 100;
 /** EXPIRE with a value near 2^63 overflows on older servers, which deletes the key. */
 export const MAX_TTL_SECONDS = MAX_TTL_YEARS * 365 * 24 * 60 * 60;

@@ -7,10 +7,12 @@ import { Icon, type IconComponent, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import type { KeySummary } from '../../../lib/browser/KeySummary';
 import { formatTtl } from '../../../lib/format';
-import { getRemainingSeconds } from '../../../lib/keys/ttl';
+import {
+  EXPIRY_WARNING_SECONDS,
+  getRemainingSeconds,
+  TTL_OF_PERSISTENT_KEY,
+} from '../../../lib/keys/ttl';
 import { type ColorName, spacing } from '../../../theme';
-
-const EXPIRING_SOON_SECONDS = 10;
 
 interface LabelProps {
   text: string;
@@ -45,7 +47,7 @@ function Countdown({ expiresAt, fetchedAt, onExpired }: CountdownProps) {
     if (seconds === 0) handleExpired();
   }, [seconds, tickTime]);
 
-  const color = seconds <= EXPIRING_SOON_SECONDS ? 'dangerText' : undefined;
+  const color = seconds <= EXPIRY_WARNING_SECONDS ? 'dangerText' : undefined;
   return <Label icon={Timer} text={formatTtl(seconds)} color={color} />;
 }
 
@@ -56,7 +58,8 @@ interface TtlLabelProps extends Pick<CountdownProps, 'onExpired'> {
 export function TtlLabel({ summary, onExpired }: TtlLabelProps) {
   const { t } = useTranslation('browser');
   const { expiresAt, fetchedAt, error } = summary;
-  if (expiresAt === null) return <Label text={formatTtl(-1)} />;
+  if (expiresAt === null)
+    return <Label text={formatTtl(TTL_OF_PERSISTENT_KEY)} />;
   if (expiresAt !== undefined) {
     return (
       <Countdown
