@@ -11,7 +11,7 @@ function publishTime() {
   for (const listener of listeners) listener();
 }
 
-function subscribe(listener: () => void) {
+function subscribeToClock(listener: () => void) {
   if (listeners.size === 0) timer = setInterval(publishTime, TICK_INTERVAL_MS);
   listeners.add(listener);
   return () => {
@@ -31,5 +31,5 @@ function getTime() {
  * caller, so that all countdowns change in the same render.
  */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, getTime);
+  return useSyncExternalStore(subscribeToClock, getTime);
 }

@@ -17,7 +17,7 @@ const cleanUp = setUpCleanup();
 
 const findConnectedMark = () => screen.findByRole('img', { name: 'Connected' });
 
-async function connect(options: RenderAppOptions) {
+async function startConnecting(options: RenderAppOptions) {
   const app = await renderApp({ server, ...options, isConnected: false });
   await fireEvent.press(await findConnectionRow());
   return app;
@@ -25,7 +25,7 @@ async function connect(options: RenderAppOptions) {
 
 async function connectThroughSsh(overrides: Partial<Connection> = {}) {
   const ssh = cleanUp(await startSshServer());
-  const app = await connect({
+  const app = await startConnecting({
     connection: {
       sshEnabled: true,
       sshHost: ssh.options.host,
@@ -84,7 +84,9 @@ test('a changed host key is replaced only after a typed confirmation', async () 
 
 test('a missing password is asked for, stored and used', async () => {
   const { username, password } = await server.createUser('~* +@all');
-  const app = await connect({ connection: { username, secretRef: 'missing' } });
+  const app = await startConnecting({
+    connection: { username, secretRef: 'missing' },
+  });
 
   await typeText('Password', password);
   await pressButton('Connect');
@@ -94,7 +96,7 @@ test('a missing password is asked for, stored and used', async () => {
 });
 
 test('a missing password that is left blank is no longer asked for', async () => {
-  const app = await connect({ connection: { secretRef: 'missing' } });
+  const app = await startConnecting({ connection: { secretRef: 'missing' } });
 
   await pressButton('Connect');
 
@@ -104,7 +106,7 @@ test('a missing password that is left blank is no longer asked for', async () =>
 
 test('connecting to a sentinel offers its primary and converts the connection', async () => {
   const sentinel = await startSentinel();
-  const app = await connect({ server: sentinel });
+  const app = await startConnecting({ server: sentinel });
 
   await pressButton('orders');
 

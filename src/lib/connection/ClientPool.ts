@@ -11,7 +11,7 @@ import {
   formatEndpoint,
 } from './Connector';
 import {
-  authenticate,
+  authenticateClient,
   type ConnectStage,
   type Credentials,
   selectDatabase,
@@ -72,7 +72,7 @@ export class ClientPool {
     try {
       await transport.connect(options.onStage);
       options.onStage?.('auth');
-      await authenticate(client, options.credentials);
+      await authenticateClient(client, options.credentials);
       options.onStage?.('ping');
       const [, probeResult] = await Promise.all([
         selectDatabase(client, options.dbIndex),

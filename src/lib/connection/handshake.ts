@@ -12,7 +12,7 @@ export interface Credentials {
 }
 
 /** Sends AUTH alone: Redis 8 does not answer a failed AUTH that is not first in a pipeline. */
-export async function authenticate(
+export async function authenticateClient(
   runner: CommandRunner,
   { username, password }: Credentials,
 ): Promise<void> {

@@ -40,14 +40,14 @@ const catalog = parseCommandCatalog([
 ] as RespReply);
 
 const OPTIONAL = ['flags', ['optional']];
-const value = (name: string, ...fields: unknown[]) => [
+const createValueDoc = (name: string, ...fields: unknown[]) => [
   'name',
   name,
   'type',
   'string',
   ...fields,
 ];
-const keyword = (token: string) => [
+const createKeywordDoc = (token: string) => [
   'name',
   token,
   'type',
@@ -58,23 +58,29 @@ const keyword = (token: string) => [
 const docs = parseArgumentDocs([
   'arguments',
   [
-    value('key'),
-    ['type', 'oneof', ...OPTIONAL, 'arguments', [keyword('NX'), keyword('XX')]],
-    value('seconds', 'token', 'EX', ...OPTIONAL),
+    createValueDoc('key'),
+    [
+      'type',
+      'oneof',
+      ...OPTIONAL,
+      'arguments',
+      [createKeywordDoc('NX'), createKeywordDoc('XX')],
+    ],
+    createValueDoc('seconds', 'token', 'EX', ...OPTIONAL),
     [
       'type',
       'block',
       'flags',
       ['multiple'],
       'arguments',
-      [value('score'), value('member')],
+      [createValueDoc('score'), createValueDoc('member')],
     ],
   ],
 ] as RespReply);
 
 const keyNames = ['user:1', 'user 2', 'cart:1'].map(asBytes);
 
-function complete(line: string, cursor = line.length) {
+function completeLine(line: string, cursor = line.length) {
   return listCompletions(
     getCursorContext({ line, cursor }).args,
     catalog,
@@ -92,12 +98,12 @@ test.each([
   ['MSET a 1 c', ['cart:1']],
   ['', []],
 ])('completes %j with %j', (line, expected) => {
-  expect(complete(line).map(({ text }) => text)).toEqual(expected);
+  expect(completeLine(line).map(({ text }) => text)).toEqual(expected);
 });
 
 test('replaces the whole word at the cursor and keeps the rest of the line', () => {
   const edit = { line: 'HGET caXX field', cursor: 7 };
-  const [completion] = complete(edit.line, edit.cursor);
+  const [completion] = completeLine(edit.line, edit.cursor);
 
   expect(applyCompletion(edit, completion)).toEqual({
     line: 'HGET cart:1 field',

@@ -98,7 +98,7 @@ async function runOwnCli(line: string): Promise<string> {
 }
 
 /** Runs `line` on freshly seeded data, and returns its output and the serialized data. */
-async function observe(
+async function observeOutcome(
   line: string,
   run: (line: string) => string | Promise<string>,
 ) {
@@ -130,17 +130,20 @@ async function observe(
 test.each(ASCII_LINES)(
   'stores and prints like the reference client: %s',
   async (line) => {
-    const expected = await observe(line, runReferenceCli);
+    const expected = await observeOutcome(line, runReferenceCli);
 
-    expect(await observe(line, runOwnCli)).toEqual(expected);
+    expect(await observeOutcome(line, runOwnCli)).toEqual(expected);
   },
 );
 
 test.each(NON_ASCII_LINES)(
   'stores the same bytes as the reference client: %s',
   async (line) => {
-    const { keys, values } = await observe(line, runReferenceCli);
+    const { keys, values } = await observeOutcome(line, runReferenceCli);
 
-    expect(await observe(line, runOwnCli)).toMatchObject({ keys, values });
+    expect(await observeOutcome(line, runOwnCli)).toMatchObject({
+      keys,
+      values,
+    });
   },
 );

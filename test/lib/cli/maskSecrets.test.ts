@@ -13,7 +13,7 @@ import { setUpServer } from '../../support/setUpServer';
 const server = setUpServer({ config: ['masterauth hunter2'] });
 
 /** Runs the lines, and returns the last one as history stores it. */
-async function summarize(lines: string[], knownSecrets: string[] = []) {
+async function summarizeLines(lines: string[], knownSecrets: string[] = []) {
   const { catalog, runBatch } = await openTestCli(server);
   const outcome = (await runBatch(lines)).at(-1)!;
   const line = lines.at(-1)!;
@@ -67,7 +67,7 @@ test.each([
   [['"AUTH hunter2"']],
   [['redis://ops:hunter2@cache.example.com:6379']],
 ])('stores no password after %j', async (lines) => {
-  const text = JSON.stringify(await summarize(lines));
+  const text = JSON.stringify(await summarizeLines(lines));
 
   expect(text).toContain('••••••');
   expect(text).not.toContain('hunter2');
@@ -78,7 +78,7 @@ test.each(['ACL LIST', 'ACL GETUSER limited', 'ACL GENPASS'])(
   async (line) => {
     await server.createUser('~* +@read');
 
-    const { response } = await summarize([line]);
+    const { response } = await summarizeLines([line]);
 
     expect(response).toContain('••••••');
     expect(response).not.toMatch(/[\da-f]{64}/);
@@ -86,7 +86,10 @@ test.each(['ACL LIST', 'ACL GETUSER limited', 'ACL GENPASS'])(
 );
 
 test('masks a known secret inside an argument and inside a reply, although both escape it', async () => {
-  const entry = await summarize(['ECHO "url=p\\"ä\\\\ss@host"'], ['p"ä\\ss']);
+  const entry = await summarizeLines(
+    ['ECHO "url=p\\"ä\\\\ss@host"'],
+    ['p"ä\\ss'],
+  );
 
   expect(entry).toMatchObject({
     command: 'ECHO url=••••••@host',
@@ -101,7 +104,7 @@ test('leaves no part of a known secret where the stored reply is cut', async () 
     `${'x'.repeat(MAX_STORED_RESPONSE_LENGTH - 5)}hunter2 and more`,
   );
 
-  const { response, isResponseTruncated } = await summarize(
+  const { response, isResponseTruncated } = await summarizeLines(
     ['GET k'],
     ['hunter2'],
   );

@@ -1,6 +1,10 @@
 import { evaluateWritePolicy } from '../../../src/lib/connection/writePolicy';
 
-function evaluate({ group = 'staging', isReadOnly = false, ...overrides }) {
+function evaluatePolicy({
+  group = 'staging',
+  isReadOnly = false,
+  ...overrides
+}) {
   return evaluateWritePolicy({
     connection: { group, isReadOnly },
     readOnlyConfirm: true,
@@ -19,5 +23,5 @@ test.each([
   [{ isOnline: false }, { kind: 'refuse', reason: 'offline' }],
   [{ isConnected: false }, { kind: 'refuse', reason: 'notConnected' }],
 ])('a write with %j gives %j', (context, expected) => {
-  expect(evaluate(context)).toEqual(expected);
+  expect(evaluatePolicy(context)).toEqual(expected);
 });

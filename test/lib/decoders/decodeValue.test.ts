@@ -22,7 +22,8 @@ import { runTask } from '../../../src/lib/task';
 
 const fromHex = (hex: string) =>
   fromUint8Array(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
-const gzip = (data: string | Uint8Array) => fromUint8Array(gzipSync(data));
+const compressGzip = (data: string | Uint8Array) =>
+  fromUint8Array(gzipSync(data));
 
 function detectView(bytes: ByteString) {
   return getLikelyView(bytes, runTask(inspectValue(bytes)));
@@ -50,7 +51,7 @@ describe('the likely view', () => {
       'long text of multi-byte characters',
       encodeUtf8('東'.repeat(20_000)),
     ],
-    ['gzip', 'gzip', gzip('hello')],
+    ['gzip', 'gzip', compressGzip('hello')],
     ['zlib', 'zlib', fromUint8Array(deflateSync('hello'))],
     ['messagePack', 'a MessagePack map', fromUint8Array(encode({ a: 1 }))],
     ['hex', 'one control byte', asBytes('\x01')],
@@ -62,7 +63,9 @@ describe('the likely view', () => {
 
 describe('decompression', () => {
   it('formats the JSON inside gzip', () => {
-    expect(decodeLikelyView(gzip('{"a":1.0}')).bytes).toBe('{\n  "a": 1.0\n}');
+    expect(decodeLikelyView(compressGzip('{"a":1.0}')).bytes).toBe(
+      '{\n  "a": 1.0\n}',
+    );
   });
 
   it('decodes the MessagePack inside zlib', () => {
@@ -72,7 +75,9 @@ describe('decompression', () => {
   });
 
   it('joins concatenated gzip members', () => {
-    expect(decodeLikelyView(asBytes(gzip('ab') + gzip('c'))).bytes).toBe('abc');
+    expect(
+      decodeLikelyView(asBytes(compressGzip('ab') + compressGzip('c'))).bytes,
+    ).toBe('abc');
   });
 
   const corruptMember = fromUint8Array(
@@ -81,7 +86,7 @@ describe('decompression', () => {
 
   it.each([
     ['only', corruptMember],
-    ['first', corruptMember + gzip('c')],
+    ['first', corruptMember + compressGzip('c')],
   ])('reports gzip data whose %s member has a wrong CRC', (_name, bytes) => {
     expect(() => runTask(decompress(asBytes(bytes), 'gzip', false))).toThrow(
       expect.objectContaining({ code: 'value.corruptCompression' }),
@@ -94,7 +99,8 @@ describe('decompression', () => {
     );
 
     const outputs = inputs.map((input) => {
-      const bytes = fromUint8Array(gzipSync(input, { level: 0 })) + gzip('y');
+      const bytes =
+        fromUint8Array(gzipSync(input, { level: 0 })) + compressGzip('y');
       return runTask(decompress(asBytes(bytes), 'gzip', false)).bytes;
     });
 
@@ -131,7 +137,7 @@ describe('decompression', () => {
   );
 
   it('stops at the output limit', () => {
-    const bytes = gzip(new Uint8Array(MAX_DECOMPRESSED_BYTE_COUNT * 4));
+    const bytes = compressGzip(new Uint8Array(MAX_DECOMPRESSED_BYTE_COUNT * 4));
 
     const output = runTask(decompress(bytes, 'gzip', false));
 
@@ -145,7 +151,7 @@ describe('decompression', () => {
     { length: 20_000 },
     (_, index) => index,
   ).join();
-  const cutStream = asBytes(gzip(numbersText).slice(0, 20_000));
+  const cutStream = asBytes(compressGzip(numbersText).slice(0, 20_000));
 
   it('decompresses the start of a partly loaded value', () => {
     const output = runTask(decompress(cutStream, 'gzip', true));

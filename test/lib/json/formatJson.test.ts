@@ -9,8 +9,8 @@ import {
   PROPERTY_OPTIONS,
 } from './jsonArbitraries';
 
-const format = (text: string) => runTask(formatJson(text));
-const minify = (text: string) => runTask(minifyJson(text));
+const formatText = (text: string) => runTask(formatJson(text));
+const minifyText = (text: string) => runTask(minifyJson(text));
 
 function removeWhitespaceOutsideStrings(text: string): string {
   return text.replace(/("(?:[^"\\]|\\.)*")|[ \t\r\n]+/gs, '$1');
@@ -20,7 +20,9 @@ describe('formatJson', () => {
   it('changes only the whitespace between tokens', async () => {
     await fc.assert(
       fc.property(jsonDocument, ({ text, compactText }) => {
-        expect(removeWhitespaceOutsideStrings(format(text))).toBe(compactText);
+        expect(removeWhitespaceOutsideStrings(formatText(text))).toBe(
+          compactText,
+        );
       }),
       PROPERTY_OPTIONS,
     );
@@ -29,7 +31,7 @@ describe('formatJson', () => {
   it('indents as JSON.stringify does', async () => {
     await fc.assert(
       fc.property(fc.jsonValue(), (value) => {
-        expect(format(JSON.stringify(value))).toBe(
+        expect(formatText(JSON.stringify(value))).toBe(
           JSON.stringify(value, null, 2),
         );
       }),
@@ -40,14 +42,14 @@ describe('formatJson', () => {
   it('gives the same result for text and for its UTF-8 bytes', async () => {
     await fc.assert(
       fc.property(jsonDocument, ({ text }) => {
-        expect(format(encodeUtf8(text))).toBe(encodeUtf8(format(text)));
+        expect(formatText(encodeUtf8(text))).toBe(encodeUtf8(formatText(text)));
       }),
       PROPERTY_OPTIONS,
     );
   });
 
   it('keeps number spelling, key order and duplicate keys', () => {
-    expect(format('{"2":9007199254740993,"1":1.50,"1":1E3}')).toBe(
+    expect(formatText('{"2":9007199254740993,"1":1.50,"1":1E3}')).toBe(
       '{\n  "2": 9007199254740993,\n  "1": 1.50,\n  "1": 1E3\n}',
     );
   });
@@ -55,7 +57,7 @@ describe('formatJson', () => {
   it('refuses a document that indentation would make too large', () => {
     const text = `${'['.repeat(500)}${'1,'.repeat(100_000)}1${']'.repeat(500)}`;
 
-    expect(() => format(text)).toThrow(
+    expect(() => formatText(text)).toThrow(
       expect.objectContaining({ code: 'value.formatTooLarge' }),
     );
   });
@@ -65,7 +67,7 @@ describe('minifyJson', () => {
   it('removes all whitespace between tokens and nothing else', async () => {
     await fc.assert(
       fc.property(jsonDocument, ({ text, compactText }) => {
-        expect(minify(text)).toBe(compactText);
+        expect(minifyText(text)).toBe(compactText);
       }),
       PROPERTY_OPTIONS,
     );

@@ -17,7 +17,7 @@ const scalarToken = fc.oneof(
   fc.constantFrom('0', '-0', '1.50', '1E+2', '2e-400', '9007199254740993'),
 );
 
-function enclose(opening: string, children: string[][], closing: string) {
+function encloseTokens(opening: string, children: string[][], closing: string) {
   const separated = children.flatMap((child) => [',', ...child]).slice(1);
   return [opening, ...separated, closing];
 }
@@ -29,11 +29,11 @@ const { value: jsonTokens } = fc.letrec<{ value: string[] }>((tie) => ({
     scalarToken.map((token) => [token]),
     fc
       .array(tie('value'), { maxLength: 4 })
-      .map((items) => enclose('[', items, ']')),
+      .map((items) => encloseTokens('[', items, ']')),
     fc
       .array(fc.tuple(stringToken, tie('value')), { maxLength: 4 })
       .map((members) =>
-        enclose(
+        encloseTokens(
           '{',
           members.map(([name, value]) => [name, ':', ...value]),
           '}',

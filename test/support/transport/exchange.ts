@@ -15,7 +15,7 @@ export const EVERY_BYTE = String.fromCharCode(
 );
 
 /** Sends `request` and resolves with the first `replyLength` bytes that arrive. */
-function exchange(
+function sendRequest(
   transport: RespTransport,
   request: string,
   replyLength: number,
@@ -32,7 +32,7 @@ function exchange(
 }
 
 export function sendPing(transport: RespTransport): Promise<string> {
-  return exchange(transport, 'PING\r\n', PONG.length);
+  return sendRequest(transport, 'PING\r\n', PONG.length);
 }
 
 /** Resolves with the payload of the server's reply to ECHO. */
@@ -40,7 +40,7 @@ export async function sendEcho(transport: RespTransport, payload: string) {
   const header = `$${payload.length}\r\n`;
   const bulk = `${header}${payload}\r\n`;
   const request = `*2\r\n$4\r\nECHO\r\n${bulk}`;
-  const reply = await exchange(transport, request, bulk.length);
+  const reply = await sendRequest(transport, request, bulk.length);
   return reply.slice(header.length, -2);
 }
 
