@@ -21,7 +21,7 @@ import {
 import { formatMilliseconds } from '../../lib/format';
 import { selectActiveConnection } from '../../store/selectors';
 import { switchDatabase } from '../../store/sessionThunks';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { DatabasePicker } from './DatabasePicker';
 
 /** The active connection, its status and the database picker. */
@@ -32,6 +32,7 @@ export function SessionCard({
 }) {
   const { t } = useTranslation('shell');
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
   const showSheet = useSheet();
   const drafts = useDraftRegistry();
   const confirmDiscard = useConfirmDiscard();
@@ -66,8 +67,12 @@ export function SessionCard({
       : statusText;
 
   return (
-    <Card style={styles.card}>
-      <View accessible accessibilityHint={statusText} style={styles.texts}>
+    <Card style={[styles.card, isLargeText ? styles.column : styles.row]}>
+      <View
+        accessible
+        accessibilityHint={statusText}
+        style={[styles.texts, !isLargeText && styles.fill]}
+      >
         <View style={styles.nameRow}>
           <StatusDot status={status} />
           <Text variant="heading" numberOfLines={2} style={styles.name}>
@@ -96,14 +101,15 @@ export function SessionCard({
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.xs,
     marginBottom: 10,
     paddingVertical: 10,
     paddingRight: 10,
   },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'flex-start' },
+  texts: { maxWidth: '100%', gap: 2 },
+  fill: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   summaryRow: {
@@ -111,5 +117,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
+    rowGap: spacing.xs,
   },
 });

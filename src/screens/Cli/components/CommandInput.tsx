@@ -13,6 +13,7 @@ import {
   spacing,
   TOUCH_TARGET,
   typography,
+  useLayout,
 } from '../../../theme';
 import type { CommandEditor } from '../hooks/useCommandEditor';
 
@@ -54,6 +55,7 @@ export function CommandInput({
 }: CommandInputProps) {
   const { t } = useTranslation('cli');
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const spans = highlightCommand(editor.line, catalog);
   return (
@@ -71,7 +73,7 @@ export function CommandInput({
             ref={editor.inputRef}
             {...editor.inputProps}
             aria-label={t('command')}
-            placeholder={t('placeholder')}
+            placeholder={t(isLargeText ? 'command' : 'placeholder')}
             returnKeyType="go"
             submitBehavior="submit"
             onSubmitEditing={onSubmit}
