@@ -1,18 +1,11 @@
 import {
+  isPunctuationError,
   normalizePunctuation,
   parseCommandLine,
 } from '../cli/parseCommandLine';
-import { type ErrorInfo, toErrorInfo } from '../errors';
+import { toErrorInfo } from '../errors';
 import type { Task } from '../task';
 import { MAX_BATCH_LINE_COUNT, splitLines } from './parseBatch';
-
-export function isPunctuationError({ code }: ErrorInfo): boolean {
-  return (
-    code === 'cli.curlyQuote' ||
-    code === 'cli.typographicDash' ||
-    code === 'cli.invisibleCharacter'
-  );
-}
 
 function fixLine(line: string): string {
   try {

@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import { AppError, type ErrorCode } from '../errors';
+import { AppError, type ErrorCode, type ErrorInfo } from '../errors';
 import { type Token, tokenizeCommandLine } from './tokenizeCommandLine';
 
 export const MAX_COMMAND_LINE_LENGTH = 1_000_000;
@@ -62,6 +62,15 @@ export function parseCommandLine(line: string): CommandArguments {
     throw createSyntaxError('cli.shellCommand', tokens[0].start);
   }
   return tokens.map((token) => token.bytes);
+}
+
+/** True for a fault that `normalizePunctuation` repairs. */
+export function isPunctuationError({ code }: ErrorInfo): boolean {
+  return (
+    code === 'cli.curlyQuote' ||
+    code === 'cli.typographicDash' ||
+    code === 'cli.invisibleCharacter'
+  );
 }
 
 function straightenQuotes(text: string): string {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, RowGroup, Text } from '../../../components/ui';
 import type { InvalidBatch } from '../../../lib/bulk/parseBatch';
-import { isPunctuationError } from '../../../lib/bulk/fixPunctuation';
+import { isPunctuationError } from '../../../lib/cli/parseCommandLine';
 import { describeError } from '../../../lib/describeError';
 
 interface LineErrorsProps {

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { useOpenSection } from '../../../hooks/useOpenSection';
-import { normalizePunctuation } from '../../../lib/cli/parseCommandLine';
+import {
+  isPunctuationError,
+  normalizePunctuation,
+} from '../../../lib/cli/parseCommandLine';
 import { describeError } from '../../../lib/describeError';
 import type { ErrorInfo } from '../../../lib/errors';
 import type { CommandEditor } from '../hooks/useCommandEditor';
@@ -17,6 +20,12 @@ export function CommandError({ error, editor }: CommandErrorProps) {
   const openSection = useOpenSection();
 
   const getAction = () => {
+    if (isPunctuationError(error)) {
+      return {
+        label: t('fix.punctuation'),
+        onPress: () => editor.setLine(normalizePunctuation(editor.line)),
+      };
+    }
     switch (error.code) {
       case 'cli.subscribeRefused':
       case 'cli.monitorRefused':
@@ -28,13 +37,6 @@ export function CommandError({ error, editor }: CommandErrorProps) {
         return {
           label: t('fix.openBulk'),
           onPress: () => openSection('Bulk', { commands: editor.line }),
-        };
-      case 'cli.curlyQuote':
-      case 'cli.typographicDash':
-      case 'cli.invisibleCharacter':
-        return {
-          label: t('fix.punctuation'),
-          onPress: () => editor.setLine(normalizePunctuation(editor.line)),
         };
       default:
         return undefined;
