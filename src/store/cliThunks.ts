@@ -11,9 +11,8 @@ import { boundHistory, getHistoryFormat } from '../lib/cli/cliHistory';
 import { CliRunner } from '../lib/cli/CliRunner';
 import type { CommandCatalog } from '../lib/cli/commandCatalog';
 import { isErrorOutcome } from '../lib/cli/commandOutcome';
-import { findSecrets, listKnownSecrets } from '../lib/cli/maskSecrets';
+import { findSecrets } from '../lib/cli/maskSecrets';
 import { splitReply } from '../lib/cli/replyBlocks';
-import { readSecrets } from '../lib/connection/connectionSecrets';
 import { formatEndpoint } from '../lib/connection/Connector';
 import { getFirstPrimary } from '../lib/connection/getFirstPrimary';
 import type { Session } from '../lib/connection/Session';
@@ -29,7 +28,7 @@ import {
   transcriptChanged,
   type TranscriptItem,
 } from './cliSlice';
-import { selectConnection } from './selectors';
+import { loadKnownSecrets } from './connectionThunks';
 
 /** What the CLI keeps for a session outside Redux state: its sockets, and the passwords as typed. */
 export interface CliWorkspace {
@@ -145,11 +144,10 @@ function appendItems(session: Session, items: TranscriptItem[]): AppThunk {
 export function loadCliSecrets(
   session: Session,
 ): AppThunk<Promise<ByteString[]>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch) => {
     const workspace = dispatch(openCli(session));
-    const connection = selectConnection(getState(), session.connectionId);
-    workspace.knownSecrets ??= listKnownSecrets(
-      connection ? await readSecrets(connection, services.secretStore) : {},
+    workspace.knownSecrets ??= await dispatch(
+      loadKnownSecrets(session.connectionId),
     );
     return workspace.knownSecrets;
   };

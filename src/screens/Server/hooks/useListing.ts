@@ -1,30 +1,19 @@
 import { useCallback } from 'react';
-import { useServices } from '../../../contexts/ServicesContext';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
-import { listKnownSecrets } from '../../../lib/cli/maskSecrets';
-import { readSecrets } from '../../../lib/connection/connectionSecrets';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import { getFirstPrimary } from '../../../lib/connection/getFirstPrimary';
 import { fetchClients } from '../../../lib/server/clients';
 import { fetchConfiguration } from '../../../lib/server/configuration';
 import { fetchSlowLog } from '../../../lib/server/slowLog';
-import { selectConnection } from '../../../store/selectors';
+import { loadKnownSecrets } from '../../../store/connectionThunks';
 import type { Listing, Tab } from '../tabs';
 
 /** Reads the list of `tab` from `selectedEndpoint`, or else from the first primary. */
 export function useListing(tab: Tab, selectedEndpoint: Endpoint | undefined) {
   const session = useSession();
-  const store = useAppStore();
-  const { secretStore } = useServices();
-
-  const loadKnownSecrets = useCallback(async () => {
-    const connection = selectConnection(store.getState(), session.connectionId);
-    return connection
-      ? listKnownSecrets(await readSecrets(connection, secretStore))
-      : [];
-  }, [secretStore, session, store]);
+  const dispatch = useAppDispatch();
 
   const load = useCallback(async (): Promise<Listing | undefined> => {
     if (tab === 'overview') return undefined;
@@ -34,7 +23,8 @@ export function useListing(tab: Tab, selectedEndpoint: Endpoint | undefined) {
     const { endpoint } = node;
     switch (tab) {
       case 'slowLog': {
-        const slowLog = await fetchSlowLog(node, await loadKnownSecrets());
+        const secrets = await dispatch(loadKnownSecrets(session.connectionId));
+        const slowLog = await fetchSlowLog(node, secrets);
         return { tab, endpoint, slowLog };
       }
       case 'clients':
@@ -42,7 +32,7 @@ export function useListing(tab: Tab, selectedEndpoint: Endpoint | undefined) {
       case 'config':
         return { tab, endpoint, parameters: await fetchConfiguration(node) };
     }
-  }, [loadKnownSecrets, selectedEndpoint, session, tab]);
+  }, [dispatch, selectedEndpoint, session, tab]);
 
   return useServerQuery(load);
 }
