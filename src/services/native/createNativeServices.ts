@@ -12,14 +12,6 @@ import { shareText } from './shareText';
 /** ssh2, quick-crypto and readable-stream are evaluated on the first call. */
 const loadCryptography = () => import('./nativeCryptography');
 
-/** Decrypting a key can block for seconds, so the progress state is drawn first. */
-async function loadCryptographyAfterFrame() {
-  await new Promise((resolve) =>
-    requestAnimationFrame(() => requestAnimationFrame(resolve)),
-  );
-  return loadCryptography();
-}
-
 export function createNativeServices(): DeviceServices {
   return {
     createConnector: (options) =>
@@ -27,7 +19,7 @@ export function createNativeServices(): DeviceServices {
         sockets: nativeSockets,
         loadSsh: loadCryptography,
       }),
-    credentialParser: createCredentialParser(loadCryptographyAfterFrame),
+    credentialParser: createCredentialParser(loadCryptography),
     secretStore,
     storage: createMmkvStorage(),
     networkMonitor: createNetworkMonitor(),
