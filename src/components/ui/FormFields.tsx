@@ -1,10 +1,22 @@
-import { useField } from 'react-final-form';
+import { type FieldRenderProps, useField } from 'react-final-form';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Replaces react-final-form's default, which turns an empty string into undefined. */
 function parseText(text: string): string {
   return text;
+}
+
+/** The validation error if `showsValidation`, or else a submit error that no edit has outdated. */
+export function getFieldError(
+  meta: FieldRenderProps['meta'],
+  showsValidation = false,
+): string | undefined {
+  const validationError: unknown = showsValidation && meta.error;
+  const submitError: unknown = !meta.dirtySinceLastSubmit && meta.submitError;
+  return [validationError, submitError].find(
+    (message) => typeof message === 'string',
+  );
 }
 
 interface FormTextFieldProps extends Omit<TextFieldProps, 'value'> {
@@ -20,11 +32,7 @@ export function FormTextField({
   ...props
 }: FormTextFieldProps) {
   const { input, meta } = useField<string>(name, { parse: parseText });
-  const validationError: unknown = meta.touched && meta.error;
-  const submitError: unknown = !meta.dirtySinceLastSubmit && meta.submitError;
-  const formError = [validationError, submitError].find(
-    (message) => typeof message === 'string',
-  );
+  const formError = getFieldError(meta, meta.touched);
   return (
     <TextField
       {...props}

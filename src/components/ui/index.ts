@@ -9,7 +9,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { Fab } from './Fab';
 export { FieldError } from './FieldError';
-export { FormSwitchRow, FormTextField } from './FormFields';
+export { FormSwitchRow, FormTextField, getFieldError } from './FormFields';
 export { Header, HEADER_MAX_FONT_SCALE, type HeaderProps } from './Header';
 export { Icon, type IconComponent, IconTile } from './Icon';
 export { IconButton } from './IconButton';

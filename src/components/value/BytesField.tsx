@@ -1,7 +1,7 @@
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { EditableText } from '../../lib/bytes/escapedText';
-import { TextField, type TextFieldProps } from '../ui';
+import { getFieldError, TextField, type TextFieldProps } from '../ui';
 import { EscapeToggle, validateEscapes } from './EscapeToggle';
 
 interface BytesFieldProps extends Omit<
@@ -54,11 +54,7 @@ interface FormBytesFieldProps extends Omit<
 /** For a form value of type `EditableText`. Shows the form's errors after a submit. */
 export function FormBytesField({ name, error, ...props }: FormBytesFieldProps) {
   const { input, meta } = useField<EditableText>(name);
-  const validationError: unknown = meta.submitFailed && meta.error;
-  const submitError: unknown = !meta.dirtySinceLastSubmit && meta.submitError;
-  const formError = [validationError, submitError].find(
-    (message) => typeof message === 'string',
-  );
+  const formError = getFieldError(meta, meta.submitFailed);
   return (
     <BytesField
       {...props}
