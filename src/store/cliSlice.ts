@@ -7,7 +7,7 @@ import { sessionClosed, sessionOpened } from './sessionSlice';
 /** The transcript keeps this many items even if the stored history is set smaller. */
 const MIN_TRANSCRIPT_LENGTH = 50;
 /** The characters of complete replies held in memory. The newest reply is always complete. */
-export const MAX_LIVE_REPLIES_LENGTH = 16 * 1024 * 1024;
+const MAX_LIVE_REPLIES_LENGTH = 16 * 1024 * 1024;
 
 export interface TranscriptItem {
   entry: CliEntry;

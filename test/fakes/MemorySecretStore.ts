@@ -2,7 +2,7 @@ import type { SecretStore } from '../../src/lib/connection/SecretStore';
 
 type Operation = keyof SecretStore;
 
-export const REFUSAL_MESSAGE = 'The secure store refused access.';
+const REFUSAL_MESSAGE = 'The secure store refused access.';
 
 export class MemorySecretStore implements SecretStore {
   readonly secrets: Map<string, string>;

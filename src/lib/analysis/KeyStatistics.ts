@@ -19,7 +19,7 @@ import {
   type Usage,
 } from './usage';
 
-export const LARGEST_KEY_COUNT = 20;
+const LARGEST_KEY_COUNT = 20;
 
 /** A key falls into the first range whose `maxSeconds` covers its TTL. */
 const EXPIRY_RANGES = [

@@ -4,7 +4,7 @@ import { addUsage, createUsage, insertRanked, type Usage } from './usage';
 
 /** Keys under further prefixes, or under longer ones, count as `other`. */
 export const MAX_TRACKED_PREFIX_COUNT = 10_000;
-export const MAX_PREFIX_LENGTH = 256;
+const MAX_PREFIX_LENGTH = 256;
 export const LISTED_PREFIX_COUNT = 20;
 
 const SEPARATOR = ':';

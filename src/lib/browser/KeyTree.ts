@@ -4,7 +4,7 @@ const SEPARATOR = ':';
 /** Further separators stay part of the last segment. */
 export const MAX_TREE_DEPTH = 12;
 /** A larger level stays in scan order, since sorting it would block the UI. */
-export const MAX_SORTED_ROW_COUNT = 10_000;
+const MAX_SORTED_ROW_COUNT = 10_000;
 
 /** The listed keys that start with `prefix`, which ends with the separator. */
 export interface KeyGroup {

@@ -8,7 +8,7 @@ import {
 } from '../scan/NodeCursor';
 
 /** A page ends once it has this many matches, which fill a screen. */
-export const MIN_PAGE_KEY_COUNT = 30;
+const MIN_PAGE_KEY_COUNT = 30;
 /** How long a page continues through replies with few or no matches. */
 export const PAGE_TIME_LIMIT_MS = 3_000;
 

@@ -7,7 +7,7 @@ import type { KeyListing } from './KeyListing';
 import { matchesQueryName } from './KeyQuery';
 
 /** With more new keys than this, the list reloads instead of inserting them. */
-export const MAX_INSERTED_KEY_COUNT = 1_000;
+const MAX_INSERTED_KEY_COUNT = 1_000;
 
 /** Returns undefined if any primary fails or denies DBSIZE. */
 async function fetchKeyCount(

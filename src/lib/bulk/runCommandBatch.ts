@@ -18,7 +18,7 @@ import {
 import { type BatchLine, endsTransaction } from './parseBatch';
 
 /** The characters of reply text that a batch keeps, shared equally among its lines. */
-export const MAX_TOTAL_REPLY_LENGTH = 20_000_000;
+const MAX_TOTAL_REPLY_LENGTH = 20_000_000;
 export const MAX_REPLY_LENGTH = 12_000;
 
 export interface LineResult {

@@ -17,7 +17,7 @@ import { type KeyFailure, KeyTally } from './KeyTally';
 import { type TtlOptions, TtlWriter } from './TtlWriter';
 import { unlinkKeys } from './unlinkKeys';
 
-export const KEY_BATCH_SIZE = 500;
+const KEY_BATCH_SIZE = 500;
 /** After a larger job, other screens reload instead of applying each key's change. */
 const MAX_ANNOUNCED_KEY_COUNT = 5000;
 

@@ -17,7 +17,7 @@ import type { CommandArguments } from './parseCommandLine';
 import { type Delivery, sendCommand } from './sendCommand';
 import { isStateCommand, SocketState } from './SocketState';
 
-export const MAX_PIPELINE_LENGTH = 500;
+const MAX_PIPELINE_LENGTH = 500;
 
 const PRECONDITION_COMMAND = /^(AUTH|HELLO|MULTI|SELECT|WATCH)$/;
 

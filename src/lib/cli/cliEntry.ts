@@ -10,7 +10,7 @@ import type { CommandArguments } from './parseCommandLine';
 import { quoteArgument } from './quoteArgument';
 import { tokenizeCommandLine } from './tokenizeCommandLine';
 
-export const MAX_STORED_COMMAND_LENGTH = 4000;
+const MAX_STORED_COMMAND_LENGTH = 4000;
 export const MAX_STORED_RESPONSE_LENGTH = 12_000;
 
 /** One item of the transcript, as stored and exported: bounded in size, with secrets masked. */

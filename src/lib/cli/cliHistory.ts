@@ -6,7 +6,7 @@ import { truncateText } from './formatReply';
 
 /** Once newer entries hold this many characters, an entry keeps only the start of its response. */
 export const FULL_RESPONSES_LENGTH = 300_000;
-export const OLD_RESPONSE_LENGTH = 200;
+const OLD_RESPONSE_LENGTH = 200;
 
 export function getHistoryFormat(
   connectionId: string,

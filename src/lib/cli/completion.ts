@@ -6,7 +6,7 @@ import type { CommandArguments } from './parseCommandLine';
 import { quoteArgument } from './quoteArgument';
 import { tokenizeCommandLine } from './tokenizeCommandLine';
 
-export const MAX_COMPLETION_COUNT = 12;
+const MAX_COMPLETION_COUNT = 12;
 /** Completion and hints stop in a longer line, so that typing stays fast. */
 export const MAX_COMPLETION_LENGTH = 2000;
 const MAX_LABEL_BYTES = 48;

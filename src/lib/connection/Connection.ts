@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-export const DEFAULT_PORT = 6379;
-export const DEFAULT_SSH_PORT = 22;
+const DEFAULT_PORT = 6379;
+const DEFAULT_SSH_PORT = 22;
 export const DEFAULT_SENTINEL_PORT = 26379;
 export const MAX_PORT = 65535;
 export const MAX_DB_INDEX = 15;

@@ -15,7 +15,7 @@ import { encodeHex } from '../bytes/hex';
 import type { Task } from '../task';
 
 /** The library cannot pause inside a value, so this bounds how long it holds the thread. */
-export const MAX_MESSAGE_PACK_BYTE_COUNT = 1024 * 1024;
+const MAX_MESSAGE_PACK_BYTE_COUNT = 1024 * 1024;
 
 /** Leaves timestamps undecoded: the default, a Date, drops their nanoseconds. */
 const extensionCodec = new ExtensionCodec();

@@ -4,7 +4,7 @@ import { MAX_JSON_DEPTH, parseJson } from './JsonParser';
 import type { JsonTokenKind } from './JsonTokenizer';
 
 /** Indentation can multiply the size of a deeply nested document by hundreds. */
-export const MAX_FORMATTED_LENGTH = 64 * 1024 * 1024;
+const MAX_FORMATTED_LENGTH = 64 * 1024 * 1024;
 
 const PARTS_PER_CHUNK = 4096;
 const INDENT = '  ';

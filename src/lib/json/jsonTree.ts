@@ -16,7 +16,7 @@ export interface JsonNode {
 }
 
 /** Children beyond this count are grouped into ranges, which bounds the rows of one expansion. */
-export const MAX_RANGE_LENGTH = 100;
+const MAX_RANGE_LENGTH = 100;
 
 /** A document of at most this length starts fully expanded. */
 const AUTO_EXPAND_LENGTH = 2048;

@@ -20,7 +20,7 @@ import {
 } from './keyDump';
 
 /** A copy across cluster slots passes through the device. */
-export const MAX_TRANSFER_BYTE_COUNT = 64 * 1024 * 1024;
+const MAX_TRANSFER_BYTE_COUNT = 64 * 1024 * 1024;
 /** Allows for clock drift when two PTTL replies are compared. */
 const TTL_TOLERANCE_MS = 1000;
 

@@ -3,7 +3,7 @@ import { decodeUtf8 } from '../bytes/byteString';
 import { toDisplayText, toPreviewText } from '../bytes/escapedText';
 import type { FeedItem, FeedMessage } from './MessageFeed';
 
-export const MAX_EXPORTED_PAYLOAD_BYTES = 10_000;
+const MAX_EXPORTED_PAYLOAD_BYTES = 10_000;
 
 const EXPORT_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss.SSSZ';
 

@@ -4,7 +4,7 @@ import type { RespReply } from '../resp/reply';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 
 /** Holds three commands for each key of the first batch. Encoding many more in one task would block the UI. */
-export const MAX_WRITE_COMMAND_COUNT = 16_000;
+const MAX_WRITE_COMMAND_COUNT = 16_000;
 
 /**
  * Runs `commands` in one round trip. A long list leaves in several writes, each

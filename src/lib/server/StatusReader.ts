@@ -8,7 +8,7 @@ import { fetchMembers, listPrimaryMembers, type Member } from './fetchMembers';
 import { type InfoSections, parseInfo } from './parseInfo';
 
 /** How long one cluster node may hold up the figures of the others. */
-export const NODE_TIMEOUT_MS = 5000;
+const NODE_TIMEOUT_MS = 5000;
 const MEMBERS_MAX_AGE_MS = 10_000;
 
 /** Has either `info` or `error`. */

@@ -2,7 +2,7 @@ import { type Metrics, sumMetrics } from './metrics';
 import { POLL_INTERVAL_MS, type PollResult } from './pollStatus';
 import { summarizeNodes } from './summarizeNodes';
 
-export const MAX_SAMPLE_COUNT = 60;
+const MAX_SAMPLE_COUNT = 60;
 const MAX_HISTORY_MS = MAX_SAMPLE_COUNT * POLL_INTERVAL_MS;
 /** A chart spans at least this long, so that its first points do not fill it. */
 const MIN_WINDOW_MS = 10 * POLL_INTERVAL_MS;

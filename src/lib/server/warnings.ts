@@ -1,7 +1,7 @@
 import { getMemoryFraction, sumMetrics } from './metrics';
 import type { InfoSections } from './parseInfo';
 
-export const MEMORY_WARNING_FRACTION = 0.9;
+const MEMORY_WARNING_FRACTION = 0.9;
 
 export type ServerWarning =
   | { kind: 'replicaLinkDown'; primaryAddress: string }

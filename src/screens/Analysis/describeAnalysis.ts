@@ -19,7 +19,7 @@ export function formatShare(fraction: number): string {
 }
 
 /** What bars and shares compare: the size, or the key count if no size is available. */
-export function getWeight(usage: Usage, report: AnalysisReport): number {
+function getWeight(usage: Usage, report: AnalysisReport): number {
   return hasSizes(report) ? usage.byteCount : usage.keyCount;
 }
 
