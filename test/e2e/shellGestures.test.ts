@@ -31,3 +31,21 @@ test('a swipe down dismisses a sheet', async () => {
   await page.getByRole('heading', { name: 'Settings' }).waitFor();
   expect(await page.getByRole('dialog').count()).toBe(0);
 });
+
+test('a swipe on a connection offers Edit, Duplicate and Delete', async () => {
+  const page = await preview.openPage({
+    connections: [{ name: 'Cache', host: '127.0.0.1', port: 1 }],
+  });
+  await swipeElement(page.getByRole('button', { name: /^Cache,/ }), {
+    x: -150,
+  });
+  const actions = page.getByRole('button', {
+    name: /^(Edit|Duplicate|Delete)$/,
+  });
+  await actions.last().waitFor();
+  expect(await actions.allTextContents()).toEqual([
+    'Edit',
+    'Duplicate',
+    'Delete',
+  ]);
+});

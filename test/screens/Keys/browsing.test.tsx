@@ -54,6 +54,20 @@ test('a list of 20,000 keys is marked partial with the total, after 2 round trip
   expect(recorder.roundTripCount).toBe(2);
 });
 
+test('SCAN takes its COUNT from the scan page size in Settings', async () => {
+  await seedKeys(1);
+  const app = await renderApp({ server, settings: { scanPageSize: 50 } });
+  await findRow('k:0');
+  expect(app.recorder.commands).toContainEqual([
+    'SCAN',
+    '0',
+    'MATCH',
+    '*',
+    'COUNT',
+    '50',
+  ]);
+});
+
 test('Load more continues the scan', async () => {
   await seedKeys(300);
   await renderApp({ server });
