@@ -11,11 +11,13 @@ import { loadScenarios } from './loadScenarios';
 import type { Scenario } from './Scenario';
 import { writeContactSheets } from './writeContactSheets';
 
+const DEFAULT_DEVICES = 'phone,tablet,small';
+
 const { values: flags } = parseArgs({
   options: {
     only: { type: 'string' },
     match: { type: 'string' },
-    device: { type: 'string' },
+    device: { type: 'string', default: DEFAULT_DEVICES },
     theme: { type: 'string' },
     scale: { type: 'string', default: '1' },
     sheet: { type: 'boolean' },
