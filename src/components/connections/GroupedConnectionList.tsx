@@ -8,7 +8,7 @@ import {
   isProductionGroup,
 } from '../../lib/connection/Connection';
 import type { ConnectionGroup } from '../../lib/connection/groupConnections';
-import { spacing } from '../../theme';
+import { LIST_DRAW_DISTANCE, spacing } from '../../theme';
 import { GroupedRow, SectionLabel, useListContentStyle } from '../ui';
 
 type ListItem =
@@ -68,6 +68,7 @@ export function GroupedConnectionList({
   return (
     <FlashList
       data={items}
+      drawDistance={LIST_DRAW_DISTANCE}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       // The connection that was just used moves to the top, which must then be in view.

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../theme';
@@ -29,7 +29,7 @@ function CornerGradient({ color, centerX, centerY }: CornerGradientProps) {
 }
 
 /** Fills its parent. */
-export function BackgroundGradient() {
+export const BackgroundGradient = memo(function BackgroundGradient() {
   const { colors } = useTheme();
   return (
     <View
@@ -52,7 +52,7 @@ export function BackgroundGradient() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   topRight: { position: 'absolute', top: 0, right: 0 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type ColorName,
@@ -47,7 +48,7 @@ export function Badge({ label, color = 'secondaryText', width }: BadgeProps) {
 }
 
 /** `type` is a TYPE reply. */
-export function TypeBadge({ type }: { type: string }) {
+export const TypeBadge = memo(function TypeBadge({ type }: { type: string }) {
   const { fontScale } = useLayout();
   const color = getTypeColorName(type);
   return (
@@ -57,7 +58,7 @@ export function TypeBadge({ type }: { type: string }) {
       width={TYPE_BADGE_WIDTH * Math.min(fontScale, BADGE_MAX_FONT_SCALE)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { borderRadius: radius.badge },

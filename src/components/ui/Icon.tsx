@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   type ColorName,
@@ -18,14 +19,18 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 18, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 18,
+  color = 'text',
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 function getTileColor(colors: Colors, iconColor: ColorName): string {
   if (iconColor === 'accentText') return colors.selectedSurface;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ByteString } from '../../lib/bytes/byteString';
@@ -14,7 +15,7 @@ interface KeyNameProps extends Omit<TextProps, 'children'> {
 }
 
 /** A key name with everything up to its last colon dimmed. */
-export function KeyName({
+export const KeyName = memo(function KeyName({
   name,
   isProminent = false,
   numberOfLines = 1,
@@ -40,7 +41,7 @@ export function KeyName({
       {text.slice(prefixLength)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },

@@ -7,7 +7,7 @@ import { EMPTY_BYTES } from '../../lib/bytes/byteString';
 import type { DecodedValue } from '../../lib/decoders/decodeValue';
 import type { ValueView } from '../../lib/decoders/inspectValue';
 import { formatSize } from '../../lib/format';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, LIST_DRAW_DISTANCE, radius, spacing } from '../../theme';
 import {
   Card,
   ErrorNotice,
@@ -76,6 +76,7 @@ export function ValueList({
         <View style={styles.side}>{renderContent(item)}</View>
       )}
       getItemType={getItemType}
+      drawDistance={LIST_DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_RECYCLED_ITEM_COUNT}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}

@@ -6,6 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import Terminal from 'lucide-react-native/icons/terminal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +37,7 @@ interface DrawerContentProps {
   onNavigate?: () => void;
 }
 
-export function DrawerContent({
+export const DrawerContent = memo(function DrawerContent({
   activeSection,
   onNavigate,
 }: DrawerContentProps) {
@@ -103,7 +104,7 @@ export function DrawerContent({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   drawer: { flex: 1 },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -8,7 +8,7 @@ import type {
   CollectionElement,
   ElementPage,
 } from '../../../lib/values/Collection';
-import { spacing } from '../../../theme';
+import { LIST_DRAW_DISTANCE, spacing } from '../../../theme';
 import {
   ErrorNotice,
   GroupedRow,
@@ -67,20 +67,39 @@ export function CollectionBody<Element extends CollectionElement>({
     hasFieldTtl && firstPage.mayHaveExpiries === true,
   );
 
-  const openElement = async (element?: Element) => {
-    onEditingChange(true);
-    await showSheet<void>((close) => (
-      <ElementSheet
-        view={view}
-        keyName={keyName}
-        element={element}
-        expiresAt={element && expiresAtById?.get(element.id)}
-        hasFieldTtl={hasFieldTtl}
-        onClose={() => close()}
-      />
-    ));
-    onEditingChange(false);
-  };
+  const openElement = useCallback(
+    async (element?: Element) => {
+      onEditingChange(true);
+      await showSheet<void>((close) => (
+        <ElementSheet
+          view={view}
+          keyName={keyName}
+          element={element}
+          expiresAt={element && expiresAtById?.get(element.id)}
+          hasFieldTtl={hasFieldTtl}
+          onClose={() => close()}
+        />
+      ));
+      onEditingChange(false);
+    },
+    [view, keyName, expiresAtById, hasFieldTtl, showSheet, onEditingChange],
+  );
+
+  // FlashList renders every row again when `renderItem` changes.
+  const elementCount = elements.length;
+  const renderElement = useCallback<ListRenderItem<Element>>(
+    ({ item, index }) => (
+      <GroupedRow isFirst={index === 0} isLast={index === elementCount - 1}>
+        <ElementRow
+          {...view.summarize(item)}
+          type={collection.type}
+          expiresAt={expiresAtById?.get(item.id)}
+          onPress={() => openElement(item)}
+        />
+      </GroupedRow>
+    ),
+    [view, collection.type, elementCount, expiresAtById, openElement],
+  );
 
   const listHeader = (
     <View style={styles.header}>
@@ -130,19 +149,8 @@ export function CollectionBody<Element extends CollectionElement>({
       key={listing?.startCursor}
       data={elements}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <GroupedRow
-          isFirst={index === 0}
-          isLast={index === elements.length - 1}
-        >
-          <ElementRow
-            {...view.summarize(item)}
-            type={collection.type}
-            expiresAt={expiresAtById?.get(item.id)}
-            onPress={() => openElement(item)}
-          />
-        </GroupedRow>
-      )}
+      renderItem={renderElement}
+      drawDistance={LIST_DRAW_DISTANCE}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
       refreshControl={refreshControl}

@@ -26,7 +26,7 @@ import {
 import { runTaskInSlices } from '../../../lib/task';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing } from '../../../theme';
+import { LIST_DRAW_DISTANCE, spacing } from '../../../theme';
 import { useBatchSubmit } from '../hooks/useBatchSubmit';
 import { useVisibleJob } from '../hooks/useVisibleJob';
 import { CancelJobBar } from './CancelJobBar';
@@ -102,6 +102,7 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
       <View style={styles.list}>
         <FlashList
           data={rows}
+          drawDistance={LIST_DRAW_DISTANCE}
           keyExtractor={({ line }) => String(line.lineNumber)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

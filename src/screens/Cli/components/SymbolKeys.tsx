@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components/ui';
@@ -31,6 +31,33 @@ function Key({ label, children, ...props }: KeyProps) {
   );
 }
 
+const SymbolRow = memo(function SymbolRow({
+  onInsert,
+}: {
+  onInsert: (symbol: string) => void;
+}) {
+  const { t } = useTranslation('cli');
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.symbols}
+    >
+      {SYMBOLS.map((symbol) => (
+        <Key
+          key={symbol}
+          label={t('insertSymbol', { symbol })}
+          onPress={() => onInsert(symbol)}
+        >
+          <Text variant="data">{symbol}</Text>
+        </Key>
+      ))}
+    </ScrollView>
+  );
+});
+
 /** History keys, and the symbols that a phone's keyboard hides on its second page. */
 export function SymbolKeys({ editor }: { editor: CommandEditor }) {
   const { t } = useTranslation('cli');
@@ -51,22 +78,7 @@ export function SymbolKeys({ editor }: { editor: CommandEditor }) {
       >
         <Icon icon={ArrowDown} size={16} color="text" />
       </Key>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.symbols}
-      >
-        {SYMBOLS.map((symbol) => (
-          <Key
-            key={symbol}
-            label={t('insertSymbol', { symbol })}
-            onPress={() => editor.insertText(symbol)}
-          >
-            <Text variant="data">{symbol}</Text>
-          </Key>
-        ))}
-      </ScrollView>
+      <SymbolRow onInsert={editor.insertText} />
     </View>
   );
 }

@@ -27,6 +27,13 @@ function createState({ line, cursor }: LineEdit): EditorState {
   return { line, selection, requestedSelection: selection };
 }
 
+function getSelection({ line, selection }: EditorState): Selection {
+  return {
+    start: Math.min(selection?.start ?? Infinity, line.length),
+    end: Math.min(selection?.end ?? Infinity, line.length),
+  };
+}
+
 /** The command line's text, cursor and position in history. */
 export function useCommandEditor(workspace: CliWorkspace) {
   const items = useAppSelector((state) => state.cli.items);
@@ -35,8 +42,6 @@ export function useCommandEditor(workspace: CliWorkspace) {
   });
   const inputRef = useRef<TextInputInstance>(null);
   const { line, recall } = state;
-  const start = Math.min(state.selection?.start ?? Infinity, line.length);
-  const end = Math.min(state.selection?.end ?? Infinity, line.length);
 
   useEffect(() => {
     workspace.draft = line;
@@ -67,6 +72,12 @@ export function useCommandEditor(workspace: CliWorkspace) {
     (text: string) => applyEdit({ line: text, cursor: text.length }),
     [applyEdit],
   );
+  const insertText = useCallback((text: string) => {
+    inputRef.current?.focus();
+    setState((current) =>
+      createState(replaceRange(current.line, getSelection(current), text)),
+    );
+  }, []);
 
   const inputProps = {
     value: line,
@@ -89,7 +100,7 @@ export function useCommandEditor(workspace: CliWorkspace) {
 
   return {
     line,
-    cursor: end,
+    cursor: getSelection(state).end,
     inputRef,
     inputProps,
     hasPrevious: recallIndex + 1 < earlierLines.length,
@@ -98,8 +109,7 @@ export function useCommandEditor(workspace: CliWorkspace) {
     showNext: () => recallLine(recallIndex - 1),
     applyEdit,
     setLine,
-    insertText: (text: string) =>
-      applyEdit(replaceRange(line, { start, end }, text)),
+    insertText,
     /** Empties the field, unless the user has changed it from `sentLine`. */
     clearLine: (sentLine: string) =>
       setState((current) =>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -36,6 +37,9 @@ export function SwipeActions({
 }: SwipeActionsProps) {
   const styles = useStyles();
   const width = options.length * ACTION_WIDTH;
+  // The buttons would be a third of each row, so they mount with its first swipe.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (isOpen && !hasOpened) setHasOpened(true);
   // Rows are translucent, so the actions follow the row's edge instead of lying behind it.
   const offsetStyle = useAnimatedStyle(() => ({
     left: width + translation.get(),
@@ -47,36 +51,40 @@ export function SwipeActions({
   );
 
   return (
-    <Animated.View aria-hidden={!isOpen} style={[styles.actions, offsetStyle]}>
-      {options.map(({ value, label, icon, isDestructive }, index) => {
-        const color = isDestructive ? 'onDanger' : 'text';
-        return (
-          <Touchable
-            key={value}
-            aria-label={label}
-            feedback="opacity"
-            tabIndex={isOpen ? 0 : -1}
-            onPress={() => onSelect(value)}
-            style={[
-              styles.action,
-              index > 0 && styles.separated,
-              isDestructive && styles.destructive,
-            ]}
-          >
-            <Icon icon={icon} color={color} />
-            <Text
-              variant="caption"
-              weight="medium"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+    <Animated.View
+      aria-hidden={!isOpen}
+      style={[styles.actions, { width }, offsetStyle]}
+    >
+      {hasOpened &&
+        options.map(({ value, label, icon, isDestructive }, index) => {
+          const color = isDestructive ? 'onDanger' : 'text';
+          return (
+            <Touchable
+              key={value}
+              aria-label={label}
+              feedback="opacity"
+              tabIndex={isOpen ? 0 : -1}
+              onPress={() => onSelect(value)}
+              style={[
+                styles.action,
+                index > 0 && styles.separated,
+                isDestructive && styles.destructive,
+              ]}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+              <Icon icon={icon} color={color} />
+              <Text
+                variant="caption"
+                weight="medium"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
     </Animated.View>
   );
 }

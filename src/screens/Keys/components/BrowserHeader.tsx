@@ -6,27 +6,31 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../../components/SessionHeader';
 import { IconButton, useMenu } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
-import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
+import type { KeyBrowser } from '../../../lib/browser/KeyBrowser';
+import type { KeyQuery } from '../../../lib/browser/KeyQuery';
 import { selectIsConnected } from '../../../store/selectors';
 import { useLayout } from '../../../theme';
 
 interface BrowserHeaderProps {
   browser: KeyBrowser;
-  state: BrowserState;
+  query: KeyQuery;
+  hasKeys: boolean;
   isTree: boolean;
   onTreeChange: (isTree: boolean) => void;
   onStartSelection: () => void;
 }
 
-export function BrowserHeader({
+export const BrowserHeader = memo(function BrowserHeader({
   browser,
-  state,
+  query,
+  hasKeys,
   isTree,
   onTreeChange,
   onStartSelection,
@@ -52,7 +56,7 @@ export function BrowserHeader({
           value: 'select',
           label: t('options.select'),
           icon: ListChecks,
-          isDisabled: state.names.length === 0,
+          isDisabled: !hasKeys,
         },
         {
           value: 'bulk',
@@ -60,13 +64,13 @@ export function BrowserHeader({
           description: t('openInBulkDescription'),
           icon: Layers,
           // Bulk has no type filter, so it would act on more keys than the list shows.
-          isDisabled: state.query.type !== undefined,
+          isDisabled: query.type !== undefined,
         },
       ],
     });
     if (action === 'refresh') await browser.refresh();
     if (action === 'select') onStartSelection();
-    if (action === 'bulk') openSection('Bulk', { pattern: state.query.text });
+    if (action === 'bulk') openSection('Bulk', { pattern: query.text });
   };
 
   return (
@@ -96,4 +100,4 @@ export function BrowserHeader({
       }
     />
   );
-}
+});

@@ -58,6 +58,17 @@ export function BrowserPane({
     [browser, connectionId, dispatch, endSelection],
   );
 
+  // The controls above the list are memoized, since each progress report renders this pane.
+  const searchPattern = useCallback(
+    (text: string) => searchKeys(text, state.query.type),
+    [searchKeys, state.query.type],
+  );
+  const searchType = useCallback(
+    (type?: string) => searchKeys(patternText, type),
+    [searchKeys, patternText],
+  );
+  const startSelection = useCallback(() => selectNames([]), [selectNames]);
+
   const showRequestedPattern = useEffectEvent((text: string) => {
     searchKeys(text);
     onRequestHandled();
@@ -80,21 +91,19 @@ export function BrowserPane({
       ) : (
         <BrowserHeader
           browser={browser}
-          state={state}
+          query={state.query}
+          hasKeys={state.names.length > 0}
           isTree={isTree}
           onTreeChange={setIsTree}
-          onStartSelection={() => selectNames([])}
+          onStartSelection={startSelection}
         />
       )}
       <PatternField
         text={patternText}
         onChangeText={setPatternText}
-        onSearch={(text) => searchKeys(text, state.query.type)}
+        onSearch={searchPattern}
       />
-      <TypeChips
-        selectedType={state.query.type}
-        onSelect={(type) => searchKeys(patternText, type)}
-      />
+      <TypeChips selectedType={state.query.type} onSelect={searchType} />
       <CoverageBar browser={browser} state={state} />
       <CoverageNotices browser={browser} state={state} />
       <KeyRowList

@@ -76,7 +76,9 @@ export const KeyRow = memo(function KeyRow({
       accessibilityHint={summary && describeSummary(summary, t)}
       accessibilityActions={[{ name: 'select', label: t('row.select') }]}
       onAccessibilityAction={() => onToggle(name)}
-      onPress={() => (isSelecting ? onToggle(name) : onOpen(name, type))}
+      onPress={() =>
+        isSelecting ? onToggle(name) : isOpen || onOpen(name, type)
+      }
       onLongPress={() => onToggle(name)}
       style={[styles.row, getIndentStyle(depth), isMarked && styles.markedRow]}
     >

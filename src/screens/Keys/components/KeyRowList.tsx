@@ -3,7 +3,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { GroupedRow, useListContentStyle } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -11,7 +11,7 @@ import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { TreeRow } from '../../../lib/browser/KeyTree';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { selectIsConnected } from '../../../store/selectors';
-import { useTheme } from '../../../theme';
+import { LIST_DRAW_DISTANCE, useTheme } from '../../../theme';
 import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
 import { useRowWindow } from '../hooks/useRowWindow';
@@ -32,15 +32,12 @@ interface KeyRowListProps {
   onSearch: (patternText: string, type?: string) => void;
 }
 
-/** About five rows are rendered beyond each edge. */
-const DRAW_DISTANCE = 250;
-
 const getRowType = (row: TreeRow) =>
   typeof row === 'string' ? 'key' : 'group';
 const getRowId = (row: TreeRow) =>
   typeof row === 'string' ? `key ${row}` : `group ${row.prefix}`;
 
-export function KeyRowList({
+export const KeyRowList = memo(function KeyRowList({
   browser,
   state,
   selection: { selectedNames, toggleName },
@@ -117,7 +114,7 @@ export function KeyRowList({
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       contentContainerStyle={useListContentStyle({ hasFab })}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -147,4 +144,4 @@ export function KeyRowList({
       }
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -27,7 +28,7 @@ interface PatternFieldProps {
   onSearch: (text: string) => void;
 }
 
-export function PatternField({
+export const PatternField = memo(function PatternField({
   text,
   onChangeText,
   onSearch,
@@ -92,7 +93,7 @@ export function PatternField({
       }
     />
   );
-}
+});
 
 function NoRecentPatterns() {
   const { t } = useTranslation('browser');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -9,7 +10,10 @@ interface TypeChipsProps {
   onSelect: (type?: string) => void;
 }
 
-export function TypeChips({ selectedType, onSelect }: TypeChipsProps) {
+export const TypeChips = memo(function TypeChips({
+  selectedType,
+  onSelect,
+}: TypeChipsProps) {
   const { t } = useTranslation('browser');
   const hasJson = useAppSelector(({ session }) => session.profile?.hasJson);
   const isConnected = useAppSelector(selectIsConnected);
@@ -27,4 +31,4 @@ export function TypeChips({ selectedType, onSelect }: TypeChipsProps) {
       ))}
     </ChipRow>
   );
-}
+});

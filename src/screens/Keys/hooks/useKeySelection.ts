@@ -28,13 +28,14 @@ export function useKeySelection({ list, names }: BrowserState) {
     });
   }, []);
 
+  const selectNames = useCallback(
+    (newNames: readonly ByteString[]) => setChosenNames(new Set(newNames)),
+    [],
+  );
   const endSelection = useCallback(() => setChosenNames(undefined), []);
 
-  return {
-    selectedNames,
-    toggleName,
-    selectNames: (newNames: readonly ByteString[]) =>
-      setChosenNames(new Set(newNames)),
-    endSelection,
-  };
+  return useMemo(
+    () => ({ selectedNames, toggleName, selectNames, endSelection }),
+    [selectedNames, toggleName, selectNames, endSelection],
+  );
 }

@@ -17,7 +17,6 @@ export function useOpenKey() {
   const route = useRoute();
   const confirmDiscard = useConfirmDiscard();
   const [openKey, setOpenKey] = useState<OpenKey>();
-  const openName = openKey?.name;
 
   const confirmLeave = useCallback(
     () => confirmDiscard(route.key),
@@ -26,11 +25,11 @@ export function useOpenKey() {
 
   const showKey = useCallback(
     async (name: ByteString, type?: string) => {
-      if (name === openName || !(await confirmLeave())) return;
+      if (!(await confirmLeave())) return;
       Keyboard.dismiss();
       setOpenKey({ paneId: createId(), name, type });
     },
-    [confirmLeave, openName],
+    [confirmLeave],
   );
 
   // A slow deletion may close its pane after the user has opened another.

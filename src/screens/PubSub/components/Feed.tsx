@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -57,10 +57,13 @@ export function Feed() {
   const [query, setQuery] = useState<string>();
   const filter = useMemo(() => createFeedFilter(query ?? ''), [query]);
   const matches = useMemo(() => items.filter(filter), [items, filter]);
-  const showAddSheet = () =>
-    showSheet((close) => (
-      <AddSubscriptionSheet onDone={() => close(undefined)} />
-    ));
+  const showAddSheet = useCallback(
+    () =>
+      showSheet((close) => (
+        <AddSubscriptionSheet onDone={() => close(undefined)} />
+      )),
+    [showSheet],
+  );
 
   if (!hasSubscriptions && items.length === 0) {
     return (

@@ -1,6 +1,7 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, ErrorNotice } from '../../../components/ui';
@@ -17,7 +18,11 @@ import { spacing } from '../../../theme';
 import { COLOR_BY_KIND } from '../subscriptionColors';
 
 /** The subscriptions, and the reason if one of them is not working. */
-export function SubscriptionChips({ onAdd }: { onAdd: () => unknown }) {
+export const SubscriptionChips = memo(function SubscriptionChips({
+  onAdd,
+}: {
+  onAdd: () => unknown;
+}) {
   const { t } = useTranslation(['pubsub', 'common']);
   const dispatch = useAppDispatch();
   const session = useSession();
@@ -67,7 +72,7 @@ export function SubscriptionChips({ onAdd }: { onAdd: () => unknown }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
