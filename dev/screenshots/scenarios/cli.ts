@@ -7,6 +7,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
+import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
 
 async function openCli(page: Page, connectionName?: string) {
   await openConnection(page, connectionName);
@@ -126,6 +127,50 @@ export const scenarios: Scenario[] = [
       await runLines(page, 'HGETALL user:1001');
       await pressButton(page, /^HGETALL/);
       await waitForText(page, 'Run again');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'cluster',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openCli(page, CLUSTER_NAME);
+      await runLines(page, 'DBSIZE', 'INCR b', 'INCR c', 'MGET a b');
+      await waitForText(page, 'CROSSSLOT');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'cluster-nodes',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openCli(page, CLUSTER_NAME);
+      await pressButton(page, /^Choose node/);
+      await waitForText(page, 'Replica');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'cluster-flush',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openCli(page, CLUSTER_NAME);
+      await submitLine(page, 'FLUSHALL');
+      await waitForText(page, 'Flush one node?');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'cluster-unreachable',
+    prepare: seedCluster,
+    run: async (environment) => {
+      const { page } = environment;
+      await openCli(page, CLUSTER_NAME);
+      await runLines(page, 'INCR b');
+      await killShard(environment);
+      // This key's slot is on the last shard.
+      await runLines(page, 'INCR a');
+      await waitForText(page, /^Can’t reach/);
     },
   },
   {

@@ -6,6 +6,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
+import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
 import { searchKeys } from '../steps/keys';
 
 const getRows = (page: Page) =>
@@ -148,6 +149,15 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     run: async ({ page }) => {
       await openConnection(page);
       await waitForText(page, 'exact name to open it');
+    },
+  },
+  {
+    state: 'cluster-partial',
+    prepare: seedCluster,
+    run: async (environment) => {
+      await killShard(environment);
+      await openList(environment.page, CLUSTER_NAME);
+      await waitForText(environment.page, 'This list is partial');
     },
   },
   {

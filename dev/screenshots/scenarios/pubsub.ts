@@ -3,11 +3,13 @@ import {
   openConnection,
   openSection,
   pressButton,
+  pressTab,
   typeText,
   waitForText,
 } from '../../browser/pageActions';
 import type { AdminClient } from '../../server/AdminClient';
 import type { Scenario } from '../Scenario';
+import { CLUSTER_NAME, seedCluster } from '../steps/cluster';
 
 const SAMPLE_MESSAGES = [
   ['news.sport', 'Goal in the 38th minute'],
@@ -19,19 +21,27 @@ const SAMPLE_MESSAGES = [
   ['orders', '{"id":77310,"state":"paid"}'],
 ] as const;
 
-async function openPubSub(page: Page) {
-  await openConnection(page);
+async function openPubSub(page: Page, connectionName?: string) {
+  await openConnection(page, connectionName);
   await openSection(page, 'Pub/Sub');
   await waitForText(page, 'Watch messages live');
 }
 
-async function subscribe(page: Page, name: string) {
+async function subscribe(page: Page, name: string, kind?: string) {
   await pressButton(page, /^Add( subscription)?$/);
+  if (kind) await pressTab(page, kind);
   await typeText(page, 'Name', name);
   await pressButton(page, 'Subscribe');
   await page
     .getByRole('button', { name: `Unsubscribe from ${name}` })
     .waitFor();
+}
+
+async function publish(page: Page, channel: string, message: string) {
+  await typeText(page, 'Channel', channel);
+  await typeText(page, 'Message', message);
+  await pressButton(page, 'Publish');
+  await waitForText(page, 'Delivered to');
 }
 
 async function publishSamples(page: Page, server: AdminClient, roundCount = 1) {
@@ -74,10 +84,7 @@ export const scenarios: Scenario[] = [
     state: 'feed',
     run: async ({ page, server }) => {
       await openFeed(page, server, 2);
-      await typeText(page, 'Channel', 'news.x');
-      await typeText(page, 'Message', 'hi');
-      await pressButton(page, 'Publish');
-      await waitForText(page, 'Delivered to');
+      await publish(page, 'news.x', 'hi');
     },
   },
   {
@@ -101,6 +108,32 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Open filter');
       await typeText(page, 'Filter messages', 'paid');
       await pressButton(page, 'Pause');
+    },
+  },
+  {
+    screen: 'pubsub',
+    state: 'cluster',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openPubSub(page, CLUSTER_NAME);
+      await subscribe(page, 'news.*');
+      await subscribe(page, 'orders', 'Sharded');
+      await waitForText(page, /^Live/);
+      await publish(page, 'news.tech', 'Release 4.2 is out');
+      await pressButton(page, 'Sharded');
+      await publish(page, 'orders', '{"id":77310,"state":"paid"}');
+      await waitForText(page, '2 messages');
+    },
+  },
+  {
+    screen: 'pubsub',
+    state: 'cluster-add',
+    prepare: seedCluster,
+    run: async ({ page }) => {
+      await openPubSub(page, CLUSTER_NAME);
+      await pressButton(page, 'Add subscription');
+      await pressTab(page, 'Sharded');
+      await waitForText(page, 'No other channel');
     },
   },
   {
