@@ -38,7 +38,7 @@ export function formatOverviewReport(
     address,
   );
   const showsNodes = address === undefined && nodes.length > 1;
-  const warningTitles = answeredNodes
+  const warningTitles = (showsNodes ? nodes : answeredNodes)
     .flatMap(({ info }) => (info ? listWarnings(info) : []))
     .map(({ kind }) => t(`server:warnings.${kind}.title`));
   return [

@@ -192,3 +192,16 @@ test('a flush names the database that its transaction selects', async () => {
     'Flush db 3?',
   );
 });
+
+test('an entry cannot be run again while a command is running', async () => {
+  await renderCli({ server });
+  await runCommandLine('PING', 'PONG');
+  await submitCommand('BLPOP queue 30');
+  await screen.findByRole('button', { name: 'Cancel command' });
+
+  await pressButton(/^PING/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Run again' }),
+  ).toBeDisabled();
+});

@@ -18,6 +18,20 @@ async function receive(channel: string, payload: string) {
   await screen.findByText(payload);
 }
 
+test('a database switch keeps the feed, and marks the gap', async () => {
+  await renderSubscribed('*', { server });
+  await receive('news', 'before the switch');
+
+  await pressButton('Open menu');
+  await pressButton(/change database/);
+  await pressButton('db 3');
+  await screen.findByLabelText('Test server · db 3');
+  await openSection('Pub/Sub');
+
+  expect(await screen.findByText(/^Reconnected/)).toBeOnTheScreen();
+  expect(screen.getByText('before the switch')).toBeOnTheScreen();
+});
+
 test('messages that arrive on another screen are in the feed afterwards', async () => {
   await renderSubscribed('*', { server });
   await openSection('CLI');

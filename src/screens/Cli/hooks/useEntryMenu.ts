@@ -5,7 +5,7 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useCopy } from '../../../hooks/useCopy';
 import { useSession } from '../../../hooks/useSession';
 import { getRecallableLine } from '../../../lib/cli/cliHistory';
@@ -23,6 +23,7 @@ export function useEntryMenu(
 ) {
   const { t } = useTranslation('cli');
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const session = useSession();
   const showMenu = useMenu();
   const copy = useCopy();
@@ -35,6 +36,7 @@ export function useEntryMenu(
       const reply = getReplyText(item);
       const { dbIndex } = runner.state;
       const isDisabled = line === undefined;
+      const isRunning = store.getState().cli.runningCommand !== undefined;
       const isReplyTooLong = reply.length > MAX_COPIED_LENGTH;
       const choice = await showMenu({
         title: liveCommand,
@@ -50,7 +52,7 @@ export function useEntryMenu(
                     previous: entry.dbIndex,
                   }),
             icon: RotateCw,
-            isDisabled,
+            isDisabled: isDisabled || isRunning,
           },
           { value: 'edit', label: t('entry.edit'), icon: Pencil, isDisabled },
           {
@@ -74,6 +76,6 @@ export function useEntryMenu(
       if (choice === 'copyReply')
         copy(reply.blocks.join('').replace(/\n$/, ''));
     },
-    [copy, dispatch, onEdit, onRun, session, showMenu, t],
+    [copy, dispatch, onEdit, onRun, session, showMenu, store, t],
   );
 }
