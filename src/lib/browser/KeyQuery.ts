@@ -12,6 +12,9 @@ export interface KeyQuery extends ScanFilter {
   lookupNames: ByteString[];
 }
 
+/** A name as valkey-cli or a log prints it: in quotes, perhaps after an index such as `3)`. */
+const QUOTED_NAME = /^\s*(?:\d+\)\s+)?["'`“‘](.+)["'`”’]\s*$/;
+
 /** Blank `text` matches every key. */
 export function createKeyQuery(text: string, type?: string): KeyQuery {
   const pattern = parsePattern(text);
@@ -20,7 +23,8 @@ export function createKeyQuery(text: string, type?: string): KeyQuery {
   }
   const exactName = getExactName(pattern);
   // A pasted name such as `a[1]` or `App\new` does not match itself as a pattern.
-  const pastedNames = [text, text.trim()]
+  const quotedName = QUOTED_NAME.exec(text)?.[1];
+  const pastedNames = [text, text.trim(), quotedName ?? text]
     .map(encodeUtf8)
     .filter((name) => !matchesGlob(pattern, name));
   const names = exactName ? [exactName, ...pastedNames] : pastedNames;

@@ -214,6 +214,8 @@ describe('an exact name', () => {
     ['a[1]:x', 'a[1]:x'],
     ['App\\new', 'App\\new'],
     ['padded ', 'padded '],
+    ['"user:1"', 'user:1'],
+    [' 3) "user:1"', 'user:1'],
   ])('is found when typed as %s', async (pattern, name) => {
     await server.run('SET', name, 'x');
     const { session } = await openTestSession(server);
