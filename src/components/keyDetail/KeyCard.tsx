@@ -44,7 +44,7 @@ export function KeyCard({
   onDeleted,
 }: KeyCardProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
-  const { isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   const copy = useCopy();
   const showSheet = useSheet();
   const editTtl = useKeyTtlEdit(keyName, metadata?.expiresAt);
@@ -65,7 +65,7 @@ export function KeyCard({
     <Card>
       <View style={styles.nameRow}>
         {type !== undefined && <TypeBadge type={type} />}
-        <View style={styles.name}>{!isLargeText && name}</View>
+        <View style={styles.name}>{!isCompact && name}</View>
         <IconButton
           icon={Copy}
           label={t('actions.copyName')}
@@ -74,12 +74,12 @@ export function KeyCard({
           onPress={() => copy(toDisplayText(keyName))}
         />
       </View>
-      {isLargeText && name}
+      {isCompact && name}
       <KeyStats metadata={metadata} stat={stat} />
       <ButtonRow>
         <Button
           label={t('actions.rename')}
-          icon={Pencil}
+          icon={isCompact ? undefined : Pencil}
           variant="secondary"
           size="small"
           isDisabled={isDisabled}
@@ -87,7 +87,7 @@ export function KeyCard({
         />
         <Button
           label={t('actions.ttl')}
-          icon={Timer}
+          icon={isCompact ? undefined : Timer}
           variant="secondary"
           size="small"
           isDisabled={isDisabled}
@@ -95,7 +95,7 @@ export function KeyCard({
         />
         <Button
           label={t('common:delete')}
-          icon={Trash}
+          icon={isCompact ? undefined : Trash}
           variant="dangerSecondary"
           size="small"
           isDisabled={isDisabled}

@@ -65,5 +65,5 @@ export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

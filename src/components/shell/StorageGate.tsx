@@ -58,7 +58,7 @@ function SaveFailureBar({ failure }: { failure: StorageFailure }) {
   const { t } = useTranslation(['storage', 'common']);
   const dispatch = useAppDispatch();
   return (
-    <BottomBar>
+    <BottomBar isNarrow>
       <Notice
         tone="danger"
         title={t(`saveFailed.${getDocumentKind(failure)}`)}

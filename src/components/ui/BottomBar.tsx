@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, spacing, useLayout } from '../../theme';
 import { OverlayBackground } from './OverlayBackground';
 import { NARROW_CONTENT_WIDTH } from './Screen';
 
@@ -15,9 +15,15 @@ interface BottomBarProps {
 export function BottomBar({ children, isNarrow = false }: BottomBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On a phone in landscape, the fill reaches under the screen's side insets.
+  const sides = useLayout().isWide
+    ? { left: 0, right: 0 }
+    : { left: -insets.left, right: -insets.right };
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <OverlayBackground />
+    <View style={{ paddingBottom: insets.bottom }}>
+      <View style={[styles.fill, sides]}>
+        <OverlayBackground />
+      </View>
       <View style={[styles.content, isNarrow && styles.narrow]}>
         {children}
       </View>
@@ -26,7 +32,13 @@ export function BottomBar({ children, isNarrow = false }: BottomBarProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.separator },
+  fill: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+    borderColor: colors.separator,
+  },
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

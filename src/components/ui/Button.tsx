@@ -66,6 +66,7 @@ export function Button({
         isSmall && styles.small,
         styles[variant],
         isInRow && styles.cell,
+        isInRow && !icon && isSmall && styles.narrowCell,
         isLoading && styles.loading,
         style,
       ]}
@@ -123,4 +124,5 @@ const useStyles = createStyles(({ colors }) => ({
   column: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: 96, paddingHorizontal: spacing.sm },
+  narrowCell: { flexBasis: 76 },
 }));

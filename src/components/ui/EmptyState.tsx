@@ -31,7 +31,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, isInline && styles.inline]}>
       <View style={styles.illustration}>
         {illustration}
         {icon && <IconTile icon={icon} color={iconColor} size={56} />}
@@ -74,6 +74,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.xl,
   },
+  // The list or the card around it has a gutter already.
+  inline: { maxWidth: 368, paddingHorizontal: spacing.lg },
   illustration: { alignItems: 'center', marginBottom: spacing.sm },
   detail: {
     marginTop: spacing.sm,

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import {
   type ColorName,
   type Colors,
@@ -9,6 +9,9 @@ import {
   useTheme,
   withAlpha,
 } from '../../theme';
+
+/** An icon grows with the text beside it, but still fits a 44-point button. */
+const ICON_MAX_FONT_SCALE = 1.3;
 
 export type IconComponent = LucideIcon;
 
@@ -25,9 +28,10 @@ export const Icon = memo(function Icon({
   color = 'text',
 }: IconProps) {
   const { colors } = useTheme();
+  const scale = Math.min(PixelRatio.getFontScale(), ICON_MAX_FONT_SCALE);
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
+      <Glyph size={size * scale} color={colors[color]} />
     </View>
   );
 });

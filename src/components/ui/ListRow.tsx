@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type ColorName, createStyles, spacing } from '../../theme';
+import { type ColorName, createStyles, spacing, useLayout } from '../../theme';
 import { CARD_PADDING } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -13,6 +13,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconComponent;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Texts at the end of the row. Under large text they move below the titles. */
+  figures?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
   hasChevron?: boolean;
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  figures,
   value,
   hasChevron = false,
   isSelected,
@@ -36,6 +39,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const rowStyle = [styles.row, isSelected && styles.selected, style];
   const content = (
     <>
@@ -56,7 +60,13 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isLargeText && !!figures && (
+          <View style={styles.figuresBelow}>{figures}</View>
+        )}
       </View>
+      {!isLargeText && !!figures && (
+        <View style={styles.figures}>{figures}</View>
+      )}
       {value !== undefined && (
         <Text color="secondaryText" align="right" style={styles.value}>
           {value}
@@ -88,5 +98,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.selectedSurface },
   titles: { flex: 1, gap: 1 },
+  figures: { alignItems: 'flex-end', gap: 2 },
+  figuresBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   value: { maxWidth: '55%' },
 }));

@@ -18,8 +18,12 @@ interface StatProps {
 /** A figure above its caption. */
 export function Stat({ value, label, color }: StatProps) {
   const isInRow = useContext(IsInRowContext);
-  const { fontScale } = useLayout();
-  const minWidth = MIN_CELL_WIDTH * Math.min(fontScale, MAX_CELL_SCALE);
+  const { fontScale, isCompact, isLargeText } = useLayout();
+  // Three figures fit a narrow window only at their own widths.
+  const minWidth =
+    isCompact && !isLargeText
+      ? 0
+      : MIN_CELL_WIDTH * Math.min(fontScale, MAX_CELL_SCALE);
   return (
     <View
       accessible

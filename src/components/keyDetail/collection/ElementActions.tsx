@@ -29,7 +29,7 @@ import {
 import type { ElementContext } from './CollectionView';
 import { useElementRemoval } from './useElementRemoval';
 
-const MIN_TILE_WIDTH = 60;
+const MIN_TILE_WIDTH = 56;
 
 const CONFLICT_CODES: ErrorCode[] = [
   'collections.elementChanged',
@@ -58,7 +58,7 @@ function ActionTile({
     <Touchable
       aria-label={label}
       feedback="opacity"
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
       {...props}
     >
       <Icon icon={icon} color={color} />
@@ -154,6 +154,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.controlSurface,

@@ -47,15 +47,15 @@ function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
             .join(' · ')}
         </Text>
       }
-      trailing={
-        <View style={styles.figures}>
+      figures={
+        <>
           <Text variant="label" weight="semibold">
             {formatSize(client.memoryBytes)}
           </Text>
           <Text variant="caption" color="secondaryText">
             {time}
           </Text>
-        </View>
+        </>
       }
       onPress={onPress}
     />
@@ -130,5 +130,4 @@ export function ClientList({ clients, endpoint, reload }: ClientListProps) {
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  figures: { alignItems: 'flex-end', gap: 2 },
 });

@@ -35,8 +35,8 @@ function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
           {roleAndSlots}
         </Text>
       }
-      trailing={
-        <View style={styles.figures}>
+      figures={
+        <>
           <Text variant="label" weight="semibold">
             {memory}
           </Text>
@@ -49,7 +49,7 @@ function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
               {link}
             </Text>
           </View>
-        </View>
+        </>
       }
       onPress={onPress}
     />
@@ -90,6 +90,5 @@ export function NodeList({ nodes, onSelect }: NodeListProps) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 2 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

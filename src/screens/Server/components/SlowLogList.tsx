@@ -40,9 +40,7 @@ function SlowLogRow({ entry }: { entry: SlowLogEntry }) {
       subtitle={[formatDateTime(entry.atMs), client]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
-        <Text variant="heading">{formatLatency(entry.durationMs)}</Text>
-      }
+      figures={<Text variant="heading">{formatLatency(entry.durationMs)}</Text>}
       onPress={() =>
         showSheet((close) => (
           <SlowLogSheet entry={entry} onClose={() => close(undefined)} />
