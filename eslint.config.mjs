@@ -131,6 +131,19 @@ export default defineConfig(
     frameworks,
   ),
   {
+    files: ['dev/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/test/**'], message: 'test/ imports from dev/.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/lib/**'],
     ignores: ['src/lib/tunnel/**'],
     rules: {
