@@ -1,5 +1,4 @@
 import { createHash, generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import net from 'node:net';
 import { type AuthContext, type Connection, Server, utils } from 'ssh2';
 import type { SshOptions } from '../../src/lib/connection/Connector';
