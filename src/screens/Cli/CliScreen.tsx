@@ -1,15 +1,11 @@
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { SessionLabel } from '../../components/SessionLabel';
 import { Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useServerQuery } from '../../hooks/useServerQuery';
+import { useCommandCatalog } from '../../hooks/useCommandCatalog';
 import { useSession } from '../../hooks/useSession';
-import {
-  EMPTY_CATALOG,
-  loadCommandCatalog,
-} from '../../lib/cli/commandCatalog';
 import { type CliWorkspace, openCli } from '../../store/cliThunks';
 import { CliActions } from './components/CliActions';
 import { CliEmptyState } from './components/CliEmptyState';
@@ -20,11 +16,7 @@ import { useCommandSubmit } from './hooks/useCommandSubmit';
 import { useEntryMenu } from './hooks/useEntryMenu';
 
 function CliBody({ workspace }: { workspace: CliWorkspace }) {
-  const session = useSession();
-  // Until the catalog arrives, commands still run: an unknown one counts as a write.
-  const { data: catalog = EMPTY_CATALOG } = useServerQuery(
-    useCallback(() => loadCommandCatalog(session), [session]),
-  );
+  const catalog = useCommandCatalog();
   const isEmpty = useAppSelector(
     ({ cli }) => cli.items.length === 0 && cli.runningCommand === undefined,
   );

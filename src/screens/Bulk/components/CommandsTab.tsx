@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Play from 'lucide-react-native/icons/play';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,15 +14,10 @@ import {
 } from '../../../components/ui';
 import { NARROW_CONTENT_WIDTH } from '../../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useCommandCatalog } from '../../../hooks/useCommandCatalog';
 import type { LaunchJob } from '../../../hooks/useJobLauncher';
-import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useSession } from '../../../hooks/useSession';
 import { fixPunctuation } from '../../../lib/bulk/fixPunctuation';
 import type { LineResult } from '../../../lib/bulk/runCommandBatch';
-import {
-  EMPTY_CATALOG,
-  loadCommandCatalog,
-} from '../../../lib/cli/commandCatalog';
 import { runTaskInSlices } from '../../../lib/task';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
@@ -40,7 +35,6 @@ const NO_RESULTS: readonly LineResult[] = [];
 export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
-  const session = useSession();
   const contentStyle = useListContentStyle();
   const text = useAppSelector((state) => state.bulk.commandsText);
   const isConnected = useAppSelector(selectIsConnected);
@@ -50,9 +44,7 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
     text,
     launchJob,
   );
-  const { data: catalog = EMPTY_CATALOG } = useServerQuery(
-    useCallback(() => loadCommandCatalog(session), [session]),
-  );
+  const catalog = useCommandCatalog();
 
   const [isFilterOn, setIsFilterOn] = useState(false);
   const results = job?.kind === 'batch' ? job.report.results : NO_RESULTS;
