@@ -9,12 +9,10 @@ import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useCopy } from '../../../hooks/useCopy';
 import { useSession } from '../../../hooks/useSession';
 import { getRecallableLine } from '../../../lib/cli/cliHistory';
+import { MAX_COPIED_BYTE_COUNT } from '../../../lib/values/stringLimits';
 import type { TranscriptItem } from '../../../store/cliSlice';
 import { openCli } from '../../../store/cliThunks';
 import { getReplyText } from '../transcriptRows';
-
-/** Android's clipboard fails above about 1 MB. */
-const MAX_COPIED_LENGTH = 250_000;
 
 /** The returned function offers to rerun, edit or copy an entry. */
 export function useEntryMenu(
@@ -37,7 +35,7 @@ export function useEntryMenu(
       const { dbIndex } = runner.state;
       const isDisabled = line === undefined;
       const isRunning = store.getState().cli.runningCommand !== undefined;
-      const isReplyTooLong = reply.length > MAX_COPIED_LENGTH;
+      const isReplyTooLong = reply.length > MAX_COPIED_BYTE_COUNT;
       const choice = await showMenu({
         title: liveCommand,
         options: [

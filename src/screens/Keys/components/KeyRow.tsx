@@ -11,6 +11,7 @@ import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatDateTime, formatTtl } from '../../../lib/format';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
+import { TTL_OF_PERSISTENT_KEY } from '../../../lib/keys/ttl';
 import { createStyles, radius, spacing, useLayout } from '../../../theme';
 import { useKeySummary } from '../hooks/useKeySummary';
 import { getIndentStyle, rowStyle } from './rowLayout';
@@ -34,7 +35,7 @@ function describeSummary(
   t: TFunction<'browser'>,
 ) {
   const parts = [error ? t('row.unavailable') : type];
-  if (expiresAt === null) parts.push(formatTtl(-1));
+  if (expiresAt === null) parts.push(formatTtl(TTL_OF_PERSISTENT_KEY));
   if (expiresAt)
     parts.push(t('row.expiresAt', { time: formatDateTime(expiresAt) }));
   return parts.join(', ');
