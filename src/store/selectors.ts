@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Connection } from '../lib/connection/Connection';
 import { groupConnections } from '../lib/connection/groupConnections';
 import { evaluateWritePolicy } from '../lib/connection/writePolicy';
+import { JSON_TYPE, KEY_TYPES } from '../lib/keys/keyType';
 import type { RootState } from './createRootReducer';
 
 export function selectConnection(
@@ -16,6 +17,17 @@ export function selectActiveConnection(
 ): Connection | undefined {
   return selectConnection(state, state.session.active?.connectionId);
 }
+
+/** Empty without an active session. */
+export function selectActiveConnectionName(state: RootState): string {
+  return selectActiveConnection(state)?.name ?? '';
+}
+
+/** The types that the server supports: JSON needs a module. */
+export const selectKeyTypes = createSelector(
+  (state: RootState) => state.session.profile?.hasJson,
+  (hasJson) => KEY_TYPES.filter((type) => hasJson || type !== JSON_TYPE),
+);
 
 export function selectIsConnected(state: RootState): boolean {
   return state.session.status === 'connected';

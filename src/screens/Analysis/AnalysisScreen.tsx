@@ -7,7 +7,7 @@ import { IconButton, Screen } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useSession } from '../../hooks/useSession';
 import { useShare } from '../../hooks/useShare';
-import { selectActiveConnection } from '../../store/selectors';
+import { selectActiveConnectionName } from '../../store/selectors';
 import { AnalysisContent } from './components/AnalysisContent';
 import { QueryRow } from './components/QueryRow';
 import { formatAnalysisText } from './formatAnalysisText';
@@ -19,8 +19,7 @@ export function AnalysisScreen() {
   const share = useShare();
   const { canAnalyze, analyze } = useAnalyze();
   const run = useAppSelector((state) => state.analysis.run);
-  const name =
-    useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+  const name = useAppSelector(selectActiveConnectionName);
   // A store update renders in one task. The deferred report renders in slices.
   const deferredRun = useDeferredValue(run);
   const isRunning = run?.report.status === 'running';

@@ -6,7 +6,7 @@ import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { BatchSummary } from '../../../lib/bulk/summarizeBatch';
 import { formatEndpoint } from '../../../lib/connection/Connector';
 import { getFirstPrimary } from '../../../lib/connection/getFirstPrimary';
-import { selectActiveConnection } from '../../../store/selectors';
+import { selectActiveConnectionName } from '../../../store/selectors';
 import { WriteCounts } from '../components/WriteCounts';
 
 /** The returned function asks once about all the writes and risky commands of a batch. It resolves with true to run. */
@@ -15,8 +15,7 @@ export function useBatchConfirmation() {
   const session = useSession();
   const confirm = useConfirm();
   const { confirmWrite } = useWriteGuard();
-  const connectionName =
-    useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+  const connectionName = useAppSelector(selectActiveConnectionName);
 
   const listWarnings = (summary: BatchSummary): string[] => {
     const warnings: string[] = [...summary.riskyNames].map((name) =>

@@ -11,7 +11,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useShare } from '../../../hooks/useShare';
 import { formatTranscript } from '../../../lib/cli/cliHistory';
 import { saveTranscript } from '../../../store/cliThunks';
-import { selectActiveConnection } from '../../../store/selectors';
+import { selectActiveConnectionName } from '../../../store/selectors';
 
 /** The header's Export and Clear buttons. */
 export function CliActions() {
@@ -21,7 +21,7 @@ export function CliActions() {
   const session = useSession();
   const share = useShare();
   const items = useAppSelector((state) => state.cli.items);
-  const name = useAppSelector((state) => selectActiveConnection(state)?.name);
+  const name = useAppSelector(selectActiveConnectionName);
 
   const exportTranscript = () => {
     const title = t('exportTitle', { name });

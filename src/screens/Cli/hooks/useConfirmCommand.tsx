@@ -13,7 +13,7 @@ import {
 } from '../../../lib/cli/commandRules';
 import type { SocketState } from '../../../lib/cli/SocketState';
 import { formatEndpoint } from '../../../lib/connection/Connector';
-import { selectActiveConnection } from '../../../store/selectors';
+import { selectActiveConnectionName } from '../../../store/selectors';
 import { CommandRow } from '../components/CommandRow';
 
 /** The returned function applies the write policy and asks about risky commands. It resolves with true to run. */
@@ -22,8 +22,7 @@ export function useConfirmCommand(catalog: CommandCatalog) {
   const store = useAppStore();
   const confirm = useConfirm();
   const { confirmWrite } = useWriteGuard();
-  const connectionName =
-    useAppSelector((state) => selectActiveConnection(state)?.name) ?? '';
+  const connectionName = useAppSelector(selectActiveConnectionName);
 
   return (parsedLine: ParsedLine, socketState: SocketState) => {
     const { targetDbIndex: dbIndex, pinnedEndpoint } = socketState;

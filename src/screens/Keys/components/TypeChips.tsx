@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { JSON_TYPE, KEY_TYPES } from '../../../lib/keys/keyType';
-import { selectIsConnected } from '../../../store/selectors';
+import { selectIsConnected, selectKeyTypes } from '../../../store/selectors';
 
 interface TypeChipsProps {
   selectedType?: string;
@@ -15,9 +14,8 @@ export const TypeChips = memo(function TypeChips({
   onSelect,
 }: TypeChipsProps) {
   const { t } = useTranslation('browser');
-  const hasJson = useAppSelector(({ session }) => session.profile?.hasJson);
   const isConnected = useAppSelector(selectIsConnected);
-  const types = KEY_TYPES.filter((type) => hasJson || type !== JSON_TYPE);
+  const types = useAppSelector(selectKeyTypes);
   return (
     <ChipRow>
       {[undefined, ...types].map((type) => (

@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import {
-  JSON_TYPE,
-  KEY_TYPES,
-  type KnownKeyType,
-} from '../../../lib/keys/keyType';
+import type { KnownKeyType } from '../../../lib/keys/keyType';
+import { selectKeyTypes } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
 export function TypePicker() {
   const { t } = useTranslation('value');
   const { input } = useField<KnownKeyType>('type');
-  const hasJson = useAppSelector((state) => state.session.profile?.hasJson);
-  const types = KEY_TYPES.filter((type) => type !== JSON_TYPE || hasJson);
+  const types = useAppSelector(selectKeyTypes);
   return (
     <View style={styles.picker}>
       <Text variant="caption" color="secondaryText">

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useShare } from '../../../hooks/useShare';
 import { formatDateTime } from '../../../lib/format';
 import type { PollResult } from '../../../lib/server/pollStatus';
-import { selectActiveConnection } from '../../../store/selectors';
+import { selectActiveConnectionName } from '../../../store/selectors';
 import { formatListingReport, formatOverviewReport } from '../reports';
 import type { Listing, Tab } from '../tabs';
 
@@ -26,7 +26,7 @@ export function ShareButton({
 }: ShareButtonProps) {
   const { t } = useTranslation(['server', 'common']);
   const share = useShare();
-  const name = useAppSelector((state) => selectActiveConnection(state)?.name);
+  const name = useAppSelector(selectActiveConnectionName);
   const title = t('shareTitle', { tab: t(`tabs.${tab}`), name });
 
   const shareReport = (atMs: number, report: string) => {
