@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { createFlushConfirmation } from '../../../components/createFlushConfirmation';
 import { markCode, Notice, useConfirm } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useSession } from '../../../hooks/useSession';
@@ -11,7 +12,7 @@ import { WriteCounts } from '../components/WriteCounts';
 
 /** The returned function asks once about all the writes and risky commands of a batch. It resolves with true to run. */
 export function useBatchConfirmation() {
-  const { t } = useTranslation(['bulk', 'cli']);
+  const { t } = useTranslation('bulk');
   const session = useSession();
   const confirm = useConfirm();
   const { confirmWrite } = useWriteGuard();
@@ -51,18 +52,11 @@ export function useBatchConfirmation() {
     };
     if (writeCount === 0) return confirm(options);
 
-    const dbIndex = String(session.dbIndex);
     // After a SELECT, the session's index may not be the one that is flushed.
     const typedConfirmation =
       summary.selectedDatabases.size > 0
         ? { acceptedTexts: [connectionName] }
-        : {
-            acceptedTexts: [connectionName, dbIndex],
-            prompt: t('cli:confirm.typeName', {
-              name: markCode(connectionName),
-              dbIndex: markCode(dbIndex),
-            }),
-          };
+        : createFlushConfirmation(connectionName, session.dbIndex);
     const hasFlush = riskyNames.has('FLUSHDB') || riskyNames.has('FLUSHALL');
     return confirmWrite({
       ...options,

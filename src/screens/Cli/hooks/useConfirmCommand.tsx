@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { createFlushConfirmation } from '../../../components/createFlushConfirmation';
 import { markCode, Notice, useConfirm } from '../../../components/ui';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
@@ -63,18 +64,13 @@ export function useConfirmCommand(catalog: CommandCatalog) {
     };
     if (!isWrite) return confirm(options);
 
-    const typedConfirmation = {
-      acceptedTexts: [connectionName, String(dbIndex)],
-      prompt: t('confirm.typeName', {
-        name: markCode(connectionName),
-        dbIndex: markCode(String(dbIndex)),
-      }),
-    };
     return confirmWrite({
       ...options,
       dbIndex,
       alwaysConfirm: riskyName !== undefined,
-      typedConfirmation: isFlush ? typedConfirmation : undefined,
+      typedConfirmation: isFlush
+        ? createFlushConfirmation(connectionName, dbIndex)
+        : undefined,
     });
   };
 }
