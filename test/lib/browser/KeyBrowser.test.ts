@@ -3,6 +3,7 @@ import { createKeyQuery } from '../../../src/lib/browser/KeyQuery';
 import { PAGE_TIME_LIMIT_MS } from '../../../src/lib/browser/PageScan';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { formatPrefixPattern } from '../../../src/lib/scan/pattern';
+import { freezeClock } from '../../support/freezeClock';
 import { openScriptedScanSession } from '../../support/openScriptedScanSession';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -18,10 +19,6 @@ import {
 const server = setUpServer();
 const seedKeys = (count: number) =>
   server.seedKeys(count, (index) => ['SET', `k:${index}`, 'x']);
-
-/** Keeps the page's time limit and the search's COUNT independent of the machine's load. */
-const freezeClock = () => jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-afterEach(() => jest.restoreAllMocks());
 
 describe('the first page', () => {
   test('has its names after 1 round trip', async () => {

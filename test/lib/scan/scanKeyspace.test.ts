@@ -5,6 +5,7 @@ import {
   scanKeyspace,
   SLICE_KEY_COUNT,
 } from '../../../src/lib/scan/scanKeyspace';
+import { freezeClock } from '../../support/freezeClock';
 import { openScriptedScanSession } from '../../support/openScriptedScanSession';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -15,10 +16,6 @@ const server = setUpServer();
 const seedKeys = (count: number) =>
   server.seedKeys(count, (index) => ['SET', `k:${index}`, index]);
 const getValueCommands = (key: string) => [['GET', key]];
-
-/** Keeps a loaded machine from counting as a slow server. */
-const freezeClock = () => jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-afterEach(() => jest.restoreAllMocks());
 
 test('finds 1,200 matches in 100,000 keys in 7 round trips, with a COUNT that doubles', async () => {
   await seedKeys(98_800);
