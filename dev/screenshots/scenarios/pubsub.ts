@@ -27,7 +27,7 @@ async function openPubSub(page: Page, connectionName?: string) {
   await waitForText(page, 'Watch messages live');
 }
 
-async function subscribe(page: Page, name: string, kind?: string) {
+async function addSubscription(page: Page, name: string, kind?: string) {
   await pressButton(page, /^Add( subscription)?$/);
   if (kind) await pressTab(page, kind);
   await typeText(page, 'Name', name);
@@ -37,7 +37,7 @@ async function subscribe(page: Page, name: string, kind?: string) {
     .waitFor();
 }
 
-async function publish(page: Page, channel: string, message: string) {
+async function publishMessage(page: Page, channel: string, message: string) {
   await typeText(page, 'Channel', channel);
   await typeText(page, 'Message', message);
   await pressButton(page, 'Publish');
@@ -53,8 +53,8 @@ async function publishSamples(page: Page, server: AdminClient, roundCount = 1) {
 
 async function openFeed(page: Page, server: AdminClient, roundCount?: number) {
   await openPubSub(page);
-  await subscribe(page, 'news.*');
-  await subscribe(page, 'orders');
+  await addSubscription(page, 'news.*');
+  await addSubscription(page, 'orders');
   await publishSamples(page, server, roundCount);
 }
 
@@ -65,7 +65,7 @@ export const scenarios: Scenario[] = [
     state: 'waiting',
     run: async ({ page }) => {
       await openPubSub(page);
-      await subscribe(page, 'deploys');
+      await addSubscription(page, 'deploys');
     },
   },
   {
@@ -84,7 +84,7 @@ export const scenarios: Scenario[] = [
     state: 'feed',
     run: async ({ page, server }) => {
       await openFeed(page, server, 2);
-      await publish(page, 'news.x', 'hi');
+      await publishMessage(page, 'news.x', 'hi');
     },
   },
   {
@@ -116,12 +116,12 @@ export const scenarios: Scenario[] = [
     prepare: seedCluster,
     run: async ({ page }) => {
       await openPubSub(page, CLUSTER_NAME);
-      await subscribe(page, 'news.*');
-      await subscribe(page, 'orders', 'Sharded');
+      await addSubscription(page, 'news.*');
+      await addSubscription(page, 'orders', 'Sharded');
       await waitForText(page, /^Live/);
-      await publish(page, 'news.tech', 'Release 4.2 is out');
+      await publishMessage(page, 'news.tech', 'Release 4.2 is out');
       await pressButton(page, 'Sharded');
-      await publish(page, 'orders', '{"id":77310,"state":"paid"}');
+      await publishMessage(page, 'orders', '{"id":77310,"state":"paid"}');
       await waitForText(page, '2 messages');
     },
   },

@@ -13,14 +13,14 @@ import { setUpServer } from '../../support/setUpServer';
 const server = setUpServer();
 setUpAppState();
 
-async function receive(channel: string, payload: string) {
+async function receiveMessage(channel: string, payload: string) {
   await server.run('PUBLISH', channel, payload);
   await screen.findByText(payload);
 }
 
 test('a database switch keeps the feed, and marks the gap', async () => {
   await renderSubscribed('*', { server });
-  await receive('news', 'before the switch');
+  await receiveMessage('news', 'before the switch');
 
   await pressButton('Open menu');
   await pressButton(/change database/);
@@ -57,7 +57,7 @@ test('Pause holds messages back until Resume', async () => {
 
 test('the feed holds still while it is scrolled, and offers the new messages', async () => {
   await renderSubscribed('*', { server });
-  await receive('news', 'first');
+  await receiveMessage('news', 'first');
   await fireEvent.scroll(screen.getByLabelText('Messages'), {
     nativeEvent: {
       contentOffset: { x: 0, y: 40 },
@@ -80,7 +80,7 @@ test('a reconnect restores the subscription and marks the gap', async () => {
   app.recorder.dropSockets();
 
   expect(await screen.findByText(/^Reconnected\./)).toBeOnTheScreen();
-  await receive('news', 'after the gap');
+  await receiveMessage('news', 'after the gap');
 });
 
 test('a burst leaves feedCap messages and says how many were dropped', async () => {
@@ -95,8 +95,8 @@ test('a burst leaves feedCap messages and says how many were dropped', async () 
 
 test('the filter hides the messages that do not match', async () => {
   await renderSubscribed('*', { server });
-  await receive('orders', 'paid');
-  await receive('orders', 'shipped');
+  await receiveMessage('orders', 'paid');
+  await receiveMessage('orders', 'shipped');
 
   await pressButton('Open filter');
   await typeText('Filter messages', 'PAID');
@@ -107,7 +107,7 @@ test('the filter hides the messages that do not match', async () => {
 
 test('a row opens in the value viewer', async () => {
   await renderSubscribed('*', { server });
-  await receive('orders', '{"id":7}');
+  await receiveMessage('orders', '{"id":7}');
 
   await pressButton(/^orders/);
 
