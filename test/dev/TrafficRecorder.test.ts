@@ -1,8 +1,8 @@
+import { waitUntil } from '../../dev/waitUntil';
 import { asBytes } from '../../src/lib/bytes/byteString';
 import { runCommand } from '../../src/lib/resp/CommandRunner';
 import { openTestSession } from '../support/openTestSession';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpServer();
 

@@ -1,8 +1,8 @@
 import { AdminClient } from '../../dev/server/AdminClient';
+import { waitUntil } from '../../dev/waitUntil';
 import type { RespReply } from '../../src/lib/resp/reply';
 import { openTestSession } from '../support/openTestSession';
 import { setUpFakeServer, setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 const fakeServer = setUpFakeServer();
 const realServer = setUpServer();

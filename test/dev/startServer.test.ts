@@ -4,8 +4,8 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { startServer } from '../../dev/server/startServer';
+import { waitUntil } from '../../dev/waitUntil';
 import type { Endpoint } from '../../src/lib/connection/Connector';
-import { waitUntil } from '../support/waitUntil';
 
 function isListening({ host, port }: Endpoint): Promise<boolean> {
   const socket = connect(port, host);

@@ -4,7 +4,7 @@ import type { Browser } from 'playwright-core';
 import { launchBrowser } from '../../dev/browser/launchBrowser';
 import { openConnection, waitForText } from '../../dev/browser/pageActions';
 import { AdminClient } from '../../dev/server/AdminClient';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../dev/waitUntil';
 
 /** Vite bundles the dependencies on the first request. */
 const PAGE_TIMEOUT_MS = 180_000;

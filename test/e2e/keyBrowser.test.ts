@@ -8,9 +8,9 @@ import {
   waitForText,
 } from '../../dev/browser/pageActions';
 import { openKey, searchKeys } from '../../dev/screenshots/steps/keys';
+import { waitUntil } from '../../dev/waitUntil';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 import { setUpPreview } from './setUpPreview';
 
 const server = setUpServer();

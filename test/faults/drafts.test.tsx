@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { waitUntil } from '../../dev/waitUntil';
 import { RETRY_DELAYS_MS } from '../../src/lib/connection/Session';
 import { REPLY_TIMEOUT_MS } from '../../src/lib/resp/RespClient';
 import { openKeyDetail } from '../support/openKeyDetail';
 import { renderApp } from '../support/renderApp';
 import { pressButton, typeText } from '../support/screenActions';
-import { waitUntil } from '../support/waitUntil';
 import { installFakeTimers } from './installFakeTimers';
 import { filterRefusalCases, setUpRefusingServer } from './setUpRefusingServer';
 

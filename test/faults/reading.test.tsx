@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { waitUntil } from '../../dev/waitUntil';
 import { setUpAppState } from '../support/deviceEvents';
 import { renderApp } from '../support/renderApp';
 import { openSection, pressButton } from '../support/screenActions';
-import { waitUntil } from '../support/waitUntil';
 import { installFakeTimers } from './installFakeTimers';
 import { filterRefusalCases, setUpRefusingServer } from './setUpRefusingServer';
 

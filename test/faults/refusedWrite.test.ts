@@ -1,6 +1,6 @@
+import { waitUntil } from '../../dev/waitUntil';
 import { openTestSession } from '../support/openTestSession';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 import { COUNTER_KEY, incrementCounter, readCounter } from './incrementCounter';
 import { filterRefusalCases, setUpRefusingServer } from './setUpRefusingServer';
 

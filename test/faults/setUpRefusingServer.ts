@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { AdminClient } from '../../dev/server/AdminClient';
 import { findServerBinary } from '../../dev/server/startServer';
 import { startTcpServer } from '../../dev/server/startTcpServer';
+import { waitUntil } from '../../dev/waitUntil';
 import { ServerError } from '../../src/lib/resp/reply';
 import { setUpServer, type TestServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 export type Refusal = 'LOADING' | 'BUSY' | 'OOM' | 'READONLY';
 type Recover = () => Promise<unknown>;

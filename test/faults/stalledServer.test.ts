@@ -1,10 +1,10 @@
+import { waitUntil } from '../../dev/waitUntil';
 import { HEARTBEAT_TIMEOUT_MS } from '../../src/lib/connection/ClientPool';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/lib/connection/Session';
 import { runCommand } from '../../src/lib/resp/CommandRunner';
 import { REPLY_TIMEOUT_MS } from '../../src/lib/resp/RespClient';
 import { openTestSession } from '../support/openTestSession';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 import { COUNTER_KEY, incrementCounter, readCounter } from './incrementCounter';
 import { installFakeTimers } from './installFakeTimers';
 

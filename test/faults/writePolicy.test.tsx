@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TrafficRecorder } from '../../dev/server/TrafficRecorder';
+import { waitUntil } from '../../dev/waitUntil';
 import { submitCommand } from '../support/cliActions';
 import { publishFromBar } from '../support/pubSubActions';
 import { renderApp } from '../support/renderApp';
@@ -10,7 +11,6 @@ import {
   typeText,
 } from '../support/screenActions';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpServer();
 /** Commands that change something, though the server does not flag them as writes. */

@@ -1,4 +1,5 @@
 import { applySeed } from '../../dev/AppSeed';
+import { waitUntil } from '../../dev/waitUntil';
 import { readSecrets } from '../../src/lib/connection/connectionSecrets';
 import { exportConnections } from '../../src/lib/connectionList/exportConnections';
 import { parseImport } from '../../src/lib/connectionList/parseImport';
@@ -15,7 +16,6 @@ import { createConnectionSeed } from '../support/createConnectionSeed';
 import { createTestServices } from '../support/createTestServices';
 import { setUpServer } from '../support/setUpServer';
 import { setUpCleanup } from '../support/transport/setUpCleanup';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpServer();
 const cleanUp = setUpCleanup();

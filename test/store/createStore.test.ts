@@ -1,4 +1,5 @@
 import { applySeed } from '../../dev/AppSeed';
+import { waitUntil } from '../../dev/waitUntil';
 import { createStore } from '../../src/store/createStore';
 import { connectionRemoved } from '../../src/store/connectionsSlice';
 import { getSession, openSession } from '../../src/store/sessionThunks';
@@ -7,7 +8,6 @@ import { archiveUnreadableDocument } from '../../src/store/storageThunks';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { createTestServices } from '../support/createTestServices';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpServer();
 const disposers = [];

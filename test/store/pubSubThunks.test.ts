@@ -1,3 +1,4 @@
+import { waitUntil } from '../../dev/waitUntil';
 import { asBytes } from '../../src/lib/bytes/byteString';
 import {
   addSubscription,
@@ -7,7 +8,6 @@ import {
 import { switchDatabase } from '../../src/store/sessionThunks';
 import { openTestStore } from '../support/openTestStore';
 import { setUpServer } from '../support/setUpServer';
-import { waitUntil } from '../support/waitUntil';
 
 const server = setUpServer();
 const target = { kind: 'channel', name: asBytes('burst\xff') } as const;

@@ -1,8 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '../../src/translations';
+import { WAIT_TIMEOUT_MS } from '../../dev/waitUntil';
 import { setWindowSize } from './setWindowSize';
-import { WAIT_TIMEOUT_MS } from './waitUntil';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

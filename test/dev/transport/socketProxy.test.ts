@@ -3,6 +3,7 @@ import { startSshServer } from '../../../dev/server/startSshServer';
 import { startServer } from '../../../dev/server/startServer';
 import { createProxyServices } from '../../../dev/transport/proxyServices';
 import { startSocketProxy } from '../../../dev/transport/startSocketProxy';
+import { waitUntil } from '../../../dev/waitUntil';
 import { AppError } from '../../../src/lib/errors';
 import {
   EVERY_BYTE,
@@ -10,7 +11,6 @@ import {
   waitForClose,
 } from '../../support/transport/exchange';
 import { setUpCleanup } from '../../support/transport/setUpCleanup';
-import { waitUntil } from '../../support/waitUntil';
 
 const PREVIEW_ORIGIN = 'http://127.0.0.1:5173';
 const track = setUpCleanup();

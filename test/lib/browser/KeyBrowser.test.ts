@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import type { BrowserState } from '../../../src/lib/browser/KeyBrowser';
 import { createKeyQuery } from '../../../src/lib/browser/KeyQuery';
 import { PAGE_TIME_LIMIT_MS } from '../../../src/lib/browser/PageScan';
@@ -7,7 +8,6 @@ import { freezeClock } from '../../support/freezeClock';
 import { openScriptedScanSession } from '../../support/openScriptedScanSession';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 import {
   getSortedNames,
   loadAllPages,

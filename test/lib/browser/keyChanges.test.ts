@@ -1,7 +1,7 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 import { getSortedNames, openBrowser } from './startBrowser';
 
 const server = setUpServer();

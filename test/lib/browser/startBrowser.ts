@@ -1,7 +1,7 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { KeyBrowser } from '../../../src/lib/browser/KeyBrowser';
 import { createKeyQuery } from '../../../src/lib/browser/KeyQuery';
 import type { Session } from '../../../src/lib/connection/Session';
-import { waitUntil } from '../../support/waitUntil';
 
 interface BrowserOptions {
   pattern?: string;

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { getUnsentCount } from '../../../src/lib/bulk/JobReport';
 import { MAX_LISTED_FAILURE_COUNT } from '../../../src/lib/bulk/KeyTally';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
@@ -5,7 +6,6 @@ import { asBytes } from '../../../src/lib/bytes/byteString';
 import { formatPrefixPattern } from '../../../src/lib/scan/pattern';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 import { countPattern, DELETE, listNames } from './support';
 
 const server = setUpServer();

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import type { JobOptions } from '../../../src/lib/bulk/JobReport';
 import { parseBatch } from '../../../src/lib/bulk/parseBatch';
 import {
@@ -10,7 +11,6 @@ import { loadCommandCatalog } from '../../../src/lib/cli/commandCatalog';
 import { runTask } from '../../../src/lib/task';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
 

@@ -1,7 +1,7 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { REPLY_TIMEOUT_MS } from '../../../src/lib/resp/RespClient';
 import { openTestCli } from '../../support/openTestCli';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
 

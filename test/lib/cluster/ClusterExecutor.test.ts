@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
@@ -8,7 +9,6 @@ import {
   setUpDisposableCluster,
   startMigration,
 } from '../../support/setUpCluster';
-import { waitUntil } from '../../support/waitUntil';
 
 const getValue = (session, key) =>
   runCommand(session.main.forKey(asBytes(key)), ['GET', key]);

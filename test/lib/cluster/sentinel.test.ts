@@ -2,13 +2,13 @@ import {
   type SentinelGroup,
   startSentinelGroup,
 } from '../../../dev/server/startSentinelGroup';
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import {
   createTestSession,
   openTestSession,
 } from '../../support/openTestSession';
-import { waitUntil } from '../../support/waitUntil';
 
 const KEY = asBytes('k');
 let group: SentinelGroup;

@@ -1,10 +1,10 @@
 import { startTcpServer } from '../../../dev/server/startTcpServer';
+import { waitUntil } from '../../../dev/waitUntil';
 import {
   createTestSession,
   openTestSession,
 } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
 

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import {
   type Isolation,
@@ -7,7 +8,6 @@ import {
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { startBusyLink } from '../../support/startBusyLink';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
 const KEY = asBytes('k');

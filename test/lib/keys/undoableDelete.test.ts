@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import {
   checkUndoAvailability,
@@ -9,7 +10,6 @@ import {
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { startBusyLink } from '../../support/startBusyLink';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer();
 const toKeys = (...names: string[]) => names.map(asBytes);

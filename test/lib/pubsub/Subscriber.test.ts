@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import type { ConnectionSeed } from '../../../dev/AppSeed';
 import { findServerBinary } from '../../../dev/server/startServer';
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import type { Endpoint } from '../../../src/lib/connection/Connector';
 import {
@@ -18,7 +19,6 @@ import {
   startMigration,
 } from '../../support/setUpCluster';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const hasShardedChannels = !/v=6\./.test(
   execFileSync(findServerBinary()!, ['--version'], { encoding: 'utf8' }),

@@ -1,10 +1,10 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { openTestSession } from '../../support/openTestSession';
 import {
   findKeyOn,
   setUpDisposableCluster,
   startMigration,
 } from '../../support/setUpCluster';
-import { waitUntil } from '../../support/waitUntil';
 import { collectScan } from './collectScan';
 
 const cluster = setUpDisposableCluster();

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { MATCH_ALL } from '../../../src/lib/scan/pattern';
 import { RECENT_KEY_CAPACITY } from '../../../src/lib/scan/RecentKeySet';
@@ -9,7 +10,6 @@ import { freezeClock } from '../../support/freezeClock';
 import { openScriptedScanSession } from '../../support/openScriptedScanSession';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 import { collectScan } from './collectScan';
 
 const server = setUpServer();

@@ -1,4 +1,5 @@
 import { AdminClient } from '../../../dev/server/AdminClient';
+import { waitUntil } from '../../../dev/waitUntil';
 import { encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import { getFirstPrimary } from '../../../src/lib/connection/getFirstPrimary';
 import {
@@ -15,7 +16,6 @@ import { flushDatabase } from '../../../src/lib/server/flushDatabase';
 import { fetchSlowLog } from '../../../src/lib/server/slowLog';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const server = setUpServer({ config: ['slowlog-log-slower-than 0'] });
 

@@ -3,6 +3,7 @@ import net from 'node:net';
 import { startSshServer } from '../../../dev/server/startSshServer';
 import { startServer } from '../../../dev/server/startServer';
 import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import type {
   Connector,
@@ -19,7 +20,6 @@ import {
 } from '../../support/transport/exchange';
 import { setUpCleanup } from '../../support/transport/setUpCleanup';
 import { startTlsServer } from '../../support/transport/startTlsServer';
-import { waitUntil } from '../../support/waitUntil';
 
 const track = setUpCleanup();
 

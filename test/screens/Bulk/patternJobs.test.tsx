@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { waitUntil } from '../../../dev/waitUntil';
 import { createConnectionSeed } from '../../support/createConnectionSeed';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -9,7 +10,6 @@ import {
   typeText,
 } from '../../support/screenActions';
 import { setUpServer } from '../../support/setUpServer';
-import { waitUntil } from '../../support/waitUntil';
 import { countMatches, deleteMatches, findStat } from './bulkActions';
 
 const server = setUpServer();

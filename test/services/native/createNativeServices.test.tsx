@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import {
   clipboardModule,
   shareModule,
@@ -6,7 +7,6 @@ import { tcpModule } from '../../support/transport/installTcpSocketsModule';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { createNativeServices } from '../../../src/services/native/createNativeServices';
 import { MAX_INTENT_TEXT_LENGTH } from '../../../src/services/native/shareText';
-import { waitUntil } from '../../support/waitUntil';
 
 // MMKV uses an in-memory instance under Jest, but still imports its native runtime.
 jest.mock('react-native-nitro-modules', () => ({}));

@@ -1,9 +1,9 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { tcpModule } from '../../support/transport/installTcpSocketsModule';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { StreamTransport } from '../../../src/lib/tunnel/StreamTransport';
 import { needsLocalNetworkPermission } from '../../../src/services/native/localNetworkPermission';
 import { nativeSockets } from '../../../src/services/native/nativeSockets';
-import { waitUntil } from '../../support/waitUntil';
 
 const request = jest
   .spyOn(PermissionsAndroid, 'request')

@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { screen } from '@testing-library/react-native';
+import { waitUntil } from '../../../../dev/waitUntil';
 import { fromUint8Array } from '../../../../src/lib/bytes/byteString';
 import {
   pressButton,
@@ -7,7 +8,6 @@ import {
   typeText,
 } from '../../../support/screenActions';
 import { setUpServer } from '../../../support/setUpServer';
-import { waitUntil } from '../../../support/waitUntil';
 import { openDocument } from './openDocument';
 
 const server = setUpServer();

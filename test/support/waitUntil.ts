@@ -1,1 +1,0 @@
-export { WAIT_TIMEOUT_MS, waitUntil } from '../../dev/waitUntil';
