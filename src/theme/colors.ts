@@ -66,7 +66,7 @@ const darkColors: Colors = {
   surface: withAlpha(WHITE, 0.055),
   overlaySurface: withAlpha(STONE, 0.78),
   modalSurface: withAlpha(STONE, 0.88),
-  opaqueSurface: STONE,
+  opaqueSurface: '#292524',
   controlSurface: withAlpha(WHITE, 0.08),
   raisedSurface: withAlpha(WHITE, 0.16),
   pressedSurface: withAlpha(WHITE, 0.08),

@@ -59,14 +59,16 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.separator,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    borderBottomWidth: 1,
+    borderTopWidth: 1,
   },
   firstRow: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   lastRow: {
+    // FlashList ignores a height change of one point, so the border takes no height.
+    marginBottom: -1,
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

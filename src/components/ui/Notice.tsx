@@ -30,6 +30,9 @@ export const TONES = {
   { icon: IconComponent; color: ColorName; tint: ColorName }
 >;
 
+/** A longer label beside the text would squeeze it on a phone. */
+const MAX_INLINE_LABEL_LENGTH = 10;
+
 export type Tone = keyof typeof TONES;
 
 export interface Action {
@@ -58,7 +61,9 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
+  const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
+  const isStacked = isCompact || (hasLongLabel && !isWide);
   const { color, tint } = TONES[tone];
   // A gray tint turns muddy on the background's glow.
   const toneStyle =
@@ -69,12 +74,12 @@ export function Notice({
           borderColor: withAlpha(colors[tint], 0.28),
         };
   return (
-    <View style={[styles.notice, !isCompact && styles.row, toneStyle, style]}>
+    <View style={[styles.notice, !isStacked && styles.row, toneStyle, style]}>
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
-        style={[styles.body, !isCompact && styles.fill]}
+        style={[styles.body, !isStacked && styles.fill]}
       >
         <Icon icon={icon} color={color} />
         <View style={[styles.texts, styles.fill]}>
@@ -100,7 +105,7 @@ export function Notice({
         </View>
       </View>
       {action && (
-        <Button variant="link" {...action} style={isCompact && styles.below} />
+        <Button variant="link" {...action} style={isStacked && styles.below} />
       )}
     </View>
   );

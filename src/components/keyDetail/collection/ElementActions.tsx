@@ -29,7 +29,7 @@ import {
 import type { ElementContext } from './CollectionView';
 import { useElementRemoval } from './useElementRemoval';
 
-const MIN_TILE_WIDTH = 56;
+const MIN_TILE_WIDTH = 60;
 
 const CONFLICT_CODES: ErrorCode[] = [
   'collections.elementChanged',
@@ -53,12 +53,15 @@ function ActionTile({
   ...props
 }: ActionTileProps) {
   const styles = useStyles();
-  const { fontScale } = useLayout();
+  const { fontScale, isCompact, isLargeText } = useLayout();
+  // Equal widths leave the longest label no padding in a narrow window.
+  const flexBasis =
+    isCompact && !isLargeText ? 'auto' : MIN_TILE_WIDTH * fontScale;
   return (
     <Touchable
       aria-label={label}
       feedback="opacity"
-      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { flexBasis }]}
       {...props}
     >
       <Icon icon={icon} color={color} />
