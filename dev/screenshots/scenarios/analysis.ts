@@ -50,7 +50,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'loading',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openAnalysis(page);
       link.holdReplies();
@@ -61,7 +61,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   { state: 'running', prepare: seedSessions, run: holdAnalysis },
   {
     state: 'dropped',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedSessions,
     run: async (context) => {
       await holdAnalysis(context);
@@ -103,7 +103,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'sampled',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openAnalysis(page);
       await pressButton(page, /^Sample limit/);
@@ -115,7 +115,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'cluster-partial',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openConnection(page, CLUSTER_NAME);
@@ -127,7 +127,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'empty',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await analyzeKeys(page, 'invoice:*');
       await waitForText(page, 'No keys match');
@@ -143,7 +143,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'denied',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await analyzeKeys(page);

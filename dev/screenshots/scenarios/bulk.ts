@@ -70,7 +70,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'empty-pattern',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page);
       await countKeys(page, '');
@@ -79,7 +79,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'counting',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openBulk(page);
       link.holdReplies();
@@ -97,7 +97,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'denied',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await openBulk(page);
@@ -107,7 +107,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'read-only',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page, 'Leaderboards');
       await countKeys(page, '*');
@@ -116,7 +116,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'offline',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page);
       await countKeys(page);
@@ -163,7 +163,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'cluster-partial',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openBulk(page, CLUSTER_NAME);
@@ -175,7 +175,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   { state: 'ttl', run: ({ page }) => countForTtl(page) },
   {
     state: 'ttl-confirm',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await countForTtl(page);
       await pressButton(page, 'Set TTL on 1,200 keys');
@@ -184,7 +184,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'ttl-result',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await countForTtl(page);
       await pressButton(page, 'Set TTL on 1,200 keys');
@@ -223,7 +223,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'commands-reply',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await submitBatch(page, 'HGETALL user:1001');
       await pressButton(page, /HGETALL/);
@@ -232,7 +232,7 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'commands-long',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       const lines = Array.from(
         { length: 10_000 },

@@ -89,7 +89,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'touched-point',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openOverview(page);
       await page.waitForTimeout(5000);
@@ -111,7 +111,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'warnings',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page, server }) => {
       const brokenPrimary = await startTcpServer((socket) => socket.destroy());
       page.on('close', () => void brokenPrimary.stop());
@@ -126,7 +126,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'loading',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openConnection(page);
       link.holdReplies('INFO');
@@ -136,7 +136,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'offline',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openOverview(page);
       await page.context().setOffline(true);
@@ -167,7 +167,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'slow-log-entry',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedSlowLog,
     run: async ({ page }) => {
       await openTab(page, 'Slow log', 'HGETALL');
@@ -177,7 +177,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'slow-log-empty',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: async ({ server }) => {
       await server.run('CONFIG', 'SET', 'slowlog-log-slower-than', 500_000);
       await server.run('SLOWLOG', 'RESET');
@@ -213,7 +213,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'config-edit',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openTab(page, 'Config', /\d+ parameters/);
       await typeText(page, 'Search configuration', 'maxmemory-policy');
@@ -234,7 +234,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-replica',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, getCluster }) => {
       const { host, replicas } = await getCluster();
@@ -246,7 +246,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-picker',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page }) => {
       await openOverview(page, CLUSTER_NAME);
@@ -268,7 +268,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-flush-failed',
-    devices: ['phone'],
+    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openOverview(page, CLUSTER_NAME);
