@@ -26,6 +26,9 @@ import type { KeyStat } from './KeyBody';
 import { KeyNameSheet } from './KeyNameSheet';
 import { KeyStats } from './KeyStats';
 
+/** The longest name that fits between the badge and the copy button on a phone. */
+const MAX_INLINE_NAME_LENGTH = 22;
+
 interface KeyCardProps {
   keyName: ByteString;
   type?: string;
@@ -59,13 +62,14 @@ export function KeyCard({
       <KeyNameSheet kind="rename" keyName={keyName} onClose={() => close()} />
     ));
 
+  const isNameInline = !isCompact && keyName.length <= MAX_INLINE_NAME_LENGTH;
   const name = <KeyName name={keyName} numberOfLines={4} isProminent />;
 
   return (
     <Card>
       <View style={styles.nameRow}>
         {type !== undefined && <TypeBadge type={type} />}
-        <View style={styles.name}>{!isCompact && name}</View>
+        <View style={styles.name}>{isNameInline && name}</View>
         <IconButton
           icon={Copy}
           label={t('actions.copyName')}
@@ -74,7 +78,7 @@ export function KeyCard({
           onPress={() => copy(toDisplayText(keyName))}
         />
       </View>
-      {isCompact && name}
+      {!isNameInline && name}
       <KeyStats metadata={metadata} stat={stat} />
       <ButtonRow>
         <Button

@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   dismissButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   progress: { gap: 6 },
   outcomes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.3%' },
-  wideCell: { width: '50%' },
+  cell: { width: '33.3%', paddingRight: spacing.md },
+  wideCell: { width: '50%', paddingRight: spacing.md },
 });

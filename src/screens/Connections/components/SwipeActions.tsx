@@ -10,13 +10,15 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, spacing, useLayout } from '../../../theme';
 import type {
   ActionName,
   ConnectionActions,
 } from '../hooks/useConnectionActions';
 
 const ACTION_WIDTH = 72;
+/** Without labels, so that the connection's name keeps its room. */
+const COMPACT_ACTION_WIDTH = 48;
 
 interface SwipeActionsProps {
   options: ConnectionActions['options'];
@@ -36,7 +38,9 @@ export function SwipeActions({
   onSelect,
 }: SwipeActionsProps) {
   const styles = useStyles();
-  const width = options.length * ACTION_WIDTH;
+  const { isCompact } = useLayout();
+  const actionWidth = isCompact ? COMPACT_ACTION_WIDTH : ACTION_WIDTH;
+  const width = options.length * actionWidth;
   // The buttons would be a third of each row, so they mount with its first swipe.
   const [hasOpened, setHasOpened] = useState(false);
   if (isOpen && !hasOpened) setHasOpened(true);
@@ -67,21 +71,24 @@ export function SwipeActions({
               onPress={() => onSelect(value)}
               style={[
                 styles.action,
+                { width: actionWidth },
                 index > 0 && styles.separated,
                 isDestructive && styles.destructive,
               ]}
             >
               <Icon icon={icon} color={color} />
-              <Text
-                variant="caption"
-                weight="medium"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-              >
-                {label}
-              </Text>
+              {!isCompact && (
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+                >
+                  {label}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -92,7 +99,6 @@ export function SwipeActions({
 const useStyles = createStyles(({ colors }) => ({
   actions: { flexDirection: 'row' },
   action: {
-    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -7,7 +7,7 @@ export function PartialBadge() {
   const { t } = useTranslation('server');
   return (
     <View style={styles.badge}>
-      <Badge label={t('partial')} color="dangerText" />
+      <Badge label={t('partial')} color="accentText" />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function Warnings({ summary, nodes, namesNodes }: WarningsProps) {
     <>
       {failedNodes.length > 0 && (
         <Notice
-          tone="danger"
+          tone="warning"
           title={t('nodes.partialTitle', {
             answeredCount: answeredNodes.length,
             count: answeredNodes.length + failedNodes.length,
