@@ -1,8 +1,14 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { describeError } from '../../lib/describeError';
-import { createStyles, radius, spacing } from '../../theme';
+import {
+  ANIMATION_DURATION_MS,
+  createStyles,
+  radius,
+  spacing,
+} from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { type Action, type Tone, TONES } from './Notice';
@@ -85,9 +91,11 @@ const toastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
       config={toastConfig}
+      animationConfig={{ type: 'timing', duration }}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
