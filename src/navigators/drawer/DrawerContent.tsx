@@ -6,9 +6,9 @@ import Layers from 'lucide-react-native/icons/layers';
 import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import Terminal from 'lucide-react-native/icons/terminal';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark';
 import { DrawerJobProgress } from '../../components/DrawerJobProgress';
@@ -44,6 +44,7 @@ export const DrawerContent = memo(function DrawerContent({
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const openSection = useOpenSection();
   const openConnection = useOpenConnection();
 
@@ -65,6 +66,7 @@ export const DrawerContent = memo(function DrawerContent({
       ]}
     >
       <ScrollView
+        ref={scrollViewRef}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
@@ -88,6 +90,8 @@ export const DrawerContent = memo(function DrawerContent({
 
         <RecentConnections
           onSelect={(connectionId) => {
+            // A permanent drawer shows the chosen connection at its top.
+            scrollViewRef.current?.scrollTo({ y: 0, animated: false });
             onNavigate?.();
             void openConnection(connectionId);
           }}
