@@ -8,7 +8,7 @@ import {
 /** The readable form of an integer field, by name. The first match applies. */
 const INTEGER_FORMATS: [RegExp, (value: number) => string][] = [
   [
-    /^(used_memory(?!_peak_time)|maxmemory$|total_system_memory$|mem_(not_counted|replication|total_replication|clients|cluster_links|aof_buffer)|allocator_(allocated|active|resident|muzzy)$|repl_backlog_(size|histlen)$|aof_(current|base)_size$)|_(bytes|cow_size)$/,
+    /^(used_memory(?!_peak_time)|maxmemory$|total_system_memory$|mem_(not_counted|replication|total_replication|clients|cluster_links|aof_buffer)|allocator_(allocated|active|resident|muzzy)$|repl_backlog_(size|histlen)$|aof_(current|base)_size$)|_(bytes|cow_size|input_buffer|output_buffer)$/,
     formatSize,
   ],
   [

@@ -51,6 +51,7 @@ test.each([
 test.each([
   ['used_memory_rss', '1048576', '1 MB'],
   ['total_net_input_bytes', '2048', '2 KB'],
+  ['client_recent_max_input_buffer', '1572864', '1.5 MB'],
   ['total_commands_processed', '1234567', '1,234,567'],
   ['uptime_in_seconds', '90000', '1d 1h'],
   ['rdb_last_bgsave_time_sec', '-1', '-1'],
