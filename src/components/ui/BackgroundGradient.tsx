@@ -34,7 +34,11 @@ export const BackgroundGradient = memo(function BackgroundGradient() {
   return (
     <View
       aria-hidden
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.clipped,
+        { backgroundColor: colors.background },
+      ]}
     >
       <Svg width={440} height={340} style={styles.topRight}>
         <CornerGradient
@@ -55,6 +59,8 @@ export const BackgroundGradient = memo(function BackgroundGradient() {
 });
 
 const styles = StyleSheet.create({
+  // The gradients are wider than a narrow window.
+  clipped: { overflow: 'hidden' },
   topRight: { position: 'absolute', top: 0, right: 0 },
   bottomLeft: { position: 'absolute', bottom: 0, left: 0 },
 });
