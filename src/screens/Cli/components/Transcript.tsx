@@ -59,7 +59,11 @@ export const Transcript = memo(function Transcript({
     if (hasShrunk && isAtEnd.current) scrollToEnd();
   };
   const expand = useCallback(
-    (id: string) => setExpansion({ id, items: store.getState().cli.items }),
+    (id: string) => {
+      // The end moves far away, and no scroll event reports that.
+      isAtEnd.current = false;
+      setExpansion({ id, items: store.getState().cli.items });
+    },
     [store],
   );
   const collapse = () => {
