@@ -14,7 +14,17 @@ const MIN_ELEMENT_BYTES = 3;
 const MAX_DIGIT_COUNT = 20;
 /** Up to this many digits always fit a `number`. */
 const SAFE_DIGIT_COUNT = 15;
-const CHAR_CODE_ZERO = 48;
+const MAX_CACHED_STATUS_COUNT = 32;
+
+// Character codes.
+const BULK = 0x24;
+const ARRAY = 0x2a;
+const STATUS = 0x2b;
+const MINUS = 0x2d;
+const INTEGER = 0x3a;
+const ZERO = 0x30;
+const NINE = 0x39;
+const CR = 0x0d;
 
 interface OpenArray {
   elements: RespReply[];
@@ -50,6 +60,8 @@ export class RespDecoder {
   /** Decoded bytes of the reply that is still incomplete. */
   private partialReplyLength = 0;
   private openArray?: OpenArray;
+  /** A pipeline repeats a few statuses, such as OK and the type names. */
+  private readonly statusReplies = new Map<ByteString, StatusReply>();
 
   constructor(private readonly onReply: (reply: RespReply) => void) {}
 
@@ -78,35 +90,31 @@ export class RespDecoder {
     this.requiredLength = 0;
 
     while (offset < inputLength) {
-      const marker = input[offset];
+      const marker = input.charCodeAt(offset);
       let end: number;
       let element: RespReply | undefined;
 
-      if (marker === '$' || marker === ':' || marker === '*') {
-        const isNegative = input[offset + 1] === '-';
-        const digitsStart = offset + (isNegative ? 2 : 1);
-        let digitsEnd = digitsStart;
+      if (marker === BULK || marker === INTEGER || marker === ARRAY) {
+        let digitsEnd = offset + 1;
+        let code = input.charCodeAt(digitsEnd);
+        const isNegative = code === MINUS;
+        if (isNegative) code = input.charCodeAt(++digitsEnd);
+        const digitsStart = digitsEnd;
         let integer = 0;
-        for (;;) {
-          const digit = input.charCodeAt(digitsEnd) - CHAR_CODE_ZERO;
-          if (!(digit >= 0 && digit <= 9)) break;
-          integer = integer * 10 + digit;
-          digitsEnd++;
+        while (code >= ZERO && code <= NINE) {
+          integer = integer * 10 + (code - ZERO);
+          code = input.charCodeAt(++digitsEnd);
         }
         const digitCount = digitsEnd - digitsStart;
         if (digitCount > MAX_DIGIT_COUNT)
           throw createProtocolError(input, offset);
         end = digitsEnd + 2;
         if (end > inputLength) break;
-        if (
-          digitCount === 0 ||
-          input[digitsEnd] !== '\r' ||
-          input[digitsEnd + 1] !== '\n'
-        ) {
+        if (digitCount === 0 || code !== CR || input[digitsEnd + 1] !== '\n') {
           throw createProtocolError(input, offset);
         }
 
-        if (marker === ':') {
+        if (marker === INTEGER) {
           if (digitCount > SAFE_DIGIT_COUNT) {
             element = parseLargeInteger(input.slice(offset + 1, digitsEnd));
           } else {
@@ -115,7 +123,7 @@ export class RespDecoder {
         } else if (isNegative) {
           if (integer !== 1) throw createProtocolError(input, offset);
           element = null;
-        } else if (marker === '*') {
+        } else if (marker === ARRAY) {
           element = this.startArray(integer);
         } else {
           const start = end;
@@ -129,7 +137,7 @@ export class RespDecoder {
           }
           element = input.slice(start, end - 2) as ByteString;
         }
-      } else if (marker === '+' || marker === '-') {
+      } else if (marker === STATUS || marker === MINUS) {
         const lineEnd = input.indexOf('\r\n', offset);
         const lineLength =
           (lineEnd === -1 ? inputLength - 1 : lineEnd) - offset;
@@ -138,8 +146,8 @@ export class RespDecoder {
         if (lineEnd === -1) break;
         const line = input.slice(offset + 1, lineEnd) as ByteString;
         element =
-          marker === '+'
-            ? new StatusReply(line)
+          marker === STATUS
+            ? (this.statusReplies.get(line) ?? this.createStatusReply(line))
             : new ServerError(decodeUtf8(line));
         end = lineEnd + 2;
       } else {
@@ -161,6 +169,14 @@ export class RespDecoder {
     }
     this.partialReplyLength = offset - replyOffset;
     return offset;
+  }
+
+  private createStatusReply(line: ByteString): StatusReply {
+    const reply = new StatusReply(line);
+    if (this.statusReplies.size < MAX_CACHED_STATUS_COUNT) {
+      this.statusReplies.set(line, reply);
+    }
+    return reply;
   }
 
   /** Returns the array if it is empty, and so already complete. */
