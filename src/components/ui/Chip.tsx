@@ -83,7 +83,7 @@ export function Chip({
   );
 }
 
-/** Scrolls horizontally from edge to edge, so place it outside any gutter. */
+/** Scrolls horizontally from edge to edge, so render it outside any gutter. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
