@@ -172,6 +172,7 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'open-key',
     run: async ({ page }) => {
       await openList(page);
+      await searchKeys(page, 'user:*');
       await page
         .getByRole('button', { name: /^user:\d+$/ })
         .first()
