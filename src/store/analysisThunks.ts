@@ -12,7 +12,7 @@ export function stopAnalysis(): AppThunk {
   return (_dispatch, _getState, context) => context.analysisController?.abort();
 }
 
-/** Analyzes the form's query, in place of any earlier run. */
+/** Analyzes the form's query, replacing any earlier run. */
 export function startAnalysis(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     dispatch(stopAnalysis());

@@ -21,7 +21,7 @@ export function changeBulkPattern(patternText: string): AppThunk {
   };
 }
 
-/** Counts the matches of the form's pattern, in place of any earlier count. */
+/** Counts the matches of the form's pattern, replacing any earlier count. */
 export function startCount(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     if (context.session !== session) return;

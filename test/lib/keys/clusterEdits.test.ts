@@ -86,7 +86,7 @@ describe('across slots', () => {
     },
   );
 
-  test('a duplicate leaves the source in place', async () => {
+  test('a duplicate keeps the source key', async () => {
     const { source, target, session, transfer } = await arrangeTransfer();
 
     expect(await duplicateKey(session.main, transfer)).toEqual({

@@ -16,7 +16,7 @@ import { getIndentStyle, rowStyle } from './rowLayout';
 
 interface GroupRowProps {
   group: KeyGroup;
-  /** A separate prop, since `group` changes in place. */
+  /** A separate prop, since `group` is mutated. */
   keyCount: number;
   /** True if the database may hold further keys with this prefix. */
   isPartial: boolean;
