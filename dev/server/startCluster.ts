@@ -34,6 +34,15 @@ function getCommandKey(command: Command): string {
   return String(command[command[0] === 'XGROUP' ? 2 : 1]);
 }
 
+/** Without full coverage required, a node's state is `ok` before it has learned the other nodes' slots. */
+async function isRoutingEverySlot(node: RunningNode): Promise<boolean> {
+  const info = await node.readText('CLUSTER', 'INFO');
+  return (
+    info.includes('cluster_state:ok') &&
+    info.includes(`cluster_slots_ok:${SLOT_COUNT}`)
+  );
+}
+
 async function formCluster(primaries: RunningNode[], replicas: RunningNode[]) {
   const nodes = [...primaries, ...replicas];
   const waitForEveryNode = (condition: (layout: string) => boolean) =>
@@ -72,11 +81,7 @@ async function formCluster(primaries: RunningNode[], replicas: RunningNode[]) {
     await waitUntil(() => isReplicaInSync(replica), FORMATION_TIMEOUT_MS);
   }
   for (const node of nodes) {
-    await waitUntil(
-      async () =>
-        (await node.readText('CLUSTER', 'INFO')).includes('cluster_state:ok'),
-      FORMATION_TIMEOUT_MS,
-    );
+    await waitUntil(() => isRoutingEverySlot(node), FORMATION_TIMEOUT_MS);
   }
 }
 
