@@ -1,5 +1,10 @@
 import { createContext, useContext } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { type Colors, colorsByScheme, type ColorScheme } from './colors';
 
 export interface Theme {
@@ -18,15 +23,14 @@ export function useTheme(): Theme {
   return themes[useContext(ColorSchemeContext)];
 }
 
-/** Returns a hook that yields the styles for the current theme, built once per theme. */
+/** Returns a hook that yields the styles for the current theme, built on their first use. */
 export function createStyles<
   Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (theme: Theme) => Styles): () => Styles {
-  const stylesByScheme = {
-    light: buildStyles(themes.light),
-    dark: buildStyles(themes.dark),
-  };
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+  const getStyles = (scheme: ColorScheme) =>
+    (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(themes[scheme])));
   return function useStyles() {
-    return stylesByScheme[useContext(ColorSchemeContext)];
+    return getStyles(useContext(ColorSchemeContext));
   };
 }

@@ -1,15 +1,14 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { type ColorName, fonts, typography, useTheme } from '../../theme';
+import { type ColorName, createStyles, fonts, typography } from '../../theme';
 
 type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
 
 export const MAX_FONT_SCALE = 2;
-
-const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 /** Inter's tabular set also widens hyphens, which would split words. */
 function canUseTabularFigures(children: NativeTextProps['children']): boolean {
@@ -18,9 +17,9 @@ function canUseTabularFigures(children: NativeTextProps['children']): boolean {
     : typeof children === 'number';
 }
 
-function getFontFamily(weight: FontWeight, isMono: boolean): string {
-  if (!isMono) return fonts[weight];
-  return weight === 'regular' ? fonts.mono : fonts.monoBold;
+function getFontStyle(weight: FontWeight, isMono: boolean): TextStyle {
+  if (!isMono) return styles[weight];
+  return weight === 'regular' ? styles.mono : styles.monoBold;
 }
 
 export interface TextProps extends NativeTextProps {
@@ -38,17 +37,18 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isMono = typography[variant].fontFamily === fonts.mono;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        typography[variant],
-        canUseTabularFigures(props.children) && tabularFigures,
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: getFontFamily(weight, isMono) },
+        styles[variant],
+        canUseTabularFigures(props.children) && styles.tabularFigures,
+        colorStyles[color],
+        align && styles[align],
+        weight && getFontStyle(weight, isMono),
         style,
       ]}
     />
@@ -63,17 +63,36 @@ interface SpanProps extends NativeTextProps {
 
 /** Part of a `Text`. It inherits whatever it does not set. */
 export function Span({ color, weight, isMono, style, ...props }: SpanProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
-        color && { color: colors[color] },
-        (weight ?? isMono) && {
-          fontFamily: getFontFamily(weight ?? 'regular', isMono ?? false),
-        },
+        color && colorStyles[color],
+        (weight ?? isMono) &&
+          getFontStyle(weight ?? 'regular', isMono ?? false),
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  regular: { fontFamily: fonts.regular },
+  medium: { fontFamily: fonts.medium },
+  semibold: { fontFamily: fonts.semibold },
+  bold: { fontFamily: fonts.bold },
+  mono: { fontFamily: fonts.mono },
+  monoBold: { fontFamily: fonts.monoBold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabularFigures: { fontVariant: ['tabular-nums'] },
+});
+
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
