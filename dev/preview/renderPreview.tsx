@@ -9,7 +9,10 @@ import { suppressLongPressClick } from './suppressLongPressClick';
 
 const RUN_ID_KEY = 'preview/runId';
 
-async function renderPreview(container: HTMLElement): Promise<void> {
+export async function renderPreview(container: HTMLElement): Promise<void> {
+  installBackKey();
+  suppressLongPressClick();
+
   const response = await fetch(PREVIEW_CONFIG_PATH);
   const { proxyUrl, runId, seed } = (await response.json()) as PreviewConfig;
 
@@ -30,8 +33,3 @@ async function renderPreview(container: HTMLElement): Promise<void> {
     <App services={services} detachInactiveScreens={false} />,
   );
 }
-
-installBackKey();
-suppressLongPressClick();
-const container = document.getElementById('root');
-if (container) void renderPreview(container);
