@@ -9,7 +9,7 @@ import { CrashState } from './components/shell/CrashState';
 import { PrivacyGate } from './components/shell/PrivacyGate';
 import { StorageGate } from './components/shell/StorageGate';
 import { ThemeProvider } from './components/shell/ThemeProvider';
-import { ErrorBoundary, Screen } from './components/ui';
+import { Deferred, ErrorBoundary, Screen } from './components/ui';
 import { ServicesContext } from './contexts/ServicesContext';
 import type { ErrorInfo } from './lib/errors';
 import { AppShell } from './navigators/AppShell';
@@ -54,9 +54,11 @@ export function App({ services, detachInactiveScreens }: AppProps) {
                   <PrivacyGate>
                     <StorageGate>
                       <ErrorBoundary renderFallback={renderCrashScreen}>
-                        <AppShell
-                          detachInactiveScreens={detachInactiveScreens}
-                        />
+                        <Deferred>
+                          <AppShell
+                            detachInactiveScreens={detachInactiveScreens}
+                          />
+                        </Deferred>
                       </ErrorBoundary>
                     </StorageGate>
                   </PrivacyGate>

@@ -19,13 +19,22 @@ export function waitForText(page: Page, text: TextMatch): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
-/** Presses a section or a connection in the drawer, which wide windows always show. */
-export async function openSection(page: Page, name: TextMatch): Promise<void> {
+/** Opens the drawer unless the window is wide enough to show it always. */
+export async function openDrawer(page: Page): Promise<void> {
   const drawer = page.getByRole('navigation');
   const menuButton = page.getByRole('button', { name: 'Open menu' });
   await drawer.or(menuButton).first().waitFor();
   if (await menuButton.isVisible()) await menuButton.click();
+  await drawer.waitFor();
+}
+
+/** Presses a section or a connection in the drawer. */
+export async function openSection(page: Page, name: TextMatch): Promise<void> {
+  await openDrawer(page);
+  const drawer = page.getByRole('navigation');
   await drawer.getByRole('button', { name, exact: true }).click();
+  // The drawer navigates in the task after the press.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 /** Connects from the drawer and waits until the header shows the session as connected. */

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { yieldToEventLoop } from '../lib/yieldToEventLoop';
 import { openSession, reconnectSession } from '../store/sessionThunks';
 import { useAppStore } from './useAppStore';
 import { useOpenSection } from './useOpenSection';
@@ -24,6 +25,8 @@ export function useOpenConnection() {
       if (!(await confirmDiscard())) return;
       drafts.clear();
       void store.dispatch(openSession(connectionId));
+      // The connection attempt leaves before the screens change.
+      await yieldToEventLoop();
       navigation.dispatch(
         CommonActions.reset({ index: 0, routes: [{ name: 'Keys' }] }),
       );

@@ -3,7 +3,7 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ConnectionPrompts } from '../components/ConnectionPrompts';
 import { hideToast, SheetProvider, ToastHost } from '../components/ui';
 import { DraftRegistry, DraftRegistryContext } from '../contexts/DraftContext';
@@ -15,11 +15,19 @@ interface AppShellProps {
   detachInactiveScreens?: boolean;
 }
 
+/** Sheets, and a toast with its Undo, belong to the session that showed them. */
+function SessionOverlays({ children }: { children: ReactNode }) {
+  const sessionId = useAppSelector((state) => state.session.active?.id);
+  useEffect(() => {
+    if (sessionId !== undefined) hideToast();
+  }, [sessionId]);
+  return <SheetProvider resetKey={sessionId}>{children}</SheetProvider>;
+}
+
 /** The navigator, with the sheets and toasts that appear above it. */
 export function AppShell({ detachInactiveScreens }: AppShellProps) {
   const { colors, colorScheme } = useTheme();
   const [drafts] = useState(() => new DraftRegistry());
-  const sessionId = useAppSelector((state) => state.session.active?.id);
 
   const navigationTheme = useMemo(() => {
     const theme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -27,21 +35,16 @@ export function AppShell({ detachInactiveScreens }: AppShellProps) {
     return { ...theme, colors: { ...theme.colors, background } };
   }, [colors, colorScheme]);
 
-  // A toast's Undo belongs to the session that showed it.
-  useEffect(() => {
-    if (sessionId !== undefined) hideToast();
-  }, [sessionId]);
-
   return (
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
       <DraftRegistryContext value={drafts}>
-        <SheetProvider resetKey={sessionId}>
+        <SessionOverlays>
           <AppNavigator detachInactiveScreens={detachInactiveScreens} />
           <ConnectionPrompts />
-        </SheetProvider>
+        </SessionOverlays>
       </DraftRegistryContext>
       <ToastHost />
     </NavigationContainer>

@@ -6,18 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { SessionLabel } from '../components/SessionLabel';
 import {
   Button,
+  Deferred,
   EmptyState,
   ErrorState,
-  Header,
   type HeaderProps,
   markBold,
-  Screen,
   Spinner,
 } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useOpenSection } from '../hooks/useOpenSection';
 import { selectActiveConnection } from '../store/selectors';
 import { closeSession, reconnectSession } from '../store/sessionThunks';
+import { ScreenPlaceholder } from './ScreenPlaceholder';
 
 function PendingSessionState() {
   const { t } = useTranslation(['shell', 'common']);
@@ -100,13 +101,17 @@ export function SessionGate({
   const sessionId = useAppSelector(({ session }) =>
     session.connectCount > 0 ? session.active?.id : undefined,
   );
-  if (sessionId !== undefined) {
+  const isMounted = useDeferredMount(sessionId);
+  if (sessionId !== undefined && isMounted) {
     return <Fragment key={sessionId}>{children}</Fragment>;
   }
   return (
-    <Screen>
-      <Header {...headerProps} subtitle={<SessionLabel />} />
-      <PendingSessionState />
-    </Screen>
+    <ScreenPlaceholder {...headerProps} subtitle={<SessionLabel />}>
+      {sessionId === undefined && (
+        <Deferred>
+          <PendingSessionState />
+        </Deferred>
+      )}
+    </ScreenPlaceholder>
   );
 }

@@ -8,9 +8,6 @@ export const TOUCH_TARGET = 44;
 
 export const ANIMATION_DURATION_MS = 200;
 
-/** How far a virtualized list renders beyond each edge: about five rows. */
-export const LIST_DRAW_DISTANCE = 250;
-
 /** Each weight is its own family, named after its file in assets/fonts. */
 export const fonts = {
   regular: 'Inter-Regular',

@@ -83,7 +83,7 @@ describe('the drawer', () => {
     );
     await renderApp({ connections });
     await pressButton('Open menu');
-    expect(screen.getAllByText(/^Shard/)).toHaveLength(
+    expect(await screen.findAllByText(/^Shard/)).toHaveLength(
       MAX_RECENT_CONNECTION_COUNT,
     );
   });

@@ -1,9 +1,11 @@
 import {
   fireEvent,
+  isHiddenFromAccessibility,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { yieldToEventLoop } from '../../src/lib/yieldToEventLoop';
 
 type TextMatch = string | RegExp;
 
@@ -27,21 +29,27 @@ export async function submitField(label: TextMatch): Promise<void> {
   await fireEvent(await screen.findByLabelText(label), 'submitEditing');
 }
 
-const listDrawers = () =>
-  screen.container.queryAll(({ props }) => props.role === 'navigation');
+const listOpenDrawers = () =>
+  screen.container.queryAll(
+    (element) =>
+      element.props.role === 'navigation' &&
+      !isHiddenFromAccessibility(element),
+  );
 
 /** Presses a section or a connection in the drawer, which wide windows always show. */
 export async function openSection(name: TextMatch): Promise<void> {
   const menuButton = await waitFor(() => {
     const button = screen.queryByRole('button', { name: 'Open menu' });
-    if (button || listDrawers().length > 0) return button;
+    if (button || listOpenDrawers().length > 0) return button;
     throw new Error('Neither the drawer nor its button is on screen.');
   });
   if (menuButton) await fireEvent.press(menuButton);
   const item = await waitFor(() =>
-    within(listDrawers()[0]).getByRole('button', { name }),
+    within(listOpenDrawers()[0]).getByRole('button', { name }),
   );
   await fireEvent.press(item);
+  // The drawer navigates in the task after the press.
+  await yieldToEventLoop();
 }
 
 /** Connects from the drawer and waits until the header shows the session as connected. */

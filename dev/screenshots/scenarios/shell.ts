@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import {
   openConnection,
+  openDrawer,
   openSection,
   pressButton,
   waitForText,
@@ -19,12 +20,6 @@ function lengthenNames({ connections }: ScenarioEnvironment) {
       isReadOnly: true,
     })),
   };
-}
-
-async function openDrawer(page: Page) {
-  const menuButton = page.getByRole('button', { name: 'Open menu' });
-  if (await menuButton.isVisible()) await menuButton.click();
-  await page.getByRole('navigation').waitFor();
 }
 
 async function openDatabasePicker(page: Page) {

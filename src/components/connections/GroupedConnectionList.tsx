@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,13 @@ import {
   isProductionGroup,
 } from '../../lib/connection/Connection';
 import type { ConnectionGroup } from '../../lib/connection/groupConnections';
-import { LIST_DRAW_DISTANCE, spacing } from '../../theme';
-import { GroupedRow, SectionLabel, useListContentStyle } from '../ui';
+import { spacing } from '../../theme';
+import {
+  GroupedRow,
+  SectionLabel,
+  useListContentStyle,
+  VirtualList,
+} from '../ui';
 
 type ListItem =
   | { kind: 'group'; key: string; name: string }
@@ -66,15 +70,11 @@ export function GroupedConnectionList({
   const contentStyle = useListContentStyle({ hasFab });
   const items = useMemo(() => flattenGroups(groups), [groups]);
   return (
-    <FlashList
+    <VirtualList
       data={items}
-      drawDistance={LIST_DRAW_DISTANCE}
+      batchSize={2}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      // The connection that was just used moves to the top, which must then be in view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       onScrollBeginDrag={onScrollBeginDrag}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={header}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RefreshControlProps, View } from 'react-native';
@@ -7,7 +6,7 @@ import { EMPTY_BYTES } from '../../lib/bytes/byteString';
 import type { DecodedValue } from '../../lib/decoders/decodeValue';
 import type { ValueView } from '../../lib/decoders/inspectValue';
 import { formatSize } from '../../lib/format';
-import { createStyles, LIST_DRAW_DISTANCE, radius, spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 import {
   Card,
   ErrorNotice,
@@ -15,6 +14,7 @@ import {
   Spinner,
   Text,
   useListContentStyle,
+  VirtualList,
 } from '../ui';
 import { CODE_PADDING } from './CodeLine';
 import { JsonTreeRow } from './JsonTreeRow';
@@ -22,7 +22,6 @@ import { useValueItems, type ValueItem } from './useValueItems';
 import { HexBlockLines, TextBlockLines } from './ValueBlocks';
 
 const MAX_RECYCLED_ITEM_COUNT = 4;
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getItemType = (item: ValueItem) => item.kind;
 
@@ -68,17 +67,15 @@ export function ValueList({
   const hasItems = items.length > 0;
 
   return (
-    <FlashList
-      // Tree rows are far shorter than blocks, so measurements must not carry over.
-      key={view === 'tree' ? 'rows' : 'blocks'}
+    <VirtualList
       data={items}
+      batchSize={view === 'tree' ? undefined : 1}
+      resetKey={view}
       renderItem={({ item }) => (
         <View style={styles.side}>{renderContent(item)}</View>
       )}
       getItemType={getItemType}
-      drawDistance={LIST_DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_RECYCLED_ITEM_COUNT}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={

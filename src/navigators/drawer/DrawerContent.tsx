@@ -50,7 +50,8 @@ export const DrawerContent = memo(function DrawerContent({
 
   const selectSection = (sectionName: SectionName) => {
     onNavigate?.();
-    openSection(sectionName);
+    // The drawer starts to close before the section renders.
+    setTimeout(() => openSection(sectionName));
   };
 
   return (

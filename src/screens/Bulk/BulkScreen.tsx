@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/SessionHeader';
@@ -18,6 +19,7 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
   const tab = useAppSelector((state) => state.bulk.tab);
+  const shownTab = useDeferredValue(tab);
   const launchJob = useJobLauncher({ showsResult: true });
   usePrefill(props);
 
@@ -31,10 +33,10 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
           onChange={(value) => dispatch(bulkDraftChanged({ tab: value }))}
         />
       </View>
-      {tab === 'batch' ? (
+      {shownTab === 'batch' ? (
         <CommandsTab launchJob={launchJob} />
       ) : (
-        <PatternTab kind={tab} launchJob={launchJob} />
+        <PatternTab kind={shownTab} launchJob={launchJob} />
       )}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/SessionHeader';
 import { SessionLabel } from '../../components/SessionLabel';
-import { Screen } from '../../components/ui';
+import { Deferred, Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCommandCatalog } from '../../hooks/useCommandCatalog';
 import { useSession } from '../../hooks/useSession';
@@ -29,7 +30,9 @@ function CliBody({ workspace }: { workspace: CliWorkspace }) {
       {isEmpty ? (
         <CliEmptyState onRun={submit} />
       ) : (
-        <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
+        <Deferred fallback={<View style={styles.fill} />}>
+          <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
+        </Deferred>
       )}
       <CommandBar
         editor={editor}
@@ -48,12 +51,8 @@ export function CliScreen() {
   const dbIndex = useAppSelector((state) => state.cli.prompt?.dbIndex);
   const [workspace, setWorkspace] = useState<CliWorkspace>();
   useEffect(() => {
-    // Reading a full history in the task that mounts the screen would delay it.
-    const timer = setTimeout(() => {
-      const opened = dispatch(openCli(session));
-      startTransition(() => setWorkspace(opened));
-    });
-    return () => clearTimeout(timer);
+    const opened = dispatch(openCli(session));
+    startTransition(() => setWorkspace(opened));
   }, [dispatch, session]);
 
   return (
@@ -67,3 +66,5 @@ export function CliScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

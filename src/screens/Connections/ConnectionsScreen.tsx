@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -17,7 +17,6 @@ import {
 } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useIsVisible } from '../../hooks/useIsVisible';
 import { searchConnections } from '../../lib/connectionList/searchConnections';
 import { selectConnectionGroups } from '../../store/selectors';
 import { spacing } from '../../theme';
@@ -29,7 +28,7 @@ export function ConnectionsScreen() {
   const { t } = useTranslation(['connections', 'common']);
   const navigation = useNavigation();
   const showListMenu = useListMenu();
-  const isVisible = useIsVisible();
+  const isFocused = useIsFocused();
   const groups = useAppSelector(selectConnectionGroups);
   /** Undefined while the search field is closed. */
   const [query, setQuery] = useState<string>();
@@ -38,7 +37,7 @@ export function ConnectionsScreen() {
     () => searchConnections(groups, query ?? ''),
     [groups, query],
   );
-  useBackHandler(isSearching && isVisible, () => setQuery(undefined));
+  useBackHandler(isSearching && isFocused, () => setQuery(undefined));
 
   if (groups.length === 0) {
     return (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import {
   Text,
   useListContentStyle,
   useSheet,
+  VirtualList,
 } from '../../components/ui';
 import { spacing } from '../../theme';
 import licenses from './licenses.json';
@@ -55,11 +55,10 @@ export function LicensesScreen() {
           message={t('licenses.noMatchMessage')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           key={normalizedQuery}
           data={packages}
           keyExtractor={({ name }) => name}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={listContentStyle}
           renderItem={({ item, index }) => (
             <GroupedRow

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import type {
   CollectionElement,
   ElementPage,
 } from '../../../lib/values/Collection';
-import { LIST_DRAW_DISTANCE, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import {
   ErrorNotice,
   GroupedRow,
@@ -16,6 +16,7 @@ import {
   SkeletonRows,
   useListContentStyle,
   useSheet,
+  VirtualList,
 } from '../../ui';
 import type { KeyBodyProps } from '../KeyBody';
 import { CollectionToolbar } from './CollectionToolbar';
@@ -144,19 +145,15 @@ export function CollectionBody<Element extends CollectionElement>({
   );
 
   return (
-    <FlashList
+    <VirtualList
       // Elements that replace the earlier ones start at the top.
       key={listing?.startCursor}
       data={elements}
       keyExtractor={({ id }) => id}
       renderItem={renderElement}
-      drawDistance={LIST_DRAW_DISTANCE}
       ListHeaderComponent={listHeader}
       ListFooterComponent={listFooter}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import {
   GroupedRow,
   SectionLabel,
   useListContentStyle,
+  VirtualList,
 } from '../../../components/ui';
 import { NARROW_CONTENT_WIDTH } from '../../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
@@ -21,7 +21,7 @@ import type { LineResult } from '../../../lib/bulk/runCommandBatch';
 import { runTaskInSlices } from '../../../lib/task';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
-import { LIST_DRAW_DISTANCE, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useBatchSubmit } from '../hooks/useBatchSubmit';
 import { useVisibleJob } from '../hooks/useVisibleJob';
 import { CancelJobBar } from './CancelJobBar';
@@ -92,12 +92,9 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
   return (
     <>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           data={rows}
-          drawDistance={LIST_DRAW_DISTANCE}
           keyExtractor={({ line }) => String(line.lineNumber)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentStyle}
           ListHeaderComponent={header}
           renderItem={({ item, index }) => (

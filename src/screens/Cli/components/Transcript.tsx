@@ -48,10 +48,12 @@ export const Transcript = memo(function Transcript({
   const [initialScrollIndex] = useState(rows.length - 1);
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+  // Scrolling during the first layout would render the rows of several offsets in one task.
+  const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     isAtEnd.current = true;
-    scrollToEnd();
-  }, [items, runningCommand]);
+    if (isLoaded) scrollToEnd();
+  }, [isLoaded, items, runningCommand]);
 
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     const hasShrunk = nativeEvent.layout.height < listHeight.current;
@@ -129,7 +131,7 @@ export const Transcript = memo(function Transcript({
         )}
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialScrollIndex}
-        onLoad={scrollToEnd}
+        onLoad={() => setIsLoaded(true)}
         onScroll={({ nativeEvent }) => {
           const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
           const visibleEnd = contentOffset.y + layoutMeasurement.height;

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyDetailPane } from '../../../components/keyDetail/KeyDetailPane';
+import { Deferred } from '../../../components/ui';
 import { BackgroundGradient } from '../../../components/ui/BackgroundGradient';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import type { ByteString } from '../../../lib/bytes/byteString';
@@ -68,14 +69,16 @@ export function DetailPane({
             <BackgroundGradient />
           </View>
         )}
-        <KeyDetailPane
-          keyName={openKey.name}
-          keyType={openKey.type}
-          isSplitView={isWide}
-          onBack={goBack}
-          onClose={closePane}
-          onKeyNameChange={onRename}
-        />
+        <Deferred>
+          <KeyDetailPane
+            keyName={openKey.name}
+            keyType={openKey.type}
+            isSplitView={isWide}
+            onBack={goBack}
+            onClose={closePane}
+            onKeyNameChange={onRename}
+          />
+        </Deferred>
       </Animated.View>
     </GestureDetector>
   );

@@ -1,17 +1,17 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { GroupedRow, useListContentStyle } from '../../../components/ui';
+import {
+  GroupedRow,
+  useListContentStyle,
+  VirtualList,
+} from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { TreeRow } from '../../../lib/browser/KeyTree';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { selectIsConnected } from '../../../store/selectors';
-import { LIST_DRAW_DISTANCE, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
 import { useRowWindow } from '../hooks/useRowWindow';
@@ -107,18 +107,15 @@ export const KeyRowList = memo(function KeyRowList({
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       testID="key-list"
       data={windowRows}
+      resetKey={isTree}
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}
-      drawDistance={LIST_DRAW_DISTANCE}
       contentContainerStyle={useListContentStyle({ hasFab })}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => {
         if (hasRowsBeyondWindow) extendWindow();
         else if (loadsOnScroll) void browser.loadMore();

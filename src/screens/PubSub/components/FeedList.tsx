@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FloatingPill } from '../../../components/FloatingPill';
-import { GroupedRow } from '../../../components/ui';
+import { GroupedRow, VirtualList } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useSession } from '../../../hooks/useSession';
@@ -43,7 +43,7 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         aria-label={t('feed')}
         data={items}
@@ -64,16 +64,13 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
           </View>
         )}
         // A burst replaces every rendered row on each update.
-        drawDistance={isHeld ? undefined : 0}
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...(!isHeld && { drawDistance: 0 })}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > HOLD_OFFSET)
         }
         onTouchStart={() => setIsTouched(true)}
         onTouchEnd={() => setIsTouched(false)}
         onTouchCancel={() => setIsTouched(false)}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {isScrolled && !isPaused && waitingCount > 0 && (

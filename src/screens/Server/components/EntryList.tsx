@@ -1,12 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useEffect,
-  useRef,
-} from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,12 +9,10 @@ import {
   SearchField,
   Text,
   useListContentStyle,
+  VirtualList,
 } from '../../../components/ui';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
-
-/** The first rows mount in one task, so few are mounted beyond the viewport. */
-const DRAW_DISTANCE = 100;
 
 interface Search {
   label: string;
@@ -59,8 +51,6 @@ export function EntryList<Entry>({
   const refreshControl = useRefreshControl(reload);
   const listRef = useRef<FlashListRef<Entry>>(null);
   const query = search?.query;
-  // The rows mount in a task after that of the toolbar and of the sorting.
-  const shownEntries = useDeferredValue(entries, []);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -92,26 +82,20 @@ export function EntryList<Entry>({
           {sortControl}
         </View>
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
-        data={shownEntries}
-        drawDistance={DRAW_DISTANCE}
+        data={entries}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <GroupedRow
             isFirst={index === 0}
-            isLast={index === shownEntries.length - 1}
+            isLast={index === entries.length - 1}
           >
             {renderEntry(item)}
           </GroupedRow>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
-        ListEmptyComponent={
-          entries.length === 0 ? (noMatchesState ?? emptyState) : undefined
-        }
+        ListEmptyComponent={noMatchesState ?? emptyState}
         refreshControl={refreshControl}
       />
     </>
