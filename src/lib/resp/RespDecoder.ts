@@ -16,12 +16,15 @@ const MAX_DIGIT_COUNT = 20;
 const SAFE_DIGIT_COUNT = 15;
 const MAX_CACHED_STATUS_COUNT = 32;
 
+// Type markers.
+const BULK = '$';
+const ARRAY = '*';
+const STATUS = '+';
+const ERROR = '-';
+const INTEGER = ':';
+
 // Character codes.
-const BULK = 0x24;
-const ARRAY = 0x2a;
-const STATUS = 0x2b;
 const MINUS = 0x2d;
-const INTEGER = 0x3a;
 const ZERO = 0x30;
 const NINE = 0x39;
 const CR = 0x0d;
@@ -90,7 +93,7 @@ export class RespDecoder {
     this.requiredLength = 0;
 
     while (offset < inputLength) {
-      const marker = input.charCodeAt(offset);
+      const marker = input[offset];
       let end: number;
       let element: RespReply | undefined;
 
@@ -137,7 +140,7 @@ export class RespDecoder {
           }
           element = input.slice(start, end - 2) as ByteString;
         }
-      } else if (marker === STATUS || marker === MINUS) {
+      } else if (marker === STATUS || marker === ERROR) {
         const lineEnd = input.indexOf('\r\n', offset);
         const lineLength =
           (lineEnd === -1 ? inputLength - 1 : lineEnd) - offset;
