@@ -23,10 +23,10 @@ export function useOpenConnection() {
         return;
       }
       if (!(await confirmDiscard())) return;
-      drafts.clear();
       void store.dispatch(openSession(connectionId));
-      // The connection attempt leaves before the screens change.
+      // The connection attempt starts before the screens change.
       await yieldToEventLoop();
+      drafts.clear();
       navigation.dispatch(
         CommonActions.reset({ index: 0, routes: [{ name: 'Keys' }] }),
       );

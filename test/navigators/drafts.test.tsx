@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { runRowAction } from '../support/connectionActions';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { renderApp } from '../support/renderApp';
 import { openSection, pressButton, typeText } from '../support/screenActions';
@@ -61,4 +62,46 @@ test('a draft in a dialog survives its change to a bottom sheet', async () => {
   await typeText('Feed cap', '2500');
   await act(() => setWindowSize('phone'));
   expect(screen.getByDisplayValue('2500')).toBeOnTheScreen();
+});
+
+describe('discarding an edit of the active connection asks once', () => {
+  beforeEach(async () => {
+    setWindowSize('tablet');
+    const other = createConnectionSeed(server, { name: 'Other' });
+    await renderApp({ server, connections: [other] });
+    await openSection('All connections');
+    await runRowAction('edit');
+    await typeText('Name', DRAFT);
+  });
+
+  /** Lets the editor render for the new session before any later task runs. */
+  async function pressDiscard() {
+    const button = await screen.findByRole('button', { name: 'Discard' });
+    jest.useFakeTimers();
+    await fireEvent.press(button);
+    await act(() => jest.advanceTimersByTime(0));
+    jest.useRealTimers();
+  }
+
+  const waitForHeading = (name: string) =>
+    waitFor(() =>
+      expect(screen.getByRole('heading', { name })).toBeOnTheScreen(),
+    );
+
+  test('when another connection opens', async () => {
+    await openSection('Other');
+
+    await pressDiscard();
+
+    await waitForHeading('Keys');
+  });
+
+  test('when the database changes', async () => {
+    await pressButton(/change database/);
+    await pressButton('db 1');
+
+    await pressDiscard();
+
+    await waitForHeading('Connections');
+  });
 });

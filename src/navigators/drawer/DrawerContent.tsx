@@ -76,7 +76,11 @@ export const DrawerContent = memo(function DrawerContent({
           <Text variant="title">{t('appName')}</Text>
         </View>
         <SessionCard
-          onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
+          onDatabaseChange={() => {
+            onNavigate?.();
+            // At once: a later render could register the discarded drafts again.
+            openSection(activeSection ?? 'Keys');
+          }}
         />
         <DrawerJobProgress onSelect={selectSection} />
         {SECTIONS.map(({ name, icon }) => (
