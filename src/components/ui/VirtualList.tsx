@@ -4,6 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { StyleSheet } from 'react-native';
 import { useBatchedRows } from './useBatchedRows';
 
 /** How far the list renders beyond each edge: about three rows. */
@@ -27,7 +28,6 @@ export function VirtualList<Row>({
   resetKey,
   onEndReached,
   ListEmptyComponent,
-  ListFooterComponent,
   ...props
 }: VirtualListProps<Row>) {
   const rows = useBatchedRows(data, batchSize, resetKey);
@@ -40,11 +40,11 @@ export function VirtualList<Row>({
       keyboardDismissMode="on-drag"
       {...props}
       data={rows}
-      {...(isFilled && {
-        onEndReached,
-        ListEmptyComponent,
-        ListFooterComponent,
-      })}
+      {...(isFilled && { onEndReached, ListEmptyComponent })}
+      // The footer stays mounted, so that a screen reader keeps its focus on Load more.
+      ListFooterComponentStyle={!isFilled && styles.hidden}
     />
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

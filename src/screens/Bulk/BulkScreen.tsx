@@ -1,8 +1,7 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/SessionHeader';
-import { Screen, SegmentedControl } from '../../components/ui';
+import { Deferred, Screen, SegmentedControl } from '../../components/ui';
 import { NARROW_CONTENT_WIDTH } from '../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
@@ -19,7 +18,6 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
   const tab = useAppSelector((state) => state.bulk.tab);
-  const shownTab = useDeferredValue(tab);
   const launchJob = useJobLauncher({ showsResult: true });
   usePrefill(props);
 
@@ -33,10 +31,14 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
           onChange={(value) => dispatch(bulkDraftChanged({ tab: value }))}
         />
       </View>
-      {shownTab === 'batch' ? (
-        <CommandsTab launchJob={launchJob} />
+      {tab === 'batch' ? (
+        <Deferred key="commands">
+          <CommandsTab launchJob={launchJob} />
+        </Deferred>
       ) : (
-        <PatternTab kind={shownTab} launchJob={launchJob} />
+        <Deferred key="pattern">
+          <PatternTab kind={tab} launchJob={launchJob} />
+        </Deferred>
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -30,6 +31,11 @@ export function LicensesScreen() {
     name.toLowerCase().includes(normalizedQuery),
   );
 
+  const listRef = useRef<FlashListRef<LicensedPackage>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [normalizedQuery]);
+
   const showLicense = ({ name, license, textIndex }: LicensedPackage) =>
     showSheet(() => (
       <SheetLayout title={name} message={license}>
@@ -56,7 +62,7 @@ export function LicensesScreen() {
         />
       ) : (
         <VirtualList
-          key={normalizedQuery}
+          ref={listRef}
           data={packages}
           keyExtractor={({ name }) => name}
           contentContainerStyle={listContentStyle}

@@ -94,6 +94,8 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
       <View style={styles.list}>
         <VirtualList
           data={rows}
+          // The header holds the editor.
+          keyboardDismissMode="none"
           keyExtractor={({ line }) => String(line.lineNumber)}
           contentContainerStyle={contentStyle}
           ListHeaderComponent={header}
