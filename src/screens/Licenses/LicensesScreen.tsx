@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -16,6 +15,7 @@ import {
   useSheet,
   VirtualList,
 } from '../../components/ui';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { spacing } from '../../theme';
 import licenses from './licenses.json';
 
@@ -30,11 +30,7 @@ export function LicensesScreen() {
   const packages = licenses.packages.filter(({ name }) =>
     name.toLowerCase().includes(normalizedQuery),
   );
-
-  const listRef = useRef<FlashListRef<LicensedPackage>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [normalizedQuery]);
+  const listRef = useScrollReset<LicensedPackage>(normalizedQuery);
 
   const showLicense = ({ name, license, textIndex }: LicensedPackage) =>
     showSheet(() => (

@@ -1,5 +1,5 @@
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import {
   GroupedRow,
@@ -7,6 +7,7 @@ import {
   VirtualList,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { TreeRow } from '../../../lib/browser/KeyTree';
 import type { ByteString } from '../../../lib/bytes/byteString';
@@ -49,7 +50,6 @@ export const KeyRowList = memo(function KeyRowList({
 }: KeyRowListProps) {
   const { colors } = useTheme();
   const isConnected = useAppSelector(selectIsConnected);
-  const listRef = useRef<FlashListRef<TreeRow>>(null);
   const [isPulled, setIsPulled] = useState(false);
   const { rows, isExpanded, setExpanded } = useTreeRows(state, isTree);
   const { list, query, extent, coverage, insertionCount } = state;
@@ -66,9 +66,7 @@ export const KeyRowList = memo(function KeyRowList({
     rows,
     resetKey,
   );
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
+  const listRef = useScrollReset<TreeRow>(resetKey);
 
   const refresh = () => {
     setIsPulled(true);

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,6 +11,7 @@ import {
   VirtualList,
 } from '../../../components/ui';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { spacing } from '../../../theme';
 
 interface Search {
@@ -49,12 +49,7 @@ export function EntryList<Entry>({
   const { t } = useTranslation('server');
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(reload);
-  const listRef = useRef<FlashListRef<Entry>>(null);
-  const query = search?.query;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [order, query]);
+  const listRef = useScrollReset<Entry>(`${order} ${search?.query}`);
 
   const noMatchesState = search?.query ? (
     <EmptyState
