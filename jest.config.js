@@ -34,6 +34,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/dev/installIdleCallback.ts'],
     },
     {
       ...sharedOptions,
@@ -42,6 +43,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
+        '<rootDir>/dev/installIdleCallback.ts',
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],

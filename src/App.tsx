@@ -9,7 +9,7 @@ import { CrashState } from './components/shell/CrashState';
 import { PrivacyGate } from './components/shell/PrivacyGate';
 import { StorageGate } from './components/shell/StorageGate';
 import { ThemeProvider } from './components/shell/ThemeProvider';
-import { Deferred, ErrorBoundary, Screen } from './components/ui';
+import { ErrorBoundary, Screen } from './components/ui';
 import { ServicesContext } from './contexts/ServicesContext';
 import type { ErrorInfo } from './lib/errors';
 import { AppShell } from './navigators/AppShell';
@@ -54,11 +54,9 @@ export function App({ services, detachInactiveScreens }: AppProps) {
                   <PrivacyGate>
                     <StorageGate>
                       <ErrorBoundary renderFallback={renderCrashScreen}>
-                        <Deferred>
-                          <AppShell
-                            detachInactiveScreens={detachInactiveScreens}
-                          />
-                        </Deferred>
+                        <AppShell
+                          detachInactiveScreens={detachInactiveScreens}
+                        />
                       </ErrorBoundary>
                     </StorageGate>
                   </PrivacyGate>

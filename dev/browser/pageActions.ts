@@ -33,8 +33,6 @@ export async function openSection(page: Page, name: TextMatch): Promise<void> {
   await openDrawer(page);
   const drawer = page.getByRole('navigation');
   await drawer.getByRole('button', { name, exact: true }).click();
-  // The drawer navigates in the task after the press.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 /** Connects from the drawer and waits until the header shows the session as connected. */

@@ -1,6 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { yieldToEventLoop } from '../lib/yieldToEventLoop';
 import { openSession, reconnectSession } from '../store/sessionThunks';
 import { useAppStore } from './useAppStore';
 import { useOpenSection } from './useOpenSection';
@@ -24,8 +23,6 @@ export function useOpenConnection() {
       }
       if (!(await confirmDiscard())) return;
       void store.dispatch(openSession(connectionId));
-      // The connection attempt starts before the screens change.
-      await yieldToEventLoop();
       drafts.clear();
       navigation.dispatch(
         CommonActions.reset({ index: 0, routes: [{ name: 'Keys' }] }),

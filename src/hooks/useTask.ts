@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { runSlice, type Task } from '../lib/task';
+import { yieldToEventLoop } from '../lib/yieldToEventLoop';
 
 /** Empty while the task runs. */
 export interface TaskState<Result> {
@@ -34,12 +35,18 @@ export function useTask<Result>(
 
   useEffect(() => {
     if (run.firstStep.done) return;
-    let timer = setTimeout(function runNextSlice() {
+    let isAbandoned = false;
+    async function runNextSlice() {
+      await yieldToEventLoop();
+      if (isAbandoned) return;
       const step = runSlice(run.task);
       if (step.done) setSettled({ run, state: step.value });
-      else timer = setTimeout(runNextSlice);
-    });
-    return () => clearTimeout(timer);
+      else void runNextSlice();
+    }
+    void runNextSlice();
+    return () => {
+      isAbandoned = true;
+    };
   }, [run]);
 
   if (run.firstStep.done) return run.firstStep.value;

@@ -3,7 +3,7 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 /** Long synchronous work that yields wherever it may be paused, about once a millisecond. */
 export type Task<Result> = Generator<void, Result, void>;
 
-/** The time after which `runSlice` hands the thread back to the UI. */
+/** The time after which `runSlice` returns, so that input and rendering can run. */
 const SLICE_DURATION_MS = 6;
 
 /** Runs `task` to its end without pausing. For input of a bounded size. */

@@ -2,17 +2,10 @@ import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashState } from '../components/shell/CrashState';
-import {
-  Button,
-  Deferred,
-  ErrorBoundary,
-  Header,
-  Screen,
-} from '../components/ui';
+import { Button, ErrorBoundary, Header, Screen } from '../components/ui';
 import { DraftScopeContext } from '../contexts/DraftContext';
 import { useOpenSection } from '../hooks/useOpenSection';
 import { isSectionName, type RouteName } from './routes';
-import { ScreenPlaceholder } from './ScreenPlaceholder';
 import { SessionGate } from './SessionGate';
 
 const SESSION_ROUTE_NAMES: RouteName[] = [
@@ -65,9 +58,5 @@ export function ScreenLayout({ route, children }: ScreenLayoutProps) {
   if (SESSION_ROUTE_NAMES.includes(route.name)) {
     return <SessionGate {...headerProps}>{screen}</SessionGate>;
   }
-  return (
-    <Deferred fallback={<ScreenPlaceholder {...headerProps} />}>
-      {screen}
-    </Deferred>
-  );
+  return screen;
 }

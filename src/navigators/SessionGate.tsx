@@ -6,19 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { SessionLabel } from '../components/SessionLabel';
 import {
   Button,
-  Deferred,
   EmptyState,
   ErrorState,
+  Header,
   type HeaderProps,
   markBold,
+  Screen,
   Spinner,
 } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useOpenSection } from '../hooks/useOpenSection';
 import { selectActiveConnection } from '../store/selectors';
 import { closeSession, reconnectSession } from '../store/sessionThunks';
-import { ScreenPlaceholder } from './ScreenPlaceholder';
 
 function PendingSessionState() {
   const { t } = useTranslation(['shell', 'common']);
@@ -101,17 +100,13 @@ export function SessionGate({
   const sessionId = useAppSelector(({ session }) =>
     session.connectCount > 0 ? session.active?.id : undefined,
   );
-  const isMounted = useDeferredMount(sessionId);
-  if (sessionId !== undefined && isMounted) {
+  if (sessionId !== undefined) {
     return <Fragment key={sessionId}>{children}</Fragment>;
   }
   return (
-    <ScreenPlaceholder {...headerProps} subtitle={<SessionLabel />}>
-      {sessionId === undefined && (
-        <Deferred>
-          <PendingSessionState />
-        </Deferred>
-      )}
-    </ScreenPlaceholder>
+    <Screen>
+      <Header {...headerProps} subtitle={<SessionLabel />} />
+      <PendingSessionState />
+    </Screen>
   );
 }

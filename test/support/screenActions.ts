@@ -5,7 +5,6 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { yieldToEventLoop } from '../../src/lib/yieldToEventLoop';
 
 type TextMatch = string | RegExp;
 
@@ -48,8 +47,6 @@ export async function openSection(name: TextMatch): Promise<void> {
     within(listOpenDrawers()[0]).getByRole('button', { name }),
   );
   await fireEvent.press(item);
-  // The drawer navigates in the task after the press.
-  await yieldToEventLoop();
 }
 
 /** Connects from the drawer and waits until the header shows the session as connected. */

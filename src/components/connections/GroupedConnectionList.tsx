@@ -72,7 +72,6 @@ export function GroupedConnectionList({
   return (
     <VirtualList
       data={items}
-      batchSize={2}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       onScrollBeginDrag={onScrollBeginDrag}

@@ -4,7 +4,6 @@ export { Button, ButtonRow } from './Button';
 export { Card, CARD_PADDING, GroupedRow, RowGroup } from './Card';
 export { CardColumns } from './CardColumns';
 export { Chip, ChipRow } from './Chip';
-export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

@@ -68,9 +68,9 @@ export function ValueList({
 
   return (
     <VirtualList
+      // Tree rows are far shorter than blocks, so measurements must not carry over.
+      key={view === 'tree' ? 'rows' : 'blocks'}
       data={items}
-      batchSize={view === 'tree' ? undefined : 1}
-      resetKey={view}
       renderItem={({ item }) => (
         <View style={styles.side}>{renderContent(item)}</View>
       )}

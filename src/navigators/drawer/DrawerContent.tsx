@@ -50,8 +50,7 @@ export const DrawerContent = memo(function DrawerContent({
 
   const selectSection = (sectionName: SectionName) => {
     onNavigate?.();
-    // The drawer starts to close before the section renders.
-    setTimeout(() => openSection(sectionName));
+    openSection(sectionName);
   };
 
   return (
@@ -76,11 +75,7 @@ export const DrawerContent = memo(function DrawerContent({
           <Text variant="title">{t('appName')}</Text>
         </View>
         <SessionCard
-          onDatabaseChange={() => {
-            onNavigate?.();
-            // At once: a later render could register the discarded drafts again.
-            openSection(activeSection ?? 'Keys');
-          }}
+          onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
         />
         <DrawerJobProgress onSelect={selectSection} />
         {SECTIONS.map(({ name, icon }) => (

@@ -1,10 +1,10 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Deferred, OverlayBackground } from '../../components/ui';
+import { OverlayBackground } from '../../components/ui';
 import { DrawerContext } from '../../contexts/DrawerContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyles, TOUCH_TARGET, useLayout } from '../../theme';
@@ -33,8 +33,6 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
   );
   const activeSection = routeNames.filter(isSectionName).at(-1);
   const isSectionOnTop = routeNames.at(-1) === activeSection;
-  // The drawer renders its new selection after the section has opened.
-  const selectedSection = useDeferredValue(activeSection);
 
   const { phase, progress, open, close, openGesture, closeGesture } =
     useDrawerMotion(width, isSectionOnTop && !hasPermanentDrawer);
@@ -51,7 +49,7 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
       {hasPermanentDrawer && (
         <View style={[styles.panel, { width }]}>
           <OverlayBackground />
-          <DrawerContent activeSection={selectedSection} />
+          <DrawerContent activeSection={activeSection} />
         </View>
       )}
       <GestureDetector gesture={openGesture}>
@@ -78,12 +76,10 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
               />
               <Animated.View style={[styles.panel, { width }, slideStyle]}>
                 <OverlayBackground isModal />
-                <Deferred>
-                  <DrawerContent
-                    activeSection={selectedSection}
-                    onNavigate={close}
-                  />
-                </Deferred>
+                <DrawerContent
+                  activeSection={activeSection}
+                  onNavigate={close}
+                />
               </Animated.View>
               <Pressable
                 role="button"

@@ -1,6 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { IconButton, Screen } from '../../components/ui';
@@ -20,8 +19,6 @@ export function AnalysisScreen() {
   const { canAnalyze, analyze } = useAnalyze();
   const run = useAppSelector((state) => state.analysis.run);
   const name = useAppSelector(selectActiveConnectionName);
-  // A store update renders in one task. The deferred report renders in slices.
-  const deferredRun = useDeferredValue(run);
   const isRunning = run?.report.status === 'running';
 
   const actions = run && (
@@ -45,7 +42,7 @@ export function AnalysisScreen() {
     <Screen>
       <SessionHeader title={t('title')} actions={actions} />
       <QueryRow />
-      <AnalysisContent run={deferredRun} />
+      <AnalysisContent run={run} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/SessionHeader';
-import { Deferred, Screen, SegmentedControl } from '../../components/ui';
+import { Screen, SegmentedControl } from '../../components/ui';
 import { NARROW_CONTENT_WIDTH } from '../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useJobLauncher } from '../../hooks/useJobLauncher';
@@ -32,13 +32,9 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
         />
       </View>
       {tab === 'batch' ? (
-        <Deferred key="commands">
-          <CommandsTab launchJob={launchJob} />
-        </Deferred>
+        <CommandsTab launchJob={launchJob} />
       ) : (
-        <Deferred key="pattern">
-          <PatternTab kind={tab} launchJob={launchJob} />
-        </Deferred>
+        <PatternTab kind={tab} launchJob={launchJob} />
       )}
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { SessionHeader } from '../../components/SessionHeader';
 import { SessionLabel } from '../../components/SessionLabel';
-import { Deferred, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCommandCatalog } from '../../hooks/useCommandCatalog';
 import { useSession } from '../../hooks/useSession';
@@ -30,9 +29,7 @@ function CliBody({ workspace }: { workspace: CliWorkspace }) {
       {isEmpty ? (
         <CliEmptyState onRun={submit} />
       ) : (
-        <Deferred fallback={<View style={styles.fill} />}>
-          <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
-        </Deferred>
+        <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
       )}
       <CommandBar
         editor={editor}
@@ -51,8 +48,7 @@ export function CliScreen() {
   const dbIndex = useAppSelector((state) => state.cli.prompt?.dbIndex);
   const [workspace, setWorkspace] = useState<CliWorkspace>();
   useEffect(() => {
-    const opened = dispatch(openCli(session));
-    startTransition(() => setWorkspace(opened));
+    setWorkspace(dispatch(openCli(session)));
   }, [dispatch, session]);
 
   return (
@@ -66,5 +62,3 @@ export function CliScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

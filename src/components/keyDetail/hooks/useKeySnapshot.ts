@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useDeferredMount } from '../../../hooks/useDeferredMount';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
@@ -59,9 +58,6 @@ export function useKeySnapshot<Value>(
     setLatest({ snapshot: data, value: data.value ?? latest.value });
   }
 
-  // The first snapshot mounts the whole body.
-  const isShown = useDeferredMount(latest.snapshot ? 'loaded' : 'loading');
-
   useEffect(
     () =>
       session.keyChanges.subscribe((change) => {
@@ -77,7 +73,7 @@ export function useKeySnapshot<Value>(
   }, [session, keyName, isMissing]);
 
   return {
-    snapshot: isShown ? latest.snapshot : undefined,
+    snapshot: latest.snapshot,
     /** The most recent value that could be read, even if the key is gone now. */
     lastValue: latest.value,
     error,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,7 +14,6 @@ import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { TOUCH_TARGET } from '../../../theme';
 
 const SAMPLE_KEY_COUNT = 20;
-const NO_KEYS: readonly ByteString[] = [];
 
 /** The first of the counted keys. Each opens in Key Detail. */
 export const KeySample = memo(function KeySample({
@@ -24,10 +23,7 @@ export const KeySample = memo(function KeySample({
 }) {
   const { t } = useTranslation('bulk');
   const navigation = useNavigation();
-  // The rows render in slices, after the count has appeared.
-  const sample = useDeferredValue(keys, NO_KEYS)
-    .slice(0, SAMPLE_KEY_COUNT)
-    .sort();
+  const sample = keys.slice(0, SAMPLE_KEY_COUNT).sort();
   if (sample.length === 0) return null;
 
   return (

@@ -7,7 +7,6 @@ import { type InvalidBatch, parseBatch } from '../../../lib/bulk/parseBatch';
 import { summarizeBatch } from '../../../lib/bulk/summarizeBatch';
 import { loadCommandCatalog } from '../../../lib/cli/commandCatalog';
 import { runTaskInSlices } from '../../../lib/task';
-import { yieldToEventLoop } from '../../../lib/yieldToEventLoop';
 import { startCommandJob } from '../../../store/bulkJobThunks';
 import { useBatchConfirmation } from './useBatchConfirmation';
 
@@ -29,8 +28,6 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
     const catalog = await loadCommandCatalog(session);
     const summary = await runTaskInSlices(summarizeBatch(lines, catalog));
     if (!(await confirmBatch(lines.length, summary))) return;
-    // The sheet starts to close before the job's card renders.
-    await yieldToEventLoop();
     void launchJob(startCommandJob(session, lines, catalog));
   });
 

@@ -48,12 +48,10 @@ export const Transcript = memo(function Transcript({
   const [initialScrollIndex] = useState(rows.length - 1);
 
   const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
-  // Scrolling during the first layout would render the rows of several offsets in one task.
-  const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     isAtEnd.current = true;
-    if (isLoaded) scrollToEnd();
-  }, [isLoaded, items, runningCommand]);
+    scrollToEnd();
+  }, [items, runningCommand]);
 
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     const hasShrunk = nativeEvent.layout.height < listHeight.current;
@@ -131,7 +129,7 @@ export const Transcript = memo(function Transcript({
         )}
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialScrollIndex}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={scrollToEnd}
         onScroll={({ nativeEvent }) => {
           const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
           const visibleEnd = contentOffset.y + layoutMeasurement.height;

@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyDetailPane } from '../../../components/keyDetail/KeyDetailPane';
-import { Deferred } from '../../../components/ui';
 import { BackgroundGradient } from '../../../components/ui/BackgroundGradient';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import type { ByteString } from '../../../lib/bytes/byteString';
@@ -69,16 +68,14 @@ export function DetailPane({
             <BackgroundGradient />
           </View>
         )}
-        <Deferred>
-          <KeyDetailPane
-            keyName={openKey.name}
-            keyType={openKey.type}
-            isSplitView={isWide}
-            onBack={goBack}
-            onClose={closePane}
-            onKeyNameChange={onRename}
-          />
-        </Deferred>
+        <KeyDetailPane
+          keyName={openKey.name}
+          keyType={openKey.type}
+          isSplitView={isWide}
+          onBack={goBack}
+          onClose={closePane}
+          onKeyNameChange={onRename}
+        />
       </Animated.View>
     </GestureDetector>
   );

@@ -109,7 +109,6 @@ export const KeyRowList = memo(function KeyRowList({
       ref={listRef}
       testID="key-list"
       data={windowRows}
-      resetKey={isTree}
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}

@@ -9,7 +9,9 @@ import { suppressLongPressClick } from './suppressLongPressClick';
 
 const RUN_ID_KEY = 'preview/runId';
 
-export async function renderPreview(container: HTMLElement): Promise<void> {
+async function renderPreview(container: HTMLElement): Promise<void> {
+  // Safari lacks it.
+  globalThis.requestIdleCallback ??= (callback) => setTimeout(callback);
   installBackKey();
   suppressLongPressClick();
 
@@ -33,3 +35,6 @@ export async function renderPreview(container: HTMLElement): Promise<void> {
     <App services={services} detachInactiveScreens={false} />,
   );
 }
+
+const root = document.getElementById('root');
+if (root) void renderPreview(root);
