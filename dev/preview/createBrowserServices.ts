@@ -1,3 +1,4 @@
+import { encodeUtf8 } from '../../src/lib/bytes/byteString';
 import type { SecretStore } from '../../src/lib/connection/SecretStore';
 import type { KeyValueStorage } from '../../src/lib/storage/KeyValueStorage';
 import type {
@@ -5,6 +6,7 @@ import type {
   NetworkMonitor,
 } from '../../src/services/DeviceServices';
 import { createProxyServices } from '../transport/proxyServices';
+import { browserFiles, downloadFile } from './browserFiles';
 import { CssBlurView } from './CssBlurView';
 
 function createStorage(webStorage: Storage, prefix: string): KeyValueStorage {
@@ -37,16 +39,6 @@ const networkMonitor: NetworkMonitor = {
   },
 };
 
-/** Stands in for the share sheet. */
-function downloadText({ title, text }: { title: string; text: string }) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
-  link.download = `${title}.txt`;
-  link.click();
-  URL.revokeObjectURL(link.href);
-  return Promise.resolve();
-}
-
 export function createBrowserServices(
   proxyUrl: string,
   webStorage: Storage,
@@ -56,11 +48,16 @@ export function createBrowserServices(
     storage: createStorage(webStorage, 'app/'),
     secretStore: createSecretStore(createStorage(webStorage, 'secret/')),
     networkMonitor,
-    shareText: downloadText,
+    shareText: ({ title, text }) =>
+      downloadFile(`${title}.txt`, encodeUtf8(text)),
+    files: browserFiles,
     clipboard: {
       getText: () => navigator.clipboard.readText(),
       setText: (text) => void navigator.clipboard.writeText(text),
     },
+    // A desktop browser has no vibration motor and does not lock the screen during a job.
+    triggerHaptic: () => {},
+    keepAwake: () => () => {},
     authenticateUser: (prompt) =>
       Promise.resolve(window.confirm(prompt) ? 'success' : 'failure'),
     BlurView: CssBlurView,

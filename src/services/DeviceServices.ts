@@ -7,6 +7,7 @@ import type {
 } from '../lib/connection/Connector';
 import type { SecretStore } from '../lib/connection/SecretStore';
 import type { Unsubscribe } from '../lib/Emitter';
+import type { FileService } from '../lib/files/LocalFile';
 import type { KeyValueStorage } from '../lib/storage/KeyValueStorage';
 
 export interface NetworkMonitor {
@@ -22,6 +23,8 @@ export interface Clipboard {
 /** `unavailable` means that the device has neither biometrics nor a passcode. */
 export type AuthenticationResult = 'success' | 'failure' | 'unavailable';
 
+export type HapticKind = 'success' | 'failure' | 'selection';
+
 export interface BlurViewProps {
   colorScheme: 'light' | 'dark';
   style?: StyleProp<ViewStyle>;
@@ -36,7 +39,11 @@ export interface DeviceServices {
   networkMonitor: NetworkMonitor;
   /** Opens the share sheet. Resolves when it closes, also if the user cancels. */
   shareText: (content: { title: string; text: string }) => Promise<void>;
+  files: FileService;
   clipboard: Clipboard;
+  triggerHaptic: (kind: HapticKind) => void;
+  /** Keeps the screen on until every caller has called the returned function. */
+  keepAwake: () => () => void;
   /** Asks for the device's biometrics or passcode. */
   authenticateUser: (prompt: string) => Promise<AuthenticationResult>;
   /** Blurs whatever lies behind it. */

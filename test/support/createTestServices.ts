@@ -1,6 +1,10 @@
 import { TrafficRecorder } from '../../dev/server/TrafficRecorder';
 import { nodeCredentialParser } from '../../dev/transport/nodeCredentialParser';
-import type { DeviceServices } from '../../src/services/DeviceServices';
+import type {
+  DeviceServices,
+  HapticKind,
+} from '../../src/services/DeviceServices';
+import { FakeFileService } from '../fakes/FakeFileService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemorySecretStore } from '../fakes/MemorySecretStore';
 import { MemoryStorage } from '../fakes/MemoryStorage';
@@ -13,6 +17,9 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}) {
   const secretStore = new MemorySecretStore();
   const shares: { title: string; text: string }[] = [];
   const clipboard = { text: '' };
+  const files = new FakeFileService();
+  const haptics: HapticKind[] = [];
+  const keepAwakeRequests = new Set<symbol>();
 
   const services: DeviceServices = {
     credentialParser: nodeCredentialParser,
@@ -23,6 +30,13 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}) {
     clipboard: {
       getText: async () => clipboard.text,
       setText: (text) => void (clipboard.text = text),
+    },
+    files,
+    triggerHaptic: (kind) => void haptics.push(kind),
+    keepAwake() {
+      const request = Symbol();
+      keepAwakeRequests.add(request);
+      return () => void keepAwakeRequests.delete(request);
     },
     authenticateUser: async () => 'success',
     BlurView: () => null,
@@ -37,5 +51,8 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}) {
     secretStore,
     shares,
     clipboard,
+    files,
+    haptics,
+    isKeptAwake: () => keepAwakeRequests.size > 0,
   };
 }

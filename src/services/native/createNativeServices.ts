@@ -3,6 +3,9 @@ import { createCredentialParser } from '../../lib/tunnel/createCredentialParser'
 import type { DeviceServices } from '../DeviceServices';
 import { BlurView } from './BlurView';
 import { clipboard } from './clipboard';
+import { createFileService } from './fileService';
+import { triggerHaptic } from './haptics';
+import { keepAwake } from './keepAwake';
 import { authenticateUser, secretStore } from './keychain';
 import { createMmkvStorage } from './mmkvStorage';
 import { nativeSockets } from './nativeSockets';
@@ -13,6 +16,7 @@ import { shareText } from './shareText';
 const loadCryptography = () => import('./nativeCryptography');
 
 export function createNativeServices(): DeviceServices {
+  const files = createFileService();
   return {
     createConnector: (options) =>
       createConnector(options, {
@@ -23,8 +27,11 @@ export function createNativeServices(): DeviceServices {
     secretStore,
     storage: createMmkvStorage(),
     networkMonitor: createNetworkMonitor(),
-    shareText,
+    shareText: (content) => shareText(content, files),
+    files,
     clipboard,
+    triggerHaptic,
+    keepAwake,
     authenticateUser,
     BlurView,
   };

@@ -1,9 +1,12 @@
 import { waitUntil } from '../../../dev/waitUntil';
 import {
   clipboardModule,
+  fileAccessModule,
+  hapticModule,
   shareModule,
 } from '../../support/transport/installDeviceModules';
 import { tcpModule } from '../../support/transport/installTcpSocketsModule';
+import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { createNativeServices } from '../../../src/services/native/createNativeServices';
 import { MAX_INTENT_TEXT_LENGTH } from '../../../src/services/native/shareText';
@@ -21,7 +24,10 @@ jest.mock('react-native-quick-crypto', () =>
   mockUnexpectedImport('quick-crypto'),
 );
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('opens a direct TLS connection without loading SSH or crypto code', async () => {
   const connector = createNativeServices().createConnector({
@@ -93,14 +99,47 @@ describe('shareText', () => {
 
   test('shares text that is too long for an Android intent as a UTF-8 file', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers();
     const text = 'é'.repeat(MAX_INTENT_TEXT_LENGTH + 1);
 
     await createNativeServices().shareText({ title: 'Key', text });
 
-    expect(shareModule.open.mock.calls[0][0].url).toBe(
-      `data:text/plain;base64,${Buffer.from(text).toString('base64')}`,
-    );
+    const { pathname } = new URL(String(shareModule.open.mock.calls[0][0].url));
+    expect(fileAccessModule.files.get(pathname)?.toString()).toBe(text);
   });
+
+  test('deletes that file afterwards', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers();
+    const text = 'a'.repeat(MAX_INTENT_TEXT_LENGTH + 1);
+    await createNativeServices().shareText({ title: 'Key', text });
+
+    jest.runOnlyPendingTimers();
+
+    expect(fileAccessModule.files.size).toBe(0);
+  });
+});
+
+test.each([
+  ['ios', 'notificationError'],
+  ['android', 'reject'],
+] as const)('on %s, plays a failure as %s', (platform, type) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  createNativeServices().triggerHaptic('failure');
+
+  expect(hapticModule.trigger).toHaveBeenCalledWith(type, expect.anything());
+});
+
+test('keeps the screen on until the last request is released', () => {
+  const { keepAwake } = createNativeServices();
+  const [releaseFirst, releaseSecond] = [keepAwake(), keepAwake()];
+
+  releaseFirst();
+  releaseFirst();
+  releaseSecond();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 describe('clipboard', () => {

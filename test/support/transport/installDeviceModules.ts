@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import { FakeFileAccessModule } from '../../fakes/FakeFileAccessModule';
 
 // Stand-ins for native modules, below each library's real JavaScript. Import
 // this before the libraries, which read their native modules as they load.
@@ -42,13 +43,26 @@ export const shareModule = {
 };
 
 export const clipboardModule = {
-  getString: async () => 'pasted',
+  getString: jest.fn(async () => 'pasted'),
   setString: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 };
 
+export const fileAccessModule = new FakeFileAccessModule();
+export const pickerModule = { pick: jest.fn(), writeDocuments: jest.fn() };
+export const hapticModule = { trigger: jest.fn() };
+
+// This library only forwards its two calls.
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
 Object.assign(NativeModules, {
+  FileAccess: fileAccessModule,
+  RNDocumentPicker: pickerModule,
+  RNHapticFeedback: hapticModule,
   RNKeychainManager: keychainModule,
   RNShare: shareModule,
   RNCClipboard: clipboardModule,
@@ -63,5 +77,6 @@ Object.assign(NativeModules, {
 
 beforeEach(() => {
   keychainItems.clear();
+  fileAccessModule.reset();
   jest.clearAllMocks();
 });

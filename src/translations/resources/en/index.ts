@@ -7,6 +7,7 @@ export { default as collections } from './collections.json';
 export { default as common } from './common.json';
 export { default as connection } from './connection.json';
 export { default as connections } from './connections.json';
+export { default as files } from './files.json';
 export { default as keyDetail } from './keyDetail.json';
 export { default as lock } from './lock.json';
 export { default as pubsub } from './pubsub.json';
