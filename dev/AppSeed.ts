@@ -3,6 +3,7 @@ import {
   CONNECTION_DEFAULTS,
 } from '../src/lib/connection/Connection';
 import type { Endpoint } from '../src/lib/connection/Connector';
+import { createColorAllocator } from '../src/lib/connectionList/connectionAvatar';
 import { DocumentStore } from '../src/lib/storage/DocumentStore';
 import type { DeviceServices } from '../src/services/DeviceServices';
 import { CONNECTIONS_FORMAT } from '../src/store/connectionsSlice';
@@ -48,7 +49,10 @@ export async function applySeed(
   { storage, secretStore }: Pick<DeviceServices, 'storage' | 'secretStore'>,
 ): Promise<void> {
   const documents = new DocumentStore(storage);
-  const expanded = (seed.connections ?? []).map(expandConnectionSeed);
+  const allocateColor = createColorAllocator([]);
+  const expanded = (seed.connections ?? []).map((item) =>
+    expandConnectionSeed({ color: allocateColor(item.name), ...item }),
+  );
   if (expanded.length > 0) {
     const connections = [
       ...(documents.load(CONNECTIONS_FORMAT)?.items ?? []),

@@ -5,6 +5,8 @@ import {
   type ConnectionSecrets,
   readSecrets,
 } from '../lib/connection/connectionSecrets';
+import { createColorAllocator } from '../lib/connectionList/connectionAvatar';
+import { requiresReconnect } from '../lib/connectionList/connectionChanges';
 import {
   findUnusedName,
   getNameKey,
@@ -38,9 +40,9 @@ export interface SaveResult {
   hasOrphanedSecret: boolean;
 }
 
-/** Writes before dispatching: redux-persist writes later, too late to report a refusal. */
-function commitAction(action: ConnectionsAction): AppThunk {
-  return (dispatch, getState, { documents }) => {
+/** Stores the state that `action` leads to: redux-persist writes later, too late to report a refusal. */
+function persistAction(action: ConnectionsAction): AppThunk {
+  return (_dispatch, getState, { documents }) => {
     const { items } = connectionsSlice.reducer(getState().connections, action);
     if (!documents.save(CONNECTIONS_FORMAT, { items })) {
       throw new AppError(
@@ -48,6 +50,12 @@ function commitAction(action: ConnectionsAction): AppThunk {
         `Storage refused ${action.type}`,
       );
     }
+  };
+}
+
+function commitAction(action: ConnectionsAction): AppThunk {
+  return (dispatch) => {
+    dispatch(persistAction(action));
     dispatch(action);
   };
 }
@@ -85,17 +93,20 @@ export function storeConnection(
   };
 }
 
-/** Stores `connection` and, if it is the active one, reopens its session with the new settings. */
+/** Stores `connection`, and reopens its session if the edit changes how it connects. */
 export function saveConnection(
   connection: Connection,
   secretChanges: ConnectionSecrets,
 ): AppThunk<Promise<SaveResult>> {
   return async (dispatch, getState) => {
-    const previous = selectConnection(getState(), connection.id);
+    const previous = selectConnection(getState(), connection.id) ?? connection;
     const result = await dispatch(storeConnection(connection, secretChanges));
     const { active } = getState().session;
-    if (active?.connectionId === connection.id) {
-      const isSameDatabase = previous?.dbIndex === connection.dbIndex;
+    if (
+      active?.connectionId === connection.id &&
+      requiresReconnect(previous, connection, secretChanges)
+    ) {
+      const isSameDatabase = previous.dbIndex === connection.dbIndex;
       const dbIndex = isSameDatabase ? active.dbIndex : connection.dbIndex;
       void dispatch(openSession(connection.id, dbIndex));
     }
@@ -110,9 +121,10 @@ export function duplicateConnection(
 ): AppThunk<Promise<string>> {
   return async (dispatch, getState, { services }) => {
     const secrets = await readSecrets(original, services.secretStore);
+    const { items } = getState().connections;
     const name = findUnusedName(
       { group: original.group, name: copyName },
-      new Set(getState().connections.items.map(getNameKey)),
+      new Set(items.map(getNameKey)),
     );
     const copy = {
       ...original,
@@ -120,6 +132,7 @@ export function duplicateConnection(
       ...mapSecretRefs(original, createId),
       id: createId(),
       name,
+      color: createColorAllocator(items)(name),
       createdAt: Date.now(),
       lastUsedAt: undefined,
     };
@@ -128,21 +141,24 @@ export function duplicateConnection(
   };
 }
 
-/** Removes the secrets first: without the connection, nothing would refer to them for a retry. */
+/** If the storage or the secure store refuses, the connection stays, so that the user can retry. */
 export function deleteConnection(
   connectionId: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, documents }) => {
-    const refs = listSecretRefs(
-      selectConnection(getState(), connectionId) ?? {},
-    );
+    const connection = selectConnection(getState(), connectionId);
+    if (connection === undefined) return;
+    // This write can be reverted and the removal of a secret cannot, so it comes first.
+    dispatch(persistAction(connectionRemoved(connectionId)));
+    const refs = listSecretRefs(connection);
     if (!(await removeSecrets(refs, services.secretStore))) {
+      dispatch(persistAction(connectionsSaved([connection])));
       throw new AppError(
         'connections.secretNotRemoved',
         `The secure store refused to remove a secret of connection ${connectionId}`,
       );
     }
-    dispatch(commitAction(connectionRemoved(connectionId)));
+    dispatch(connectionRemoved(connectionId));
     if (getState().session.active?.connectionId === connectionId) {
       dispatch(closeSession());
     }

@@ -4,6 +4,7 @@ import {
   type Connection,
   connectionSchema,
 } from '../lib/connection/Connection';
+import { version1ConnectionsSchema } from '../lib/connectionList/migrateConnections';
 import type { DocumentFormat } from '../lib/storage/DocumentStore';
 
 export interface ConnectionsState {
@@ -12,8 +13,9 @@ export interface ConnectionsState {
 
 export const CONNECTIONS_FORMAT: DocumentFormat<ConnectionsState> = {
   key: 'connections',
-  version: 1,
+  version: 2,
   schema: v.object({ items: v.array(connectionSchema) }),
+  migrations: { 1: v.object({ items: version1ConnectionsSchema }) },
 };
 
 const initialState: ConnectionsState = { items: [] };

@@ -53,6 +53,17 @@ const lightColors = {
   zset: '#9D174D',
   json: '#115E59',
   stream: '#4338CA',
+  // One for each of a connection's colors.
+  violetText: '#6D28D9',
+  blueText: '#1D4ED8',
+  greenText: '#166534',
+  pinkText: '#A21175',
+  orangeText: '#A33A06',
+  tealText: '#0B6470',
+  yellowText: '#6E5200',
+  redText: '#A31515',
+  limeText: '#486400',
+  grayText: '#57534E',
 };
 
 export type Colors = typeof lightColors;
@@ -90,6 +101,16 @@ const darkColors: Colors = {
   zset: '#F9A8D4',
   json: '#5EEAD4',
   stream: '#A5B4FC',
+  violetText: '#C4B5FD',
+  blueText: '#7DBEFC',
+  greenText: '#4ADE80',
+  pinkText: '#F9A8D4',
+  orangeText: '#FDA35C',
+  tealText: '#5EEAD4',
+  yellowText: '#FDE047',
+  redText: '#FCA0A0',
+  limeText: '#BEF264',
+  grayText: '#D6D3D1',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = {

@@ -132,12 +132,30 @@ describe('saveConnection', () => {
     expect(app.store.getState().session.active?.dbIndex).toBe(2);
   });
 
+  test('keeps the active session after an edit that does not change how it connects', async () => {
+    const app = await startStore();
+    await app.store.dispatch(openSession(app.connection.id));
+    const { active } = app.store.getState().session;
+    const changes = {
+      name: 'B',
+      group: 'prod',
+      color: 'red',
+      separators: ['/'],
+    };
+
+    await app.store.dispatch(
+      saveConnection({ ...app.connection, ...changes }, {}),
+    );
+
+    expect(app.store.getState().session.active).toEqual(active);
+  });
+
   test('keeps the picked database when the saved one is unchanged', async () => {
     const app = await startStore();
     await app.store.dispatch(openSession(app.connection.id, 5));
 
     await app.store.dispatch(
-      saveConnection({ ...app.connection, name: 'B' }, {}),
+      saveConnection(app.connection, { secretRef: app.password }),
     );
 
     expect(app.store.getState().session.active?.dbIndex).toBe(5);
@@ -233,6 +251,19 @@ describe('deleteConnection', () => {
 
     expect(app.store.getState().session.active).toBeUndefined();
     expect(app.recorder.openSocketCount).toBe(0);
+  });
+
+  test('changes nothing if the storage refuses', async () => {
+    const app = await startStore();
+    const before = app.takeSnapshot();
+    app.refuseStorage();
+
+    const removal = app.store.dispatch(deleteConnection(app.connection.id));
+
+    await expect(removal).rejects.toMatchObject({
+      code: 'connections.storageRefused',
+    });
+    expect(app.takeSnapshot()).toEqual(before);
   });
 
   test('keeps the connection if the secure store refuses', async () => {

@@ -1,3 +1,4 @@
+import { CONNECTION_COLORS } from '../../src/lib/connection/Connection';
 import {
   type ColorName,
   colorsByScheme,
@@ -78,6 +79,19 @@ describe.each(['light', 'dark'] as const)('the %s theme', (colorScheme) => {
       MIN_CONTRAST,
     );
   });
+
+  test.each(CONNECTION_COLORS)(
+    'a %s avatar is readable on every surface',
+    (color) => {
+      const textColor = colors[`${color}Text`];
+      const tint = withAlpha(textColor, TINT_ALPHA);
+      const unreadableSurfaces = SURFACES.filter((names) => {
+        const layers = [...names.map((name) => colors[name]), tint];
+        return getContrast(textColor, layers) < MIN_CONTRAST;
+      });
+      expect(unreadableSurfaces).toEqual([]);
+    },
+  );
 
   test.each([
     ['onAccent', 'accent'],

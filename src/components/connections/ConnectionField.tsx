@@ -5,7 +5,7 @@ import { useFormHandles } from './ConnectionForm';
 
 export type LabeledFieldName = Exclude<
   FieldName,
-  'sshAuth' | 'sshHostKeyFingerprint' | 'sshHostKeyAddress'
+  'color' | 'sshAuth' | 'sshHostKeyFingerprint' | 'sshHostKeyAddress'
 >;
 
 export interface ConnectionFieldProps extends Omit<

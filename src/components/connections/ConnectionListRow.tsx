@@ -1,4 +1,3 @@
-import Database from 'lucide-react-native/icons/database';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -10,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Connection } from '../../lib/connection/Connection';
 import { formatConnectionAddress } from '../../lib/connectionList/address';
 import { spacing, useLayout } from '../../theme';
-import { Icon, IconTile, ListRow, Text } from '../ui';
+import { Icon, ListRow, Text } from '../ui';
+import { ConnectionAvatar } from './ConnectionAvatar';
 
 export const MARK_ICONS = {
   tls: Lock,
@@ -37,7 +37,6 @@ interface ConnectionListRowProps extends Omit<
   'title' | 'subtitle' | 'leading' | 'trailing'
 > {
   connection: Connection;
-  isActive?: boolean;
   /** Gives the name the width of the marks and the status. */
   isCondensed?: boolean;
   /** Follows the address, or moves below it in a compact layout. */
@@ -49,7 +48,6 @@ interface ConnectionListRowProps extends Omit<
 /** A connection's name, marks and address. */
 export function ConnectionListRow({
   connection,
-  isActive = false,
   isCondensed = false,
   status,
   statusLabel,
@@ -68,12 +66,7 @@ export function ConnectionListRow({
         ', ',
       )}
       style={styles.row}
-      leading={
-        <IconTile
-          icon={Database}
-          color={isActive ? 'accentText' : 'secondaryText'}
-        />
-      }
+      leading={<ConnectionAvatar connection={connection} />}
       title={
         <View style={styles.title}>
           <Text
@@ -108,7 +101,7 @@ export function ConnectionListRow({
           </Text>
           {marks.includes('tlsUnverified') && (
             <Text variant="caption" color="dangerText" numberOfLines={1}>
-              {t('editor.tlsUnverified')}
+              {t('list.tlsUnverified')}
             </Text>
           )}
           {isCompact && <View style={styles.compactStatus}>{status}</View>}

@@ -29,11 +29,30 @@ export const SECRET_REF_FIELDS = [
 
 export type SecretRefField = (typeof SECRET_REF_FIELDS)[number];
 
+/** In the order in which new connections receive them. */
+export const CONNECTION_COLORS = [
+  'violet',
+  'blue',
+  'green',
+  'pink',
+  'orange',
+  'teal',
+  'yellow',
+  'red',
+  'lime',
+  'gray',
+] as const;
+
+export type ConnectionColor = (typeof CONNECTION_COLORS)[number];
+
 /** A saved connection. It holds references to secrets, never a secret. */
 export const connectionSchema = v.object({
   id: v.string(),
   name: v.string(),
   group: v.string(),
+  color: v.picklist(CONNECTION_COLORS),
+  /** The texts that divide a key name into levels, in any order. The longest match applies. */
+  separators: v.array(v.pipe(v.string(), v.nonEmpty())),
   host: v.string(),
   port: portSchema,
   username: v.optional(v.string()),
@@ -74,6 +93,8 @@ export type Connection = v.InferOutput<typeof connectionSchema>;
 
 export const CONNECTION_DEFAULTS = {
   group: '',
+  color: CONNECTION_COLORS[0],
+  separators: [':', '::'],
   port: DEFAULT_PORT,
   dbIndex: 0,
   isReadOnly: false,
@@ -91,6 +112,7 @@ export function normalizeLabel(label: string): string {
   return label.trim().toLowerCase();
 }
 
+/** True if the first word of `group` is `prod` or `production`. */
 export function isProductionGroup(group: string): boolean {
-  return normalizeLabel(group) === 'production';
+  return /^\P{L}*prod(uction)?(?!\p{L})/u.test(normalizeLabel(group));
 }

@@ -8,6 +8,7 @@ import {
   getTrustedFingerprint,
 } from './connectionForm';
 import { cleanLabel } from './connectionNames';
+import { parseSeparators } from './separators';
 
 function trimOptional(text: string): string | undefined {
   return text.trim() || undefined;
@@ -71,6 +72,8 @@ export function applyFormValues(
       ...original.connection,
       name: getConnectionName(values),
       group: cleanLabel(values.group),
+      color: values.color,
+      separators: parseSeparators(values.separators),
       username: trimOptional(values.username),
       dbIndex: Number(values.dbIndex),
       isReadOnly: values.isReadOnly,
@@ -98,6 +101,7 @@ export function getSecretChanges(
     const value = edited.secrets[field] ?? '';
     if (value !== (original.secrets[field] ?? '')) changes[field] = value;
   }
-  if (!edited.connection.tlsClientCertificate) changes.tlsClientKeyRef = '';
+  const { tlsClientCertificate, tlsClientKeyRef } = edited.connection;
+  if (tlsClientKeyRef && !tlsClientCertificate) changes.tlsClientKeyRef = '';
   return changes;
 }

@@ -6,6 +6,7 @@ import type { ErrorInfo } from '../errors';
 import { parseHost } from './address';
 import { cleanLabel } from './connectionNames';
 import type { ConnectionUrl } from './parseConnectionUrl';
+import { formatSeparators } from './separators';
 
 /** A connection with the values of its secrets. Never put it in Redux state or route params. */
 export interface ConnectionDraft {
@@ -41,6 +42,8 @@ export function toFormValues({ connection, secrets }: ConnectionDraft) {
   return {
     name: connection.name,
     group: connection.group,
+    color: connection.color,
+    separators: formatSeparators(connection.separators),
     host: connection.host,
     port: String(connection.port),
     username: connection.username ?? '',

@@ -32,6 +32,8 @@ export function toExportEntry(connection: Connection): ExportEntry {
   return {
     name: connection.name,
     group: connection.group,
+    color: connection.color,
+    separators: connection.separators,
     host: connection.host,
     port: connection.port,
     username: connection.username,

@@ -1,8 +1,12 @@
 import * as v from 'valibot';
-import { CONNECTION_DEFAULTS } from '../connection/Connection';
+import {
+  CONNECTION_DEFAULTS,
+  connectionSchema,
+} from '../connection/Connection';
 
 export const EXPORT_FORMAT_NAME = 'keyloupe-connections';
-export const EXPORT_VERSION = 1;
+/** Version 2 added the optional `color` and `separators`, so one schema reads both versions. */
+export const EXPORT_VERSION = 2;
 
 /** Double quotes that editors and chat apps substitute for `"`. */
 export const TYPOGRAPHIC_QUOTES = /[“”„‟«»]/g;
@@ -23,6 +27,11 @@ const certificateSchema = v.pipe(
 export const exportEntrySchema = v.strictObject({
   name: v.nullish(v.string(), ''),
   group: v.nullish(v.string(), ''),
+  color: v.nullish(connectionSchema.entries.color),
+  separators: v.nullish(
+    connectionSchema.entries.separators,
+    CONNECTION_DEFAULTS.separators,
+  ),
   host: v.nullish(v.string(), ''),
   port: v.nullish(v.number(), CONNECTION_DEFAULTS.port),
   username: v.nullish(v.string()),

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import type { Connection } from '../connection/Connection';
+import type { Connection, ConnectionColor } from '../connection/Connection';
 import { createId } from '../createId';
 import { AppError, type ErrorCode, type ErrorParams } from '../errors';
 import { applyFormValues } from './applyFormValues';
+import { createColorAllocator } from './connectionAvatar';
 import {
   type ConnectionFormValues,
   createBlankConnection,
@@ -140,7 +141,11 @@ function getFieldPath(fieldName: string): string {
   );
 }
 
-function parseEntry(input: unknown, index: number): Connection {
+function parseEntry(
+  input: unknown,
+  index: number,
+  allocateColor: (name: string) => ConnectionColor,
+): Connection {
   const createFieldError = (code: ErrorCode, field: string) =>
     createImportError(code, {
       number: index + 1,
@@ -169,9 +174,12 @@ function parseEntry(input: unknown, index: number): Connection {
     );
   }
 
-  // A new ref has no value, so the first connect asks for the secret.
+  const { connection } = applyFormValues(blank, values);
   return {
-    ...applyFormValues(blank, values).connection,
+    ...connection,
+    color: entry.color ?? allocateColor(connection.name),
+    separators: entry.separators,
+    // A new ref has no value, so the first connect asks for the secret.
     secretRef: entry.hasPassword ? createId() : undefined,
     tlsClientKeyRef: entry.tls?.clientCertificate ? createId() : undefined,
     sshSecretRef: entry.ssh ? createId() : undefined,
@@ -180,7 +188,10 @@ function parseEntry(input: unknown, index: number): Connection {
 }
 
 /** Returns the connections in an export, with new ids. Throws an AppError that names the cause. */
-export function parseImport(text: string): Connection[] {
+export function parseImport(
+  text: string,
+  saved: readonly Connection[] = [],
+): Connection[] {
   if (text.length > MAX_IMPORT_LENGTH) {
     throw createImportError('connections.importTooLarge', {
       limit: MAX_IMPORT_LENGTH,
@@ -188,8 +199,9 @@ export function parseImport(text: string): Connection[] {
   }
   // One creation time keeps the order of the export in lists.
   const createdAt = Date.now();
+  const allocateColor = createColorAllocator(saved);
   return parseEntries(text).map((entry, index) => ({
-    ...parseEntry(entry, index),
+    ...parseEntry(entry, index, allocateColor),
     createdAt,
   }));
 }

@@ -1,30 +1,52 @@
-import type { Connection } from '../connection/Connection';
+import { type Connection, normalizeLabel } from '../connection/Connection';
+import { formatConnectionAddress } from './address';
 import { findUnusedName, getNameKey } from './connectionNames';
-import { toExportEntry } from './exportConnections';
 
 export interface ImportItem {
   connection: Connection;
-  /** `rename` adds it under a new name, because its own is in use with other settings. */
+  /** `rename` adds it under a new name, because its own is in use for another server. */
   action: 'add' | 'rename' | 'skip';
 }
 
-function getSettingsKey(connection: Connection): string {
-  const { name, group, ...settings } = toExportEntry(connection);
-  return getNameKey({ name, group }) + JSON.stringify(settings);
+/** Equal for connections that reach the same database as the same user. */
+function getTargetKey(connection: Connection): string {
+  return JSON.stringify([
+    formatConnectionAddress(connection),
+    connection.sshEnabled && [connection.sshHost, connection.sshPort],
+    connection.dbIndex,
+    connection.username,
+  ]);
 }
 
-/** Decides what becomes of each imported connection. A saved one is never changed. */
+function getIdentityKey(connection: Connection, name: string): string {
+  return getTargetKey(connection) + normalizeLabel(name);
+}
+
+/** The second key omits the number that an earlier import may have appended to the name. */
+function listIdentityKeys(connection: Connection): string[] {
+  const names = [connection.name, connection.name.replace(/ \d+$/, '')];
+  return names.map((name) => getIdentityKey(connection, name));
+}
+
+/**
+ * Decides what becomes of each imported connection. One is skipped if a saved
+ * connection, in any group, has its name and target. A saved one is never changed.
+ */
 export function planImport(
   imported: readonly Connection[],
   saved: readonly Connection[],
 ): ImportItem[] {
   const nameKeys = new Set(saved.map(getNameKey));
-  const settingsKeys = new Set(saved.map(getSettingsKey));
+  const savedKeys = new Set(saved.flatMap(listIdentityKeys));
+  const plannedKeys = new Set<string>();
   return imported.map((connection) => {
-    const settingsKey = getSettingsKey(connection);
-    if (settingsKeys.has(settingsKey)) return { connection, action: 'skip' };
+    const isSaved = savedKeys.has(getIdentityKey(connection, connection.name));
+    const entryKey = getNameKey(connection) + getTargetKey(connection);
+    if (isSaved || plannedKeys.has(entryKey)) {
+      return { connection, action: 'skip' };
+    }
     const name = findUnusedName(connection, nameKeys);
-    settingsKeys.add(settingsKey);
+    plannedKeys.add(entryKey);
     nameKeys.add(getNameKey({ group: connection.group, name }));
     return {
       connection: { ...connection, name },

@@ -24,6 +24,24 @@ test('renames each connection whose name is in use with other settings', () => {
   ]);
 });
 
+test.each([
+  { group: 'other' },
+  { color: 'red' },
+  { isReadOnly: true },
+  { tls: true, secretRef: 'ref' },
+] as const)('skips a saved connection that differs by %j', (changes) => {
+  expect(summarizePlan(changes)).toEqual(['skip Cache']);
+});
+
+test('skips a connection that an earlier import renamed', () => {
+  const imported = [createConnection({ port: 1 })];
+  const [renamed] = planImport(imported, saved);
+
+  const [item] = planImport(imported, [...saved, renamed.connection]);
+
+  expect(item.action).toBe('skip');
+});
+
 test('adds a repeated entry once', () => {
   expect(summarizePlan({ name: 'Queue' }, { name: 'Queue' })).toEqual([
     'add Queue',

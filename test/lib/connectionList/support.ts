@@ -41,6 +41,8 @@ export const CERTIFICATE =
 
 /** Uses every setting and every kind of secret. */
 export const FULL_SETTINGS = {
+  color: 'teal',
+  separators: ['/', ' - '],
   username: 'ops',
   secretRef: 'password-ref',
   dbIndex: 3,

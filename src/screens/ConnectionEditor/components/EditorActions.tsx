@@ -17,15 +17,24 @@ import {
   showToast,
   useConfirm,
 } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+} from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import {
   useDraftRegistry,
   useUnsavedChanges,
 } from '../../../hooks/useUnsavedChanges';
 import { getSecretChanges } from '../../../lib/connectionList/applyFormValues';
+import {
+  mergeChanges,
+  requiresReconnect,
+} from '../../../lib/connectionList/connectionChanges';
 import type { ConnectionDraft } from '../../../lib/connectionList/connectionForm';
 import { saveConnection } from '../../../store/connectionThunks';
+import { selectConnection } from '../../../store/selectors';
 import { useConnectionTest } from '../hooks/useConnectionTest';
 import { TestResultCard } from './TestResultCard';
 
@@ -44,6 +53,7 @@ export function EditorActions({
   const { t } = useTranslation(['connections', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const confirm = useConfirm();
   const drafts = useDraftRegistry();
   const isActive = useAppSelector(
@@ -60,7 +70,7 @@ export function EditorActions({
     return submitForm();
   };
 
-  /** Saving the active connection reopens its session, which discards the drafts of other screens. */
+  /** Reopening the active session discards the drafts of other screens. */
   const confirmReconnect = async () => {
     markSaved();
     if (!isActive || !drafts.hasDrafts()) return true;
@@ -75,11 +85,18 @@ export function EditorActions({
   const test = useConnectionTest(submitDraft);
   const save = useAsyncAction(async () => {
     const draft = await submitDraft();
-    if (!draft || !(await confirmReconnect())) return;
+    if (!draft) return;
+    const saved =
+      selectConnection(store.getState(), draft.connection.id) ??
+      original.connection;
+    const edited = mergeChanges(saved, original.connection, draft.connection);
+    const secretChanges = getSecretChanges(original, draft);
+    const isReconnecting = requiresReconnect(saved, edited, secretChanges);
+    if (isReconnecting && !(await confirmReconnect())) return;
     const { hasOrphanedSecret } = await dispatch(
-      saveConnection(draft.connection, getSecretChanges(original, draft)),
+      saveConnection(edited, secretChanges),
     );
-    const { name } = draft.connection;
+    const { name } = edited;
     showToast(
       hasOrphanedSecret
         ? { tone: 'warning', message: t('editor.savedWithOrphan', { name }) }

@@ -13,6 +13,7 @@ import {
 } from '../../../components/ui';
 import type { OriginalDraft } from '../hooks/useOriginalDraft';
 import { useUrlInput } from '../hooks/useUrlInput';
+import { DisplayFields } from './DisplayFields';
 import { EditorActions } from './EditorActions';
 import { SentinelSection } from './SentinelSection';
 import { ServerFields } from './ServerFields';
@@ -72,6 +73,7 @@ export function EditorContent({
             description={t('editor.readOnlyDescription')}
           />
         </RowGroup>
+        <DisplayFields />
       </ScreenScrollView>
       <EditorActions original={original} onBeforeSubmit={expandHost} />
     </>

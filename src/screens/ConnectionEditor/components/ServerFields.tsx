@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ConnectionField } from '../../../components/connections/ConnectionField';
 import { useFormValues } from '../../../components/connections/ConnectionForm';
 import { Card, dataInputProps } from '../../../components/ui';
+import { isProductionGroup } from '../../../lib/connection/Connection';
 import { getConnectionName } from '../../../lib/connectionList/connectionForm';
 import { spacing, useLayout } from '../../../theme';
 import { FieldRow } from './FieldRow';
 import { GroupSuggestions } from './GroupSuggestions';
+import { ProductionNote } from './ProductionNote';
 
 /** `expandHost` moves the parts of a URL in the host field to their own fields. */
 export function ServerFields({ expandHost }: { expandHost: () => void }) {
@@ -36,6 +38,7 @@ export function ServerFields({ expandHost }: { expandHost: () => void }) {
         />
       </View>
       <GroupSuggestions />
+      {isProductionGroup(values.group) && <ProductionNote />}
       {!values.sentinelEnabled && (
         <FieldRow numberFieldName="port">
           <ConnectionField

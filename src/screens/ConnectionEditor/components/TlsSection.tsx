@@ -24,9 +24,7 @@ export function TlsSection() {
   const [hasCa, setHasCa] = useState(tlsCa !== '');
   const [hasIdentity, setHasIdentity] = useState(tlsClientCertificate !== '');
   const isUnverified = tls && !tlsVerify;
-  const verification = tlsVerify
-    ? 'editor.tlsVerified'
-    : 'editor.tlsUnverified';
+  const verification = tlsVerify ? 'editor.tlsVerifyOn' : 'editor.tlsVerifyOff';
 
   return (
     <OptionSection

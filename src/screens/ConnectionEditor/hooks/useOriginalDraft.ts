@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { readSecrets } from '../../../lib/connection/connectionSecrets';
+import { createColorAllocator } from '../../../lib/connectionList/connectionAvatar';
 import {
   type ConnectionDraft,
   createBlankConnection,
@@ -21,9 +22,11 @@ export function useOriginalDraft(connectionId: string | undefined) {
   const [saved] = useState(() =>
     selectConnection(store.getState(), connectionId),
   );
-  const [draft, setDraft] = useState<OriginalDraft | undefined>(() =>
-    saved ? undefined : { connection: createBlankConnection(), secrets: {} },
-  );
+  const [draft, setDraft] = useState<OriginalDraft | undefined>(() => {
+    if (saved) return undefined;
+    const color = createColorAllocator(store.getState().connections.items)('');
+    return { connection: { ...createBlankConnection(), color }, secrets: {} };
+  });
 
   useEffect(() => {
     if (!saved) return;

@@ -16,7 +16,7 @@ import { formatRelativeTime } from '../../../lib/format';
 import type { ConnectionActions } from '../hooks/useConnectionActions';
 import { SwipeActions } from './SwipeActions';
 
-/** The row's padding and icon tile, which a swipe may move out of view. */
+/** The row's padding and avatar, which a swipe may move out of view. */
 const LEADING_WIDTH = 54;
 
 interface ConnectionRowProps {
@@ -83,7 +83,6 @@ export function ConnectionRow({
       <Animated.View style={contentStyle}>
         <ConnectionListRow
           connection={connection}
-          isActive={status !== 'idle'}
           statusLabel={statusLabel}
           isCondensed={isOpen}
           status={

@@ -10,6 +10,7 @@ import {
   Text,
   TextField,
 } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useReadClipboard } from '../../../hooks/useReadClipboard';
 import type { Connection } from '../../../lib/connection/Connection';
@@ -37,11 +38,12 @@ export function ImportInput({
 }: ImportInputProps) {
   const { t } = useTranslation('connections');
   const readClipboard = useReadClipboard();
+  const saved = useAppSelector((state) => state.connections.items);
 
   const parse = useAsyncAction(async (source: 'field' | 'clipboard') => {
     const input = source === 'field' ? text : await readClipboard();
     if (input.length <= MAX_SHOWN_LENGTH) onChangeText(input);
-    onParsed(parseImport(input));
+    onParsed(parseImport(input, saved));
   });
 
   return (
