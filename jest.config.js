@@ -1,14 +1,10 @@
-const transform = { '\\.(js|mjs|ts|tsx)$': 'babel-jest' };
-
 /** Packages that ship ES modules, Flow or JSX, which Jest has to transform. */
 const transformedPackages = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
-  'fast-check',
   'immer',
   'lucide-react-native',
-  'pure-rand',
   'react-native',
   'react-redux',
   'standard-navigation',
@@ -19,7 +15,10 @@ const transformedPackages = [
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
-  transform,
+  testEnvironment: '<rootDir>/test/support/TestEnvironment.js',
+  transform: {
+    '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/babelTransformer.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join('|')})`,
   ],
@@ -32,15 +31,21 @@ module.exports = {
   projects: [
     {
       ...sharedOptions,
+      // The id names the transform cache, which all checkouts then share.
+      id: 'keyloupe-node',
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       setupFiles: ['<rootDir>/dev/installIdleCallback.ts'],
     },
     {
       ...sharedOptions,
+      id: 'keyloupe-react-native',
       displayName: 'react-native',
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         '<rootDir>/dev/installIdleCallback.ts',

@@ -11,6 +11,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-svg', () =>
+  jest.requireActual('../fakes/reactNativeSvg'),
+);
+
+const FRAME_DURATION_MS = 16;
+
+// The preset's clock is a mock, which would record each of React's calls.
+performance.now = Date.now;
+// The preset and Reanimated run a frame every millisecond.
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
 
 setUpTests();
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });

@@ -1,0 +1,21 @@
+/** Host components in place of react-native-svg, which takes long to load and to render an icon. */
+module.exports = {
+  __esModule: true,
+  default: 'Svg',
+  Svg: 'Svg',
+  Circle: 'Circle',
+  ClipPath: 'ClipPath',
+  Defs: 'Defs',
+  Ellipse: 'Ellipse',
+  G: 'G',
+  Line: 'Line',
+  LinearGradient: 'LinearGradient',
+  Path: 'Path',
+  Polygon: 'Polygon',
+  Polyline: 'Polyline',
+  RadialGradient: 'RadialGradient',
+  Rect: 'Rect',
+  Stop: 'Stop',
+  Text: 'SvgText',
+  TSpan: 'TSpan',
+};
