@@ -3,6 +3,7 @@ const transformedPackages = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'brotli',
   'immer',
   'lucide-react-native',
   'react-native',

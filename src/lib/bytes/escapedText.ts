@@ -41,6 +41,9 @@ const SEQUENCE_OR_UNREADABLE_BYTE = new RegExp(
   `${READABLE_SEQUENCE}|[^\\t\\n\\x20-\\x7e]`,
   'g',
 );
+const UTF8_SEQUENCES = new RegExp(`${UTF8_SEQUENCE}|\\xc2[\\x80-\\x9f]`, 'g');
+const NON_ASCII_BYTE = /[\x80-\xff]/;
+const CONTROL_BYTE = /[^\t\n\r\x20-\x7e\x80-\xff]/;
 const UNPRINTABLE_BYTE = /[^\x20-\x7e]/;
 const UNPRINTABLE_MULTILINE_BYTE = /[^\t\n\x20-\x7e]/;
 const ESCAPE_SEQUENCE = /\\(x[\da-fA-F]{2}|[^]?)/g;
@@ -67,6 +70,18 @@ export function isPlainText(
     !unprintable.test(bytes) ||
     !unprintable.test(bytes.replace(READABLE_SEQUENCES, ''))
   );
+}
+
+export function isUtf8(bytes: ByteString): boolean {
+  return (
+    !NON_ASCII_BYTE.test(bytes) ||
+    !NON_ASCII_BYTE.test(bytes.replace(UTF8_SEQUENCES, ''))
+  );
+}
+
+/** True if `bytes` is text, though a text field may alter its line ends or invisible characters. */
+export function isReadableText(bytes: ByteString): boolean {
+  return !CONTROL_BYTE.test(bytes) && isUtf8(bytes);
 }
 
 /** Keeps readable UTF-8 and writes every other byte as `\xHH`, `\n`, `\r`, `\t` or `\\`. */
@@ -171,6 +186,13 @@ export function toDisplayText(
   options?: TextOptions,
 ): string {
   return toEditableText(bytes, options).text;
+}
+
+/** For Copy and Share: the stored text itself. Only what a clipboard cannot hold is escaped. */
+export function toExportText(bytes: ByteString): string {
+  return isUtf8(bytes) && !bytes.includes('\0')
+    ? decodeUtf8(bytes)
+    : escapeBytes(bytes, { isMultiline: true });
 }
 
 /** The last offset up to `offset` that does not split a UTF-8 sequence. */

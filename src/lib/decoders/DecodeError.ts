@@ -1,0 +1,17 @@
+/** `unsupported`: a tag that the reader does not know. `tooLarge`: a limit on size or depth. */
+export type DecodeProblem = 'corrupt' | 'unsupported' | 'tooLarge';
+
+/** The only error that a reader throws. `offset` is into the reader's input. */
+export class DecodeError extends Error {
+  constructor(
+    readonly problem: DecodeProblem,
+    readonly offset: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function throwTooLarge(what: string, limit: number): never {
+  throw new DecodeError('tooLarge', 0, `The ${what} exceeds ${limit}`);
+}
