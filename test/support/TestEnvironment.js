@@ -22,17 +22,31 @@ const CONSTANT_GLOBALS = [
   'globalThis',
 ];
 
-/**
- * In Jest's sandbox each read of a global calls into C++. A top-level constant
- * of the same name shadows the global and is read directly. Jest's own option,
- * `sandboxInjectedGlobals`, breaks any module that declares one of the names.
- */
 module.exports = class TestEnvironment extends NodeEnvironment {
+  #intervals = [];
+
   constructor(config, context) {
     super(config, context);
+
+    // In Jest's sandbox each read of a global calls into C++, but a top-level
+    // constant that shadows it is read directly. Jest's `sandboxInjectedGlobals`
+    // would break any module that declares one of these names.
     runInContext(
       `const { ${CONSTANT_GLOBALS.join(', ')} } = this;`,
       this.getVmContext(),
     );
+
+    this.global.setInterval = (...args) => {
+      const interval = setInterval(...args);
+      this.#intervals.push(interval);
+      return interval;
+    };
+  }
+
+  async teardown() {
+    // After a large value, redis-parser shrinks its buffer on an interval for
+    // several seconds. It cannot be stopped, and would keep the worker alive.
+    for (const interval of this.#intervals) clearInterval(interval);
+    await super.teardown();
   }
 };

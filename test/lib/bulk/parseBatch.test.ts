@@ -105,7 +105,7 @@ test('any text gives a result or an AppError', async () => {
   const fragment = fc.constantFrom(...'"\'\\# \n\r\0é“x', 'BLPOP ', 'MULTI');
 
   await fc.assert(
-    fc.property(fc.array(fragment), (fragments) =>
+    fc.asyncProperty(fc.array(fragment), (fragments) =>
       parseSafely(fragments.join('')).then(
         (batch) => !JSON.stringify(batch).includes('common.unexpected'),
         (error) => error instanceof AppError,

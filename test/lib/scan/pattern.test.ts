@@ -73,7 +73,7 @@ describe('matchesGlob', () => {
     await server.runAll(names.map((name) => ['SET', name, 'x']));
 
     await fc.assert(
-      fc.property(createText('ab*?[]^-\\', 6), async (pattern) => {
+      fc.asyncProperty(createText('ab*?[]^-\\', 6), async (pattern) => {
         const [, keys] = (await server.run(
           'SCAN',
           0,
