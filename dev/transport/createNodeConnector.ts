@@ -1,3 +1,4 @@
+import '../installIdleCallback';
 import type {
   Connector,
   ConnectorOptions,

@@ -3,6 +3,7 @@ import { type RunningServer, startServer } from '../../dev/server/startServer';
 import { createNodeConnector } from '../../dev/transport/createNodeConnector';
 import { nodeCredentialParser } from '../../dev/transport/nodeCredentialParser';
 import { readPrivateKey } from '../../src/lib/tunnel/credentials/readPrivateKey';
+import { KEY_EXCHANGES } from '../../src/lib/tunnel/ssh/createSshClient';
 import { createCertificate } from '../support/transport/createCertificate';
 import {
   EVERY_BYTE,
@@ -119,6 +120,15 @@ test.each(['rsa', 'ecdsa'])(
     expect(await pingServer(server, { ssh })).toBe(PONG);
   },
 );
+
+test.each([
+  ...KEY_EXCHANGES,
+  'diffie-hellman-group-exchange-sha256,diffie-hellman-group16-sha512',
+])('connects to a host whose key exchanges are %s', async (KexAlgorithms) => {
+  const host = track(await startSshd('ed25519', { KexAlgorithms }));
+
+  expect(await pingServer(server, { ssh: await createSshOptions(host) })).toBe(PONG);
+});
 
 test('carries a large binary value through mutual TLS inside the tunnel', async () => {
   const ca = createCertificate({ name: 'Test CA', isCa: true });

@@ -36,7 +36,7 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts OpenSSH on loopback. It accepts generated keys only, and only forwards to loopback. */
-export async function startSshd(hostKeyType = 'ed25519'): Promise<Sshd> {
+export async function startSshd(hostKeyType = 'ed25519', extraSettings: Record<string, string> = {}): Promise<Sshd> {
   const directory = mkdtempSync(path.join(tmpdir(), 'keyloupe-sshd-'));
   const hostKeyPath = path.join(directory, 'host_key');
   const authorizedKeysPath = path.join(directory, 'authorized_keys');
@@ -55,6 +55,7 @@ export async function startSshd(hostKeyType = 'ed25519'): Promise<Sshd> {
     MaxSessions: 0,
     PidFile: 'none',
     StrictModes: 'no',
+    ...extraSettings,
   };
   const settingArgs = Object.entries(settings).map(
     ([name, value]) => `-o${name}=${value}`,

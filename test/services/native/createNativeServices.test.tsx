@@ -147,6 +147,13 @@ describe('clipboard', () => {
     expect(await createNativeServices().clipboard.getText()).toBe('pasted');
   });
 
+  test('reads a copied image on Android as no text', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    clipboardModule.getString.mockResolvedValueOnce('null');
+
+    expect(await createNativeServices().clipboard.getText()).toBe('');
+  });
+
   test('writes text', () => {
     createNativeServices().clipboard.setText('copied');
 

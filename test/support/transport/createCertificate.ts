@@ -15,7 +15,7 @@ interface CertificateOptions {
   issuer?: TestCertificate;
   isCa?: boolean;
   isExpired?: boolean;
-  keyType?: 'ec' | 'rsa';
+  keyType?: 'P-256' | 'P-384' | 'P-521' | 'rsa';
 }
 
 const DAY_MS = 86_400_000;
@@ -61,15 +61,15 @@ function encodeExtension({ name, isCa }: CertificateOptions): Buffer {
   return encodeSequence(encodeOid(oid), encodeDer(0x04, encodeSequence(value)));
 }
 
-/** Creates an X.509 certificate (RFC 5280) without openssl. The signer's key must be `ec`. */
+/** Creates an X.509 certificate (RFC 5280) without openssl. The signer's key must not be RSA. */
 export function createCertificate(
   options: CertificateOptions,
 ): TestCertificate {
-  const { name, issuer, isExpired, keyType = 'ec' } = options;
+  const { name, issuer, isExpired, keyType = 'P-256' } = options;
   const keyPair =
     keyType === 'rsa'
       ? generateKeyPairSync('rsa', { modulusLength: 2048 })
-      : generateKeyPairSync('ec', { namedCurve: 'P-256' });
+      : generateKeyPairSync('ec', { namedCurve: keyType });
   const privateKey = String(
     keyPair.privateKey.export({ format: 'pem', type: 'pkcs8' }),
   );

@@ -1,8 +1,11 @@
-import { X509Certificate } from 'crypto';
+import { type KeyObject, X509Certificate } from 'crypto';
 import type { ClientIdentity } from '../../connection/Connector';
 import { AppError } from '../../errors';
 import { parsePemBlocks } from './pem';
 import { readPrivateKey } from './readPrivateKey';
+
+/** The curves of Apple's Security framework and of Conscrypt: P-256, P-384 and P-521. */
+const CLIENT_KEY_CURVES = ['prime256v1', 'secp384r1', 'secp521r1'];
 
 function readCertificate(pem = ''): X509Certificate {
   try {
@@ -37,19 +40,25 @@ export function parseCertificates(text: string): string {
   return formatCertificates(readCertificates(text));
 }
 
-/** Returns the chain, leaf first, and an RSA key in PKCS#8: what the socket library reads. */
+function checkClientKeyType(key: KeyObject): void {
+  const type = key.asymmetricKeyType;
+  if (type === 'rsa') return;
+  const curve = key.asymmetricKeyDetails?.namedCurve ?? 'none';
+  if (type === 'ec' && CLIENT_KEY_CURVES.includes(curve)) return;
+  throw new AppError(
+    'transport.unsupportedClientKey',
+    `privateKey has type ${type} and curve ${curve}; expected RSA or a NIST curve`,
+  );
+}
+
+/** Returns the chain, leaf first, and the key in PKCS#8: what the socket library reads. */
 export function parseClientIdentity(
   identity: ClientIdentity,
   passphrase?: string,
 ): ClientIdentity {
   const certificates = readCertificates(identity.certificate);
   const key = readPrivateKey(identity.privateKey, passphrase);
-  if (key.asymmetricKeyType !== 'rsa') {
-    throw new AppError(
-      'transport.unsupportedClientKey',
-      `privateKey has type ${key.asymmetricKeyType}; expected rsa`,
-    );
-  }
+  checkClientKeyType(key);
   const leaf = certificates.find((candidate) => candidate.checkPrivateKey(key));
   if (!leaf) {
     throw new AppError(

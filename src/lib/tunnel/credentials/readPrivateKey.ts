@@ -9,7 +9,8 @@ const PUBLIC_KEY =
 /** ssh2's parser reports causes only as messages. The first match wins. */
 const OPENSSH_ERROR_CODES: [RegExp, ErrorCode][] = [
   [/no passphrase given/, 'transport.passphraseRequired'],
-  [/bad passphrase|unable to authenticate/i, 'transport.wrongPassphrase'],
+  // A wrong GCM tag is "unable to authenticate" on Node and "Cipher final failed" in quick-crypto.
+  [/bad passphrase|unable to authenticate|Cipher final failed/i, 'transport.wrongPassphrase'],
   [/Unsupported (cipher|kdf)/, 'transport.unsupportedKeyCipher'],
   [/Unsupported OpenSSH private key type/, 'transport.unsupportedSshKey'],
 ];

@@ -1,5 +1,5 @@
 import { createHash } from 'crypto';
-import type { ClientErrorExtensions, ConnectConfig } from 'ssh2';
+import type { ClientErrorExtensions, ConnectConfig, KexAlgorithm } from 'ssh2';
 import Client from 'ssh2/lib/client.js';
 import type { SshOptions } from '../../connection/Connector';
 import { AppError } from '../../errors';
@@ -9,6 +9,18 @@ import { createDuplex } from './createDuplex';
 import { openChannel } from './openChannel';
 
 const KEEPALIVE_INTERVAL_MS = 15_000;
+
+/** No group exchange: ssh2 refuses the generators of OpenSSH's moduli. */
+export const KEY_EXCHANGES: KexAlgorithm[] = [
+  'curve25519-sha256',
+  'curve25519-sha256@libssh.org',
+  'ecdh-sha2-nistp256',
+  'ecdh-sha2-nistp384',
+  'ecdh-sha2-nistp521',
+  'diffie-hellman-group14-sha256',
+  'diffie-hellman-group16-sha512',
+  'diffie-hellman-group18-sha512',
+];
 
 /** Returns an error unless `hostKey` is the trusted key. */
 function checkHostKey(hostKey: Buffer, options: SshOptions) {
@@ -66,6 +78,7 @@ export const createSshClient: CreateSshClient = (socket, options, onClose) => {
     username: options.username,
     password: options.password,
     privateKey: options.privateKey,
+    algorithms: { kex: [...KEY_EXCHANGES] },
     tryKeyboard: options.password !== undefined,
     // The caller owns the timeout.
     readyTimeout: 0,

@@ -7,6 +7,7 @@ import {
 } from '../SocketProvider';
 import { createEndpointError } from '../transportErrors';
 import { fromBuffer, toBuffer } from './bufferConversion';
+import { createSlicedWriter } from './createSlicedWriter';
 
 /** Opens a direct-tcpip channel to `endpoint`. */
 export function openChannel(
@@ -43,7 +44,9 @@ export function openChannel(
     handleResponse,
   );
   return {
-    write: (data) => channel?.write(toBuffer(data)),
+    write: createSlicedWriter((slice, onWritten) => {
+      if (!isClosed) channel?.write(toBuffer(slice), onWritten);
+    }),
     close() {
       isClosed = true;
       channel?.close();

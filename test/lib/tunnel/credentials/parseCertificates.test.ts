@@ -1,4 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, generateKeyPairSync } from 'node:crypto';
 import { nodeCredentialParser } from '../../../../dev/transport/nodeCredentialParser';
 import { createCertificate } from '../../../support/transport/createCertificate';
 
@@ -61,9 +61,28 @@ test('converts an encrypted PKCS#1 client key to plain PKCS#8', async () => {
   expect(identity.privateKey).toBe(client.privateKey);
 });
 
-test('refuses a client key that is not RSA', async () => {
+test.each(['P-256', 'P-384', 'P-521'] as const)(
+  'converts a SEC 1 client key on %s to PKCS#8',
+  async (keyType) => {
+    const ecClient = createCertificate({ name: 'phone', issuer: ca, keyType });
+    const privateKey = String(
+      createPrivateKey(ecClient.privateKey).export({ format: 'pem', type: 'sec1' }),
+    );
+
+    const identity = await parseClientIdentity({ ...ecClient, privateKey });
+
+    expect(identity.privateKey).toBe(ecClient.privateKey);
+  },
+);
+
+test.each([
+  ['Ed25519', generateKeyPairSync('ed25519')],
+  ['secp256k1', generateKeyPairSync('ec', { namedCurve: 'secp256k1' })],
+])('refuses a client key on %s', async (_curve, keyPair) => {
+  const privateKey = String(keyPair.privateKey.export({ format: 'pem', type: 'pkcs8' }));
+
   await expect(
-    parseClientIdentity(createCertificate({ name: 'phone', issuer: ca })),
+    parseClientIdentity({ ...client, privateKey }),
   ).rejects.toMatchObject({ code: 'transport.unsupportedClientKey' });
 });
 
