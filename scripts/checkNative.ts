@@ -1,5 +1,7 @@
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { checkPlatformProps } from './checkPlatformProps';
+import { checkPrivacyDeclarations } from './checkPrivacyDeclarations';
 import { PROJECT_DIRECTORY, runReactNativeCli } from './runTool';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -82,6 +84,8 @@ function checkCodegen(platform: Platform, libraries: string[]): void {
 }
 
 const nativeLibraries = listNativeLibraries();
+checkPrivacyDeclarations(nativeLibraries);
+checkPlatformProps();
 const cliConfig = JSON.parse(runReactNativeCli(['config'])) as CliConfig;
 for (const platform of PLATFORMS) {
   checkAutolinking(platform, nativeLibraries, cliConfig);

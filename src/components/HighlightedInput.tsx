@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useTheme } from '../theme';
 import { dataInputProps } from './ui';
+import { getSelectionProps } from './ui/inputStyles';
 import { MAX_FONT_SCALE } from './ui/Text';
 
 /** Android reads a color of all zeros, such as `transparent`, as unset. */
@@ -45,7 +46,7 @@ export function HighlightedInput({
         scrollEnabled={false}
         textBreakStrategy="simple"
         keyboardAppearance={colorScheme}
-        cursorColor={colors.accentStroke}
+        {...getSelectionProps(colors.accentStroke)}
         placeholderTextColor={colors.secondaryText}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}

@@ -10,6 +10,8 @@ export function useRefreshControl(reload: () => Promise<void>) {
     <RefreshControl
       refreshing={isPending}
       tintColor={colors.secondaryText}
+      colors={[colors.accentStroke]}
+      progressBackgroundColor={colors.opaqueSurface}
       onRefresh={() => void run()}
     />
   );

@@ -127,7 +127,9 @@ test.each([
 ])('connects to a host whose key exchanges are %s', async (KexAlgorithms) => {
   const host = track(await startSshd('ed25519', { KexAlgorithms }));
 
-  expect(await pingServer(server, { ssh: await createSshOptions(host) })).toBe(PONG);
+  expect(await pingServer(server, { ssh: await createSshOptions(host) })).toBe(
+    PONG,
+  );
 });
 
 test('carries a large binary value through mutual TLS inside the tunnel', async () => {

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { ConnectionFormValues } from '../../lib/connectionList/connectionForm';
-import { Text } from '../ui';
+import { Text, useAnnouncement } from '../ui';
 
 /** Explains the wait while a submit decrypts a key. */
 export function KeyCheckProgress() {
@@ -10,15 +10,13 @@ export function KeyCheckProgress() {
     subscription: { submitting: true, values: true },
   });
   const hasPassphrase = values.sshPassphrase || values.tlsClientKeyPassphrase;
-  if (!submitting || !hasPassphrase) return null;
+  const message =
+    submitting && hasPassphrase ? t('editor.unlocking') : undefined;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
-    <Text
-      aria-live="polite"
-      variant="caption"
-      color="secondaryText"
-      align="center"
-    >
-      {t('editor.unlocking')}
+    <Text variant="caption" color="secondaryText" align="center">
+      {message}
     </Text>
   );
 }

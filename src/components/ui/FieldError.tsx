@@ -1,11 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announcement';
 import { Icon } from './Icon';
 import { RichText } from './RichText';
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <Icon icon={CircleAlert} size={16} color="dangerText" />
       <RichText variant="caption" color="dangerText" style={styles.message}>
         {message}

@@ -13,6 +13,7 @@ import {
   useTheme,
   withAlpha,
 } from '../../theme';
+import { useAnnouncement } from './announcement';
 import { Button } from './Button';
 import { CARD_PADDING } from './Card';
 import { Icon, type IconComponent } from './Icon';
@@ -65,6 +66,9 @@ export function Notice({
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
   const isStacked = isCompact || (hasLongLabel && !isWide);
   const { color, tint } = TONES[tone];
+  useAnnouncement(
+    tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '),
+  );
   // A gray tint turns muddy on the background's glow.
   const toneStyle =
     tone === 'info'
@@ -78,7 +82,6 @@ export function Notice({
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
         style={[styles.body, !isStacked && styles.fill]}
       >
         <Icon icon={icon} color={color} />

@@ -16,6 +16,10 @@ export function markCode(text: string): string {
   return CODE_START + text + EMPHASIS_END;
 }
 
+export function removeMarks(text: string): string {
+  return text.replace(/[\ufdd0-\ufdd2]/g, '');
+}
+
 function renderSegment(segment: string, index: number) {
   // String#split puts the captured separators at odd indexes.
   if (index % 2 === 0) return segment;

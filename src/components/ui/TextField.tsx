@@ -22,6 +22,7 @@ import {
 } from '../../theme';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
+import { createOutline, getSelectionProps } from './inputStyles';
 import { RichText } from './RichText';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -96,7 +97,7 @@ export function TextField({
           accessibilityHint={error}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.placeholderText}
-          cursorColor={colors.accentStroke}
+          {...getSelectionProps(colors.accentStroke)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           disableFullscreenUI
           secureTextEntry={isSecret && !isRevealed}
@@ -149,8 +150,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.controlSurface,
   },
   multilineBox: { flexGrow: 1, flexShrink: 1 },
-  focusedBox: { boxShadow: `inset 0 0 0 1px ${colors.accentStroke}` },
-  invalidBox: { boxShadow: `inset 0 0 0 1px ${colors.dangerText}` },
+  focusedBox: createOutline(colors.accentStroke),
+  invalidBox: createOutline(colors.dangerText),
   leading: { paddingLeft: spacing.md, marginRight: -spacing.xs },
   input: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -9,6 +9,7 @@ import {
   radius,
   spacing,
 } from '../../theme';
+import { announceMessage } from './announcement';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { type Action, type Tone, TONES } from './Notice';
@@ -37,7 +38,7 @@ export function showToast(options: ToastOptions): void {
     props: options,
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  announceMessage(options.message);
 }
 
 /** Accepts an ErrorInfo or anything thrown. */

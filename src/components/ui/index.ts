@@ -1,3 +1,4 @@
+export { useAnnouncement } from './announcement';
 export { Badge, TypeBadge } from './Badge';
 export { BottomBar } from './BottomBar';
 export { Button, ButtonRow } from './Button';

@@ -36,7 +36,10 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts OpenSSH on loopback. It accepts generated keys only, and only forwards to loopback. */
-export async function startSshd(hostKeyType = 'ed25519', extraSettings: Record<string, string> = {}): Promise<Sshd> {
+export async function startSshd(
+  hostKeyType = 'ed25519',
+  extraSettings: Record<string, string> = {},
+): Promise<Sshd> {
   const directory = mkdtempSync(path.join(tmpdir(), 'keyloupe-sshd-'));
   const hostKeyPath = path.join(directory, 'host_key');
   const authorizedKeysPath = path.join(directory, 'authorized_keys');

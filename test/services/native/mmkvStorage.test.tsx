@@ -13,7 +13,8 @@ class MockMmkv {
   remove = (key: string) => this.values.delete(key);
 
   set(key: string, value: string | ArrayBuffer): void {
-    const text = typeof value === 'string' ? value : '\0'.repeat(value.byteLength);
+    const text =
+      typeof value === 'string' ? value : '\0'.repeat(value.byteLength);
     if (this.byteSize + text.length >= this.file.length) this.rewrite();
     this.append(text);
     this.values.set(key, text);
@@ -51,16 +52,19 @@ function openStorage() {
 test.each([
   ['one page', 10],
   ['many pages', 100_000],
-])('erases a replaced value from a file of %s when the user leaves the app', (_size, length) => {
-  const { storage, setAppState } = openStorage();
-  storage.set('connections', 'c'.repeat(length));
-  storage.set('history', '["GET customer:42"]');
-  storage.set('history', '[]');
+])(
+  'erases a replaced value from a file of %s when the user leaves the app',
+  (_size, length) => {
+    const { storage, setAppState } = openStorage();
+    storage.set('connections', 'c'.repeat(length));
+    storage.set('history', '["GET customer:42"]');
+    storage.set('history', '[]');
 
-  setAppState('background');
+    setAppState('background');
 
-  expect(mockMmkv.file.includes('customer:42')).toBe(false);
-});
+    expect(mockMmkv.file.includes('customer:42')).toBe(false);
+  },
+);
 
 test('keeps the current values when it erases the old ones', () => {
   const { storage, setAppState } = openStorage();

@@ -10,7 +10,10 @@ const PUBLIC_KEY =
 const OPENSSH_ERROR_CODES: [RegExp, ErrorCode][] = [
   [/no passphrase given/, 'transport.passphraseRequired'],
   // A wrong GCM tag is "unable to authenticate" on Node and "Cipher final failed" in quick-crypto.
-  [/bad passphrase|unable to authenticate|Cipher final failed/i, 'transport.wrongPassphrase'],
+  [
+    /bad passphrase|unable to authenticate|Cipher final failed/i,
+    'transport.wrongPassphrase',
+  ],
   [/Unsupported (cipher|kdf)/, 'transport.unsupportedKeyCipher'],
   [/Unsupported OpenSSH private key type/, 'transport.unsupportedSshKey'],
 ];

@@ -20,6 +20,7 @@ import {
   Spinner,
   Stat,
   Text,
+  useAnnouncement,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { isSuccessful, type JobReport } from '../../../lib/bulk/JobReport';
@@ -51,6 +52,7 @@ export function JobCard({ job }: { job: BulkJob }) {
   const dispatch = useAppDispatch();
   const { fontScale } = useLayout();
   const title = getJobTitle(job);
+  useAnnouncement(title);
   const progress = describeProgress(job);
   const isRunning = job.report.status === 'running';
 
@@ -66,7 +68,7 @@ export function JobCard({ job }: { job: BulkJob }) {
       <Card>
         <View style={styles.header}>
           <StatusIcon report={job.report} />
-          <View accessible aria-live="polite" style={styles.titles}>
+          <View accessible style={styles.titles}>
             <Text variant="heading" weight="semibold">
               {title}
             </Text>

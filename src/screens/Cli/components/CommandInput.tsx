@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { HighlightedInput } from '../../../components/HighlightedInput';
+import { createOutline } from '../../../components/ui/inputStyles';
 import { SyntaxText } from '../../../components/SyntaxText';
 import { Text } from '../../../components/ui';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
@@ -102,8 +103,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.controlSurface,
   },
-  focusedBox: { boxShadow: `inset 0 0 0 1px ${colors.accentStroke}` },
-  invalidBox: { boxShadow: `inset 0 0 0 1px ${colors.dangerText}` },
+  focusedBox: createOutline(colors.accentStroke),
+  invalidBox: createOutline(colors.dangerText),
   prompt: { paddingLeft: spacing.md, paddingVertical: VERTICAL_PADDING },
   scrollView: {
     flex: 1,

@@ -3,6 +3,7 @@ import { useField } from 'react-final-form';
 import { View } from 'react-native';
 import { ConnectionField } from '../../../components/connections/ConnectionField';
 import { FieldError } from '../../../components/ui';
+import { createOutline } from '../../../components/ui/inputStyles';
 import { createStyles, radius, spacing, useLayout } from '../../../theme';
 
 const NUMBER_FIELD_WIDTH = 80;
@@ -50,6 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
   wideField: { flex: 1 },
   invalidInput: {
     borderRadius: radius.control,
-    boxShadow: `inset 0 0 0 1px ${colors.dangerText}`,
+    ...createOutline(colors.dangerText),
   },
 }));

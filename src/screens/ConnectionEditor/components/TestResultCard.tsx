@@ -13,6 +13,7 @@ import {
   type IconComponent,
   RichText,
   Text,
+  useAnnouncement,
 } from '../../../components/ui';
 import type { ConnectStage } from '../../../lib/connection/handshake';
 import type { ServerProfile } from '../../../lib/connection/serverProfile';
@@ -104,10 +105,10 @@ export function TestResultCard({ progress }: { progress: TestProgress }) {
   const { icon, color, title } = useHeading(progress);
   const { result } = progress;
   const error = result?.isSuccess === false && describeError(result.error);
+  useAnnouncement(error ? `${title}. ${error.message}` : title);
 
   return (
     <Card
-      aria-live="polite"
       style={[styles.card, { borderColor: withAlpha(colors[color], 0.35) }]}
     >
       <View style={styles.heading}>

@@ -14,6 +14,7 @@ import {
   IconButton,
   Text,
   TextField,
+  useAnnouncement,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useIsCluster } from '../../../hooks/useIsCluster';
@@ -30,12 +31,14 @@ function Delivery({
 }: PublishResult & { isCluster: boolean }) {
   const { t } = useTranslation('pubsub');
   const color = subscriberCount > 0 ? 'successText' : 'secondaryText';
+  const message = t('publish.delivered', { total: subscriberCount });
+  useAnnouncement(message);
   return (
-    <View accessible aria-live="polite" style={styles.delivery}>
+    <View accessible style={styles.delivery}>
       <Icon icon={subscriberCount > 0 ? Check : Info} size={16} color={color} />
       <View style={styles.fill}>
         <Text variant="label" weight="regular" color={color}>
-          {t('publish.delivered', { total: subscriberCount })}
+          {message}
         </Text>
         {isCluster && (
           <Text variant="caption" color="secondaryText">

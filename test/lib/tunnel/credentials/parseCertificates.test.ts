@@ -66,7 +66,10 @@ test.each(['P-256', 'P-384', 'P-521'] as const)(
   async (keyType) => {
     const ecClient = createCertificate({ name: 'phone', issuer: ca, keyType });
     const privateKey = String(
-      createPrivateKey(ecClient.privateKey).export({ format: 'pem', type: 'sec1' }),
+      createPrivateKey(ecClient.privateKey).export({
+        format: 'pem',
+        type: 'sec1',
+      }),
     );
 
     const identity = await parseClientIdentity({ ...ecClient, privateKey });
@@ -79,7 +82,9 @@ test.each([
   ['Ed25519', generateKeyPairSync('ed25519')],
   ['secp256k1', generateKeyPairSync('ec', { namedCurve: 'secp256k1' })],
 ])('refuses a client key on %s', async (_curve, keyPair) => {
-  const privateKey = String(keyPair.privateKey.export({ format: 'pem', type: 'pkcs8' }));
+  const privateKey = String(
+    keyPair.privateKey.export({ format: 'pem', type: 'pkcs8' }),
+  );
 
   await expect(
     parseClientIdentity({ ...client, privateKey }),
