@@ -10,6 +10,7 @@ import { PrivacyGate } from './components/shell/PrivacyGate';
 import { StorageGate } from './components/shell/StorageGate';
 import { ThemeProvider } from './components/shell/ThemeProvider';
 import { ErrorBoundary, Screen } from './components/ui';
+import { AppContext } from './contexts/AppContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import type { ErrorInfo } from './lib/errors';
 import { AppShell } from './navigators/AppShell';
@@ -33,7 +34,9 @@ function renderCrashScreen(error: ErrorInfo, remount: () => void) {
 }
 
 export function App({ services, detachInactiveScreens }: AppProps) {
-  const [{ store, persistor, dispose }] = useState(() => createStore(services));
+  const [{ store, context, persistor, dispose }] = useState(() =>
+    createStore(services),
+  );
   useEffect(() => dispose, [dispose]);
 
   useEffect(() => {
@@ -48,21 +51,23 @@ export function App({ services, detachInactiveScreens }: AppProps) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <StoreProvider store={store}>
-              <PersistGate persistor={persistor}>
-                <ThemeProvider>
-                  <PrivacyGate>
-                    <StorageGate>
-                      <ErrorBoundary renderFallback={renderCrashScreen}>
-                        <AppShell
-                          detachInactiveScreens={detachInactiveScreens}
-                        />
-                      </ErrorBoundary>
-                    </StorageGate>
-                  </PrivacyGate>
-                </ThemeProvider>
-              </PersistGate>
-            </StoreProvider>
+            <AppContext value={context}>
+              <StoreProvider store={store}>
+                <PersistGate persistor={persistor}>
+                  <ThemeProvider>
+                    <PrivacyGate>
+                      <StorageGate>
+                        <ErrorBoundary renderFallback={renderCrashScreen}>
+                          <AppShell
+                            detachInactiveScreens={detachInactiveScreens}
+                          />
+                        </ErrorBoundary>
+                      </StorageGate>
+                    </PrivacyGate>
+                  </ThemeProvider>
+                </PersistGate>
+              </StoreProvider>
+            </AppContext>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

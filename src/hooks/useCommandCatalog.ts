@@ -1,17 +1,8 @@
-import { useCallback } from 'react';
-import {
-  type CommandCatalog,
-  EMPTY_CATALOG,
-  loadCommandCatalog,
-} from '../lib/cli/commandCatalog';
+import { type CommandCatalog, EMPTY_CATALOG } from '../lib/cli/commandCatalog';
+import { commandCatalogQuery } from '../store/queries/commandQueries';
 import { useServerQuery } from './useServerQuery';
-import { useSession } from './useSession';
 
 /** Empty until the catalog arrives. Commands still run meanwhile: an unknown one counts as a write. */
 export function useCommandCatalog(): CommandCatalog {
-  const session = useSession();
-  const { data = EMPTY_CATALOG } = useServerQuery(
-    useCallback(() => loadCommandCatalog(session), [session]),
-  );
-  return data;
+  return useServerQuery(commandCatalogQuery, null).data ?? EMPTY_CATALOG;
 }

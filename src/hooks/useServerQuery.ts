@@ -1,63 +1,60 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { type ErrorInfo, toErrorInfo } from '../lib/errors';
-import { useAppSelector } from './useAppStore';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback } from 'react';
+import type { ErrorInfo } from '../lib/errors';
+import type { ServerQuery } from '../store/queries/defineQuery';
+import { useSession } from './useSession';
 
-type Load<Data> = () => Promise<Data>;
+/** setTimeout fires at once if its delay exceeds this. */
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-interface QueryState<Data> {
-  /** The function that this state belongs to. */
-  load: Load<Data>;
-  data?: Data;
-  error?: ErrorInfo;
-  isPending: boolean;
-}
+/** Returns the time from a finished read to the next, or null for none. */
+export type GetPollDelay<Data> = (
+  data: Data | undefined,
+  hasFailed: boolean,
+) => number | null;
 
 /**
- * Calls `load` on mount, when it changes and after each reconnect; only the
- * latest call's result is used. A new `load` starts without data, while a
- * reload keeps the data, also if it fails. Memoize `load` with useCallback.
+ * The one read path: reads `query` from the screen's session, and again when a
+ * write or a reconnect outdates it. A reload keeps the data, also if it fails.
+ * Undefined `params` turn the query off. `getPollDelayMs` must be memoized, and
+ * passed only while `useCanPoll` is true.
  */
-export function useServerQuery<Data>(load: Load<Data>) {
-  const connectCount = useAppSelector((state) => state.session.connectCount);
-  const [state, setState] = useState<QueryState<Data>>({
-    load,
-    isPending: true,
-  });
-  const currentLoad = useRef(load);
-  const latestRequestId = useRef(0);
-
+export function useServerQuery<Params, Data>(
+  { endpoint, isConstant }: ServerQuery<Params, Data>,
+  params: NoInfer<Params> | undefined,
+  getPollDelayMs?: GetPollDelay<Data>,
+) {
+  const session = useSession();
+  const pollingInterval = useCallback(
+    (entry: { data?: Data; status: string }) => {
+      const delayMs = getPollDelayMs?.(entry.data, entry.status === 'rejected');
+      // An interval of 0 turns polling off.
+      if (typeof delayMs !== 'number') return 0;
+      return Math.min(Math.max(1, delayMs), MAX_TIMER_DELAY_MS);
+    },
+    [getPollDelayMs],
+  );
+  const { data, currentData, error, isFetching, isUninitialized, refetch } =
+    endpoint.useQuery(
+      params === undefined ? skipToken : { sessionId: session.id, params },
+      {
+        pollingInterval: getPollDelayMs && pollingInterval,
+        refetchOnMountOrArgChange: !isConstant,
+      },
+    );
   const reload = useCallback(async () => {
-    // A caller may still hold the `reload` of an earlier `load`.
-    if (currentLoad.current !== load) return;
-    const requestId = ++latestRequestId.current;
-    const update = (changes: Partial<QueryState<Data>>) => {
-      if (requestId !== latestRequestId.current) return;
-      setState((current) => ({ ...current, ...changes }));
-    };
-    setState((current) => ({
-      load,
-      data: current.load === load ? current.data : undefined,
-      isPending: true,
-    }));
-    try {
-      update({ data: await load(), isPending: false });
-    } catch (thrown) {
-      update({ error: toErrorInfo(thrown), isPending: false });
-    }
-  }, [load]);
+    if (!isUninitialized) await refetch();
+  }, [isUninitialized, refetch]);
 
-  useEffect(() => {
-    currentLoad.current = load;
-    void reload();
-  }, [load, reload, connectCount]);
-
-  const { data, error, isPending }: QueryState<Data> =
-    state.load === load ? state : { load, isPending: true };
   return {
-    data,
-    error,
-    isLoading: isPending && data === undefined,
-    isRefreshing: isPending && data !== undefined,
+    data: currentData,
+    /** While new `params` load, the data of the earlier ones. */
+    latestData: data,
+    // `defineQuery` turns every failure into an ErrorInfo.
+    error: isFetching ? undefined : (error as ErrorInfo | undefined),
+    isLoading: isFetching && currentData === undefined,
+    isRefreshing: isFetching && currentData !== undefined,
+    /** Never rejects. Joins a read that is under way. */
     reload,
   };
 }

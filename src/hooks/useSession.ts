@@ -1,17 +1,21 @@
 import { useState } from 'react';
+import { useAppContext } from '../contexts/AppContext';
 import type { Session } from '../lib/connection/Session';
-import { getSession } from '../store/sessionThunks';
-import { useAppDispatch } from './useAppStore';
+import type { Workspace } from '../store/Workspace';
 
 /**
- * Returns the session that was active when the component mounted. It never
+ * Returns the workspace that was active when the component mounted. It never
  * changes, so a screen's work cannot reach a connection opened later.
  */
-export function useSession(): Session {
-  const dispatch = useAppDispatch();
-  const [session] = useState(() => dispatch(getSession()));
-  if (session === undefined) {
-    throw new Error('useSession requires an active session');
+export function useWorkspace(): Workspace {
+  const { workspaces } = useAppContext();
+  const [workspace] = useState(workspaces.active);
+  if (workspace === undefined) {
+    throw new Error('useWorkspace requires an active session');
   }
-  return session;
+  return workspace;
+}
+
+export function useSession(): Session {
+  return useWorkspace().session;
 }

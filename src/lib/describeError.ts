@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { type ErrorInfo, toErrorInfo } from './errors';
+import { toErrorInfo } from './errors';
 
 export interface ErrorDescription {
   /** What happened, in the user's words. */
@@ -8,25 +8,19 @@ export interface ErrorDescription {
   detail?: string;
 }
 
-function isErrorInfo(value: unknown): value is ErrorInfo {
-  return (
-    typeof value === 'object' &&
-    value !== null &&
-    !(value instanceof Error) &&
-    'code' in value
-  );
-}
-
 /** Accepts an ErrorInfo or anything thrown. */
 export function describeError(error: unknown): ErrorDescription {
-  const { code, params, detail } = isErrorInfo(error)
-    ? error
-    : toErrorInfo(error);
+  const { code, params, detail, cause } = toErrorInfo(error);
   const message = t(code.replace('.', ':errors.'), {
     ...params,
     defaultValue: t('errors.unexpected'),
   });
-  return { message, detail };
+  // The message of a wrapper already says that the connection dropped.
+  const isCauseShown = cause && cause.code !== 'connection.lost';
+  return {
+    message,
+    detail: detail ?? (isCauseShown ? describeError(cause).message : undefined),
+  };
 }
 
 /** Returns the user's message for what `parse` throws, or undefined if it succeeds. */

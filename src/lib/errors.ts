@@ -21,11 +21,15 @@ export interface ErrorInfo {
   params?: ErrorParams;
   /** The server's or the platform's own message, shown verbatim. */
   detail?: string;
+  /** The failure that led to this one. */
+  cause?: ErrorInfo;
 }
 
 /** An expected failure. `message` is for developers; `info` is for the user. */
 export class AppError extends Error {
   readonly info: ErrorInfo;
+  /** True if a request was sent and got no reply, so the server may have run it. */
+  isUnanswered = false;
 
   constructor(
     readonly code: ErrorCode,
@@ -44,6 +48,10 @@ export function hasErrorCode(
   return error instanceof AppError && codes.includes(error.code);
 }
 
+export function isUnanswered(error: unknown): error is AppError {
+  return error instanceof AppError && error.isUnanswered;
+}
+
 /** True if an ACL denies the command or the server lacks it. */
 export function isDenial(error: ErrorInfo | undefined): boolean {
   return (
@@ -56,8 +64,19 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+function isErrorInfo(value: unknown): value is ErrorInfo {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    !(value instanceof Error) &&
+    'code' in value
+  );
+}
+
+/** Accepts an ErrorInfo or anything thrown. */
 export function toErrorInfo(error: unknown): ErrorInfo {
-  return error instanceof AppError
-    ? error.info
+  if (error instanceof AppError) return error.info;
+  return isErrorInfo(error)
+    ? error
     : { code: 'common.unexpected', detail: getErrorMessage(error) };
 }

@@ -1,14 +1,14 @@
 import { countKeys } from '../lib/bulk/countKeys';
-import type { Session } from '../lib/connection/Session';
 import { toErrorInfo } from '../lib/errors';
 import { parsePattern } from '../lib/scan/pattern';
 import type { AppThunk } from './AppThunk';
 import { bulkPatternChanged, countChanged, type CountState } from './bulkSlice';
+import type { Workspace } from './Workspace';
 
 /** Stops the count if it is running, and forgets its keys. */
 export function discardCount(): AppThunk {
-  return (dispatch, _getState, context) => {
-    context.countController?.abort();
+  return (dispatch, _getState, { workspaces }) => {
+    workspaces.active?.countJob.abort();
     dispatch(countChanged(undefined));
   };
 }
@@ -22,20 +22,17 @@ export function changeBulkPattern(patternText: string): AppThunk {
 }
 
 /** Counts the matches of the form's pattern, replacing any earlier count. */
-export function startCount(session: Session): AppThunk<Promise<void>> {
-  return async (dispatch, getState, context) => {
-    if (context.session !== session) return;
-    context.countController?.abort();
-    context.countController = new AbortController();
-    const { signal } = context.countController;
+export function startCount(workspace: Workspace): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { workspaces }) => {
+    const signal = workspace.countJob.start();
     const setCount = (count: CountState) => {
-      if (signal.aborted || context.session !== session) return;
+      if (signal.aborted || workspaces.active !== workspace) return;
       dispatch(countChanged(count));
     };
 
     setCount({ status: 'running' });
     try {
-      const count = await countKeys(session.jobs, {
+      const count = await countKeys(workspace.session.jobs, {
         pattern: parsePattern(getState().bulk.patternText),
         signal,
         onProgress: (progress) => setCount({ status: 'running', progress }),

@@ -12,18 +12,19 @@ import {
 } from '../lib/bulk/runKeyJob';
 import type { ByteString } from '../lib/bytes/byteString';
 import type { CommandCatalog } from '../lib/cli/commandCatalog';
-import type { Session } from '../lib/connection/Session';
 import { AppError } from '../lib/errors';
+import type { Writer } from '../lib/write/Writer';
 import type { AppThunk } from './AppThunk';
 import { discardCount, startCount } from './bulkCountThunks';
 import {
   type BulkJob,
+  jobCancelRequested,
   jobChanged,
   jobStarted,
   type JobTarget,
   selectIsJobRunning,
 } from './bulkSlice';
-import { selectConnection } from './selectors';
+import type { Workspace } from './Workspace';
 
 export interface KeyJobRequest {
   action: KeyAction;
@@ -46,26 +47,26 @@ function createInitialReport(totalCount: number): JobReport {
 
 /** Mirrors a job in the store. Rejects with `bulk.jobRunning`, since one job runs at a time. */
 function trackJob<Report extends JobReport>(
-  session: Session,
+  workspace: Workspace,
   { initialReport, createJob, run }: JobDefinition<Report>,
 ): AppThunk<Promise<BulkJob>> {
-  return async (dispatch, getState, context) => {
+  return async (dispatch, getState, { workspaces }) => {
     if (selectIsJobRunning(getState())) {
       throw new AppError('bulk.jobRunning', 'Another job is running');
     }
-    const connection = selectConnection(getState(), session.connectionId);
+    const { session, bulkJob } = workspace;
     const target = {
       sessionId: session.id,
-      connectionName: connection?.name ?? '',
+      connectionName: session.connection.name,
       dbIndex: session.dbIndex,
     };
 
     dispatch(jobStarted(createJob(target, initialReport)));
     const report = await run({
-      isCancelled: () => getState().bulk.isCancellingJob,
+      signal: bulkJob.start(),
       onProgress: (current) => dispatch(jobChanged(createJob(target, current))),
     });
-    const wasSwitched = report.error && context.session !== session;
+    const wasSwitched = report.error && workspaces.active !== workspace;
     const job = createJob(
       target,
       wasSwitched ? { ...report, error: { code: 'bulk.switched' } } : report,
@@ -75,16 +76,17 @@ function trackJob<Report extends JobReport>(
   };
 }
 
-/** Runs a job that has passed the write policy. A deletion by pattern ends with a new count. */
+/** A deletion by pattern ends with a new count. */
 export function startKeyJob(
-  session: Session,
+  writer: Writer,
   { action, keys, patternText, uncountedNodes = [] }: KeyJobRequest,
 ): AppThunk<Promise<BulkJob>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { workspaces }) => {
+    const workspace = workspaces.get(writer.session.id);
     const isPatternDeletion =
       action.kind === 'delete' && patternText !== undefined;
     const job = await dispatch(
-      trackJob<KeyJobReport>(session, {
+      trackJob<KeyJobReport>(workspace, {
         initialReport: {
           ...createInitialReport(keys.length),
           failures: [],
@@ -99,7 +101,7 @@ export function startKeyJob(
         }),
         run: (options) => {
           if (isPatternDeletion) dispatch(discardCount());
-          return runKeyJob(session, action, keys, options);
+          return runKeyJob(writer, action, keys, options);
         },
       }),
     );
@@ -107,24 +109,37 @@ export function startKeyJob(
       isPatternDeletion &&
       job.report.status !== 'failed' &&
       patternText === getState().bulk.patternText;
-    if (shouldRecount) void dispatch(startCount(session));
+    if (shouldRecount) void dispatch(startCount(workspace));
     return job;
   };
 }
 
-/** Runs lines that have passed the CLI's rules and the write policy. */
+/** Runs lines that have passed the CLI's rules. `writer` is required if one writes. */
 export function startCommandJob(
-  session: Session,
+  workspace: Workspace,
   lines: readonly BatchLine[],
   catalog: CommandCatalog,
+  writer?: Writer,
 ): AppThunk<Promise<BulkJob>> {
-  return trackJob<BatchReport>(session, {
+  return trackJob<BatchReport>(workspace, {
     initialReport: {
       ...createInitialReport(lines.length),
       results: [],
       hasOpenTransaction: false,
     },
     createJob: (target, report) => ({ kind: 'batch', target, report }),
-    run: (options) => runCommandBatch(session, lines, catalog, options),
+    run: (options) =>
+      runCommandBatch(workspace.session, lines, catalog, {
+        ...options,
+        writer,
+      }),
   });
+}
+
+/** The job stops after the batch that is in flight. */
+export function cancelJob(): AppThunk {
+  return (dispatch, _getState, { workspaces }) => {
+    workspaces.active?.bulkJob.abort();
+    dispatch(jobCancelRequested());
+  };
 }

@@ -8,7 +8,7 @@ import {
   summarizeOutcome,
 } from '../lib/cli/cliEntry';
 import { boundHistory, getHistoryFormat } from '../lib/cli/cliHistory';
-import { CliRunner } from '../lib/cli/CliRunner';
+import type { CliRunner } from '../lib/cli/CliRunner';
 import type { CommandCatalog } from '../lib/cli/commandCatalog';
 import { isErrorOutcome } from '../lib/cli/commandOutcome';
 import { findSecrets } from '../lib/cli/maskSecrets';
@@ -18,6 +18,7 @@ import { getFirstPrimary } from '../lib/connection/getFirstPrimary';
 import type { Session } from '../lib/connection/Session';
 import { createId } from '../lib/createId';
 import { runTaskInSlices } from '../lib/task';
+import type { Writer } from '../lib/write/Writer';
 import type { AppThunk } from './AppThunk';
 import {
   commandFinished,
@@ -28,26 +29,18 @@ import {
   transcriptChanged,
   type TranscriptItem,
 } from './cliSlice';
-import { loadKnownSecrets } from './connectionThunks';
+import type { Workspace } from './Workspace';
 
-/** What the CLI keeps for a session outside Redux state: its sockets, and the passwords as typed. */
-export interface CliWorkspace {
-  runner: CliRunner;
-  /** The lines as typed, by entry id. */
-  typedLines: Map<string, string>;
-  /** The unsent input, kept while another screen is open. */
-  draft: string;
-  /** Absent until `loadCliSecrets` has succeeded. */
-  knownSecrets?: ByteString[];
-  /** Notices that wait for the running command's entry, which explains them. */
-  pendingNotices: TranscriptItem[];
+interface CommandContext {
+  catalog: CommandCatalog;
+  knownSecrets: ByteString[];
+  /** Required if the command writes. */
+  writer?: Writer;
 }
 
-const workspacesBySession = new WeakMap<Session, CliWorkspace>();
-
-function createEntryIdentity(session: Session, runner: CliRunner) {
+function createEntryIdentity({ session, cli }: Workspace) {
   const { connectionId } = session;
-  const { dbIndex } = runner.state;
+  const { dbIndex } = cli.runner.state;
   return { id: createId(), connectionId, at: Date.now(), dbIndex };
 }
 
@@ -66,28 +59,14 @@ function chooseDefaultNode(session: Session): AppThunk {
   };
 }
 
-/** Loads the stored history on the first call for `session`. */
-export function openCli(session: Session): AppThunk<CliWorkspace> {
+/** Loads the stored history on the first call for the active `workspace`. */
+export function openCli(workspace: Workspace): AppThunk {
   return (dispatch, getState, context) => {
-    const existing = workspacesBySession.get(session);
-    if (existing) return existing;
-
-    const runner = new CliRunner(session);
-    const workspace: CliWorkspace = {
-      runner,
-      typedLines: new Map(),
-      draft: '',
-      pendingNotices: [],
-    };
-    workspacesBySession.set(session, workspace);
-    runner.stateLost.subscribe((lostState) => {
-      const entry = {
-        ...createEntryIdentity(session, runner),
-        ...createNoticeFields(t(`cli:lost.${lostState}`)),
-      };
-      workspace.pendingNotices.push({ entry });
+    if (getState().cli.prompt !== undefined) return;
+    const { session, cli } = workspace;
+    cli.runner.stateLost.subscribe(() => {
       if (getState().cli.runningCommand === undefined) {
-        dispatch(appendItems(session, []));
+        dispatch(appendItems(workspace, []));
       }
     });
 
@@ -100,72 +79,64 @@ export function openCli(session: Session): AppThunk<CliWorkspace> {
       getState().settings.cliHistorySize,
     );
     dispatch(transcriptChanged(entries.map((entry) => ({ entry }))));
-    dispatch(reportPrompt(runner));
-    return workspace;
+    dispatch(reportPrompt(cli.runner));
   };
 }
 
-/** Replaces the transcript and the stored history. Does nothing once `session` is no longer active. */
+/** Replaces the transcript and the stored history. Does nothing once `workspace` is no longer active. */
 export function saveTranscript(
-  session: Session,
+  workspace: Workspace,
   newItems: TranscriptItem[],
 ): AppThunk {
   return (dispatch, getState, context) => {
-    if (context.session !== session) return;
+    if (context.workspaces.active !== workspace) return;
     const { cliHistorySize } = getState().settings;
     const items = limitTranscript(newItems, cliHistorySize);
     const entries = items.map((item) => item.entry);
     dispatch(transcriptChanged(items));
     context.documents.save(
-      getHistoryFormat(session.connectionId),
+      getHistoryFormat(workspace.session.connectionId),
       boundHistory(entries, cliHistorySize),
     );
 
-    const { typedLines } = dispatch(openCli(session));
+    const { typedLines } = workspace.cli;
     const ids = new Set(entries.map((entry) => entry.id));
     for (const id of typedLines.keys()) if (!ids.has(id)) typedLines.delete(id);
   };
 }
 
-function appendItems(session: Session, items: TranscriptItem[]): AppThunk {
+function appendItems(workspace: Workspace, items: TranscriptItem[]): AppThunk {
   return (dispatch, getState, context) => {
-    if (context.session !== session) return;
-    const { runner, pendingNotices } = dispatch(openCli(session));
-    const notices = pendingNotices.splice(0);
+    if (context.workspaces.active !== workspace) return;
+    const { runner, pendingLosses } = workspace.cli;
+    const notices = pendingLosses.splice(0).map((loss) => ({
+      entry: {
+        ...createEntryIdentity(workspace),
+        ...createNoticeFields(t(`cli:lost.${loss}`)),
+      },
+    }));
     dispatch(commandFinished());
     dispatch(reportPrompt(runner));
     dispatch(
-      saveTranscript(session, [...getState().cli.items, ...items, ...notices]),
+      saveTranscript(workspace, [
+        ...getState().cli.items,
+        ...items,
+        ...notices,
+      ]),
     );
   };
 }
 
-/** Reads the secrets that history has to mask. Rejects if the secure store refuses. */
-export function loadCliSecrets(
-  session: Session,
-): AppThunk<Promise<ByteString[]>> {
-  return async (dispatch) => {
-    const workspace = dispatch(openCli(session));
-    workspace.knownSecrets ??= await dispatch(
-      loadKnownSecrets(session.connectionId),
-    );
-    return workspace.knownSecrets;
-  };
-}
-
-/** Runs a command that has passed the CLI's rules and the write policy, and records its outcome. */
+/** Runs a command that has passed the CLI's rules, and records its outcome. */
 export function runCliCommand(
-  session: Session,
+  workspace: Workspace,
   parsedLine: ParsedLine,
-  {
-    catalog,
-    knownSecrets,
-  }: { catalog: CommandCatalog; knownSecrets: ByteString[] },
+  { catalog, knownSecrets, writer }: CommandContext,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { args } = parsedLine;
-    const { runner, typedLines } = dispatch(openCli(session));
-    const identity = createEntryIdentity(session, runner);
+    const { runner, typedLines } = workspace.cli;
+    const identity = createEntryIdentity(workspace);
     const liveCommand = formatLiveCommand(parsedLine);
     dispatch(commandStarted(liveCommand));
 
@@ -173,11 +144,12 @@ export function runCliCommand(
     const [outcome] = await runner.runBatch([args], {
       catalog,
       keylessEndpoint,
+      writer,
     });
     if (outcome === undefined) throw new Error('runBatch returned no outcome');
     if (!isErrorOutcome(outcome)) knownSecrets.push(...findSecrets(args));
 
-    const isCluster = session.state.profile?.mode === 'cluster';
+    const isCluster = workspace.session.state.profile?.mode === 'cluster';
     const entry = {
       ...identity,
       ...summarizeOutcome(parsedLine, outcome, { catalog, knownSecrets }),
@@ -191,10 +163,6 @@ export function runCliCommand(
         ? await runTaskInSlices(splitReply(outcome.reply, args))
         : undefined;
     typedLines.set(entry.id, rewriteLine(parsedLine, args));
-    dispatch(appendItems(session, [{ entry, liveCommand, liveReply }]));
+    dispatch(appendItems(workspace, [{ entry, liveCommand, liveReply }]));
   };
-}
-
-export function cancelCliCommand(session: Session): AppThunk {
-  return (dispatch) => dispatch(openCli(session)).runner.close();
 }

@@ -1,5 +1,3 @@
-import type { ByteString } from '../lib/bytes/byteString';
-import { listKnownSecrets } from '../lib/cli/maskSecrets';
 import type { Connection } from '../lib/connection/Connection';
 import {
   type ConnectionSecrets,
@@ -174,18 +172,5 @@ export function importConnections(imported: Connection[]): AppThunk<number> {
       .map(({ connection }) => connection);
     dispatch(commitAction(connectionsSaved(additions)));
     return additions.length;
-  };
-}
-
-/** The values to mask in commands and replies. Rejects if the secure store refuses. */
-export function loadKnownSecrets(
-  connectionId: string,
-): AppThunk<Promise<ByteString[]>> {
-  return async (_dispatch, getState, { services }) => {
-    const connection = selectConnection(getState(), connectionId);
-    if (connection === undefined) return [];
-    return listKnownSecrets(
-      await readSecrets(connection, services.secretStore),
-    );
   };
 }

@@ -7,6 +7,7 @@ import { CONNECTIONS_FORMAT, connectionsSlice } from './connectionsSlice';
 import { deviceSlice } from './deviceSlice';
 import { persistSlice } from './persistSlice';
 import { pubSubSlice } from './pubSubSlice';
+import { serverApi } from './queries/serverApi';
 import { sessionSlice } from './sessionSlice';
 import { SETTINGS_FORMAT, settingsSlice } from './settingsSlice';
 
@@ -24,6 +25,7 @@ export function createRootReducer(documents: DocumentStore) {
     pubSub: pubSubSlice.reducer,
     bulk: bulkSlice.reducer,
     analysis: analysisSlice.reducer,
+    [serverApi.reducerPath]: serverApi.reducer,
   });
 }
 

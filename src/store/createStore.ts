@@ -3,13 +3,18 @@ import { persistStore } from 'redux-persist';
 import { DocumentStore } from '../lib/storage/DocumentStore';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { StoreContext } from './AppThunk';
-import { createRootReducer } from './createRootReducer';
+import { createRootReducer, type RootState } from './createRootReducer';
 import { onlineChanged, storageFailed } from './deviceSlice';
-import { closeSession, forwardDeviceState } from './sessionThunks';
+import { invalidateOnChanges, serverApi } from './queries/serverApi';
+import { closeSession } from './sessionThunks';
+import { WorkspaceRegistry } from './WorkspaceRegistry';
 
 export function createStore(services: DeviceServices) {
   const documents = new DocumentStore(services.storage);
-  const context: StoreContext = { services, documents };
+  const workspaces = new WorkspaceRegistry(services, (): RootState =>
+    store.getState(),
+  );
+  const context: StoreContext = { services, documents, workspaces };
   const store = configureStore({
     reducer: createRootReducer(documents),
     middleware: (getDefaultMiddleware) =>
@@ -18,24 +23,33 @@ export function createStore(services: DeviceServices) {
         // Both development checks walk the whole state, feed included, on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(serverApi.middleware),
+    // By default, a query's result reaches the screen only in the next frame.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   documents.failures.subscribe((failure) =>
     store.dispatch(storageFailed(failure)),
   );
-  store.subscribe(() => store.dispatch(forwardDeviceState()));
+  workspaces.opened.subscribe(({ session }) =>
+    invalidateOnChanges(session, store.dispatch),
+  );
+  store.subscribe(() => workspaces.forwardDeviceState());
   const stopNetworkMonitor = services.networkMonitor.subscribe((isOnline) =>
     store.dispatch(onlineChanged(isOnline)),
   );
 
   return {
     store,
+    context,
     persistor: persistStore(store),
-    /** Closes the session and stops observing the device. */
+    /** Closes every session and stops observing the device. */
     dispose: () => {
       stopNetworkMonitor();
       store.dispatch(closeSession());
+      workspaces.closeAll();
+      store.dispatch(serverApi.util.resetApiState());
     },
   };
 }

@@ -1,8 +1,6 @@
-import type { Session } from '../lib/connection/Session';
 import { createId } from '../lib/createId';
 import { AppError } from '../lib/errors';
 import { MessageFeed } from '../lib/pubsub/MessageFeed';
-import { Subscriber } from '../lib/pubsub/Subscriber';
 import {
   getSubscriptionsFormat,
   isSameTarget,
@@ -10,20 +8,13 @@ import {
 } from '../lib/pubsub/subscription';
 import type { AppThunk } from './AppThunk';
 import { feedUpdated, subscriptionsChanged } from './pubSubSlice';
+import type { Workspace } from './Workspace';
 
-interface PubSub {
-  subscriber: Subscriber;
-  feed: MessageFeed;
-}
-
-const pubSubBySession = new WeakMap<Session, PubSub>();
-
-/** Connects a new subscriber on `session` to `feed`, and both to the store, until `session` closes. */
-function createPubSub(session: Session, feed: MessageFeed): AppThunk<PubSub> {
+/** Connects the subscriber to `feed`, and both to the store, until the session closes. */
+function attachFeed(workspace: Workspace, feed: MessageFeed): AppThunk {
   return (dispatch) => {
-    const subscriber = new Subscriber(session);
-    const pubSub = { subscriber, feed };
-    pubSubBySession.set(session, pubSub);
+    const { session, subscriber } = workspace;
+    workspace.feed = feed;
     const unsubscribers = [
       subscriber.publications.subscribe((message) => feed.addMessage(message)),
       subscriber.resumed.subscribe(() => feed.addGap()),
@@ -37,56 +28,51 @@ function createPubSub(session: Session, feed: MessageFeed): AppThunk<PubSub> {
       for (const unsubscribe of unsubscribers) unsubscribe();
       feed.close();
     });
-    return pubSub;
   };
 }
 
-/** Restores the saved subscriptions on the first call. They then last as long as `session`, on any screen. */
-export function openPubSub(session: Session): AppThunk<PubSub> {
+/** Restores the saved subscriptions on the first call. They then last as long as the session, on any screen. */
+export function openPubSub(workspace: Workspace): AppThunk {
   return (dispatch, getState, { documents }) => {
-    const existing = pubSubBySession.get(session);
-    if (existing) return existing;
-
+    if (workspace.feed) return;
     const feed = new MessageFeed(() => getState().settings.feedCap);
-    const pubSub = dispatch(createPubSub(session, feed));
-    const format = getSubscriptionsFormat(session.connectionId);
+    dispatch(attachFeed(workspace, feed));
+    const format = getSubscriptionsFormat(workspace.session.connectionId);
     for (const saved of documents.load(format) ?? []) {
-      void pubSub.subscriber.add(saved);
+      void workspace.subscriber.add(saved);
     }
-    return pubSub;
   };
 }
 
-/** Moves the feed and the subscriptions of the closed session `source` to `target`, which has yet to connect. */
-export function transferPubSub(source: Session, target: Session): AppThunk {
+/** Moves the feed and the subscriptions of the closed `source` to `target`, which has yet to connect. */
+export function transferPubSub(source: Workspace, target: Workspace): AppThunk {
   return (dispatch) => {
-    const previous = pubSubBySession.get(source);
-    if (previous === undefined) return;
-    const { subscriber, feed } = dispatch(createPubSub(target, previous.feed));
-    subscriber.adopt(
-      previous.subscriber.states.map((state) => state.subscription),
+    if (source.feed === undefined) return;
+    dispatch(attachFeed(target, source.feed));
+    target.subscriber.adopt(
+      source.subscriber.states.map((state) => state.subscription),
     );
-    feed.refresh();
+    source.feed.refresh();
   };
 }
 
-function saveSubscriptions(session: Session): AppThunk {
-  return (dispatch, _getState, { documents }) => {
-    const { states } = dispatch(openPubSub(session)).subscriber;
+function saveSubscriptions({ session, subscriber }: Workspace): AppThunk {
+  return (_dispatch, _getState, { documents }) => {
     documents.save(
       getSubscriptionsFormat(session.connectionId),
-      states.map((state) => state.subscription),
+      subscriber.states.map((state) => state.subscription),
     );
   };
 }
 
 /** Throws `pubsub.alreadySubscribed`. The server's answer shows in the subscription's status. */
 export function addSubscription(
-  session: Session,
+  workspace: Workspace,
   target: SubscriptionTarget,
 ): AppThunk {
   return (dispatch) => {
-    const { subscriber } = dispatch(openPubSub(session));
+    dispatch(openPubSub(workspace));
+    const { session, subscriber } = workspace;
     const isDuplicate = subscriber.states.some(({ subscription }) =>
       isSameTarget(subscription, target),
     );
@@ -98,29 +84,13 @@ export function addSubscription(
     }
     const { connectionId } = session;
     void subscriber.add({ ...target, id: createId(), connectionId });
-    dispatch(saveSubscriptions(session));
+    dispatch(saveSubscriptions(workspace));
   };
 }
 
-export function removeSubscription(session: Session, id: string): AppThunk {
+export function removeSubscription(workspace: Workspace, id: string): AppThunk {
   return (dispatch) => {
-    dispatch(openPubSub(session)).subscriber.remove(id);
-    dispatch(saveSubscriptions(session));
+    workspace.subscriber.remove(id);
+    dispatch(saveSubscriptions(workspace));
   };
-}
-
-export function retrySubscriptions(session: Session): AppThunk {
-  return (dispatch) => dispatch(openPubSub(session)).subscriber.retry();
-}
-
-export function setFeedPaused(session: Session, isPaused: boolean): AppThunk {
-  return (dispatch) => dispatch(openPubSub(session)).feed.setPaused(isPaused);
-}
-
-export function setFeedHeld(session: Session, isHeld: boolean): AppThunk {
-  return (dispatch) => dispatch(openPubSub(session)).feed.setHeld(isHeld);
-}
-
-export function clearFeed(session: Session): AppThunk {
-  return (dispatch) => dispatch(openPubSub(session)).feed.clear();
 }

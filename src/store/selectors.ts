@@ -2,7 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Connection } from '../lib/connection/Connection';
 import { groupConnections } from '../lib/connection/groupConnections';
 import { evaluateWritePolicy } from '../lib/connection/writePolicy';
-import { JSON_TYPE, KEY_TYPES } from '../lib/keys/keyType';
+import { JSON_TYPE } from '../lib/keys/keyType';
+import { KEY_TYPE_NAMES } from '../lib/values/keyTypes';
 import type { RootState } from './createRootReducer';
 
 export function selectConnection(
@@ -26,7 +27,7 @@ export function selectActiveConnectionName(state: RootState): string {
 /** The types that the server supports: JSON needs a module. */
 export const selectKeyTypes = createSelector(
   (state: RootState) => state.session.profile?.hasJson,
-  (hasJson) => KEY_TYPES.filter((type) => hasJson || type !== JSON_TYPE),
+  (hasJson) => KEY_TYPE_NAMES.filter((type) => hasJson || type !== JSON_TYPE),
 );
 
 export function selectIsConnected(state: RootState): boolean {

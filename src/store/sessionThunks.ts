@@ -1,4 +1,3 @@
-import { Session } from '../lib/connection/Session';
 import type { AppThunk } from './AppThunk';
 import { connectionUpdated } from './connectionsSlice';
 import { transferPubSub } from './pubSubThunks';
@@ -14,19 +13,11 @@ export function openSession(
   connectionId: string,
   dbIndex?: number,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, context) => {
+  return async (dispatch, getState, { workspaces }) => {
     const connection = selectConnection(getState(), connectionId);
     if (connection === undefined) return;
-    context.session?.close();
-
-    const session = new Session({
-      getConnection: () =>
-        selectConnection(getState(), connectionId) ?? connection,
-      dbIndex: dbIndex ?? connection.dbIndex,
-      createConnector: context.services.createConnector,
-      secretStore: context.services.secretStore,
-    });
-    context.session = session;
+    if (workspaces.active) workspaces.close(workspaces.active);
+    const { session } = workspaces.open(connection, dbIndex);
     dispatch(
       sessionOpened({ id: session.id, connectionId, dbIndex: session.dbIndex }),
     );
@@ -45,11 +36,12 @@ export function openSession(
 
 /** Opens another database of the active connection. Pub/Sub goes on, since channels belong to no database. */
 export function switchDatabase(dbIndex: number): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
-    const source = context.session;
+  return async (dispatch, _getState, { workspaces }) => {
+    const source = workspaces.active;
     if (source === undefined) return;
-    const connecting = dispatch(openSession(source.connectionId, dbIndex));
-    const target = dispatch(getSession());
+    const { connectionId } = source.session;
+    const connecting = dispatch(openSession(connectionId, dbIndex));
+    const target = workspaces.active;
     if (target) dispatch(transferPubSub(source, target));
     await connecting;
   };
@@ -57,25 +49,13 @@ export function switchDatabase(dbIndex: number): AppThunk<Promise<void>> {
 
 /** Connects the active session again, which keeps its screens and drafts. */
 export function reconnectSession(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { session }) => session?.connect();
+  return async (_dispatch, _getState, { workspaces }) =>
+    workspaces.active?.session.connect();
 }
 
 export function closeSession(): AppThunk {
-  return (dispatch, _getState, context) => {
-    context.session?.close();
-    context.session = undefined;
+  return (dispatch, _getState, { workspaces }) => {
+    if (workspaces.active) workspaces.close(workspaces.active);
     dispatch(sessionClosed());
-  };
-}
-
-export function getSession(): AppThunk<Session | undefined> {
-  return (_dispatch, _getState, { session }) => session;
-}
-
-export function forwardDeviceState(): AppThunk {
-  return (_dispatch, getState, { session }) => {
-    const { isOnline, isForeground } = getState().device;
-    session?.setOnline(isOnline);
-    session?.setForeground(isForeground);
   };
 }

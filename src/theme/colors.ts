@@ -1,3 +1,5 @@
+import { findKeyType } from '../lib/values/keyTypes';
+
 export type ColorScheme = 'light' | 'dark';
 
 /** Returns `hexColor` (`#RRGGBB`) with an opacity from 0 to 1, as `#RRGGBBAA`. */
@@ -118,18 +120,7 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
   dark: darkColors,
 };
 
-const COLOR_NAME_BY_KEY_TYPE = new Map<string, ColorName>([
-  ['string', 'string'],
-  ['hash', 'hash'],
-  ['list', 'list'],
-  ['set', 'set'],
-  ['zset', 'zset'],
-  ['json', 'json'],
-  ['ReJSON-RL', 'json'],
-  ['stream', 'stream'],
-]);
-
 /** `keyType` is a TYPE reply. Types of other modules are neutral. */
 export function getTypeColorName(keyType: string): ColorName {
-  return COLOR_NAME_BY_KEY_TYPE.get(keyType) ?? 'secondaryText';
+  return findKeyType(keyType)?.name ?? 'secondaryText';
 }

@@ -3,9 +3,10 @@ import {
   type LinkProxy,
   startLinkProxy,
 } from '../../dev/server/startLinkProxy';
-import { awaitWrite } from '../../src/lib/connection/awaitWrite';
 import type { Session } from '../../src/lib/connection/Session';
 import { runCommand } from '../../src/lib/resp/CommandRunner';
+import type { Writer } from '../../src/lib/write/Writer';
+import { applyWrite } from '../support/applyWrite';
 import { openTestSession } from '../support/openTestSession';
 import { setUpServer } from '../support/setUpServer';
 import { COUNTER_KEY, incrementCounter, readCounter } from './incrementCounter';
@@ -45,15 +46,17 @@ async function cutAtEveryOffset(
 }
 
 /** Three callers share one write. Resolves to the reply or error code of each. */
-async function runPipeline(session: Session): Promise<string> {
-  const runner = session.main.forKey(COUNTER_KEY);
+async function sendPipeline(writer: Writer): Promise<string> {
+  const runner = writer.session.main.forKey(COUNTER_KEY);
   const outcomes = [
     runCommand(runner, ['ECHO', 'first']),
-    awaitWrite(runCommand(runner, ['INCR', COUNTER_KEY])),
+    writer.send([COUNTER_KEY], () => runCommand(runner, ['INCR', COUNTER_KEY])),
     runCommand(runner, ['ECHO', 'last']),
   ].map((reply) => reply.catch((error) => error.code));
   return (await Promise.all(outcomes)).join(', ');
 }
+
+const runPipeline = (session: Session) => applyWrite(session, sendPipeline);
 
 describe('a pipeline', () => {
   test('cut in its request gives each caller its own reply or an error', async () => {

@@ -2,6 +2,7 @@ import { asBytes } from '../../src/lib/bytes/byteString';
 import type { Session } from '../../src/lib/connection/Session';
 import { toErrorInfo } from '../../src/lib/errors';
 import { runCheckAndSet } from '../../src/lib/keys/checkAndSet';
+import { applyWrite } from '../support/applyWrite';
 
 export const COUNTER_KEY = asBytes('counter');
 
@@ -10,7 +11,7 @@ export const COUNTER_KEY = asBytes('counter');
  * repeated transaction. Resolves to `saved` or the error code.
  */
 export function incrementCounter(session: Session): Promise<string> {
-  return runCheckAndSet(session.main, {
+  return applyWrite(session, runCheckAndSet, {
     key: COUNTER_KEY,
     expectedType: 'string',
     reads: [['GET', COUNTER_KEY]],

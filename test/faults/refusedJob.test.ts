@@ -1,5 +1,6 @@
 import { runKeyJob } from '../../src/lib/bulk/runKeyJob';
 import { DELETE, listNames } from '../lib/bulk/support';
+import { applyWrite } from '../support/applyWrite';
 import { openTestSession } from '../support/openTestSession';
 import { filterRefusalCases, setUpRefusingServer } from './setUpRefusingServer';
 
@@ -14,7 +15,7 @@ test.each(filterRefusalCases([['LOADING'], ['BUSY'], ['READONLY']]))(
     const { session } = await openTestSession(server);
     await startRefusing(refusal);
 
-    const report = await runKeyJob(session, DELETE, KEYS);
+    const report = await applyWrite(session, runKeyJob, DELETE, KEYS);
     await stopRefusing();
 
     expect(report.counts).toMatchObject({ succeeded: 0, failed: 3 });
@@ -26,7 +27,7 @@ test('a deletion works on a server that is out of memory', async () => {
   const { session } = await openTestSession(server);
   await startRefusing('OOM');
 
-  const report = await runKeyJob(session, DELETE, KEYS);
+  const report = await applyWrite(session, runKeyJob, DELETE, KEYS);
 
   expect(report.counts).toMatchObject({ succeeded: 3, failed: 0 });
 });

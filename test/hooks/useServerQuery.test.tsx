@@ -1,33 +1,42 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useServerQuery } from '../../src/hooks/useServerQuery';
+import { asBytes } from '../../src/lib/bytes/byteString';
+import { defineQuery } from '../../src/store/queries/defineQuery';
 import { renderHookInSession } from '../support/renderHookInSession';
 import { setUpServer } from '../support/setUpServer';
 
 const server = setUpServer();
 
-/** A `load` whose calls the test settles, by call index. */
-function createLoader() {
-  const calls: {
-    resolve: (data: string) => void;
-    reject: (error: Error) => void;
-  }[] = [];
-  const load = () =>
-    new Promise<string>((resolve, reject) => calls.push({ resolve, reject }));
-  return { calls, load };
-}
+/** The reads of `testQuery`, which the test settles by index. */
+let calls: {
+  resolve: (data: string) => void;
+  reject: (error: Error) => void;
+}[];
+
+const testQuery = defineQuery('test', {
+  fetch: () =>
+    new Promise((resolve, reject) => calls.push({ resolve, reject })),
+  dependsOn: (key: string) => [asBytes(key)],
+});
 
 async function renderLoadedQuery() {
-  const { calls, load } = createLoader();
-  const view = await renderHookInSession(server, useServerQuery<string>, {
-    props: load,
-  });
+  calls = [];
+  const view = await renderHookInSession(
+    server,
+    (key: string) => useServerQuery(testQuery, key),
+    { props: 'a' },
+  );
   await act(async () => calls[0].resolve('first'));
-  return { ...view, calls };
+  const announceWrite = (key: string) =>
+    act(async () =>
+      view.session.keyChanges.emit({ kind: 'written', keys: [asBytes(key)] }),
+    );
+  return { ...view, announceWrite };
 }
 
 test('a failed reload keeps the data and reports the error', async () => {
-  const { result, calls } = await renderLoadedQuery();
-  await act(() => void result.current.reload());
+  const { result } = await renderLoadedQuery();
+  await act(async () => void result.current.reload());
   await act(async () => calls[1].reject(new Error('timeout')));
   expect(result.current).toMatchObject({
     data: 'first',
@@ -36,18 +45,24 @@ test('a failed reload keeps the data and reports the error', async () => {
   });
 });
 
-test('a result that arrives after a later one is discarded', async () => {
-  const { result, calls } = await renderLoadedQuery();
-  await act(() => void result.current.reload());
-  await act(() => void result.current.reload());
-  await act(async () => calls[2].resolve('latest'));
+test('a read that a write overtakes is repeated', async () => {
+  const { result, announceWrite } = await renderLoadedQuery();
+  await act(async () => void result.current.reload());
+  await announceWrite('a');
   await act(async () => calls[1].resolve('stale'));
+  await act(async () => calls[2].resolve('latest'));
   expect(result.current.data).toBe('latest');
 });
 
-test('a new load function starts without the earlier data', async () => {
+test('a write to another key reads nothing', async () => {
+  const { announceWrite } = await renderLoadedQuery();
+  await announceWrite('b');
+  expect(calls).toHaveLength(1);
+});
+
+test('new parameters start without the earlier data', async () => {
   const { result, rerender } = await renderLoadedQuery();
-  await rerender(createLoader().load);
+  await rerender('b');
   expect(result.current).toMatchObject({ data: undefined, isLoading: true });
 });
 

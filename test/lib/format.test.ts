@@ -65,7 +65,7 @@ test.each([
   ['2027-01-09T23:00:00', 'Yesterday'],
   ['2026-12-28T12:00:00', '28 Dec'],
   ['2025-12-28T12:00:00', '28 Dec 2025'],
-])('seen from 10 January 2027 at 09:41, %s is %s', (time, expected) => {
+])('relative to 10 January 2027 at 09:41, %s is %s', (time, expected) => {
   const nowMs = Date.parse('2027-01-10T09:41:00');
   expect(formatRelativeTime(Date.parse(time), nowMs)).toBe(expected);
 });

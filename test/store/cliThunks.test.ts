@@ -6,11 +6,8 @@ import {
 } from '../../src/lib/cli/cliHistory';
 import { EMPTY_CATALOG } from '../../src/lib/cli/commandCatalog';
 import { parseCommandLine } from '../../src/lib/cli/parseCommandLine';
-import {
-  loadCliSecrets,
-  openCli,
-  runCliCommand,
-} from '../../src/store/cliThunks';
+import { openCli, runCliCommand } from '../../src/store/cliThunks';
+import { applyWrite } from '../support/applyWrite';
 import { openTestStore } from '../support/openTestStore';
 import { setUpServer } from '../support/setUpServer';
 
@@ -19,16 +16,20 @@ const HISTORY_KEY = getHistoryFormat('Test server').key;
 
 async function openCliStore(options?: Parameters<typeof openTestStore>[1]) {
   const app = await openTestStore(server, options);
-  const { store, session } = app;
+  const { store, session, workspace } = app;
   const runLines = async (...lines: string[]) => {
+    store.dispatch(openCli(workspace));
     for (const line of lines) {
-      const knownSecrets = await store.dispatch(loadCliSecrets(session));
+      const knownSecrets = await workspace.cli.loadKnownSecrets();
       const parsedLine = { line, args: parseCommandLine(line) };
-      await store.dispatch(
-        runCliCommand(session, parsedLine, {
-          catalog: EMPTY_CATALOG,
-          knownSecrets,
-        }),
+      await applyWrite(session, (writer) =>
+        store.dispatch(
+          runCliCommand(workspace, parsedLine, {
+            catalog: EMPTY_CATALOG,
+            knownSecrets,
+            writer,
+          }),
+        ),
       );
     }
   };
@@ -102,10 +103,10 @@ test('stores neither the connection’s password nor one that was typed earlier'
 });
 
 test('recalls a line as it was typed while the session lasts', async () => {
-  const { store, session, runLines, getItems } = await openCliStore();
+  const { workspace, runLines, getItems } = await openCliStore();
   await runLines('PING', 'PING', 'GTE key');
 
-  const { typedLines } = store.dispatch(openCli(session));
+  const { typedLines } = workspace.cli;
 
   const entries = getItems().map(({ entry }) => entry);
   expect(listRecallableLines(entries, typedLines)).toEqual(['GTE key', 'PING']);

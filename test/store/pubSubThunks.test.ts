@@ -15,7 +15,7 @@ const target = { kind: 'channel', name: asBytes('burst\xff') } as const;
 async function openSubscribedStore() {
   const app = await openTestStore(server);
   const getPubSub = () => app.store.getState().pubSub;
-  app.store.dispatch(addSubscription(app.session, target));
+  app.store.dispatch(addSubscription(app.workspace, target));
   await waitUntil(() => getPubSub().subscriptions[0].status === 'active');
   return { ...app, getPubSub };
 }
@@ -47,11 +47,11 @@ test('restores the saved subscriptions in a new session', async () => {
 });
 
 test('does not restore a removed subscription', async () => {
-  const { store, session, reopenSession, getPubSub } =
+  const { store, workspace, reopenSession, getPubSub } =
     await openSubscribedStore();
   const [{ subscription }] = getPubSub().subscriptions;
 
-  store.dispatch(removeSubscription(session, subscription.id));
+  store.dispatch(removeSubscription(workspace, subscription.id));
   store.dispatch(openPubSub(await reopenSession()));
 
   expect(getPubSub().subscriptions).toEqual([]);
@@ -95,9 +95,9 @@ test('a database switch starts no saved subscription that was not running', asyn
 });
 
 test('refuses a duplicate subscription', async () => {
-  const { store, session } = await openSubscribedStore();
+  const { store, workspace } = await openSubscribedStore();
 
-  expect(() => store.dispatch(addSubscription(session, target))).toThrow(
+  expect(() => store.dispatch(addSubscription(workspace, target))).toThrow(
     expect.objectContaining({ code: 'pubsub.alreadySubscribed' }),
   );
 });

@@ -19,6 +19,7 @@ import {
   extendListing,
   queryListing,
 } from '../../src/lib/values/elementListing';
+import { applyWrite } from './applyWrite';
 import { openTestSession } from './openTestSession';
 
 type DraftChanges = Partial<Record<keyof ElementDraft, unknown>>;
@@ -45,18 +46,21 @@ export async function openCollection<Element extends CollectionElement>(
 
   const findElement = (id: string) =>
     page.elements.find((element) => element.id === id)!;
-  const save = (seen: Element | undefined, changes: DraftChanges) => {
+  const save = (
+    expectedElement: Element | undefined,
+    changes: DraftChanges,
+  ) => {
     const draft = { ...EMPTY_DRAFT, ...changes } as ElementDraft;
-    const edit = createElementSave(collection, key, seen, draft);
-    return runCheckAndSet(executor, edit);
+    const edit = createElementSave(collection, key, expectedElement, draft);
+    return applyWrite(session, runCheckAndSet, edit);
   };
   const removeElement = async (element: Element) => {
     const edit = createElementRemoval(collection, key, element);
-    const replies = await runCheckAndSet(executor, edit);
+    const replies = await applyWrite(session, runCheckAndSet, edit);
     const removal = parseElementRemoval(collection, key, element, replies);
     return {
       ...removal,
-      runUndo: () => runCheckAndSet(executor, removal.undo!),
+      runUndo: () => applyWrite(session, runCheckAndSet, removal.undo!),
     };
   };
 

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import type { ConnectionSeed } from '../../dev/AppSeed';
 import { SheetProvider, ToastHost } from '../../src/components/ui';
+import { AppContext } from '../../src/contexts/AppContext';
 import {
   DraftRegistry,
   DraftRegistryContext,
@@ -39,14 +40,16 @@ export async function renderHookInSession<Props, Result>(
   const createTree = (props: Props) => (
     <GestureHandlerRootView>
       <ServicesContext value={device.services}>
-        <Provider store={store}>
-          <DraftRegistryContext value={drafts}>
-            <SessionSheets>
-              <HookHost props={props} />
-            </SessionSheets>
-            <ToastHost />
-          </DraftRegistryContext>
-        </Provider>
+        <AppContext value={device.context}>
+          <Provider store={store}>
+            <DraftRegistryContext value={drafts}>
+              <SessionSheets>
+                <HookHost props={props} />
+              </SessionSheets>
+              <ToastHost />
+            </DraftRegistryContext>
+          </Provider>
+        </AppContext>
       </ServicesContext>
     </GestureHandlerRootView>
   );

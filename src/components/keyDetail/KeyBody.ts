@@ -1,7 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { RefreshControlProps } from 'react-native';
 import type { ByteString } from '../../lib/bytes/byteString';
-import type { ValueReader } from '../../lib/keys/ValueReader';
 
 export interface KeyBodyProps<Value> {
   keyName: ByteString;
@@ -23,9 +22,8 @@ export interface KeyStat {
   label: string;
 }
 
-/** How Key Detail reads and shows the value of one key type. */
+/** How Key Detail shows the value of one key type. */
 export interface KeyBody<Value> {
-  reader: ValueReader<Value>;
   Component: ComponentType<KeyBodyProps<Value>>;
   /** The figure beside TTL and memory, such as the element count. */
   getStat?: (value: Value) => KeyStat | undefined;

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCopy } from '../../hooks/useCopy';
-import { useDeleteKeys } from '../../hooks/useDeleteKeys';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useDeleteKeys } from '../write/useDeleteKeys';
+import { useCanWrite } from '../../hooks/useCanWrite';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toDisplayText } from '../../lib/bytes/escapedText';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
@@ -52,7 +52,7 @@ export function KeyCard({
   const showSheet = useSheet();
   const editTtl = useKeyTtlEdit(keyName, metadata?.expiresAt);
   const deleteKeys = useDeleteKeys();
-  const isDisabled = !useWriteGuard().canWrite || metadata === undefined;
+  const isDisabled = !useCanWrite() || metadata === undefined;
 
   const deletion = useAsyncAction(async () => {
     if (await deleteKeys([keyName])) onDeleted();

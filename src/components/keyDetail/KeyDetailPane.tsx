@@ -1,15 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { JSON_TYPE } from '../../lib/keys/keyType';
-import {
-  HASH_BODY,
-  LIST_BODY,
-  SET_BODY,
-  SORTED_SET_BODY,
-  STREAM_BODY,
-} from './collection/collectionBodies';
-import { JSON_BODY, STRING_BODY } from './document/documentBodies';
+import { isKnownKeyType, type KnownKeyType } from '../../lib/values/keyTypes';
+import { KEY_BODIES } from './keyBodies';
 import { KeyView, type KeyViewProps } from './KeyView';
 
 interface KeyDetailPaneProps {
@@ -24,25 +17,18 @@ interface KeyDetailPaneProps {
   onKeyNameChange: (keyName: ByteString) => void;
 }
 
-function TypedKeyView(props: KeyViewProps) {
-  switch (props.type) {
-    case 'string':
-      return <KeyView {...props} body={STRING_BODY} />;
-    case JSON_TYPE:
-      return <KeyView {...props} body={JSON_BODY} />;
-    case 'hash':
-      return <KeyView {...props} body={HASH_BODY} />;
-    case 'list':
-      return <KeyView {...props} body={LIST_BODY} />;
-    case 'set':
-      return <KeyView {...props} body={SET_BODY} />;
-    case 'zset':
-      return <KeyView {...props} body={SORTED_SET_BODY} />;
-    case 'stream':
-      return <KeyView {...props} body={STREAM_BODY} />;
-    default:
-      return <KeyView {...props} />;
-  }
+function KnownKeyView<Type extends KnownKeyType>(
+  props: KeyViewProps & { type: Type },
+) {
+  return <KeyView {...props} body={KEY_BODIES[props.type]} />;
+}
+
+function TypedKeyView({ type, ...props }: KeyViewProps) {
+  return isKnownKeyType(type) ? (
+    <KnownKeyView {...props} type={type} />
+  ) : (
+    <KeyView {...props} type={type} />
+  );
 }
 
 /** Key Detail without a Screen around it. Remount it to show another key. */

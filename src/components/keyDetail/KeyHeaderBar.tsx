@@ -5,7 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { useCanWrite } from '../../hooks/useCanWrite';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { selectIsConnected } from '../../store/selectors';
 import { SessionHeader } from '../SessionHeader';
@@ -37,7 +37,7 @@ export function KeyHeaderBar({
   const { t } = useTranslation(['keyDetail', 'common']);
   const showMenu = useMenu();
   const showSheet = useSheet();
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
   const selectedInterval = refreshIntervalSeconds ?? 0;
 

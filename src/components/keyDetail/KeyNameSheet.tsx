@@ -2,7 +2,6 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
 import { asBytes, type ByteString } from '../../lib/bytes/byteString';
 import {
@@ -22,16 +21,16 @@ interface KeyNameSheetProps {
 /** Asks for the target name of a rename or a duplicate, and runs it. */
 export function KeyNameSheet({ kind, keyName, onClose }: KeyNameSheetProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
-  const transferKey = useKeyTransfer(kind, keyName);
+  const { transferKey, isPending, error } = useKeyTransfer(kind, keyName);
   const initialName = kind === 'rename' ? keyName : asBytes(`${keyName}:copy`);
   const [name, setName] = useState(() => toEditableText(initialName));
   const target = tryParseEditableText(name);
   const canSubmit = !!target && target !== keyName;
   useUnsavedChanges(target !== initialName);
 
-  const { run, isPending, error } = useAsyncAction(async () => {
-    if (canSubmit && (await transferKey(target))) onClose();
-  });
+  const submitName = async () => {
+    if (canSubmit && !isPending && (await transferKey(target))) onClose();
+  };
 
   return (
     <SheetLayout
@@ -49,7 +48,7 @@ export function KeyNameSheet({ kind, keyName, onClose }: KeyNameSheetProps) {
             label={t(`${kind}.submit`)}
             isDisabled={!canSubmit}
             isLoading={isPending}
-            onPress={run}
+            onPress={submitName}
           />
         </>
       }
@@ -60,7 +59,7 @@ export function KeyNameSheet({ kind, keyName, onClose }: KeyNameSheetProps) {
         onChange={setName}
         error={target === '' ? t('newName.required') : undefined}
         hint={/^\s|\s$/.test(name.text) ? t('newName.outerSpaces') : undefined}
-        onSubmit={run}
+        onSubmit={submitName}
         autoFocus
       />
       {error && <ErrorNotice error={error} />}

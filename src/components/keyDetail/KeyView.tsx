@@ -6,7 +6,6 @@ import { MISSING_TYPE } from '../../lib/keys/keyType';
 import { spacing } from '../../theme';
 import { ScreenScrollView, SkeletonRows } from '../ui';
 import { useKeySnapshot } from './hooks/useKeySnapshot';
-import { useScheduledRefresh } from './hooks/useScheduledRefresh';
 import type { KeyBody } from './KeyBody';
 import { KeyCard } from './KeyCard';
 import { KeyHeaderBar } from './KeyHeaderBar';
@@ -38,18 +37,12 @@ export function KeyView<Value>({
 }: KeyViewProps & { body?: KeyBody<Value> }) {
   const { refreshIntervalSeconds } = headerBarProps;
   const [isEditing, setIsEditing] = useState(false);
-  const { snapshot, lastValue, error, isPending, reload } = useKeySnapshot(
+  const { snapshot, lastValue, error, reload } = useKeySnapshot<Value>(
     keyName,
     type,
-    body?.reader,
+    { intervalSeconds: refreshIntervalSeconds, isPaused: isEditing },
   );
   const refreshControl = useRefreshControl(reload);
-  useScheduledRefresh({
-    reload,
-    intervalSeconds: refreshIntervalSeconds,
-    expiresAt: error ? null : snapshot?.expiresAt,
-    isPaused: isEditing || isPending,
-  });
 
   const value = isEditing ? lastValue : snapshot?.value;
   const stat = useMemo(

@@ -14,27 +14,26 @@ import { MAX_COPIED_BYTE_COUNT } from '../../lib/values/stringLimits';
 import { createStyles, radius, spacing, withAlpha } from '../../theme';
 import { Button, ButtonRow, IconButton, SheetLayout, Span, Text } from '../ui';
 
-export type ConflictChoice = 'mine' | 'theirs';
+export type ConflictChoice = 'local' | 'remote';
 
-export interface ConflictVersions extends Record<ConflictChoice, ByteString> {
-  /** The value changed again after "Save mine", so `mine` now means an overwrite. */
+interface ConflictSheetProps {
+  localValue: ByteString;
+  remoteValue: ByteString;
+  /** The value changed again after the user chose `local`, which now means an overwrite. */
   isRepeated: boolean;
-}
-
-interface ConflictSheetProps extends ConflictVersions {
   onDone: (choice: ConflictChoice | undefined) => void;
 }
 
 export function ConflictSheet({
-  mine,
-  theirs,
+  localValue,
+  remoteValue,
   isRepeated,
   onDone,
 }: ConflictSheetProps) {
   const { t } = useTranslation('value');
-  const [theirExcerpt, myExcerpt] = useMemo(
-    () => excerptDifference(theirs, mine),
-    [mine, theirs],
+  const [remoteExcerpt, localExcerpt] = useMemo(
+    () => excerptDifference(remoteValue, localValue),
+    [localValue, remoteValue],
   );
   return (
     <SheetLayout
@@ -43,26 +42,26 @@ export function ConflictSheet({
       message={t(isRepeated ? 'conflict.repeatedMessage' : 'conflict.message')}
     >
       <Version
-        title={t('conflict.theirs')}
-        copyLabel={t('conflict.copyTheirs')}
-        bytes={theirs}
-        excerpt={theirExcerpt}
+        title={t('conflict.remote')}
+        copyLabel={t('conflict.copyRemote')}
+        bytes={remoteValue}
+        excerpt={remoteExcerpt}
       />
       <Version
-        title={t('conflict.mine')}
-        copyLabel={t('conflict.copyMine')}
-        bytes={mine}
-        excerpt={myExcerpt}
+        title={t('conflict.local')}
+        copyLabel={t('conflict.copyLocal')}
+        bytes={localValue}
+        excerpt={localExcerpt}
       />
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t('conflict.useTheirs')}
-          onPress={() => onDone('theirs')}
+          label={t('conflict.useRemote')}
+          onPress={() => onDone('remote')}
         />
         <Button
-          label={t(isRepeated ? 'conflict.overwrite' : 'conflict.saveMine')}
-          onPress={() => onDone('mine')}
+          label={t(isRepeated ? 'conflict.overwrite' : 'conflict.saveLocal')}
+          onPress={() => onDone('local')}
         />
       </ButtonRow>
       <Button

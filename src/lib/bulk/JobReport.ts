@@ -24,8 +24,8 @@ export interface JobReport {
 }
 
 export interface JobOptions<Report extends JobReport> {
-  /** Read before each batch. */
-  isCancelled?: () => boolean;
+  /** Stops the job after the batch that is in flight. */
+  signal?: AbortSignal;
   /** Throttled, and never called after the job has ended. */
   onProgress?: (report: Report) => void;
 }

@@ -1,5 +1,4 @@
 import type { ByteString } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import {
   createTtlCommand,
   TTL_OF_MISSING_KEY,
@@ -8,7 +7,8 @@ import {
 } from '../keys/ttl';
 import type { Command } from '../resp/encodeCommands';
 import { type RespReply, ServerError } from '../resp/reply';
-import type { KeyTally } from './KeyTally';
+import type { Writer } from '../write/Writer';
+import type { KeyOutcomeCounter } from './KeyOutcomeCounter';
 
 export interface TtlOptions {
   ttlSeconds: TtlSeconds;
@@ -29,9 +29,9 @@ export class TtlWriter {
   private hasNxOption = true;
 
   constructor(
-    private readonly executor: CommandExecutor,
+    private readonly writer: Writer,
     private readonly options: TtlOptions,
-    private readonly tally: KeyTally,
+    private readonly counter: KeyOutcomeCounter,
   ) {}
 
   async writeBatch(keys: readonly ByteString[]): Promise<void> {
@@ -62,24 +62,26 @@ export class TtlWriter {
     }
   }
 
-  /** Records the outcomes, except for the keys that drew an arity error, which it returns. */
+  /** Records the outcomes, except for the keys that got an arity error, which it returns. */
   private async sendCommands(
     keys: readonly ByteString[],
     getCommands: (key: ByteString) => Command[],
   ): Promise<ByteString[]> {
-    const { tally } = this;
-    const repliesByKey = await tally.sendWrites(
-      this.executor,
+    const { counter } = this;
+    const repliesByKey = await counter.sendWrites(
+      this.writer,
+      keys,
       keys.map((key) => ({ key, commands: getCommands(key) })),
     );
     const refusedKeys: ByteString[] = [];
     keys.forEach((key, index) => {
       const [reply, existsReply = 0] = repliesByKey[index] ?? [];
       if (isArityError(reply)) refusedKeys.push(key);
-      else if (reply instanceof ServerError) tally.addWriteError([key], reply);
-      else if (reply === 1) tally.counts.succeeded++;
-      else if (existsReply === 0) tally.counts.missing++;
-      else tally.counts.unchanged++;
+      else if (reply instanceof ServerError)
+        counter.addWriteError([key], reply);
+      else if (reply === 1) counter.counts.succeeded++;
+      else if (existsReply === 0) counter.counts.missing++;
+      else counter.counts.unchanged++;
     });
     return refusedKeys;
   }
@@ -88,17 +90,17 @@ export class TtlWriter {
   private async filterPersistentKeys(
     keys: readonly ByteString[],
   ): Promise<ByteString[]> {
-    const { tally } = this;
-    const repliesByKey = await this.executor.runForKeys(
+    const { counter } = this;
+    const repliesByKey = await this.writer.session.jobs.runForKeys(
       keys.map((key) => ({ key, commands: [['TTL', key]] })),
     );
     const persistentKeys: ByteString[] = [];
     keys.forEach((key, index) => {
       const reply = repliesByKey[index]?.[0];
       if (reply === TTL_OF_PERSISTENT_KEY) persistentKeys.push(key);
-      else if (reply === TTL_OF_MISSING_KEY) tally.counts.missing++;
-      else if (reply instanceof ServerError) tally.addReadError([key], reply);
-      else tally.counts.unchanged++;
+      else if (reply === TTL_OF_MISSING_KEY) counter.counts.missing++;
+      else if (reply instanceof ServerError) counter.addReadError([key], reply);
+      else counter.counts.unchanged++;
     });
     return persistentKeys;
   }

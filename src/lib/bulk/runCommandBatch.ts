@@ -9,6 +9,7 @@ import type { Session } from '../connection/Session';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import type { ErrorInfo } from '../errors';
 import { type RespReply, ServerError } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import {
   type JobOptions,
   type JobReport,
@@ -33,6 +34,11 @@ export interface BatchReport extends JobReport {
   results: readonly LineResult[];
   /** True if the job stopped between a MULTI and the reply to its EXEC. */
   hasOpenTransaction: boolean;
+}
+
+interface CommandBatchOptions extends JobOptions<BatchReport> {
+  /** Required if a line writes. */
+  writer?: Writer;
 }
 
 /** The reply to EXEC holds the errors of its queued commands. */
@@ -68,12 +74,12 @@ function createResult(
   };
 }
 
-/** Runs `lines` on sockets of their own, so that a SELECT ends with the batch. Never rejects. */
+/** Runs `lines` on sockets of their own, so that a SELECT ends with the batch. */
 export async function runCommandBatch(
   session: Session,
   lines: readonly BatchLine[],
   catalog: CommandCatalog,
-  { isCancelled, onProgress }: JobOptions<BatchReport> = {},
+  { writer, signal, onProgress }: CommandBatchOptions = {},
 ): Promise<BatchReport> {
   const maxReplyLength = Math.min(
     MAX_REPLY_LENGTH,
@@ -127,10 +133,11 @@ export async function runCommandBatch(
     lines.map(({ args }) => args),
     {
       catalog,
+      writer,
+      signal,
       onProgress: (outcomes) => {
         outcomes.forEach(addOutcome);
         throttle.schedule();
-        return !isCancelled?.();
       },
     },
   );
@@ -143,7 +150,7 @@ export async function runCommandBatch(
 
   if (error) return { ...createReport('failed'), error };
   if (unsentLines.length === 0) return createReport('finished');
-  if (isCancelled?.()) return createReport('cancelled');
+  if (signal?.aborted) return createReport('cancelled');
   const lineNumber = lastResult?.line.lineNumber ?? 0;
   return {
     ...createReport('failed'),

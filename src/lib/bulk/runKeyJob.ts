@@ -1,25 +1,21 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
-import type { Session } from '../connection/Session';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { type ErrorInfo, toErrorInfo } from '../errors';
-import type { KeyChange } from '../keys/KeyChange';
 import { runTaskInSlices, type Task } from '../task';
+import type { Writer } from '../write/Writer';
 import {
   getProcessedCount,
-  isSuccessful,
   type JobOptions,
   type JobReport,
   type JobStatus,
 } from './JobReport';
-import { type KeyFailure, KeyTally } from './KeyTally';
+import { type KeyFailure, KeyOutcomeCounter } from './KeyOutcomeCounter';
 import { type TtlOptions, TtlWriter } from './TtlWriter';
 import { unlinkKeys } from './unlinkKeys';
 
 const KEY_BATCH_SIZE = 500;
-/** After a larger job, other screens reload instead of applying each key's change. */
-const MAX_ANNOUNCED_KEY_COUNT = 5000;
 
 export type KeyAction = { kind: 'delete' } | ({ kind: 'ttl' } & TtlOptions);
 
@@ -52,39 +48,29 @@ function* groupByNode(
   return keysByAddress;
 }
 
-function getKeyChange(
-  action: KeyAction,
-  keys: readonly ByteString[],
-  report: KeyJobReport,
-): KeyChange {
-  if (keys.length > MAX_ANNOUNCED_KEY_COUNT) return { kind: 'unknown' };
-  if (action.kind === 'ttl') return { kind: 'written', keys };
-  return isSuccessful(report) ? { kind: 'removed', keys } : { kind: 'unknown' };
-}
-
 /**
  * Applies `action` to exactly `keys`, which are distinct, on all primaries
  * concurrently and with one batch in flight on each. Never rejects and never
  * resends an unanswered write. A failed cluster node stops only its own keys.
  */
 export async function runKeyJob(
-  session: Session,
+  writer: Writer,
   action: KeyAction,
   keys: readonly ByteString[],
-  { isCancelled, onProgress }: JobOptions<KeyJobReport> = {},
+  { signal, onProgress }: JobOptions<KeyJobReport> = {},
 ): Promise<KeyJobReport> {
-  const executor = session.jobs;
-  const tally = new KeyTally();
+  const executor = writer.session.jobs;
+  const counter = new KeyOutcomeCounter();
   const ttlWriter =
-    action.kind === 'ttl' ? new TtlWriter(executor, action, tally) : undefined;
+    action.kind === 'ttl' ? new TtlWriter(writer, action, counter) : undefined;
   let stopCause: ErrorInfo | undefined;
 
   const createReport = (status: JobStatus): KeyJobReport => ({
     status,
     totalCount: keys.length,
-    counts: { ...tally.counts },
-    failures: [...tally.failures],
-    unreachableNodes: [...tally.nodeFailures.keys()],
+    counts: { ...counter.counts },
+    failures: [...counter.failures],
+    unreachableNodes: [...counter.nodeFailures.keys()],
   });
   const throttle = createThrottle(
     () => onProgress?.(createReport('running')),
@@ -98,11 +84,11 @@ export async function runKeyJob(
     nodeKeys: readonly ByteString[],
   ) => {
     for (let offset = 0; offset < nodeKeys.length; offset += KEY_BATCH_SIZE) {
-      if (stopCause || tally.nodeFailures.has(address)) return;
-      if (isCancelled?.()) return;
+      if (stopCause || counter.nodeFailures.has(address)) return;
+      if (signal?.aborted) return;
       const batch = nodeKeys.slice(offset, offset + KEY_BATCH_SIZE);
       if (ttlWriter) await ttlWriter.writeBatch(batch);
-      else await unlinkKeys(executor, batch, tally);
+      else await unlinkKeys(writer, batch, counter);
       throttle.schedule();
     }
   };
@@ -119,11 +105,9 @@ export async function runKeyJob(
   }
   throttle.cancel();
 
-  const error = stopCause ?? [...tally.nodeFailures.values()][0];
-  const isComplete = getProcessedCount(tally.counts) === keys.length;
-  const report = error
+  const error = stopCause ?? [...counter.nodeFailures.values()][0];
+  const isComplete = getProcessedCount(counter.counts) === keys.length;
+  return error
     ? { ...createReport('failed'), error }
     : createReport(isComplete ? 'finished' : 'cancelled');
-  session.keyChanges.emit(getKeyChange(action, keys, report));
-  return report;
 }

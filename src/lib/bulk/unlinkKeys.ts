@@ -1,30 +1,34 @@
 import type { ByteString } from '../bytes/byteString';
 import { NodeFailure } from '../cluster/NodeFailure';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import { expectNumber, ServerError } from '../resp/reply';
-import type { KeyTally } from './KeyTally';
+import type { Writer } from '../write/Writer';
+import type { KeyOutcomeCounter } from './KeyOutcomeCounter';
 
 /** Sends one UNLINK per group. Returns the keys of the multi-key groups that the server refused. */
 async function unlinkGroups(
-  executor: CommandExecutor,
+  writer: Writer,
   groups: ByteString[][],
-  tally: KeyTally,
+  counter: KeyOutcomeCounter,
 ): Promise<ByteString[]> {
   const requests = groups.flatMap((keys) =>
     keys.slice(0, 1).map((key) => ({ key, commands: [['UNLINK', ...keys]] })),
   );
-  const keyCount = groups.reduce((sum, keys) => sum + keys.length, 0);
-  const repliesByGroup = await tally.sendWrites(executor, requests, keyCount);
+  const repliesByGroup = await counter.sendWrites(
+    writer,
+    groups.flat(),
+    requests,
+  );
 
   const refusedKeys: ByteString[] = [];
   groups.forEach((keys, index) => {
     const reply = repliesByGroup[index]?.[0];
     if (!(reply instanceof ServerError)) {
       const deletedCount = expectNumber(reply);
-      tally.counts.succeeded += deletedCount;
-      tally.counts.missing += keys.length - deletedCount;
+      counter.counts.succeeded += deletedCount;
+      counter.counts.missing += keys.length - deletedCount;
+      writer.markRemoved(keys);
     } else if (keys.length === 1 || reply instanceof NodeFailure) {
-      tally.addWriteError(keys, reply);
+      counter.addWriteError(keys, reply);
     } else {
       refusedKeys.push(...keys);
     }
@@ -37,13 +41,13 @@ async function unlinkGroups(
  * whole UNLINK without running it, so the keys of a refused one are sent singly.
  */
 export async function unlinkKeys(
-  executor: CommandExecutor,
+  writer: Writer,
   keys: readonly ByteString[],
-  tally: KeyTally,
+  counter: KeyOutcomeCounter,
 ): Promise<void> {
-  const groups = executor.groupBySlot(keys);
-  const refusedKeys = await unlinkGroups(executor, groups, tally);
+  const groups = writer.session.jobs.groupBySlot(keys);
+  const refusedKeys = await unlinkGroups(writer, groups, counter);
   if (refusedKeys.length === 0) return;
   const singleKeyGroups = refusedKeys.map((key) => [key]);
-  await unlinkGroups(executor, singleKeyGroups, tally);
+  await unlinkGroups(writer, singleKeyGroups, counter);
 }

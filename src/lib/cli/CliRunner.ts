@@ -1,9 +1,12 @@
 import { type Endpoint, isSameEndpoint } from '../connection/Connector';
 import type { Session } from '../connection/Session';
 import { Emitter } from '../Emitter';
+import { isUnanswered, toErrorInfo } from '../errors';
 import { runCommand } from '../resp/CommandRunner';
 import { createNotConnectedError } from '../resp/RespClient';
 import { type RespReply, ServerError } from '../resp/reply';
+import { toWriteFailure } from '../write/WriteOutcome';
+import type { Writer } from '../write/Writer';
 import { CliSockets } from './CliSockets';
 import { type CommandCatalog, findRoutingKey } from './commandCatalog';
 import { getCommandName } from './commandNames';
@@ -25,8 +28,12 @@ export interface BatchOptions {
   catalog: CommandCatalog;
   /** The cluster node for commands without a key. Defaults to the first primary. */
   keylessEndpoint?: Endpoint;
-  /** Called after each pipeline with its outcomes. Returning false ends the batch. */
-  onProgress?: (outcomes: CommandOutcome[]) => boolean;
+  /** Required if a command writes. */
+  writer?: Writer;
+  /** Ends the batch after the pipeline that is in flight. */
+  signal?: AbortSignal;
+  /** Called after each pipeline with its outcomes. */
+  onProgress?: (outcomes: CommandOutcome[]) => void;
 }
 
 /** Returns the commands from `start` that may share a round trip. A state command goes alone. */
@@ -37,8 +44,8 @@ function takePipeline(commands: readonly CommandArguments[], start: number) {
 }
 
 /** True if later commands would run in a database, transaction or role that their author did not intend. */
-function isFatal(args: CommandArguments, outcome: CommandOutcome): boolean {
-  if (outcome.kind === 'failure') return true;
+function isFatal(args: CommandArguments, outcome?: CommandOutcome): boolean {
+  if (outcome?.kind !== 'reply') return true;
   return (
     isErrorOutcome(outcome) && PRECONDITION_COMMAND.test(getCommandName(args))
   );
@@ -51,7 +58,7 @@ export class CliRunner {
   readonly stateLost = new Emitter<'transaction' | 'watch'>();
 
   private readonly sockets: CliSockets;
-  private isCancelled = false;
+  private wasClosed = false;
   private hasLostState = false;
 
   constructor(private readonly session: Session) {
@@ -67,7 +74,7 @@ export class CliRunner {
 
   /**
    * Pipelines `commands`, which have passed `assertCommandAllowed`, and returns
-   * their outcomes in order. Never rejects. The batch ends early, with fewer
+   * their outcomes in order. The batch ends early, with fewer
    * outcomes than commands, after a failure or a refused AUTH, HELLO, MULTI,
    * SELECT or WATCH, also a SELECT in a transaction. One batch runs at a time.
    */
@@ -75,40 +82,56 @@ export class CliRunner {
     commands: readonly CommandArguments[],
     options: BatchOptions,
   ): Promise<CommandOutcome[]> {
-    this.isCancelled = false;
+    this.wasClosed = false;
     this.hasLostState = false;
     const outcomes: CommandOutcome[] = [];
     let canContinue = true;
     while (canContinue && outcomes.length < commands.length) {
       const pipeline = takePipeline(commands, outcomes.length);
       const { targetDbIndex } = this.state;
-      const preparation = this.moveUnusedTransaction(pipeline, options.catalog);
-      const results = await Promise.all(
-        pipeline.map(async (args) => {
-          const outcome = await this.runOne(args, preparation, options);
-          if (isFatal(args, outcome)) canContinue = false;
-          return outcome;
-        }),
+      const results = await this.runPipeline(pipeline, options);
+      canContinue = !pipeline.some((args, index) =>
+        isFatal(args, results[index]),
       );
       outcomes.push(...results);
       // After a failed EXEC, the SELECT that it held has not run.
       const isExec = pipeline.some((args) => getCommandName(args) === 'EXEC');
       if (isExec && this.state.dbIndex !== targetDbIndex) canContinue = false;
-      if (options.onProgress?.(results) === false) break;
-      if (this.isCancelled || this.hasLostState) break;
+      options.onProgress?.(results);
+      if (options.signal?.aborted || this.wasClosed || this.hasLostState) break;
     }
-    const hasWritten = commands
-      .slice(0, outcomes.length)
-      .some((args) => isWriteCommand(args, options.catalog));
-    if (hasWritten) this.session.keyChanges.emit({ kind: 'unknown' });
     return outcomes;
   }
 
   /** Closes the sockets, which cancels the running commands. The next batch opens new ones. */
   close(): void {
-    this.isCancelled = true;
+    this.wasClosed = true;
     this.sockets.close();
     this.loseState();
+  }
+
+  private async runPipeline(
+    pipeline: readonly CommandArguments[],
+    options: BatchOptions,
+  ): Promise<CommandOutcome[]> {
+    const { catalog, writer } = options;
+    const runCommands = () => {
+      const preparation = this.moveUnusedTransaction(pipeline, catalog);
+      return Promise.all(
+        pipeline.map((args) => this.runOne(args, preparation, options)),
+      );
+    };
+    if (!pipeline.some((args) => isWriteCommand(args, catalog))) {
+      return runCommands();
+    }
+    if (!writer) throw new TypeError('A write command needs options.writer');
+    return writer.send('any', runCommands).catch((cause: unknown) => {
+      const error = toErrorInfo(cause);
+      const wasSent = toWriteFailure(cause).status === 'unknown';
+      return pipeline.map(
+        () => ({ kind: 'failure', error, wasSent, durationMs: 0 }) as const,
+      );
+    });
   }
 
   private async runOne(
@@ -116,32 +139,26 @@ export class CliRunner {
     preparation: Promise<void>,
     options: BatchOptions,
   ): Promise<CommandOutcome> {
-    const delivery: Delivery = { wasSent: false, durationMs: 0 };
+    const delivery: Delivery = { durationMs: 0 };
     try {
       await preparation;
-      if (this.isCancelled || this.hasLostState)
-        throw createNotConnectedError();
-      const { reply, endpoint } = await sendCommand(args, delivery, {
-        session: this.session,
+      if (this.wasClosed || this.hasLostState) throw createNotConnectedError();
+      const reply = await sendCommand(args, delivery, {
+        executor: this.session.main,
         sockets: this.sockets,
         routingKey: findRoutingKey(args, options.catalog),
         pinnedEndpoint: this.state.pinnedEndpoint,
         keylessEndpoint: options.keylessEndpoint,
       });
-      this.applyReply(args, reply, endpoint);
-      return {
-        kind: 'reply',
-        reply,
-        endpoint,
-        durationMs: delivery.durationMs,
-      };
+      if (delivery.endpoint) this.applyReply(args, reply, delivery.endpoint);
+      return { kind: 'reply', reply, ...delivery };
     } catch (cause) {
       const error = explainFailure(cause, {
-        wasSent: delivery.wasSent,
         isWrite: isWriteCommand(args, options.catalog),
-        isCancelled: this.isCancelled,
+        isCancelled: this.wasClosed,
       });
-      return { kind: 'failure', error, ...delivery };
+      const wasSent = isUnanswered(cause);
+      return { kind: 'failure', error, wasSent, ...delivery };
     }
   }
 

@@ -1,6 +1,7 @@
 import { type Endpoint, formatEndpoint } from '../connection/Connector';
 import type { Session } from '../connection/Session';
 import { Emitter } from '../Emitter';
+import { isUnanswered } from '../errors';
 import { runCommand } from '../resp/CommandRunner';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
 import type { SocketState } from './SocketState';
@@ -81,7 +82,8 @@ export class CliSockets {
       // A refused sign-in is reported once; later sockets use the connection's own user.
       if (!client.isClosed) state.authCommand = undefined;
       client.close();
-      throw error;
+      // The command that waits for this socket has not been sent.
+      throw isUnanswered(error) ? createNotConnectedError() : error;
     }
   }
 }

@@ -86,27 +86,18 @@ export function getCommandPath(
   return subcommands.has(subcommand) ? [name, subcommand] : [name];
 }
 
-const docsBySession = new WeakMap<Session, Map<string, ArgumentDoc[]>>();
-
 /**
- * Fetches a command's arguments once per session. `docName` is its path joined
- * by `|`. Returns none if the server lacks or denies COMMAND DOCS.
+ * `docName` is a command's path joined by `|`. Returns no arguments if the
+ * server lacks or denies COMMAND DOCS.
  */
-export async function loadArgumentDocs(
+export async function fetchArgumentDocs(
   session: Session,
   docName: string,
 ): Promise<ArgumentDoc[]> {
-  const cache = docsBySession.get(session) ?? new Map<string, ArgumentDoc[]>();
-  docsBySession.set(session, cache);
-  const cachedDocs = cache.get(docName);
-  if (cachedDocs) return cachedDocs;
-
   const [reply] = await getFirstPrimary(session.main).runBatch([
     ['COMMAND', 'DOCS', docName],
   ]);
-  const docs = parseArgumentDocs(Array.isArray(reply) ? reply[1] : undefined);
-  cache.set(docName, docs);
-  return docs;
+  return parseArgumentDocs(Array.isArray(reply) ? reply[1] : undefined);
 }
 
 /**

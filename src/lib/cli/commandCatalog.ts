@@ -57,7 +57,9 @@ export function parseCommandCatalog(
 }
 
 /** The reply is about 100 KB, so it takes a socket of its own and delays no screen. */
-async function fetchCommandCatalog(session: Session): Promise<CommandCatalog> {
+export async function fetchCommandCatalog(
+  session: Session,
+): Promise<CommandCatalog> {
   const client = await session.openClient();
   try {
     const [reply] = await client.runBatch([['COMMAND']]);
@@ -65,19 +67,6 @@ async function fetchCommandCatalog(session: Session): Promise<CommandCatalog> {
   } finally {
     client.close();
   }
-}
-
-const catalogsBySession = new WeakMap<Session, Promise<CommandCatalog>>();
-
-/** Fetches the catalog once per session. Rejects, and forgets the attempt, if the connection fails. */
-export function loadCommandCatalog(session: Session): Promise<CommandCatalog> {
-  let catalog = catalogsBySession.get(session);
-  if (catalog === undefined) {
-    catalog = fetchCommandCatalog(session);
-    catalogsBySession.set(session, catalog);
-    catalog.catch(() => catalogsBySession.delete(session));
-  }
-  return catalog;
 }
 
 /** Returns the subcommand's spec if the server lists one, or else the command's. */

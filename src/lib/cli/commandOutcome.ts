@@ -1,7 +1,13 @@
 import type { Endpoint } from '../connection/Connector';
-import { type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
+import {
+  type ErrorInfo,
+  hasErrorCode,
+  isUnanswered,
+  toErrorInfo,
+} from '../errors';
 import { REPLY_TIMEOUT_MS } from '../resp/RespClient';
 import { type RespReply, ServerError } from '../resp/reply';
+import { toWriteFailure } from '../write/WriteOutcome';
 
 export type CommandOutcome = {
   /** The node that answered or failed. */
@@ -13,8 +19,7 @@ export type CommandOutcome = {
   | { kind: 'failure'; error: ErrorInfo; wasSent: boolean }
 );
 
-export interface FailureContext {
-  wasSent: boolean;
+interface FailureContext {
   isWrite: boolean;
   isCancelled: boolean;
 }
@@ -27,24 +32,18 @@ export function isErrorOutcome(outcome: CommandOutcome): boolean {
 /** Says why a command has no reply, and whether it may have changed anything. */
 export function explainFailure(
   error: unknown,
-  { wasSent, isWrite, isCancelled }: FailureContext,
+  { isWrite, isCancelled }: FailureContext,
 ): ErrorInfo {
-  const mayHaveWritten = wasSent && isWrite;
+  const failure = isWrite ? toWriteFailure(error) : undefined;
   if (isCancelled) {
+    const mayHaveWritten = failure?.status === 'unknown';
     return { code: mayHaveWritten ? 'cli.writeCancelled' : 'cli.cancelled' };
   }
-  if (wasSent && hasErrorCode(error, 'connection.replyTimeout')) {
+  if (isUnanswered(error) && hasErrorCode(error, 'connection.replyTimeout')) {
     return {
       code: isWrite ? 'cli.writeAbandoned' : 'cli.abandoned',
       params: { seconds: REPLY_TIMEOUT_MS / 1000 },
     };
   }
-  const isUnanswered = hasErrorCode(
-    error,
-    'connection.lost',
-    'connection.notResp',
-  );
-  return mayHaveWritten && isUnanswered
-    ? { code: 'connection.outcomeUnknown' }
-    : toErrorInfo(error);
+  return toErrorInfo(failure?.error ?? error);
 }

@@ -39,7 +39,7 @@ const listSubcommands = (name: string, subcommands: string) =>
   subcommands.split(' ').map((subcommand) => `${name} ${subcommand}`);
 
 /** Commands that change nothing beyond their own socket, but lack the `readonly` flag. */
-const HARMLESS_COMMANDS = new Set([
+const READ_ONLY_COMMANDS = new Set([
   ...'AUTH COMMAND DISCARD ECHO HELLO INFO LASTSAVE MULTI PING PUBSUB QUIT READONLY READWRITE RESET ROLE SELECT TIME UNWATCH WAIT WAITAOF WATCH'.split(
     ' ',
   ),
@@ -132,7 +132,7 @@ export function isWriteCommand(
   args: CommandArguments,
   catalog: CommandCatalog,
 ): boolean {
-  if (isListedCommand(HARMLESS_COMMANDS, args)) return false;
+  if (isListedCommand(READ_ONLY_COMMANDS, args)) return false;
   const name = getCommandName(args);
   if (catalog.get(name)?.subcommands.size && getKeyword(args, 1) === 'HELP') {
     return false;

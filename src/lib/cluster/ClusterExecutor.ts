@@ -2,6 +2,8 @@ import type { ByteString } from '../bytes/byteString';
 import type {
   CommandExecutor,
   KeyRequest,
+  Route,
+  RoutedTask,
 } from '../connection/CommandExecutor';
 import {
   type Endpoint,
@@ -15,18 +17,13 @@ import type {
   RunOptions,
 } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
-import { type RespReply, ServerError } from '../resp/reply';
+import { type RespReply, returnServerError, ServerError } from '../resp/reply';
 import type { ClusterTopology } from './ClusterTopology';
 import { createAskingRunner } from './createAskingRunner';
 import { getSlot, getSlotGroup } from './getSlot';
 import type { NodeClient } from './NodeClient';
 import { NodeFailure } from './NodeFailure';
 import { MAX_REDIRECTION_COUNT, parseRedirection } from './redirection';
-
-interface Route {
-  endpoint: Endpoint;
-  isAsking: boolean;
-}
 
 interface RoutedCommand {
   command: Command;
@@ -88,28 +85,50 @@ export class ClusterExecutor implements CommandExecutor {
     key: ByteString,
     task: (runner: ExclusiveRunner) => Promise<Result>,
   ): Promise<Result> {
-    const slot = getSlot(key);
-    let route = this.getRoute(slot);
+    const result = await this.routeTask({
+      target: key,
+      open: (endpoint) => this.forNode(endpoint).open(),
+      run: (node, { isAsking }) =>
+        node
+          .runExclusive((runner) =>
+            task(
+              isAsking ? { ...runner, ...createAskingRunner(runner) } : runner,
+            ),
+          )
+          .catch(returnServerError),
+    });
+    if (result instanceof ServerError) throw result;
+    return result;
+  }
+
+  async routeTask<Socket, Result>({
+    target,
+    isPinned = false,
+    open,
+    run,
+  }: RoutedTask<Socket, Result>): Promise<Result | ServerError> {
+    const isKey = typeof target === 'string';
+    let route = isKey
+      ? this.getRoute(getSlot(target))
+      : { endpoint: target, isAsking: false };
     for (let count = 0; count <= MAX_REDIRECTION_COUNT; count++) {
-      const { endpoint, isAsking } = route;
-      let hasStarted = false;
+      let socket: Socket;
       try {
-        return await this.forNode(endpoint).runExclusive((runner) => {
-          hasStarted = true;
-          return task(
-            isAsking ? { ...runner, ...createAskingRunner(runner) } : runner,
-          );
-        });
+        socket = await open(route.endpoint);
       } catch (error) {
-        if (!hasStarted) await this.topology.refresh();
-        const nextRoute = hasStarted
-          ? this.followRedirection(error, route)
-          : this.findNewOwner(slot, route);
-        if (nextRoute === undefined) throw error;
-        route = nextRoute;
+        if (!isKey) throw error;
+        await this.topology.refresh();
+        const newRoute = this.findNewOwner(getSlot(target), route);
+        if (newRoute === undefined) throw error;
+        route = newRoute;
+        continue;
       }
+      const result = await run(socket, route);
+      const nextRoute = this.followRedirection(result, route);
+      if (nextRoute === undefined || isPinned) return result;
+      route = nextRoute;
     }
-    throw createRedirectionLimitError(route);
+    return createRedirectionLimitError(route);
   }
 
   listPrimaries(): NodeClient[] {
@@ -193,7 +212,7 @@ export class ClusterExecutor implements CommandExecutor {
     } catch (error) {
       if (!(error instanceof NodeFailure)) throw error;
       for (const entry of group) entry.reply = error;
-      if (error.wasSent) return [];
+      if (error.isUnanswered) return [];
       await this.topology.refresh();
       getNextRoute = ({ slot }) => this.findNewOwner(slot, route);
     }

@@ -1,7 +1,7 @@
 import type { ServerNode } from '../connection/CommandExecutor';
 import type { Endpoint } from '../connection/Connector';
 import { LazyClient } from '../connection/LazyClient';
-import { AppError } from '../errors';
+import { AppError, hasErrorCode } from '../errors';
 import type {
   CommandRunner,
   ExclusiveRunner,
@@ -34,9 +34,15 @@ export class NodeClient implements ServerNode {
         return opened;
       } catch (error) {
         onFailure();
-        throw new NodeFailure(endpoint, false, error);
+        throw new NodeFailure(endpoint, error);
       }
     }, client);
+  }
+
+  /** Resolves once the socket is open. */
+  async open(): Promise<this> {
+    await this.client.runBatch([]);
+    return this;
   }
 
   runBatch(
@@ -65,11 +71,16 @@ export class NodeClient implements ServerNode {
     try {
       return await runner.runBatch(commands, options);
     } catch (error) {
-      if (!(error instanceof AppError) || error instanceof NodeFailure) {
-        throw error;
-      }
-      const wasSent = error.code !== 'connection.notConnected';
-      throw new NodeFailure(this.endpoint, wasSent, error);
+      // A reply that exceeds a limit closes the socket of a healthy node.
+      const isSocketFailure =
+        error instanceof AppError &&
+        !(error instanceof NodeFailure) &&
+        !hasErrorCode(
+          error,
+          'connection.replyTooLarge',
+          'connection.replyTooDeep',
+        );
+      throw isSocketFailure ? new NodeFailure(this.endpoint, error) : error;
     }
   }
 }

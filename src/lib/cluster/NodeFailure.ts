@@ -1,5 +1,5 @@
 import { type Endpoint, formatEndpoint } from '../connection/Connector';
-import { getErrorMessage, toErrorInfo } from '../errors';
+import { getErrorMessage, isUnanswered, toErrorInfo } from '../errors';
 import { ServerError } from '../resp/reply';
 
 /**
@@ -7,17 +7,20 @@ import { ServerError } from '../resp/reply';
  * in for that node's replies while the other nodes' replies stay usable.
  */
 export class NodeFailure extends ServerError {
-  /** If `wasSent` is true, the node may have run the commands. */
   constructor(
     readonly endpoint: Endpoint,
-    readonly wasSent: boolean,
     cause: unknown,
   ) {
     const address = formatEndpoint(endpoint);
+    const causeInfo = toErrorInfo(cause);
     super(`Node ${address} failed: ${getErrorMessage(cause)}`, {
-      code: wasSent ? 'cluster.nodeLost' : 'cluster.nodeUnreachable',
+      code: isUnanswered(cause)
+        ? 'cluster.nodeLost'
+        : 'cluster.nodeUnreachable',
       params: { address },
-      detail: toErrorInfo(cause).detail,
+      detail: causeInfo.detail,
+      cause: causeInfo,
     });
+    this.isUnanswered = isUnanswered(cause);
   }
 }

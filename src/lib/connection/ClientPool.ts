@@ -87,7 +87,10 @@ export class ClientPool {
         this.passwordErrors.set(address, error);
       }
       const wasUnsent = hasErrorCode(error, 'connection.notConnected');
-      throw this.explainFailure(wasUnsent ? (client.failure ?? error) : error);
+      const cause = wasUnsent ? (client.failure ?? error) : error;
+      // The commands of whoever waits for this socket have not been sent.
+      if (cause instanceof AppError) cause.isUnanswered = false;
+      throw this.explainFailure(cause);
     } finally {
       clearTimeout(timer);
     }

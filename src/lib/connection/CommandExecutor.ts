@@ -1,7 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandRunner, ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
-import type { RespReply } from '../resp/reply';
+import type { RespReply, ServerError } from '../resp/reply';
 import type { Endpoint } from './Connector';
 
 export interface ServerNode extends CommandRunner {
@@ -12,6 +12,23 @@ export interface ServerNode extends CommandRunner {
 export interface KeyRequest {
   key: ByteString;
   commands: readonly Command[];
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  /** The node imports the slot, so each command needs an ASKING before it. */
+  isAsking: boolean;
+}
+
+/** Work on sockets that the caller owns. */
+export interface RoutedTask<Socket, Result> {
+  /** A key, which selects the node that holds it, or a node. */
+  target: ByteString | Endpoint;
+  /** Follows no redirection, as inside a transaction. */
+  isPinned?: boolean;
+  open: (endpoint: Endpoint) => Promise<Socket>;
+  /** If it returns a cluster redirection, it runs again on the right node. */
+  run: (socket: Socket, route: Route) => Promise<Result | ServerError>;
 }
 
 /** What features run commands through, whether the data is on one server or many. */
@@ -31,6 +48,9 @@ export interface CommandExecutor {
     key: ByteString,
     task: (runner: ExclusiveRunner) => Promise<Result>,
   ): Promise<Result>;
+  routeTask<Socket, Result>(
+    task: RoutedTask<Socket, Result>,
+  ): Promise<Result | ServerError>;
   /** The nodes that together hold every key. */
   listPrimaries(): ServerNode[];
   /** Returns the runner for any node, replicas included. It follows no redirection. */

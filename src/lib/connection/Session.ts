@@ -5,7 +5,11 @@ import type { KeyChange } from '../keys/KeyChange';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
 import { type ClientPool, createClientPool } from './ClientPool';
 import type { Connection } from './Connection';
-import { listMissingSecrets, readSecrets } from './connectionSecrets';
+import {
+  type ConnectionSecrets,
+  listMissingSecrets,
+  readSecrets,
+} from './connectionSecrets';
 import type { Connector, ConnectorOptions, Endpoint } from './Connector';
 import { createSessionExecutor } from './createSessionExecutor';
 import { getConnectorOptions } from './getConnectorOptions';
@@ -13,6 +17,7 @@ import { type DedicatedClientOptions, type Link, openLink } from './openLink';
 import { PERMANENT_FAILURES } from './permanentFailures';
 import type { SecretStore } from './SecretStore';
 import type { ServerProfile } from './serverProfile';
+import type { WriteContext } from './writePolicy';
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];
 export const HEARTBEAT_INTERVAL_MS = 15_000;
@@ -31,6 +36,8 @@ export interface SessionState {
 export interface SessionOptions {
   /** Read before each attempt, so that a newly trusted host key takes effect. */
   getConnection: () => Connection;
+  /** The setting that makes each write to production ask first. */
+  getReadOnlyConfirm: () => boolean;
   dbIndex: number;
   createConnector: (options: ConnectorOptions) => Connector;
   secretStore: SecretStore;
@@ -75,6 +82,23 @@ export class Session {
 
   get state(): SessionState {
     return this.currentState;
+  }
+
+  get connection(): Connection {
+    return this.options.getConnection();
+  }
+
+  get writeContext(): WriteContext {
+    return {
+      connection: this.connection,
+      readOnlyConfirm: this.options.getReadOnlyConfirm(),
+      isOnline: this.isOnline,
+      isConnected: this.state.status === 'connected',
+    };
+  }
+
+  readSecrets(): Promise<ConnectionSecrets> {
+    return readSecrets(this.connection, this.options.secretStore);
   }
 
   /** Makes one attempt, without retries. Resolves when it has succeeded or failed. */
@@ -143,8 +167,8 @@ export class Session {
   }
 
   private async createLink(attemptId: number): Promise<Link> {
-    const connection = this.options.getConnection();
-    const secrets = await readSecrets(connection, this.options.secretStore);
+    const { connection } = this;
+    const secrets = await this.readSecrets();
     if (attemptId !== this.attemptId) throw createNotConnectedError();
     const missingFields = listMissingSecrets(connection, secrets);
     if (missingFields.length > 0) {

@@ -11,6 +11,7 @@ export function createSessionExecutor(
     }),
     runForKeys: async (requests) => getExecutor().runForKeys(requests),
     runExclusive: async (key, task) => getExecutor().runExclusive(key, task),
+    routeTask: async (task) => getExecutor().routeTask(task),
     listPrimaries: () => getExecutor().listPrimaries(),
     forNode: (endpoint) => getExecutor().forNode(endpoint),
     locateKey: (key) => getExecutor().locateKey(key),

@@ -20,6 +20,8 @@ function createExecutor(
     forKey: () => client,
     runForKeys: (requests) => runRequests(client, requests),
     runExclusive: (_key, task) => client.runExclusive(task),
+    routeTask: async ({ open, run }) =>
+      run(await open(endpoint), { endpoint, isAsking: false }),
     listPrimaries: () => [node],
     forNode: () => node,
     locateKey: () => endpoint,

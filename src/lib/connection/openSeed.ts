@@ -109,7 +109,7 @@ async function openPeer(
   const seed = await openServer(endpoint, options);
   if (seed.identity.mode === 'cluster') return seed;
   seed.client.close();
-  throw new NodeFailure(endpoint, false, 'Not a cluster node');
+  throw new NodeFailure(endpoint, 'Not a cluster node');
 }
 
 async function openThroughSentinel(

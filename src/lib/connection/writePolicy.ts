@@ -1,3 +1,4 @@
+import { AppError } from '../errors';
 import { type Connection, isProductionGroup } from './Connection';
 
 export type WriteDecision =
@@ -25,4 +26,16 @@ export function evaluateWritePolicy({
   return readOnlyConfirm && isProductionGroup(connection.group)
     ? { kind: 'confirm' }
     : { kind: 'allow' };
+}
+
+/** Throws the reason if the policy refuses a write to `target` now. */
+export function checkWritePolicy(target: {
+  writeContext: WriteContext;
+}): 'allow' | 'confirm' {
+  const decision = evaluateWritePolicy(target.writeContext);
+  if (decision.kind !== 'refuse') return decision.kind;
+  throw new AppError(
+    `connection.${decision.reason}`,
+    `The write policy refused the write: ${decision.reason}`,
+  );
 }

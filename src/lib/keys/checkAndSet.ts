@@ -1,6 +1,4 @@
 import type { ByteString } from '../bytes/byteString';
-import { awaitWrite } from '../connection/awaitWrite';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
 import type { ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
@@ -13,6 +11,7 @@ import {
   type RespValue,
   ServerError,
 } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import { MISSING_TYPE } from './keyType';
 import { resetSocket } from './transaction';
 
@@ -33,6 +32,8 @@ export interface CheckAndSet {
   planWrites: (replies: RespReply[]) => readonly Command[];
   /** The writes address a list element by its index, which any push or pop can shift. */
   isByIndex?: boolean;
+  /** The writes remove `key` to complete its rename to this name. */
+  renamedTo?: ByteString;
 }
 
 /**
@@ -51,17 +52,22 @@ export type Isolation = 'watched' | 'unwatched' | 'none';
  * `planWrites` throws.
  */
 export async function runCheckAndSet(
-  executor: CommandExecutor,
+  writer: Writer,
   edit: CheckAndSet,
   isolation: Isolation = 'watched',
 ): Promise<RespValue[]> {
+  const { key, renamedTo } = edit;
+  // A failed check also shows that the screens are out of date.
+  writer.markStale([key]);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-    const replies = await executor.runExclusive(edit.key, (runner) =>
+    const replies = await writer.session.main.runExclusive(key, (runner) =>
       isolation === 'none'
-        ? runWithoutTransaction(runner, edit)
-        : runTransaction(runner, edit, isolation === 'watched'),
+        ? runWithoutTransaction(writer, runner, edit)
+        : runTransaction(writer, runner, edit, isolation === 'watched'),
     );
-    if (replies !== null) return replies;
+    if (replies === null) continue;
+    if (renamedTo !== undefined) writer.markRenamed(key, renamedTo);
+    return replies;
   }
   throw new AppError(
     'keyDetail.keyBusy',
@@ -71,6 +77,7 @@ export async function runCheckAndSet(
 
 /** Returns null if a write to the watched key aborted the transaction, so that nothing ran. */
 async function runTransaction(
+  writer: Writer,
   runner: ExclusiveRunner,
   edit: CheckAndSet,
   isWatched: boolean,
@@ -95,7 +102,9 @@ async function runTransaction(
     throw error;
   }
 
-  const replies = await awaitWrite(runner.runBatch([...writes, ['EXEC']]));
+  const replies = await writer.send([edit.key], () =>
+    runner.runBatch([...writes, ['EXEC']]),
+  );
   const execReply = replies.pop();
   // A server that lacks EXEC leaves the transaction open; one that refuses it does not.
   if (isUnavailable(execReply)) await resetSocket(runner, 'DISCARD');
@@ -106,6 +115,7 @@ async function runTransaction(
 }
 
 async function runWithoutTransaction(
+  writer: Writer,
   runner: ExclusiveRunner,
   edit: CheckAndSet,
 ): Promise<RespValue[]> {
@@ -117,7 +127,9 @@ async function runWithoutTransaction(
   // One at a time, so that a refused write stops those that depend on it.
   const values: RespValue[] = [];
   for (const write of edit.planWrites(readReplies)) {
-    const [reply] = await awaitWrite(runner.runBatch([write]));
+    const [reply] = await writer.send([edit.key], () =>
+      runner.runBatch([write]),
+    );
     values.push(expectValue(reply));
   }
   return values;

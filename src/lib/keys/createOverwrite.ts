@@ -1,7 +1,7 @@
 import type { CheckAndSet } from './checkAndSet';
 
 /**
- * Returns the edit of `seen`, changed to replace whatever value it finds. For a
+ * Returns the edit of `expectedValue`, changed to replace whatever value it finds. For a
  * user who chose that, since a counter can change faster than a conflict is
  * answered. Every other check of the edit still applies.
  *
@@ -9,14 +9,14 @@ import type { CheckAndSet } from './checkAndSet';
  */
 export function createOverwrite<Value>(
   createEdit: (expected: Value) => CheckAndSet,
-  seen: Value,
+  expectedValue: Value,
   getCurrent: (error: unknown) => Value | undefined,
 ): CheckAndSet {
   return {
-    ...createEdit(seen),
+    ...createEdit(expectedValue),
     planWrites(replies) {
       try {
-        return createEdit(seen).planWrites(replies);
+        return createEdit(expectedValue).planWrites(replies);
       } catch (error) {
         const current = getCurrent(error);
         if (current === undefined) throw error;

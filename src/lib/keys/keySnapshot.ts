@@ -25,7 +25,7 @@ export async function fetchKeySnapshot<Value>(
   executor: CommandExecutor,
   key: ByteString,
   expectedType: string | undefined,
-  reader: ValueReader<Value>,
+  reader: ValueReader<Value> | undefined,
 ): Promise<KeySnapshot<Value>> {
   const [typeReply, ttlReply, memoryReply, ...valueReplies] = await executor
     .forKey(key)
@@ -33,7 +33,7 @@ export async function fetchKeySnapshot<Value>(
       ['TYPE', key],
       ['PTTL', key],
       ['MEMORY', 'USAGE', key],
-      ...reader.listCommands(key),
+      ...(reader?.listCommands(key) ?? []),
     ]);
   const metadata: KeyMetadata = {
     type: expectBytes(typeReply),
@@ -41,7 +41,7 @@ export async function fetchKeySnapshot<Value>(
       typeof ttlReply === 'number' ? toExpiryTime(ttlReply) : undefined,
     memoryBytes: typeof memoryReply === 'number' ? memoryReply : undefined,
   };
-  if (metadata.type !== expectedType) return metadata;
+  if (metadata.type !== expectedType || !reader) return metadata;
   try {
     return { ...metadata, value: reader.parseReplies(valueReplies) };
   } catch (error) {

@@ -1,19 +1,18 @@
 import type { ByteString } from '../bytes/byteString';
-import { awaitWrite } from '../connection/awaitWrite';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
 import { expectNumber } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import { createTtlCommand, type TtlSeconds } from './ttl';
 
 /** Rejects with `connection.keyMissing` if `key` does not exist. */
 export async function setKeyTtl(
-  executor: CommandExecutor,
+  writer: Writer,
   key: ByteString,
   ttlSeconds: TtlSeconds,
 ): Promise<void> {
   // PERSIST returns 0 both for a missing key and for a key without a TTL.
-  const [writeReply, existsReply] = await awaitWrite(
-    executor
+  const [writeReply, existsReply] = await writer.send([key], () =>
+    writer.session.main
       .forKey(key)
       .runBatch([createTtlCommand(key, ttlSeconds), ['EXISTS', key]]),
   );

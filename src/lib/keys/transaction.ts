@@ -14,6 +14,7 @@ import {
   expectValue,
   isUnavailable,
   type RespReply,
+  returnServerError,
   ServerError,
 } from '../resp/reply';
 
@@ -70,19 +71,16 @@ function getTransactionResult(replies: RespReply[]): RespReply {
 }
 
 /** Follows redirections. A ServerError is returned, not thrown. */
-async function runRedirectedTransaction(
+function runRedirectedTransaction(
   executor: CommandExecutor,
   request: KeyRequest,
 ): Promise<RespReply> {
   const { key, commands } = toTransaction(request);
-  try {
-    return await executor.runExclusive(key, async (runner) =>
+  return executor
+    .runExclusive(key, async (runner) =>
       expectValue(getTransactionResult(await runner.runBatch(commands))),
-    );
-  } catch (error) {
-    if (error instanceof ServerError) return error;
-    throw error;
-  }
+    )
+    .catch(returnServerError);
 }
 
 /**

@@ -1,6 +1,4 @@
 import type { ByteString } from '../bytes/byteString';
-import { awaitWrite } from '../connection/awaitWrite';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
 import type { Command } from '../resp/encodeCommands';
 import {
@@ -11,6 +9,7 @@ import {
   type RespReply,
   ServerError,
 } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import type { CheckAndSet } from './checkAndSet';
 import {
   checkKeySizes,
@@ -45,52 +44,53 @@ function checkDistinct({ source, target }: KeyTransfer): void {
   }
 }
 
-function isSameSlot(
-  executor: CommandExecutor,
-  { source, target }: KeyTransfer,
-): boolean {
-  return executor.groupBySlot([source, target]).length === 1;
+function isSameSlot(writer: Writer, { source, target }: KeyTransfer): boolean {
+  return writer.session.main.groupBySlot([source, target]).length === 1;
 }
 
 function runWrites(
-  executor: CommandExecutor,
-  key: ByteString,
+  writer: Writer,
+  target: ByteString,
   commands: Command[],
 ): Promise<RespReply[]> {
-  return awaitWrite(executor.forKey(key).runBatch(commands));
+  const runner = writer.session.main.forKey(target);
+  return writer.send([target], () => runner.runBatch(commands));
 }
 
 /** Keeps the value and the TTL. */
 export async function renameKey(
-  executor: CommandExecutor,
+  writer: Writer,
   transfer: KeyTransfer,
 ): Promise<TransferResult> {
   checkDistinct(transfer);
-  if (!isSameSlot(executor, transfer)) {
-    return copyAcrossSlots(executor, transfer);
+  if (!isSameSlot(writer, transfer)) {
+    return copyAcrossSlots(writer, transfer);
   }
   const { source, target, shouldOverwrite } = transfer;
-  const [reply] = await runWrites(executor, source, [
+  writer.markStale([source]);
+  const [reply] = await runWrites(writer, target, [
     [shouldOverwrite ? 'RENAME' : 'RENAMENX', source, target],
   ]);
   if (reply instanceof ServerError && reply.message.includes('no such key')) {
     throw createSourceMissingError();
   }
-  return { status: expectValue(reply) === 0 ? 'targetExists' : 'written' };
+  if (expectValue(reply) === 0) return { status: 'targetExists' };
+  writer.markRenamed(source, target);
+  return { status: 'written' };
 }
 
 /** Copies the value and the TTL. */
 export async function duplicateKey(
-  executor: CommandExecutor,
+  writer: Writer,
   transfer: KeyTransfer,
 ): Promise<TransferResult> {
   checkDistinct(transfer);
-  if (!isSameSlot(executor, transfer)) {
-    const { status } = await copyAcrossSlots(executor, transfer);
+  if (!isSameSlot(writer, transfer)) {
+    const { status } = await copyAcrossSlots(writer, transfer);
     return { status };
   }
   const { source, target, shouldOverwrite } = transfer;
-  const [copyReply, existsReply] = await runWrites(executor, source, [
+  const [copyReply, existsReply] = await runWrites(writer, target, [
     ['COPY', source, target, ...(shouldOverwrite ? ['REPLACE'] : [])],
     ['EXISTS', source],
   ]);
@@ -100,9 +100,10 @@ export async function duplicateKey(
 }
 
 async function copyAcrossSlots(
-  executor: CommandExecutor,
+  writer: Writer,
   { source, target, shouldOverwrite }: KeyTransfer,
 ): Promise<TransferResult> {
+  const executor = writer.session.main;
   const size = await checkKeySizes(executor, [source], MAX_TRANSFER_BYTE_COUNT);
   if (size === 'tooLarge') {
     throw new AppError(
@@ -121,7 +122,7 @@ async function copyAcrossSlots(
   const ttlMs = expectNumber(ttlReply);
 
   const restore = createRestoreCommand({ key: target, payload, ttlMs });
-  const [restoreReply] = await runWrites(executor, target, [
+  const [restoreReply] = await runWrites(writer, target, [
     shouldOverwrite ? [...restore, 'REPLACE'] : restore,
   ]);
   if (isBusyKeyError(restoreReply)) return { status: 'targetExists' };
@@ -131,6 +132,7 @@ async function copyAcrossSlots(
     status: 'written',
     sourceRemoval: {
       key: source,
+      renamedTo: target,
       expectedType: expectBytes(typeReply),
       reads: listDumpCommands(source),
       planWrites: ([currentTtlReply, currentDumpReply]) => {

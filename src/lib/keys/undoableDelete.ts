@@ -1,8 +1,8 @@
 import type { ByteString } from '../bytes/byteString';
-import { NodeFailure } from '../cluster/NodeFailure';
-import { awaitWrite } from '../connection/awaitWrite';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { type RespReply, ServerError } from '../resp/reply';
+import { toWriteFailure } from '../write/WriteOutcome';
+import type { Writer } from '../write/Writer';
 import {
   checkKeySizes,
   createRestoreCommand,
@@ -62,13 +62,7 @@ export async function checkUndoAvailability(
 
 /** Returns the error in the reply to a write, if there is one. */
 function getWriteError(reply: RespReply | undefined): unknown {
-  if (reply instanceof NodeFailure && reply.wasSent) {
-    return new ServerError(reply.message, {
-      code: 'connection.outcomeUnknown',
-      detail: reply.message,
-    });
-  }
-  return reply instanceof ServerError ? reply : undefined;
+  return reply instanceof ServerError ? toWriteFailure(reply).error : undefined;
 }
 
 /** Returns the replies for each key. They end with UNLINK's, or with the error that prevented it. */
@@ -95,7 +89,7 @@ async function unlinkBatch(
  * others. `shouldDump` requires `checkUndoAvailability` to have passed.
  */
 export async function deleteKeys(
-  executor: CommandExecutor,
+  writer: Writer,
   keys: readonly ByteString[],
   { shouldDump }: { shouldDump: boolean },
 ): Promise<DeleteResult> {
@@ -103,8 +97,8 @@ export async function deleteKeys(
   try {
     for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
       const batch = keys.slice(offset, offset + BATCH_SIZE);
-      const repliesByKey = await awaitWrite(
-        unlinkBatch(executor, batch, shouldDump),
+      const repliesByKey = await writer.send(batch, () =>
+        unlinkBatch(writer.session.main, batch, shouldDump),
       );
       batch.forEach((key, index) => {
         const replies = repliesByKey[index] ?? [];
@@ -123,12 +117,13 @@ export async function deleteKeys(
   } catch (error) {
     result.error = error;
   }
+  writer.markRemoved(result.removedKeys);
   return result;
 }
 
 /** Never rejects, and never overwrites a key. */
 export async function restoreKeys(
-  executor: CommandExecutor,
+  writer: Writer,
   dumps: KeyDump[],
 ): Promise<RestoreResult> {
   const result: RestoreResult = {
@@ -142,7 +137,10 @@ export async function restoreKeys(
   }));
 
   try {
-    const repliesByKey = await awaitWrite(executor.runForKeys(requests));
+    const repliesByKey = await writer.send(
+      dumps.map(({ key }) => key),
+      () => writer.session.main.runForKeys(requests),
+    );
     dumps.forEach((dump, index) => {
       const reply = repliesByKey[index]?.[0];
       const error = getWriteError(reply);

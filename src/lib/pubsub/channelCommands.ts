@@ -1,20 +1,22 @@
 import type { ByteString } from '../bytes/byteString';
-import { awaitWrite } from '../connection/awaitWrite';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { runCommand } from '../resp/CommandRunner';
 import { expectBytesArray, expectNumber } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import type { Publication } from './parsePush';
 import { getRoutingKey } from './subscription';
 
 /** Returns the number of subscribers that received the message, on one node in a cluster. */
 export async function publishMessage(
-  executor: CommandExecutor,
+  writer: Writer,
   { channel, payload, isSharded }: Publication,
 ): Promise<number> {
   const kind = isSharded ? 'shard' : 'channel';
-  const runner = executor.forKey(getRoutingKey({ kind, name: channel }));
+  const runner = writer.session.main.forKey(
+    getRoutingKey({ kind, name: channel }),
+  );
   const command = [isSharded ? 'SPUBLISH' : 'PUBLISH', channel, payload];
-  return expectNumber(await awaitWrite(runCommand(runner, command)));
+  return expectNumber(await writer.send([], () => runCommand(runner, command)));
 }
 
 /** The channels that have a subscriber on any primary that answers, sorted. Rejects if none answers. */

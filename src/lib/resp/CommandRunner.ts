@@ -10,7 +10,8 @@ export interface RunOptions {
 export interface CommandRunner {
   /**
    * Returns one reply per command, with error replies in position. Rejects only
-   * if the connection fails. A SCAN must be the last command.
+   * if the connection fails; `isUnanswered` then says whether the commands were
+   * sent. A SCAN must be the last command.
    */
   runBatch(
     commands: readonly Command[],

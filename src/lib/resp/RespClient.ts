@@ -35,6 +35,14 @@ export function createNotConnectedError(): AppError {
   return new AppError('connection.notConnected', 'The command was not sent');
 }
 
+function createUnansweredError(
+  cause = new AppError('connection.lost', 'The client closed'),
+): AppError {
+  const error = new AppError(cause.code, cause.message, cause.info);
+  error.isUnanswered = true;
+  return error;
+}
+
 /**
  * Pipelines commands over one transport and pairs replies by order. A timeout
  * or protocol error closes the transport and rejects everything pending, so a
@@ -43,9 +51,9 @@ export function createNotConnectedError(): AppError {
 export class RespClient implements CommandRunner {
   /** Fires once, with the cause unless `close` was called. */
   readonly closed = new Emitter<AppError | undefined>();
-  /** Fires after a request that drew a READONLY error has been answered in full. */
+  /** Fires after the last reply of a request that got a READONLY error. */
   readonly readOnlyReplies = new Emitter<ServerError>();
-  /** Sees each reply first, and returns true to consume it as a Pub/Sub message. */
+  /** Receives each reply first, and returns true to consume it as a Pub/Sub message. */
   pushHandler?: (reply: RespReply) => boolean;
 
   private readonly decoder = new RespDecoder((reply) =>
@@ -240,9 +248,10 @@ export class RespClient implements CommandRunner {
     this.closeCause = cause;
     clearTimeout(this.timer);
     this.transport.close();
-    const error = cause ?? new AppError('connection.lost', 'The client closed');
-    while (this.sentRequests.size > 0)
+    const error = createUnansweredError(cause);
+    while (this.sentRequests.size > 0) {
       this.sentRequests.remove()?.reject(error);
+    }
     while (this.unsentRequests.size > 0) {
       this.unsentRequests.remove()?.reject(createNotConnectedError());
     }

@@ -44,6 +44,12 @@ export function isUnavailable(reply: unknown): reply is ServerError {
   return reply instanceof ServerError && isDenial(reply.info);
 }
 
+/** A `catch` handler that turns an error reply back into a result. */
+export function returnServerError(error: unknown): ServerError {
+  if (error instanceof ServerError) return error;
+  throw error;
+}
+
 function createTypeError(expectedType: string): AppError {
   return new AppError(
     'connection.unexpectedReply',

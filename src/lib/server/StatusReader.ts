@@ -21,6 +21,13 @@ export interface NodeStatus extends Member, InfoResult {
   address: string;
 }
 
+export interface PollResult {
+  atMs: number;
+  nodes: NodeStatus[];
+  /** Set if no node answered. */
+  error?: ErrorInfo;
+}
+
 /** Reads INFO from every node, with at most one request in flight per node. */
 export class StatusReader {
   private readonly requests = new Map<string, Promise<InfoResult>>();

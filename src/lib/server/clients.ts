@@ -4,9 +4,10 @@ import {
   decodeUtf8,
   encodeUtf8,
 } from '../bytes/byteString';
-import { awaitWrite } from '../connection/awaitWrite';
+import type { Endpoint } from '../connection/Connector';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
 import { expectBytes, expectNumber } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 import { runTaskInSlices, type Task } from '../task';
 
 const LINES_PER_STEP = 100;
@@ -123,12 +124,14 @@ export function searchClients(
 
 /** Resolves with false if the client had already disconnected. */
 export async function killClient(
-  node: CommandRunner,
+  writer: Writer,
+  endpoint: Endpoint,
   { id, address }: ClientEntry,
 ): Promise<boolean> {
   // Ids start over after a restart, so the address has to match as well.
   const filters = ['ID', encodeUtf8(id), 'ADDR', encodeUtf8(address)];
-  const reply = await awaitWrite(
+  const node = writer.session.main.forNode(endpoint);
+  const reply = await writer.send([], () =>
     runCommand(node, ['CLIENT', 'KILL', ...filters]),
   );
   return expectNumber(reply) > 0;

@@ -10,7 +10,7 @@ import {
   isSecretConfigName,
   SECRET_MASK,
 } from '../cli/maskSecrets';
-import { awaitWrite } from '../connection/awaitWrite';
+import type { Endpoint } from '../connection/Connector';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
 import {
   expectMap,
@@ -18,6 +18,7 @@ import {
   type RespReply,
   ServerError,
 } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 
 export interface ConfigParameter {
   name: string;
@@ -72,12 +73,14 @@ export function searchConfiguration(
 
 /** Rejects with the server's refusal, in which an echoed secret is masked. */
 export async function setParameter(
-  node: CommandRunner,
+  writer: Writer,
+  endpoint: Endpoint,
   name: string,
   value: ByteString,
 ): Promise<void> {
   const args = [...['CONFIG', 'SET', name].map(encodeUtf8), value];
-  const [reply] = await awaitWrite(node.runBatch([args]));
+  const node = writer.session.main.forNode(endpoint);
+  const [reply] = await writer.send([], () => node.runBatch([args]));
   if (!(reply instanceof ServerError)) return;
   if (!isSecretConfigName(name)) throw reply;
   const maskSecrets = createReplyMask(args, { reply });

@@ -1,10 +1,10 @@
-import { awaitWrite } from '../connection/awaitWrite';
 import type { ServerNode } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
 import type { Session } from '../connection/Session';
 import { type ErrorInfo, toErrorInfo } from '../errors';
 import { runCommand } from '../resp/CommandRunner';
 import { expectNumber } from '../resp/reply';
+import type { Writer } from '../write/Writer';
 
 export interface PrimaryFailure {
   address: string;
@@ -48,13 +48,11 @@ export function countDatabaseKeys(
 }
 
 /** Empties the session's database on every primary. One that fails does not stop the others. */
-export async function flushDatabase(
-  session: Session,
+export function flushDatabase(
+  writer: Writer,
 ): Promise<PrimaryOutcomes<unknown>> {
   // ASYNC removes the keys at once and frees their memory without blocking the server.
-  const outcomes = await runOnPrimaries(session, (node) =>
-    awaitWrite(runCommand(node, ['FLUSHDB', 'ASYNC'])),
+  return runOnPrimaries(writer.session, (node) =>
+    writer.send('any', () => runCommand(node, ['FLUSHDB', 'ASYNC'])),
   );
-  session.keyChanges.emit({ kind: 'unknown' });
-  return outcomes;
 }

@@ -1,7 +1,8 @@
 import { type Metrics, sumMetrics } from './metrics';
-import { POLL_INTERVAL_MS, type PollResult } from './pollStatus';
+import type { PollResult } from './StatusReader';
 import { summarizeNodes } from './summarizeNodes';
 
+export const POLL_INTERVAL_MS = 2000;
 const MAX_SAMPLE_COUNT = 60;
 const MAX_HISTORY_MS = MAX_SAMPLE_COUNT * POLL_INTERVAL_MS;
 /** A chart spans at least this long, so that its first points do not fill it. */

@@ -1,7 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import type { TtlSeconds } from '../keys/ttl';
-import type { CommandRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import type { RespReply, RespValue } from '../resp/reply';
 
@@ -52,7 +51,7 @@ export interface ElementDraft extends FieldPair {
 
 export type EditPlan = Pick<CheckAndSet, 'reads' | 'planWrites' | 'isByIndex'>;
 
-/** The commands that read and edit one collection type. `seen` is the element as displayed. */
+/** The commands that read and edit one collection type. `expectedElement` is the element as displayed. */
 export interface Collection<Element extends CollectionElement> {
   type: CollectionType;
   listPageCommands: (key: ByteString, request: PageRequest) => Command[];
@@ -65,19 +64,13 @@ export interface Collection<Element extends CollectionElement> {
   listContents: (element: Element) => ByteString[];
   /** Orders filtered elements, which a scan returns unordered. */
   compareElements?: (first: Element, second: Element) => number;
-  /** Returns the expiry time of each of `elements` that has one, by ID. */
-  fetchExpiries?: (
-    runner: CommandRunner,
-    key: ByteString,
-    elements: readonly Element[],
-  ) => Promise<Map<ByteString, number>>;
   planInsert: (key: ByteString, draft: ElementDraft) => EditPlan;
   planUpdate?: (
     key: ByteString,
-    seen: Element,
+    expectedElement: Element,
     draft: ElementDraft,
   ) => EditPlan;
-  planRemove: (key: ByteString, seen: Element) => EditPlan;
+  planRemove: (key: ByteString, expectedElement: Element) => EditPlan;
   /** Reverses a removal, given the replies to its writes. */
   planRestore?: (
     key: ByteString,

@@ -12,15 +12,15 @@ export const EMPTY_DRAFT: ElementDraft = {
   pairs: [],
 };
 
-/** Replaces `seen` with `draft`, or adds `draft` if `seen` is undefined. */
+/** Replaces `expectedElement` with `draft`, or adds `draft` if `expectedElement` is undefined. */
 export function createElementSave<Element extends CollectionElement>(
   collection: Collection<Element>,
   key: ByteString,
-  seen: Element | undefined,
+  expectedElement: Element | undefined,
   draft: ElementDraft,
 ): CheckAndSet {
-  const plan = seen
-    ? collection.planUpdate?.(key, seen, draft)
+  const plan = expectedElement
+    ? collection.planUpdate?.(key, expectedElement, draft)
     : collection.planInsert(key, draft);
   if (!plan) throw new TypeError(`${collection.type} elements are immutable`);
   return { key, expectedType: collection.type, ...plan };
@@ -30,9 +30,9 @@ export function createElementSave<Element extends CollectionElement>(
 export function createElementRemoval<Element extends CollectionElement>(
   collection: Collection<Element>,
   key: ByteString,
-  seen: Element,
+  expectedElement: Element,
 ): CheckAndSet {
-  const plan = collection.planRemove(key, seen);
+  const plan = collection.planRemove(key, expectedElement);
   return {
     ...plan,
     key,

@@ -24,7 +24,6 @@ import {
 import {
   canHoldFieldTtls,
   createFieldTtlCommand,
-  fetchFieldExpiries,
   parseFieldTime,
 } from './hashFieldTtl';
 
@@ -32,11 +31,14 @@ export interface HashField extends CollectionElement {
   value: ByteString;
 }
 
-function checkUnchanged(seen: HashField, reply: RespReply | undefined): void {
+function checkUnchanged(
+  expectedElement: HashField,
+  reply: RespReply | undefined,
+): void {
   const value = expectOptionalBytes(reply);
   if (value === null) throw createElementMissingError();
-  if (value === seen.value) return;
-  const current: HashField = { id: seen.id, value };
+  if (value === expectedElement.value) return;
+  const current: HashField = { id: expectedElement.id, value };
   throw createElementChangedError(current);
 }
 
@@ -73,7 +75,6 @@ export const HASH: Collection<HashField> = {
   type: 'hash',
   isFilteredByServer: true,
   listContents: ({ id, value }) => [id, value],
-  fetchExpiries: fetchFieldExpiries,
 
   listPageCommands: (key, request) => [
     ['HLEN', key],
@@ -97,15 +98,15 @@ export const HASH: Collection<HashField> = {
   planInsert: (key, draft) =>
     planNewField(key, draft.field, listDraftWrites(key, draft)),
 
-  planUpdate: (key, seen, draft) => ({
+  planUpdate: (key, expectedElement, draft) => ({
     reads: [
-      ['HGET', key, seen.id],
+      ['HGET', key, expectedElement.id],
       ['HEXISTS', key, draft.field],
-      createFieldTtlCommand('HPEXPIRETIME', key, seen.id),
+      createFieldTtlCommand('HPEXPIRETIME', key, expectedElement.id),
     ],
     planWrites: ([valueReply, existsReply, expiryReply]) => {
-      checkUnchanged(seen, valueReply);
-      const isRenamed = draft.field !== seen.id;
+      checkUnchanged(expectedElement, valueReply);
+      const isRenamed = draft.field !== expectedElement.id;
       if (isRenamed) checkAbsent(existsReply);
 
       const writes = listDraftWrites(key, draft);
@@ -118,18 +119,18 @@ export const HASH: Collection<HashField> = {
         );
       }
       // Last, because removing the only field would delete the key and its TTL.
-      if (isRenamed) writes.push(['HDEL', key, seen.id]);
+      if (isRenamed) writes.push(['HDEL', key, expectedElement.id]);
       return writes;
     },
   }),
 
-  planRemove: (key, seen) => {
-    const readTtl = createFieldTtlCommand('HPTTL', key, seen.id);
-    const remove = ['HDEL', key, seen.id];
+  planRemove: (key, expectedElement) => {
+    const readTtl = createFieldTtlCommand('HPTTL', key, expectedElement.id);
+    const remove = ['HDEL', key, expectedElement.id];
     return {
-      reads: [['HGET', key, seen.id], readTtl],
+      reads: [['HGET', key, expectedElement.id], readTtl],
       planWrites: ([valueReply, ttlReply]) => {
-        checkUnchanged(seen, valueReply);
+        checkUnchanged(expectedElement, valueReply);
         return parseFieldTime(ttlReply) === null ? [remove] : [readTtl, remove];
       },
     };

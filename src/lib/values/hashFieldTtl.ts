@@ -8,7 +8,6 @@ import {
   type RespReply,
   ServerError,
 } from '../resp/reply';
-import type { CollectionElement } from './Collection';
 
 type FieldTtlCommandName =
   'HPTTL' | 'HPEXPIRETIME' | 'HEXPIRE' | 'HPEXPIRE' | 'HPEXPIREAT';
@@ -42,12 +41,12 @@ export function canHoldFieldTtls(
   return encodingReply !== 'listpack' && encodingReply !== 'ziplist';
 }
 
+/** Returns the expiry time of each of `fields` that has one. */
 export async function fetchFieldExpiries(
   runner: CommandRunner,
   key: ByteString,
-  elements: readonly CollectionElement[],
+  fields: readonly ByteString[],
 ): Promise<Map<ByteString, number>> {
-  const fields = elements.map(({ id }) => id);
   const replies = expectArray(
     await runCommand(runner, [
       'HPTTL',

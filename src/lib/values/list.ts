@@ -48,21 +48,22 @@ function findOnlyMatch(
 }
 
 /** Compares the whole range, because a shift can put a duplicate at the same index. */
-function checkUnchanged(seen: ListElement, range: ListRange): void {
-  const changedOffsets = seen.range.values.flatMap((value, offset) =>
-    value === range.values[offset] ? [] : [offset],
+function checkUnchanged(expectedElement: ListElement, range: ListRange): void {
+  const changedOffsets = expectedElement.range.values.flatMap(
+    (value, offset) => (value === range.values[offset] ? [] : [offset]),
   );
   if (changedOffsets.length === 0) return;
 
-  const seenOffset = seen.index - range.start;
+  const seenOffset = expectedElement.index - range.start;
   const current = toElements(range)[seenOffset];
   const isOnlyChange =
     changedOffsets.every((offset) => offset === seenOffset) &&
-    range.listLength === seen.range.listLength;
+    range.listLength === expectedElement.range.listLength;
   if (current && isOnlyChange) throw createElementChangedError(current);
 
   const moved =
-    findOnlyMatch(seen.range, seen.value) && findOnlyMatch(range, seen.value);
+    findOnlyMatch(expectedElement.range, expectedElement.value) &&
+    findOnlyMatch(range, expectedElement.value);
   throw moved
     ? new ElementConflictError('collections.elementMoved', moved, {
         index: moved.index,
@@ -72,10 +73,10 @@ function checkUnchanged(seen: ListElement, range: ListRange): void {
 
 function planIndexedWrites(
   key: ByteString,
-  seen: ListElement,
+  expectedElement: ListElement,
   writes: Command[],
 ): EditPlan {
-  const { start } = seen.range;
+  const { start } = expectedElement.range;
   return {
     isByIndex: true,
     reads: [
@@ -83,7 +84,7 @@ function planIndexedWrites(
       ['LRANGE', key, start, start + PAGE_SIZE - 1],
     ],
     planWrites: ([lengthReply, rangeReply]) => {
-      checkUnchanged(seen, {
+      checkUnchanged(expectedElement, {
         start,
         values: expectBytesArray(rangeReply),
         listLength: expectNumber(lengthReply),
@@ -136,13 +137,15 @@ export const LIST: Collection<ListElement> = {
     planWrites: () => [[listEnd === 'left' ? 'LPUSH' : 'RPUSH', key, value]],
   }),
 
-  planUpdate: (key, seen, { value }) =>
-    planIndexedWrites(key, seen, [['LSET', key, seen.index, value]]),
+  planUpdate: (key, expectedElement, { value }) =>
+    planIndexedWrites(key, expectedElement, [
+      ['LSET', key, expectedElement.index, value],
+    ]),
 
-  planRemove: (key, seen) => {
+  planRemove: (key, expectedElement) => {
     const marker = createMarker();
-    return planIndexedWrites(key, seen, [
-      ['LSET', key, seen.index, marker],
+    return planIndexedWrites(key, expectedElement, [
+      ['LSET', key, expectedElement.index, marker],
       ['LREM', key, 1, marker],
     ]);
   },

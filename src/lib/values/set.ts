@@ -46,9 +46,9 @@ export const SET: Collection<CollectionElement> = {
 
   planInsert: (key, { value }) => planNewMember(key, value),
 
-  planUpdate: (key, seen, { value }) => ({
+  planUpdate: (key, expectedElement, { value }) => ({
     reads: [
-      ['SISMEMBER', key, seen.id],
+      ['SISMEMBER', key, expectedElement.id],
       ['SISMEMBER', key, value],
     ],
     planWrites: ([seenReply, newReply]) => {
@@ -57,16 +57,16 @@ export const SET: Collection<CollectionElement> = {
       // Removing the only member first would delete the key and its TTL.
       return [
         ['SADD', key, value],
-        ['SREM', key, seen.id],
+        ['SREM', key, expectedElement.id],
       ];
     },
   }),
 
-  planRemove: (key, seen) => ({
-    reads: [['SISMEMBER', key, seen.id]],
+  planRemove: (key, expectedElement) => ({
+    reads: [['SISMEMBER', key, expectedElement.id]],
     planWrites: ([reply]) => {
       checkPresent(reply);
-      return [['SREM', key, seen.id]];
+      return [['SREM', key, expectedElement.id]];
     },
   }),
 

@@ -27,13 +27,13 @@ export interface ScoredMember extends CollectionElement {
 }
 
 function checkUnchanged(
-  seen: ScoredMember,
+  expectedElement: ScoredMember,
   scoreReply: RespReply | undefined,
 ): void {
   const score = expectOptionalBytes(scoreReply);
   if (score === null) throw createElementMissingError();
-  if (toScoreNumber(score) === toScoreNumber(seen.score)) return;
-  const current: ScoredMember = { id: seen.id, score };
+  if (toScoreNumber(score) === toScoreNumber(expectedElement.score)) return;
+  const current: ScoredMember = { id: expectedElement.id, score };
   throw createElementChangedError(current);
 }
 
@@ -97,26 +97,26 @@ export const SORTED_SET: Collection<ScoredMember> = {
   planInsert: (key, { value, score }) =>
     planNewMember(key, { id: value, score }),
 
-  planUpdate: (key, seen, { value: member, score }) => ({
+  planUpdate: (key, expectedElement, { value: member, score }) => ({
     reads: [
-      ['ZSCORE', key, seen.id],
+      ['ZSCORE', key, expectedElement.id],
       ['ZSCORE', key, member],
     ],
     planWrites: ([seenReply, newReply]) => {
-      checkUnchanged(seen, seenReply);
+      checkUnchanged(expectedElement, seenReply);
       const add: Command = ['ZADD', key, score, member];
-      if (member === seen.id) return [add];
+      if (member === expectedElement.id) return [add];
       checkAbsent(newReply);
       // Removing the only member first would delete the key and its TTL.
-      return [add, ['ZREM', key, seen.id]];
+      return [add, ['ZREM', key, expectedElement.id]];
     },
   }),
 
-  planRemove: (key, seen) => ({
-    reads: [['ZSCORE', key, seen.id]],
+  planRemove: (key, expectedElement) => ({
+    reads: [['ZSCORE', key, expectedElement.id]],
     planWrites: ([scoreReply]) => {
-      checkUnchanged(seen, scoreReply);
-      return [['ZREM', key, seen.id]];
+      checkUnchanged(expectedElement, scoreReply);
+      return [['ZREM', key, expectedElement.id]];
     },
   }),
 

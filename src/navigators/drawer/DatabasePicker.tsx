@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, MenuSheet } from '../../components/ui';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useSession } from '../../hooks/useSession';
-import { fetchKeyspace } from '../../lib/server/keyspace';
+import { keyspaceQuery } from '../../store/queries/serverQueries';
 
 interface DatabasePickerProps {
   databaseCount: number;
@@ -17,9 +16,7 @@ export function DatabasePicker({
 }: DatabasePickerProps) {
   const { t } = useTranslation('shell');
   const session = useSession();
-  const { data: keyspace, error } = useServerQuery(
-    useCallback(() => fetchKeyspace(session.main), [session]),
-  );
+  const { data: keyspace, error } = useServerQuery(keyspaceQuery, null);
 
   const options = Array.from({ length: databaseCount }, (_, dbIndex) => {
     const stats = keyspace?.find((database) => database.dbIndex === dbIndex);

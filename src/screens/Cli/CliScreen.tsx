@@ -1,12 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { SessionLabel } from '../../components/SessionLabel';
 import { Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCommandCatalog } from '../../hooks/useCommandCatalog';
-import { useSession } from '../../hooks/useSession';
-import { type CliWorkspace, openCli } from '../../store/cliThunks';
+import { useWorkspace } from '../../hooks/useSession';
+import { openCli } from '../../store/cliThunks';
 import { CliActions } from './components/CliActions';
 import { CliEmptyState } from './components/CliEmptyState';
 import { CommandBar } from './components/CommandBar';
@@ -15,12 +15,12 @@ import { useCommandEditor } from './hooks/useCommandEditor';
 import { useCommandSubmit } from './hooks/useCommandSubmit';
 import { useEntryMenu } from './hooks/useEntryMenu';
 
-function CliBody({ workspace }: { workspace: CliWorkspace }) {
+function CliBody() {
   const catalog = useCommandCatalog();
   const isEmpty = useAppSelector(
     ({ cli }) => cli.items.length === 0 && cli.runningCommand === undefined,
   );
-  const editor = useCommandEditor(workspace);
+  const editor = useCommandEditor();
   const { submit, error } = useCommandSubmit(editor, catalog);
   const showEntryMenu = useEntryMenu(submit, editor.setLine);
 
@@ -44,12 +44,11 @@ function CliBody({ workspace }: { workspace: CliWorkspace }) {
 export function CliScreen() {
   const { t } = useTranslation('cli');
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const dbIndex = useAppSelector((state) => state.cli.prompt?.dbIndex);
-  const [workspace, setWorkspace] = useState<CliWorkspace>();
-  useEffect(() => {
-    setWorkspace(dispatch(openCli(session)));
-  }, [dispatch, session]);
+  useLayoutEffect(() => {
+    dispatch(openCli(workspace));
+  }, [dispatch, workspace]);
 
   return (
     <Screen>
@@ -58,7 +57,7 @@ export function CliScreen() {
         subtitle={<SessionLabel dbIndex={dbIndex} />}
         actions={<CliActions />}
       />
-      {workspace && <CliBody workspace={workspace} />}
+      <CliBody />
     </Screen>
   );
 }

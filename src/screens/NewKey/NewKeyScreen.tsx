@@ -3,7 +3,7 @@ import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { markCode, Screen, showToast } from '../../components/ui';
-import { useKeyEdit } from '../../hooks/useKeyEdit';
+import { useKeyEdit } from '../../components/write/useKeyEdit';
 import { toPreviewText } from '../../lib/bytes/escapedText';
 import { describeError } from '../../lib/describeError';
 import { hasErrorCode } from '../../lib/errors';
@@ -31,14 +31,11 @@ export function NewKeyScreen() {
       }),
       confirmLabel: t('newKey.confirmLabel'),
     });
-    if (outcome.status === 'saved') {
+    if (outcome.status === 'applied') {
       showToast({ message: t('newKey.created') });
       setIsCreated(true);
     }
-    if (
-      outcome.status === 'failed' &&
-      hasErrorCode(outcome.error, 'connection.keyExists')
-    ) {
+    if (hasErrorCode(outcome.error, 'connection.keyExists')) {
       clearError();
       return { name: describeError(outcome.error).message };
     }

@@ -4,7 +4,7 @@ import { validateTtl } from '../../components/keyDetail/TtlField';
 import { validateScore } from '../../components/keyDetail/validateScore';
 import { describeJsonError } from '../../components/value/describeJsonError';
 import { validateEscapes } from '../../components/value/EscapeToggle';
-import { encodeUtf8 } from '../../lib/bytes/byteString';
+import { EMPTY_BYTES, encodeUtf8 } from '../../lib/bytes/byteString';
 import {
   type EditableText,
   EMPTY_TEXT,
@@ -13,10 +13,15 @@ import {
 } from '../../lib/bytes/escapedText';
 import { createId } from '../../lib/createId';
 import { findJsonError } from '../../lib/json/validateJson';
-import type { InitialValue, NewKey } from '../../lib/keys/createKey';
-import { JSON_TYPE, type KnownKeyType } from '../../lib/keys/keyType';
+import type { NewKey } from '../../lib/keys/createKey';
+import { JSON_TYPE } from '../../lib/keys/keyType';
 import { parseTtl } from '../../lib/keys/ttl';
 import type { CollectionType } from '../../lib/values/Collection';
+import {
+  getKeyType,
+  type InitialElement,
+  type KnownKeyType,
+} from '../../lib/values/keyTypes';
 import { parseScore } from '../../lib/values/sortedSetScore';
 
 /** One element of a collection. Each type reads only the inputs that it shows. */
@@ -54,12 +59,11 @@ export function createInitialValues(): NewKeyValues {
   };
 }
 
-export function hasFieldNames(type: KnownKeyType): boolean {
-  return type === 'hash' || type === 'stream';
-}
-
-export function hasMembers(type: KnownKeyType): boolean {
-  return type === 'set' || type === 'zset';
+export function hasRowInput(
+  type: KnownKeyType,
+  input: keyof InitialElement,
+): boolean {
+  return getKeyType(type).inputs.includes(input);
 }
 
 /** The rows to write: those with input, or else the first, as one empty element. */
@@ -70,8 +74,8 @@ export function listUsedRows(
   const filledRows = rows.filter(
     (row) =>
       row.value.text !== '' ||
-      (hasFieldNames(type) && row.field.text !== '') ||
-      (type === 'zset' && row.score.trim() !== ''),
+      (hasRowInput(type, 'field') && row.field.text !== '') ||
+      (hasRowInput(type, 'score') && row.score.trim() !== ''),
   );
   return filledRows.length > 0 ? filledRows : rows.slice(0, 1);
 }
@@ -115,6 +119,7 @@ export function validateRows(
 ): (RowErrors | undefined)[] {
   const usedRows = listUsedRows(type, rows);
   const isDuplicate = (row: ElementRow, input: 'field' | 'value') => {
+    if (input !== getKeyType(type).uniqueInput) return false;
     const bytes = tryParseEditableText(row[input]);
     return (
       row !==
@@ -123,19 +128,17 @@ export function validateRows(
   };
   return rows.map((row) => {
     if (!usedRows.includes(row)) return undefined;
-    const fieldError = hasFieldNames(type)
+    const fieldError = hasRowInput(type, 'field')
       ? validateEscapes(row.field)
       : undefined;
     return {
-      field:
-        type === 'hash' && isDuplicate(row, 'field')
-          ? t('value:newKey.duplicateField')
-          : fieldError,
-      value:
-        hasMembers(type) && isDuplicate(row, 'value')
-          ? t('value:newKey.duplicateMember')
-          : validateEscapes(row.value),
-      score: type === 'zset' ? validateScore(row.score) : undefined,
+      field: isDuplicate(row, 'field')
+        ? t('value:newKey.duplicateField')
+        : fieldError,
+      value: isDuplicate(row, 'value')
+        ? t('value:newKey.duplicateMember')
+        : validateEscapes(row.value),
+      score: hasRowInput(type, 'score') ? validateScore(row.score) : undefined,
     };
   });
 }
@@ -144,46 +147,28 @@ export function validateRows(
 export function toNewKey(values: NewKeyValues): NewKey {
   return {
     key: parseEditableText(values.name),
-    value: toInitialValue(values),
+    type: values.type,
+    elements: toElements(values),
     ttlSeconds: parseTtl(values.ttl),
   };
 }
 
-function toInitialValue({
+function toElements({
   type,
   text,
   json,
   rows,
-}: NewKeyValues): InitialValue {
-  switch (type) {
-    case 'string':
-      return { type, bytes: parseEditableText(text) };
-    case JSON_TYPE:
-      return { type, bytes: encodeUtf8(json) };
-    case 'list':
-    case 'set':
-      return {
-        type,
-        elements: listUsedRows(type, rows).map((row) =>
-          parseEditableText(row.value),
-        ),
-      };
-    case 'hash':
-    case 'stream':
-      return {
-        type,
-        fields: listUsedRows(type, rows).map((row) => [
-          parseEditableText(row.field),
-          parseEditableText(row.value),
-        ]),
-      };
-    case 'zset':
-      return {
-        type,
-        members: listUsedRows(type, rows).map((row) => [
-          parseScore(row.score),
-          parseEditableText(row.value),
-        ]),
-      };
+}: NewKeyValues): InitialElement[] {
+  if (type === 'string' || type === JSON_TYPE) {
+    const value =
+      type === 'string' ? parseEditableText(text) : encodeUtf8(json);
+    return [{ field: EMPTY_BYTES, value, score: '' }];
   }
+  return listUsedRows(type, rows).map((row) => ({
+    field: hasRowInput(type, 'field')
+      ? parseEditableText(row.field)
+      : EMPTY_BYTES,
+    value: parseEditableText(row.value),
+    score: hasRowInput(type, 'score') ? parseScore(row.score) : '',
+  }));
 }

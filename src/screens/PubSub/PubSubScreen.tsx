@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
 import { Screen } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useSession } from '../../hooks/useSession';
+import { useWorkspace } from '../../hooks/useSession';
 import { openPubSub } from '../../store/pubSubThunks';
 import { Feed } from './components/Feed';
 import { FeedActions } from './components/FeedActions';
@@ -12,10 +12,10 @@ import { PublishBar } from './components/PublishBar';
 export function PubSubScreen() {
   const { t } = useTranslation('pubsub');
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   useLayoutEffect(() => {
-    dispatch(openPubSub(session));
-  }, [dispatch, session]);
+    dispatch(openPubSub(workspace));
+  }, [dispatch, workspace]);
 
   return (
     <Screen>

@@ -6,12 +6,13 @@ import { NodePicker } from '../../components/NodePicker';
 import { SessionHeader } from '../../components/SessionHeader';
 import { IconButton, Screen, SegmentedControl } from '../../components/ui';
 import { useIsCluster } from '../../hooks/useIsCluster';
+import { useServerQuery } from '../../hooks/useServerQuery';
 import { type Endpoint, formatEndpoint } from '../../lib/connection/Connector';
+import { listingQuery } from '../../store/queries/serverQueries';
 import { spacing } from '../../theme';
 import { ListingTab } from './components/ListingTab';
 import { OverviewTab } from './components/OverviewTab';
 import { ShareButton } from './components/ShareButton';
-import { useListing } from './hooks/useListing';
 import { useServerStatus } from './hooks/useServerStatus';
 import { type Tab, TABS } from './tabs';
 
@@ -22,7 +23,10 @@ export function ServerScreen() {
   const [selectedEndpoint, setSelectedEndpoint] = useState<Endpoint>();
   const isOverview = tab === 'overview';
   const status = useServerStatus(isOverview);
-  const listing = useListing(tab, selectedEndpoint);
+  const listing = useServerQuery(
+    listingQuery,
+    isOverview ? undefined : { tab, endpoint: selectedEndpoint },
+  );
   const shownEndpoint = selectedEndpoint ?? listing.data?.endpoint;
   const address =
     isCluster && shownEndpoint ? formatEndpoint(shownEndpoint) : undefined;

@@ -10,7 +10,7 @@ import {
   describeNode,
 } from './describeMetrics';
 import { listInfoSections } from './infoSections';
-import type { Listing } from './tabs';
+import type { Listing } from '../../store/queries/serverQueries';
 
 function formatNodeLine(node: NodeStatus): string {
   const { role, slots, memory, link } = describeNode(node);

@@ -15,7 +15,7 @@ async function editField(options: RenderAppOptions = {}) {
   await server.run('HSET', 'k', 'a', '1', 'b', '2');
   const app = await openKeyDetail('k', { server, ...options });
   await pressButton('b, 2');
-  await typeText('Value', 'mine');
+  await typeText('Value', 'local');
   return app;
 }
 
@@ -57,21 +57,21 @@ test('a draft stays on its field when a refresh adds another', async () => {
   expect(await server.run('HMGET', 'k', 'added', 'a', 'b')).toEqual([
     '0',
     '1',
-    'mine',
+    'local',
   ]);
 });
 
 test('a conflict shows both versions and can keep the draft', async () => {
   await editField();
-  await server.run('HSET', 'k', 'b', 'theirs');
+  await server.run('HSET', 'k', 'b', 'remote');
 
   await pressButton('Save');
-  await screen.findByText('theirs');
-  await screen.findByText('mine');
+  await screen.findByText('remote');
+  await screen.findByText('local');
   await pressButton('Save mine');
 
   await screen.findByText('Field saved');
-  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+  expect(await server.run('HGET', 'k', 'b')).toBe('local');
 });
 
 test('a draft outlives its key, which is not recreated', async () => {
@@ -81,7 +81,7 @@ test('a draft outlives its key, which is not recreated', async () => {
   await pressButton('Save');
 
   await screen.findByText(/expired or was deleted, so nothing was saved/);
-  expect(screen.getByLabelText('Value')).toHaveDisplayValue('mine');
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('local');
   expect(await server.run('EXISTS', 'k')).toBe(0);
 });
 
@@ -94,7 +94,7 @@ test('a draft of a deleted field can be added as new', async () => {
   await pressButton('Save');
 
   await screen.findByText('Field added');
-  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+  expect(await server.run('HGET', 'k', 'b')).toBe('local');
 });
 
 test('a user without transactions can choose an unchecked write', async () => {
@@ -105,7 +105,7 @@ test('a user without transactions can choose an unchecked write', async () => {
   await pressButton('Write unchecked');
 
   await screen.findByText('Field saved');
-  expect(await server.run('HGET', 'k', 'b')).toBe('mine');
+  expect(await server.run('HGET', 'k', 'b')).toBe('local');
 });
 
 test('a production connection asks before an element is saved', async () => {
@@ -121,7 +121,7 @@ test('a list element that moved is saved at its new index on request', async () 
   await server.run('RPUSH', 'k', 'a', 'b', 'c');
   await openKeyDetail('k', { server });
   await pressButton('1, b');
-  await typeText('Value', 'mine');
+  await typeText('Value', 'local');
   await server.run('LPUSH', 'k', 'x');
 
   await pressButton('Save');
@@ -132,7 +132,7 @@ test('a list element that moved is saved at its new index on request', async () 
   expect(await server.run('LRANGE', 'k', 0, -1)).toEqual([
     'x',
     'a',
-    'mine',
+    'local',
     'c',
   ]);
 });

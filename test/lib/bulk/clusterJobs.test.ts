@@ -3,6 +3,7 @@ import { getUnsentCount } from '../../../src/lib/bulk/JobReport';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { MATCH_ALL } from '../../../src/lib/scan/pattern';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import {
   setUpCluster,
@@ -33,7 +34,7 @@ describe('on a healthy cluster', () => {
     const { session } = await openTestSession(cluster);
 
     const { keys } = await countPattern(session, 'tmp:*');
-    const { counts } = await runKeyJob(session, DELETE, keys);
+    const { counts } = await applyWrite(session, runKeyJob, DELETE, keys);
 
     expect(counts).toMatchObject({ succeeded: 1200, missing: 0, failed: 0 });
     expect(await listKeys(cluster)).toEqual(['keep']);
@@ -45,7 +46,7 @@ describe('on a healthy cluster', () => {
     const { keys } = await countPattern(session, 'tmp:*');
     recorder.reset();
 
-    await runKeyJob(session, DELETE, keys);
+    await applyWrite(session, runKeyJob, DELETE, keys);
 
     expect(recorder.roundTripCount).toBe(1);
   });
@@ -55,7 +56,7 @@ describe('on a healthy cluster', () => {
     await seedNames(cluster, keys);
     const { session, recorder } = await openTestSession(cluster);
 
-    await runKeyJob(session, DELETE, keys);
+    await applyWrite(session, runKeyJob, DELETE, keys);
 
     expect(
       recorder.commands.filter(([name]) => name === 'UNLINK').sort(),
@@ -69,7 +70,7 @@ describe('on a healthy cluster', () => {
     await seedNames(cluster, NAMES);
     const { session } = await openTestSession(cluster);
 
-    await runKeyJob(session, createTtlAction(7200), NAMES);
+    await applyWrite(session, runKeyJob, createTtlAction(7200), NAMES);
 
     const ttls = await Promise.all(
       NAMES.map((name) => cluster.getOwner(name).client.run('TTL', name)),
@@ -125,7 +126,7 @@ describe('on a changing cluster', () => {
     const { session, address, reachableCount } =
       await openWithoutThirdPrimary();
 
-    const report = await runKeyJob(session, DELETE, NAMES);
+    const report = await applyWrite(session, runKeyJob, DELETE, NAMES);
 
     expect(report.status).toBe('failed');
     expect(report.unreachableNodes).toEqual([address]);
@@ -150,7 +151,7 @@ describe('on a changing cluster', () => {
     const migration = await startMigration(cluster, '{a}1');
     await migration.moveKey();
 
-    const { counts } = await runKeyJob(session, DELETE, keys);
+    const { counts } = await applyWrite(session, runKeyJob, DELETE, keys);
 
     expect(counts).toMatchObject({ succeeded: 2, missing: 0, failed: 0 });
     expect(await listKeys(cluster)).toEqual([]);

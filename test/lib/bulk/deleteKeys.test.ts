@@ -1,9 +1,10 @@
 import { waitUntil } from '../../../dev/waitUntil';
 import { getUnsentCount } from '../../../src/lib/bulk/JobReport';
-import { MAX_LISTED_FAILURE_COUNT } from '../../../src/lib/bulk/KeyTally';
+import { MAX_LISTED_FAILURE_COUNT } from '../../../src/lib/bulk/KeyOutcomeCounter';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { formatPrefixPattern } from '../../../src/lib/scan/pattern';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { countPattern, DELETE, listNames } from './support';
@@ -45,7 +46,7 @@ test('counts and deletes 1,200 of 100,000 keys in at most 10 round trips', async
   const { session, recorder } = await openTestSession(server);
 
   const { keys } = await countPattern(session, 'tmp:*');
-  const report = await runKeyJob(session, DELETE, keys);
+  const report = await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(report.counts.succeeded).toBe(1200);
   expect(await server.run('DBSIZE')).toBe(98_800);
@@ -56,7 +57,7 @@ test('sends UNLINK in batches of 500, one at a time', async () => {
   const keys = await seedNames('tmp:', 1200);
   const { session, recorder } = await openTestSession(server);
 
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(recorder.commandNames).toEqual(['UNLINK', 'UNLINK', 'UNLINK']);
   expect(recorder.commands.map((args) => args.length - 1)).toEqual([
@@ -71,7 +72,7 @@ test('keeps a matching key that was created after the count', async () => {
   const { keys } = await countPattern(session, 'tmp:*');
   await server.run('SET', 'tmp:new', 'x');
 
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(await server.run('KEYS', '*')).toEqual(['tmp:new']);
 });
@@ -82,7 +83,7 @@ test('deleting the prefix a[1] deletes only the keys under it', async () => {
   const patternText = formatPrefixPattern(asBytes('a[1]'));
 
   const { keys } = await countPattern(session, patternText);
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(await server.run('KEYS', '*')).toEqual(['a1:y']);
 });
@@ -92,7 +93,7 @@ test('deletes binary names by their exact bytes', async () => {
   const { session } = await openTestSession(server);
 
   const { keys } = await countPattern(session, '\\xac\\xed*');
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(await server.run('KEYS', '*')).toEqual(['\xac\xeeid']);
 });
@@ -102,7 +103,7 @@ test('counts keys that no longer exist as missing', async () => {
   await server.run('DEL', 'tmp:0', 'tmp:1');
   const { session } = await openTestSession(server);
 
-  const report = await runKeyJob(session, DELETE, keys);
+  const report = await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(report.status).toBe('finished');
   expect(report.counts).toMatchObject({ succeeded: 3, missing: 2, failed: 0 });
@@ -114,7 +115,10 @@ test('a forbidden key is listed, and the rest of its batch is deleted', async ()
   const user = await server.createUser('~app:* +@all');
   const { session } = await openTestSession(server, user);
 
-  const report = await runKeyJob(session, DELETE, [asBytes('secret'), ...keys]);
+  const report = await applyWrite(session, runKeyJob, DELETE, [
+    asBytes('secret'),
+    ...keys,
+  ]);
 
   expect(report.counts).toMatchObject({ succeeded: 10, failed: 1 });
   expect(report.failures).toMatchObject([
@@ -128,7 +132,7 @@ test('counts every failure and lists a bounded number', async () => {
   const user = await server.createUser('~* +@all -unlink');
   const { session } = await openTestSession(server, user);
 
-  const report = await runKeyJob(session, DELETE, keys);
+  const report = await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(report.status).toBe('finished');
   expect(report.counts.failed).toBe(1200);
@@ -139,9 +143,16 @@ test('cancelling stops after the batch in flight', async () => {
   const keys = await seedNames('tmp:', 1200);
   const { session, recorder } = await openTestSession(server);
 
-  const report = await runKeyJob(session, DELETE, keys, {
-    isCancelled: () => recorder.commandNames.includes('UNLINK'),
+  const controller = new AbortController();
+  recorder.holdReplies('UNLINK');
+  const job = applyWrite(session, runKeyJob, DELETE, keys, {
+    signal: controller.signal,
   });
+  await waitUntil(() => recorder.commandNames.includes('UNLINK'));
+
+  controller.abort();
+  recorder.releaseReplies();
+  const report = await job;
 
   expect(report.status).toBe('cancelled');
   expect(report.counts.succeeded).toBe(500);
@@ -152,7 +163,7 @@ test('a drop leaves the unanswered batch unknown and the rest unsent', async () 
   const keys = await seedNames('tmp:', 1200);
   const { session, recorder } = await openTestSession(server);
   recorder.holdReplies('UNLINK');
-  const job = runKeyJob(session, DELETE, keys);
+  const job = applyWrite(session, runKeyJob, DELETE, keys);
   await waitForKeyCount(700);
 
   recorder.dropSockets();
@@ -163,18 +174,17 @@ test('a drop leaves the unanswered batch unknown and the rest unsent', async () 
   expect(getUnsentCount(report)).toBe(700);
 });
 
-test('a server restart ends the job with a true account and resends nothing', async () => {
+test('a server restart ends the job with true counts and resends nothing', async () => {
   const keys = await seedNames('tmp:', 1700);
   const { session, recorder } = await openTestSession(server);
   const countBatches = () =>
     recorder.commandNames.filter((name) => name === 'UNLINK').length;
-  const job = runKeyJob(session, DELETE, keys, {
-    // The job asks before each batch, so this pauses the server before the second.
-    isCancelled: () => {
-      if (countBatches() === 1) server.process.sendSignal('SIGSTOP');
-      return false;
-    },
-  });
+  recorder.holdReplies('UNLINK');
+  const job = applyWrite(session, runKeyJob, DELETE, keys);
+  await waitUntil(async () => (await server.run('DBSIZE')) === 1200);
+  // The first batch has run and its reply is on the way, so only the second is unanswered.
+  server.process.sendSignal('SIGSTOP');
+  recorder.releaseReplies();
   await waitUntil(() => countBatches() === 2);
 
   await server.process.kill();
@@ -191,9 +201,11 @@ test('a server restart ends the job with a true account and resends nothing', as
 test('a job without a connection reports every key as unsent', async () => {
   const keys = await seedNames('tmp:', 3);
   const { session } = await openTestSession(server);
-  session.close();
 
-  const report = await runKeyJob(session, DELETE, keys);
+  const report = await applyWrite(session, (writer) => {
+    session.close();
+    return runKeyJob(writer, DELETE, keys);
+  });
 
   expect(report.error?.code).toBe('connection.notConnected');
   expect(getUnsentCount(report)).toBe(3);
@@ -205,7 +217,7 @@ test('announces the deleted keys to other screens', async () => {
   const listener = jest.fn();
   session.keyChanges.subscribe(listener);
 
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
   expect(listener.mock.calls).toEqual([[{ kind: 'removed', keys }]]);
 });
@@ -217,7 +229,10 @@ test('does not announce a forbidden key as removed', async () => {
   const listener = jest.fn();
   session.keyChanges.subscribe(listener);
 
-  await runKeyJob(session, DELETE, keys);
+  await applyWrite(session, runKeyJob, DELETE, keys);
 
-  expect(listener.mock.calls).toEqual([[{ kind: 'unknown' }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ kind: 'removed', keys: ['tmp:0'] }],
+    [{ kind: 'written', keys: ['tmp:1', 'tmp:2'] }],
+  ]);
 });

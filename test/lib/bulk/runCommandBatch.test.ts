@@ -7,8 +7,9 @@ import {
   runCommandBatch,
 } from '../../../src/lib/bulk/runCommandBatch';
 import { summarizeBatch } from '../../../src/lib/bulk/summarizeBatch';
-import { loadCommandCatalog } from '../../../src/lib/cli/commandCatalog';
+import { fetchCommandCatalog } from '../../../src/lib/cli/commandCatalog';
 import { runTask } from '../../../src/lib/task';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -16,7 +17,7 @@ const server = setUpServer();
 
 async function prepareBatch(text: string) {
   const { session, recorder } = await openTestSession(server);
-  const catalog = await loadCommandCatalog(session);
+  const catalog = await fetchCommandCatalog(session);
   const batch = runTask(parseBatch(text));
   if (batch.kind === 'invalid') throw new Error('text is not a valid batch');
   recorder.reset();
@@ -24,7 +25,9 @@ async function prepareBatch(text: string) {
     recorder,
     summary: runTask(summarizeBatch(batch.lines, catalog)),
     runBatch: (options?: JobOptions<BatchReport>) =>
-      runCommandBatch(session, batch.lines, catalog, options),
+      applyWrite(session, (writer) =>
+        runCommandBatch(session, batch.lines, catalog, { ...options, writer }),
+      ),
   };
 }
 
@@ -56,7 +59,7 @@ test('runs 10,000 lines in order, 500 per round trip', async () => {
 test('cancelling marks the later lines as unsent', async () => {
   const { runBatch } = await prepareBatch('INCR n\n'.repeat(600));
 
-  const report = await runBatch({ isCancelled: () => true });
+  const report = await runBatch({ signal: AbortSignal.abort() });
 
   expect(report.status).toBe('cancelled');
   expect(listOutcomes(report).slice(499, 501)).toEqual(['succeeded', 'unsent']);
@@ -110,7 +113,7 @@ test('stops if the SELECT of a transaction did not run', async () => {
 test('cancelling inside a transaction reports it', async () => {
   const { runBatch } = await prepareBatch('MULTI\nSET a 1\nEXEC');
 
-  const report = await runBatch({ isCancelled: () => true });
+  const report = await runBatch({ signal: AbortSignal.abort() });
 
   expect(report.hasOpenTransaction).toBe(true);
   expect(await server.run('DBSIZE')).toBe(0);

@@ -1,5 +1,6 @@
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { createTtlAction, listNames } from './support';
@@ -17,7 +18,12 @@ beforeEach(() =>
 test('sets the TTL of every existing key', async () => {
   const { session } = await openTestSession(server);
 
-  const { counts } = await runKeyJob(session, createTtlAction(7200), KEYS);
+  const { counts } = await applyWrite(
+    session,
+    runKeyJob,
+    createTtlAction(7200),
+    KEYS,
+  );
 
   expect(counts).toMatchObject({ succeeded: 2, unchanged: 0, missing: 1 });
   expect(await server.run('TTL', 'persistent')).toBeGreaterThan(7000);
@@ -27,7 +33,12 @@ test('sets the TTL of every existing key', async () => {
 test('no TTL runs PERSIST and deletes nothing', async () => {
   const { session } = await openTestSession(server);
 
-  const { counts } = await runKeyJob(session, createTtlAction(null), KEYS);
+  const { counts } = await applyWrite(
+    session,
+    runKeyJob,
+    createTtlAction(null),
+    KEYS,
+  );
 
   expect(counts).toMatchObject({ succeeded: 1, unchanged: 1, missing: 1 });
   expect(await server.run('TTL', 'expiring')).toBe(-1);
@@ -38,7 +49,7 @@ test('"only keys without a TTL" keeps an existing TTL', async () => {
   const { session } = await openTestSession(server);
   const action = createTtlAction(7200, true);
 
-  const { counts } = await runKeyJob(session, action, KEYS);
+  const { counts } = await applyWrite(session, runKeyJob, action, KEYS);
 
   expect(counts).toMatchObject({ succeeded: 1, unchanged: 1, missing: 1 });
   expect(await server.run('TTL', 'persistent')).toBeGreaterThan(7000);
@@ -50,7 +61,12 @@ test('"only keys without a TTL" reaches the keys of every batch', async () => {
   const { session } = await openTestSession(server);
   const action = createTtlAction(7200, true);
 
-  const { counts } = await runKeyJob(session, action, listNames('k:', 1200));
+  const { counts } = await applyWrite(
+    session,
+    runKeyJob,
+    action,
+    listNames('k:', 1200),
+  );
 
   expect(counts.succeeded).toBe(1200);
   expect(await server.run('TTL', 'k:1199')).toBeGreaterThan(7000);
@@ -59,7 +75,12 @@ test('"only keys without a TTL" reaches the keys of every batch', async () => {
 test('sets 500 TTLs per round trip', async () => {
   const { session, recorder } = await openTestSession(server);
 
-  await runKeyJob(session, createTtlAction(60), listNames('k:', 1200));
+  await applyWrite(
+    session,
+    runKeyJob,
+    createTtlAction(60),
+    listNames('k:', 1200),
+  );
 
   expect(recorder.roundTripCount).toBe(3);
 });
@@ -68,8 +89,9 @@ test('a forbidden key fails alone', async () => {
   const user = await server.createUser('~persistent +@all');
   const { session } = await openTestSession(server, user);
 
-  const report = await runKeyJob(
+  const report = await applyWrite(
     session,
+    runKeyJob,
     createTtlAction(7200),
     KEYS.slice(0, 2),
   );

@@ -2,6 +2,7 @@ import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import {
   findKeyOn,
@@ -14,7 +15,7 @@ const getValue = (session, key) =>
   runCommand(session.main.forKey(asBytes(key)), ['GET', key]);
 
 const saveValue = (session, key, value) =>
-  runCheckAndSet(session.main, {
+  applyWrite(session, runCheckAndSet, {
     key: asBytes(key),
     expectedType: 'string',
     reads: [['GET', key]],

@@ -28,6 +28,7 @@ function createSession(...scripts) {
   });
   const session = new Session({
     getConnection: () => connection,
+    getReadOnlyConfirm: () => true,
     dbIndex: 0,
     createConnector,
     secretStore: new MemorySecretStore(secrets),

@@ -5,6 +5,7 @@ import {
   MAX_ATTEMPT_COUNT,
   runCheckAndSet,
 } from '../../../src/lib/keys/checkAndSet';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { startBusyLink } from '../../support/startBusyLink';
@@ -15,8 +16,9 @@ const KEY = asBytes('k');
 beforeEach(() => server.run('SET', KEY, 'old'));
 
 function saveValue(session, overrides = {}, isolation?: Isolation) {
-  return runCheckAndSet(
-    session.main,
+  return applyWrite(
+    session,
+    runCheckAndSet,
     {
       key: KEY,
       expectedType: 'string',
@@ -39,7 +41,7 @@ test('writes in two round trips', async () => {
 
 test('a change between the read and the write is compared again', async () => {
   const link = await startBusyLink(server, () =>
-    server.run('SET', KEY, 'theirs'),
+    server.run('SET', KEY, 'remote'),
   );
   const { session } = await openTestSession(link);
   const planWrites = ([value]) => {
@@ -47,8 +49,8 @@ test('a change between the read and the write is compared again', async () => {
     return [['SET', KEY, 'new']];
   };
 
-  await expect(saveValue(session, { planWrites })).rejects.toThrow('theirs');
-  expect(await server.run('GET', KEY)).toBe('theirs');
+  await expect(saveValue(session, { planWrites })).rejects.toThrow('remote');
+  expect(await server.run('GET', KEY)).toBe('remote');
 });
 
 test('a write that leaves the compared value alone only causes a retry', async () => {

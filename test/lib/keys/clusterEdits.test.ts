@@ -8,6 +8,7 @@ import {
 } from '../../../src/lib/keys/undoableDelete';
 import type { Command } from '../../../src/lib/resp/encodeCommands';
 import { HASH } from '../../../src/lib/values/hash';
+import { applyWrite } from '../../support/applyWrite';
 import { openCollection } from '../../support/openCollection';
 import { openTestSession } from '../../support/openTestSession';
 import {
@@ -29,12 +30,12 @@ describe('across slots', () => {
     const { session } = await openTestSession(cluster);
     const transfer = { source, target, shouldOverwrite: false };
     const copyForRename = async (shouldOverwrite = false) => {
-      const result = await renameKey(session.main, {
+      const result = await applyWrite(session, renameKey, {
         ...transfer,
         shouldOverwrite,
       });
       const removeSource = () =>
-        runCheckAndSet(session.main, result.sourceRemoval);
+        applyWrite(session, runCheckAndSet, result.sourceRemoval);
       return { status: result.status, removeSource };
     };
     return { ...transfer, transfer, session, copyForRename };
@@ -89,7 +90,7 @@ describe('across slots', () => {
   test('a duplicate keeps the source key', async () => {
     const { source, target, session, transfer } = await arrangeTransfer();
 
-    expect(await duplicateKey(session.main, transfer)).toEqual({
+    expect(await applyWrite(session, duplicateKey, transfer)).toEqual({
       status: 'written',
     });
     expect(await run('GET', source)).toBe('value');
@@ -101,11 +102,11 @@ describe('across slots', () => {
     await cluster.runAll(keys.map((key) => ['SET', key, key]));
     const { session } = await openTestSession(cluster);
     const availability = await checkUndoAvailability(session.main, keys);
-    const { dumps } = await deleteKeys(session.main, keys, {
+    const { dumps } = await applyWrite(session, deleteKeys, keys, {
       shouldDump: true,
     });
 
-    const { restoredKeys } = await restoreKeys(session.main, dumps);
+    const { restoredKeys } = await applyWrite(session, restoreKeys, dumps);
 
     expect(availability).toBe('available');
     expect(restoredKeys).toEqual(keys);
@@ -140,9 +141,11 @@ describe('during a slot migration', () => {
   test('a key deletion can be undone', async () => {
     const { hash, readField } = await openMigratedHash();
     const { executor, key } = hash.source;
-    const { dumps } = await deleteKeys(executor, [key], { shouldDump: true });
+    const { dumps } = await applyWrite(session, deleteKeys, [key], {
+      shouldDump: true,
+    });
 
-    const { restoredKeys } = await restoreKeys(executor, dumps);
+    const { restoredKeys } = await applyWrite(session, restoreKeys, dumps);
 
     expect(restoredKeys).toEqual([key]);
     expect(await readField()).toBe('old');

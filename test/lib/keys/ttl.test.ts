@@ -5,6 +5,7 @@ import {
   MAX_TTL_SECONDS,
   parseTtl,
 } from '../../../src/lib/keys/ttl';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -39,7 +40,7 @@ test('the largest TTL keeps the key', async () => {
   await server.run('SET', 'k', 'v');
   const { session } = await openTestSession(server);
 
-  await setKeyTtl(session.main, key, MAX_TTL_SECONDS);
+  await applyWrite(session, setKeyTtl, key, MAX_TTL_SECONDS);
 
   expect(await server.run('TTL', 'k')).toBeGreaterThan(MAX_TTL_SECONDS - 100);
 });
@@ -48,7 +49,9 @@ test('removing the TTL of a key that has none succeeds', async () => {
   await server.run('SET', 'k', 'v');
   const { session } = await openTestSession(server);
 
-  await expect(setKeyTtl(session.main, key, null)).resolves.toBeUndefined();
+  await expect(
+    applyWrite(session, setKeyTtl, key, null),
+  ).resolves.toBeUndefined();
 });
 
 test.each([60, null])(
@@ -56,7 +59,9 @@ test.each([60, null])(
   async (seconds) => {
     const { session } = await openTestSession(server);
 
-    await expect(setKeyTtl(session.main, key, seconds)).rejects.toMatchObject({
+    await expect(
+      applyWrite(session, setKeyTtl, key, seconds),
+    ).rejects.toMatchObject({
       code: 'connection.keyMissing',
     });
   },

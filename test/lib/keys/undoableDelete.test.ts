@@ -7,6 +7,7 @@ import {
   MAX_UNDO_KEY_COUNT,
   restoreKeys,
 } from '../../../src/lib/keys/undoableDelete';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { startBusyLink } from '../../support/startBusyLink';
@@ -18,10 +19,10 @@ const createNames = (count: number) =>
 
 async function deleteWithUndo(names: string[], credentials = {}) {
   const { session, recorder } = await openTestSession(server, credentials);
-  const result = await deleteKeys(session.main, toKeys(...names), {
+  const result = await applyWrite(session, deleteKeys, toKeys(...names), {
     shouldDump: true,
   });
-  const undo = () => restoreKeys(session.main, result.dumps);
+  const undo = () => applyWrite(session, restoreKeys, result.dumps);
   return { ...result, recorder, undo };
 }
 
@@ -137,11 +138,11 @@ test('undo holds a write that arrives just before UNLINK', async () => {
     'UNLINK',
   );
   const { session } = await openTestSession(link);
-  const { dumps } = await deleteKeys(session.main, toKeys('k'), {
+  const { dumps } = await applyWrite(session, deleteKeys, toKeys('k'), {
     shouldDump: true,
   });
 
-  await restoreKeys(session.main, dumps);
+  await applyWrite(session, restoreKeys, dumps);
 
   expect(await server.run('LRANGE', 'k', 0, -1)).toEqual(['a', 'late']);
 });
@@ -192,7 +193,9 @@ test('a drop before the reply is reported as an unknown outcome', async () => {
   const { session, recorder } = await openTestSession(server);
   recorder.holdReplies();
 
-  const deletion = deleteKeys(session.main, toKeys('k'), { shouldDump: true });
+  const deletion = applyWrite(session, deleteKeys, toKeys('k'), {
+    shouldDump: true,
+  });
   await waitUntil(() => recorder.commandNames.includes('UNLINK'));
   recorder.dropSockets();
 

@@ -12,6 +12,7 @@ import { parseChannelName } from '../../../src/lib/pubsub/parseChannelName';
 import type { Publication } from '../../../src/lib/pubsub/parsePush';
 import { Subscriber } from '../../../src/lib/pubsub/Subscriber';
 import type { Subscription } from '../../../src/lib/pubsub/subscription';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import {
   findKeyOn,
@@ -48,7 +49,7 @@ async function openSubscriber(
         name: asBytes(name),
       }),
     publish: (channel: string, isSharded = false) =>
-      publishMessage(session.main, {
+      applyWrite(session, publishMessage, {
         channel: asBytes(channel),
         payload: asBytes('hi\xff'),
         isSharded,

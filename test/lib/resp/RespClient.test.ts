@@ -1,7 +1,7 @@
-import { awaitWrite } from '../../../src/lib/connection/awaitWrite';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { REPLY_TIMEOUT_MS, RespClient } from '../../../src/lib/resp/RespClient';
 import { MAX_REPLY_BYTES } from '../../../src/lib/resp/RespDecoder';
+import { toWriteFailure } from '../../../src/lib/write/WriteOutcome';
 import { ScriptedTransport } from '../../fakes/ScriptedTransport';
 
 beforeEach(() => jest.useFakeTimers());
@@ -126,7 +126,15 @@ test('a write behind an oversized reply has an unknown outcome', async () => {
   const { client } = createClient([`$${MAX_REPLY_BYTES + 1}\r\n`]);
   void settleCode(client.runBatch([['GET', 'big']]));
 
-  const outcome = settleCode(awaitWrite(client.runBatch([['INCR', 'n']])));
+  const failure = client.runBatch([['INCR', 'n']]).catch(toWriteFailure);
 
-  expect(await outcome).toBe('connection.outcomeUnknown');
+  expect(await failure).toMatchObject({
+    status: 'unknown',
+    error: {
+      info: {
+        code: 'connection.outcomeUnknown',
+        cause: { code: 'connection.replyTooLarge' },
+      },
+    },
+  });
 });

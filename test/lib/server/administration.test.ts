@@ -14,6 +14,7 @@ import {
 } from '../../../src/lib/server/configuration';
 import { flushDatabase } from '../../../src/lib/server/flushDatabase';
 import { fetchSlowLog } from '../../../src/lib/server/slowLog';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -73,21 +74,25 @@ describe('clients', () => {
   });
 
   test('a kill disconnects the client', async () => {
-    const { node } = await openNode();
+    const { session, node } = await openNode();
     const [client] = searchClients(await fetchClients(node), 'worker');
 
-    expect(await killClient(node, client)).toBe(true);
+    expect(await applyWrite(session, killClient, node.endpoint, client)).toBe(
+      true,
+    );
 
     expect(await server.run('CLIENT', 'LIST')).not.toContain('Worker');
   });
 
   test('a kill spares a client that has the id but another address', async () => {
-    const { node } = await openNode();
+    const { session, node } = await openNode();
     const [client] = searchClients(await fetchClients(node), 'worker');
 
     const staleClient = { ...client, address: '127.0.0.1:1' };
 
-    expect(await killClient(node, staleClient)).toBe(false);
+    expect(
+      await applyWrite(session, killClient, node.endpoint, staleClient),
+    ).toBe(false);
   });
 });
 
@@ -115,10 +120,16 @@ describe('configuration', () => {
   });
 
   test('a change that is not answered has an unknown outcome', async () => {
-    const { node, recorder } = await openNode();
+    const { session, node, recorder } = await openNode();
     recorder.holdReplies();
 
-    const change = setParameter(node, 'timeout', encodeUtf8('0'));
+    const change = applyWrite(
+      session,
+      setParameter,
+      node.endpoint,
+      'timeout',
+      encodeUtf8('0'),
+    );
     await waitUntil(() => recorder.commandNames.includes('CONFIG'));
     recorder.dropSockets();
 
@@ -154,7 +165,7 @@ describe('flush', () => {
     ]);
     const { session } = await openTestSession(server, { dbIndex: 3 });
 
-    await flushDatabase(session);
+    await applyWrite(session, flushDatabase);
 
     expect(
       await server.runAll([['DBSIZE'], ['SELECT', 0], ['DBSIZE']]),
@@ -166,7 +177,7 @@ describe('flush', () => {
     const listener = jest.fn();
     session.keyChanges.subscribe(listener);
 
-    await flushDatabase(session);
+    await applyWrite(session, flushDatabase);
 
     expect(listener.mock.calls).toEqual([[{ kind: 'unknown' }]]);
   });
@@ -175,7 +186,7 @@ describe('flush', () => {
     const { session, recorder } = await openNode();
     recorder.holdReplies();
 
-    const flush = flushDatabase(session);
+    const flush = applyWrite(session, flushDatabase);
     await waitUntil(() => recorder.commandNames.includes('FLUSHDB'));
     recorder.dropSockets();
 

@@ -2,6 +2,7 @@ import { formatEndpoint } from '../../../src/lib/connection/Connector';
 import { flushDatabase } from '../../../src/lib/server/flushDatabase';
 import { StatusReader } from '../../../src/lib/server/StatusReader';
 import { summarizeNodes } from '../../../src/lib/server/summarizeNodes';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import {
   findKeyOn,
@@ -48,7 +49,7 @@ describe('with replicas', () => {
   test('a flush empties every primary', async () => {
     const { session } = await openSeededCluster(cluster);
 
-    await flushDatabase(session);
+    await applyWrite(session, flushDatabase);
 
     const sizes = cluster.primaries.map(({ client }) => client.run('DBSIZE'));
     expect(await Promise.all(sizes)).toEqual([0, 0, 0]);

@@ -20,15 +20,15 @@ test('editing a field leaves a binary neighbor unchanged', async () => {
 test('a value that another client changed is reported and kept', async () => {
   await server.run('HSET', 'k', 'f', 'old');
   const hash = await openHash();
-  await server.run('HSET', 'k', 'f', 'theirs');
+  await server.run('HSET', 'k', 'f', 'remote');
 
   await expect(
-    hash.update('f', { field: 'f', value: 'mine' }),
+    hash.update('f', { field: 'f', value: 'local' }),
   ).rejects.toMatchObject({
     code: 'collections.elementChanged',
-    current: { value: 'theirs' },
+    current: { value: 'remote' },
   });
-  expect(await server.run('HGET', 'k', 'f')).toBe('theirs');
+  expect(await server.run('HGET', 'k', 'f')).toBe('remote');
 });
 
 test('a field that another client deleted is not recreated', async () => {
@@ -37,7 +37,7 @@ test('a field that another client deleted is not recreated', async () => {
   await server.run('HDEL', 'k', 'f');
 
   await expect(
-    hash.update('f', { field: 'f', value: 'mine' }),
+    hash.update('f', { field: 'f', value: 'local' }),
   ).rejects.toMatchObject({ code: 'collections.elementMissing' });
   expect(await server.run('HEXISTS', 'k', 'f')).toBe(0);
 });

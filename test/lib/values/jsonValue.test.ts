@@ -3,6 +3,7 @@ import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
 import { JSON_TYPE } from '../../../src/lib/keys/keyType';
 import { createJsonEdit, JSON_READER } from '../../../src/lib/values/jsonValue';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpJsonServer } from '../../support/setUpServer';
 
@@ -21,7 +22,11 @@ async function openDocument() {
     JSON_READER,
   );
   const save = (json: string) =>
-    runCheckAndSet(session.main, createJsonEdit(KEY, value!, asBytes(json)));
+    applyWrite(
+      session,
+      runCheckAndSet,
+      createJsonEdit(KEY, value!, asBytes(json)),
+    );
   return { save, recorder };
 }
 

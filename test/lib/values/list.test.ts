@@ -26,7 +26,7 @@ test('a shift that puts a duplicate at the index is a conflict', async () => {
   const list = await openList('a', 'a', 'b');
   await server.run('LPUSH', 'k', 'x');
 
-  await expect(list.update('1', { value: 'mine' })).rejects.toMatchObject({
+  await expect(list.update('1', { value: 'local' })).rejects.toMatchObject({
     code: 'collections.listChanged',
   });
   expect(await readList()).toEqual(['x', 'a', 'a', 'b']);
@@ -36,20 +36,20 @@ test('an element pushed before the only one is not mistaken for its new value', 
   const list = await openList('a');
   await server.run('LPUSH', 'k', 'x');
 
-  await expect(list.update('0', { value: 'mine' })).rejects.toMatchObject({
+  await expect(list.update('0', { value: 'local' })).rejects.toMatchObject({
     code: 'collections.elementMoved',
   });
 });
 
 test('a value that another client set is reported and kept', async () => {
   const list = await openList('a', 'b', 'c');
-  await server.run('LSET', 'k', 1, 'theirs');
+  await server.run('LSET', 'k', 1, 'remote');
 
-  await expect(list.update('1', { value: 'mine' })).rejects.toMatchObject({
+  await expect(list.update('1', { value: 'local' })).rejects.toMatchObject({
     code: 'collections.elementChanged',
-    current: { value: 'theirs' },
+    current: { value: 'remote' },
   });
-  expect(await readList()).toEqual(['a', 'theirs', 'c']);
+  expect(await readList()).toEqual(['a', 'remote', 'c']);
 });
 
 test('an element appended by another client is no conflict', async () => {

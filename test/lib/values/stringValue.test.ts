@@ -8,6 +8,7 @@ import {
   createStringEdit,
   STRING_READER,
 } from '../../../src/lib/values/stringValue';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -29,7 +30,11 @@ async function openString() {
   recorder.reset();
   const value = await readValue(session);
   const save = (bytes: string) =>
-    runCheckAndSet(session.main, createStringEdit(KEY, value, asBytes(bytes)));
+    applyWrite(
+      session,
+      runCheckAndSet,
+      createStringEdit(KEY, value, asBytes(bytes)),
+    );
   return { value, save, recorder };
 }
 
@@ -65,12 +70,12 @@ it('keeps the TTL when a string is saved', async () => {
 it('reports the current value when another client changed it', async () => {
   await server.run('SET', KEY, 'a');
   const { save } = await openString();
-  await server.run('SET', KEY, 'theirs');
+  await server.run('SET', KEY, 'remote');
 
-  await expect(save('mine')).rejects.toMatchObject({
-    current: { bytes: 'theirs' },
+  await expect(save('local')).rejects.toMatchObject({
+    current: { bytes: 'remote' },
   });
-  expect(await server.run('GET', KEY)).toBe('theirs');
+  expect(await server.run('GET', KEY)).toBe('remote');
 });
 
 it('does not recreate an empty string that was deleted', async () => {

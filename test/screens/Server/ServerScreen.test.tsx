@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AdminClient } from '../../../dev/server/AdminClient';
-import { POLL_INTERVAL_MS } from '../../../src/lib/server/pollStatus';
+import { POLL_INTERVAL_MS } from '../../../src/lib/server/metricHistory';
 import { setUpAppState } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import {

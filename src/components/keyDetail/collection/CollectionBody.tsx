@@ -63,7 +63,7 @@ export function CollectionBody<Element extends CollectionElement>({
     [listing],
   );
   const { expiresAtById, error: expiryError } = useElementExpiries(
-    source,
+    keyName,
     elements,
     hasFieldTtl && firstPage.mayHaveExpiries === true,
   );

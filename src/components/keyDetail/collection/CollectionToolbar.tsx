@@ -3,7 +3,7 @@ import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narro
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { CollectionType } from '../../../lib/values/Collection';
 import { spacing, useLayout } from '../../../theme';
 import { Button, IconButton, SearchField } from '../../ui';
@@ -29,7 +29,7 @@ export function CollectionToolbar({
   onAdd,
 }: CollectionToolbarProps) {
   const { t } = useTranslation(['collections', 'common']);
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const { fontScale } = useLayout();
   return (
     <View style={styles.toolbar}>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCopy } from '../../../hooks/useCopy';
 import { useShare } from '../../../hooks/useShare';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toDisplayText, toPreviewText } from '../../../lib/bytes/escapedText';
 import type { ErrorCode } from '../../../lib/errors';
@@ -91,7 +91,7 @@ export function ElementActions<Element extends CollectionElement>({
   const styles = useStyles();
   const copy = useCopy();
   const share = useShare();
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const { removeElement, isPending, error } = useElementRemoval(context);
   const getContent = () => context.view.getContent(element);
   const getText = () => toDisplayText(getContent(), { isMultiline: true });

@@ -4,7 +4,7 @@ import {
   useConfirmDiscard,
   useUnsavedChanges,
 } from '../../../hooks/useUnsavedChanges';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { describeError } from '../../../lib/describeError';
 import { getRemainingSeconds } from '../../../lib/keys/ttl';
@@ -39,9 +39,9 @@ export function ElementEditor<Element extends CollectionElement>({
   const { t } = useTranslation(['collections', 'common']);
   const { view } = context;
   const { type } = view.collection;
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const confirmDiscard = useConfirmDiscard();
-  const { target, save, detachDraft, isPending, error } = useElementSave(
+  const { target, saveDraft, detachDraft, isPending, error } = useElementSave(
     context,
     element,
   );
@@ -68,8 +68,8 @@ export function ElementEditor<Element extends CollectionElement>({
   });
 
   const canSave = canWrite && !!draft && (!target || isDirty);
-  const saveDraft = async () => {
-    if (canSave && (await save(draft))) onClose();
+  const submitDraft = async () => {
+    if (canSave && (await saveDraft(draft))) onClose();
   };
 
   return (
@@ -92,7 +92,7 @@ export function ElementEditor<Element extends CollectionElement>({
             label={t('common:save')}
             isDisabled={!canSave}
             isLoading={isPending}
-            onPress={saveDraft}
+            onPress={submitDraft}
           />
         </>
       }
@@ -112,7 +112,7 @@ export function ElementEditor<Element extends CollectionElement>({
         onChange={(changes) =>
           setValues((current) => ({ ...current, ...changes }))
         }
-        onSubmit={isPending ? undefined : saveDraft}
+        onSubmit={isPending ? undefined : submitDraft}
       />
       {error && (
         <Notice

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CollectionType } from '../../../lib/values/Collection';
+import { hasMembers } from '../../../lib/values/keyTypes';
 import { Button, SegmentedControl, TextField } from '../../ui';
 import { BytesField } from '../../value/BytesField';
 import { TtlField, validateTtl } from '../TtlField';
@@ -29,7 +30,7 @@ export function ElementInputs({
 }: ElementInputsProps) {
   const { t } = useTranslation('collections');
   const [isTtlExpanded, setIsTtlExpanded] = useState(values.ttl !== '');
-  const isMember = type === 'set' || type === 'zset';
+  const isMember = hasMembers(type);
 
   return (
     <>

@@ -5,21 +5,11 @@ import type {
   CollectionType,
   ElementPage,
 } from '../../../lib/values/Collection';
-import { createFirstPageReader } from '../../../lib/values/elementListing';
-import {
-  STREAM_READER,
-  type StreamValue,
-} from '../../../lib/values/streamGroups';
+import type { StreamValue } from '../../../lib/values/streamGroups';
 import type { KeyBody, KeyBodyProps, KeyStat } from '../KeyBody';
 import { CollectionBody } from './CollectionBody';
 import type { CollectionView } from './CollectionView';
-import {
-  HASH_VIEW,
-  LIST_VIEW,
-  SET_VIEW,
-  SORTED_SET_VIEW,
-  STREAM_VIEW,
-} from './collectionViews';
+import { STREAM_VIEW } from './collectionViews';
 import { ConsumerGroups } from './ConsumerGroups';
 
 function getCountStat(type: CollectionType, count: number): KeyStat {
@@ -29,11 +19,10 @@ function getCountStat(type: CollectionType, count: number): KeyStat {
   };
 }
 
-function createCollectionBody<Element extends CollectionElement>(
+export function createCollectionBody<Element extends CollectionElement>(
   view: CollectionView<Element>,
 ): KeyBody<ElementPage<Element>> {
   return {
-    reader: createFirstPageReader(view.collection),
     getStat: ({ totalCount }) => getCountStat(view.collection.type, totalCount),
     Component: (props) => <CollectionBody {...props} view={view} />,
   };
@@ -55,13 +44,7 @@ function StreamBody({ value, header, ...props }: KeyBodyProps<StreamValue>) {
   );
 }
 
-export const HASH_BODY = createCollectionBody(HASH_VIEW);
-export const LIST_BODY = createCollectionBody(LIST_VIEW);
-export const SET_BODY = createCollectionBody(SET_VIEW);
-export const SORTED_SET_BODY = createCollectionBody(SORTED_SET_VIEW);
-
 export const STREAM_BODY: KeyBody<StreamValue> = {
-  reader: STREAM_READER,
   getStat: ({ page }) => getCountStat('stream', page.totalCount),
   Component: StreamBody,
 };

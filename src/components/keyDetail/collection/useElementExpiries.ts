@@ -1,36 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useServerQuery } from '../../../hooks/useServerQuery';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { type ErrorInfo, toErrorInfo } from '../../../lib/errors';
 import type { CollectionElement } from '../../../lib/values/Collection';
-import type { ElementSource } from '../../../lib/values/elementListing';
+import { fieldExpiriesQuery } from '../../../store/queries/keyQueries';
 
-interface ElementExpiries {
-  expiresAtById?: Map<ByteString, number>;
-  error?: ErrorInfo;
-}
-
-/** Loads the elements' own TTLs after they are on screen, since the command needs their names. */
-export function useElementExpiries<Element extends CollectionElement>(
-  { executor, key, collection }: ElementSource<Element>,
-  elements: readonly Element[],
+/** Loads the TTLs of a hash's fields after they are on screen, since the command needs their names. */
+export function useElementExpiries(
+  key: ByteString,
+  elements: readonly CollectionElement[],
   isEnabled: boolean,
-): ElementExpiries {
-  const [expiries, setExpiries] = useState<ElementExpiries>({});
+) {
+  const params = useMemo(
+    () =>
+      isEnabled && elements.length > 0
+        ? { key, fields: elements.map(({ id }) => id) }
+        : undefined,
+    [key, elements, isEnabled],
+  );
+  const { latestData, error, reload } = useServerQuery(
+    fieldExpiriesQuery,
+    params,
+  );
+  // A refresh can return the same fields with other TTLs.
+  const reloadExpiries = useEffectEvent(() => void reload());
+  useEffect(() => reloadExpiries(), [elements]);
 
-  useEffect(() => {
-    if (!isEnabled || elements.length === 0) return;
-    let isCurrent = true;
-    const update = (result: ElementExpiries) => {
-      if (isCurrent) setExpiries(result);
-    };
-    collection.fetchExpiries?.(executor.forKey(key), key, elements).then(
-      (expiresAtById) => update({ expiresAtById }),
-      (error: unknown) => update({ error: toErrorInfo(error) }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [executor, key, collection, elements, isEnabled]);
-
-  return isEnabled ? expiries : {};
+  return { expiresAtById: params && latestData, error };
 }

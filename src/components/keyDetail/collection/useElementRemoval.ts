@@ -1,7 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { useKeyEdit } from '../../../hooks/useKeyEdit';
-import { useSession } from '../../../hooks/useSession';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { describeError } from '../../../lib/describeError';
 import { formatSize } from '../../../lib/format';
@@ -13,12 +11,10 @@ import {
   createElementRemoval,
   parseElementRemoval,
 } from '../../../lib/values/elementEdits';
-import {
-  ElementConflictError,
-  getChangedElement,
-} from '../../../lib/values/elementErrors';
+import { getChangedElement } from '../../../lib/values/elementErrors';
 import { countElementBytes } from '../../../lib/values/elementListing';
 import { markCode, showToast } from '../../ui';
+import { useKeyEdit } from '../../write/useKeyEdit';
 import type { ElementContext } from './CollectionView';
 
 /** Removes an element and offers Undo. */
@@ -27,7 +23,6 @@ export function useElementRemoval<Element extends CollectionElement>({
   keyName,
 }: ElementContext<Element>) {
   const { t } = useTranslation(['collections', 'common']);
-  const session = useSession();
   const { runEdit, isPending, error } = useKeyEdit();
   const { type } = collection;
   const name = markCode(toPreviewText(keyName));
@@ -43,12 +38,12 @@ export function useElementRemoval<Element extends CollectionElement>({
       message: t('confirmMessage', { name }),
       confirmLabel: t('undo.confirm'),
     });
-    if (outcome.status === 'saved') {
+    if (outcome.status === 'applied') {
       showToast({ message: t('undo.done') });
       return;
     }
     // The toast is the only owner of the removed element, so it offers Undo again.
-    const hasFailed = outcome.status === 'failed';
+    const hasFailed = outcome.status !== 'cancelled';
     const cause = hasFailed ? describeError(outcome.error) : undefined;
     showToast({
       tone: hasFailed ? 'danger' : 'info',
@@ -89,19 +84,13 @@ export function useElementRemoval<Element extends CollectionElement>({
       isDestructive: true,
       alwaysConfirm: noUndoReason !== undefined,
     });
-    if (outcome.status === 'cancelled') return false;
-    if (outcome.status === 'failed') {
-      if (outcome.error instanceof ElementConflictError) {
-        session.keyChanges.emit({ kind: 'written', keys: [keyName] });
-      }
-      return false;
-    }
+    if (outcome.status !== 'applied') return false;
 
     const { isKeyDeleted, undo } = parseElementRemoval(
       collection,
       keyName,
       removed,
-      outcome.replies,
+      outcome.result,
     );
     showToast({
       message: isKeyDeleted ? t('lastRemoved') : t(`${type}.removed`),

@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyEdit } from '../../../hooks/useKeyEdit';
-import { useSession } from '../../../hooks/useSession';
-import type { WriteRequest } from '../../../hooks/useWriteGuard';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
-import { createOverwrite } from '../../../lib/keys/createOverwrite';
 import type {
   CollectionElement,
   ElementDraft,
@@ -18,7 +14,7 @@ import {
   getChangedElement,
 } from '../../../lib/values/elementErrors';
 import { markCode, showToast } from '../../ui';
-import { useConflictResolver } from '../../value/useConflictResolver';
+import { useCheckedSave } from '../../write/useCheckedSave';
 import type { ElementContext } from './CollectionView';
 import { getMutableBytes } from './elementForm';
 
@@ -28,54 +24,39 @@ export function useElementSave<Element extends CollectionElement>(
   element: Element | undefined,
 ) {
   const { t } = useTranslation(['collections', 'common']);
-  const session = useSession();
-  const resolveConflict = useConflictResolver();
-  const { runEdit, isPending, error, clearError } = useKeyEdit();
+  const { runSave, isPending, error, clearError } = useCheckedSave();
   const [target, setTarget] = useState(element);
   const { type } = view.collection;
 
-  const confirmation: WriteRequest = {
-    title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
-    message: t('confirmMessage', { name: markCode(toPreviewText(keyName)) }),
-    confirmLabel: t('common:save'),
-  };
-
-  /** `conflictCount` is how often the user has chosen the draft over a newer value. */
-  const write = async (
-    seen: Element | undefined,
-    draft: ElementDraft,
-    conflictCount: number,
-  ): Promise<boolean> => {
-    const createEdit = (expected: Element | undefined) =>
-      createElementSave(view.collection, keyName, expected, draft);
-    const outcome = await runEdit(
-      conflictCount > 1
-        ? createOverwrite(createEdit, seen, getChangedElement<Element>)
-        : createEdit(seen),
-      conflictCount === 0 ? confirmation : null,
-    );
-    if (outcome.status === 'cancelled') return false;
-    if (outcome.status === 'saved') {
-      showToast({ message: t(seen ? `${type}.saved` : `${type}.added`) });
-      return true;
-    }
-    if (!(outcome.error instanceof ElementConflictError)) return false;
-
-    session.keyChanges.emit({ kind: 'written', keys: [keyName] });
-    const { code, current } = outcome.error as ElementConflictError<Element>;
-    if (current === undefined) return false;
-    if (code === 'collections.elementMoved') {
-      setTarget(current);
-      return false;
-    }
-    const choice = await resolveConflict({
-      mine: getMutableBytes(draft),
-      theirs: getMutableBytes({ ...EMPTY_DRAFT, ...view.toDraft(current) }),
-      isRepeated: conflictCount > 0,
+  const saveDraft = async (draft: ElementDraft): Promise<boolean> => {
+    const outcome = await runSave<Element | undefined>({
+      request: {
+        title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
+        message: t('confirmMessage', {
+          name: markCode(toPreviewText(keyName)),
+        }),
+        confirmLabel: t('common:save'),
+      },
+      expectedValue: target,
+      createEdit: (expectedElement) =>
+        createElementSave(view.collection, keyName, expectedElement, draft),
+      getRemoteValue: getChangedElement<Element>,
+      localBytes: getMutableBytes(draft),
+      getRemoteBytes: (remoteElement) =>
+        getMutableBytes({
+          ...EMPTY_DRAFT,
+          ...(remoteElement && view.toDraft(remoteElement)),
+        }),
     });
-    return choice === 'mine'
-      ? write(current, draft, conflictCount + 1)
-      : choice === 'theirs';
+    if (outcome.status === 'applied') {
+      showToast({ message: t(target ? `${type}.saved` : `${type}.added`) });
+    }
+    if (outcome.error instanceof ElementConflictError) {
+      // The element has moved, or else it is gone.
+      const { current } = outcome.error as ElementConflictError<Element>;
+      if (current) setTarget(current);
+    }
+    return outcome.status === 'applied' || outcome.status === 'discarded';
   };
 
   const isTargetLost =
@@ -88,7 +69,7 @@ export function useElementSave<Element extends CollectionElement>(
     isPending,
     error,
     /** Resolves to true if the draft is no longer needed. */
-    save: (draft: ElementDraft) => write(target, draft, 0),
+    saveDraft,
     /** Defined if the target no longer exists. Turns the draft into a new element. */
     detachDraft: isTargetLost
       ? () => {

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import { toExportText } from '../../../lib/decoders/exportValue';
 import { formatSize } from '../../../lib/format';
 import { tryCreateDraftText } from '../../../lib/values/documentDraft';
@@ -52,7 +52,7 @@ export function DocumentView({
   isJsonKey,
 }: DocumentViewProps) {
   const { t } = useTranslation(['value', 'common']);
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const [isEditRequested, setIsEditRequested] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
 

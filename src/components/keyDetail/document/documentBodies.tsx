@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import { formatCount, formatSize } from '../../../lib/format';
 import type { DocumentValue } from '../../../lib/values/DocumentValue';
-import { countRootChildren, JSON_READER } from '../../../lib/values/jsonValue';
-import { STRING_READER } from '../../../lib/values/stringValue';
+import { countRootChildren } from '../../../lib/values/jsonValue';
 import type { KeyBody, KeyStat } from '../KeyBody';
 import { DocumentView } from './DocumentView';
 
@@ -20,13 +19,11 @@ function getJsonStat(value: DocumentValue): KeyStat {
 }
 
 export const STRING_BODY: KeyBody<DocumentValue> = {
-  reader: STRING_READER,
   Component: (props) => <DocumentView {...props} isJsonKey={false} />,
   getStat: getLengthStat,
 };
 
 export const JSON_BODY: KeyBody<DocumentValue> = {
-  reader: JSON_READER,
   Component: (props) => <DocumentView {...props} isJsonKey />,
   getStat: getJsonStat,
 };

@@ -1,83 +1,81 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useServerQuery } from '../../../hooks/useServerQuery';
+import { useCanPoll } from '../../../hooks/useCanPoll';
+import {
+  type GetPollDelay,
+  useServerQuery,
+} from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { type ErrorInfo, hasErrorCode } from '../../../lib/errors';
-import type { KeyChange } from '../../../lib/keys/KeyChange';
-import {
-  fetchKeySnapshot,
-  type KeySnapshot,
-} from '../../../lib/keys/keySnapshot';
+import type { ErrorInfo } from '../../../lib/errors';
+import type { KeyMetadata, KeySnapshot } from '../../../lib/keys/keySnapshot';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
-import type { ValueReader } from '../../../lib/keys/ValueReader';
+import { keySnapshotQuery } from '../../../store/queries/keyQueries';
 
-const NO_VALUE_READER: ValueReader<undefined> = {
-  listCommands: () => [],
-  parseReplies: () => undefined,
-};
+/** Also keeps a key whose short TTL is renewed all the time from being polled hard. */
+const MIN_EXPIRY_DELAY_MS = 1000;
 
-function affectsKey(change: KeyChange, key: ByteString): boolean {
-  if (change.kind === 'unknown') return true;
-  if (change.kind === 'renamed') return change.to === key;
-  return change.keys.includes(key);
+interface RefreshOptions {
+  /** Null turns auto-refresh off. */
+  intervalSeconds: number | null;
+  isPaused: boolean;
 }
 
-/** Loads a key, and loads it again whenever the app changes it. */
+/**
+ * Loads a key, and again when the app changes it, when it expires and on the
+ * auto-refresh interval. `Value` is what the reader of `expectedType` returns.
+ */
 export function useKeySnapshot<Value>(
   keyName: ByteString,
   expectedType: string | undefined,
-  reader: ValueReader<Value | undefined> = NO_VALUE_READER,
+  { intervalSeconds, isPaused }: RefreshOptions,
 ) {
   const session = useSession();
+  const canPoll = useCanPoll() && !isPaused;
+  const getPollDelayMs = useCallback<GetPollDelay<KeyMetadata>>(
+    (metadata, hasFailed) => {
+      const expiresAt = hasFailed ? null : metadata?.expiresAt;
+      const delayMs = Math.min(
+        intervalSeconds === null ? Infinity : intervalSeconds * 1000,
+        expiresAt
+          ? Math.max(MIN_EXPIRY_DELAY_MS, expiresAt - Date.now())
+          : Infinity,
+      );
+      return delayMs === Infinity ? null : delayMs;
+    },
+    [intervalSeconds],
+  );
+
   // An oversized reply closes the socket, so each reconnect would request it again.
   const [sizeError, setSizeError] = useState<ErrorInfo>();
-
-  const load = useCallback(async (): Promise<
-    KeySnapshot<Value | undefined>
-  > => {
-    try {
-      const snapshot = await fetchKeySnapshot(
-        session.main,
-        keyName,
-        expectedType,
-        sizeError ? NO_VALUE_READER : reader,
-      );
-      return sizeError ? { ...snapshot, valueError: sizeError } : snapshot;
-    } catch (error) {
-      if (hasErrorCode(error, 'connection.replyTooLarge')) {
-        setSizeError(error.info);
-      }
-      throw error;
-    }
-  }, [session, keyName, expectedType, reader, sizeError]);
-  const { data, error, isLoading, isRefreshing, reload } = useServerQuery(load);
-
-  // Outlives a rename, which starts a new query, so that the body stays mounted.
-  const [latest, setLatest] = useState({ snapshot: data, value: data?.value });
-  if (data !== undefined && data !== latest.snapshot) {
-    setLatest({ snapshot: data, value: data.value ?? latest.value });
-  }
-
-  useEffect(
-    () =>
-      session.keyChanges.subscribe((change) => {
-        if (affectsKey(change, keyName)) void reload();
-      }),
-    [session, keyName, reload],
+  const { data, latestData, error, reload } = useServerQuery(
+    keySnapshotQuery,
+    { key: keyName, type: sizeError ? undefined : expectedType },
+    canPoll ? getPollDelayMs : undefined,
   );
+  if (error?.code === 'connection.replyTooLarge' && !sizeError) {
+    setSizeError(error);
+  }
+  // `latestData` outlives a rename, so that the body stays mounted.
+  const snapshot = latestData as KeySnapshot<Value> | undefined;
+
+  const [lastValue, setLastValue] = useState(snapshot?.value);
+  if (snapshot?.value !== undefined && snapshot.value !== lastValue) {
+    setLastValue(snapshot.value);
+  }
 
   const isMissing = data?.type === MISSING_TYPE;
   useEffect(() => {
-    if (isMissing)
+    if (isMissing) {
       session.keyChanges.emit({ kind: 'removed', keys: [keyName] });
+    }
   }, [session, keyName, isMissing]);
 
   return {
-    snapshot: latest.snapshot,
+    snapshot:
+      snapshot && sizeError ? { ...snapshot, valueError: sizeError } : snapshot,
     /** The most recent value that could be read, even if the key is gone now. */
-    lastValue: latest.value,
+    lastValue,
     error,
-    isPending: isLoading || isRefreshing,
     reload,
   };
 }

@@ -8,14 +8,14 @@ import {
   RichText,
   Text,
 } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useWorkspace } from '../../../hooks/useSession';
 import { useSession } from '../../../hooks/useSession';
 import {
   type AnalysisRun,
   getAnalysisProgress,
   selectIsAnalysisStale,
 } from '../../../store/analysisSlice';
-import { stopAnalysis } from '../../../store/analysisThunks';
 import { spacing } from '../../../theme';
 import { describeCoverage } from '../describeAnalysis';
 import { useAnalyze } from '../hooks/useAnalyze';
@@ -23,7 +23,7 @@ import { useAnalyze } from '../hooks/useAnalyze';
 /** Progress and Stop during a run. Afterwards, it shows only if the form no longer matches the results. */
 export function AnalysisBar({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation('analysis');
-  const dispatch = useAppDispatch();
+  const { analysisJob } = useWorkspace();
   const { dbIndex } = useSession();
   const { canAnalyze, analyze } = useAnalyze();
   const isStale = useAppSelector(selectIsAnalysisStale);
@@ -45,7 +45,7 @@ export function AnalysisBar({ run }: { run: AnalysisRun }) {
             variant="secondary"
             label={t('stop')}
             style={styles.button}
-            onPress={() => dispatch(stopAnalysis())}
+            onPress={() => analysisJob.abort()}
           />
         </View>
       </BottomBar>

@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import {
   type AnalysisQuery,
   analysisQueryChanged,
@@ -11,13 +11,13 @@ import { selectIsConnected } from '../../../store/selectors';
 /** `analyze` applies `changes` to the form, and runs it if the session is connected. */
 export function useAnalyze() {
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const canAnalyze = useAppSelector(selectIsConnected);
 
   const analyze = (changes: Partial<AnalysisQuery> = {}) => {
     Keyboard.dismiss();
     dispatch(analysisQueryChanged(changes));
-    if (canAnalyze) void dispatch(startAnalysis(session));
+    if (canAnalyze) void dispatch(startAnalysis(workspace));
   };
   return { canAnalyze, analyze };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { jobCancelRequested } from '../../../store/bulkSlice';
+import { cancelJob } from '../../../store/bulkJobThunks';
 
 export function CancelJobBar() {
   const { t } = useTranslation(['bulk', 'common']);
@@ -13,7 +13,7 @@ export function CancelJobBar() {
         variant="secondary"
         label={isCancelling ? t('job.cancelling') : t('common:cancel')}
         isDisabled={isCancelling}
-        onPress={() => dispatch(jobCancelRequested())}
+        onPress={() => dispatch(cancelJob())}
       />
     </BottomBar>
   );

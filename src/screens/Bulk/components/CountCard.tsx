@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { MAX_BULK_KEY_COUNT } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { formatCount } from '../../../lib/format';
@@ -57,7 +57,7 @@ interface CountCardProps {
 export function CountCard({ count, kind }: CountCardProps) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
 
   if (count.status === 'running') {
     return <RunningCount progress={count.progress} />;
@@ -69,7 +69,7 @@ export function CountCard({ count, kind }: CountCardProps) {
       <ErrorNotice
         title={t('count.failed')}
         error={count.error}
-        onRetry={() => dispatch(startCount(session))}
+        onRetry={() => dispatch(startCount(workspace))}
       />
     );
   }
@@ -82,7 +82,7 @@ export function CountCard({ count, kind }: CountCardProps) {
           value={formatCount(keys.length)}
           label={t('count.matches', {
             count: keys.length,
-            dbIndex: session.dbIndex,
+            dbIndex: workspace.session.dbIndex,
           })}
         />
         {(hasMore || unreachableNodes.length > 0) && (

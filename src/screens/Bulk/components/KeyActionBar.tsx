@@ -11,11 +11,19 @@ import {
   type TtlForm,
 } from '../../../components/bulk/TtlJobFields';
 import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
-import { BottomBar, Button, markCode } from '../../../components/ui';
+import {
+  BottomBar,
+  Button,
+  markCode,
+  showErrorToast,
+} from '../../../components/ui';
+import {
+  useWrite,
+  type WriteRequest,
+} from '../../../components/write/useWrite';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { LaunchJob } from '../../../hooks/useJobLauncher';
-import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard, type WriteRequest } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyCount } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { startKeyJob } from '../../../store/bulkJobThunks';
@@ -35,8 +43,8 @@ export function KeyActionBar({
   launchJob,
 }: KeyActionBarProps) {
   const { t } = useTranslation('bulk');
-  const session = useSession();
-  const { canWrite, confirmWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
+  const { submitWrite } = useWrite();
   const patternText = useAppSelector((state) => state.bulk.patternText);
   const ttlOptions = parseTtlForm(ttlForm);
   const count = keys.length;
@@ -44,15 +52,11 @@ export function KeyActionBar({
   const runJob = async (action: KeyAction, request: WriteRequest) => {
     Keyboard.dismiss();
     const content = <UnreachableNodesNotice addresses={unreachableNodes} />;
-    if (!(await confirmWrite({ ...request, content }))) return;
-    await launchJob(
-      startKeyJob(session, {
-        action,
-        keys,
-        patternText,
-        uncountedNodes: unreachableNodes,
-      }),
+    const job = { action, keys, patternText, uncountedNodes: unreachableNodes };
+    const { error } = await submitWrite({ ...request, content }, (writer) =>
+      launchJob(startKeyJob(writer, job)),
     );
+    if (error) showErrorToast(error);
   };
   const deleteKeys = () =>
     runJob(

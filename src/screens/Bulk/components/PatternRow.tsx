@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, FieldError, TextField } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { describeError } from '../../../lib/describeError';
 import {
   changeBulkPattern,
@@ -16,7 +16,7 @@ import { spacing } from '../../../theme';
 export function PatternRow() {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const patternText = useAppSelector((state) => state.bulk.patternText);
   const count = useAppSelector((state) => state.bulk.count);
   const isConnected = useAppSelector(selectIsConnected);
@@ -28,7 +28,7 @@ export function PatternRow() {
   const countMatches = () => {
     if (!canCount) return;
     Keyboard.dismiss();
-    void dispatch(startCount(session));
+    void dispatch(startCount(workspace));
   };
 
   return (

@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useCommandWrite } from '../../../components/write/useCommandWrite';
+import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { LaunchJob } from '../../../hooks/useJobLauncher';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { type InvalidBatch, parseBatch } from '../../../lib/bulk/parseBatch';
 import { summarizeBatch } from '../../../lib/bulk/summarizeBatch';
-import { loadCommandCatalog } from '../../../lib/cli/commandCatalog';
 import { runTaskInSlices } from '../../../lib/task';
 import { startCommandJob } from '../../../store/bulkJobThunks';
-import { useBatchConfirmation } from './useBatchConfirmation';
+import { loadCommandCatalog } from '../../../store/queries/commandQueries';
+import { useBatchRequest } from './useBatchRequest';
 
 /** Takes `text` through the parser and the confirmation, and runs it. Errors last until `text` changes. */
 export function useBatchSubmit(text: string, launchJob: LaunchJob) {
-  const session = useSession();
-  const confirmBatch = useBatchConfirmation();
+  const dispatch = useAppDispatch();
+  const workspace = useWorkspace();
+  const createRequest = useBatchRequest();
+  const submitBatch = useCommandWrite();
   const [submittedText, setSubmittedText] = useState<string>();
   const [invalidBatch, setInvalidBatch] = useState<InvalidBatch>();
 
@@ -25,10 +29,11 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
     if (batch.kind === 'invalid') return setInvalidBatch(batch);
 
     const { lines } = batch;
-    const catalog = await loadCommandCatalog(session);
+    const catalog = await dispatch(loadCommandCatalog(workspace.session));
     const summary = await runTaskInSlices(summarizeBatch(lines, catalog));
-    if (!(await confirmBatch(lines.length, summary))) return;
-    void launchJob(startCommandJob(session, lines, catalog));
+    await submitBatch(createRequest(lines.length, summary), (writer) =>
+      launchJob(startCommandJob(workspace, lines, catalog, writer)),
+    );
   });
 
   const isCurrent = text === submittedText;

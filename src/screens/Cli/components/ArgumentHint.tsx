@@ -1,14 +1,12 @@
-import { useCallback } from 'react';
 import { Span, Text } from '../../../components/ui';
 import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useSession } from '../../../hooks/useSession';
 import {
   findActiveArgument,
   getCommandPath,
-  loadArgumentDocs,
 } from '../../../lib/cli/argumentHint';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import type { CommandArguments } from '../../../lib/cli/parseCommandLine';
+import { argumentDocsQuery } from '../../../store/queries/commandQueries';
 
 /** Earlier arguments give way, so that the active one fits on the line. */
 const MAX_PRECEDING_COUNT = 2;
@@ -20,14 +18,11 @@ interface ArgumentHintProps {
 }
 
 export function ArgumentHint({ args, catalog }: ArgumentHintProps) {
-  const session = useSession();
   const path = getCommandPath(args.slice(0, -1), catalog);
   const docName = path.join('|');
   const { data: docs = [] } = useServerQuery(
-    useCallback(
-      async () => (docName ? loadArgumentDocs(session, docName) : []),
-      [session, docName],
-    ),
+    argumentDocsQuery,
+    docName || undefined,
   );
   if (docs.length === 0) return null;
 

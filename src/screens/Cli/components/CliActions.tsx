@@ -7,7 +7,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { useShare } from '../../../hooks/useShare';
 import { formatTranscript } from '../../../lib/cli/cliHistory';
 import { saveTranscript } from '../../../store/cliThunks';
@@ -18,7 +18,7 @@ export function CliActions() {
   const { t } = useTranslation(['cli', 'common']);
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const session = useSession();
+  const workspace = useWorkspace();
   const share = useShare();
   const items = useAppSelector((state) => state.cli.items);
   const name = useAppSelector(selectActiveConnectionName);
@@ -33,10 +33,10 @@ export function CliActions() {
     return share({ title, text });
   };
   const clearTranscript = () => {
-    dispatch(saveTranscript(session, []));
+    dispatch(saveTranscript(workspace, []));
     const restore = () =>
       dispatch(
-        saveTranscript(session, [...items, ...store.getState().cli.items]),
+        saveTranscript(workspace, [...items, ...store.getState().cli.items]),
       );
     showToast({
       message: t('cleared'),

@@ -9,8 +9,8 @@ import {
   IconButton,
   Text,
 } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useWorkspace } from '../../../hooks/useSession';
 import {
   type CommandCatalog,
   findRoutingKey,
@@ -22,8 +22,6 @@ import {
   MAX_COMPLETION_LENGTH,
 } from '../../../lib/cli/completion';
 import type { ErrorInfo } from '../../../lib/errors';
-import { cancelCliCommand } from '../../../store/cliThunks';
-import { getLoadedKeyNames } from '../../../store/keyBrowserThunks';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import type { CommandEditor } from '../hooks/useCommandEditor';
@@ -47,20 +45,21 @@ export function CommandBar({
   onSubmit,
 }: CommandBarProps) {
   const { t } = useTranslation('cli');
-  const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const isConnected = useAppSelector(selectIsConnected);
   const isRunning = useAppSelector(
     ({ cli }) => cli.runningCommand !== undefined,
   );
   const storedPrompt = useAppSelector(({ cli }) => cli.prompt);
-  const prompt = storedPrompt ?? { dbIndex: session.dbIndex };
+  const prompt = storedPrompt ?? { dbIndex: workspace.session.dbIndex };
 
   const canAssist = !error && editor.line.length <= MAX_COMPLETION_LENGTH;
   const args = canAssist ? getCursorContext(editor).args : [];
   // The loaded names are those of the session's database.
   const availableNames =
-    prompt.dbIndex === session.dbIndex ? dispatch(getLoadedKeyNames()) : [];
+    prompt.dbIndex === workspace.session.dbIndex
+      ? workspace.keyBrowser.state.names
+      : [];
   const completions = listCompletions(args, catalog, availableNames);
   const { queuedCount } = prompt;
   const isKeyless =
@@ -108,7 +107,7 @@ export function CommandBar({
             color="dangerText"
             icon={Square}
             label={t('cancelCommand')}
-            onPress={() => dispatch(cancelCliCommand(session))}
+            onPress={() => workspace.cli.runner.close()}
           />
         ) : (
           <IconButton

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useWorkspace } from '../../../hooks/useSession';
 import { listRecallableLines } from '../../../lib/cli/cliHistory';
 import { type LineEdit, replaceRange } from '../../../lib/cli/completion';
-import type { CliWorkspace } from '../../../store/cliThunks';
 
 interface Selection {
   start: number;
@@ -35,25 +35,26 @@ function getSelection({ line, selection }: EditorState): Selection {
 }
 
 /** The command line's text, cursor and position in history. */
-export function useCommandEditor(workspace: CliWorkspace) {
+export function useCommandEditor() {
+  const { cli } = useWorkspace();
   const items = useAppSelector((state) => state.cli.items);
   const [state, setState] = useState<EditorState>({
-    line: workspace.draft,
+    line: cli.draft,
   });
   const inputRef = useRef<TextInputInstance>(null);
   const { line, recall } = state;
 
   useEffect(() => {
-    workspace.draft = line;
-  }, [workspace, line]);
+    cli.draft = line;
+  }, [cli, line]);
 
   const earlierLines = useMemo(
     () =>
       listRecallableLines(
         items.map((item) => item.entry),
-        workspace.typedLines,
+        cli.typedLines,
       ),
-    [items, workspace],
+    [items, cli],
   );
   const recallIndex = recall?.index ?? -1;
   const recallLine = (index: number) => {

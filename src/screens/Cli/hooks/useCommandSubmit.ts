@@ -1,21 +1,18 @@
 import { useState } from 'react';
+import { useCommandWrite } from '../../../components/write/useCommandWrite';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { assertCommandAllowed } from '../../../lib/cli/commandRules';
 import { assertNoMask } from '../../../lib/cli/maskSecrets';
 import { parseCommandLine } from '../../../lib/cli/parseCommandLine';
 import { AppError } from '../../../lib/errors';
 import { createNotConnectedError } from '../../../lib/resp/RespClient';
-import {
-  loadCliSecrets,
-  openCli,
-  runCliCommand,
-} from '../../../store/cliThunks';
+import { runCliCommand } from '../../../store/cliThunks';
 import { selectIsConnected } from '../../../store/selectors';
 import type { CommandEditor } from './useCommandEditor';
-import { useConfirmCommand } from './useConfirmCommand';
+import { useCommandRequest } from './useCommandRequest';
 
 /** Takes a line through the parser, the rules and the confirmations, and runs it. A line that is not sent stays in the field. */
 export function useCommandSubmit(
@@ -24,8 +21,9 @@ export function useCommandSubmit(
 ) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const session = useSession();
-  const confirmCommand = useConfirmCommand(catalog);
+  const workspace = useWorkspace();
+  const createRequest = useCommandRequest(catalog);
+  const submitCommand = useCommandWrite();
   const [lineAtSubmit, setLineAtSubmit] = useState('');
 
   const { run: submit, error } = useAsyncAction(async (line: string) => {
@@ -37,20 +35,22 @@ export function useCommandSubmit(
     assertCommandAllowed(args);
     if (!selectIsConnected(state)) throw createNotConnectedError();
 
-    const socketState = dispatch(openCli(session)).runner.state;
+    const socketState = workspace.cli.runner.state;
     const { pinnedEndpoint } = socketState;
-    const knownSecrets = await dispatch(loadCliSecrets(session));
-    if (!(await confirmCommand({ line, args }, socketState))) return;
-    if (socketState.pinnedEndpoint !== pinnedEndpoint) {
-      throw new AppError(
-        'cli.stateChanged',
-        'The transaction ended before the command was sent',
+    const knownSecrets = await workspace.cli.loadKnownSecrets();
+    const parsedLine = { line, args };
+    await submitCommand(createRequest(parsedLine, socketState), (writer) => {
+      if (socketState.pinnedEndpoint !== pinnedEndpoint) {
+        throw new AppError(
+          'cli.stateChanged',
+          'The transaction ended before the command was sent',
+        );
+      }
+      editor.clearLine(line);
+      return dispatch(
+        runCliCommand(workspace, parsedLine, { catalog, knownSecrets, writer }),
       );
-    }
-    editor.clearLine(line);
-    await dispatch(
-      runCliCommand(session, { line, args }, { catalog, knownSecrets }),
-    );
+    });
   });
 
   return { submit, error: editor.line === lineAtSubmit ? error : undefined };

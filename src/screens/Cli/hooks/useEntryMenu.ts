@@ -5,13 +5,12 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../components/ui';
-import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useCopy } from '../../../hooks/useCopy';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { getRecallableLine } from '../../../lib/cli/cliHistory';
 import { MAX_COPIED_BYTE_COUNT } from '../../../lib/values/stringLimits';
 import type { TranscriptItem } from '../../../store/cliSlice';
-import { openCli } from '../../../store/cliThunks';
 import { getReplyText } from '../transcriptRows';
 
 /** The returned function offers to rerun, edit or copy an entry. */
@@ -20,16 +19,15 @@ export function useEntryMenu(
   onEdit: (line: string) => void,
 ) {
   const { t } = useTranslation('cli');
-  const dispatch = useAppDispatch();
   const store = useAppStore();
-  const session = useSession();
+  const workspace = useWorkspace();
   const showMenu = useMenu();
   const copy = useCopy();
 
   return useCallback(
     async (item: TranscriptItem) => {
       const { entry, liveCommand = entry.command } = item;
-      const { typedLines, runner } = dispatch(openCli(session));
+      const { typedLines, runner } = workspace.cli;
       const line = getRecallableLine(entry, typedLines);
       const reply = getReplyText(item);
       const { dbIndex } = runner.state;
@@ -74,6 +72,6 @@ export function useEntryMenu(
       if (choice === 'copyReply')
         copy(reply.blocks.join('').replace(/\n$/, ''));
     },
-    [copy, dispatch, onEdit, onRun, session, showMenu, store, t],
+    [copy, onEdit, onRun, workspace, showMenu, store, t],
   );
 }

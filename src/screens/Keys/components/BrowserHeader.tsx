@@ -12,7 +12,7 @@ import { SessionHeader } from '../../../components/SessionHeader';
 import { IconButton, useMenu } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useOpenSection } from '../../../hooks/useOpenSection';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { KeyQuery } from '../../../lib/browser/KeyQuery';
 import { selectIsConnected } from '../../../store/selectors';
@@ -40,7 +40,7 @@ export const BrowserHeader = memo(function BrowserHeader({
   const openSection = useOpenSection();
   const showMenu = useMenu();
   const { isWide } = useLayout();
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
 
   const showOptions = async () => {

@@ -2,13 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fab } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppContext } from '../../../contexts/AppContext';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import { createKeyQuery } from '../../../lib/browser/KeyQuery';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { saveRecentPattern } from '../../../store/recentPatternThunks';
+import { saveRecentPattern } from '../../../lib/browser/recentPatterns';
 import { useLayout } from '../../../theme';
 import { useKeyBrowser } from '../hooks/useKeyBrowser';
 import { useKeySelection } from '../hooks/useKeySelection';
@@ -36,9 +36,9 @@ export function BrowserPane({
 }: BrowserPaneProps) {
   const { t } = useTranslation('browser');
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const { documents } = useAppContext();
   const { connectionId } = useSession();
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const { isWide } = useLayout();
   const { browser, state } = useKeyBrowser();
   const selection = useKeySelection(state);
@@ -52,10 +52,10 @@ export function BrowserPane({
       const query = createKeyQuery(text, type);
       setPatternText(query.text);
       endSelection();
-      dispatch(saveRecentPattern(connectionId, text));
+      saveRecentPattern(documents, connectionId, text);
       void browser.open(query);
     },
-    [browser, connectionId, dispatch, endSelection],
+    [browser, connectionId, documents, endSelection],
   );
 
   // The controls above the list are memoized, since each progress report renders this pane.

@@ -12,14 +12,14 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import {
   type BrowserState,
   hasNextPage,
   type KeyBrowser,
 } from '../../../lib/browser/KeyBrowser';
 import { isDenial } from '../../../lib/errors';
-import { isKnownKeyType } from '../../../lib/keys/keyType';
+import { isKnownKeyType } from '../../../lib/values/keyTypes';
 import { isUnfiltered } from '../../../lib/scan/NodeCursor';
 import { formatPrefixPattern, MATCH_ALL } from '../../../lib/scan/pattern';
 import { selectIsConnected } from '../../../store/selectors';
@@ -35,13 +35,12 @@ export function EmptyList({ browser, state, onSearch }: EmptyListProps) {
   const { t } = useTranslation(['browser', 'common']);
   const navigation = useNavigation();
   const isConnected = useAppSelector(selectIsConnected);
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const { query, activity, extent, coverage, error } = state;
   const { exactName } = query;
   const isExactName = exactName !== undefined;
   const pattern = markCode(query.text.trim());
-  const type =
-    query.type && isKnownKeyType(query.type) && t(`types.${query.type}`);
+  const type = isKnownKeyType(query.type) && t(`common:keyTypes.${query.type}`);
 
   if (activity !== 'idle')
     return <SkeletonRows rowCount={isExactName ? 1 : 9} />;

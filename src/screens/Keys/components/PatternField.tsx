@@ -13,13 +13,13 @@ import {
   useMenu,
   useSheet,
 } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppContext } from '../../../contexts/AppContext';
 import { useSession } from '../../../hooks/useSession';
 import { MATCH_ALL } from '../../../lib/scan/pattern';
 import {
   clearRecentPatterns,
   loadRecentPatterns,
-} from '../../../store/recentPatternThunks';
+} from '../../../lib/browser/recentPatterns';
 import { spacing } from '../../../theme';
 
 interface PatternFieldProps {
@@ -35,12 +35,12 @@ export const PatternField = memo(function PatternField({
 }: PatternFieldProps) {
   const { t } = useTranslation('browser');
   const { connectionId } = useSession();
-  const dispatch = useAppDispatch();
+  const { documents } = useAppContext();
   const showMenu = useMenu();
   const showSheet = useSheet();
 
   const showRecentPatterns = async () => {
-    const patterns = dispatch(loadRecentPatterns(connectionId));
+    const patterns = loadRecentPatterns(documents, connectionId);
     if (patterns.length === 0) return showSheet(() => <NoRecentPatterns />);
     const options: MenuOption<string | null>[] = [
       ...patterns.map((value) => ({
@@ -57,7 +57,7 @@ export const PatternField = memo(function PatternField({
       },
     ];
     const choice = await showMenu({ title: t('pattern.recent'), options });
-    if (choice === null) dispatch(clearRecentPatterns(connectionId));
+    if (choice === null) clearRecentPatterns(documents, connectionId);
     else if (choice !== undefined) onSearch(choice);
   };
 

@@ -3,9 +3,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, ButtonRow } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDeleteKeys } from '../../../hooks/useDeleteKeys';
+import { useDeleteKeys } from '../../../components/write/useDeleteKeys';
 import { useSelectionTtlJob } from '../../../hooks/useSelectionTtlJob';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
 
 interface SelectionBarProps {
@@ -16,7 +16,7 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selectedNames, onDone }: SelectionBarProps) {
   const { t } = useTranslation(['browser', 'common']);
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const deleteKeys = useDeleteKeys();
   const setTtl = useSelectionTtlJob();
   // Both actions report their own failures.

@@ -13,7 +13,7 @@ export const TypeChips = memo(function TypeChips({
   selectedType,
   onSelect,
 }: TypeChipsProps) {
-  const { t } = useTranslation('browser');
+  const { t } = useTranslation(['browser', 'common']);
   const isConnected = useAppSelector(selectIsConnected);
   const types = useAppSelector(selectKeyTypes);
   return (
@@ -21,7 +21,7 @@ export const TypeChips = memo(function TypeChips({
       {[undefined, ...types].map((type) => (
         <Chip
           key={type ?? 'all'}
-          label={t(`types.${type ?? 'all'}`)}
+          label={t(type ? `common:keyTypes.${type}` : 'allTypes')}
           isSelected={type === selectedType}
           isDisabled={!isConnected}
           onPress={() => onSelect(type)}

@@ -13,12 +13,12 @@ import {
 } from '../../../components/ui';
 import { BytesField } from '../../../components/value/BytesField';
 import type { CollectionType } from '../../../lib/values/Collection';
+import { hasMembers } from '../../../lib/values/keyTypes';
 import { spacing } from '../../../theme';
 import {
   createRow,
   type ElementRow,
-  hasFieldNames,
-  hasMembers,
+  hasRowInput,
   listUsedRows,
   type RowErrors,
   validateRows,
@@ -102,7 +102,7 @@ function ElementInputs({
   return (
     <View style={styles.row}>
       <View style={styles.inputs}>
-        {hasFieldNames(type) && (
+        {hasRowInput(type, 'field') && (
           <BytesField
             label={getLabel('field')}
             value={row.field}
@@ -116,7 +116,7 @@ function ElementInputs({
           error={errors?.value}
           onChange={(value) => onChange({ ...row, value })}
         />
-        {type === 'zset' && (
+        {hasRowInput(type, 'score') && (
           <TextField
             label={getLabel('score')}
             value={row.score}

@@ -17,7 +17,7 @@ import {
   FormBytesField,
 } from '../../../components/value/BytesField';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ErrorInfo } from '../../../lib/errors';
 import { JSON_TYPE } from '../../../lib/keys/keyType';
 import { hasInput, type NewKeyValues } from '../newKeyForm';
@@ -45,7 +45,7 @@ export function NewKeyForm({
   const { t } = useTranslation(['value', 'common']);
   const navigation = useNavigation();
   const form = useForm<NewKeyValues>();
-  const { canWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
   const nameInput = useRef<TextInputInstance>(null);
   const ttl = useField<string>('ttl', { parse: (text: string) => text });
   const ttlError = ttl.meta.error as string | undefined;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import type { KnownKeyType } from '../../../lib/keys/keyType';
+import type { KnownKeyType } from '../../../lib/values/keyTypes';
 import { selectKeyTypes } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
 export function TypePicker() {
-  const { t } = useTranslation('value');
+  const { t } = useTranslation(['value', 'common']);
   const { input } = useField<KnownKeyType>('type');
   const types = useAppSelector(selectKeyTypes);
   return (
@@ -20,7 +20,7 @@ export function TypePicker() {
         {types.map((type) => (
           <Chip
             key={type}
-            label={t(`newKey.types.${type}`)}
+            label={t(`common:keyTypes.${type}`)}
             isSelected={type === input.value}
             onPress={() => input.onChange(type)}
           />

@@ -1,19 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Spinner, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useServerQuery } from '../../../hooks/useServerQuery';
-import { useSession } from '../../../hooks/useSession';
 import { type ByteString, encodeUtf8 } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { describeError } from '../../../lib/describeError';
-import { fetchActiveChannels } from '../../../lib/pubsub/channelCommands';
 import {
   isSameTarget,
   type SubscriptionTarget,
 } from '../../../lib/pubsub/subscription';
+import { activeChannelsQuery } from '../../../store/queries/serverQueries';
 import { spacing } from '../../../theme';
 import { COLOR_BY_KIND } from '../subscriptionColors';
 
@@ -28,18 +26,12 @@ interface ActiveChannelsProps {
 /** Suggests the channels that other clients subscribe to. */
 export function ActiveChannels({ kind, query, onSelect }: ActiveChannelsProps) {
   const { t } = useTranslation('pubsub');
-  const session = useSession();
   const states = useAppSelector((state) => state.pubSub.subscriptions);
   const {
     data = [],
     error,
     isLoading,
-  } = useServerQuery(
-    useCallback(
-      () => fetchActiveChannels(session.main, { isSharded: kind === 'shard' }),
-      [session, kind],
-    ),
-  );
+  } = useServerQuery(activeChannelsQuery, { isSharded: kind === 'shard' });
   const searchText = encodeUtf8(query.trim()).toLowerCase();
   const isSubscribed = (name: ByteString) =>
     states.some(({ subscription }) =>

@@ -8,7 +8,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useIsCluster } from '../../../hooks/useIsCluster';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { describeError } from '../../../lib/describeError';
 import { parseChannelName } from '../../../lib/pubsub/parseChannelName';
 import type { SubscriptionTarget } from '../../../lib/pubsub/subscription';
@@ -22,7 +22,7 @@ const WILDCARD = /[*?]/;
 export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation(['pubsub', 'common']);
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const isCluster = useIsCluster();
   const [text, setText] = useState('');
   const [chosenKind, setChosenKind] = useState<Kind>();
@@ -36,7 +36,7 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
 
   const subscribe = (getTarget: () => SubscriptionTarget) => {
     try {
-      dispatch(addSubscription(session, getTarget()));
+      dispatch(addSubscription(workspace, getTarget()));
       onDone();
     } catch (thrown) {
       setError(describeError(thrown).message);

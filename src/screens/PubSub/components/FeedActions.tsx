@@ -4,23 +4,17 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAppStore,
-} from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
+import { useWorkspace } from '../../../hooks/useSession';
 import { useShare } from '../../../hooks/useShare';
 import { formatFeed } from '../../../lib/pubsub/feedText';
-import { clearFeed, setFeedPaused } from '../../../store/pubSubThunks';
 import { selectActiveConnection } from '../../../store/selectors';
 
 /** The header's Pause, Export and Clear buttons. */
 export function FeedActions() {
   const { t } = useTranslation(['pubsub', 'common']);
-  const dispatch = useAppDispatch();
   const store = useAppStore();
-  const session = useSession();
+  const workspace = useWorkspace();
   const share = useShare();
   const isPaused = useAppSelector(({ pubSub }) => pubSub.feed.isPaused);
   const hasItems = useAppSelector(({ pubSub }) => pubSub.feed.items.length > 0);
@@ -46,7 +40,7 @@ export function FeedActions() {
         icon={isPaused ? Play : Pause}
         label={t(isPaused ? 'resume' : 'pause')}
         isSelected={isPaused}
-        onPress={() => dispatch(setFeedPaused(session, !isPaused))}
+        onPress={() => workspace.feed?.setPaused(!isPaused)}
       />
       <IconButton
         icon={Share}
@@ -58,7 +52,7 @@ export function FeedActions() {
         icon={Eraser}
         label={t('common:clear')}
         isDisabled={!hasItems && !hasWaitingItems}
-        onPress={() => dispatch(clearFeed(session))}
+        onPress={() => workspace.feed?.clear()}
       />
     </>
   );

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FloatingPill } from '../../../components/FloatingPill';
 import { GroupedRow, VirtualList } from '../../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useIsVisible } from '../../../hooks/useIsVisible';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import type { FeedItem } from '../../../lib/pubsub/MessageFeed';
-import { setFeedHeld } from '../../../store/pubSubThunks';
 import { spacing } from '../../../theme';
 import { GapRow, MessageRow } from './FeedRow';
 
@@ -19,8 +18,7 @@ const HOLD_OFFSET = 8;
 /** The messages, newest first. It holds still while scrolled, and under a finger so that a tap hits its row. */
 export function FeedList({ items }: { items: readonly FeedItem[] }) {
   const { t } = useTranslation('pubsub');
-  const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const { waitingCount, isPaused } = useAppSelector(
     ({ pubSub }) => pubSub.feed,
   );
@@ -32,9 +30,9 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
   const isHeld = isScrolled || isTouched || !isVisible;
 
   useEffect(() => {
-    dispatch(setFeedHeld(session, isHeld));
-    return () => dispatch(setFeedHeld(session, false));
-  }, [dispatch, session, isHeld]);
+    workspace.feed?.setHeld(isHeld);
+    return () => workspace.feed?.setHeld(false);
+  }, [workspace, isHeld]);
 
   const showNewest = () => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

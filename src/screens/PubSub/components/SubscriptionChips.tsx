@@ -6,13 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, ErrorNotice } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useSession';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import type { SubscriptionState } from '../../../lib/pubsub/Subscriber';
-import {
-  removeSubscription,
-  retrySubscriptions,
-} from '../../../store/pubSubThunks';
+import { removeSubscription } from '../../../store/pubSubThunks';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { COLOR_BY_KIND } from '../subscriptionColors';
@@ -25,7 +22,7 @@ export const SubscriptionChips = memo(function SubscriptionChips({
 }) {
   const { t } = useTranslation(['pubsub', 'common']);
   const dispatch = useAppDispatch();
-  const session = useSession();
+  const workspace = useWorkspace();
   const states = useAppSelector((state) => state.pubSub.subscriptions);
   const isConnected = useAppSelector(selectIsConnected);
   // While the session is down, its own banner gives the reason.
@@ -53,7 +50,7 @@ export const SubscriptionChips = memo(function SubscriptionChips({
                 icon={hasFailed(state) ? CircleAlert : kindIcon}
                 color={hasFailed(state) ? 'dangerText' : COLOR_BY_KIND[kind]}
                 removeLabel={t('unsubscribe', { name: label })}
-                onRemove={() => dispatch(removeSubscription(session, id))}
+                onRemove={() => dispatch(removeSubscription(workspace, id))}
               />
             );
           })}
@@ -66,7 +63,7 @@ export const SubscriptionChips = memo(function SubscriptionChips({
             name: toPreviewText(failure.subscription.name),
           })}
           error={failure.error}
-          onRetry={() => dispatch(retrySubscriptions(session))}
+          onRetry={() => workspace.subscriber.retry()}
           style={styles.notice}
         />
       )}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markCode } from '../../../components/ui';
+import { useWrite } from '../../../components/write/useWrite';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { encodeUtf8 } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { publishMessage } from '../../../lib/pubsub/channelCommands';
@@ -23,29 +22,27 @@ export interface PublishResult {
 /** Publishes under the write policy. `onPublished` is called only after the server has answered. */
 export function usePublish(onPublished: (draft: PublishDraft) => void) {
   const { t } = useTranslation('pubsub');
-  const session = useSession();
-  const { confirmWrite } = useWriteGuard();
+  const { submitWrite } = useWrite();
   const [result, setResult] = useState<PublishResult>();
 
   const { run, ...status } = useAsyncAction(async (draft: PublishDraft) => {
     setResult(undefined);
     const { isSharded } = draft;
     const channel = parseChannelName(draft.channel, 'channel');
-    const isConfirmed = await confirmWrite({
+    const request = {
       title: t('publish.confirmTitle'),
       message: t('publish.confirmMessage', {
         channel: markCode(toPreviewText(channel)),
       }),
       confirmLabel: t('publish.confirmButton'),
-    });
-    if (!isConfirmed) return;
+    };
     const payload = encodeUtf8(draft.message);
-    const subscriberCount = await publishMessage(session.main, {
-      channel,
-      payload,
-      isSharded,
-    });
-    setResult({ subscriberCount, isSharded });
+    const outcome = await submitWrite(request, (writer) =>
+      publishMessage(writer, { channel, payload, isSharded }),
+    );
+    if (outcome.status === 'cancelled') return;
+    if (outcome.status !== 'applied') throw outcome.error;
+    setResult({ subscriberCount: outcome.result, isSharded });
     onPublished(draft);
   });
 

@@ -87,7 +87,6 @@ export function ClientList({ clients, endpoint, reload }: ClientListProps) {
       <ClientSheet
         client={client}
         endpoint={endpoint}
-        onKilled={() => void reload()}
         onClose={() => close(undefined)}
       />
     ));

@@ -8,9 +8,8 @@ import {
   SheetLayout,
   showToast,
 } from '../../../components/ui';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useWrite } from '../../../components/write/useWrite';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import { formatDuration, formatSize } from '../../../lib/format';
 import {
@@ -34,19 +33,13 @@ interface ClientSheetProps {
   client: ClientEntry;
   /** The node that the client is connected to. */
   endpoint: Endpoint;
-  onKilled: () => void;
   onClose: () => void;
 }
 
-export function ClientSheet({
-  client,
-  endpoint,
-  onKilled,
-  onClose,
-}: ClientSheetProps) {
+export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
   const { t } = useTranslation(['server', 'common']);
-  const session = useSession();
-  const { canWrite, confirmWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
+  const { submitWrite, isPending, error } = useWrite();
   const [showsAllFields, setShowsAllFields] = useState(false);
   const { name, address } = client;
   const fields = listClientFields(client).filter(
@@ -54,8 +47,8 @@ export function ClientSheet({
       value !== '' && (showsAllFields || KEY_FIELD_NAMES.includes(fieldName)),
   );
 
-  const kill = useAsyncAction(async () => {
-    const isConfirmed = await confirmWrite({
+  const disconnectClient = async () => {
+    const request = {
       title: t('clients.killTitle'),
       message: t('clients.killMessage', {
         client: markCode(name ? `${name} (${address})` : address),
@@ -63,18 +56,20 @@ export function ClientSheet({
       confirmLabel: t('clients.killConfirm'),
       isDestructive: true,
       alwaysConfirm: true,
-    });
-    if (!isConfirmed) return;
-    const wasKilled = await killClient(session.main.forNode(endpoint), client);
+    };
+    const outcome = await submitWrite(request, (writer) =>
+      killClient(writer, endpoint, client),
+    );
+    if (outcome.status !== 'applied') return;
+    const wasKilled = outcome.result;
     showToast({
       tone: wasKilled ? 'success' : 'info',
       message: t(wasKilled ? 'clients.killed' : 'clients.alreadyGone', {
         address,
       }),
     });
-    onKilled();
     onClose();
-  });
+  };
 
   return (
     <SheetLayout
@@ -96,8 +91,8 @@ export function ClientSheet({
               variant="dangerSecondary"
               label={t('clients.kill')}
               isDisabled={!canWrite}
-              isLoading={kill.isPending}
-              onPress={() => kill.run()}
+              isLoading={isPending}
+              onPress={disconnectClient}
             />
           )}
         </>
@@ -113,7 +108,7 @@ export function ClientSheet({
           onPress={() => setShowsAllFields(true)}
         />
       )}
-      {kill.error && <ErrorNotice error={kill.error} />}
+      {error && <ErrorNotice error={error} />}
     </SheetLayout>
   );
 }

@@ -48,7 +48,6 @@ export function ConfigList({ parameters, endpoint, reload }: ConfigListProps) {
             <ConfigSheet
               parameter={parameter}
               endpoint={endpoint}
-              onSaved={() => void reload()}
               onClose={() => close(undefined)}
             />
           ))

@@ -9,11 +9,11 @@ import {
   showToast,
   TextField,
 } from '../../../components/ui';
+import { useWrite } from '../../../components/write/useWrite';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import { useIsCluster } from '../../../hooks/useIsCluster';
-import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import {
   parseEditableText,
   toEditableText,
@@ -33,20 +33,18 @@ interface ConfigSheetProps {
   parameter: ConfigParameter;
   /** The node that the parameter belongs to. */
   endpoint: Endpoint;
-  onSaved: () => void;
   onClose: () => void;
 }
 
 export function ConfigSheet({
   parameter,
   endpoint,
-  onSaved,
   onClose,
 }: ConfigSheetProps) {
   const { t } = useTranslation(['server', 'common']);
-  const session = useSession();
   const isCluster = useIsCluster();
-  const { canWrite, confirmWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
+  const { submitWrite, isPending, error: writeError } = useWrite();
   const { name, isSecret, displayValue } = parameter;
   const original = toEditableText(parameter.value);
   const [text, setText] = useState(original.text);
@@ -61,7 +59,7 @@ export function ConfigSheet({
       text: isSecret ? text : text.trim(),
     });
     const newDisplayValue = createParameter(name, value).displayValue;
-    const isConfirmed = await confirmWrite({
+    const request = {
       title: t('config.confirmTitle', { name }),
       message: isCluster
         ? t('config.confirmMessageNode', { address: formatEndpoint(endpoint) })
@@ -78,13 +76,15 @@ export function ConfigSheet({
       ),
       confirmLabel: t('config.confirm'),
       alwaysConfirm: true,
-    });
-    if (!isConfirmed) return;
-    await setParameter(session.main.forNode(endpoint), name, value);
+    };
+    const { status } = await submitWrite(request, (writer) =>
+      setParameter(writer, endpoint, name, value),
+    );
+    if (status !== 'applied') return;
     showToast({ tone: 'success', message: t('config.saved', { name }) });
-    onSaved();
     onClose();
   });
+  const error = save.error ?? writeError;
 
   return (
     <SheetLayout
@@ -101,7 +101,7 @@ export function ConfigSheet({
           <Button
             label={t('common:save')}
             isDisabled={!canSave}
-            isLoading={save.isPending}
+            isLoading={isPending}
             onPress={() => save.run()}
           />
         </>
@@ -116,7 +116,7 @@ export function ConfigSheet({
         onChangeText={setText}
         onSubmit={() => canSave && save.run()}
       />
-      {save.error && <ErrorNotice error={save.error} />}
+      {error && <ErrorNotice error={error} />}
     </SheetLayout>
   );
 }

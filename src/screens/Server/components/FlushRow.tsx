@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Spinner } from '../../../components/ui';
 import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { useCanWrite } from '../../../hooks/useCanWrite';
 import { useFlush } from '../hooks/useFlush';
 
-export function FlushRow({ onFlushed }: { onFlushed: () => void }) {
+export function FlushRow() {
   const { t } = useTranslation('server');
   const { dbIndex } = useSession();
   const isCluster = useIsCluster();
-  const { canWrite } = useWriteGuard();
-  const flush = useFlush(onFlushed);
+  const canWrite = useCanWrite();
+  const flush = useFlush();
   const description = t(
     isCluster ? 'flush.descriptionCluster' : 'flush.description',
     { dbIndex },

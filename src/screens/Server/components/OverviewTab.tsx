@@ -10,7 +10,7 @@ import type { Endpoint } from '../../../lib/connection/Connector';
 import type { ErrorInfo } from '../../../lib/errors';
 import { formatDateTime } from '../../../lib/format';
 import { summarizeNodes } from '../../../lib/server/summarizeNodes';
-import type { ServerStatus } from '../hooks/useServerStatus';
+import type { PolledStatus } from '../hooks/useServerStatus';
 import { FlushRow } from './FlushRow';
 import { InfoCards } from './InfoCards';
 import { KeyspaceTable } from './KeyspaceTable';
@@ -22,7 +22,7 @@ import { Warnings } from './Warnings';
 const NOT_CONNECTED: ErrorInfo = { code: 'connection.notConnected' };
 
 interface OverviewTabProps {
-  status: ServerStatus;
+  status: PolledStatus;
   /** The chosen cluster node. Undefined shows the totals, or the only server. */
   address?: string;
   onSelectNode: (endpoint: Endpoint) => void;
@@ -77,7 +77,7 @@ export function OverviewTab(props: OverviewTabProps) {
   return (
     <ScreenScrollView>
       <OverviewContent {...props} />
-      <FlushRow onFlushed={props.status.refresh} />
+      <FlushRow />
     </ScreenScrollView>
   );
 }

@@ -4,10 +4,11 @@ import { IconButton } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useShare } from '../../../hooks/useShare';
 import { formatDateTime } from '../../../lib/format';
-import type { PollResult } from '../../../lib/server/pollStatus';
+import type { PollResult } from '../../../lib/server/StatusReader';
 import { selectActiveConnectionName } from '../../../store/selectors';
 import { formatListingReport, formatOverviewReport } from '../reports';
-import type { Listing, Tab } from '../tabs';
+import type { Listing } from '../../../store/queries/serverQueries';
+import type { Tab } from '../tabs';
 
 interface ShareButtonProps {
   tab: Tab;

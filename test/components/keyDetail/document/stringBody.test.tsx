@@ -53,13 +53,13 @@ describe('saving', () => {
   it('keeps the draft and recreates nothing when the key was deleted', async () => {
     await server.run('SET', 'k', 'a');
     await openDocument('k', { server });
-    await typeText('Value', 'mine');
+    await typeText('Value', 'local');
     await server.run('DEL', 'k');
 
     await pressButton('Save');
 
     await screen.findByText(/so nothing was saved/);
-    expect(screen.getByDisplayValue('mine')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('local')).toBeOnTheScreen();
     expect(await server.run('EXISTS', 'k')).toBe(0);
   });
 

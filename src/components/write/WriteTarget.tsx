@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { createStyles, radius, spacing } from '../theme';
-import { SessionLabel } from './SessionLabel';
+import { createStyles, radius, spacing } from '../../theme';
+import { SessionLabel } from '../SessionLabel';
 
 /** Names the connection and database in the confirmation of a write. */
 export function WriteTarget({ dbIndex }: { dbIndex?: number }) {

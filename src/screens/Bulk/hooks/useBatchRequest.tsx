@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { createFlushConfirmation } from '../../../components/createFlushConfirmation';
-import { markCode, Notice, useConfirm } from '../../../components/ui';
+import { createFlushConfirmation } from '../../../components/write/createFlushConfirmation';
+import { markCode, Notice } from '../../../components/ui';
+import type { CommandRequest } from '../../../components/write/useCommandWrite';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useSession } from '../../../hooks/useSession';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { BatchSummary } from '../../../lib/bulk/summarizeBatch';
 import { formatEndpoint } from '../../../lib/connection/Connector';
 import { getFirstPrimary } from '../../../lib/connection/getFirstPrimary';
 import { selectActiveConnectionName } from '../../../store/selectors';
 import { WriteCounts } from '../components/WriteCounts';
 
-/** The returned function asks once about all the writes and risky commands of a batch. It resolves with true to run. */
-export function useBatchConfirmation() {
+/** The returned function describes all the writes and risky commands of a batch for one confirmation. */
+export function useBatchRequest() {
   const { t } = useTranslation('bulk');
   const session = useSession();
-  const confirm = useConfirm();
-  const { confirmWrite } = useWriteGuard();
   const connectionName = useAppSelector(selectActiveConnectionName);
 
   const listWarnings = (summary: BatchSummary): string[] => {
@@ -33,12 +31,13 @@ export function useBatchConfirmation() {
     return warnings;
   };
 
-  return async (commandCount: number, summary: BatchSummary) => {
+  return (commandCount: number, summary: BatchSummary): CommandRequest => {
     const { writeCounts, riskyNames } = summary;
     const writeCount = [...writeCounts.values()].reduce((a, b) => a + b, 0);
-    if (writeCount === 0 && riskyNames.size === 0) return true;
 
     const options = {
+      isWrite: writeCount > 0,
+      alwaysConfirm: writeCount > 0 || riskyNames.size > 0,
       title: t('batch.confirm.title', { count: commandCount }),
       confirmLabel: t('batch.confirm.button'),
       content: (
@@ -50,7 +49,7 @@ export function useBatchConfirmation() {
         </>
       ),
     };
-    if (writeCount === 0) return confirm(options);
+    if (writeCount === 0) return options;
 
     // After a SELECT, the session's index may not be the one that is flushed.
     const typedConfirmation =
@@ -58,12 +57,11 @@ export function useBatchConfirmation() {
         ? { acceptedTexts: [connectionName] }
         : createFlushConfirmation(connectionName, session.dbIndex);
     const hasFlush = riskyNames.has('FLUSHDB') || riskyNames.has('FLUSHALL');
-    return confirmWrite({
+    return {
       ...options,
       message: t('batch.confirm.writes', { count: writeCount }),
       isDestructive: riskyNames.size > 0,
-      alwaysConfirm: true,
       typedConfirmation: hasFlush ? typedConfirmation : undefined,
-    });
+    };
   };
 }

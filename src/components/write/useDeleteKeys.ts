@@ -1,21 +1,22 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { markCode, showErrorToast, showToast } from '../components/ui';
-import type { ByteString } from '../lib/bytes/byteString';
-import { toPreviewText } from '../lib/bytes/escapedText';
-import { describeError } from '../lib/describeError';
-import { formatCount, formatSize } from '../lib/format';
-import type { KeyDump } from '../lib/keys/keyDump';
+import { markCode, showErrorToast, showToast } from '../ui';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { toPreviewText } from '../../lib/bytes/escapedText';
+import { describeError } from '../../lib/describeError';
+import { formatCount, formatSize } from '../../lib/format';
+import type { KeyDump } from '../../lib/keys/keyDump';
 import {
   checkUndoAvailability,
   deleteKeys,
   MAX_UNDO_BYTE_COUNT,
   MAX_UNDO_KEY_COUNT,
   restoreKeys,
-} from '../lib/keys/undoableDelete';
-import { useSession } from './useSession';
-import { useWriteGuard } from './useWriteGuard';
+} from '../../lib/keys/undoableDelete';
+import { useCanWrite } from '../../hooks/useCanWrite';
+import { useSession } from '../../hooks/useSession';
+import { useWrite, type WriteRequest } from './useWrite';
 
 function describeCause(error: unknown): string {
   const { message, detail } = describeError(error);
@@ -29,7 +30,8 @@ function describeCause(error: unknown): string {
 export function useDeleteKeys() {
   const { t } = useTranslation(['keyDetail', 'common']);
   const session = useSession();
-  const { canWrite, confirmWrite } = useWriteGuard();
+  const canWrite = useCanWrite();
+  const { submitWrite } = useWrite();
   const isRunning = useRef(false);
 
   /** The toast that holds this action is the only owner of `dumps`. */
@@ -40,19 +42,24 @@ export function useDeleteKeys() {
 
   const undoDeletion = async (dumps: KeyDump[]) => {
     const count = dumps.length;
-    const isConfirmed = await confirmWrite({
-      title: t('restore.confirmTitle', { count }),
-      confirmLabel: t('restore.confirm'),
-    });
-    if (!isConfirmed) {
-      const message = t('restore.notRestored', { count });
-      showToast({ tone: 'info', message, action: createUndoAction(dumps) });
+    const outcome = await submitWrite(
+      {
+        title: t('restore.confirmTitle', { count }),
+        confirmLabel: t('restore.confirm'),
+      },
+      (writer) => restoreKeys(writer, dumps),
+    );
+    if (outcome.status !== 'applied') {
+      showToast({
+        tone: outcome.error ? 'danger' : 'info',
+        message: t('restore.notRestored', { count }),
+        detail: outcome.error ? describeCause(outcome.error) : undefined,
+        action: createUndoAction(dumps),
+      });
       return;
     }
 
-    const { restoredKeys, skippedCount, failedDumps, error } =
-      await restoreKeys(session.main, dumps);
-    session.keyChanges.emit({ kind: 'written', keys: restoredKeys });
+    const { restoredKeys, skippedCount, failedDumps, error } = outcome.result;
     const sentences = [
       { key: 'restore.done', count: restoredKeys.length },
       { key: 'restore.skipped', count: skippedCount },
@@ -73,7 +80,7 @@ export function useDeleteKeys() {
     const [firstKey] = keys;
     if (firstKey === undefined) return false;
     const count = keys.length;
-    // Where writes are refused, `confirmWrite` says why and the check is not needed.
+    // Where writes are refused, `submitWrite` says why and the check is not needed.
     const undo = canWrite
       ? await checkUndoAvailability(session.main, keys)
       : 'denied';
@@ -85,20 +92,21 @@ export function useDeleteKeys() {
       size: formatSize(MAX_UNDO_BYTE_COUNT),
       keyCount: formatCount(MAX_UNDO_KEY_COUNT),
     });
-    const isConfirmed = await confirmWrite({
+    const request: WriteRequest = {
       icon: Trash,
       title: t('delete.title', { count }),
       message: `${subject} ${undoNote}`,
       confirmLabel: t('common:delete'),
       isDestructive: true,
       alwaysConfirm: true,
-    });
-    if (!isConfirmed) return false;
+    };
+    const outcome = await submitWrite(request, (writer) =>
+      deleteKeys(writer, keys, { shouldDump: undo === 'available' }),
+    );
+    if (outcome.error) showErrorToast(outcome.error);
+    if (outcome.status !== 'applied') return false;
 
-    const { removedKeys, dumps, error } = await deleteKeys(session.main, keys, {
-      shouldDump: undo === 'available',
-    });
-    session.keyChanges.emit({ kind: 'removed', keys: removedKeys });
+    const { removedKeys, dumps, error } = outcome.result;
     const action = createUndoAction(dumps);
     if (!error) {
       showToast({ message: t('delete.done', { count }), action });

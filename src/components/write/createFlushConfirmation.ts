@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { markCode } from './ui';
+import { markCode } from '../ui';
 
 /** The `typedConfirmation` of a typed FLUSHDB or FLUSHALL command. */
 export function createFlushConfirmation(

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { createFlushConfirmation } from '../../../components/createFlushConfirmation';
-import { markCode, Notice, useConfirm } from '../../../components/ui';
+import { createFlushConfirmation } from '../../../components/write/createFlushConfirmation';
+import { markCode, Notice } from '../../../components/ui';
+import type { CommandRequest } from '../../../components/write/useCommandWrite';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
-import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { formatLiveCommand, type ParsedLine } from '../../../lib/cli/cliEntry';
 import {
   type CommandCatalog,
@@ -17,20 +17,17 @@ import { formatEndpoint } from '../../../lib/connection/Connector';
 import { selectActiveConnectionName } from '../../../store/selectors';
 import { CommandRow } from '../components/CommandRow';
 
-/** The returned function applies the write policy and asks about risky commands. It resolves with true to run. */
-export function useConfirmCommand(catalog: CommandCatalog) {
+/** The returned function describes a command for its confirmation, which a risky one always gets. */
+export function useCommandRequest(catalog: CommandCatalog) {
   const { t } = useTranslation('cli');
   const store = useAppStore();
-  const confirm = useConfirm();
-  const { confirmWrite } = useWriteGuard();
   const connectionName = useAppSelector(selectActiveConnectionName);
 
-  return (parsedLine: ParsedLine, socketState: SocketState) => {
+  return (parsedLine: ParsedLine, socketState: SocketState): CommandRequest => {
     const { targetDbIndex: dbIndex, pinnedEndpoint } = socketState;
     const { args } = parsedLine;
     const isWrite = isWriteCommand(args, catalog);
     const riskyName = findRiskyCommandName(args);
-    if (!isWrite && riskyName === undefined) return Promise.resolve(true);
 
     const { keylessEndpoint } = store.getState().cli;
     const isKeyless = findRoutingKey(args, catalog) === undefined;
@@ -40,7 +37,7 @@ export function useConfirmCommand(catalog: CommandCatalog) {
     const topic = riskyName ?? 'write';
     // A flush of one node must not read like a flush of the cluster.
     const context = node && isFlush ? 'node' : undefined;
-    const options = {
+    return {
       title: t(`confirm.${topic}.title`, { dbIndex, context }),
       message: t(`confirm.${topic}.message`, { dbIndex, context }),
       confirmLabel: t(`confirm.${topic}.button`, { context }),
@@ -61,16 +58,12 @@ export function useConfirmCommand(catalog: CommandCatalog) {
           )}
         </>
       ),
-    };
-    if (!isWrite) return confirm(options);
-
-    return confirmWrite({
-      ...options,
+      isWrite,
       dbIndex,
       alwaysConfirm: riskyName !== undefined,
       typedConfirmation: isFlush
         ? createFlushConfirmation(connectionName, dbIndex)
         : undefined,
-    });
+    };
   };
 }

@@ -1,13 +1,11 @@
 import type { ByteString } from '../bytes/byteString';
 import { NodeFailure } from '../cluster/NodeFailure';
-import { awaitWrite } from '../connection/awaitWrite';
-import type {
-  CommandExecutor,
-  KeyRequest,
-} from '../connection/CommandExecutor';
+import type { KeyRequest } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
-import { type ErrorInfo, hasErrorCode } from '../errors';
+import type { ErrorInfo } from '../errors';
 import type { RespReply, ServerError } from '../resp/reply';
+import { toWriteFailure } from '../write/WriteOutcome';
+import type { Writer } from '../write/Writer';
 import { ZERO_COUNTS } from './JobReport';
 
 /** Further failures are only counted. */
@@ -19,35 +17,33 @@ export interface KeyFailure {
 }
 
 /** Records what happened to each key of a job. */
-export class KeyTally {
+export class KeyOutcomeCounter {
   readonly counts = { ...ZERO_COUNTS };
   readonly failures: KeyFailure[] = [];
   /** By `host:port`. */
   readonly nodeFailures = new Map<string, ErrorInfo>();
 
   /**
-   * Sends writes to `keyCount` keys. If the socket closes before the replies,
-   * counts those keys as unknown and rejects.
+   * Sends writes to `keys` on the job sockets. If the socket closes before the
+   * replies, counts those keys as unknown and rejects.
    */
   async sendWrites(
-    executor: CommandExecutor,
+    writer: Writer,
+    keys: readonly ByteString[],
     requests: readonly KeyRequest[],
-    keyCount = requests.length,
   ): Promise<RespReply[][]> {
     try {
-      return await awaitWrite(executor.runForKeys(requests));
+      return await writer.send(keys, () =>
+        writer.session.jobs.runForKeys(requests),
+      );
     } catch (error) {
-      if (hasErrorCode(error, 'connection.outcomeUnknown')) {
-        this.counts.unknown += keyCount;
-      }
+      this.countIfUnknown(keys, error);
       throw error;
     }
   }
 
   addWriteError(keys: readonly ByteString[], error: ServerError): void {
-    if (error instanceof NodeFailure && error.wasSent) {
-      this.counts.unknown += keys.length;
-    }
+    this.countIfUnknown(keys, error);
     this.addReadError(keys, error);
   }
 
@@ -61,6 +57,12 @@ export class KeyTally {
     const freeCount = MAX_LISTED_FAILURE_COUNT - this.failures.length;
     for (const key of keys.slice(0, freeCount)) {
       this.failures.push({ key, error: error.info });
+    }
+  }
+
+  private countIfUnknown(keys: readonly ByteString[], error: unknown): void {
+    if (toWriteFailure(error).status === 'unknown') {
+      this.counts.unknown += keys.length;
     }
   }
 }

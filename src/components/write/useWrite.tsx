@@ -1,0 +1,71 @@
+import { useRef, useState } from 'react';
+import { useSession } from '../../hooks/useSession';
+import { type ErrorInfo, toErrorInfo } from '../../lib/errors';
+import { runWrite, type WriteTask } from '../../lib/write/runWrite';
+import { CANCELLED, type WriteOutcome } from '../../lib/write/WriteOutcome';
+import { type ConfirmOptions, useConfirm } from '../ui';
+import { WriteTarget } from './WriteTarget';
+
+export interface WriteRequest extends ConfirmOptions {
+  /** Asks also where the write policy would not. `typedConfirmation` implies it. */
+  alwaysConfirm?: boolean;
+  /** The user has just confirmed this write, as when resolving its conflict. */
+  isConfirmed?: boolean;
+  /** The database that the write goes to, if it is not the session's. */
+  dbIndex?: number;
+}
+
+/** The write path as a screen uses it, with the confirmation sheet and the state of the latest write. */
+export function useWrite() {
+  const session = useSession();
+  const confirm = useConfirm();
+  // State would let two presses within one frame through.
+  const isRunning = useRef(false);
+  const [isPending, setIsPending] = useState(false);
+  const [error, setError] = useState<ErrorInfo>();
+
+  const confirmWrite = async (
+    { alwaysConfirm, isConfirmed, dbIndex, ...options }: WriteRequest,
+    isRequired: boolean,
+  ) => {
+    const shouldAsk = isRequired || alwaysConfirm || options.typedConfirmation;
+    if (isConfirmed || !shouldAsk) return true;
+    const content = (
+      <>
+        {options.content}
+        <WriteTarget dbIndex={dbIndex} />
+      </>
+    );
+    return confirm({ ...options, content });
+  };
+
+  /** Never rejects. While an earlier write is under way, this one is cancelled. */
+  const submitWrite = async <Result,>(
+    request: WriteRequest,
+    task: WriteTask<Result>,
+  ): Promise<WriteOutcome<Result>> => {
+    if (isRunning.current) return CANCELLED;
+    isRunning.current = true;
+    const outcome = await runWrite(
+      session,
+      (isRequired) => confirmWrite(request, isRequired),
+      (writer) => {
+        setIsPending(true);
+        setError(undefined);
+        return task(writer);
+      },
+    );
+    isRunning.current = false;
+    setIsPending(false);
+    if (outcome.error) setError(toErrorInfo(outcome.error));
+    return outcome;
+  };
+
+  return {
+    submitWrite,
+    /** True from the confirmation until the outcome. */
+    isPending,
+    error,
+    clearError: () => setError(undefined),
+  };
+}

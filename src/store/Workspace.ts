@@ -1,0 +1,39 @@
+import { KeyBrowser } from '../lib/browser/KeyBrowser';
+import { createKeyQuery } from '../lib/browser/KeyQuery';
+import { CliConsole } from '../lib/cli/CliConsole';
+import type { Session } from '../lib/connection/Session';
+import { JobSlot } from '../lib/JobSlot';
+import type { MessageFeed } from '../lib/pubsub/MessageFeed';
+import { Subscriber } from '../lib/pubsub/Subscriber';
+import { StatusMonitor } from '../lib/server/StatusMonitor';
+import type { Settings } from './settingsSlice';
+
+/**
+ * Owns a session and all of its state that does not belong in Redux. No part
+ * sends anything or opens a socket before it is used.
+ */
+export class Workspace {
+  readonly keyBrowser: KeyBrowser;
+  readonly cli: CliConsole;
+  readonly subscriber: Subscriber;
+  readonly statusMonitor: StatusMonitor;
+  readonly countJob = new JobSlot();
+  readonly bulkJob = new JobSlot();
+  readonly analysisJob = new JobSlot();
+  /** Absent until Pub/Sub is first opened. It carries over a switch of database. */
+  feed?: MessageFeed;
+
+  constructor(
+    readonly session: Session,
+    getSettings: () => Settings,
+  ) {
+    this.keyBrowser = new KeyBrowser(
+      session,
+      createKeyQuery(''),
+      () => getSettings().scanPageSize,
+    );
+    this.cli = new CliConsole(session);
+    this.subscriber = new Subscriber(session);
+    this.statusMonitor = new StatusMonitor(session);
+  }
+}

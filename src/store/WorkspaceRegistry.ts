@@ -1,0 +1,100 @@
+import type { Connection } from '../lib/connection/Connection';
+import { Session } from '../lib/connection/Session';
+import { Emitter } from '../lib/Emitter';
+import { AppError } from '../lib/errors';
+import { createNotConnectedError } from '../lib/resp/RespClient';
+import type { DeviceServices } from '../services/DeviceServices';
+import type { RootState } from './createRootReducer';
+import { selectConnection } from './selectors';
+import { Workspace } from './Workspace';
+
+/** Owns every open session: the one that the screens show, and short-lived ones beside it. */
+export class WorkspaceRegistry {
+  /** Fires before the new session connects. */
+  readonly opened = new Emitter<Workspace>();
+
+  private readonly workspacesBySessionId = new Map<string, Workspace>();
+
+  constructor(
+    private readonly services: DeviceServices,
+    private readonly getState: () => RootState,
+  ) {}
+
+  /** The workspace that the screens show. */
+  get active(): Workspace | undefined {
+    const sessionId = this.getState().session.active?.id;
+    return sessionId ? this.workspacesBySessionId.get(sessionId) : undefined;
+  }
+
+  /** Throws `connection.notConnected` once the session has closed. */
+  get(sessionId: string): Workspace {
+    const workspace = this.workspacesBySessionId.get(sessionId);
+    if (workspace === undefined) throw createNotConnectedError();
+    return workspace;
+  }
+
+  /** The caller connects the session, and ends it with `close`. */
+  open(connection: Connection, dbIndex = connection.dbIndex): Workspace {
+    const getSettings = () => this.getState().settings;
+    const session = new Session({
+      getConnection: () =>
+        selectConnection(this.getState(), connection.id) ?? connection,
+      getReadOnlyConfirm: () => getSettings().readOnlyConfirm,
+      dbIndex,
+      createConnector: this.services.createConnector,
+      secretStore: this.services.secretStore,
+    });
+    const workspace = new Workspace(session, getSettings);
+    this.workspacesBySessionId.set(session.id, workspace);
+    this.forwardDeviceState();
+    this.opened.emit(workspace);
+    return workspace;
+  }
+
+  close({ session }: Workspace): void {
+    this.workspacesBySessionId.delete(session.id);
+    session.close();
+  }
+
+  closeAll(): void {
+    for (const workspace of this.workspacesBySessionId.values()) {
+      this.close(workspace);
+    }
+  }
+
+  /**
+   * Runs `task` on a connected session that closes afterwards, or on the active
+   * one if it is connected to that database. Rejects if the connect fails.
+   */
+  async runInSession<Result>(
+    connection: Connection,
+    dbIndex: number,
+    task: (workspace: Workspace) => Promise<Result>,
+  ): Promise<Result> {
+    const { active } = this;
+    const canUseActive =
+      active?.session.connectionId === connection.id &&
+      active.session.dbIndex === dbIndex &&
+      active.session.state.status === 'connected';
+    if (canUseActive) return task(active);
+
+    const workspace = this.open(connection, dbIndex);
+    try {
+      await workspace.session.connect();
+      const { status, error } = workspace.session.state;
+      if (error) throw new AppError(error.code, 'The connect failed', error);
+      if (status !== 'connected') throw createNotConnectedError();
+      return await task(workspace);
+    } finally {
+      this.close(workspace);
+    }
+  }
+
+  forwardDeviceState(): void {
+    const { isOnline, isForeground } = this.getState().device;
+    for (const { session } of this.workspacesBySessionId.values()) {
+      session.setOnline(isOnline);
+      session.setForeground(isForeground);
+    }
+  }
+}
