@@ -51,17 +51,24 @@ const bufferPackage = {
   message: 'Buffer behaves differently on Hermes. Use ByteString.',
 };
 
-const DIRECTION = 'Imports point from screens to components, store and lib.';
-const UI_DIRECTORIES = ['components', 'hooks', 'contexts', 'theme'];
-const aboveComponents = forbidDirectories(['screens'], DIRECTION);
-const aboveStore = forbidDirectories(
-  ['screens', 'navigators', ...UI_DIRECTORIES],
-  DIRECTION,
-);
-const aboveLib = forbidDirectories(
-  ['screens', 'navigators', ...UI_DIRECTORIES, 'store', 'services'],
-  DIRECTION,
-);
+/** From the top down. A layer imports only from itself and the layers after it. */
+const LAYERS = [
+  'navigators',
+  'screens',
+  'components',
+  'hooks',
+  'contexts',
+  'theme',
+  'store',
+  'services',
+  'lib',
+];
+
+const forbidLayersAbove = (layer) =>
+  forbidDirectories(
+    LAYERS.slice(0, LAYERS.indexOf(layer)),
+    `Imports point down: ${LAYERS.join(', ')}.`,
+  );
 
 const restrictImports = (files, ...patterns) => ({
   files: [files],
@@ -114,24 +121,25 @@ export default defineConfig(
     rules: { 'no-console': 'error' },
   },
   restrictImports('src/**', nativeOnlyLibraries),
-  restrictImports('src/services/native/**'),
-  restrictImports(
-    'src/{components,hooks,contexts,theme}/**',
-    nativeOnlyLibraries,
-    aboveComponents,
+  ...LAYERS.slice(1).map((layer) =>
+    restrictImports(
+      `src/${layer}/**`,
+      nativeOnlyLibraries,
+      forbidLayersAbove(layer),
+    ),
   ),
-  restrictImports('src/store/**', nativeOnlyLibraries, aboveStore),
+  restrictImports('src/services/native/**', forbidLayersAbove('services')),
   restrictImports(
     'src/lib/**',
     nativeOnlyLibraries,
-    aboveLib,
+    forbidLayersAbove('lib'),
     frameworks,
     bufferPackage,
   ),
   restrictImports(
     'src/lib/tunnel/**',
     nativeOnlyLibraries,
-    aboveLib,
+    forbidLayersAbove('lib'),
     frameworks,
   ),
   {

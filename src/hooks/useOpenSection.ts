@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RouteParams, SectionName } from '../navigators/routes';
+import type { RouteParams, SectionName } from '../routes';
 import { useAppStore } from './useAppStore';
 
 /**

@@ -1,8 +1,6 @@
 import { useReducedMotion } from 'react-native-reanimated';
-import {
-  useConfirmDiscard,
-  useDraftRegistry,
-} from '../hooks/useUnsavedChanges';
+import { useDraftRegistry } from '../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../components/ui/sheets/useConfirmDiscard';
 import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
 import { BulkScreen } from '../screens/Bulk/BulkScreen';
 import { CliScreen } from '../screens/Cli/CliScreen';
@@ -18,7 +16,7 @@ import { ServerScreen } from '../screens/Server/ServerScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
 import { DrawerLayout } from './drawer/DrawerLayout';
-import { isSectionName, Stack } from './routes';
+import { isSectionName, Stack } from '../routes';
 import { ScreenLayout } from './ScreenLayout';
 
 interface AppNavigatorProps {

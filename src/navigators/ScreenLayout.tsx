@@ -5,7 +5,7 @@ import { CrashState } from '../components/shell/CrashState';
 import { Button, ErrorBoundary, Header, Screen } from '../components/ui';
 import { DraftScopeContext } from '../contexts/DraftContext';
 import { useOpenSection } from '../hooks/useOpenSection';
-import { isSectionName, type RouteName } from './routes';
+import { isSectionName, type RouteName } from '../routes';
 import { SessionGate } from './SessionGate';
 
 const SESSION_ROUTE_NAMES: RouteName[] = [

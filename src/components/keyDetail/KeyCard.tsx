@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCopy } from '../../hooks/useCopy';
+import { useCopy } from '../useCopy';
 import { useDeleteKeys } from '../write/useDeleteKeys';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import type { ByteString } from '../../lib/bytes/byteString';

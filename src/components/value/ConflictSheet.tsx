@@ -3,7 +3,7 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCopy } from '../../hooks/useCopy';
+import { useCopy } from '../useCopy';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toDisplayText } from '../../lib/bytes/escapedText';
 import {

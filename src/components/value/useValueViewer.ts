@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RouteParams } from '../../navigators/routes';
+import type { RouteParams } from '../../routes';
 
 /** The returned function opens a value full-screen, read-only. Close any sheet first. */
 export function useValueViewer() {

@@ -8,7 +8,7 @@ import { OverlayBackground } from '../../components/ui';
 import { DrawerContext } from '../../contexts/DrawerContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyles, TOUCH_TARGET, useLayout } from '../../theme';
-import { isSectionName } from '../routes';
+import { isSectionName } from '../../routes';
 import { DrawerContent } from './DrawerContent';
 import { useDrawerMotion } from './useDrawerMotion';
 

@@ -10,10 +10,8 @@ import {
   useSheet,
 } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import {
-  useConfirmDiscard,
-  useDraftRegistry,
-} from '../../hooks/useUnsavedChanges';
+import { useDraftRegistry } from '../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../../components/ui/sheets/useConfirmDiscard';
 import {
   isProductionGroup,
   MAX_DB_INDEX,

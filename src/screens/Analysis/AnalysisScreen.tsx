@@ -5,7 +5,7 @@ import { SessionHeader } from '../../components/SessionHeader';
 import { IconButton, Screen } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useSession } from '../../hooks/useSession';
-import { useShare } from '../../hooks/useShare';
+import { useShare } from '../../components/useShare';
 import { selectActiveConnectionName } from '../../store/selectors';
 import { AnalysisContent } from './components/AnalysisContent';
 import { QueryRow } from './components/QueryRow';

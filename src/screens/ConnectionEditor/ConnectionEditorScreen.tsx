@@ -9,7 +9,7 @@ import {
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ConnectionFormValues } from '../../lib/connectionList/connectionForm';
 import { validateConnectionForm } from '../../lib/connectionList/validateConnectionForm';
-import type { ScreenProps } from '../../navigators/routes';
+import type { ScreenProps } from '../../routes';
 import { EditorContent } from './components/EditorContent';
 import { useOriginalDraft } from './hooks/useOriginalDraft';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { KeyDetailPane } from '../../components/keyDetail/KeyDetailPane';
 import { Screen } from '../../components/ui';
-import type { ScreenProps } from '../../navigators/routes';
+import type { ScreenProps } from '../../routes';
 
 export function KeyDetailScreen({ route }: ScreenProps<'KeyDetail'>) {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, Screen } from '../../components/ui';
-import type { ScreenProps } from '../../navigators/routes';
+import type { ScreenProps } from '../../routes';
 import { createStyles, useLayout } from '../../theme';
 import { BrowserPane } from './components/BrowserPane';
 import { DetailPane } from './components/DetailPane';

@@ -18,7 +18,7 @@ import {
   SwitchRow,
 } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigators/routes';
+import type { ScreenProps } from '../../routes';
 import { settingsChanged } from '../../store/settingsSlice';
 import { AppLockRow } from './components/AppLockRow';
 import { LimitRow } from './components/LimitRow';

@@ -1,7 +1,7 @@
 import { SessionHeader } from '../../components/SessionHeader';
 import { Screen } from '../../components/ui';
 import { ValueViewer } from '../../components/value/ValueViewer';
-import type { ScreenProps } from '../../navigators/routes';
+import type { ScreenProps } from '../../routes';
 
 export function ValueScreen({ route }: ScreenProps<'Value'>) {
   return (

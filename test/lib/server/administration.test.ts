@@ -144,8 +144,10 @@ describe('configuration', () => {
     test('a refusal does not echo the secret', async () => {
       const { session } = await openTestSession(lockedServer);
 
-      const error = await setParameter(
-        getFirstPrimary(session.main),
+      const error = await applyWrite(
+        session,
+        setParameter,
+        getFirstPrimary(session.main).endpoint,
         'requirepass',
         encodeUtf8('hunter2'),
       ).catch((thrown: unknown) => thrown);

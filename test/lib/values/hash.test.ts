@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { findServerBinary } from '../../../dev/server/startServer';
 import { HASH } from '../../../src/lib/values/hash';
+import { fetchFieldExpiries } from '../../../src/lib/values/hashFieldTtl';
 import { listIds, openCollection } from '../../support/openCollection';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -112,10 +113,10 @@ const hasFieldTtl = /^(Valkey.* v=(9|\d\d)|Redis.* v=(7\.4|[89]|\d\d))/.test(
     const { source, page } = await openHash();
     const runner = source.executor.forKey(source.key);
 
-    const expiries = await HASH.fetchExpiries!(
+    const expiries = await fetchFieldExpiries(
       runner,
       source.key,
-      page.elements,
+      listIds(page),
     );
 
     expect([...expiries.keys()]).toEqual(['f']);

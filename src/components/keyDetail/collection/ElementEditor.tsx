@@ -1,9 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useConfirmDiscard,
-  useUnsavedChanges,
-} from '../../../hooks/useUnsavedChanges';
+import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../../ui/sheets/useConfirmDiscard';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { describeError } from '../../../lib/describeError';

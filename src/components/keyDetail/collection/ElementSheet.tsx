@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../../ui/sheets/useConfirmDiscard';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
 import type { CollectionElement } from '../../../lib/values/Collection';

@@ -9,7 +9,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DraftScopeContext } from '../../../contexts/DraftContext';
 import { SheetContext, type ShowSheet } from '../../../contexts/SheetContext';
-import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from './useConfirmDiscard';
 import { createId } from '../../../lib/createId';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { ErrorState } from '../ErrorState';

@@ -15,7 +15,7 @@ import {
 import { NARROW_CONTENT_WIDTH } from '../../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useCommandCatalog } from '../../../hooks/useCommandCatalog';
-import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import { fixPunctuation } from '../../../lib/bulk/fixPunctuation';
 import type { LineResult } from '../../../lib/bulk/runCommandBatch';
 import { runTaskInSlices } from '../../../lib/task';

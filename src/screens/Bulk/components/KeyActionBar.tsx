@@ -22,7 +22,7 @@ import {
   type WriteRequest,
 } from '../../../components/write/useWrite';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyCount } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';

@@ -9,7 +9,7 @@ import {
   SkeletonRows,
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectActiveConnection } from '../../../store/selectors';

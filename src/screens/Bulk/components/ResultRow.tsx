@@ -10,7 +10,7 @@ import {
   Touchable,
   useSheet,
 } from '../../../components/ui';
-import { useCopy } from '../../../hooks/useCopy';
+import { useCopy } from '../../../components/useCopy';
 import type { LineResult } from '../../../lib/bulk/runCommandBatch';
 import { formatLiveCommand } from '../../../lib/cli/cliEntry';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useCommandWrite } from '../../../components/write/useCommandWrite';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { LaunchJob } from '../../../hooks/useJobLauncher';
+import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import { useWorkspace } from '../../../hooks/useSession';
 import { type InvalidBatch, parseBatch } from '../../../lib/bulk/parseBatch';
 import { summarizeBatch } from '../../../lib/bulk/summarizeBatch';

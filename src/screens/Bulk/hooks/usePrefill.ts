@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
-import type { ScreenProps } from '../../../navigators/routes';
+import type { ScreenProps } from '../../../routes';
 import { changeBulkPattern } from '../../../store/bulkCountThunks';
 import { bulkDraftChanged } from '../../../store/bulkSlice';
 import { useReplaceCommands } from './useReplaceCommands';

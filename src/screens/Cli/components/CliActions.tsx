@@ -8,7 +8,7 @@ import {
   useAppStore,
 } from '../../../hooks/useAppStore';
 import { useWorkspace } from '../../../hooks/useSession';
-import { useShare } from '../../../hooks/useShare';
+import { useShare } from '../../../components/useShare';
 import { formatTranscript } from '../../../lib/cli/cliHistory';
 import { saveTranscript } from '../../../store/cliThunks';
 import { selectActiveConnectionName } from '../../../store/selectors';

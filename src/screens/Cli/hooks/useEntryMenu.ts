@@ -6,7 +6,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../components/ui';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useCopy } from '../../../hooks/useCopy';
+import { useCopy } from '../../../components/useCopy';
 import { useWorkspace } from '../../../hooks/useSession';
 import { getRecallableLine } from '../../../lib/cli/cliHistory';
 import { MAX_COPIED_BYTE_COUNT } from '../../../lib/values/stringLimits';

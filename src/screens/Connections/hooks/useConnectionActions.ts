@@ -12,8 +12,8 @@ import {
   useMenu,
 } from '../../../components/ui';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
-import { useOpenConnection } from '../../../hooks/useOpenConnection';
-import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import { useOpenConnection } from '../../../components/connections/useOpenConnection';
+import { useConfirmDiscard } from '../../../components/ui/sheets/useConfirmDiscard';
 import type { Connection } from '../../../lib/connection/Connection';
 import { formatConnectionAddress } from '../../../lib/connectionList/address';
 import {

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useShare } from '../../../hooks/useShare';
+import { useShare } from '../../../components/useShare';
 import { exportConnections } from '../../../lib/connectionList/exportConnections';
 
 /** The returned function shows the list's More menu and runs the choice. */

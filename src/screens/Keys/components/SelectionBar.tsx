@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, ButtonRow } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDeleteKeys } from '../../../components/write/useDeleteKeys';
-import { useSelectionTtlJob } from '../../../hooks/useSelectionTtlJob';
+import { useSelectionTtlJob } from '../../../components/bulk/useSelectionTtlJob';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
 

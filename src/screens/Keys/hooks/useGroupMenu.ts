@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '../../../components/ui';
-import { useCopy } from '../../../hooks/useCopy';
+import { useCopy } from '../../../components/useCopy';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { formatPrefixPattern } from '../../../lib/scan/pattern';

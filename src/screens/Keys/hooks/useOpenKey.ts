@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useConfirmDiscard } from '../../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../../../components/ui/sheets/useConfirmDiscard';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { createId } from '../../../lib/createId';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import { useWorkspace } from '../../../hooks/useSession';
-import { useShare } from '../../../hooks/useShare';
+import { useShare } from '../../../components/useShare';
 import { formatFeed } from '../../../lib/pubsub/feedText';
 import { selectActiveConnection } from '../../../store/selectors';
 

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useShare } from '../../../hooks/useShare';
+import { useShare } from '../../../components/useShare';
 import { formatDateTime } from '../../../lib/format';
 import type { PollResult } from '../../../lib/server/StatusReader';
 import { selectActiveConnectionName } from '../../../store/selectors';

@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SheetLayout, Text } from '../../../components/ui';
-import { useCopy } from '../../../hooks/useCopy';
+import { useCopy } from '../../../components/useCopy';
 import { formatDateTime, formatLatency } from '../../../lib/format';
 import type { SlowLogEntry } from '../../../lib/server/slowLog';
 import { FieldTable } from './FieldTable';

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatOutcomes, getJobTitle } from '../components/bulk/describeJob';
-import { showErrorToast, showToast } from '../components/ui';
-import { isSuccessful } from '../lib/bulk/JobReport';
-import type { AppThunk } from '../store/AppThunk';
-import { bulkDraftChanged, type BulkJob } from '../store/bulkSlice';
-import { useAppDispatch } from './useAppStore';
-import { useOpenSection } from './useOpenSection';
+import { formatOutcomes, getJobTitle } from './describeJob';
+import { showErrorToast, showToast } from '../ui';
+import { isSuccessful } from '../../lib/bulk/JobReport';
+import type { AppThunk } from '../../store/AppThunk';
+import { bulkDraftChanged, type BulkJob } from '../../store/bulkSlice';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useOpenSection } from '../../hooks/useOpenSection';
 
 export type LaunchJob = ReturnType<typeof useJobLauncher>;
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/ui';
+import { showToast } from './ui';
 import { useServices } from '../contexts/ServicesContext';
 import { formatSize } from '../lib/format';
 import { MAX_COPIED_BYTE_COUNT } from '../lib/values/stringLimits';

@@ -1,9 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { openSession, reconnectSession } from '../store/sessionThunks';
-import { useAppStore } from './useAppStore';
-import { useOpenSection } from './useOpenSection';
-import { useConfirmDiscard, useDraftRegistry } from './useUnsavedChanges';
+import { openSession, reconnectSession } from '../../store/sessionThunks';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useOpenSection } from '../../hooks/useOpenSection';
+import { useDraftRegistry } from '../../hooks/useUnsavedChanges';
+import { useConfirmDiscard } from '../ui/sheets/useConfirmDiscard';
 
 /** The returned function connects and shows Keys. The active connection keeps its session. */
 export function useOpenConnection() {

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { showErrorToast } from '../components/ui';
+import { showErrorToast } from './ui';
 import { useServices } from '../contexts/ServicesContext';
 
 /** The returned function opens the share sheet and reports a failure itself. */

@@ -2,7 +2,7 @@ import {
   createStackNavigator,
   type StackScreenProps,
 } from '@react-navigation/stack';
-import type { ByteString } from '../lib/bytes/byteString';
+import type { ByteString } from './lib/bytes/byteString';
 
 // React Navigation needs a type alias here: an interface has no index signature.
 export type RouteParams = {

@@ -1,11 +1,11 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { describeTtlChange } from '../components/bulk/describeJob';
-import { SelectionTtlSheet } from '../components/bulk/SelectionTtlSheet';
-import { showErrorToast, useSheet } from '../components/ui';
-import { useWrite } from '../components/write/useWrite';
-import type { TtlOptions } from '../lib/bulk/TtlWriter';
-import type { ByteString } from '../lib/bytes/byteString';
-import { startKeyJob } from '../store/bulkJobThunks';
+import { describeTtlChange } from './describeJob';
+import { SelectionTtlSheet } from './SelectionTtlSheet';
+import { showErrorToast, useSheet } from '../ui';
+import { useWrite } from '../write/useWrite';
+import type { TtlOptions } from '../../lib/bulk/TtlWriter';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { startKeyJob } from '../../store/bulkJobThunks';
 import { useJobLauncher } from './useJobLauncher';
 
 /**
