@@ -3,7 +3,7 @@ import { waitUntil } from '../../dev/waitUntil';
 import { duplicateConnection } from '../../src/store/connectionThunks';
 import { createStore } from '../../src/store/createStore';
 import { connectionRemoved } from '../../src/store/connectionsSlice';
-import { getSession, openSession } from '../../src/store/sessionThunks';
+import { openSession } from '../../src/store/sessionThunks';
 import { settingsChanged } from '../../src/store/settingsSlice';
 import { archiveUnreadableDocument } from '../../src/store/storageThunks';
 import { createConnection } from '../lib/connectionList/support';
@@ -84,11 +84,11 @@ test('after 100 switches, only the last socket is open', async () => {
   const connections = ['a', 'b'].map((name) =>
     createConnectionSeed(server, { name }),
   );
-  const { store } = await startStore({ connections });
+  const { store, context } = await startStore({ connections });
 
   for (let index = 0; index < 100; index++) {
     await store.dispatch(openSession(connections[index % 2].name));
-    const session = store.dispatch(getSession());
+    const { session } = context.workspaces.active;
     await session.openClient();
     await session.jobs.listPrimaries()[0].runBatch([['PING']]);
   }

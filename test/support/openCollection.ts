@@ -65,6 +65,7 @@ export async function openCollection<Element extends CollectionElement>(
   };
 
   return {
+    session,
     recorder,
     source,
     page,

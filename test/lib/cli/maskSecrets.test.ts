@@ -7,6 +7,7 @@ import { maskArguments } from '../../../src/lib/cli/maskSecrets';
 import { parseCommandLine } from '../../../src/lib/cli/parseCommandLine';
 import { formatCommandLine } from '../../../src/lib/cli/quoteArgument';
 import '../../../src/translations';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestCli } from '../../support/openTestCli';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -114,11 +115,13 @@ test('leaves no part of a known secret where the stored reply is cut', async () 
 });
 
 test('stores no argument of an unknown command that got no reply', async () => {
-  const { session, catalog, runBatch } = await openTestCli(server);
+  const { session, catalog, runner } = await openTestCli(server);
   const line = 'AUHT hunter2';
-  session.close();
 
-  const [outcome] = await runBatch([line]);
+  const [outcome] = await applyWrite(session, (writer) => {
+    session.close();
+    return runner.runBatch([parseCommandLine(line)], { catalog, writer });
+  });
   const entry = summarizeOutcome(
     { line, args: parseCommandLine(line) },
     outcome,

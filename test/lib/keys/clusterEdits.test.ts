@@ -140,7 +140,8 @@ describe('during a slot migration', () => {
 
   test('a key deletion can be undone', async () => {
     const { hash, readField } = await openMigratedHash();
-    const { executor, key } = hash.source;
+    const { session, source } = hash;
+    const { key } = source;
     const { dumps } = await applyWrite(session, deleteKeys, [key], {
       shouldDump: true,
     });

@@ -1,5 +1,6 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -15,7 +16,7 @@ describe.each([
     shouldOverwrite = false,
   ) {
     const { session } = await openTestSession(server);
-    return transferKey(session.main, {
+    return applyWrite(session, transferKey, {
       source: asBytes(source),
       target: asBytes(target),
       shouldOverwrite,
