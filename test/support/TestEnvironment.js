@@ -23,7 +23,7 @@ const CONSTANT_GLOBALS = [
 ];
 
 module.exports = class TestEnvironment extends NodeEnvironment {
-  #intervals = [];
+  #timers = [];
 
   constructor(config, context) {
     super(config, context);
@@ -36,17 +36,19 @@ module.exports = class TestEnvironment extends NodeEnvironment {
       this.getVmContext(),
     );
 
-    this.global.setInterval = (...args) => {
-      const interval = setInterval(...args);
-      this.#intervals.push(interval);
-      return interval;
-    };
+    for (const name of ['setTimeout', 'setInterval']) {
+      this.global[name] = (...args) => {
+        const timer = globalThis[name](...args);
+        this.#timers.push(timer);
+        return timer;
+      };
+    }
   }
 
   async teardown() {
-    // After a large value, redis-parser shrinks its buffer on an interval for
-    // several seconds. It cannot be stopped, and would keep the worker alive.
-    for (const interval of this.#intervals) clearInterval(interval);
+    // Libraries leave timers that would keep the worker alive: animation frames,
+    // and the interval on which redis-parser shrinks its buffer for seconds.
+    for (const timer of this.#timers) clearTimeout(timer);
     await super.teardown();
   }
 };
