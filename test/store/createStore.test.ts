@@ -18,10 +18,10 @@ afterEach(() => disposers.splice(0).forEach((dispose) => dispose()));
 
 async function startStore(seed = {}, device = createTestServices()) {
   await applySeed(seed, device.services);
-  const { store, persistor, dispose } = createStore(device.services);
+  const { store, context, persistor, dispose } = createStore(device.services);
   disposers.push(dispose);
   await waitUntil(() => persistor.getState().bootstrapped);
-  return { store, persistor, device };
+  return { store, context, persistor, device };
 }
 
 test('settings survive a restart', async () => {
