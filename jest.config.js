@@ -8,6 +8,7 @@ const transformedPackages = [
   'lucide-react-native',
   'react-native',
   'react-redux',
+  'shlex',
   'standard-navigation',
   'd3-',
   'internmap',

@@ -9,7 +9,8 @@ import {
   findUnusedName,
   getNameKey,
 } from '../lib/connectionList/connectionNames';
-import { planImport } from '../lib/connectionList/planImport';
+import type { ImportedConnection } from '../lib/connectionList/import/createImportedConnection';
+import { planImport } from '../lib/connectionList/import/planImport';
 import {
   listSecretRefs,
   mapSecretRefs,
@@ -164,13 +165,24 @@ export function deleteConnection(
   };
 }
 
-/** Returns how many of the `imported` connections were added. */
-export function importConnections(imported: Connection[]): AppThunk<number> {
-  return (dispatch, getState) => {
-    const additions = planImport(imported, getState().connections.items)
-      .filter(({ action }) => action !== 'skip')
-      .map(({ connection }) => connection);
-    dispatch(commitAction(connectionsSaved(additions)));
-    return additions.length;
+/** Returns how many of the `imported` connections were added. If any write is refused, nothing is kept. */
+export function importConnections(
+  imported: ImportedConnection[],
+): AppThunk<Promise<number>> {
+  return async (dispatch, getState, { services: { secretStore } }) => {
+    const items = planImport(imported, getState().connections.items);
+    const additions: Connection[] = [];
+    try {
+      for (const { action, connection, secrets } of items) {
+        if (action === 'skip') continue;
+        const refs = await writeSecrets(secrets, secretStore);
+        additions.push({ ...connection, ...refs });
+      }
+      dispatch(commitAction(connectionsSaved(additions)));
+      return additions.length;
+    } catch (error) {
+      await removeSecrets(additions.flatMap(listSecretRefs), secretStore);
+      throw error;
+    }
   };
 }

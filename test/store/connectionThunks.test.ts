@@ -2,7 +2,6 @@ import { applySeed } from '../../dev/AppSeed';
 import { waitUntil } from '../../dev/waitUntil';
 import { readSecrets } from '../../src/lib/connection/connectionSecrets';
 import { exportConnections } from '../../src/lib/connectionList/exportConnections';
-import { parseImport } from '../../src/lib/connectionList/parseImport';
 import { getConnectionDocumentKey } from '../../src/lib/storage/connectionDocuments';
 import {
   deleteConnection,
@@ -14,6 +13,7 @@ import { createStore } from '../../src/store/createStore';
 import { openSession } from '../../src/store/sessionThunks';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { createTestServices } from '../support/createTestServices';
+import { readImport } from '../support/readImport';
 import { setUpServer } from '../support/setUpServer';
 import { setUpCleanup } from '../support/transport/setUpCleanup';
 
@@ -281,10 +281,41 @@ describe('deleteConnection', () => {
 });
 
 describe('importConnections', () => {
+  async function importText(app, text) {
+    const { connections } = await readImport(text);
+    return app.store.dispatch(importConnections(connections));
+  }
+
+  test('keeps an imported password in the secure store only', async () => {
+    const app = await startStore();
+
+    await importText(app, 'redis://:hunter2@a');
+
+    expect(
+      await readSecrets(app.listConnections()[1], app.secretStore),
+    ).toEqual({ secretRef: 'hunter2' });
+    expect(
+      JSON.stringify([app.store.getState(), [...app.storage.entries]]),
+    ).not.toContain('hunter2');
+  });
+
+  test('changes nothing if the secure store refuses a later password', async () => {
+    const app = await startStore();
+    const before = app.takeSnapshot();
+    app.secretStore.refuse('set', { afterCallCount: 1 });
+
+    const result = importText(app, 'redis://:one@a\nredis://:two@b');
+
+    await expect(result).rejects.toMatchObject({
+      code: 'connections.secretNotSaved',
+    });
+    expect(app.takeSnapshot()).toEqual(before);
+  });
+
   test('an imported connection cannot use a saved password', async () => {
     const app = await startStore();
     const text = exportConnections([{ ...app.connection, dbIndex: 1 }]);
-    app.store.dispatch(importConnections(parseImport(text)));
+    await importText(app, text);
 
     await app.store.dispatch(openSession(app.listConnections()[1].id));
 
@@ -297,7 +328,7 @@ describe('importConnections', () => {
     const app = await startStore();
     const text = exportConnections([{ ...app.connection, port: 1 }]);
 
-    app.store.dispatch(importConnections(parseImport(text)));
+    await importText(app, text);
 
     expect(app.listConnections()).toEqual([
       app.connection,

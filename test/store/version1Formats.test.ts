@@ -4,11 +4,11 @@ import { applySeed } from '../../dev/AppSeed';
 import { waitUntil } from '../../dev/waitUntil';
 import { getRecentPatternsFormat } from '../../src/lib/browser/recentPatterns';
 import { getHistoryFormat } from '../../src/lib/cli/cliHistory';
-import { parseImport } from '../../src/lib/connectionList/parseImport';
 import { getSubscriptionsFormat } from '../../src/lib/pubsub/subscription';
 import { DocumentStore } from '../../src/lib/storage/DocumentStore';
 import { createStore } from '../../src/store/createStore';
 import { createTestServices } from '../support/createTestServices';
+import { readConnections } from '../support/readImport';
 
 // Release 1.0.0 wrote these fixtures. They stay unchanged when a format changes.
 const readFixture = (name) =>
@@ -73,14 +73,16 @@ describe('a connection export of version 1', () => {
       .filter((name) => name.endsWith('Ref') && connection[name])
       .sort();
 
-  test('imports every option of every connection', () => {
-    expect(parseImport(readFixture('connectionExport.json'))).toMatchObject(
-      storedConnections.map(omitDeviceFields),
-    );
+  test('imports every option of every connection', async () => {
+    expect(
+      await readConnections(readFixture('connectionExport.json')),
+    ).toMatchObject(storedConnections.map(omitDeviceFields));
   });
 
-  test('marks each secret that the exported connections had as required', () => {
-    const imported = parseImport(readFixture('connectionExport.json'));
+  test('marks each secret that the exported connections had as required', async () => {
+    const imported = await readConnections(
+      readFixture('connectionExport.json'),
+    );
 
     expect(imported.map(listSecretFields)).toEqual(
       storedConnections.map(listSecretFields),

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type { Page } from 'playwright-core';
 import { exportConnections } from '../../../src/lib/connectionList/exportConnections';
 import { type ConnectionSeed, expandConnectionSeed } from '../../AppSeed';
@@ -93,6 +94,18 @@ async function openImport(page: Page, text?: string) {
   await pressButton(page, 'Preview');
 }
 
+async function importFile(page: Page, fileName: string) {
+  await openImport(page);
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose file');
+  const directory = path.join(
+    __dirname,
+    '../../sample-data/connection-exports',
+  );
+  await (await chooser).setFiles(path.join(directory, fileName));
+  await waitForText(page, '4 connections to add');
+}
+
 const exportText = exportConnections(
   MARKED_CONNECTIONS.map((seed) => expandConnectionSeed(seed).connection),
 );
@@ -147,6 +160,15 @@ const listScenarios: Omit<Scenario, 'screen'>[] = [
       await waitForText(page, 'Sign in to Sessions EU');
     },
   },
+  {
+    state: 'missing-files',
+    run: async ({ page }) => {
+      await importFile(page, 'tiny-rdm.zip');
+      await pressButton(page, 'Import');
+      await getRow(page, 'Shop cache').click();
+      await waitForText(page, 'Sign in to Shop cache');
+    },
+  },
 ];
 
 const editorScenarios: Omit<Scenario, 'screen'>[] = [
@@ -157,6 +179,27 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
       await pressButton(page, 'Add connection');
       await typeText(page, 'Port', '70000');
       await pressButton(page, 'Save');
+    },
+  },
+  {
+    state: 'color',
+    run: async (context) => {
+      await fillEditor(context);
+      await context.page.getByRole('radio', { name: 'Teal' }).click();
+      await context.page.getByLabel('Key separators').hover();
+    },
+  },
+  {
+    state: 'pasted',
+    run: async ({ page }) => {
+      await pressButton(page, 'Add connection');
+      await typeText(page, 'Group', 'Prod EU');
+      await typeText(
+        page,
+        'Host',
+        'valkey-cli -h cache.example -a $PASSWORD --tls --insecure',
+      );
+      await waitForText(page, 'Check these settings');
     },
   },
   {
@@ -242,6 +285,19 @@ const importScenarios: Omit<Scenario, 'screen'>[] = [
   {
     state: 'damaged',
     run: ({ page }) => openImport(page, exportText.slice(0, 400)),
+  },
+  { state: 'file', run: ({ page }) => importFile(page, 'another-rdm.ano') },
+  {
+    state: 'url-list',
+    run: async ({ page }) => {
+      const urls = [
+        'rediss://cache.example?ssl_cert_reqs=none&proxy=gateway',
+        'redis://queue.example/2',
+        'redis://flags.example/20',
+      ];
+      await openImport(page, urls.join('\n'));
+      await waitForText(page, '2 connections to add');
+    },
   },
   {
     state: 'preview',

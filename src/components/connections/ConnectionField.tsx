@@ -5,7 +5,11 @@ import { useFormHandles } from './ConnectionForm';
 
 export type LabeledFieldName = Exclude<
   FieldName,
-  'color' | 'sshAuth' | 'sshHostKeyFingerprint' | 'sshHostKeyAddress'
+  | 'color'
+  | 'missingFiles'
+  | 'sshAuth'
+  | 'sshHostKeyFingerprint'
+  | 'sshHostKeyAddress'
 >;
 
 export interface ConnectionFieldProps extends Omit<

@@ -43,6 +43,8 @@ interface ConnectionListRowProps extends Omit<
   status: ReactNode;
   /** `status` as text, for the accessibility label. */
   statusLabel: string;
+  /** Warnings, shown below the address. */
+  notes?: string[];
 }
 
 /** A connection's name, marks and address. */
@@ -51,12 +53,15 @@ export function ConnectionListRow({
   isCondensed = false,
   status,
   statusLabel,
+  notes = [],
   ...rowProps
 }: ConnectionListRowProps) {
   const { t } = useTranslation('connections');
   const { isCompact } = useLayout();
   const marks = listMarks(connection);
   const address = formatConnectionAddress(connection);
+  // Android truncates in the middle only on a single line.
+  const nameLineCount = isCompact && !isCondensed ? 2 : 1;
   const markLabels = marks.map((mark) => t(`marks.${mark}`));
 
   return (
@@ -71,7 +76,8 @@ export function ConnectionListRow({
         <View style={styles.title}>
           <Text
             variant="heading"
-            numberOfLines={isCompact && !isCondensed ? 2 : 1}
+            numberOfLines={nameLineCount}
+            ellipsizeMode={nameLineCount === 1 ? 'middle' : 'tail'}
             style={styles.name}
           >
             {connection.name}
@@ -104,6 +110,11 @@ export function ConnectionListRow({
               {t('list.tlsUnverified')}
             </Text>
           )}
+          {notes.map((note) => (
+            <Text key={note} variant="caption" color="accentText">
+              {note}
+            </Text>
+          ))}
           {isCompact && <View style={styles.compactStatus}>{status}</View>}
         </>
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
+import { SECRET_REF_FIELDS } from '../../lib/connection/Connection';
 import { listMissingSecrets } from '../../lib/connection/connectionSecrets';
 import { formatConnectionAddress } from '../../lib/connectionList/address';
 import type { ConnectionDraft } from '../../lib/connectionList/connectionForm';
@@ -13,7 +14,7 @@ import { Button, ErrorNotice, FieldError, markBold, SheetLayout } from '../ui';
 import { ConnectionField } from './ConnectionField';
 import { ConnectionForm, useSubmitDraft } from './ConnectionForm';
 import { KeyCheckProgress } from './KeyCheckProgress';
-import { PrivateKeyFields } from './PemField';
+import { PemField, PrivateKeyFields } from './PemField';
 
 interface MissingSecretsSheetProps {
   original: ConnectionDraft;
@@ -28,17 +29,25 @@ function SheetContent({ original, onClose }: MissingSecretsSheetProps) {
   useUnsavedChanges(dirty);
   const { connection, secrets } = original;
   const missingFields = listMissingSecrets(connection, secrets);
-  // The certificates came with the import and have no field here.
-  const certificateError: unknown =
-    submitErrors?.tlsCa ?? submitErrors?.tlsClientCertificate;
+  const needsIdentity = missingFields.includes('tlsClientCertificate');
+  if (needsIdentity) missingFields.push('tlsClientKeyRef');
+  // A certificate that came with the import has no field here.
+  const certificateError = (['tlsCa', 'tlsClientCertificate'] as const)
+    .filter((field) => !missingFields.includes(field))
+    .map((field): unknown => submitErrors?.[field])
+    .find(Boolean);
 
   const save = useAsyncAction(async () => {
     const draft = await submitDraft();
     if (!draft) return;
     const changes = Object.fromEntries(
-      missingFields.map((field) => [field, draft.secrets[field]]),
+      SECRET_REF_FIELDS.filter((field) => missingFields.includes(field)).map(
+        (field) => [field, draft.secrets[field]],
+      ),
     );
-    await dispatch(storeConnection(draft.connection, changes));
+    // A certificate that is left blank is not asked for again.
+    const completed = { ...draft.connection, missingFiles: undefined };
+    await dispatch(storeConnection(completed, changes));
     onClose(true);
   });
 
@@ -81,6 +90,8 @@ function SheetContent({ original, onClose }: MissingSecretsSheetProps) {
         ) : (
           <ConnectionField name="sshPassword" {...passwordProps} />
         ))}
+      {missingFields.includes('tlsCa') && <PemField name="tlsCa" />}
+      {needsIdentity && <PemField name="tlsClientCertificate" />}
       {missingFields.includes('tlsClientKeyRef') && (
         <PrivateKeyFields name="tlsClientKey" />
       )}

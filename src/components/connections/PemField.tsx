@@ -1,16 +1,32 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileBadge from 'lucide-react-native/icons/file-badge';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import X from 'lucide-react-native/icons/x';
 import { useField, useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext';
 import { useReadClipboard } from '../../hooks/useReadClipboard';
+import { decodeUtf8 } from '../../lib/bytes/byteString';
+import { pickFileContent } from '../../lib/files/pickFileContent';
 import { createStyles, radius, spacing, typography } from '../../theme';
-import { FieldError, Icon, IconButton, showErrorToast, Text } from '../ui';
+import {
+  FieldError,
+  Icon,
+  IconButton,
+  markCode,
+  showErrorToast,
+  Text,
+} from '../ui';
 import { ConnectionField } from './ConnectionField';
+import { useFormValues } from './ConnectionForm';
 
 const CERTIFICATE_HEADER = '-----BEGIN CERTIFICATE-----';
+/** Holds a bundle of every public CA. */
+const MAX_FILE_BYTE_COUNT = 500_000;
+/** A text input lays out all of its text, so a longer bundle is summarized. */
+const MAX_SHOWN_LENGTH = 20_000;
 
 const PLACEHOLDERS = {
   tlsCa: CERTIFICATE_HEADER,
@@ -31,6 +47,41 @@ function usePemField(name: PemFieldName) {
   };
 }
 
+/** Fill a blank field from the clipboard or from a file. */
+function SourceButtons({ name }: { name: PemFieldName }) {
+  const { t } = useTranslation('connections');
+  const form = useForm();
+  const { files } = useServices();
+  const readClipboard = useReadClipboard();
+  const label = t(`fields.${name}`);
+
+  const readFile = async () => {
+    const content = await pickFileContent(files, MAX_FILE_BYTE_COUNT);
+    return content && decodeUtf8(content);
+  };
+  const fillField = (readText: () => Promise<string | undefined>) =>
+    readText().then((text) => form.change(name, text ?? ''), showErrorToast);
+
+  return (
+    <>
+      <IconButton
+        icon={FolderOpen}
+        label={t('editor.chooseFileFor', { label })}
+        size={18}
+        color="accentText"
+        onPress={() => fillField(readFile)}
+      />
+      <IconButton
+        icon={ClipboardPaste}
+        label={t('editor.pasteInto', { label })}
+        size={18}
+        color="accentText"
+        onPress={() => fillField(readClipboard)}
+      />
+    </>
+  );
+}
+
 /** Saved text is summarized instead of shown, since keys are stored decrypted. */
 export function PemField({
   name,
@@ -42,24 +93,13 @@ export function PemField({
   const { t } = useTranslation('connections');
   const styles = useStyles();
   const form = useForm();
-  const readClipboard = useReadClipboard();
+  const path = useFormValues().missingFiles?.[name];
   const { text, isSaved, submitError } = usePemField(name);
   const label = t(`fields.${name}`);
 
   const actionButton =
     text === '' ? (
-      <IconButton
-        icon={ClipboardPaste}
-        label={t('editor.pasteInto', { label })}
-        size={18}
-        color="accentText"
-        onPress={() =>
-          readClipboard().then(
-            (pasted) => form.change(name, pasted),
-            showErrorToast,
-          )
-        }
-      />
+      <SourceButtons name={name} />
     ) : (
       <IconButton
         icon={X}
@@ -70,13 +110,19 @@ export function PemField({
       />
     );
 
-  if (!isSaved) {
+  const count = text.split(CERTIFICATE_HEADER).length - 1;
+  const isBundle = count > 0 && text.length > MAX_SHOWN_LENGTH;
+  if (!isSaved && !isBundle) {
     return (
       <ConnectionField
         name={name}
         isData
         multiline
-        hint={hint}
+        hint={
+          path && text === ''
+            ? t('editor.missingFile', { path: markCode(path) })
+            : hint
+        }
         placeholder={PLACEHOLDERS[name]}
         inputStyle={styles.input}
         trailing={<View style={styles.action}>{actionButton}</View>}
@@ -84,7 +130,6 @@ export function PemField({
     );
   }
 
-  const count = text.split(CERTIFICATE_HEADER).length - 1;
   return (
     <View style={styles.field}>
       <Text variant="caption" color="secondaryText">

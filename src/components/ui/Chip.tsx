@@ -61,6 +61,7 @@ export function Chip({
             variant={isData ? 'data' : 'label'}
             color={contentColor}
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.label}
           >
             {label}

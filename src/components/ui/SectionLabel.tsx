@@ -27,7 +27,6 @@ export function SectionLabel({
         variant="caption"
         weight="semibold"
         color={color}
-        numberOfLines={2}
         style={styles.title}
       >
         {title}

@@ -45,6 +45,16 @@ export const CONNECTION_COLORS = [
 
 export type ConnectionColor = (typeof CONNECTION_COLORS)[number];
 
+const missingFilesSchema = v.object({
+  tlsCa: v.optional(v.string()),
+  tlsClientCertificate: v.optional(v.string()),
+  tlsClientKey: v.optional(v.string()),
+  sshPrivateKey: v.optional(v.string()),
+});
+
+/** The paths on another device of certificates and keys that the user has yet to supply. */
+export type MissingFiles = v.InferOutput<typeof missingFilesSchema>;
+
 /** A saved connection. It holds references to secrets, never a secret. */
 export const connectionSchema = v.object({
   id: v.string(),
@@ -83,6 +93,8 @@ export const connectionSchema = v.object({
   sentinelPrimaryName: v.optional(v.string()),
   sentinelUsername: v.optional(v.string()),
   sentinelSecretRef: v.optional(v.string()),
+
+  missingFiles: v.optional(missingFilesSchema),
 
   /** Milliseconds since the epoch. */
   createdAt: v.number(),

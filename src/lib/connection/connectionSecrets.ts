@@ -31,21 +31,27 @@ export async function readSecrets(
   return secrets;
 }
 
-/** The secrets that `connection` needs and the store lacks, as after an import. */
+type CertificateField = 'tlsCa' | 'tlsClientCertificate';
+
+/** The secrets and certificates that `connection` needs and the device lacks, as after an import. */
 export function listMissingSecrets(
   connection: Connection,
   secrets: ConnectionSecrets,
-): SecretRefField[] {
+): (SecretRefField | CertificateField)[] {
   const isUsed: Record<SecretRefField, boolean> = {
     secretRef: true,
     tlsClientKeyRef: connection.tls,
     sshSecretRef: connection.sshEnabled,
     sentinelSecretRef: connection.sentinelEnabled,
   };
-  return SECRET_REF_FIELDS.filter(
-    (field) =>
-      isUsed[field] &&
-      connection[field] !== undefined &&
-      secrets[field] === undefined,
-  );
+  const certificateFields = ['tlsCa', 'tlsClientCertificate'] as const;
+  return [
+    ...SECRET_REF_FIELDS.filter(
+      (field) =>
+        isUsed[field] &&
+        connection[field] !== undefined &&
+        secrets[field] === undefined,
+    ),
+    ...certificateFields.filter((field) => connection.missingFiles?.[field]),
+  ];
 }

@@ -8,9 +8,11 @@ import type { ConnectStage } from './handshake';
 import { openLink } from './openLink';
 import type { ServerProfile } from './serverProfile';
 
+export type TestStage = ConnectStage | 'database';
+
 export type TestResult =
   | { isSuccess: true; roundTripMs: number; profile: ServerProfile }
-  | { isSuccess: false; failedStage: ConnectStage; error: ErrorInfo };
+  | { isSuccess: false; failedStage: TestStage; error: ErrorInfo };
 
 export interface TestOptions {
   connection: Connection;
@@ -21,13 +23,39 @@ export interface TestOptions {
   signal?: AbortSignal;
 }
 
-export function listConnectStages(connection: Connection): ConnectStage[] {
-  const stages: ConnectStage[] = ['ssh', 'tcp', 'tls', 'auth', 'ping'];
+export function listTestStages(connection: Connection): TestStage[] {
+  const stages: TestStage[] = ['ssh', 'tcp', 'tls', 'auth', 'database', 'ping'];
   return stages.filter(
     (stage) =>
       (stage !== 'ssh' || connection.sshEnabled) &&
-      (stage !== 'tls' || connection.tls),
+      (stage !== 'tls' || connection.tls) &&
+      (stage !== 'database' || connection.dbIndex !== 0),
   );
+}
+
+const SELECT_REFUSAL = /\b(DB index|select)\b/i;
+
+/** Some refusals arrive during a later stage than the one that caused them. */
+function attributeFailure(
+  error: ErrorInfo,
+  currentStage: ConnectStage,
+  connection: Connection,
+): { failedStage: TestStage; error: ErrorInfo } {
+  // Without a password no AUTH is sent, so the refusal arrives with PING.
+  if (error.code === 'connection.passwordRequired') {
+    return { failedStage: 'auth', error };
+  }
+  // In TLS 1.3, the server checks the client's certificate after the client has finished the handshake.
+  if (error.code === 'connection.closedOverTls') {
+    const code = connection.tlsClientCertificate
+      ? 'connections.clientCertificateRejected'
+      : error.code;
+    return { failedStage: 'tls', error: { code } };
+  }
+  // SELECT shares the round trip of PING.
+  const isSelectRefused =
+    currentStage === 'ping' && SELECT_REFUSAL.test(error.detail ?? '');
+  return { failedStage: isSelectRefused ? 'database' : currentStage, error };
 }
 
 /** Runs the connect sequence on sockets of its own, and closes them. */
@@ -57,11 +85,12 @@ export async function testConnection({
     });
     return { isSuccess: true, roundTripMs, profile };
   } catch (error) {
-    const info = toErrorInfo(error);
-    // Without a password no AUTH is sent, so the refusal arrives with PING.
-    const failedStage =
-      info.code === 'connection.passwordRequired' ? 'auth' : currentStage;
-    return { isSuccess: false, failedStage, error: info };
+    const failure = attributeFailure(
+      toErrorInfo(error),
+      currentStage,
+      connection,
+    );
+    return { isSuccess: false, ...failure };
   } finally {
     pool.close();
   }

@@ -1,4 +1,8 @@
-import { type Connection, SECRET_REF_FIELDS } from '../connection/Connection';
+import {
+  type Connection,
+  type MissingFiles,
+  SECRET_REF_FIELDS,
+} from '../connection/Connection';
 import type { ConnectionSecrets } from '../connection/connectionSecrets';
 import { parseHost, parseSentinelAddresses } from './address';
 import {
@@ -46,6 +50,21 @@ function getServerSettings(values: ConnectionFormValues): Partial<Connection> {
   };
 }
 
+/** Keeps the paths of the files that are in use and still blank. */
+function getMissingFiles(
+  values: ConnectionFormValues,
+): MissingFiles | undefined {
+  const fields: (keyof MissingFiles)[] = values.tls
+    ? ['tlsCa', 'tlsClientCertificate', 'tlsClientKey']
+    : [];
+  if (values.sshEnabled && values.sshAuth === 'key')
+    fields.push('sshPrivateKey');
+  const entries = fields
+    .filter((field) => values.missingFiles?.[field] && !values[field].trim())
+    .map((field) => [field, values.missingFiles?.[field]] as const);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 function getSecrets(values: ConnectionFormValues): ConnectionSecrets {
   const sshSecret =
     values.sshAuth === 'key' ? values.sshPrivateKey : values.sshPassword;
@@ -80,6 +99,7 @@ export function applyFormValues(
       tls: values.tls,
       sshEnabled: values.sshEnabled,
       sentinelEnabled: values.sentinelEnabled,
+      missingFiles: getMissingFiles(values),
       ...getServerSettings(values),
       ...(values.tls && getTlsSettings(values)),
       ...(values.sshEnabled && getSshSettings(values)),

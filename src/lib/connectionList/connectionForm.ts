@@ -3,9 +3,8 @@ import type { ConnectionSecrets } from '../connection/connectionSecrets';
 import { formatEndpoint } from '../connection/Connector';
 import { createId } from '../createId';
 import type { ErrorInfo } from '../errors';
-import { parseHost } from './address';
+import { parseAddress, parseHost } from './address';
 import { cleanLabel } from './connectionNames';
-import type { ConnectionUrl } from './parseConnectionUrl';
 import { formatSeparators } from './separators';
 
 /** A connection with the values of its secrets. Never put it in Redux state or route params. */
@@ -77,7 +76,13 @@ export function toFormValues({ connection, secrets }: ConnectionDraft) {
     sentinelPrimaryName: connection.sentinelPrimaryName ?? '',
     sentinelUsername: connection.sentinelUsername ?? '',
     sentinelPassword: secrets.sentinelSecretRef ?? '',
+
+    missingFiles: connection.missingFiles,
   };
+}
+
+export function createBlankValues(): ConnectionFormValues {
+  return toFormValues({ connection: createBlankConnection(), secrets: {} });
 }
 
 /** A connection without a name takes its host's, or its primary's. */
@@ -97,19 +102,17 @@ export function getTrustedFingerprint(
   return (isSameServer && values.sshHostKeyFingerprint) || undefined;
 }
 
-/** Fills in what `url` states and keeps the rest. */
-export function applyConnectionUrl(
-  values: ConnectionFormValues,
-  url: ConnectionUrl,
-): ConnectionFormValues {
+/** Returns the changes that move the user and the port of `user@host:port` to their own fields. */
+export function splitSshHost({
+  sshHost,
+}: ConnectionFormValues): Partial<ConnectionFormValues> {
+  const [, sshUser, addressText = ''] =
+    /^(?:ssh:\/\/)?(?:([^@\s:]+)@)?(.*)$/.exec(sshHost.trim()) ?? [];
+  const address = parseAddress(addressText);
+  if (!address) return {};
   return {
-    ...values,
-    sentinelEnabled: false,
-    host: url.host,
-    port: String(url.port ?? CONNECTION_DEFAULTS.port),
-    tls: url.tls ?? values.tls,
-    username: url.username ?? values.username,
-    password: url.password ?? values.password,
-    dbIndex: url.dbIndex?.toString() ?? values.dbIndex,
+    sshHost: address.host,
+    ...(sshUser && { sshUser }),
+    ...(address.port && { sshPort: String(address.port) }),
   };
 }

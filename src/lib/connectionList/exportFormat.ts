@@ -13,6 +13,12 @@ export const TYPOGRAPHIC_QUOTES = /[“”„‟«»]/g;
 /** Spaces that JSON does not allow between tokens. */
 export const TYPOGRAPHIC_SPACES = /[\u00a0\u2000-\u200b\u202f\u3000\ufeff]/g;
 
+/** Also accepts a number that is written as text. */
+export const exportNumberSchema = v.union([
+  v.number(),
+  v.pipe(v.string(), v.trim(), v.digits(), v.transform(Number)),
+]);
+
 /** Certificates are stored outside the secure store, so they must not carry a key. */
 const certificateSchema = v.pipe(
   v.string(),
@@ -33,10 +39,10 @@ export const exportEntrySchema = v.strictObject({
     CONNECTION_DEFAULTS.separators,
   ),
   host: v.nullish(v.string(), ''),
-  port: v.nullish(v.number(), CONNECTION_DEFAULTS.port),
+  port: v.nullish(exportNumberSchema, CONNECTION_DEFAULTS.port),
   username: v.nullish(v.string()),
   hasPassword: v.nullish(v.boolean(), false),
-  dbIndex: v.nullish(v.number(), 0),
+  dbIndex: v.nullish(exportNumberSchema, 0),
   isReadOnly: v.nullish(v.boolean(), false),
   tls: v.nullish(
     v.strictObject({
@@ -49,7 +55,7 @@ export const exportEntrySchema = v.strictObject({
   ssh: v.nullish(
     v.strictObject({
       host: v.string(),
-      port: v.nullish(v.number(), CONNECTION_DEFAULTS.sshPort),
+      port: v.nullish(exportNumberSchema, CONNECTION_DEFAULTS.sshPort),
       user: v.string(),
       auth: v.picklist(['password', 'key']),
     }),

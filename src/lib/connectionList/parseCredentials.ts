@@ -28,7 +28,7 @@ function getClientIdentityField(error: unknown): FieldName {
   return isCertificateError ? 'tlsClientCertificate' : 'tlsClientKey';
 }
 
-/** Returns `values` with normalized certificates and decrypted keys, or each cause by field. */
+/** Returns `values` with normalized certificates and decrypted keys, or each cause by field. A blank key is skipped. */
 export async function parseCredentials(
   values: ConnectionFormValues,
   parser: CredentialParser,
@@ -36,15 +36,16 @@ export async function parseCredentials(
   const parsed = { ...values };
   const errors: FieldErrors = {};
 
-  if (values.tls && values.tlsCa.trim()) {
+  for (const field of ['tlsCa', 'tlsClientCertificate'] as const) {
+    if (!values.tls || !values[field].trim()) continue;
     try {
-      parsed.tlsCa = await parser.parseCertificates(values.tlsCa);
+      parsed[field] = await parser.parseCertificates(values[field]);
     } catch (error) {
-      errors.tlsCa = toErrorInfo(error);
+      errors[field] = toErrorInfo(error);
     }
   }
 
-  if (values.tls && values.tlsClientCertificate.trim()) {
+  if (values.tls && values.tlsClientKey.trim()) {
     try {
       const identity = await parser.parseClientIdentity(
         {
@@ -60,7 +61,11 @@ export async function parseCredentials(
     }
   }
 
-  if (values.sshEnabled && values.sshAuth === 'key') {
+  if (
+    values.sshEnabled &&
+    values.sshAuth === 'key' &&
+    values.sshPrivateKey.trim()
+  ) {
     try {
       parsed.sshPrivateKey = await parser.parseSshKey(
         values.sshPrivateKey,

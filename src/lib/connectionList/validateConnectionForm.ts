@@ -3,7 +3,13 @@ import {
   MAX_DB_INDEX,
   MAX_PORT,
 } from '../connection/Connection';
-import { type ErrorCode, type ErrorInfo, toErrorInfo } from '../errors';
+import { listMissingSecrets } from '../connection/connectionSecrets';
+import {
+  type ErrorCode,
+  type ErrorInfo,
+  hasErrorCode,
+  toErrorInfo,
+} from '../errors';
 import {
   parseAddress,
   parseDbIndex,
@@ -12,12 +18,13 @@ import {
   splitAddressList,
 } from './address';
 import {
+  type ConnectionDraft,
   type ConnectionFormValues,
   type FieldErrors,
   getConnectionName,
 } from './connectionForm';
 import { getNameKey } from './connectionNames';
-import { parseConnectionUrl } from './parseConnectionUrl';
+import { parseConnectionText } from './paste/parseConnectionText';
 
 type Check = ErrorInfo | undefined;
 
@@ -30,14 +37,14 @@ function checkHost(text: string): Check {
   return parseHost(text) ? undefined : { code: 'connections.invalidHost' };
 }
 
-/** The host field also takes a URL. A valid one is expanded, so only a faulty one stays in it. */
+/** The host field also takes connection text. Valid text is expanded, so only faulty text stays in it. */
 function checkServerHost(text: string): Check {
   try {
-    if (text.includes('://')) parseConnectionUrl(text);
-    return checkHost(text);
+    if (!parseHost(text)) parseConnectionText(text);
   } catch (error) {
-    return toErrorInfo(error);
+    if (!hasErrorCode(error, 'connections.notUrl')) return toErrorInfo(error);
   }
+  return checkHost(text);
 }
 
 function checkPort(text: string): Check {
@@ -134,13 +141,23 @@ export function validateSecrets(values: ConnectionFormValues): FieldErrors {
   return omitPassedChecks(errors);
 }
 
+/** A secret that `original` lacks may stay blank, since the next connect asks for it. */
 export function validateConnectionForm(
   values: ConnectionFormValues,
   otherConnections: readonly Connection[],
+  { connection, secrets }: ConnectionDraft,
 ): FieldErrors {
+  const missingFields = listMissingSecrets(connection, secrets);
+  const errors = validateSecrets(values);
+  if (missingFields.includes('tlsClientKeyRef'))
+    errors.tlsClientKey = undefined;
+  if (missingFields.includes('sshSecretRef')) {
+    errors[connection.sshAuth === 'key' ? 'sshPrivateKey' : 'sshPassword'] =
+      undefined;
+  }
   return omitPassedChecks({
     name: checkName(values, otherConnections),
     ...validateSettings(values),
-    ...validateSecrets(values),
+    ...errors,
   });
 }

@@ -36,7 +36,7 @@ export function ConnectionEditorScreen({
   const validateValues = (values: ConnectionFormValues) => {
     const { items } = store.getState().connections;
     const others = items.filter(({ id }) => id !== original.connection.id);
-    return validateConnectionForm(values, others);
+    return validateConnectionForm(values, others, original);
   };
 
   return (

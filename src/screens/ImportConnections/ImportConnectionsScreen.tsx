@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, showErrorToast, showToast } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChanges } from '../../hooks/useUnsavedChanges';
-import type { Connection } from '../../lib/connection/Connection';
+import type { ImportResult } from '../../lib/connectionList/import/parseImport';
 import { importConnections } from '../../store/connectionThunks';
 import { ImportInput } from './components/ImportInput';
 import { ImportPreview } from './components/ImportPreview';
@@ -14,35 +15,33 @@ export function ImportConnectionsScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
-  const [imported, setImported] = useState<Connection[]>();
+  // It holds passwords, so it stays in component state.
+  const [result, setResult] = useState<ImportResult>();
   const { markSaved } = useUnsavedChanges(text.trim() !== '');
 
-  const confirmImport = (connections: Connection[]) => {
+  const save = useAsyncAction(async ({ connections }: ImportResult) => {
     try {
-      const count = dispatch(importConnections(connections));
+      const count = await dispatch(importConnections(connections));
       showToast({ message: t('import.done', { count }) });
       markSaved();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       showErrorToast(error);
     }
-  };
+  });
 
   return (
     <Screen>
       <Header title={t('import.title')} leading="back" />
-      {imported ? (
+      {result ? (
         <ImportPreview
-          imported={imported}
-          onConfirm={() => confirmImport(imported)}
-          onStartOver={() => setImported(undefined)}
+          result={result}
+          isSaving={save.isPending}
+          onConfirm={() => save.run(result)}
+          onStartOver={() => setResult(undefined)}
         />
       ) : (
-        <ImportInput
-          text={text}
-          onChangeText={setText}
-          onParsed={setImported}
-        />
+        <ImportInput text={text} onChangeText={setText} onParsed={setResult} />
       )}
     </Screen>
   );

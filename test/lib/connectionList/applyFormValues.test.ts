@@ -3,8 +3,8 @@ import {
   getSecretChanges,
 } from '../../../src/lib/connectionList/applyFormValues';
 import {
-  applyConnectionUrl,
   type ConnectionFormValues,
+  splitSshHost,
   toFormValues,
 } from '../../../src/lib/connectionList/connectionForm';
 import { createConnection, createValues, FULL_SETTINGS } from './support';
@@ -80,12 +80,21 @@ test('leaves an unreadable password alone while its field is blank', () => {
   expect(getSecretChanges(unread, draft)).toEqual({});
 });
 
-test('an address keeps the TLS setting and the credentials', () => {
-  const values = createValues({ tls: true, password: 'typed' });
+test.each([
+  ['bastion:2222', { sshHost: 'bastion', sshPort: '2222' }],
+  [
+    ' root@[fd00::1]:22 ',
+    { sshUser: 'root', sshHost: 'fd00::1', sshPort: '22' },
+  ],
+  ['bastion:0', {}],
+])('splits the SSH host %j', (sshHost, expected) => {
+  expect(splitSshHost(createValues({ sshHost }))).toEqual(expected);
+});
 
-  expect(applyConnectionUrl(values, { host: 'h', port: 1 })).toEqual({
-    ...values,
-    host: 'h',
-    port: '1',
-  });
+test('forgets the path of a file once its content is supplied', () => {
+  const missingFiles = { tlsCa: 'ca.crt', sshPrivateKey: 'id_rsa' };
+
+  const { connection } = editOriginal({ missingFiles, sshPrivateKey: '' });
+
+  expect(connection.missingFiles).toEqual({ sshPrivateKey: 'id_rsa' });
 });

@@ -8,11 +8,12 @@ import {
 import {
   MAX_IMPORT_CONNECTION_COUNT,
   MAX_IMPORT_LENGTH,
-  parseImport,
-} from '../../../src/lib/connectionList/parseImport';
+} from '../../../src/lib/connectionList/import/ImportSource';
 import { listSecretRefs } from '../../../src/lib/connectionList/secretRefs';
+import { AppError } from '../../../src/lib/errors';
+import { readConnections, readImport } from '../../support/readImport';
 import {
-  captureError,
+  CERTIFICATE,
   createConnection,
   FULL_SETTINGS,
   PROPERTY_OPTIONS,
@@ -30,7 +31,10 @@ function createDocument(entries: unknown, version = 1): string {
 }
 
 function getImportError(text: string) {
-  return captureError(() => parseImport(text))?.info;
+  return readImport(text).then(
+    () => undefined,
+    (error) => error.info,
+  );
 }
 
 test.each([
@@ -41,14 +45,14 @@ test.each([
   ['indented with no-break spaces', exportText.replace(/ {2}/g, '\u00a0 ')],
   ['in a code fence', `\`\`\`json\n${exportText}\n\`\`\``],
   ['inside a message', `Hi {team}, here:\n${exportText}\nSent from {phone}`],
-])('reads an export %s', (_description, text) => {
-  expect(parseImport(text).map(toExportEntry)).toEqual(
+])('reads an export %s', async (_description, text) => {
+  expect((await readConnections(text)).map(toExportEntry)).toEqual(
     connections.map(toExportEntry),
   );
 });
 
-test('restores every setting but the trusted host key', () => {
-  const [, imported] = parseImport(exportText);
+test('restores every setting but the trusted host key', async () => {
+  const [, imported] = await readConnections(exportText);
 
   expect(imported).toMatchObject({
     ...FULL_SETTINGS,
@@ -60,27 +64,62 @@ test('restores every setting but the trusted host key', () => {
   });
 });
 
-test('gives the connections of version 1 unused colors and the default separators', () => {
+test('gives the connections of version 1 unused colors and the default separators', async () => {
   const text = createDocument([{ host: 'a' }, { host: 'b' }], 1);
 
   expect(
-    parseImport(text, [createConnection({ color: 'violet' })]),
+    await readConnections(text, [createConnection({ color: 'violet' })]),
   ).toMatchObject([
     { color: 'blue', separators: [':', '::'] },
     { color: 'green', separators: [':', '::'] },
   ]);
 });
 
-test('makes a name one line with plain spaces', () => {
+test('makes a name one line with plain spaces', async () => {
   const text = createDocument([{ host: 'a', name: 'EU\u00a0cache\n\t2\0' }]);
 
-  expect(parseImport(text)[0].name).toBe('EU cache 2');
+  expect((await readConnections(text))[0].name).toBe('EU cache 2');
 });
 
-test('reads a null field as absent', () => {
+test('reads a number that is written as text', async () => {
+  const text = createDocument(
+    [{ host: 'a', port: '6380', dbIndex: ' 2' }],
+    '2',
+  );
+
+  expect(await readConnections(text)).toMatchObject([
+    { port: 6380, dbIndex: 2 },
+  ]);
+});
+
+test('gives the line and column of a syntax error', async () => {
+  const text = 'Here:\r\n{"format": "keyloupe-connections",\r\n  "version" 2}';
+
+  expect(await getImportError(text)).toEqual({
+    code: 'connections.importSyntax',
+    params: { line: 3, column: 13 },
+  });
+});
+
+test('refuses a connection whose CA is truncated', async () => {
+  const ca = CERTIFICATE.slice(0, 200);
+
+  const result = await readImport(createDocument([{ host: 'a', tls: { ca } }]));
+
+  expect(result).toEqual({
+    connections: [],
+    rejected: [
+      { label: 'a', error: { code: 'connections.importCertificate' } },
+    ],
+  });
+});
+
+test('reads a null field as absent', async () => {
   const text = createDocument([{ host: 'a', name: null, port: null }]);
 
-  expect(parseImport(text)).toMatchObject([{ name: 'a', port: 6379 }]);
+  expect(await readConnections(text)).toMatchObject([
+    { name: 'a', port: 6379 },
+  ]);
 });
 
 test('an export names no secret ref', () => {
@@ -89,16 +128,16 @@ test('an export names no secret ref', () => {
   expect(refs.filter((ref) => exportText.includes(ref))).toEqual([]);
 });
 
-test('a connection without a password needs none after import', () => {
-  expect(listSecretRefs(parseImport(exportText)[0])).toEqual([]);
+test('a connection without a password needs none after import', async () => {
+  expect(listSecretRefs((await readConnections(exportText))[0])).toEqual([]);
 });
 
 test.each(['secretRef', 'id', 'password', 'sshHostKeyFingerprint', 'TLS'])(
   'refuses an entry with the field %s',
-  (field) => {
+  async (field) => {
     const text = createDocument([{ host: 'a' }, { host: 'b', [field]: 'x' }]);
 
-    expect(getImportError(text)).toEqual({
+    expect(await getImportError(text)).toEqual({
       code: 'connections.importUnknownField',
       params: { number: 2, field },
     });
@@ -109,14 +148,14 @@ test.each([
   ['host', {}],
   ['host', null],
   ['port', { host: 'a', port: 70000 }],
-  ['port', { host: 'a', port: '6379' }],
+  ['port', { host: 'a', port: '1e3' }],
   ['dbIndex', { host: 'a', dbIndex: 16 }],
   ['tls', { host: 'a', tls: true }],
   ['tls.ca', { host: 'a', tls: { ca: 'BEGIN CERTIFICATE BEGIN PRIVATE KEY' } }],
   ['ssh.user', { host: 'a', ssh: { host: 'b', user: '', auth: 'key' } }],
   ['sentinel.addresses', { sentinel: { addresses: [], primaryName: 'main' } }],
-])('names the invalid field %s of %j', (field, entry) => {
-  expect(getImportError(createDocument([entry]))).toEqual({
+])('names the invalid field %s of %j', async (field, entry) => {
+  expect(await getImportError(createDocument([entry]))).toEqual({
     code: 'connections.importInvalidField',
     params: { number: 1, field },
   });
@@ -125,8 +164,8 @@ test.each([
 test.each([
   ['notExport', 'hello'],
   ['notExport', '{"connections": []}'],
-  ['importDamaged', exportText.slice(0, -20)],
-  ['importDamaged', exportText.replace('"version": 2', '"version": "two"')],
+  ['importSyntax', exportText.slice(0, -20)],
+  ['importNoVersion', exportText.replace('"version": 2', '"version": "two"')],
   ['importSeveral', exportText + exportText],
   ['importVersion', createDocument({ renamed: true }, 3)],
   ['importEmpty', createDocument([])],
@@ -135,15 +174,15 @@ test.each([
     createDocument(Array(MAX_IMPORT_CONNECTION_COUNT + 1).fill({})),
   ],
   ['importTooLarge', exportText.padEnd(MAX_IMPORT_LENGTH + 1)],
-])('refuses with %s (case %#)', (errorName, text) => {
-  expect(getImportError(text)?.code).toBe(`connections.${errorName}`);
+])('refuses with %s (case %#)', async (errorName, text) => {
+  expect((await getImportError(text))?.code).toBe(`connections.${errorName}`);
 });
 
-test('refuses deep nesting with a typed error', () => {
+test('refuses deep nesting with a typed error', async () => {
   const nested = '['.repeat(500_000) + ']'.repeat(500_000);
   const text = createDocument(['nested']).replace('"nested"', nested);
 
-  expect(getImportError(text)?.code).toMatch(/^connections\.import/);
+  expect((await getImportError(text))?.code).toMatch(/^connections\.import/);
 });
 
 test('reads back any username, also after its quotes were restyled', async () => {
@@ -152,25 +191,28 @@ test('reads back any username, also after its quotes were restyled', async () =>
     .map((text) => `a${text}z`);
 
   await fc.assert(
-    fc.property(usernameArbitrary, (username) => {
+    fc.asyncProperty(usernameArbitrary, async (username) => {
       const text = exportConnections([createConnection({ username })]);
 
-      expect(parseImport(text.replace(/"/g, '”'))[0].username).toBe(username);
+      expect((await readConnections(text.replace(/"/g, '”')))[0].username).toBe(
+        username,
+      );
     }),
     PROPERTY_OPTIONS,
   );
 });
 
 /** Passes for a typed error, and for connections that can be stored and loaded again. */
-function expectTypedOutcome(text: string): void {
-  expect(() =>
-    captureError(() => v.parse(v.array(connectionSchema), parseImport(text))),
-  ).not.toThrow();
+async function expectTypedOutcome(text: string): Promise<void> {
+  await readConnections(text).then(
+    (imported) => expect(v.is(v.array(connectionSchema), imported)).toBe(true),
+    (error) => expect(error).toBeInstanceOf(AppError),
+  );
 }
 
 test('gives valid connections or a typed error for any edit of an export', async () => {
   await fc.assert(
-    fc.property(
+    fc.asyncProperty(
       fc.nat(exportText.length),
       fc.nat(8),
       fc.string({ maxLength: 4 }),
@@ -189,7 +231,7 @@ test('gives valid connections or a typed error for any value of any field', asyn
   const entry = toExportEntry(connections[1]);
 
   await fc.assert(
-    fc.property(
+    fc.asyncProperty(
       fc.constantFrom(...Object.keys(entry)),
       fc.jsonValue(),
       (field, value) =>

@@ -1,10 +1,14 @@
-import { planImport } from '../../../src/lib/connectionList/planImport';
+import { planImport } from '../../../src/lib/connectionList/import/planImport';
 import { createConnection } from './support';
 
 const saved = [createConnection()];
 
-function summarizePlan(...imported: Parameters<typeof createConnection>[0][]) {
-  return planImport(imported.map(createConnection), saved).map(
+function createImported(fields) {
+  return { connection: createConnection(fields), secrets: {} };
+}
+
+function summarizePlan(...imported) {
+  return planImport(imported.map(createImported), saved).map(
     ({ action, connection }) => `${action} ${connection.name}`,
   );
 }
@@ -34,7 +38,7 @@ test.each([
 });
 
 test('skips a connection that an earlier import renamed', () => {
-  const imported = [createConnection({ port: 1 })];
+  const imported = [createImported({ port: 1 })];
   const [renamed] = planImport(imported, saved);
 
   const [item] = planImport(imported, [...saved, renamed.connection]);

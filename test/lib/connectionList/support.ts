@@ -5,6 +5,7 @@ import {
   toFormValues,
 } from '../../../src/lib/connectionList/connectionForm';
 import { AppError } from '../../../src/lib/errors';
+import { createCertificate } from '../../support/transport/createCertificate';
 
 export const PROPERTY_OPTIONS = { seed: 6379, numRuns: 2000 };
 
@@ -36,8 +37,7 @@ export function createValues(
   return { ...values, ...changes };
 }
 
-export const CERTIFICATE =
-  '-----BEGIN CERTIFICATE-----\nAAAA\n-----END CERTIFICATE-----';
+export const CERTIFICATE = createCertificate({ name: 'CA' }).certificate.trim();
 
 /** Uses every setting and every kind of secret. */
 export const FULL_SETTINGS = {

@@ -1,6 +1,8 @@
+import { toFormValues } from '../../../src/lib/connectionList/connectionForm';
 import { validateConnectionForm } from '../../../src/lib/connectionList/validateConnectionForm';
-import { createConnection, createValues } from './support';
+import { createConnection, createValues, FULL_SETTINGS } from './support';
 
+const original = { connection: createConnection(), secrets: {} };
 const SSH = {
   sshEnabled: true,
   sshHost: 'bastion',
@@ -21,7 +23,9 @@ test.each([
   SSH,
   { ...SENTINEL, host: '', sentinelAddresses: 'a:1,\r\n\r\n[::1]:2; b\n' },
 ])('accepts %j', (changes) => {
-  expect(validateConnectionForm(createValues(changes), [])).toEqual({});
+  expect(validateConnectionForm(createValues(changes), [], original)).toEqual(
+    {},
+  );
 });
 
 test.each([
@@ -68,7 +72,7 @@ test.each([
     'primaryNameRequired',
   ],
 ] as const)('refuses %j at %s with %s', (changes, field, errorName) => {
-  expect(validateConnectionForm(createValues(changes), [])).toEqual({
+  expect(validateConnectionForm(createValues(changes), [], original)).toEqual({
     [field]: expect.objectContaining({ code: `connections.${errorName}` }),
   });
 });
@@ -76,7 +80,7 @@ test.each([
 test('refuses a name that its group has, whatever the case or spaces', () => {
   const values = createValues({ name: ' CACHE', group: 'Staging ' });
 
-  const errors = validateConnectionForm(values, [createConnection()]);
+  const errors = validateConnectionForm(values, [createConnection()], original);
 
   expect(errors.name?.code).toBe('connections.nameTaken');
 });
@@ -84,5 +88,14 @@ test('refuses a name that its group has, whatever the case or spaces', () => {
 test('accepts a name that only another group has', () => {
   const values = createValues({ group: 'production' });
 
-  expect(validateConnectionForm(values, [createConnection()])).toEqual({});
+  expect(
+    validateConnectionForm(values, [createConnection()], original),
+  ).toEqual({});
+});
+
+test('accepts an imported connection that still lacks its keys', () => {
+  const imported = { connection: createConnection(FULL_SETTINGS), secrets: {} };
+  const values = { ...toFormValues(imported), group: 'other' };
+
+  expect(validateConnectionForm(values, [], imported)).toEqual({});
 });

@@ -74,6 +74,71 @@ test('a URL pasted into the host field is spread over the fields', async () => {
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('p@ss');
 });
 
+test('another server’s URL in the host field clears the password, with a notice', async () => {
+  await renderApp({
+    server,
+    connection: { password: 'old', tls: true },
+    isConnected: false,
+  });
+  await runRowAction('edit');
+
+  await typeText('Host', 'redis://other');
+
+  expect(
+    screen.getByText(/TLS is now off.*password was cleared/s),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+});
+
+test('saves the color and the separators', async () => {
+  const app = await openNewConnection();
+  await fillFields({ Host: 'cache.example', 'Key separators': '. /' });
+  await userEvent.press(screen.getByRole('radio', { name: 'Teal' }));
+
+  await pressButton('Save');
+
+  await findConnectionRow('cache.example');
+  expect(loadConnections(app.storage)).toMatchObject([
+    { color: 'teal', separators: ['.', '/'] },
+  ]);
+});
+
+test('the group field says that a production group is guarded', async () => {
+  await openNewConnection();
+
+  await typeText('Group', 'Prod EU');
+
+  expect(screen.getByText(/each write asks first/)).toBeOnTheScreen();
+});
+
+test('the TLS row describes the setting, not a result', async () => {
+  await openNewConnection();
+
+  await toggleSwitch('TLS');
+
+  expect(screen.getByText('Checks the server’s certificate')).toBeOnTheScreen();
+});
+
+test('an imported SSH connection can be regrouped before it has its key', async () => {
+  const connection = {
+    sshEnabled: true,
+    sshHost: 'bastion',
+    sshUser: 'deploy',
+    sshAuth: 'key',
+    sshSecretRef: 'missing',
+  } as const;
+  const app = await renderApp({ server, connection, isConnected: false });
+  await runRowAction('edit');
+  await typeText('Group', 'staging');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved Test server');
+  expect(loadConnections(app.storage)).toMatchObject([
+    { ...connection, group: 'staging' },
+  ]);
+});
+
 test('a typed address is split only when the field is left', async () => {
   await openNewConnection();
 

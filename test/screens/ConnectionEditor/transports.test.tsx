@@ -79,6 +79,36 @@ test('a saved CA and client certificate pass Test, and the key is not shown agai
   expect(screen.queryByDisplayValue(/PRIVATE KEY/)).toBeNull();
 });
 
+test('the first connect asks for the files that an import named, and takes them from the picker', async () => {
+  const client = createCertificate({ name: 'app', issuer: ca, keyType: 'rsa' });
+  const app = await renderApp({
+    server: cleanUp(await startTlsServer(identity, ca)),
+    connection: {
+      tls: true,
+      tlsServerName: 'cache.internal',
+      missingFiles: { tlsCa: 'ca.crt', tlsClientCertificate: 'app.crt' },
+    },
+    isConnected: false,
+  });
+  app.files.queuePick(
+    'ca.crt',
+    `\xef\xbb\xbf${ca.certificate.replace(/\n/g, '\r\n')}`,
+  );
+  app.files.queuePick('app.crt', client.certificate);
+  app.files.queuePick('app.key', client.privateKey);
+  await pressButton(/^Test server, /);
+
+  await pressButton('Choose a file for CA certificate');
+  await pressButton('Choose a file for Client certificate');
+  await pressButton('Choose a file for Client key');
+  await screen.findByRole('button', { name: 'Remove Client key' });
+  await pressButton('Connect');
+
+  expect(
+    await screen.findByRole('img', { name: 'Connected' }),
+  ).toBeOnTheScreen();
+});
+
 test('a wrong passphrase is reported at its field, and the right one is not stored', async () => {
   const { privateKey } = generateKeyPairSync('ed25519');
   const encryptedKey = privateKey.export({

@@ -5,6 +5,7 @@ import {
   findConnectionRow,
   loadConnections,
 } from '../../support/connectionActions';
+import { readSampleExport } from '../../support/readImport';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/screenActions';
 
@@ -39,4 +40,25 @@ test('a truncated export names the cause and keeps the text', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/cut short/);
   expect(screen.getByLabelText('Exported text')).toHaveProp('value', text);
+});
+
+test('the app’s copy of a picked file is deleted before the preview', async () => {
+  const app = await renderApp();
+  app.files.queuePick('export.zip', readSampleExport('tiny-rdm.zip'));
+  await pressButton('Import connections');
+
+  await pressButton('Choose file');
+
+  await screen.findByText('4 connections to add');
+  expect(app.files.cachedFileNames).toEqual([]);
+});
+
+test('the preview says where the source had verification off', async () => {
+  await renderApp();
+  await pressButton('Import connections');
+  await typeText('Exported text', 'rediss://a?ssl_cert_reqs=none');
+
+  await pressButton('Preview');
+
+  expect(await screen.findByText(/Verification was off/)).toBeOnTheScreen();
 });

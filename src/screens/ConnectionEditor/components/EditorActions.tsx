@@ -42,14 +42,12 @@ const MAX_RESULT_HEIGHT_FRACTION = 0.35;
 
 interface EditorActionsProps {
   original: ConnectionDraft;
-  onBeforeSubmit: () => void;
+  /** Returns true if the user should read a notice before submitting. */
+  expandHosts: () => boolean;
 }
 
 /** Test and Save, with their outcome, which stays in view however long the form is. */
-export function EditorActions({
-  original,
-  onBeforeSubmit,
-}: EditorActionsProps) {
+export function EditorActions({ original, expandHosts }: EditorActionsProps) {
   const { t } = useTranslation(['connections', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -65,10 +63,7 @@ export function EditorActions({
   const { markSaved } = useUnsavedChanges(dirty);
 
   const submitForm = useSubmitDraft();
-  const submitDraft = () => {
-    onBeforeSubmit();
-    return submitForm();
-  };
+  const submitDraft = async () => (expandHosts() ? undefined : submitForm());
 
   /** Reopening the active session discards the drafts of other screens. */
   const confirmReconnect = async () => {

@@ -12,9 +12,10 @@ import {
   ScreenScrollView,
 } from '../../../components/ui';
 import type { OriginalDraft } from '../hooks/useOriginalDraft';
-import { useUrlInput } from '../hooks/useUrlInput';
+import { usePastedInput } from '../hooks/usePastedInput';
 import { DisplayFields } from './DisplayFields';
 import { EditorActions } from './EditorActions';
+import { PasteNotices } from './PasteNotices';
 import { SentinelSection } from './SentinelSection';
 import { ServerFields } from './ServerFields';
 import { SshSection } from './SshSection';
@@ -32,9 +33,9 @@ export function EditorContent({
   shouldPasteUrl,
 }: EditorContentProps) {
   const { t } = useTranslation('connections');
-  const { pasteUrl, expandHost } = useUrlInput();
+  const { pasteClipboard, expandHosts, report } = usePastedInput();
 
-  const pasteOnOpen = useEffectEvent(pasteUrl);
+  const pasteOnOpen = useEffectEvent(pasteClipboard);
   useEffect(() => {
     if (shouldPasteUrl) void pasteOnOpen();
   }, [shouldPasteUrl]);
@@ -48,7 +49,7 @@ export function EditorContent({
           <IconButton
             icon={ClipboardPaste}
             label={t('list.pasteUrl')}
-            onPress={pasteUrl}
+            onPress={pasteClipboard}
           />
         }
       />
@@ -61,10 +62,11 @@ export function EditorContent({
             detail={original.readError.detail}
           />
         )}
-        <ServerFields expandHost={expandHost} />
+        <PasteNotices {...report} />
+        <ServerFields expandHosts={expandHosts} />
         <RowGroup>
           <TlsSection />
-          <SshSection />
+          <SshSection expandHosts={expandHosts} />
           <SentinelSection />
           <FormSwitchRow
             name="isReadOnly"
@@ -75,7 +77,7 @@ export function EditorContent({
         </RowGroup>
         <DisplayFields />
       </ScreenScrollView>
-      <EditorActions original={original} onBeforeSubmit={expandHost} />
+      <EditorActions original={original} expandHosts={expandHosts} />
     </>
   );
 }

@@ -10,8 +10,8 @@ import { FieldRow } from './FieldRow';
 import { GroupSuggestions } from './GroupSuggestions';
 import { ProductionNote } from './ProductionNote';
 
-/** `expandHost` moves the parts of a URL in the host field to their own fields. */
-export function ServerFields({ expandHost }: { expandHost: () => void }) {
+/** `expandHosts` moves the parts of a URL in the host field to their own fields. */
+export function ServerFields({ expandHosts }: { expandHosts: () => void }) {
   const { t } = useTranslation('connections');
   const { isCompact } = useLayout();
   const values = useFormValues();
@@ -19,7 +19,7 @@ export function ServerFields({ expandHost }: { expandHost: () => void }) {
   const handleHostChange = (text: string) => {
     // A typed URL is incomplete until the field is left.
     const isPasted = Math.abs(text.length - values.host.length) > 1;
-    if (isPasted) expandHost();
+    if (isPasted) expandHosts();
   };
 
   return (
@@ -47,7 +47,7 @@ export function ServerFields({ expandHost }: { expandHost: () => void }) {
             inputMode="url"
             placeholder={t('editor.hostPlaceholder')}
             onChangeText={handleHostChange}
-            onBlur={expandHost}
+            onBlur={expandHosts}
           />
         </FieldRow>
       )}

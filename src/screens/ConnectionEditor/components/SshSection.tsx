@@ -13,7 +13,7 @@ import {
 import { FieldRow } from './FieldRow';
 import { OptionSection } from './OptionSection';
 
-export function SshSection() {
+export function SshSection({ expandHosts }: { expandHosts: () => void }) {
   const { t } = useTranslation('connections');
   const form = useForm<ConnectionFormValues>();
   const values = useFormValues();
@@ -32,7 +32,12 @@ export function SshSection() {
       }
     >
       <FieldRow numberFieldName="sshPort">
-        <ConnectionField name="sshHost" isData inputMode="url" />
+        <ConnectionField
+          name="sshHost"
+          isData
+          inputMode="url"
+          onBlur={expandHosts}
+        />
       </FieldRow>
       <ConnectionField name="sshUser" {...dataInputProps} />
       <SegmentedControl

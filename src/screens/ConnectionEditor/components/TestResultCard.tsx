@@ -15,8 +15,8 @@ import {
   Text,
   useAnnouncement,
 } from '../../../components/ui';
-import type { ConnectStage } from '../../../lib/connection/handshake';
 import type { ServerProfile } from '../../../lib/connection/serverProfile';
+import type { TestStage } from '../../../lib/connection/testConnection';
 import { describeError } from '../../../lib/describeError';
 import { formatMilliseconds } from '../../../lib/format';
 import { type ColorName, spacing, useTheme, withAlpha } from '../../../theme';
@@ -32,7 +32,7 @@ const STAGE_APPEARANCES = {
 } satisfies Record<string, Appearance>;
 
 function getStageState(
-  stage: ConnectStage,
+  stage: TestStage,
   { stages, currentStage, result }: TestProgress,
 ): keyof typeof STAGE_APPEARANCES {
   if (result?.isSuccess) return 'passed';

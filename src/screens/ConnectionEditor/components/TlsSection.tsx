@@ -20,9 +20,14 @@ import { OptionSection } from './OptionSection';
 
 export function TlsSection() {
   const { t } = useTranslation('connections');
-  const { tls, tlsVerify, tlsCa, tlsClientCertificate } = useFormValues();
-  const [hasCa, setHasCa] = useState(tlsCa !== '');
-  const [hasIdentity, setHasIdentity] = useState(tlsClientCertificate !== '');
+  const { tls, tlsVerify, tlsCa, tlsClientCertificate, missingFiles } =
+    useFormValues();
+  const [isCaAdded, setIsCaAdded] = useState(tlsCa !== '');
+  const [isIdentityAdded, setIsIdentityAdded] = useState(
+    tlsClientCertificate !== '',
+  );
+  const hasCa = isCaAdded || !!missingFiles?.tlsCa;
+  const hasIdentity = isIdentityAdded || !!missingFiles?.tlsClientCertificate;
   const isUnverified = tls && !tlsVerify;
   const verification = tlsVerify ? 'editor.tlsVerifyOn' : 'editor.tlsVerifyOff';
 
@@ -59,7 +64,7 @@ export function TlsSection() {
               icon={Plus}
               label={t('fields.tlsCa')}
               accessibilityLabel={t('editor.addCa')}
-              onPress={() => setHasCa(true)}
+              onPress={() => setIsCaAdded(true)}
             />
           )}
           {!hasIdentity && (
@@ -68,7 +73,7 @@ export function TlsSection() {
               icon={Plus}
               label={t('fields.tlsClientCertificate')}
               accessibilityLabel={t('editor.addClientCertificate')}
-              onPress={() => setHasIdentity(true)}
+              onPress={() => setIsIdentityAdded(true)}
             />
           )}
         </View>

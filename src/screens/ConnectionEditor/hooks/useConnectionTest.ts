@@ -7,23 +7,24 @@ import {
 import { usePrimaryPrompt } from '../../../components/connections/usePrimaryPrompt';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { ConnectStage } from '../../../lib/connection/handshake';
 import {
-  listConnectStages,
+  listTestStages,
   testConnection,
   type TestResult,
+  type TestStage,
 } from '../../../lib/connection/testConnection';
 import {
   type ConnectionDraft,
   toFormValues,
 } from '../../../lib/connectionList/connectionForm';
 import { convertToSentinel } from '../../../lib/connectionList/convertToSentinel';
-import type { ErrorInfo } from '../../../lib/errors';
+import { validateSecrets } from '../../../lib/connectionList/validateConnectionForm';
+import { AppError, type ErrorInfo } from '../../../lib/errors';
 import { useChangeValues } from './useChangeValues';
 
 export interface TestProgress {
-  stages: ConnectStage[];
-  currentStage?: ConnectStage;
+  stages: TestStage[];
+  currentStage?: TestStage;
   /** Absent while the test runs. */
   result?: TestResult;
 }
@@ -86,7 +87,13 @@ export function useConnectionTest(
     const draft = await submission;
     if (!draft || signal.aborted) return;
 
-    const stages = listConnectStages(draft.connection);
+    // A secret that may stay blank for a save is required for a test.
+    const [missingSecret] = Object.values(validateSecrets(toFormValues(draft)));
+    if (missingSecret) {
+      throw new AppError(missingSecret.code, 'A required secret is blank');
+    }
+
+    const stages = listTestStages(draft.connection);
     setProgress({ stages, currentStage: stages[0] });
     const result = await testConnection({
       ...draft,

@@ -1,9 +1,9 @@
-import { type Connection, normalizeLabel } from '../connection/Connection';
-import { formatConnectionAddress } from './address';
-import { findUnusedName, getNameKey } from './connectionNames';
+import { type Connection, normalizeLabel } from '../../connection/Connection';
+import { formatConnectionAddress } from '../address';
+import { findUnusedName, getNameKey } from '../connectionNames';
+import type { ImportedConnection } from './createImportedConnection';
 
-export interface ImportItem {
-  connection: Connection;
+export interface ImportItem extends ImportedConnection {
   /** `rename` adds it under a new name, because its own is in use for another server. */
   action: 'add' | 'rename' | 'skip';
 }
@@ -33,22 +33,24 @@ function listIdentityKeys(connection: Connection): string[] {
  * connection, in any group, has its name and target. A saved one is never changed.
  */
 export function planImport(
-  imported: readonly Connection[],
+  imported: readonly ImportedConnection[],
   saved: readonly Connection[],
 ): ImportItem[] {
   const nameKeys = new Set(saved.map(getNameKey));
   const savedKeys = new Set(saved.flatMap(listIdentityKeys));
   const plannedKeys = new Set<string>();
-  return imported.map((connection) => {
+  return imported.map((item) => {
+    const { connection } = item;
     const isSaved = savedKeys.has(getIdentityKey(connection, connection.name));
     const entryKey = getNameKey(connection) + getTargetKey(connection);
     if (isSaved || plannedKeys.has(entryKey)) {
-      return { connection, action: 'skip' };
+      return { ...item, action: 'skip' };
     }
     const name = findUnusedName(connection, nameKeys);
     plannedKeys.add(entryKey);
     nameKeys.add(getNameKey({ group: connection.group, name }));
     return {
+      ...item,
       connection: { ...connection, name },
       action: name === connection.name ? 'add' : 'rename',
     };
