@@ -18,11 +18,19 @@ function createStorage(webStorage: Storage, prefix: string): KeyValueStorage {
 }
 
 /** A browser has no secure store, so the preview holds secrets unencrypted. */
-function createSecretStore(storage: KeyValueStorage): SecretStore {
+function createSecretStore(webStorage: Storage): SecretStore {
+  const prefix = 'secret/';
+  const storage = createStorage(webStorage, prefix);
   return {
     get: (ref) => Promise.resolve(storage.get(ref)),
     set: (ref, value) => Promise.resolve(storage.set(ref, value)),
     remove: (ref) => Promise.resolve(storage.remove(ref)),
+    listRefs: () =>
+      Promise.resolve(
+        Object.keys(webStorage)
+          .filter((key) => key.startsWith(prefix))
+          .map((key) => key.slice(prefix.length)),
+      ),
   };
 }
 
@@ -46,7 +54,7 @@ export function createBrowserServices(
   return {
     ...createProxyServices(proxyUrl),
     storage: createStorage(webStorage, 'app/'),
-    secretStore: createSecretStore(createStorage(webStorage, 'secret/')),
+    secretStore: createSecretStore(webStorage),
     networkMonitor,
     shareText: ({ title, text }) =>
       downloadFile(`${title}.txt`, encodeUtf8(text)),

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../hooks/useAppStore';
+import { selectIsOffline } from '../store/selectors';
 import { spacing } from '../theme';
 import { Notice } from './ui';
 
@@ -12,8 +13,8 @@ export const bannerStyle = {
 /** Renders nothing while the device is online. */
 export function OfflineBanner() {
   const { t } = useTranslation('shell');
-  const isOnline = useAppSelector((state) => state.device.isOnline);
-  if (isOnline) return null;
+  const isOffline = useAppSelector(selectIsOffline);
+  if (!isOffline) return null;
   return (
     <Notice
       tone="warning"

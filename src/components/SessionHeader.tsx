@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { describeError } from '../lib/describeError';
+import { selectIsOffline } from '../store/selectors';
 import { reconnectSession } from '../store/sessionThunks';
 import { bannerStyle, OfflineBanner } from './OfflineBanner';
 import { SessionLabel } from './SessionLabel';
@@ -10,10 +11,10 @@ import { Header, type HeaderProps, Notice } from './ui';
 function SessionBanner() {
   const { t } = useTranslation('shell');
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector((state) => state.device.isOnline);
+  const isOffline = useAppSelector(selectIsOffline);
   const { status, error } = useAppSelector((state) => state.session);
 
-  if (!isOnline) return <OfflineBanner />;
+  if (isOffline && status !== 'error') return <OfflineBanner />;
   if (status === 'connecting') {
     return (
       <Notice

@@ -43,7 +43,7 @@ function PendingSessionState() {
     );
   }
 
-  if (isOnline && status === 'error') {
+  if (status === 'error') {
     return (
       <ErrorState title={t('session.connectFailed')} error={error}>
         <Button

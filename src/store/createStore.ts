@@ -7,6 +7,7 @@ import { createRootReducer, type RootState } from './createRootReducer';
 import { onlineChanged, storageFailed } from './deviceSlice';
 import { invalidateOnChanges, serverApi } from './queries/serverApi';
 import { closeSession } from './sessionThunks';
+import { removeOrphanedSecrets } from './storageThunks';
 import { WorkspaceRegistry } from './WorkspaceRegistry';
 
 export function createStore(services: DeviceServices) {
@@ -43,7 +44,11 @@ export function createStore(services: DeviceServices) {
   return {
     store,
     context,
-    persistor: persistStore(store),
+    persistor: persistStore(
+      store,
+      null,
+      () => void store.dispatch(removeOrphanedSecrets()),
+    ),
     /** Closes every session and stops observing the device. */
     dispose: () => {
       stopNetworkMonitor();

@@ -34,6 +34,11 @@ export function selectIsConnected(state: RootState): boolean {
   return state.session.status === 'connected';
 }
 
+/** False while connected, as to a server on the phone's own hotspot. */
+export function selectIsOffline(state: RootState): boolean {
+  return !state.device.isOnline && !selectIsConnected(state);
+}
+
 export const selectConnectionGroups = createSelector(
   (state: RootState) => state.connections.items,
   groupConnections,

@@ -1,4 +1,9 @@
+import {
+  listSecretRefs,
+  removeSecrets,
+} from '../lib/connectionList/secretRefs';
 import type { AppThunk } from './AppThunk';
+import { CONNECTIONS_FORMAT } from './connectionsSlice';
 import { storageFailureDismissed } from './deviceSlice';
 
 /** Keeps an unreadable document under a backup key and lets the app save to `key` again. */
@@ -7,5 +12,26 @@ export function archiveUnreadableDocument(key: string): AppThunk<boolean> {
     const isArchived = documents.archive(key);
     if (isArchived) dispatch(storageFailureDismissed(key));
     return isArchived;
+  };
+}
+
+/**
+ * Removes the secrets that no connection refers to, such as those that iOS
+ * keeps after an uninstall. Call it once, as soon as the connections have loaded.
+ */
+export function removeOrphanedSecrets(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services: { secretStore } }) => {
+    const { connections, device } = getState();
+    const isUnreadable = device.storageFailures.some(
+      ({ key }) => key === CONNECTIONS_FORMAT.key,
+    );
+    if (isUnreadable) return;
+    const usedRefs = new Set(connections.items.flatMap(listSecretRefs));
+    // After a refusal, the next launch tries again.
+    const storedRefs = await secretStore.listRefs().catch(() => []);
+    await removeSecrets(
+      storedRefs.filter((ref) => !usedRefs.has(ref)),
+      secretStore,
+    );
   };
 }

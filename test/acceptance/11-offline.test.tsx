@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { setUpServer } from '../support/setUpServer';
 
 const server = setUpServer();
@@ -20,4 +21,20 @@ test('going offline shows the banner, and the network’s return reconnects', as
   ).toBeOnTheScreen();
   expect(screen.queryByText('You’re offline')).toBeNull();
   expect(app.recorder.openSocketCount).toBeGreaterThan(0);
+});
+
+test('a server on the phone’s own hotspot opens without the banner', async () => {
+  const app = await renderApp({
+    server,
+    connection: { name: 'Hotspot' },
+    isConnected: false,
+  });
+  await act(() => app.network.setOnline(false));
+
+  await pressButton(/^Hotspot, /);
+
+  expect(
+    await screen.findByRole('img', { name: 'Connected' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('You’re offline')).toBeNull();
 });

@@ -36,6 +36,11 @@ export class MemorySecretStore implements SecretStore {
     this.secrets.delete(ref);
   }
 
+  async listRefs(): Promise<string[]> {
+    this.checkAccess('listRefs');
+    return [...this.secrets.keys()];
+  }
+
   private checkAccess(operation: Operation): void {
     const remaining = this.remainingCallCounts.get(operation) ?? Infinity;
     if (remaining === 0) throw new Error(REFUSAL_MESSAGE);

@@ -1,3 +1,4 @@
+import { startTcpServer } from '../../dev/server/startTcpServer';
 import { openTestStore } from '../support/openTestStore';
 import { setUpServer } from '../support/setUpServer';
 
@@ -29,15 +30,17 @@ test('work on the active database uses the active session', async () => {
   expect(usedWorkspace).toBe(workspace);
 });
 
-test('a short-lived session fails at once while the device is offline', async () => {
+test('a short-lived session fails at once if it is offline and cannot reach the server', async () => {
   const { context, session, network } = await openTestStore(server);
+  const stoppedServer = await startTcpServer(() => {});
+  await stoppedServer.stop();
   network.setOnline(false);
 
   const work = context.workspaces.runInSession(
-    session.connection,
-    3,
+    { ...session.connection, id: 'stopped', port: stoppedServer.port },
+    0,
     jest.fn(),
   );
 
-  await expect(work).rejects.toMatchObject({ code: 'connection.notConnected' });
+  await expect(work).rejects.toMatchObject({ code: 'transport.unreachable' });
 });

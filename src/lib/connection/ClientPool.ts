@@ -49,7 +49,17 @@ export class ClientPool {
   ) {}
 
   /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, then the caller's probe. */
-  async open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
+  open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
+    const attempt = () => this.attemptOpen(options);
+    return (
+      this.connector.runWithNetworkAccess?.(options.endpoint, attempt) ??
+      attempt()
+    );
+  }
+
+  private async attemptOpen<Probe>(
+    options: OpenOptions<Probe>,
+  ): Promise<OpenedClient<Probe>> {
     if (this.isClosed) throw createNotConnectedError();
     const address = formatEndpoint(options.endpoint);
     const passwordError = this.passwordErrors.get(address);

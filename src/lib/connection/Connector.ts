@@ -42,9 +42,17 @@ export interface ConnectorOptions {
   ssh?: SshOptions;
 }
 
+/** Runs a connect `attempt` around the system's local network prompt: after it, or again after it. */
+export type RunWithNetworkAccess = <Result>(
+  endpoint: Endpoint,
+  attempt: () => Promise<Result>,
+) => Promise<Result>;
+
 /** Creates transports that share TLS settings and one SSH connection. */
 export interface Connector {
   createTransport(endpoint: Endpoint): RespTransport;
+  /** Absent where the system never asks. */
+  runWithNetworkAccess?: RunWithNetworkAccess;
   /** Closes every transport, listener and tunnel of this connector. */
   close(): void;
 }

@@ -3,4 +3,5 @@ export interface SecretStore {
   get(ref: string): Promise<string | undefined>;
   set(ref: string, value: string): Promise<void>;
   remove(ref: string): Promise<void>;
+  listRefs(): Promise<string[]>;
 }

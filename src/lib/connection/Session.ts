@@ -70,6 +70,8 @@ export class Session {
   /** Incremented to invalidate the attempt that is under way. */
   private attemptId = 0;
   private isOnline = true;
+  /** The system also reports offline on the phone's own hotspot, where a connect can succeed. */
+  private wasReachedOffline = false;
   private isForeground = true;
   private isClosed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -101,9 +103,9 @@ export class Session {
     return readSecrets(this.connection, this.options.secretStore);
   }
 
-  /** Makes one attempt, without retries. Resolves when it has succeeded or failed. */
+  /** Makes one attempt, also while offline. Resolves when it has succeeded or failed. */
   connect(): Promise<void> {
-    return this.attemptConnect([]);
+    return this.attemptConnect([], { isExplicit: true });
   }
 
   /** Opens a socket for the caller's sole use. It closes when the session drops or closes. */
@@ -114,6 +116,7 @@ export class Session {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
+    this.wasReachedOffline = false;
     if (this.canResume()) void this.attemptConnect(RETRY_DELAYS_MS);
   }
 
@@ -151,12 +154,19 @@ export class Session {
     return this.link;
   }
 
-  private async attemptConnect(retryDelaysMs: number[]): Promise<void> {
+  private get isWaitingForNetwork(): boolean {
+    return !this.isOnline && !this.wasReachedOffline;
+  }
+
+  private async attemptConnect(
+    retryDelaysMs: number[],
+    { isExplicit = false } = {},
+  ): Promise<void> {
     if (this.isClosed) return;
     this.disconnect();
     const { attemptId } = this;
     this.setState({ status: 'connecting', error: undefined });
-    if (!this.isOnline) return;
+    if (this.isWaitingForNetwork && !isExplicit) return;
 
     try {
       const link = await this.createLink(attemptId);
@@ -188,6 +198,7 @@ export class Session {
 
   private adoptLink(link: Link): void {
     this.link = link;
+    this.wasReachedOffline = !this.isOnline;
     link.dropped.subscribe((error) => {
       if (this.link === link) this.retry(error, RETRY_DELAYS_MS);
     });
@@ -205,7 +216,12 @@ export class Session {
   private retry(error: unknown, retryDelaysMs: number[]): void {
     this.disconnect();
     const [delayMs, ...laterDelaysMs] = retryDelaysMs;
-    if (delayMs === undefined || hasErrorCode(error, ...PERMANENT_FAILURES)) {
+    const isPermanent = hasErrorCode(error, ...PERMANENT_FAILURES);
+    if (this.isWaitingForNetwork && !isPermanent) {
+      this.setState({ status: 'connecting', error: toErrorInfo(error) });
+      return;
+    }
+    if (delayMs === undefined || isPermanent) {
       this.setState({ status: 'error', error: toErrorInfo(error) });
       return;
     }

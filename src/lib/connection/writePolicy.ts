@@ -21,7 +21,7 @@ export function evaluateWritePolicy({
   isConnected,
 }: WriteContext): WriteDecision {
   if (connection.isReadOnly) return { kind: 'refuse', reason: 'readOnly' };
-  if (!isOnline) return { kind: 'refuse', reason: 'offline' };
+  if (!isOnline && !isConnected) return { kind: 'refuse', reason: 'offline' };
   if (!isConnected) return { kind: 'refuse', reason: 'notConnected' };
   return readOnlyConfirm && isProductionGroup(connection.group)
     ? { kind: 'confirm' }

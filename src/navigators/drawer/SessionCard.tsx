@@ -17,7 +17,7 @@ import {
   MAX_DB_INDEX,
 } from '../../lib/connection/Connection';
 import { formatMilliseconds } from '../../lib/format';
-import { selectActiveConnection } from '../../store/selectors';
+import { selectActiveConnection, selectIsOffline } from '../../store/selectors';
 import { switchDatabase } from '../../store/sessionThunks';
 import { spacing, useLayout } from '../../theme';
 import { DatabasePicker } from './DatabasePicker';
@@ -35,7 +35,7 @@ export function SessionCard({
   const drafts = useDraftRegistry();
   const confirmDiscard = useConfirmDiscard();
   const connection = useAppSelector(selectActiveConnection);
-  const isOnline = useAppSelector((state) => state.device.isOnline);
+  const isOffline = useAppSelector(selectIsOffline);
   const { active, status, profile, roundTripMs } = useAppSelector(
     (state) => state.session,
   );
@@ -56,7 +56,7 @@ export function SessionCard({
     void dispatch(switchDatabase(dbIndex));
   };
 
-  const statusText = t(`status.${isOnline ? status : 'offline'}`);
+  const statusText = t(`status.${isOffline ? 'offline' : status}`);
   const product = profile?.product;
   const productText = product && `${product.name} ${product.version}`;
   const summary =
@@ -90,7 +90,7 @@ export function SessionCard({
         label={databaseName}
         accessibilityLabel={t('database.change', { name: databaseName })}
         trailingIcon={ChevronDown}
-        isDisabled={databaseCount <= 1 || !isOnline}
+        isDisabled={databaseCount <= 1 || isOffline}
         onPress={changeDatabase}
       />
     </Card>

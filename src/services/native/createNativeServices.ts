@@ -10,6 +10,7 @@ import { authenticateUser, secretStore } from './keychain';
 import { createMmkvStorage } from './mmkvStorage';
 import { nativeSockets } from './nativeSockets';
 import { createNetworkMonitor } from './networkMonitor';
+import { runWithNetworkAccess } from './runWithNetworkAccess';
 import { shareText } from './shareText';
 
 /** ssh2, quick-crypto and readable-stream are evaluated on the first call. */
@@ -18,11 +19,15 @@ const loadCryptography = () => import('./nativeCryptography');
 export function createNativeServices(): DeviceServices {
   const files = createFileService();
   return {
-    createConnector: (options) =>
-      createConnector(options, {
+    createConnector: (options) => ({
+      ...createConnector(options, {
         sockets: nativeSockets,
         loadSsh: loadCryptography,
       }),
+      // Through a tunnel, the phone connects to the SSH server only.
+      runWithNetworkAccess: (endpoint, attempt) =>
+        runWithNetworkAccess(options.ssh ?? endpoint, attempt),
+    }),
     credentialParser: createCredentialParser(loadCryptography),
     secretStore,
     storage: createMmkvStorage(),

@@ -1,6 +1,7 @@
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
+  getAllGenericPasswordServices,
   getGenericPassword,
   getSupportedBiometryType,
   isPasscodeAuthAvailable,
@@ -12,12 +13,13 @@ import type { SecretStore } from '../../lib/connection/SecretStore';
 import type { AuthenticationResult } from '../DeviceServices';
 
 const ACCOUNT = 'keyloupe';
+const SECRET_SERVICE_PREFIX = 'app.keyloupe.secret.';
 const APP_LOCK_SERVICE = 'app.keyloupe.appLock';
 /** Keeps an item out of iCloud Keychain and out of restores to another device. */
 const accessible = ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY;
 
 function getService(ref: string): string {
-  return `app.keyloupe.secret.${ref}`;
+  return SECRET_SERVICE_PREFIX + ref;
 }
 
 /** Values are stored as JSON strings, because Android refuses an empty one. */
@@ -38,6 +40,14 @@ export const secretStore: SecretStore = {
 
   async remove(ref) {
     await resetGenericPassword({ service: getService(ref) });
+  },
+
+  async listRefs() {
+    // Without `skipUIAuth`, iOS would prompt for the app lock's item.
+    const services = await getAllGenericPasswordServices({ skipUIAuth: true });
+    return services
+      .filter((service) => service.startsWith(SECRET_SERVICE_PREFIX))
+      .map((service) => service.slice(SECRET_SERVICE_PREFIX.length));
   },
 };
 

@@ -97,6 +97,32 @@ test('no retry is spent while the device is offline', async () => {
   expect(transports.map(({ isClosed }) => isClosed)).toEqual([true]);
 });
 
+test('an explicit connect that fails while offline waits for the network', async () => {
+  const { session } = createSession(REFUSING, HEALTHY);
+  session.setOnline(false);
+  await session.connect();
+  const statusWhileOffline = session.state.status;
+
+  session.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect([statusWhileOffline, session.state.status]).toEqual([
+    'connecting',
+    'connected',
+  ]);
+});
+
+test('a server that was reached while offline is retried after a drop', async () => {
+  const { session, transports } = createSession(HEALTHY);
+  session.setOnline(false);
+  await session.connect();
+
+  transports[0].drop();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(session.state).toMatchObject({ status: 'connected', connectCount: 2 });
+});
+
 test('reconnects as soon as the network returns', async () => {
   const { session } = await openSession(HEALTHY);
   session.setOnline(false);

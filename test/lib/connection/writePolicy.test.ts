@@ -20,7 +20,11 @@ test.each([
   [{ group: ' Production ' }, { kind: 'confirm' }],
   [{ group: 'production', readOnlyConfirm: false }, { kind: 'allow' }],
   [{ isReadOnly: true }, { kind: 'refuse', reason: 'readOnly' }],
-  [{ isOnline: false }, { kind: 'refuse', reason: 'offline' }],
+  [{ isOnline: false }, { kind: 'allow' }],
+  [
+    { isOnline: false, isConnected: false },
+    { kind: 'refuse', reason: 'offline' },
+  ],
   [{ isConnected: false }, { kind: 'refuse', reason: 'notConnected' }],
 ])('a write with %j gives %j', (context, expected) => {
   expect(evaluatePolicy(context)).toEqual(expected);

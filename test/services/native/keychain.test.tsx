@@ -26,6 +26,13 @@ describe('secretStore', () => {
     ]).toEqual([undefined, 'b']);
   });
 
+  test("lists the refs of secrets, without the app lock's item", async () => {
+    await secretStore.set('ref', 'a');
+    await authenticateUser('Unlock');
+
+    expect(await secretStore.listRefs()).toEqual(['ref']);
+  });
+
   test('stores a secret for this device only', async () => {
     await secretStore.set('ref', 'a');
 

@@ -30,6 +30,7 @@ export const keychainModule = {
     keychainItems.delete(service);
     return true;
   },
+  getAllGenericPasswordServices: async () => [...keychainItems.keys()],
   isPasscodeAuthAvailable: jest.fn(async () => true),
   getSupportedBiometryType: async () => null,
 };

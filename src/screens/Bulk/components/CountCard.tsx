@@ -10,6 +10,7 @@ import {
   Spinner,
   Stat,
   Text,
+  useAnnouncement,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useWorkspace } from '../../../hooks/useSession';
@@ -54,6 +55,14 @@ interface CountCardProps {
   kind: KeyAction['kind'];
 }
 
+function MatchCount({ count, dbIndex }: { count: number; dbIndex: number }) {
+  const { t } = useTranslation('bulk');
+  const value = formatCount(count);
+  const label = t('count.matches', { count, dbIndex });
+  useAnnouncement(`${value} ${label}`);
+  return <Stat value={value} label={label} />;
+}
+
 export function CountCard({ count, kind }: CountCardProps) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
@@ -77,14 +86,8 @@ export function CountCard({ count, kind }: CountCardProps) {
   const { keys, hasMore, unreachableNodes } = count;
   return (
     <>
-      <Card aria-live="polite" style={styles.row}>
-        <Stat
-          value={formatCount(keys.length)}
-          label={t('count.matches', {
-            count: keys.length,
-            dbIndex: workspace.session.dbIndex,
-          })}
-        />
+      <Card style={styles.row}>
+        <MatchCount count={keys.length} dbIndex={workspace.session.dbIndex} />
         {(hasMore || unreachableNodes.length > 0) && (
           <Badge label={t('partial')} color="accentText" />
         )}
