@@ -2,6 +2,7 @@ import { CONNECTION_COLORS } from '../../src/lib/connection/Connection';
 import {
   type ColorName,
   colorsByScheme,
+  getAvatarFill,
   TINT_ALPHA,
   withAlpha,
 } from '../../src/theme/colors';
@@ -84,7 +85,7 @@ describe.each(['light', 'dark'] as const)('the %s theme', (colorScheme) => {
     'a %s avatar is readable on every surface',
     (color) => {
       const textColor = colors[`${color}Text`];
-      const tint = withAlpha(textColor, TINT_ALPHA);
+      const tint = getAvatarFill(colorScheme, `${color}Text`);
       const unreadableSurfaces = SURFACES.filter((names) => {
         const layers = [...names.map((name) => colors[name]), tint];
         return getContrast(textColor, layers) < MIN_CONTRAST;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Connection } from '../../lib/connection/Connection';
 import { getInitials } from '../../lib/connectionList/connectionAvatar';
-import { radius, TINT_ALPHA, useTheme, withAlpha } from '../../theme';
+import { getAvatarFill, radius, useTheme } from '../../theme';
 import { Text } from '../ui';
 
 /** In points: for a header, a drawer row and a list row. */
@@ -21,10 +21,10 @@ export function ConnectionAvatar({
   connection,
   size = 'large',
 }: ConnectionAvatarProps) {
-  const { colors } = useTheme();
+  const { colorScheme } = useTheme();
   const { width, fontSize, borderRadius } = DIMENSIONS[size];
   const color = `${connection.color}Text` as const;
-  const backgroundColor = withAlpha(colors[color], TINT_ALPHA);
+  const backgroundColor = getAvatarFill(colorScheme, color);
   return (
     <View
       aria-hidden

@@ -75,6 +75,12 @@ test('gives the connections of version 1 unused colors and the default separator
   ]);
 });
 
+test('avoids the color that a later connection of the export has', async () => {
+  const text = createDocument([{ host: 'a' }, { host: 'b', color: 'violet' }]);
+
+  expect((await readConnections(text))[0].color).toBe('blue');
+});
+
 test('makes a name one line with plain spaces', async () => {
   const text = createDocument([{ host: 'a', name: 'EU\u00a0cache\n\t2\0' }]);
 

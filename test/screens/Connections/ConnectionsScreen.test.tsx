@@ -30,6 +30,15 @@ test('lists groups and their connections by last use', async () => {
   expect(listRowNames()).toEqual(['Recent', 'Old', 'Middle']);
 });
 
+test('a long group name is shown whole', async () => {
+  const group = `${'Customer environments '.repeat(5)}east`;
+  await renderApp({ connections: [{ ...address, name: 'Cache', group }] });
+
+  const heading = await screen.findByRole('heading', { name: group });
+
+  expect(heading).not.toHaveProp('numberOfLines');
+});
+
 test('a row states its marks', async () => {
   const marks = {
     tls: true,

@@ -60,5 +60,5 @@ test('the preview says where the source had verification off', async () => {
 
   await pressButton('Preview');
 
-  expect(await screen.findByText(/Verification was off/)).toBeOnTheScreen();
+  expect(await screen.findByText(/had verification off/)).toBeOnTheScreen();
 });

@@ -58,6 +58,13 @@ function readEntries(text: string): (SourceEntry | RejectedEntry)[] {
   return entries;
 }
 
+function listColoredEntries(entries: (SourceEntry | RejectedEntry)[]) {
+  return entries.flatMap((entry) => {
+    const { name = '', color } = 'values' in entry ? entry.values : {};
+    return color ? { name, color } : [];
+  });
+}
+
 /**
  * Returns the connections in an export of any supported format, with new ids and
  * with colors that `saved` uses least. Rejects with an AppError that names the cause.
@@ -68,14 +75,15 @@ export async function parseImport(
   credentialParser: CredentialParser,
 ): Promise<ImportResult> {
   checkImportLength(text.length);
+  const entries = readEntries(text.replace(BOM_OR_CODE_FENCE, ''));
   const context = {
     credentialParser,
-    allocateColor: createColorAllocator(saved),
+    allocateColor: createColorAllocator([...saved, ...listColoredEntries(entries)]),
     // One creation time keeps the order of the export in lists.
     createdAt: Date.now(),
   };
   const result: ImportResult = { connections: [], rejected: [] };
-  for (const entry of readEntries(text.replace(BOM_OR_CODE_FENCE, ''))) {
+  for (const entry of entries) {
     const item =
       'error' in entry ? entry : await createImportedConnection(entry, context);
     if ('error' in item) result.rejected.push(item);

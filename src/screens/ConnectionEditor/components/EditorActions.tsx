@@ -9,13 +9,13 @@ import {
   useSubmitDraft,
 } from '../../../components/connections/ConnectionForm';
 import { KeyCheckProgress } from '../../../components/connections/KeyCheckProgress';
+import { useConfirmSessionEnd } from '../../../components/connections/useConfirmSessionEnd';
 import {
   BottomBar,
   Button,
   ButtonRow,
   ErrorNotice,
   showToast,
-  useConfirm,
 } from '../../../components/ui';
 import {
   useAppDispatch,
@@ -52,7 +52,7 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const confirm = useConfirm();
+  const confirmSessionEnd = useConfirmSessionEnd();
   const drafts = useDraftRegistry();
   const isActive = useAppSelector(
     ({ session }) => session.active?.connectionId === original.connection.id,
@@ -65,15 +65,13 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
   const submitForm = useSubmitDraft();
   const submitDraft = async () => (expandHosts() ? undefined : submitForm());
 
-  /** Reopening the active session discards the drafts of other screens. */
   const confirmReconnect = async () => {
+    if (!isActive) return true;
+    // Only the drafts of other screens are lost.
     markSaved();
-    if (!isActive || !drafts.hasDrafts()) return true;
-    return confirm({
-      title: t('editor.reconnectTitle'),
-      message: t('editor.reconnectMessage'),
+    return confirmSessionEnd({
+      title: t(drafts.hasDrafts() ? 'editor.reconnectWithDraftTitle' : 'editor.reconnectTitle'),
       confirmLabel: t('editor.reconnectConfirm'),
-      isDestructive: true,
     });
   };
 

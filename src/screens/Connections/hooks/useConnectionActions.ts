@@ -13,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useOpenConnection } from '../../../components/connections/useOpenConnection';
-import { useConfirmDiscard } from '../../../components/ui/sheets/useConfirmDiscard';
+import { useConfirmSessionEnd } from '../../../components/connections/useConfirmSessionEnd';
 import type { Connection } from '../../../lib/connection/Connection';
 import { formatConnectionAddress } from '../../../lib/connectionList/address';
 import {
@@ -31,7 +31,7 @@ export function useConnectionActions() {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmSessionEnd = useConfirmSessionEnd();
   const showMenu = useMenu();
   const openConnection = useOpenConnection();
 
@@ -66,9 +66,9 @@ export function useConnectionActions() {
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      // Deleting the active connection closes its session, and the drafts with it.
       const isActive = store.getState().session.active?.connectionId === id;
-      if (isActive && !(await confirmDiscard())) return;
+      const question = { title: t('actions.disconnectTitle', { name }), confirmLabel: t('actions.delete') };
+      if (isActive && !(await confirmSessionEnd(question))) return;
       await dispatch(deleteConnection(id));
       showToast({ message: t('actions.deleted', { name }) });
     },
