@@ -116,8 +116,14 @@ const darkColors: Colors = {
 };
 
 /** The fill behind an avatar's initials. The light theme's own colors are too dark to stay distinct as tints. */
-export function getAvatarFill(colorScheme: ColorScheme, name: ColorName): string {
-  return withAlpha(darkColors[name], colorScheme === 'light' ? 0.36 : TINT_ALPHA);
+export function getAvatarFill(
+  colorScheme: ColorScheme,
+  name: ColorName,
+): string {
+  return withAlpha(
+    darkColors[name],
+    colorScheme === 'light' ? 0.36 : TINT_ALPHA,
+  );
 }
 
 export const colorsByScheme: Record<ColorScheme, Colors> = {

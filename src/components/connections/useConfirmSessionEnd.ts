@@ -25,7 +25,9 @@ export function useConfirmSessionEnd() {
       return confirm({
         ...options,
         message: consequences.map((kind) => t(`sessionEnd.${kind}`)).join(' '),
-        cancelLabel: hasDrafts ? t('common:unsavedChanges.keepEditing') : undefined,
+        cancelLabel: hasDrafts
+          ? t('common:unsavedChanges.keepEditing')
+          : undefined,
         isDestructive: true,
       });
     },

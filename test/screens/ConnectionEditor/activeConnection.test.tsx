@@ -48,7 +48,11 @@ test('deleting the active connection asks before it discards a key’s draft', a
 
 /** Opens the editor while a bulk deletion waits for the reply to its first batch. */
 async function editDuringBulkJob() {
-  await server.run('EVAL', "for i = 1, 600 do redis.call('SET', 'tmp:' .. i, 1) end", '0');
+  await server.run(
+    'EVAL',
+    "for i = 1, 600 do redis.call('SET', 'tmp:' .. i, 1) end",
+    '0',
+  );
   const app = await renderApp({ server });
   await openSection('Bulk');
   await countMatches('tmp:*');

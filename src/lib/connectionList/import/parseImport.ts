@@ -78,7 +78,10 @@ export async function parseImport(
   const entries = readEntries(text.replace(BOM_OR_CODE_FENCE, ''));
   const context = {
     credentialParser,
-    allocateColor: createColorAllocator([...saved, ...listColoredEntries(entries)]),
+    allocateColor: createColorAllocator([
+      ...saved,
+      ...listColoredEntries(entries),
+    ]),
     // One creation time keeps the order of the export in lists.
     createdAt: Date.now(),
   };

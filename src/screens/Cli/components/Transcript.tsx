@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { FloatingPill } from '../../../components/FloatingPill';
-import { Notice, Spinner } from '../../../components/ui';
+import { Notice, Spinner, VirtualList } from '../../../components/ui';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import type { TranscriptItem } from '../../../store/cliSlice';
@@ -21,6 +21,8 @@ import { BlockRow, EntryRow, entryStyles, PartialReplyNote } from './EntryRow';
 const END_THRESHOLD = 48;
 /** Rows are tall and hold many spans, so few are rendered ahead. */
 const DRAW_DISTANCE = 100;
+/** Keeps the visible rows in position when old entries are dropped. */
+const SCROLL_ANCHOR = { disabled: false };
 
 interface TranscriptProps {
   catalog: CommandCatalog;
@@ -114,7 +116,7 @@ export const Transcript = memo(function Transcript({
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
@@ -136,7 +138,7 @@ export const Transcript = memo(function Transcript({
           isAtEnd.current = contentSize.height - visibleEnd < END_THRESHOLD;
         }}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
       />
       {expandedId !== undefined && (
         <FloatingPill

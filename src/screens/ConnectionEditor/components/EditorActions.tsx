@@ -70,7 +70,11 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
     // Only the drafts of other screens are lost.
     markSaved();
     return confirmSessionEnd({
-      title: t(drafts.hasDrafts() ? 'editor.reconnectWithDraftTitle' : 'editor.reconnectTitle'),
+      title: t(
+        drafts.hasDrafts()
+          ? 'editor.reconnectWithDraftTitle'
+          : 'editor.reconnectTitle',
+      ),
       confirmLabel: t('editor.reconnectConfirm'),
     });
   };

@@ -67,7 +67,10 @@ export function useConnectionActions() {
       });
       if (!isConfirmed) return;
       const isActive = store.getState().session.active?.connectionId === id;
-      const question = { title: t('actions.disconnectTitle', { name }), confirmLabel: t('actions.delete') };
+      const question = {
+        title: t('actions.disconnectTitle', { name }),
+        confirmLabel: t('actions.delete'),
+      };
       if (isActive && !(await confirmSessionEnd(question))) return;
       await dispatch(deleteConnection(id));
       showToast({ message: t('actions.deleted', { name }) });
