@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
+import { utils } from 'ssh2';
 import { exportConnections } from '../../../src/lib/connectionList/exportConnections';
 import { type ConnectionSeed, expandConnectionSeed } from '../../AppSeed';
 import { swipeElement } from '../../browser/gestures';
@@ -256,6 +257,24 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
       await typeText(page, 'SSH private key', 'ssh-ed25519 AAAAC3NzaC1lZDI1');
       await pressButton(page, 'Save');
       await waitForText(page, /This is a public key/);
+      await page.getByRole('switch', { name: 'Read-only' }).hover();
+    },
+  },
+  {
+    state: 'encrypted-key',
+    run: async ({ page }) => {
+      const key = utils.generateKeyPairSync('ecdsa', {
+        bits: 256,
+        passphrase: 'sample',
+        cipher: 'aes256-ctr',
+        rounds: 16,
+      });
+      await pressButton(page, 'Add connection');
+      await toggleSwitch(page, 'SSH tunnel');
+      await pressTab(page, 'Private key');
+      await typeText(page, 'SSH private key', key.private);
+      await typeText(page, 'Passphrase', 'sample');
+      await waitForText(page, /about 8 seconds/);
       await page.getByRole('switch', { name: 'Read-only' }).hover();
     },
   },

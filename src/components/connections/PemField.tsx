@@ -10,6 +10,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useReadClipboard } from '../../hooks/useReadClipboard';
 import { decodeUtf8 } from '../../lib/bytes/byteString';
 import { pickFileContent } from '../../lib/files/pickFileContent';
+import { estimateDecryptionTime } from '../../lib/tunnel/credentials/estimateDecryptionTime';
 import { createStyles, radius, spacing, typography } from '../../theme';
 import {
   FieldError,
@@ -160,8 +161,9 @@ export function PrivateKeyFields({
 }: {
   name: keyof typeof PASSPHRASE_FIELDS;
 }) {
-  const { t } = useTranslation('connections');
-  const { isSaved } = usePemField(name);
+  const { t } = useTranslation(['connections', 'transport']);
+  const { text, isSaved } = usePemField(name);
+  const seconds = estimateDecryptionTime(text);
   return (
     <>
       <PemField name={name} />
@@ -170,6 +172,9 @@ export function PrivateKeyFields({
           name={PASSPHRASE_FIELDS[name]}
           isSecret
           placeholder={t('editor.passphrasePlaceholder')}
+          hint={
+            seconds > 1 ? t('transport:decryptionTime', { seconds }) : undefined
+          }
         />
       )}
     </>

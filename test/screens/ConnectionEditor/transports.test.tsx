@@ -3,6 +3,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import tls from 'node:tls';
+import { utils } from 'ssh2';
 import { startSshServer } from '../../../dev/server/startSshServer';
 import {
   fillFields,
@@ -107,6 +108,22 @@ test('the first connect asks for the files that an import named, and takes them 
   expect(
     await screen.findByRole('img', { name: 'Connected' }),
   ).toBeOnTheScreen();
+});
+
+test('an encrypted OpenSSH key shows how long it takes to unlock', async () => {
+  const key = utils.generateKeyPairSync('ecdsa', {
+    bits: 256,
+    passphrase: 'open sesame',
+    cipher: 'aes256-ctr',
+    rounds: 4,
+  });
+  await openNewConnection(server);
+  await toggleSwitch('SSH tunnel');
+  await pressTab('Private key');
+
+  await typeText('SSH private key', key.private);
+
+  expect(screen.getByText(/for about 2 seconds/)).toBeOnTheScreen();
 });
 
 test('a wrong passphrase is reported at its field, and the right one is not stored', async () => {

@@ -58,7 +58,6 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
     ({ session }) => session.active?.connectionId === original.connection.id,
   );
   const { height } = useWindowDimensions();
-  const isOnline = useAppSelector((state) => state.device.isOnline);
   const { dirty = false, submitting } = useFormState();
   const { markSaved } = useUnsavedChanges(dirty);
 
@@ -123,7 +122,7 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
           icon={PlugZap}
           label={t('editor.test')}
           isLoading={test.isPending}
-          isDisabled={!isOnline || save.isPending}
+          isDisabled={save.isPending}
           onPress={() => {
             save.clearError();
             return test.run();
