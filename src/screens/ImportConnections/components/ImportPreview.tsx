@@ -31,7 +31,7 @@ const COLOR_BY_ACTION: Record<ImportItem['action'], ColorName> = {
 interface ImportPreviewProps {
   result: ImportResult;
   isSaving: boolean;
-  onConfirm: () => void;
+  onConfirm: () => unknown;
   onStartOver: () => void;
 }
 
