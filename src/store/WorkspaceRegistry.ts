@@ -1,3 +1,4 @@
+import { ChangeLog } from '../lib/changes/ChangeLog';
 import type { Connection } from '../lib/connection/Connection';
 import { Session } from '../lib/connection/Session';
 import { Emitter } from '../lib/Emitter';
@@ -12,6 +13,8 @@ import { Workspace } from './Workspace';
 export class WorkspaceRegistry {
   /** Fires before the new session connects. */
   readonly opened = new Emitter<Workspace>();
+  /** The writes of all sessions. */
+  readonly changeLog = new ChangeLog();
 
   private readonly workspacesBySessionId = new Map<string, Workspace>();
 
@@ -44,6 +47,7 @@ export class WorkspaceRegistry {
       createConnector: this.services.createConnector,
       secretStore: this.services.secretStore,
     });
+    this.changeLog.observe(session);
     const workspace = new Workspace(session, getSettings);
     this.workspacesBySessionId.set(session.id, workspace);
     this.forwardDeviceState();

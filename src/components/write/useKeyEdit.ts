@@ -25,6 +25,7 @@ export function useKeyEdit() {
 
     state.clearError();
     const uncheckedRequest: WriteRequest = {
+      changeTitle: request.changeTitle ?? request.confirmLabel,
       icon: ShieldAlert,
       title: t('unchecked.title'),
       message: [

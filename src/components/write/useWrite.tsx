@@ -7,6 +7,8 @@ import { type ConfirmOptions, useConfirm } from '../ui';
 import { WriteTarget } from './WriteTarget';
 
 export interface WriteRequest extends ConfirmOptions {
+  /** Names the write in Changes, such as "Edit field". Defaults to `confirmLabel`. */
+  changeTitle?: string;
   /** Asks also where the write policy would not. `typedConfirmation` implies it. */
   alwaysConfirm?: boolean;
   /** The user has just confirmed this write, as when resolving its conflict. */
@@ -52,8 +54,10 @@ export function useWrite() {
       (writer) => {
         setIsPending(true);
         setError(undefined);
+        writer.record({ dbIndex: request.dbIndex });
         return task(writer);
       },
+      request.changeTitle ?? request.confirmLabel,
     );
     isRunning.current = false;
     setIsPending(false);

@@ -1,3 +1,4 @@
+import type { Change } from '../changes/Change';
 import { createId } from '../createId';
 import { Emitter } from '../Emitter';
 import { AppError, type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
@@ -62,6 +63,8 @@ export class Session {
   );
   readonly stateChanges = new Emitter<SessionState>();
   readonly keyChanges = new Emitter<KeyChange>();
+  /** Fires when a write sends its first request, and again with its outcome. */
+  readonly writes = new Emitter<Change>();
 
   private currentState: SessionState = { status: 'idle', connectCount: 0 };
   private pool?: ClientPool;

@@ -1,4 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
+import type { ChangeDetails } from '../changes/Change';
 import { AppError } from '../errors';
 import type { ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
@@ -30,6 +31,11 @@ export interface CheckAndSet {
    * writes or throws. A transaction has no rollback, so the writes must be valid.
    */
   planWrites: (replies: RespReply[]) => readonly Command[];
+  /**
+   * Returns the before, after and revert for Changes. Called before the writes
+   * are sent, without replies, and again with their replies if they succeed.
+   */
+  describeChange?: (writeReplies?: RespValue[]) => ChangeDetails;
   /** The writes address a list element by its index, which any push or pop can shift. */
   isByIndex?: boolean;
   /** The writes remove `key` to complete its rename to this name. */
@@ -66,6 +72,7 @@ export async function runCheckAndSet(
         : runTransaction(writer, runner, edit, isolation === 'watched'),
     );
     if (replies === null) continue;
+    writer.record(edit.describeChange?.(replies) ?? {});
     if (renamedTo !== undefined) writer.markRenamed(key, renamedTo);
     return replies;
   }
@@ -102,6 +109,7 @@ async function runTransaction(
     throw error;
   }
 
+  writer.record(edit.describeChange?.() ?? {});
   const replies = await writer.send([edit.key], () =>
     runner.runBatch([...writes, ['EXEC']]),
   );
@@ -126,7 +134,9 @@ async function runWithoutTransaction(
   checkType(edit, typeReply);
   // One at a time, so that a refused write stops those that depend on it.
   const values: RespValue[] = [];
-  for (const write of edit.planWrites(readReplies)) {
+  const writes = edit.planWrites(readReplies);
+  writer.record(edit.describeChange?.() ?? {});
+  for (const write of writes) {
     const [reply] = await writer.send([edit.key], () =>
       runner.runBatch([write]),
     );

@@ -12,15 +12,20 @@ export function createOverwrite<Value>(
   expectedValue: Value,
   getCurrent: (error: unknown) => Value | undefined,
 ): CheckAndSet {
+  const expectedEdit = createEdit(expectedValue);
+  let plannedEdit = expectedEdit;
   return {
-    ...createEdit(expectedValue),
+    ...expectedEdit,
+    describeChange: (replies) => plannedEdit.describeChange?.(replies) ?? {},
     planWrites(replies) {
       try {
-        return createEdit(expectedValue).planWrites(replies);
+        plannedEdit = createEdit(expectedValue);
+        return plannedEdit.planWrites(replies);
       } catch (error) {
         const current = getCurrent(error);
         if (current === undefined) throw error;
-        return createEdit(current).planWrites(replies);
+        plannedEdit = createEdit(current);
+        return plannedEdit.planWrites(replies);
       }
     },
   };

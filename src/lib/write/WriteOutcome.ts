@@ -1,3 +1,4 @@
+import type { Change } from '../changes/Change';
 import { AppError, hasErrorCode, isUnanswered } from '../errors';
 
 export interface WriteFailure {
@@ -7,10 +8,16 @@ export interface WriteFailure {
 }
 
 export type WriteOutcome<Result> =
-  | { status: 'applied'; result: Result; error?: undefined }
-  /** The user declined the confirmation. */
-  | { status: 'cancelled'; error?: undefined }
-  | WriteFailure;
+  /** The task ran to its end. For many keys or commands, `change.status` says how they fared. */
+  (
+    | { status: 'applied'; result: Result; error?: undefined }
+    /** The user declined the confirmation. */
+    | { status: 'cancelled'; error?: undefined }
+    | WriteFailure
+  ) & {
+    /** The entry in Changes. Absent if nothing was sent. */
+    change?: Change;
+  };
 
 export const CANCELLED = { status: 'cancelled' } as const;
 

@@ -1,4 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
+import type { ChangeDetails } from '../changes/Change';
+import type { ChangeRecorder } from '../changes/ChangeRecorder';
 import type { Session } from '../connection/Session';
 import { checkWritePolicy } from '../connection/writePolicy';
 import type { KeyChange } from '../keys/KeyChange';
@@ -20,7 +22,10 @@ export class Writer {
   private readonly renames: KeyChange[] = [];
   private isScopeUnknown = false;
 
-  constructor(readonly session: Session) {}
+  constructor(
+    readonly session: Session,
+    private readonly recorder: ChangeRecorder,
+  ) {}
 
   /**
    * Sends the commands of `request`, which write. Rejects with
@@ -33,11 +38,23 @@ export class Writer {
     // The connection can become read-only during a job or a prompt.
     checkWritePolicy(this.session);
     this.markStale(scope);
+    this.recorder.addRequest(scope === 'any' ? [] : scope);
     try {
-      return await request();
+      const reply = await request();
+      this.recorder.addReply(reply);
+      return reply;
     } catch (error) {
+      this.recorder.addError(error);
       throw toWriteFailure(error).error;
     }
+  }
+
+  /**
+   * Adds to this write's entry in Changes, and replaces what an earlier call
+   * gave for the same properties. The entry exists without it.
+   */
+  record(details: ChangeDetails): void {
+    this.recorder.addDetails(details);
   }
 
   /** Makes the screens read `scope` again. */

@@ -1,7 +1,12 @@
+import { ChangeRecorder } from '../changes/ChangeRecorder';
 import type { Session } from '../connection/Session';
 import { checkWritePolicy } from '../connection/writePolicy';
 import { hasErrorCode } from '../errors';
-import { CANCELLED, type WriteOutcome } from './WriteOutcome';
+import {
+  CANCELLED,
+  type WriteFailure,
+  type WriteOutcome,
+} from './WriteOutcome';
 import { Writer } from './Writer';
 
 export type WriteTask<Result> = (writer: Writer) => Promise<Result>;
@@ -10,13 +15,15 @@ export type WriteTask<Result> = (writer: Writer) => Promise<Result>;
 export type ConfirmWrite = (isRequired: boolean) => Promise<boolean>;
 
 /**
- * The one write path: applies the write policy, confirms, runs `task`, and
- * announces the keys that may have changed, whatever the outcome. Never rejects.
+ * The one write path: applies the write policy, confirms, runs `task`, lists it
+ * in Changes under `title`, and announces the keys that may have changed,
+ * whatever the outcome. Never rejects.
  */
 export async function runWrite<Result>(
   session: Session,
   confirm: ConfirmWrite,
   task: WriteTask<Result>,
+  title = '',
 ): Promise<WriteOutcome<Result>> {
   try {
     const decision = checkWritePolicy(session);
@@ -27,13 +34,17 @@ export async function runWrite<Result>(
     return { status: 'notApplied', error };
   }
 
-  const writer = new Writer(session);
+  const recorder = new ChangeRecorder(session, title);
+  const writer = new Writer(session, recorder);
   try {
-    return { status: 'applied', result: await task(writer) };
+    const result = await task(writer);
+    return { status: 'applied', result, change: recorder.finish() };
   } catch (error) {
     // `task` also reads, and an unanswered read has changed nothing.
     const isUnknown = hasErrorCode(error, 'connection.outcomeUnknown');
-    return { status: isUnknown ? 'unknown' : 'notApplied', error };
+    const status = isUnknown ? 'unknown' : 'notApplied';
+    const failure: WriteFailure = { status, error };
+    return { ...failure, change: recorder.finish(failure) };
   } finally {
     for (const change of writer.listChanges()) session.keyChanges.emit(change);
   }

@@ -1,0 +1,93 @@
+import type { ByteString } from '../bytes/byteString';
+import type {
+  CommandExecutor,
+  ServerNode,
+} from '../connection/CommandExecutor';
+import { formatEndpoint } from '../connection/Connector';
+import { groupBy } from '../groupBy';
+import { parseInfo, parseInfoAttributes } from '../server/parseInfo';
+
+/** A cache at its limit evicts for every write, so one up to this size is no reason to ask. */
+const MAX_ORDINARY_BYTE_COUNT = 64 * 1024;
+
+export interface KeySize {
+  key: ByteString;
+  /** The memory that the key takes on the server, as MEMORY USAGE gives it, or an estimate. */
+  byteCount: number;
+}
+
+export type ServerRoom =
+  /** `unknown` if INFO is denied or lacks the figures. */
+  | { status: 'fits' | 'unknown' }
+  | {
+      /** `refused` if the server cannot evict: it refuses this write, or those after it. */
+      status: 'evicts' | 'refused';
+      requiredByteCount: number;
+      freeByteCount: number;
+    };
+
+const STATUSES_BY_SEVERITY = ['refused', 'evicts', 'unknown', 'fits'] as const;
+
+async function checkNodeRoom(
+  node: ServerNode,
+  requiredByteCount: number,
+): Promise<ServerRoom> {
+  const replies = await node.runBatch([
+    ['INFO', 'memory'],
+    ['INFO', 'keyspace'],
+  ]);
+  const info = parseInfo(
+    replies.filter((reply) => typeof reply === 'string').join('\n'),
+  );
+  const memory = info.get('memory');
+  const byteLimit = Number(memory?.get('maxmemory'));
+  const usedByteCount =
+    Number(memory?.get('used_memory')) -
+    Number(memory?.get('mem_not_counted_for_evict') ?? 0);
+  if (byteLimit === 0) return { status: 'fits' };
+  const freeByteCount = Math.max(0, byteLimit - usedByteCount);
+  if (Number.isNaN(freeByteCount)) return { status: 'unknown' };
+  if (requiredByteCount < freeByteCount) return { status: 'fits' };
+
+  const policy = memory?.get('maxmemory_policy') ?? '';
+  const hasExpiringKeys = [...(info.get('keyspace')?.values() ?? [])].some(
+    (database) => Number(parseInfoAttributes(database).get('expires')) > 0,
+  );
+  const canEvict =
+    policy.startsWith('allkeys') ||
+    (policy.startsWith('volatile') && hasExpiringKeys);
+  if (canEvict && requiredByteCount <= MAX_ORDINARY_BYTE_COUNT) {
+    return { status: 'fits' };
+  }
+  const status = canEvict ? 'evicts' : 'refused';
+  return { status, requiredByteCount, freeByteCount };
+}
+
+/**
+ * Finds out, in one round trip, whether each node has memory for its part of
+ * `sizes`, and returns the worst answer. A reply counts toward `maxmemory` too,
+ * so this also fits a large read.
+ */
+export async function checkServerRoom(
+  executor: CommandExecutor,
+  sizes: readonly KeySize[],
+): Promise<ServerRoom> {
+  const groups = groupBy(sizes, ({ key }) =>
+    formatEndpoint(executor.locateKey(key)),
+  );
+  const rooms = await Promise.all(
+    [...groups.values()].map((group) => {
+      const byteCounts = group.map(({ byteCount }) => byteCount);
+      // The server holds a request in its buffer while it builds the value.
+      const bufferByteCount = byteCounts.reduce((a, b) => Math.max(a, b));
+      return checkNodeRoom(
+        executor.forNode(executor.locateKey(group[0].key)),
+        byteCounts.reduce((sum, count) => sum + count, bufferByteCount),
+      );
+    }),
+  );
+  const getRank = ({ status }: ServerRoom) =>
+    STATUSES_BY_SEVERITY.indexOf(status);
+  rooms.sort((first, second) => getRank(first) - getRank(second));
+  return rooms[0] ?? { status: 'fits' };
+}
