@@ -3,6 +3,7 @@ import {
   type StackScreenProps,
 } from '@react-navigation/stack';
 import type { ByteString } from './lib/bytes/byteString';
+import type { ServerLocation } from './lib/server/ServerLocation';
 
 // React Navigation needs a type alias here: an interface has no index signature.
 export type RouteParams = {
@@ -19,7 +20,7 @@ export type RouteParams = {
   PubSub: undefined;
   Bulk: { pattern?: string; commands?: string } | undefined;
   Analysis: undefined;
-  Server: undefined;
+  Server: ServerLocation | undefined;
   Settings: undefined;
   Licenses: undefined;
 };

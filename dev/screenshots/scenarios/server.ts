@@ -3,33 +3,22 @@ import {
   openConnection,
   openSection,
   pressButton,
-  pressTab,
   typeText,
   waitForText,
 } from '../../browser/pageActions';
-import { AdminClient } from '../../server/AdminClient';
+import type { AdminClient } from '../../server/AdminClient';
 import { startTcpServer } from '../../server/startTcpServer';
-import type { Scenario, ScenarioEnvironment } from '../Scenario';
+import type { Scenario } from '../Scenario';
 import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
+import { openServer, openTab } from '../steps/server';
 
 const RESTRICTED_RULES = '~* &* +@all -@dangerous';
 const LOAD_STEP_COUNT = 75;
 const LOAD_STEP_MS = 300;
 
-async function openServer(page: Page, connectionName?: string) {
-  await openConnection(page, connectionName);
-  await openSection(page, 'Server');
-}
-
 async function openOverview(page: Page, connectionName?: string) {
   await openServer(page, connectionName);
   await waitForText(page, 'Operations per second');
-}
-
-async function openTab(page: Page, tab: string, expectedText: string | RegExp) {
-  await openServer(page);
-  await pressTab(page, tab);
-  await waitForText(page, expectedText);
 }
 
 function scrollToText(page: Page, text: string) {
@@ -48,29 +37,6 @@ async function generateLoad(page: Page, server: AdminClient) {
         : ['GET', index % 40 === 1 ? 'missing' : 'banner:home'],
     );
     await page.waitForTimeout(LOAD_STEP_MS);
-  }
-}
-
-async function seedSlowLog({ server }: ScenarioEnvironment) {
-  await server.runAll([
-    ['CLIENT', 'SETNAME', 'checkout-api'],
-    ['CONFIG', 'SET', 'slowlog-log-slower-than', 0],
-    ['CONFIG', 'SET', 'masterauth', 'sample-secret'],
-    ['HGETALL', 'index:products'],
-    ['KEYS', 'cache:*'],
-    ['ZRANGE', 'leaderboard:weekly', 0, -1, 'WITHSCORES'],
-    ['EVAL', 'for i = 1, 3000000 do end return 1', 0],
-    ['CONFIG', 'SET', 'slowlog-log-slower-than', 10_000],
-  ]);
-}
-
-async function connectClients(page: Page, { link }: ScenarioEnvironment) {
-  const names = ['checkout-api', 'cart-worker', 'email-sender', 'metrics'];
-  for (const name of names) {
-    const client = new AdminClient(link);
-    page.on('close', () => client.close());
-    await client.run('CLIENT', 'SETNAME', name);
-    await client.run('HGETALL', 'user:1001');
   }
 }
 
@@ -156,70 +122,6 @@ export const scenarios: Scenario[] = [
       await openOverview(page, 'Sessions EU');
       await pressButton(page, 'Flush DB');
       await typeText(page, 'Confirmation', 'Sessions');
-    },
-  },
-  {
-    screen: 'server',
-    state: 'slow-log',
-    prepare: seedSlowLog,
-    run: ({ page }) => openTab(page, 'Slow log', 'HGETALL'),
-  },
-  {
-    screen: 'server',
-    state: 'slow-log-entry',
-    devices: ['phone', 'tablet'],
-    prepare: seedSlowLog,
-    run: async ({ page }) => {
-      await openTab(page, 'Slow log', 'HGETALL');
-      await pressButton(page, /^EVAL/);
-    },
-  },
-  {
-    screen: 'server',
-    state: 'slow-log-empty',
-    devices: ['phone', 'tablet'],
-    prepare: async ({ server }) => {
-      await server.run('CONFIG', 'SET', 'slowlog-log-slower-than', 500_000);
-      await server.run('SLOWLOG', 'RESET');
-    },
-    run: ({ page }) => openTab(page, 'Slow log', 'No slow commands'),
-  },
-  {
-    screen: 'server',
-    state: 'clients',
-    run: async ({ page, ...environment }) => {
-      await connectClients(page, environment);
-      await openTab(page, 'Clients', 'cart-worker');
-    },
-  },
-  {
-    screen: 'server',
-    state: 'client',
-    devices: ['phone', 'tablet'],
-    run: async ({ page, ...environment }) => {
-      await connectClients(page, environment);
-      await openTab(page, 'Clients', 'cart-worker');
-      await pressButton(page, /^cart-worker/);
-    },
-  },
-  {
-    screen: 'server',
-    state: 'config',
-    run: async ({ page }) => {
-      await openTab(page, 'Config', /\d+ parameters/);
-      await typeText(page, 'Search configuration', 'max');
-    },
-  },
-  {
-    screen: 'server',
-    state: 'config-edit',
-    devices: ['phone', 'tablet'],
-    run: async ({ page }) => {
-      await openTab(page, 'Config', /\d+ parameters/);
-      await typeText(page, 'Search configuration', 'maxmemory-policy');
-      await pressButton(page, 'maxmemory-policy');
-      await typeText(page, 'Value', 'allkeys-lru');
-      await pressButton(page, 'Save');
     },
   },
   {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
@@ -26,6 +26,7 @@ interface ChipProps {
   trailingIcon?: IconComponent;
   color?: ColorName;
   accessibilityLabel?: string;
+  role?: 'button' | 'tab';
 }
 
 export function Chip({
@@ -40,6 +41,7 @@ export function Chip({
   trailingIcon = onRemove && X,
   color = 'text',
   accessibilityLabel = label,
+  role = 'button',
 }: ChipProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,6 +50,7 @@ export function Chip({
   return (
     <View style={styles.chip}>
       <Touchable
+        role={role}
         aria-label={onPress ? accessibilityLabel : removeButtonLabel}
         aria-selected={isSelected}
         feedback="opacity"
@@ -84,11 +87,20 @@ export function Chip({
   );
 }
 
+export type ChipRowRef = ComponentRef<typeof ScrollView>;
+
+interface ChipRowProps {
+  children: ReactNode;
+  role?: 'tablist';
+  ref?: Ref<ChipRowRef>;
+}
+
 /** Scrolls horizontally from edge to edge, so render it outside any gutter. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ...props }: ChipRowProps) {
   const styles = useStyles();
   return (
     <ScrollView
+      {...props}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ export { BottomBar } from './BottomBar';
 export { Button, ButtonRow } from './Button';
 export { Card, CARD_PADDING, GroupedRow, RowGroup } from './Card';
 export { CardColumns } from './CardColumns';
-export { Chip, ChipRow } from './Chip';
+export { Chip, ChipRow, type ChipRowRef } from './Chip';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

@@ -18,9 +18,10 @@ export interface ClientEntry {
   address: string;
   name: string;
   lastCommand: string;
-  ageSeconds: number;
-  idleSeconds: number;
-  memoryBytes: number;
+  /** A figure is undefined if the server does not report it. */
+  ageSeconds?: number;
+  idleSeconds?: number;
+  memoryBytes?: number;
   /** The socket that read the list. */
   isOwn: boolean;
   /** In lower case: the id, address, name, user, library and last command. */
@@ -36,10 +37,11 @@ const COMPARATORS: Record<
   ClientOrder,
   (first: ClientEntry, second: ClientEntry) => number
 > = {
-  memory: (first, second) => second.memoryBytes - first.memoryBytes,
-  idle: (first, second) => second.idleSeconds - first.idleSeconds,
-  oldest: (first, second) => second.ageSeconds - first.ageSeconds,
-  newest: (first, second) => first.ageSeconds - second.ageSeconds,
+  memory: (first, second) =>
+    (second.memoryBytes ?? 0) - (first.memoryBytes ?? 0),
+  idle: (first, second) => (second.idleSeconds ?? 0) - (first.idleSeconds ?? 0),
+  oldest: (first, second) => (second.ageSeconds ?? 0) - (first.ageSeconds ?? 0),
+  newest: (first, second) => (first.ageSeconds ?? 0) - (second.ageSeconds ?? 0),
 };
 
 /** A line has about 35 fields, so only those that a row shows are extracted. */
@@ -51,8 +53,10 @@ function parseClientLine(line: string, ownId?: string): ClientEntry {
     const valueStart = fieldStart + fieldName.length + 2;
     return paddedLine.slice(valueStart, paddedLine.indexOf(' ', valueStart));
   };
-  const getNumber = (fieldName: string) =>
-    parseInt(getText(fieldName), 10) || 0;
+  const getNumber = (fieldName: string) => {
+    const value = parseInt(getText(fieldName), 10);
+    return Number.isFinite(value) ? value : undefined;
+  };
 
   const id = getText('id');
   const address = getText('addr');

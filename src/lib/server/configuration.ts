@@ -1,4 +1,5 @@
 import {
+  asBytes,
   type ByteString,
   decodeUtf8,
   EMPTY_BYTES,
@@ -14,9 +15,9 @@ import type { Endpoint } from '../connection/Connector';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
 import {
   expectMap,
-  expectOptionalBytes,
   type RespReply,
   ServerError,
+  StatusReply,
 } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 
@@ -42,14 +43,23 @@ export function createParameter(
   };
 }
 
+/** KeyDB answers with an array for a parameter that is a list, such as `tls-allowlist`. */
+function readParameterValue(value: RespReply): ByteString {
+  if (value === null || value instanceof ServerError) return EMPTY_BYTES;
+  if (value instanceof StatusReply) return value.bytes;
+  return asBytes(
+    Array.isArray(value)
+      ? value.map(readParameterValue).join(' ')
+      : String(value),
+  );
+}
+
 /** Parses the reply of CONFIG GET, sorted by name. */
 export function parseConfiguration(
   reply: RespReply | undefined,
 ): ConfigParameter[] {
   return [...expectMap(reply)]
-    .map(([name, value]) =>
-      createParameter(name, expectOptionalBytes(value) ?? EMPTY_BYTES),
-    )
+    .map(([name, value]) => createParameter(name, readParameterValue(value)))
     .sort((first, second) => (first.name < second.name ? -1 : 1));
 }
 

@@ -3,13 +3,7 @@ import { toDisplayText } from '../bytes/escapedText';
 import { maskArguments } from '../cli/maskSecrets';
 import { formatCommandLine } from '../cli/quoteArgument';
 import type { CommandRunner } from '../resp/CommandRunner';
-import {
-  expectArray,
-  expectBytes,
-  expectBytesArray,
-  expectNumber,
-  type RespReply,
-} from '../resp/reply';
+import { expectArray, type RespReply } from '../resp/reply';
 import { runTaskInSlices, type Task } from '../task';
 
 export const MAX_SLOW_LOG_ENTRY_COUNT = 256;
@@ -33,24 +27,57 @@ export interface SlowLog {
   thresholdMs?: number;
 }
 
+export interface RawSlowLogEntry {
+  id: number;
+  atMs: number;
+  durationMs: number;
+  /** Not masked. */
+  args: ByteString[];
+  clientAddress: string;
+  clientName: string;
+}
+
+/** Returns undefined for an entry of an unknown shape. */
+export function readSlowLogEntry(
+  entry: RespReply,
+): RawSlowLogEntry | undefined {
+  if (!Array.isArray(entry)) return undefined;
+  const [id, seconds, microseconds] = entry;
+  // Redis Enterprise has a text field before the arguments.
+  const argsIndex = entry.findIndex((field) => Array.isArray(field));
+  const [args, address, name] = entry.slice(argsIndex);
+  if (
+    typeof id !== 'number' ||
+    typeof seconds !== 'number' ||
+    typeof microseconds !== 'number' ||
+    !Array.isArray(args)
+  ) {
+    return undefined;
+  }
+  const readText = (field: RespReply | undefined) =>
+    typeof field === 'string' ? toDisplayText(field) : '';
+  return {
+    id,
+    atMs: seconds * 1000,
+    durationMs: microseconds / 1000,
+    args: args.filter((arg) => typeof arg === 'string'),
+    clientAddress: readText(address),
+    clientName: readText(name),
+  };
+}
+
 export function* parseSlowLog(
   reply: RespReply | undefined,
   knownSecrets: readonly ByteString[],
 ): Task<SlowLogEntry[]> {
-  const readText = (field: RespReply | undefined) =>
-    field === undefined ? '' : toDisplayText(expectBytes(field));
   const entries: SlowLogEntry[] = [];
-  for (const entry of expectArray(reply)) {
-    const [id, seconds, microseconds, args, address, name] = expectArray(entry);
+  for (const element of expectArray(reply)) {
+    const rawEntry = readSlowLogEntry(element);
+    if (rawEntry === undefined) continue;
+    const { args, ...fields } = rawEntry;
     entries.push({
-      id: expectNumber(id),
-      atMs: expectNumber(seconds) * 1000,
-      durationMs: expectNumber(microseconds) / 1000,
-      commandLine: formatCommandLine(
-        maskArguments(expectBytesArray(args), { knownSecrets }),
-      ),
-      clientAddress: readText(address),
-      clientName: readText(name),
+      ...fields,
+      commandLine: formatCommandLine(maskArguments(args, { knownSecrets })),
     });
     yield;
   }

@@ -1,106 +1,47 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NodePicker } from '../../components/NodePicker';
 import { SessionHeader } from '../../components/SessionHeader';
-import { IconButton, Screen, SegmentedControl } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useIsCluster } from '../../hooks/useIsCluster';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import { type Endpoint, formatEndpoint } from '../../lib/connection/Connector';
-import { listingQuery } from '../../store/queries/serverQueries';
+import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
-import { ListingTab } from './components/ListingTab';
-import { OverviewTab } from './components/OverviewTab';
-import { ShareButton } from './components/ShareButton';
-import { useServerStatus } from './hooks/useServerStatus';
-import { type Tab, TABS } from './tabs';
+import { NodeBar } from './components/NodeBar';
+import { TabChips } from './components/TabChips';
+import { useShowLocation } from './hooks/useShowLocation';
+import { SERVER_TABS } from './tabs';
 
-export function ServerScreen() {
-  const { t } = useTranslation(['server', 'shell', 'common', 'cluster']);
+export function ServerScreen({ route }: ScreenProps<'Server'>) {
+  const { t } = useTranslation('shell');
   const isCluster = useIsCluster();
-  const [tab, setTab] = useState<Tab>('overview');
-  const [selectedEndpoint, setSelectedEndpoint] = useState<Endpoint>();
-  const isOverview = tab === 'overview';
-  const status = useServerStatus(isOverview);
-  const listing = useServerQuery(
-    listingQuery,
-    isOverview ? undefined : { tab, endpoint: selectedEndpoint },
-  );
-  const shownEndpoint = selectedEndpoint ?? listing.data?.endpoint;
-  const address =
-    isCluster && shownEndpoint ? formatEndpoint(shownEndpoint) : undefined;
-
-  const describeSelection = () => {
-    if (isOverview && address === undefined) return t('nodes.totals');
-    const node = status.reading?.nodes.find((node) => node.address === address);
-    return node ? t(`cluster:role.${node.role}`) : t('nodes.picker');
-  };
+  const showLocation = useShowLocation();
+  const { tab = 'overview', node, ...searches } = route.params ?? {};
+  const { Content, Actions, hasTotals } = SERVER_TABS[tab];
+  const tabProps = { ...searches, node: isCluster ? node : undefined };
 
   return (
     <Screen>
       <SessionHeader
-        title={t('shell:routes.Server')}
-        actions={
-          <>
-            {!isOverview && (
-              <IconButton
-                icon={RefreshCw}
-                label={t('common:refresh')}
-                isDisabled={!status.isConnected || listing.isRefreshing}
-                onPress={listing.reload}
-              />
-            )}
-            <ShareButton
-              tab={tab}
-              address={address}
-              reading={status.reading}
-              listing={listing.data}
-            />
-          </>
-        }
+        title={t('routes.Server')}
+        actions={<Actions {...tabProps} />}
       />
       <View style={styles.controls}>
-        <SegmentedControl
-          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
+        <TabChips
+          selectedTab={tab}
+          onSelect={(name) => showLocation({ tab: name })}
         />
         {isCluster && (
-          <NodePicker
-            label={describeSelection()}
-            menuTitle={t('nodes.picker')}
-            style={styles.nodePicker}
-            address={address}
-            hasTotals={isOverview}
-            onSelect={setSelectedEndpoint}
+          <NodeBar
+            node={node}
+            hasTotals={hasTotals}
+            onSelect={(endpoint) => showLocation({ node: endpoint })}
           />
         )}
       </View>
-      {isOverview ? (
-        <OverviewTab
-          key={address}
-          status={status}
-          address={address}
-          onSelectNode={setSelectedEndpoint}
-        />
-      ) : (
-        <ListingTab
-          tab={tab}
-          listing={listing.data}
-          error={listing.error}
-          reload={listing.reload}
-        />
-      )}
+      <Content key={JSON.stringify(tabProps)} {...tabProps} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  nodePicker: { paddingLeft: spacing.xs },
+  controls: { marginTop: -spacing.xs, paddingBottom: 6 },
 });

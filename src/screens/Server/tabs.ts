@@ -1,2 +1,13 @@
-export const TABS = ['overview', 'slowLog', 'clients', 'config'] as const;
-export type Tab = (typeof TABS)[number];
+import type { ServerTabName } from '../../lib/server/ServerLocation';
+import { clientsTab } from './clients/ClientsTab';
+import { configTab } from './config/ConfigTab';
+import { latencyTab } from './latency/LatencyTab';
+import { overviewTab } from './overview/OverviewTab';
+import type { ServerTab } from './ServerTab';
+
+export const SERVER_TABS: Record<ServerTabName, ServerTab> = {
+  overview: overviewTab,
+  latency: latencyTab,
+  clients: clientsTab,
+  config: configTab,
+};

@@ -137,7 +137,7 @@ describe('for a user with +@all -@dangerous', () => {
 
   test.each([
     ['Overview', 'INFO'],
-    ['Slow log', 'SLOWLOG GET'],
+    ['Latency', 'SLOWLOG GET'],
     ['Clients', 'CLIENT LIST'],
     ['Config', 'CONFIG GET'],
   ])('the %s tab says that %s is denied', async (tab, command) => {
@@ -187,7 +187,7 @@ describe('with CONFIG renamed away', () => {
   test('the slow log still loads', async () => {
     await renderServer({ server: lockedServer });
 
-    await pressTab('Slow log');
+    await pressTab('Latency');
 
     expect(
       await screen.findByText(/^No slow commands$|^\d+ entr(y|ies)$/),

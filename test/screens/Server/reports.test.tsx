@@ -1,6 +1,6 @@
 import { parseInfo } from '../../../src/lib/server/parseInfo';
 import type { NodeStatus } from '../../../src/lib/server/StatusReader';
-import { formatOverviewReport } from '../../../src/screens/Server/reports';
+import { formatOverviewReport } from '../../../src/screens/Server/overview/reports';
 
 function createNode(
   role: NodeStatus['role'],

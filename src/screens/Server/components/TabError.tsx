@@ -7,29 +7,34 @@ import {
   markCode,
 } from '../../../components/ui';
 import { type ErrorInfo, isDenial } from '../../../lib/errors';
-import type { Tab } from '../tabs';
 
-const COMMAND_BY_TAB: Record<Tab, string> = {
-  overview: 'INFO',
-  slowLog: 'SLOWLOG GET',
-  clients: 'CLIENT LIST',
-  config: 'CONFIG GET',
-};
+export interface FailureTexts {
+  /** The command that the content needs, such as `CLIENT LIST`. */
+  command: string;
+  deniedTitle: string;
+  failedTitle: string;
+}
 
-interface TabErrorProps {
-  tab: Tab;
+interface TabErrorProps extends FailureTexts {
   error: ErrorInfo;
   isInline?: boolean;
   onRetry: () => unknown;
 }
 
-/** Explains why `tab` has no content, and names the command if it is denied. */
-export function TabError({ tab, error, isInline, onRetry }: TabErrorProps) {
+/** Explains why a tab has no content, and names the command if it is denied. */
+export function TabError({
+  command,
+  deniedTitle,
+  failedTitle,
+  error,
+  isInline,
+  onRetry,
+}: TabErrorProps) {
   const { t } = useTranslation(['server', 'common']);
   if (!isDenial(error)) {
     return (
       <ErrorState
-        title={t(`failed.${tab}`)}
+        title={failedTitle}
         error={error}
         isInline={isInline}
         onRetry={onRetry}
@@ -41,10 +46,8 @@ export function TabError({ tab, error, isInline, onRetry }: TabErrorProps) {
     <EmptyState
       icon={ShieldX}
       iconColor="secondaryText"
-      title={t(`denied.${tab}`)}
-      message={t(`denied.${reason}`, {
-        command: markCode(COMMAND_BY_TAB[tab]),
-      })}
+      title={deniedTitle}
+      message={t(`denied.${reason}`, { command: markCode(command) })}
       detail={error.detail}
       isInline={isInline}
     >

@@ -15,14 +15,14 @@ export interface PolledStatus extends ServerStatus {
   refresh: () => Promise<void>;
 }
 
-/** Polls while `isEnabled`, the screen is visible and the session is connected. */
-export function useServerStatus(isEnabled: boolean): PolledStatus {
+/** Polls while the screen is visible and the session is connected. */
+export function useServerStatus(): PolledStatus {
   const { statusMonitor } = useWorkspace();
   const isConnected = useAppSelector(selectIsConnected);
   const canPoll = useCanPoll();
   const { data, reload } = useServerQuery(
     serverStatusQuery,
-    isEnabled && canPoll ? null : undefined,
+    canPoll ? null : undefined,
     getStatusPollDelayMs,
   );
   return { ...(data ?? statusMonitor.status), isConnected, refresh: reload };

@@ -17,7 +17,8 @@ import {
   killClient,
   listClientFields,
 } from '../../../lib/server/clients';
-import { FieldTable } from './FieldTable';
+import { formatFigure } from '../formatFigure';
+import { FieldTable } from '../components/FieldTable';
 
 const KEY_FIELD_NAMES = [
   'id',
@@ -37,7 +38,7 @@ interface ClientSheetProps {
 }
 
 export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
-  const { t } = useTranslation(['server', 'common']);
+  const { t } = useTranslation(['clients', 'common']);
   const canWrite = useCanWrite();
   const { submitWrite, isPending, error } = useWrite();
   const [showsAllFields, setShowsAllFields] = useState(false);
@@ -49,11 +50,11 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
 
   const disconnectClient = async () => {
     const request = {
-      title: t('clients.killTitle'),
-      message: t('clients.killMessage', {
+      title: t('killTitle'),
+      message: t('killMessage', {
         client: markCode(name ? `${name} (${address})` : address),
       }),
-      confirmLabel: t('clients.killConfirm'),
+      confirmLabel: t('killConfirm'),
       isDestructive: true,
       alwaysConfirm: true,
     };
@@ -64,7 +65,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
     const wasKilled = outcome.result;
     showToast({
       tone: wasKilled ? 'success' : 'info',
-      message: t(wasKilled ? 'clients.killed' : 'clients.alreadyGone', {
+      message: t(wasKilled ? 'killed' : 'alreadyGone', {
         address,
       }),
     });
@@ -74,10 +75,10 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
   return (
     <SheetLayout
       title={name || address}
-      message={t('clients.summary', {
-        age: formatDuration(client.ageSeconds),
-        idle: formatDuration(client.idleSeconds),
-        memory: formatSize(client.memoryBytes),
+      message={t('summary', {
+        age: formatFigure(client.ageSeconds, formatDuration),
+        idle: formatFigure(client.idleSeconds, formatDuration),
+        memory: formatFigure(client.memoryBytes, formatSize),
       })}
       buttons={
         <>
@@ -89,7 +90,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
           {!client.isOwn && (
             <Button
               variant="dangerSecondary"
-              label={t('clients.kill')}
+              label={t('kill')}
               isDisabled={!canWrite}
               isLoading={isPending}
               onPress={disconnectClient}
@@ -104,7 +105,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
       {!showsAllFields && (
         <Button
           variant="link"
-          label={t('clients.showFields')}
+          label={t('showFields')}
           onPress={() => setShowsAllFields(true)}
         />
       )}

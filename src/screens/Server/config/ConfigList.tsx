@@ -8,18 +8,24 @@ import {
   searchConfiguration,
 } from '../../../lib/server/configuration';
 import { ConfigSheet } from './ConfigSheet';
-import { EntryList } from './EntryList';
+import { EntryList } from '../components/EntryList';
 
 interface ConfigListProps {
   parameters: readonly ConfigParameter[];
   endpoint: Endpoint;
+  initialQuery?: string;
   reload: () => Promise<void>;
 }
 
-export function ConfigList({ parameters, endpoint, reload }: ConfigListProps) {
-  const { t } = useTranslation('server');
+export function ConfigList({
+  parameters,
+  endpoint,
+  initialQuery = '',
+  reload,
+}: ConfigListProps) {
+  const { t } = useTranslation('config');
   const showSheet = useSheet();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const matches = useMemo(
     () => searchConfiguration(parameters, query),
     [parameters, query],
@@ -63,19 +69,19 @@ export function ConfigList({ parameters, endpoint, reload }: ConfigListProps) {
       entries={matches}
       getKey={(parameter) => parameter.name}
       renderEntry={renderParameter}
-      caption={t(isFiltered ? 'config.matchCount' : 'config.count', counts)}
+      caption={t(isFiltered ? 'matchCount' : 'count', counts)}
       search={{
-        label: t('config.search'),
+        label: t('search'),
         query,
         onChange: setQuery,
-        noMatchesMessage: t('config.noMatches'),
+        noMatchesMessage: t('noMatches'),
       }}
       emptyState={
         <EmptyState
           isInline
           icon={SlidersHorizontal}
-          title={t('config.emptyTitle')}
-          message={t('config.emptyMessage')}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
         />
       }
       reload={reload}

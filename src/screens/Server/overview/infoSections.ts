@@ -8,11 +8,11 @@ import List from 'lucide-react-native/icons/list';
 import MemoryStick from 'lucide-react-native/icons/memory-stick';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
-import type { IconComponent } from '../../components/ui';
-import { identifyProduct } from '../../lib/connection/serverProfile';
-import { formatSize } from '../../lib/format';
-import { getInfoNumber } from '../../lib/server/metrics';
-import type { InfoSections } from '../../lib/server/parseInfo';
+import type { IconComponent } from '../../../components/ui';
+import { identifyProduct } from '../../../lib/connection/serverProfile';
+import { formatSize } from '../../../lib/format';
+import { getInfoNumber } from '../../../lib/server/metrics';
+import type { InfoSections } from '../../../lib/server/parseInfo';
 
 export interface InfoSection {
   name: string;

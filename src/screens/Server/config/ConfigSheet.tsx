@@ -27,7 +27,7 @@ import {
   createParameter,
   setParameter,
 } from '../../../lib/server/configuration';
-import { FieldTable } from './FieldTable';
+import { FieldTable } from '../components/FieldTable';
 
 interface ConfigSheetProps {
   parameter: ConfigParameter;
@@ -41,7 +41,7 @@ export function ConfigSheet({
   endpoint,
   onClose,
 }: ConfigSheetProps) {
-  const { t } = useTranslation(['server', 'common']);
+  const { t } = useTranslation(['config', 'common']);
   const isCluster = useIsCluster();
   const canWrite = useCanWrite();
   const { submitWrite, isPending, error: writeError } = useWrite();
@@ -60,28 +60,28 @@ export function ConfigSheet({
     });
     const newDisplayValue = createParameter(name, value).displayValue;
     const request = {
-      title: t('config.confirmTitle', { name }),
+      title: t('confirmTitle', { name }),
       message: isCluster
-        ? t('config.confirmMessageNode', { address: formatEndpoint(endpoint) })
-        : t('config.confirmMessage'),
+        ? t('confirmMessageNode', { address: formatEndpoint(endpoint) })
+        : t('confirmMessage'),
       content: (
         <Card>
           <FieldTable
             fields={[
-              [t('config.from'), displayValue || t('emptyValue')],
-              [t('config.to'), newDisplayValue || t('emptyValue')],
+              [t('from'), displayValue || t('emptyValue')],
+              [t('to'), newDisplayValue || t('emptyValue')],
             ]}
           />
         </Card>
       ),
-      confirmLabel: t('config.confirm'),
+      confirmLabel: t('confirm'),
       alwaysConfirm: true,
     };
     const { status } = await submitWrite(request, (writer) =>
       setParameter(writer, endpoint, name, value),
     );
     if (status !== 'applied') return;
-    showToast({ tone: 'success', message: t('config.saved', { name }) });
+    showToast({ tone: 'success', message: t('saved', { name }) });
     onClose();
   });
   const error = save.error ?? writeError;
@@ -90,7 +90,7 @@ export function ConfigSheet({
     <SheetLayout
       icon={SlidersHorizontal}
       title={name}
-      message={t('config.editMessage')}
+      message={t('editMessage')}
       buttons={
         <>
           <Button
@@ -110,8 +110,8 @@ export function ConfigSheet({
       <TextField
         isData
         isSecret={isSecret}
-        label={t('config.value')}
-        hint={isSecret ? t('config.secretHint') : undefined}
+        label={t('value')}
+        hint={isSecret ? t('secretHint') : undefined}
         value={text}
         onChangeText={setText}
         onSubmit={() => canSave && save.run()}

@@ -1,8 +1,7 @@
 import { t } from 'i18next';
-import { formatDateTime, formatLatency } from '../../lib/format';
-import type { NodeStatus } from '../../lib/server/StatusReader';
-import { summarizeNodes } from '../../lib/server/summarizeNodes';
-import { listWarnings } from '../../lib/server/warnings';
+import type { NodeStatus } from '../../../lib/server/StatusReader';
+import { summarizeNodes } from '../../../lib/server/summarizeNodes';
+import { listWarnings } from '../../../lib/server/warnings';
 import {
   describeDatabase,
   describeFailure,
@@ -10,7 +9,6 @@ import {
   describeNode,
 } from './describeMetrics';
 import { listInfoSections } from './infoSections';
-import type { Listing } from '../../store/queries/serverQueries';
 
 function formatNodeLine(node: NodeStatus): string {
   const { role, slots, memory, link } = describeNode(node);
@@ -58,27 +56,4 @@ export function formatOverviewReport(
       ? ['', `# ${t('server:nodes.title')}`, ...nodes.map(formatNodeLine)]
       : answeredNodes.flatMap(listInfoLines)),
   ].join('\n');
-}
-
-/** A list tab as plain text. Its secrets were masked when it was read. */
-export function formatListingReport(listing: Listing): string {
-  switch (listing.tab) {
-    case 'slowLog':
-      return listing.slowLog.entries
-        .map(({ atMs, durationMs, clientAddress, commandLine }) =>
-          [
-            formatDateTime(atMs),
-            formatLatency(durationMs),
-            clientAddress,
-            commandLine,
-          ].join('  '),
-        )
-        .join('\n');
-    case 'clients':
-      return listing.clients.map(({ line }) => line).join('\n');
-    case 'config':
-      return listing.parameters
-        .map(({ name, displayValue }) => `${name} ${displayValue}`)
-        .join('\n');
-  }
 }

@@ -15,9 +15,9 @@ import {
   type SlowLog,
   type SlowLogEntry,
 } from '../../../lib/server/slowLog';
-import { EntryList } from './EntryList';
+import { EntryList } from '../components/EntryList';
 import { SlowLogSheet } from './SlowLogSheet';
-import { SortChip } from './SortChip';
+import { SortChip } from '../components/SortChip';
 
 const ORDERS = ['newest', 'slowest'] as const;
 const MAX_PREVIEW_LENGTH = 300;
@@ -51,7 +51,7 @@ function SlowLogRow({ entry }: { entry: SlowLogEntry }) {
 }
 
 function EmptySlowLog({ thresholdMs }: Pick<SlowLog, 'thresholdMs'>) {
-  const { t } = useTranslation('server');
+  const { t } = useTranslation('latency');
   if (thresholdMs !== undefined && thresholdMs < 0) {
     const name = markCode('slowlog-log-slower-than');
     return (
@@ -83,7 +83,7 @@ interface SlowLogListProps {
 }
 
 export function SlowLogList({ slowLog, reload }: SlowLogListProps) {
-  const { t } = useTranslation('server');
+  const { t } = useTranslation('latency');
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('newest');
   const { entries, totalCount, thresholdMs } = slowLog;
   const sortedEntries = useMemo(

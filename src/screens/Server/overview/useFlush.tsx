@@ -19,7 +19,7 @@ import {
   flushDatabase,
   type PrimaryOutcomes,
 } from '../../../lib/server/flushDatabase';
-import { FlushFailureSheet } from '../components/FlushFailureSheet';
+import { FlushFailureSheet } from './FlushFailureSheet';
 
 /** Counts the keys, asks for the typed confirmation, flushes and reports. */
 export function useFlush() {

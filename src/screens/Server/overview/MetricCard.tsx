@@ -5,7 +5,7 @@ import { Card, Stat, Text } from '../../../components/ui';
 import { formatClockTime, formatDuration } from '../../../lib/format';
 import type { ChartPoint } from '../../../lib/server/metricHistory';
 import { type ColorName, spacing } from '../../../theme';
-import { formatFigure } from '../describeMetrics';
+import { formatFigure } from '../formatFigure';
 import { MetricChart } from './MetricChart';
 import { PartialBadge } from './PartialBadge';
 

@@ -1,28 +1,22 @@
 import { t } from 'i18next';
-import type { SlotRange } from '../../lib/cluster/clusterNodes';
-import { describeError } from '../../lib/describeError';
+import type { SlotRange } from '../../../lib/cluster/clusterNodes';
+import { describeError } from '../../../lib/describeError';
 import {
   formatCount,
   formatDuration,
   formatMilliseconds,
   formatPercent,
   formatSize,
-} from '../../lib/format';
-import type { DatabaseStats } from '../../lib/server/keyspace';
+} from '../../../lib/format';
+import type { DatabaseStats } from '../../../lib/server/keyspace';
 import {
   getMemoryFraction,
   type Metrics,
   sumMetrics,
-} from '../../lib/server/metrics';
-import type { NodeStatus } from '../../lib/server/StatusReader';
-import type { ServerWarning } from '../../lib/server/warnings';
-
-export function formatFigure(
-  value: number | undefined,
-  format: (value: number) => string,
-): string {
-  return value === undefined ? t('server:unknownValue') : format(value);
-}
+} from '../../../lib/server/metrics';
+import type { NodeStatus } from '../../../lib/server/StatusReader';
+import type { ServerWarning } from '../../../lib/server/warnings';
+import { formatFigure } from '../formatFigure';
 
 function describeMemoryLimit(metrics: Metrics): string {
   const fraction = getMemoryFraction(metrics);

@@ -11,9 +11,10 @@ import {
   searchClients,
   sortClients,
 } from '../../../lib/server/clients';
+import { formatFigure } from '../formatFigure';
 import { ClientSheet } from './ClientSheet';
-import { EntryList } from './EntryList';
-import { SortChip } from './SortChip';
+import { EntryList } from '../components/EntryList';
+import { SortChip } from '../components/SortChip';
 
 interface ClientRowProps {
   client: ClientEntry;
@@ -23,11 +24,11 @@ interface ClientRowProps {
 }
 
 function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
-  const { t } = useTranslation('server');
+  const { t } = useTranslation('clients');
   const { address, name, lastCommand } = client;
   const time = showsAge
-    ? t('clients.age', { duration: formatDuration(client.ageSeconds) })
-    : t('clients.idle', { duration: formatDuration(client.idleSeconds) });
+    ? t('age', { duration: formatFigure(client.ageSeconds, formatDuration) })
+    : t('idle', { duration: formatFigure(client.idleSeconds, formatDuration) });
   return (
     <ListRow
       title={
@@ -35,9 +36,7 @@ function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
           <Text variant="data" numberOfLines={1} style={styles.name}>
             {name || address}
           </Text>
-          {client.isOwn && (
-            <Badge label={t('clients.own')} color="accentText" />
-          )}
+          {client.isOwn && <Badge label={t('own')} color="accentText" />}
         </View>
       }
       subtitle={
@@ -50,7 +49,7 @@ function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
       figures={
         <>
           <Text variant="label" weight="semibold">
-            {formatSize(client.memoryBytes)}
+            {formatFigure(client.memoryBytes, formatSize)}
           </Text>
           <Text variant="caption" color="secondaryText">
             {time}
@@ -65,14 +64,20 @@ function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
 interface ClientListProps {
   clients: readonly ClientEntry[];
   endpoint: Endpoint;
+  initialQuery?: string;
   reload: () => Promise<void>;
 }
 
-export function ClientList({ clients, endpoint, reload }: ClientListProps) {
-  const { t } = useTranslation('server');
+export function ClientList({
+  clients,
+  endpoint,
+  initialQuery = '',
+  reload,
+}: ClientListProps) {
+  const { t } = useTranslation('clients');
   const showSheet = useSheet();
   const [order, setOrder] = useState<ClientOrder>('memory');
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const sortedClients = useMemo(
     () => sortClients(clients, order),
     [clients, order],
@@ -106,20 +111,20 @@ export function ClientList({ clients, endpoint, reload }: ClientListProps) {
         />
       )}
       order={order}
-      caption={t(isFiltered ? 'clients.matchCount' : 'clients.count', counts)}
+      caption={t(isFiltered ? 'matchCount' : 'count', counts)}
       sortControl={
         <SortChip
           orders={CLIENT_ORDERS}
           order={order}
-          getLabel={(value) => t(`clients.order.${value}`)}
+          getLabel={(value) => t(`order.${value}`)}
           onChange={setOrder}
         />
       }
       search={{
-        label: t('clients.search'),
+        label: t('search'),
         query,
         onChange: setQuery,
-        noMatchesMessage: t('clients.noMatches'),
+        noMatchesMessage: t('noMatches'),
       }}
       reload={reload}
     />

@@ -4,7 +4,7 @@ import { groupBy } from '../../../lib/groupBy';
 import type { NodeStatus } from '../../../lib/server/StatusReader';
 import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { listWarnings, type ServerWarning } from '../../../lib/server/warnings';
-import { describeFailure, describeWarning } from '../describeMetrics';
+import { describeFailure, describeWarning } from './describeMetrics';
 
 const TONE_BY_KIND = {
   replicaLinkDown: 'danger',

@@ -4,7 +4,7 @@ import { ListRow, RowGroup, Spinner } from '../../../components/ui';
 import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { useCanWrite } from '../../../hooks/useCanWrite';
-import { useFlush } from '../hooks/useFlush';
+import { useFlush } from './useFlush';
 
 export function FlushRow() {
   const { t } = useTranslation('server');

@@ -14,8 +14,8 @@ import {
 import { listInfoFields } from '../../../lib/server/infoFields';
 import type { InfoSections } from '../../../lib/server/parseInfo';
 import { useLayout } from '../../../theme';
-import { type InfoSection, listInfoSections } from '../infoSections';
-import { FieldTable } from './FieldTable';
+import { type InfoSection, listInfoSections } from './infoSections';
+import { FieldTable } from '../components/FieldTable';
 
 interface SectionProps {
   section: InfoSection;

@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import type { NodeStatus } from '../../../lib/server/StatusReader';
-import { describeNode } from '../describeMetrics';
+import { describeNode } from './describeMetrics';
 
 interface NodeListProps {
   /** Each primary is followed by its replicas. */

@@ -7,7 +7,7 @@ import {
 } from '../../../lib/server/metricHistory';
 import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { spacing, useLayout } from '../../../theme';
-import { describeMetrics } from '../describeMetrics';
+import { describeMetrics } from './describeMetrics';
 import { MetricCard } from './MetricCard';
 import { PartialBadge } from './PartialBadge';
 

@@ -4,7 +4,7 @@ import { Button, Card, SheetLayout, Text } from '../../../components/ui';
 import { useCopy } from '../../../components/useCopy';
 import { formatDateTime, formatLatency } from '../../../lib/format';
 import type { SlowLogEntry } from '../../../lib/server/slowLog';
-import { FieldTable } from './FieldTable';
+import { FieldTable } from '../components/FieldTable';
 
 interface SlowLogSheetProps {
   entry: SlowLogEntry;
@@ -12,7 +12,7 @@ interface SlowLogSheetProps {
 }
 
 export function SlowLogSheet({ entry, onClose }: SlowLogSheetProps) {
-  const { t } = useTranslation(['server', 'common']);
+  const { t } = useTranslation(['latency', 'common']);
   const copy = useCopy();
   const fields: [string, string][] = [
     [t('slowLog.time'), formatDateTime(entry.atMs)],

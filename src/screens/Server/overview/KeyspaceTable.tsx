@@ -9,7 +9,7 @@ import {
 } from '../../../components/ui';
 import type { DatabaseStats } from '../../../lib/server/keyspace';
 import { spacing, useLayout } from '../../../theme';
-import { describeDatabase } from '../describeMetrics';
+import { describeDatabase } from './describeMetrics';
 import { PartialBadge } from './PartialBadge';
 
 const FIGURE_COLUMNS = ['keys', 'expires', 'averageTtl'] as const;
