@@ -17,12 +17,15 @@ export function ImportConnectionsScreen() {
   const [text, setText] = useState('');
   // It holds passwords, so it stays in component state.
   const [result, setResult] = useState<ImportResult>();
-  const { markSaved } = useUnsavedChanges(text.trim() !== '');
+  // The screen still renders while it animates out, which would protect its draft again.
+  const [isSaved, setIsSaved] = useState(false);
+  const { markSaved } = useUnsavedChanges(text.trim() !== '' && !isSaved);
 
   const save = useAsyncAction(async ({ connections }: ImportResult) => {
     try {
       const count = await dispatch(importConnections(connections));
       showToast({ message: t('import.done', { count }) });
+      setIsSaved(true);
       markSaved();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
@@ -59,7 +59,9 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
   );
   const { height } = useWindowDimensions();
   const { dirty = false, submitting } = useFormState();
-  const { markSaved } = useUnsavedChanges(dirty);
+  // The screen still renders while it animates out, which would protect its draft again.
+  const [isSaved, setIsSaved] = useState(false);
+  const { markSaved } = useUnsavedChanges(dirty && !isSaved);
 
   const submitForm = useSubmitDraft();
   const submitDraft = async () => (expandHosts() ? undefined : submitForm());
@@ -98,6 +100,7 @@ export function EditorActions({ original, expandHosts }: EditorActionsProps) {
         ? { tone: 'warning', message: t('editor.savedWithOrphan', { name }) }
         : { message: t('editor.saved', { name }) },
     );
+    setIsSaved(true);
     markSaved();
     if (navigation.isFocused()) navigation.goBack();
   });
