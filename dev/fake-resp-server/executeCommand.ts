@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../src/lib/errors';
 import type { Client, CommandTable } from './Client';
+import { jsonCommands } from './jsonCommands';
 import { keyCommands } from './keyCommands';
 import { pubSubCommands } from './pubSubCommands';
 import { CommandError, createError, createStatus, type Reply } from './replies';
@@ -10,6 +11,7 @@ import { valueCommands } from './valueCommands';
 const commands: CommandTable = {
   ...keyCommands,
   ...valueCommands,
+  ...jsonCommands,
   ...pubSubCommands,
   ...serverCommands,
   ...transactionCommands,

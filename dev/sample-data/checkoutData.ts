@@ -2,6 +2,7 @@ import { encode as encodeMessagePack } from '@msgpack/msgpack';
 import { gzipSync } from 'node:zlib';
 import { encodeUtf8, fromUint8Array } from '../../src/lib/bytes/byteString';
 import type { Command } from '../../src/lib/resp/encodeCommands';
+import { createEncodedValues } from './encodedValues';
 import {
   createHashCommand,
   createHexId,
@@ -76,6 +77,7 @@ function createStrings(): Command[] {
       'cache:recommendations:1001',
       fromUint8Array(encodeMessagePack(catalog.slice(40, 44))),
     ],
+    ...createEncodedValues(),
     ['SET', 'rate:\x00\xff\x1c', '\x00\x00\x00\x2a\x9f\x80', 'EX', HOUR],
     ['SET', encodeUtf8('cache:search:größe 42'), '[1042,2210]', 'EX', HOUR],
     ['SET', 'banner:home', encodeUtf8('Winter sale ❄️\nUp to 40% off')],

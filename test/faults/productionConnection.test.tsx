@@ -75,7 +75,7 @@ describe('a production connection', () => {
     [
       'saving a string',
       [() => openKey('text'), saveValue],
-      'Save this value?',
+      'Save this change?',
       'Save',
       'SET',
     ],

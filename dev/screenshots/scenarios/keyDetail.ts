@@ -84,7 +84,7 @@ export const scenarios: Scenario[] = [
     await openCurrencyField(page);
     await typeText(page, 'Value', 'CHF');
     await server.run('HSET', CART, 'currency', 'USD');
-    await pressAndWait(page, 'Save', 'Now on the server');
+    await pressAndWait(page, 'Save', 'Someone else changed this');
     await server.run('HSET', CART, 'currency', 'GBP');
     await pressAndWait(page, 'Save mine', 'It changed again');
   }),

@@ -33,6 +33,12 @@ async function openDocument(page: Page) {
   await page.getByRole('tab', { name: 'Tree' }).waitFor();
 }
 
+async function changeQuantity(page: Page) {
+  await openString(page, 'legacy:cart:48213');
+  await pressButton(page, /^qty/);
+  await typeText(page, 'Value', '3');
+}
+
 async function openNewKey(page: Page, connectionName?: string) {
   await openConnection(page, connectionName);
   await pressButton(page, 'New key');
@@ -82,7 +88,7 @@ const stringScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'message-pack',
     async run({ page }) {
       await openString(page, 'cache:recommendations:1001');
-      await waitForText(page, 'Decoded from MessagePack');
+      await waitForText(page, 'MessagePack');
     },
   },
   {
@@ -103,23 +109,85 @@ const stringScenarios: Omit<Scenario, 'screen'>[] = [
         'Winter sale: 25% off until Sunday',
       );
       await pressButton(page, 'Save');
-      await waitForText(page, 'Now on the server');
+      await waitForText(page, 'Someone else changed this');
     },
+  },
+  { state: 'php', run: ({ page }) => openString(page, 'legacy:cart:48213') },
+  {
+    state: 'java',
+    run: ({ page }) => openString(page, 'legacy:spring:session'),
+  },
+  { state: 'scalar', run: ({ page }) => changeQuantity(page) },
+  {
+    state: 'change',
+    prepare: ({ connections }) => ({
+      connections: connections.map((seed) => ({
+        ...seed,
+        group: 'production',
+      })),
+    }),
+    async run({ page }) {
+      await changeQuantity(page);
+      await pressButton(page, 'Save');
+      await waitForText(page, 'Save this change?');
+    },
+  },
+  {
+    state: 'breaking-edit',
+    async run({ page }) {
+      await openString(page, 'legacy:session:9f2c');
+      await pressTab(page, 'Text');
+      await typeText(
+        page,
+        'Value',
+        'user_id|i:48213;email|s:15:"ada@example.co.uk";',
+      );
+      await pressButton(page, 'Save');
+      await waitForText(page, 'Save anyway');
+    },
+  },
+  {
+    state: 'corrupt',
+    prepare: async ({ server }) => {
+      await server.run(
+        'SET',
+        'legacy:cut',
+        '\xac\xed\0\x05sr\0\x11java.util.Has',
+      );
+    },
+    run: ({ page }) => openString(page, 'legacy:cut'),
+  },
+  {
+    state: 'decode-as',
+    async run({ page }) {
+      await openString(page, 'legacy:quote:7');
+      await pressButton(page, 'Value actions');
+      await pressButton(page, 'Decode as');
+      await waitForText(page, 'Automatic');
+    },
+  },
+  {
+    state: 'hyperloglog',
+    run: ({ page }) => openString(page, 'legacy:visitors'),
   },
 ];
 
 const jsonScenarios: Omit<Scenario, 'screen'>[] = [
+  { state: 'tree', run: ({ page }) => openDocument(page) },
   {
-    state: 'tree',
+    state: 'add-property',
     async run({ page }) {
       await openDocument(page);
-      await pressTab(page, 'Tree');
+      await pressButton(page, 'Actions for root');
+      await pressButton(page, 'Add property');
+      await typeText(page, 'Name', 'currency');
     },
   },
   {
     state: 'parse-error',
     async run({ page }) {
       await openDocument(page);
+      await pressTab(page, 'Text');
       await typeText(page, 'Value', INVALID_JSON);
       await waitForText(page, 'Line 10, column 3');
     },
@@ -161,10 +229,9 @@ export const scenarios: Scenario[] = [
     screen: 'value',
     state: 'full-screen',
     async run({ page }) {
-      await openDocument(page);
-      await pressTab(page, 'Tree');
-      await pressButton(page, /^name: /);
-      await page.getByRole('tab', { name: 'Hex' }).waitFor();
+      await openString(page, 'legacy:spring:session');
+      await pressButton(page, /^user/);
+      await page.getByRole('heading', { name: 'user' }).waitFor();
     },
   },
 ];

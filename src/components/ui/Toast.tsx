@@ -29,8 +29,11 @@ interface ToastOptions {
   action?: Action;
 }
 
-/** Replaces the toast on screen, if there is one. */
-export function showToast(options: ToastOptions): void {
+let latestOptions: ToastOptions | undefined;
+
+/** Replaces the toast on screen, if there is one. The returned function hides only this toast. */
+export function showToast(options: ToastOptions): () => void {
+  latestOptions = options;
   const needsAttention =
     options.action !== undefined || options.tone === 'danger';
   Toast.show({
@@ -39,6 +42,9 @@ export function showToast(options: ToastOptions): void {
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   announceMessage(options.message);
+  return () => {
+    if (latestOptions === options) hideToast();
+  };
 }
 
 /** Accepts an ErrorInfo or anything thrown. */

@@ -1,6 +1,14 @@
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import {
+  memo,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type TextInputInstance, View } from 'react-native';
 import { highlightJson } from '../../lib/json/highlightJson';
+import { findTextOffset, type TextPosition } from '../../lib/json/validateJson';
 import { createStyles, radius } from '../../theme';
 import { HighlightedInput } from '../HighlightedInput';
 import {
@@ -21,7 +29,13 @@ export function canDecorateText(text: string): boolean {
   );
 }
 
+export interface CodeEditorHandle {
+  /** Focuses the input and selects the character at `position`, which scrolls it into view. */
+  moveCaret: (position: TextPosition) => void;
+}
+
 interface CodeEditorProps {
+  ref?: Ref<CodeEditorHandle>;
   /** The accessibility label. */
   label: string;
   text: string;
@@ -38,6 +52,7 @@ interface CodeEditorProps {
  * it does. Long text is edited without that layer, in a field that scrolls.
  */
 export function CodeEditor({
+  ref,
   label,
   text,
   onChangeText,
@@ -53,6 +68,19 @@ export function CodeEditor({
   const lines = isDecorated ? text.split('\n') : [];
   const gutterWidth = useGutterWidth(lines.length);
 
+  const inputRef = useRef<TextInputInstance>(null);
+  // Controlled only until the input reports a selection of its own.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  useImperativeHandle(ref, () => ({
+    moveCaret(position) {
+      const start = findTextOffset(text, position);
+      setSelection({ start, end: Math.min(start + 1, text.length) });
+    },
+  }));
+  useEffect(() => {
+    if (selection) inputRef.current?.focus();
+  }, [selection]);
+
   function changeFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
@@ -67,7 +95,10 @@ export function CodeEditor({
       ]}
     >
       <HighlightedInput
+        ref={inputRef}
         aria-label={label}
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
         isTextVisible={!isJson || !isDecorated}
         editable={!isReadOnly}
         scrollEnabled={!isDecorated}

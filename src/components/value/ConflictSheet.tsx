@@ -1,24 +1,19 @@
 import Copy from 'lucide-react-native/icons/copy';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useCopy } from '../useCopy';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toDisplayText } from '../../lib/bytes/escapedText';
-import {
-  type Excerpt,
-  excerptDifference,
-} from '../../lib/values/stringDifference';
-import { MAX_COPIED_BYTE_COUNT } from '../../lib/values/stringLimits';
-import { createStyles, radius, spacing, withAlpha } from '../../theme';
-import { Button, ButtonRow, IconButton, SheetLayout, Span, Text } from '../ui';
+import { toExportText } from '../../lib/bytes/escapedText';
+import type { DiffOptions } from '../../lib/diff/diffValues';
+import { Button, ButtonRow, SheetLayout } from '../ui';
+import { useCopy } from '../useCopy';
+import { ValueChange } from './ValueChange';
 
 export type ConflictChoice = 'local' | 'remote';
 
-interface ConflictSheetProps {
-  localValue: ByteString;
-  remoteValue: ByteString;
+interface ConflictSheetProps extends DiffOptions {
+  /** Undefined if the value does not exist in that version. */
+  localValue: ByteString | undefined;
+  remoteValue: ByteString | undefined;
   /** The value changed again after the user chose `local`, which now means an overwrite. */
   isRepeated: boolean;
   onDone: (choice: ConflictChoice | undefined) => void;
@@ -29,30 +24,37 @@ export function ConflictSheet({
   remoteValue,
   isRepeated,
   onDone,
+  ...diffOptions
 }: ConflictSheetProps) {
   const { t } = useTranslation('value');
-  const [remoteExcerpt, localExcerpt] = useMemo(
-    () => excerptDifference(remoteValue, localValue),
-    [localValue, remoteValue],
-  );
+  const copy = useCopy();
+  const renderCopyButton = (label: string, bytes: ByteString | undefined) =>
+    bytes !== undefined && (
+      <Button
+        variant="link"
+        icon={Copy}
+        label={label}
+        onPress={() => copy(toExportText(bytes))}
+      />
+    );
+
   return (
     <SheetLayout
       icon={GitCompareArrows}
       title={t(isRepeated ? 'conflict.repeatedTitle' : 'conflict.title')}
       message={t(isRepeated ? 'conflict.repeatedMessage' : 'conflict.message')}
     >
-      <Version
-        title={t('conflict.remote')}
-        copyLabel={t('conflict.copyRemote')}
-        bytes={remoteValue}
-        excerpt={remoteExcerpt}
+      <ValueChange
+        {...diffOptions}
+        before={remoteValue}
+        after={localValue}
+        beforeLabel={t('conflict.remote')}
+        afterLabel={t('conflict.local')}
       />
-      <Version
-        title={t('conflict.local')}
-        copyLabel={t('conflict.copyLocal')}
-        bytes={localValue}
-        excerpt={localExcerpt}
-      />
+      <ButtonRow>
+        {renderCopyButton(t('conflict.copyRemote'), remoteValue)}
+        {renderCopyButton(t('conflict.copyLocal'), localValue)}
+      </ButtonRow>
       <ButtonRow>
         <Button
           variant="secondary"
@@ -72,61 +74,3 @@ export function ConflictSheet({
     </SheetLayout>
   );
 }
-
-interface VersionProps {
-  title: string;
-  copyLabel: string;
-  bytes: ByteString;
-  excerpt: Excerpt;
-}
-
-function Version({ title, copyLabel, bytes, excerpt }: VersionProps) {
-  const { t } = useTranslation('value');
-  const styles = useStyles();
-  const copy = useCopy();
-  return (
-    <View style={styles.version}>
-      <View style={styles.texts}>
-        <Text variant="caption" weight="semibold" color="secondaryText">
-          {title}
-        </Text>
-        {bytes.length === 0 ? (
-          <Text variant="label" weight="regular" color="secondaryText">
-            {t('empty')}
-          </Text>
-        ) : (
-          <Text variant="data">
-            {excerpt.before}
-            <Span isMono weight="bold" style={styles.changed}>
-              {excerpt.changed}
-            </Span>
-            {excerpt.after}
-          </Text>
-        )}
-      </View>
-      <IconButton
-        icon={Copy}
-        label={copyLabel}
-        size={16}
-        color="secondaryText"
-        isDisabled={bytes.length > MAX_COPIED_BYTE_COUNT}
-        onPress={() => copy(toDisplayText(bytes, { isMultiline: true }))}
-      />
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  version: {
-    flexDirection: 'row',
-    borderRadius: radius.control,
-    backgroundColor: colors.controlSurface,
-  },
-  texts: {
-    flex: 1,
-    gap: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  changed: { backgroundColor: withAlpha(colors.accent, 0.3) },
-}));

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { type HexBlock, listHexLines } from '../../lib/decoders/hexDump';
-import { listTextLines, type TextBlock } from '../../lib/decoders/textBlocks';
+import { type HexBlock, listHexLines } from '../../lib/viewer/hexDump';
+import { listTextLines, type TextBlock } from '../../lib/viewer/textBlocks';
 import { Span, Text } from '../ui';
 import { CODE_PADDING, CodeLine, useGutterWidth } from './CodeLine';
 

@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RefreshControlProps, View } from 'react-native';
-import type { TaskState } from '../../hooks/useTask';
 import { EMPTY_BYTES } from '../../lib/bytes/byteString';
-import type { DecodedValue } from '../../lib/decoders/decodeValue';
-import type { ValueView } from '../../lib/decoders/inspectValue';
 import { formatSize } from '../../lib/format';
 import { createStyles, radius, spacing } from '../../theme';
 import {
@@ -17,17 +14,19 @@ import {
   VirtualList,
 } from '../ui';
 import { CODE_PADDING } from './CodeLine';
-import { JsonTreeRow } from './JsonTreeRow';
+import type { ValueDisplay } from './useValueDisplay';
 import { useValueItems, type ValueItem } from './useValueItems';
 import { HexBlockLines, TextBlockLines } from './ValueBlocks';
+import { type TreeActions, ValueTreeRow } from './ValueTreeRow';
 
 const MAX_RECYCLED_ITEM_COUNT = 4;
 
 const getItemType = (item: ValueItem) => item.kind;
 
 interface ValueListProps {
-  view: ValueView;
-  decoding: TaskState<DecodedValue | undefined>;
+  display: ValueDisplay;
+  /** Without them the tree is read-only. */
+  treeActions?: TreeActions;
   /** Scrolls with the value. */
   header: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
@@ -35,16 +34,17 @@ interface ValueListProps {
 
 /** Shows a decoded value with only its visible lines mounted. It fills its parent. */
 export function ValueList({
-  view,
-  decoding,
+  display,
+  treeActions,
   header,
   refreshControl,
 }: ValueListProps) {
+  const { t } = useTranslation('value');
   const styles = useStyles();
   const contentStyle = useListContentStyle();
-  const decoded = decoding.result;
-  const bytes = decoded?.bytes ?? EMPTY_BYTES;
-  const { items, toggleRow } = useValueItems(decoded);
+  const prepared = display.prepared.result;
+  const bytes = prepared?.bytes ?? EMPTY_BYTES;
+  const { items, toggleRow } = useValueItems(prepared);
 
   function renderContent(item: ValueItem) {
     switch (item.kind) {
@@ -53,13 +53,15 @@ export function ValueList({
           <TextBlockLines
             bytes={bytes}
             block={item}
-            lineCount={decoded?.lineCount ?? 1}
+            lineCount={prepared?.lineCount ?? 1}
           />
         );
       case 'hex':
         return <HexBlockLines bytes={bytes} block={item} />;
       default:
-        return <JsonTreeRow bytes={bytes} row={item} onToggle={toggleRow} />;
+        return (
+          <ValueTreeRow row={item} actions={treeActions} onToggle={toggleRow} />
+        );
     }
   }
 
@@ -69,7 +71,7 @@ export function ValueList({
   return (
     <VirtualList
       // Tree rows are far shorter than blocks, so measurements must not carry over.
-      key={view === 'tree' ? 'rows' : 'blocks'}
+      key={prepared?.tree ? 'rows' : 'blocks'}
       data={items}
       renderItem={({ item }) => (
         <View style={styles.side}>{renderContent(item)}</View>
@@ -81,34 +83,41 @@ export function ValueList({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {decoded && <DecodingNote decoded={decoded} />}
+          <DecodingNote display={display} />
           {hasItems ? (
             <View style={[styles.side, styles.edge, styles.topEdge]} />
           ) : (
-            <EmptyContent decoding={decoding} />
+            <EmptyContent display={display} />
           )}
         </View>
       }
       ListFooterComponent={
         hasItems ? (
-          <View style={[styles.side, styles.edge, styles.bottomEdge]} />
+          <>
+            <View style={[styles.side, styles.edge, styles.bottomEdge]} />
+            {treeActions && prepared?.tree && (
+              <Text variant="caption" color="secondaryText" style={styles.hint}>
+                {t('tree.editHint')}
+              </Text>
+            )}
+          </>
         ) : null
       }
     />
   );
 }
 
-function DecodingNote({ decoded }: { decoded: DecodedValue }) {
+function DecodingNote({ display }: Pick<ValueListProps, 'display'>) {
   const { t } = useTranslation('value');
-  const { decompressed, isMessagePack, syntax } = decoded;
-  const size = formatSize(decompressed?.byteCount ?? 0);
-  if (decompressed?.isTruncated) {
+  const { decoding, prepared, view } = display;
+  const size = formatSize(decoding?.content.length ?? 0);
+  const isDecoded = view === 'decoded';
+  if (isDecoded && decoding?.isTruncated) {
     return <Notice tone="warning" message={t('decoded.truncated', { size })} />;
   }
   const notes = [
-    decompressed && t('decoded.decompressed', { size }),
-    isMessagePack && t('decoded.messagePack'),
-    syntax === 'escaped' && t('escaping.hint'),
+    isDecoded && !decoding?.tree && t('decoded.decompressed', { size }),
+    prepared.result?.syntax === 'escaped' && t('escaping.hint'),
   ].filter(Boolean);
   if (notes.length === 0) return null;
   return (
@@ -118,15 +127,16 @@ function DecodingNote({ decoded }: { decoded: DecodedValue }) {
   );
 }
 
-function EmptyContent({ decoding }: Pick<ValueListProps, 'decoding'>) {
+function EmptyContent({ display }: Pick<ValueListProps, 'display'>) {
   const { t } = useTranslation('value');
   const styles = useStyles();
-  if (decoding.error) return <ErrorNotice error={decoding.error} />;
+  const { result, error } = display.prepared;
+  if (error) return <ErrorNotice error={error} />;
   return (
     <Card style={styles.empty}>
-      {!decoding.result && <Spinner />}
+      {!result && <Spinner />}
       <Text variant="label" weight="regular" color="secondaryText">
-        {t(decoding.result ? 'empty' : 'preparing')}
+        {t(result ? 'empty' : 'preparing')}
       </Text>
     </Card>
   );
@@ -151,5 +161,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  hint: { marginTop: spacing.md, paddingHorizontal: spacing.xs },
   empty: { minHeight: 136, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,13 +1,9 @@
 import Braces from 'lucide-react-native/icons/braces';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCopy } from '../useCopy';
-import { useShare } from '../useShare';
-import type { ValueView } from '../../lib/decoders/inspectValue';
-import { formatSize } from '../../lib/format';
-import { MAX_COPIED_BYTE_COUNT } from '../../lib/values/stringLimits';
+import { formatChain } from '../../lib/decoders/decodeLayers';
+import type { ValueView } from '../../lib/viewer/prepareView';
 import {
   createStyles,
   radius,
@@ -21,9 +17,10 @@ import {
   SegmentedControl,
   Text,
   Touchable,
-  useMenu,
+  ErrorNotice,
 } from '../ui';
 import type { ValueDisplay } from './useValueDisplay';
+import { type ExportSource, useValueMenu } from './useValueMenu';
 
 export interface FormatControl {
   label: string;
@@ -34,75 +31,53 @@ export interface FormatControl {
 
 interface ValueToolbarProps {
   display: ValueDisplay;
-  /** Names the shared text. */
+  /** Names what is shared. */
   title: string;
-  /** Labels the tree "Tree", since every view of a JSON key is JSON. */
-  isJsonKey?: boolean;
   formatControl?: FormatControl;
-  /** Returns the text to copy or share, or undefined if the value is partial or too large. */
-  getExportText: () => string | undefined;
+  /** Returns what Copy and Share hand over, if that is not the current view. */
+  getExportSource: () => ExportSource | undefined;
 }
 
+/** The views and the menu, and below them why the value did not decode. */
 export function ValueToolbar({
   display,
   title,
-  isJsonKey = false,
   formatControl,
-  getExportText,
+  getExportSource,
 }: ValueToolbarProps) {
   const { t } = useTranslation('value');
   const styles = useStyles();
-  const showMenu = useMenu();
-  const copy = useCopy();
-  const share = useShare();
+  const openMenu = useValueMenu(display, title, getExportSource);
+  const { decoding, isJsonKey } = display;
 
-  const getViewLabel = (view: ValueView) =>
-    t(view === 'tree' && !isJsonKey ? 'views.json' : `views.${view}`);
-
-  async function exportValue() {
-    const text = getExportText();
-    const availability = text === undefined && {
-      isDisabled: true,
-      description: t('export.tooLarge', {
-        limit: formatSize(MAX_COPIED_BYTE_COUNT),
-      }),
-    };
-    const action = await showMenu({
-      options: [
-        { value: 'copy', label: t('export.copy'), icon: Copy, ...availability },
-        {
-          value: 'share',
-          label: t('export.share'),
-          icon: Share,
-          ...availability,
-        },
-      ],
-    });
-    if (text === undefined) return;
-    if (action === 'copy') copy(text);
-    if (action === 'share') await share({ title, text });
+  function getViewLabel(view: ValueView): string {
+    if (view !== 'decoded') return t(`views.${view}`);
+    return isJsonKey ? t('views.tree') : formatChain(decoding?.formats ?? []);
   }
 
   return (
-    <View style={styles.toolbar}>
-      <SegmentedControl
-        options={display.views.map((value) => ({
-          value,
-          label: getViewLabel(value),
-        }))}
-        value={display.view}
-        onChange={display.selectView}
-        style={styles.views}
-      />
-      {formatControl && <FormatButton {...formatControl} />}
-      <IconButton
-        icon={Share}
-        variant="secondary"
-        size={18}
-        label={t('export.open')}
-        onPress={exportValue}
-      />
-    </View>
+    <>
+      <View style={styles.toolbar}>
+        <SegmentedControl
+          options={display.views.map((value) => ({
+            value,
+            label: getViewLabel(value),
+          }))}
+          value={display.view}
+          onChange={display.selectView}
+          style={styles.views}
+        />
+        {formatControl && <FormatButton {...formatControl} />}
+        <IconButton
+          icon={Ellipsis}
+          variant="secondary"
+          size={18}
+          label={t('export.open')}
+          onPress={openMenu}
+        />
+      </View>
+      {decoding?.failure && <ErrorNotice error={decoding.failure} />}
+    </>
   );
 }
 

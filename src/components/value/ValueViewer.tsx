@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toExportText } from '../../lib/decoders/exportValue';
 import { isPartialValue } from '../../lib/values/DocumentValue';
 import { PartialNotice } from './PartialNotice';
-import { useDecodedValue } from './useDecodedValue';
 import { useValueDisplay } from './useValueDisplay';
 import { ValueList } from './ValueList';
 import { ValueToolbar } from './ValueToolbar';
@@ -13,7 +11,7 @@ interface ValueViewerProps {
   bytes: ByteString;
   /** Greater than the length of `bytes` if they are only the start of the value. */
   totalByteCount?: number;
-  /** Names the shared text. */
+  /** Names what is shared. */
   title: string;
 }
 
@@ -27,8 +25,7 @@ export function ValueViewer({
   const [isFormatted, setIsFormatted] = useState(true);
   const value = { bytes, totalByteCount };
   const isPartial = isPartialValue(value);
-  const display = useValueDisplay(bytes);
-  const decoding = useDecodedValue(bytes, display, { isFormatted, isPartial });
+  const display = useValueDisplay(bytes, { isFormatted, isPartial });
   const formatControl = {
     label: t('format'),
     isSelected: isFormatted && display.view === 'text',
@@ -40,18 +37,15 @@ export function ValueViewer({
 
   return (
     <ValueList
-      view={display.view}
-      decoding={decoding}
+      display={display}
       header={
         <>
           <ValueToolbar
             display={display}
             title={title}
-            formatControl={display.profile?.isJson ? formatControl : undefined}
-            getExportText={() =>
-              isPartial
-                ? undefined
-                : decoding.result && toExportText(decoding.result)
+            formatControl={display.isJson ? formatControl : undefined}
+            getExportSource={() =>
+              isPartial ? { byteCount: totalByteCount } : undefined
             }
           />
           {isPartial && <PartialNotice value={value} />}

@@ -1,14 +1,19 @@
+import { t } from 'i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
+import { findBrokenChain } from '../../lib/decoders/editScalar';
+import type { DiffOptions } from '../../lib/diff/diffValues';
 import type { CheckAndSet } from '../../lib/keys/checkAndSet';
 import { createOverwrite } from '../../lib/keys/createOverwrite';
+import { runTaskInSlices } from '../../lib/task';
 import { CANCELLED, type WriteOutcome } from '../../lib/write/WriteOutcome';
 import { useSheet } from '../ui';
 import { type ConflictChoice, ConflictSheet } from '../value/ConflictSheet';
+import { ValueChange } from '../value/ValueChange';
 import { useKeyEdit } from './useKeyEdit';
 import type { WriteRequest } from './useWrite';
 
 /** The save of a draft over a document or an element. */
-interface CheckedSave<Value> {
+export interface CheckedSave<Value> {
   request: WriteRequest;
   /** The value that the draft is based on. */
   expectedValue: Value;
@@ -17,15 +22,43 @@ interface CheckedSave<Value> {
   getRemoteValue: (error: unknown) => Value | undefined;
   /** True if the server already holds the draft, as after a save whose reply was lost. */
   isSaved?: (remoteValue: Value) => boolean;
-  /** The two versions that the conflict sheet shows. */
-  localBytes: ByteString;
-  getRemoteBytes: (remoteValue: Value) => ByteString;
+  /** The versions that the sheets compare. Undefined stands for a value that does not exist. */
+  localBytes: ByteString | undefined;
+  getRemoteBytes: (remoteValue: Value) => ByteString | undefined;
+  diffOptions?: DiffOptions;
 }
 
 type SaveOutcome<Value> =
   | WriteOutcome<unknown>
   /** The user chose `remoteValue` over the draft. */
   | { status: 'discarded'; remoteValue: Value; error?: undefined };
+
+/** Adds the change to the confirmation, and insists on it if the value would no longer decode. */
+async function describeSave<Value>(
+  save: CheckedSave<Value>,
+): Promise<WriteRequest> {
+  const { localBytes: after, diffOptions } = save;
+  const before = save.getRemoteBytes(save.expectedValue);
+  const request = {
+    ...save.request,
+    content: <ValueChange {...diffOptions} before={before} after={after} />,
+  };
+  const format =
+    before !== undefined &&
+    after !== undefined &&
+    !diffOptions?.format &&
+    (await runTaskInSlices(findBrokenChain(before, after)));
+  if (!format) return request;
+  return {
+    ...request,
+    title: t('value:broken.title', { format }),
+    message: t('value:broken.message', { format }),
+    confirmLabel: t('value:broken.confirm'),
+    cancelLabel: t('value:conflict.keepEditing'),
+    isDestructive: true,
+    alwaysConfirm: true,
+  };
+}
 
 /** Saves a draft, and asks which version to keep whenever another client has changed the value. */
 export function useCheckedSave() {
@@ -35,7 +68,8 @@ export function useCheckedSave() {
   async function runSave<Value>(
     save: CheckedSave<Value>,
   ): Promise<SaveOutcome<Value>> {
-    const { request, createEdit, getRemoteValue } = save;
+    const { createEdit, getRemoteValue } = save;
+    const request = await describeSave(save);
     let { expectedValue } = save;
     for (let conflictCount = 0; ; conflictCount++) {
       const outcome = await runEdit(
@@ -51,6 +85,7 @@ export function useCheckedSave() {
       if (save.isSaved?.(remoteValue)) return { status: 'applied', result: [] };
       const choice = await showSheet<ConflictChoice | undefined>((close) => (
         <ConflictSheet
+          {...save.diffOptions}
           localValue={save.localBytes}
           remoteValue={save.getRemoteBytes(remoteValue)}
           isRepeated={conflictCount > 0}

@@ -1,4 +1,5 @@
 import { AppError, hasErrorCode } from '../errors';
+import type { Task } from '../task';
 import { asBytes, type ByteString, decodeUtf8, encodeUtf8 } from './byteString';
 import { formatHex } from './hex';
 
@@ -210,6 +211,22 @@ export function findCharacterBoundary(
     boundary--;
   }
   return boundary;
+}
+
+const CHUNK_BYTE_COUNT = 16 * 1024;
+
+/** True if `check` accepts each chunk of `bytes`. No chunk splits a UTF-8 sequence. */
+export function* checkChunks(
+  bytes: ByteString,
+  check: (chunk: ByteString) => boolean,
+): Task<boolean> {
+  for (let start = 0; start < bytes.length;) {
+    if (start > 0) yield;
+    const end = findCharacterBoundary(bytes, start + CHUNK_BYTE_COUNT);
+    if (!check(asBytes(bytes.slice(start, end)))) return false;
+    start = end;
+  }
+  return true;
 }
 
 /** Cuts `bytes` to at most `maxByteCount` without splitting a UTF-8 sequence. */

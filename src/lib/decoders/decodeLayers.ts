@@ -1,5 +1,5 @@
-import { asBytes, type ByteString } from '../bytes/byteString';
-import { findCharacterBoundary, isReadableText } from '../bytes/escapedText';
+import type { ByteString } from '../bytes/byteString';
+import { checkChunks, isReadableText } from '../bytes/escapedText';
 import type { ErrorInfo } from '../errors';
 import type { Task } from '../task';
 import { decompress } from './compression/OutputBuffer';
@@ -9,7 +9,6 @@ import { MAX_DECOMPRESSED_BYTE_COUNT, MAX_LAYER_COUNT } from './limits';
 import type { ValueNode } from './tree/ValueNode';
 
 const HEADER_BYTE_COUNT = 512;
-const TEXT_CHUNK_BYTE_COUNT = 16 * 1024;
 
 /** A value with its layers undone, as far as they could be. */
 export interface Decoding {
@@ -53,7 +52,7 @@ export function* decodeLayers(
 
   for (;;) {
     const isPartial: boolean = isTruncated || (options.isPartial ?? false);
-    const isText = yield* checkReadableText(content);
+    const isText = yield* checkChunks(content, isReadableText);
     const decoding = { formats, content, isText, isTruncated };
     if (formats.length === MAX_LAYER_COUNT) return decoding;
 
@@ -69,16 +68,6 @@ export function* decodeLayers(
     content = layer.bytes;
     isTruncated ||= layer.isTruncated;
   }
-}
-
-export function* checkReadableText(bytes: ByteString): Task<boolean> {
-  for (let start = 0; start < bytes.length;) {
-    if (start > 0) yield;
-    const end = findCharacterBoundary(bytes, start + TEXT_CHUNK_BYTE_COUNT);
-    if (!isReadableText(asBytes(bytes.slice(start, end)))) return false;
-    start = end;
-  }
-  return true;
 }
 
 interface Candidate {

@@ -18,7 +18,7 @@ export function canEditTree(decoding: Decoding): boolean {
 }
 
 export function isEditableScalar(node: ValueNode): boolean {
-  return node.start !== undefined;
+  return node.start !== undefined && !node.children;
 }
 
 /** The bytes that stand for `input` at `node`. Throws `AppError` if the format cannot hold it. */

@@ -6,6 +6,7 @@ import {
 } from '../bytes/escapedText';
 import { AppError } from '../errors';
 import { formatJson, minifyJson } from '../json/formatJson';
+import { restoreWhitespace } from '../json/restoreWhitespace';
 import { findJsonError, type JsonError } from '../json/validateJson';
 import { runTask } from '../task';
 import type { DocumentValue } from './DocumentValue';
@@ -16,13 +17,15 @@ import {
 
 /**
  * `text`: a string, as stored. `formattedText`: a string of JSON, shown
- * indented. `json`: a JSON key, whose whitespace the server does not keep.
+ * indented but saved with its own whitespace. `json`: a JSON key, whose whitespace the server does not keep.
  */
 export type DraftMode = 'text' | 'formattedText' | 'json';
 
 export interface DocumentDraft {
   /** The value that the edit started from. */
   base: DocumentValue;
+  /** The JSON whose whitespace a `formattedText` draft is saved with. */
+  unformatted: ByteString;
   text: EditableText;
   /** What a save writes. Undefined while `text` is invalid or not yet validated. */
   bytes?: ByteString;
@@ -31,8 +34,10 @@ export interface DocumentDraft {
   isChanged: boolean;
 }
 
-function toDraftText(bytes: ByteString): EditableText {
-  return toEditableText(bytes, { isMultiline: true });
+type DraftOrigin = Pick<DocumentDraft, 'base' | 'unformatted'>;
+
+export function createDraftOrigin(base: DocumentValue): DraftOrigin {
+  return { base, unformatted: base.bytes };
 }
 
 /** Returns undefined if the text for `bytes` is too long for a text field. */
@@ -40,7 +45,7 @@ export function tryCreateDraftText(
   bytes: ByteString,
 ): EditableText | undefined {
   if (bytes.length > MAX_EDITABLE_BYTE_COUNT) return undefined;
-  const draftText = toDraftText(bytes);
+  const draftText = toEditableText(bytes, { isMultiline: true });
   return draftText.text.length > MAX_EDITABLE_BYTE_COUNT
     ? undefined
     : draftText;
@@ -48,69 +53,61 @@ export function tryCreateDraftText(
 
 /** Like `createDraft`, but leaves long JSON unparsed, and so without `bytes`. */
 export function createTypedDraft(
-  base: DocumentValue,
+  { base, unformatted }: DraftOrigin,
   text: EditableText,
   mode: DraftMode,
 ): DocumentDraft {
   return mode !== 'text' && text.text.length > MAX_LIVE_VALIDATED_LENGTH
-    ? { base, text, isChanged: true }
-    : createDraft(base, text, mode);
+    ? { base, unformatted, text, isChanged: true }
+    : createDraft({ base, unformatted }, text, mode);
 }
 
 export function createDraft(
-  base: DocumentValue,
+  { base, unformatted }: DraftOrigin,
   text: EditableText,
   mode: DraftMode,
 ): DocumentDraft {
-  const typedBytes = tryParseEditableText(text);
-  if (typedBytes === undefined) return { base, text, isChanged: true };
+  const draft = { base, unformatted, text, isChanged: true };
+  let bytes = tryParseEditableText(text);
+  if (bytes === undefined) return draft;
   const jsonError =
-    mode === 'text' ? undefined : findJsonError(decodeUtf8(typedBytes));
-  if (jsonError) return { base, text, jsonError, isChanged: true };
+    mode === 'text' ? undefined : findJsonError(decodeUtf8(bytes));
+  if (jsonError) return { ...draft, jsonError };
 
-  const bytes = mode === 'json' ? runTask(minifyJson(typedBytes)) : typedBytes;
-  const isChanged =
-    bytes !== base.bytes &&
-    !(mode === 'formattedText' && bytes === formatIfValid(base.bytes));
-  return { base, text, bytes, isChanged };
+  if (mode === 'json') bytes = runTask(minifyJson(bytes));
+  if (mode === 'formattedText' && isValidJson(unformatted)) {
+    bytes = restoreWhitespace(unformatted, bytes);
+  }
+  return { ...draft, bytes, isChanged: bytes !== base.bytes };
 }
 
 /**
- * Returns `draft` indented or not. A string is minified only if it was stored
- * that way. Throws `value.invalidDraft`, `value.formatTooLarge` or
- * `value.draftTooLarge`.
+ * Returns the validated `draft` indented, or as it would be saved. What a save
+ * writes stays the same. Throws `value.invalidDraft`, `value.formatTooLarge`
+ * or `value.draftTooLarge`.
  */
 export function reformatDraft(
   draft: DocumentDraft,
   isFormatted: boolean,
   mode: DraftMode,
 ): DocumentDraft {
-  const { base, text } = draft;
-  let bytes = tryParseEditableText(text);
+  const { base, bytes, text } = draft;
   if (bytes === undefined || !isValidJson(bytes)) {
-    if (mode === 'text') return createDraft(base, text, mode);
+    if (mode === 'text') return createDraft(draft, text, mode);
     throw new AppError('value.invalidDraft', 'The draft is not valid JSON');
   }
-  if (isFormatted) bytes = runTask(formatJson(bytes));
-  else if (isMinified(base.bytes)) bytes = runTask(minifyJson(bytes));
-  const newText = tryCreateDraftText(bytes);
+  const newText = tryCreateDraftText(
+    isFormatted ? runTask(formatJson(bytes)) : bytes,
+  );
   if (newText === undefined) {
     throw new AppError(
       'value.draftTooLarge',
       `The reformatted draft exceeds ${MAX_EDITABLE_BYTE_COUNT} characters`,
     );
   }
-  return createDraft(base, newText, mode);
+  return createDraft({ base, unformatted: bytes }, newText, mode);
 }
 
 function isValidJson(bytes: ByteString): boolean {
   return findJsonError(bytes) === undefined;
-}
-
-function formatIfValid(bytes: ByteString): ByteString {
-  return isValidJson(bytes) ? runTask(formatJson(bytes)) : bytes;
-}
-
-function isMinified(bytes: ByteString): boolean {
-  return isValidJson(bytes) && runTask(minifyJson(bytes)) === bytes;
 }

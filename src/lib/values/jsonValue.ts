@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import { buildJsonTree } from '../json/jsonTree';
+import { readJson } from '../decoders/serialization/json';
 import { findJsonError } from '../json/validateJson';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import { JSON_TYPE } from '../keys/keyType';
@@ -35,8 +35,8 @@ export function countRootChildren({
   if (bytes.length > MAX_COUNTED_BYTE_COUNT || findJsonError(bytes)) {
     return undefined;
   }
-  const { kind, children } = runTask(buildJsonTree(bytes));
-  return children && { childCount: children.length, isObject: kind === '{' };
+  const { kind, children } = runTask(readJson(bytes));
+  return children && { childCount: children.length, isObject: kind === 'map' };
 }
 
 /** Replaces `expected` with the valid `json` and keeps the TTL. Fails with `DocumentConflictError`. */

@@ -1,6 +1,7 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import {
   createDraft,
+  createDraftOrigin,
   type DraftMode,
   reformatDraft,
 } from '../../../src/lib/values/documentDraft';
@@ -8,7 +9,7 @@ import { createCompleteValue } from '../../../src/lib/values/DocumentValue';
 
 function editValue(storedText: string, text: string, mode: DraftMode) {
   const base = createCompleteValue(asBytes(storedText));
-  return createDraft(base, { text, isEscaped: false }, mode);
+  return createDraft(createDraftOrigin(base), { text, isEscaped: false }, mode);
 }
 
 it('counts whitespace as a change to a string', () => {
@@ -31,14 +32,37 @@ it('lets an unformatted string become invalid JSON', () => {
   expect(editValue('[1]', '[1', 'text').bytes).toBe('[1');
 });
 
-it('minifies an edit when Format is turned off on a minified string', () => {
-  const draft = editValue('[1]', '[\n  2\n]', 'formattedText');
+it.each([
+  ['minified JSON', '{"a":"x","b":1}', '{"a": "y", "b": 1}', '{"a":"y","b":1}'],
+  ['uneven spaces', ' [ 1,2 ]\r\n', '[3, 2]', ' [ 3,2 ]\r\n'],
+  [
+    'a new item',
+    '{"a": [1, 2]}',
+    '{"a":[1,2,{"b":3}]}',
+    '{"a": [1, 2, {"b": 3}]}',
+  ],
+  [
+    'a new line',
+    '{\n\t"a": 1\n}',
+    '{"a":1,"b":2}',
+    '{\n\t"a": 1,\n\t"b": 2\n}',
+  ],
+  ['a removed line', '[\n\t1,\n\t2\n]', '[1]', '[\n\t1\n]'],
+])(
+  'saves a formatted edit of %s with its own whitespace',
+  (_name, stored, text, expected) => {
+    expect(editValue(stored, text, 'formattedText').bytes).toBe(expected);
+  },
+);
 
-  expect(reformatDraft(draft, false, 'text').bytes).toBe('[2]');
-});
-
-it('leaves an edit alone when Format is turned off on a string with whitespace', () => {
+it('shows the stored whitespace again when Format is turned off', () => {
   const draft = editValue('[ 1 ]', '[\n  2\n]', 'formattedText');
 
-  expect(reformatDraft(draft, false, 'text').bytes).toBe('[\n  2\n]');
+  expect(reformatDraft(draft, false, 'text').text.text).toBe('[ 2 ]');
+});
+
+it('keeps typed whitespace when Format is turned on', () => {
+  const draft = editValue('[1]', '[  2]', 'text');
+
+  expect(reformatDraft(draft, true, 'formattedText').bytes).toBe('[  2]');
 });

@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
+import { type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EditableText } from '../../../lib/bytes/escapedText';
 import { spacing } from '../../../theme';
 import { Text } from '../../ui';
-import { CodeEditor } from '../../value/CodeEditor';
+import { CodeEditor, type CodeEditorHandle } from '../../value/CodeEditor';
 import { EscapeToggle } from '../../value/EscapeToggle';
 
 interface DocumentEditorProps {
+  ref: Ref<CodeEditorHandle>;
   text: EditableText;
   onChange: (text: EditableText) => void;
   isJson: boolean;

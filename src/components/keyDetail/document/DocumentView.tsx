@@ -1,9 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { useCanWrite } from '../../../hooks/useCanWrite';
-import { toExportText } from '../../../lib/decoders/exportValue';
+import {
+  toggleEscaping,
+  tryParseEditableText,
+} from '../../../lib/bytes/escapedText';
 import { formatSize } from '../../../lib/format';
 import { tryCreateDraftText } from '../../../lib/values/documentDraft';
 import {
@@ -11,7 +14,10 @@ import {
   isEditableValue,
   isPartialValue,
 } from '../../../lib/values/DocumentValue';
-import { MAX_EDITABLE_BYTE_COUNT } from '../../../lib/values/stringLimits';
+import {
+  MAX_EDITABLE_BYTE_COUNT,
+  MAX_LOADED_BYTE_COUNT,
+} from '../../../lib/values/stringLimits';
 import {
   BottomBar,
   Button,
@@ -20,10 +26,10 @@ import {
   ScreenScrollView,
   Text,
 } from '../../ui';
-import { canDecorateText } from '../../value/CodeEditor';
+import { canDecorateText, type CodeEditorHandle } from '../../value/CodeEditor';
 import { PartialNotice } from '../../value/PartialNotice';
-import { useDecodedValue } from '../../value/useDecodedValue';
 import { useValueDisplay } from '../../value/useValueDisplay';
+import type { ExportSource } from '../../value/useValueMenu';
 import { ValueList } from '../../value/ValueList';
 import { ValueToolbar } from '../../value/ValueToolbar';
 import type { KeyBodyProps } from '../KeyBody';
@@ -33,14 +39,16 @@ import { useDocumentDraft } from './useDocumentDraft';
 import { useDocumentSave } from './useDocumentSave';
 import { useFormatControl } from './useFormatControl';
 import { useLatestValue } from './useLatestValue';
+import { useTreeActions } from './useTreeActions';
+import { ValueMeaning } from './ValueMeaning';
 
 interface DocumentViewProps extends KeyBodyProps<DocumentValue> {
   isJsonKey: boolean;
 }
 
 /**
- * The body of a string or JSON key. Short text opens in the editor; longer text
- * and the other views open in a virtualized list.
+ * The body of a string or JSON key. Short text opens in the editor. A decoded
+ * value, longer text and hex open in a virtualized list.
  */
 export function DocumentView({
   keyName,
@@ -55,11 +63,17 @@ export function DocumentView({
   const canWrite = useCanWrite();
   const [isEditRequested, setIsEditRequested] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
+  const editorRef = useRef<CodeEditorHandle>(null);
 
-  const { latestValue, setLatestValue, fullLoad, isFullyLoaded } =
-    useLatestValue(keyName, value, reload);
+  const {
+    latestValue,
+    setLatestValue,
+    fetchFullBytes,
+    fullLoad,
+    isFullyLoaded,
+  } = useLatestValue(keyName, value, reload);
   const draftState = useDocumentDraft(latestValue, isJsonKey);
-  const { base, draft, isFormatted } = draftState;
+  const { base, draft, isFormatted, prefersEscapes } = draftState;
   const saving = useDocumentSave({
     keyName,
     isJsonKey,
@@ -68,25 +82,35 @@ export function DocumentView({
   });
 
   const isPartial = isPartialValue(base);
-  const display = useValueDisplay(base.bytes, isJsonKey);
-  const decoding = useDecodedValue(base.bytes, display, {
+  const display = useValueDisplay(base.bytes, {
     isFormatted,
     isPartial,
+    isJsonKey,
   });
+  const treeActions = useTreeActions(
+    keyName,
+    isJsonKey,
+    base,
+    display.decoding,
+  );
   const formatControl = useFormatControl(draftState, display, isJsonKey);
-  const isJson = display.profile?.isJson ?? false;
+  const { isJson } = display;
   const isChanged = draft?.isChanged ?? false;
 
   const isTextView = display.view === 'text';
   const editableBytes =
-    isTextView && isEditableValue(base) ? decoding.result?.bytes : undefined;
-  const storedText = useMemo(
-    () =>
+    isTextView && isEditableValue(base)
+      ? display.prepared.result?.bytes
+      : undefined;
+  const storedText = useMemo(() => {
+    const text =
       editableBytes === undefined
         ? undefined
-        : tryCreateDraftText(editableBytes),
-    [editableBytes],
-  );
+        : tryCreateDraftText(editableBytes);
+    return text && prefersEscapes && !text.isEscaped
+      ? toggleEscaping(text, { isMultiline: true })
+      : text;
+  }, [editableBytes, prefersEscapes]);
   const isTooLarge = !isPartial && !isEditableValue(base);
   const isTextTooLong = editableBytes !== undefined && storedText === undefined;
   const canEdit = canWrite && storedText !== undefined;
@@ -104,11 +128,15 @@ export function DocumentView({
     return () => onEditingChange(false);
   }, [isEditing, onEditingChange]);
 
-  function getExportText() {
-    if (editorText) return editorText.text;
-    return isPartial
-      ? undefined
-      : decoding.result && toExportText(decoding.result);
+  function getExportSource(): ExportSource | undefined {
+    const byteCount = base.totalByteCount;
+    if (isPartial) {
+      const canLoad = byteCount <= MAX_LOADED_BYTE_COUNT;
+      return { byteCount, load: canLoad ? fetchFullBytes : undefined };
+    }
+    const bytes =
+      isTextView && draft ? tryParseEditableText(draft.text) : undefined;
+    return bytes === undefined ? undefined : { bytes };
   }
 
   const top = (
@@ -117,10 +145,10 @@ export function DocumentView({
       <ValueToolbar
         display={display}
         title={t('label')}
-        isJsonKey={isJsonKey}
         formatControl={formatControl}
-        getExportText={getExportText}
+        getExportSource={getExportSource}
       />
+      {!isJsonKey && <ValueMeaning keyName={keyName} bytes={base.bytes} />}
       {isPartial && (
         <PartialNotice
           value={base}
@@ -146,6 +174,7 @@ export function DocumentView({
         <ScreenScrollView refreshControl={refreshControl}>
           {top}
           <DocumentEditor
+            ref={editorRef}
             text={editorText}
             onChange={(text) => draftState.changeText(text, isJson)}
             isJson={isJson}
@@ -158,8 +187,8 @@ export function DocumentView({
         </ScreenScrollView>
       ) : (
         <ValueList
-          view={display.view}
-          decoding={decoding}
+          display={display}
+          treeActions={canWrite && !isChanged ? treeActions : undefined}
           header={top}
           refreshControl={refreshControl}
         />
@@ -171,6 +200,9 @@ export function DocumentView({
           isSaving={saving.isPending}
           saveError={saving.error}
           onSave={saving.saveDraft}
+          onShowError={
+            editorText && ((error) => editorRef.current?.moveCaret(error))
+          }
           onDiscard={() => {
             saving.clearError();
             draftState.discardDraft();

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ErrorInfo } from '../../../lib/errors';
+import type { JsonError } from '../../../lib/json/validateJson';
 import type { DocumentDraft } from '../../../lib/values/documentDraft';
+import { spacing } from '../../../theme';
 import {
   BottomBar,
   Button,
@@ -18,6 +21,8 @@ interface SaveBarProps {
   saveError: ErrorInfo | undefined;
   onDiscard: () => void;
   onSave: () => unknown;
+  /** Defined while the editor is shown. */
+  onShowError?: (error: JsonError) => void;
 }
 
 /** Errors are shown here, so that they stay in view however long the text is. */
@@ -28,15 +33,30 @@ export function SaveBar({
   saveError,
   onDiscard,
   onSave,
+  onShowError,
 }: SaveBarProps) {
-  const { t } = useTranslation();
-  const draftError = draft?.jsonError
-    ? describeJsonError(draft.jsonError)
+  const { t } = useTranslation(['common', 'value']);
+  const jsonError = draft?.jsonError;
+  const draftError = jsonError
+    ? describeJsonError(jsonError)
     : draft && validateEscapes(draft.text);
   return (
     <BottomBar>
       {saveError && <ErrorNotice error={saveError} />}
-      {draftError && <FieldError message={draftError} />}
+      {draftError && (
+        <View style={styles.errorRow}>
+          <View style={styles.error}>
+            <FieldError message={draftError} />
+          </View>
+          {jsonError && onShowError && (
+            <Button
+              variant="link"
+              label={t('value:json.goToError')}
+              onPress={() => onShowError(jsonError)}
+            />
+          )}
+        </View>
+      )}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -54,3 +74,8 @@ export function SaveBar({
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  errorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  error: { flex: 1 },
+});

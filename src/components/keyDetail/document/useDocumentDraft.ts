@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EditableText } from '../../../lib/bytes/escapedText';
 import {
   createDraft,
+  createDraftOrigin,
   createTypedDraft,
   type DocumentDraft,
   type DraftMode,
@@ -13,21 +14,35 @@ import { showErrorToast, showToast } from '../../ui';
 
 export type DocumentDraftState = ReturnType<typeof useDocumentDraft>;
 
-/** The text being edited. A changed draft keeps its base when `latestValue` changes. */
+type TypedDraft = DocumentDraft & { typedMode?: DraftMode };
+
+/**
+ * The text being edited. A changed draft keeps its base when `latestValue`
+ * changes. An unchanged one gives way only to a value that arrives after it.
+ */
 export function useDocumentDraft(
   latestValue: DocumentValue,
   isJsonKey: boolean,
 ) {
   const { t } = useTranslation(['value', 'common']);
-  const [storedDraft, setDraft] = useState<
-    DocumentDraft & { typedMode?: DraftMode }
-  >();
+  const [stored, setStored] = useState<{
+    draft?: TypedDraft;
+    latestValue: DocumentValue;
+  }>();
   const [isFormatted, setIsFormatted] = useState(isJsonKey);
+  // Set by the `\x` switch. It outlives a draft, so that a refresh cannot reset it.
+  const [prefersEscapes, setPrefersEscapes] = useState(false);
   const draft =
-    storedDraft?.isChanged || storedDraft?.base === latestValue
-      ? storedDraft
+    stored?.draft?.isChanged || stored?.latestValue === latestValue
+      ? stored.draft
       : undefined;
   const base = draft?.base ?? latestValue;
+  const setDraft = (nextDraft: TypedDraft | undefined) =>
+    setStored({ draft: nextDraft, latestValue });
+
+  // Once the editor is gone, its Undo has nowhere to put the draft.
+  const hideUndo = useRef<() => void>(undefined);
+  useEffect(() => () => hideUndo.current?.(), []);
 
   function getMode(isShownFormatted: boolean): DraftMode {
     if (isJsonKey) return 'json';
@@ -36,23 +51,26 @@ export function useDocumentDraft(
 
   function changeText(text: EditableText, isBaseJson: boolean) {
     const mode = getMode(isFormatted && isBaseJson);
-    setDraft({ ...createTypedDraft(base, text, mode), typedMode: mode });
+    const origin = draft ?? createDraftOrigin(base);
+    setDraft({ ...createTypedDraft(origin, text, mode), typedMode: mode });
+    setPrefersEscapes(text.isEscaped);
   }
 
   /** Returns the draft after any validation that typing put off, and shows its error. */
   function validateDraft(): DocumentDraft | undefined {
     if (!draft?.typedMode || draft.bytes !== undefined) return draft;
     const { text, typedMode } = draft;
-    const validated = { ...createDraft(base, text, typedMode), typedMode };
+    const validated = { ...createDraft(draft, text, typedMode), typedMode };
     setDraft(validated);
     return validated;
   }
 
   function changeFormat(shouldFormat: boolean) {
     try {
+      const validated = validateDraft();
       setDraft(
-        draft?.isChanged
-          ? reformatDraft(draft, shouldFormat, getMode(shouldFormat))
+        validated?.isChanged
+          ? reformatDraft(validated, shouldFormat, getMode(shouldFormat))
           : undefined,
       );
       setIsFormatted(shouldFormat);
@@ -65,7 +83,7 @@ export function useDocumentDraft(
   function discardDraft(undoBase = base) {
     setDraft(undefined);
     if (!draft) return;
-    showToast({
+    hideUndo.current = showToast({
       tone: 'info',
       message: t('editor.discarded'),
       action: {
@@ -79,6 +97,7 @@ export function useDocumentDraft(
     base,
     draft,
     isFormatted,
+    prefersEscapes,
     /** False once typing may have disturbed the indentation. */
     isIndented: isFormatted && !draft?.typedMode,
     changeText,

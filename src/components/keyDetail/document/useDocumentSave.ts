@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
 import {
   createCompleteValue,
   type DocumentValue,
-  getChangedDocument,
-  isPartialValue,
 } from '../../../lib/values/DocumentValue';
-import { createJsonEdit } from '../../../lib/values/jsonValue';
-import { createStringEdit } from '../../../lib/values/stringValue';
-import { markCode, showToast } from '../../ui';
+import { showToast } from '../../ui';
 import { useCheckedSave } from '../../write/useCheckedSave';
+import { createDocumentSave } from './createDocumentSave';
 import type { DocumentDraftState } from './useDocumentDraft';
 
 interface DocumentSaveOptions {
@@ -27,31 +23,17 @@ export function useDocumentSave({
   draftState,
   setLatestValue,
 }: DocumentSaveOptions) {
-  const { t } = useTranslation(['value', 'common']);
+  const { t } = useTranslation('value');
   const { runSave, isPending, error, clearError } = useCheckedSave();
-  const createEdit = isJsonKey ? createJsonEdit : createStringEdit;
 
   async function saveDraft() {
     const draft = draftState.validateDraft();
     if (draft?.bytes === undefined || !draft.isChanged) return;
     const { bytes } = draft;
     Keyboard.dismiss();
-    const outcome = await runSave({
-      request: {
-        title: t('editor.confirmTitle'),
-        message: t('editor.confirmMessage', {
-          key: markCode(toPreviewText(keyName)),
-        }),
-        confirmLabel: t('common:save'),
-      },
-      expectedValue: draft.base,
-      createEdit: (expectedValue) => createEdit(keyName, expectedValue, bytes),
-      getRemoteValue: getChangedDocument,
-      isSaved: (remoteValue) =>
-        remoteValue.bytes === bytes && !isPartialValue(remoteValue),
-      localBytes: bytes,
-      getRemoteBytes: (remoteValue) => remoteValue.bytes,
-    });
+    const outcome = await runSave(
+      createDocumentSave(keyName, isJsonKey, draft.base, bytes),
+    );
     if (outcome.status === 'applied') {
       setLatestValue(createCompleteValue(bytes));
       draftState.clearDraft();

@@ -10,7 +10,7 @@ export function useFormatControl(
   isJsonKey: boolean,
 ): FormatControl | undefined {
   const { t } = useTranslation('value');
-  if (!display.profile?.isJson) return undefined;
+  if (!display.isJson) return undefined;
 
   const isOn =
     display.view === 'text' && (isJsonKey ? isIndented : isFormatted);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
+import { AppError } from '../../../lib/errors';
 import {
   createCompleteValue,
   type DocumentValue,
@@ -26,14 +27,24 @@ export function useLatestValue(
   const setLatestValue = (latestValue: DocumentValue) =>
     setNewer({ replaces: value, value: latestValue });
 
-  const fullLoad = useAsyncAction(async () => {
+  async function fetchFullBytes(): Promise<ByteString> {
     const bytes =
       value.fullBytes ?? (await fetchFullString(session.main, keyName));
-    if (bytes === null) await reload();
-    else setLatestValue(createCompleteValue(bytes));
-  });
+    if (bytes !== null) return bytes;
+    await reload();
+    throw new AppError('value.keyGone', 'The key no longer exists');
+  }
+  const fullLoad = useAsyncAction(async () =>
+    setLatestValue(createCompleteValue(await fetchFullBytes())),
+  );
 
   const latestValue = newer?.replaces === value ? newer.value : value;
   const isFullyLoaded = isPartialValue(value) && !isPartialValue(latestValue);
-  return { latestValue, setLatestValue, fullLoad, isFullyLoaded };
+  return {
+    latestValue,
+    setLatestValue,
+    fetchFullBytes,
+    fullLoad,
+    isFullyLoaded,
+  };
 }

@@ -55,7 +55,7 @@ export function decompressZstd(
   const cursor = new ByteCursor(bytes);
   let movedByteCount = 0;
 
-  return readFrames(cursor, FRAME_MAGIC, function* readFrame() {
+  return readFrames(cursor, FRAME_MAGIC, function* readFrame(): Task<void> {
     const { size, hasChecksum, ...header } = readFrameHeader(cursor);
     // No match reaches further back than the output is long.
     const windowSize = Math.min(
@@ -78,7 +78,9 @@ export function decompressZstd(
         throwTooLarge('block count times window size', MAX_MOVED_BYTE_COUNT);
       }
       const block = asBytes(prefix + bytes.slice(start, cursor.offset));
-      callLibrary(start, () => stream.push(toUint8Array(block), isLast));
+      callLibrary(start, () => {
+        stream.push(toUint8Array(block), isLast);
+      });
       yield;
     }
     expectSize(cursor, output.length - outputStart, size);

@@ -38,6 +38,7 @@ export function* readJson(json: ByteString): Task<ValueNode> {
       const { kind, end } = token;
       if (kind === ',' || kind === ':') return;
       if (kind === '}' || kind === ']') {
+        parent.end = end;
         parent = ancestors.pop() ?? document;
         return;
       }
@@ -59,6 +60,7 @@ export function* readJson(json: ByteString): Task<ValueNode> {
         parent.children.push({ kind, text, start, end });
       } else {
         const container = kind === '{' ? createMap() : createList();
+        container.start = start;
         parent.children.push(container);
         ancestors.push(parent);
         parent = container;

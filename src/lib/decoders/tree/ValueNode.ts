@@ -21,7 +21,7 @@ export interface ValueNode {
   children?: ValueNode[];
   /** Defined for a map: the key of each child. */
   keys?: NodeKey[];
-  /** The range of the reader's input that an edit of this scalar replaces. */
+  /** The range of the reader's input that an edit replaces. */
   start?: number;
   end?: number;
   /** A repeat of this scalar is a reference, as a repeat of a container is. */

@@ -40,8 +40,11 @@ export function formatKey(key: NodeKey): string {
 
 /** The short name of a child in a row or a path: its key, or its index. */
 export function getChildLabel(parent: ValueNode, index: number): ByteString {
-  const key = parent.keys?.[index];
-  if (key === undefined) return asBytes(String(index));
+  return formatLabel(parent.keys?.[index] ?? index);
+}
+
+export function formatLabel(key: NodeKey | number): ByteString {
+  if (typeof key === 'number') return asBytes(String(key));
   if (typeof key === 'string') {
     return AMBIGUOUS_NAME.test(key) ? asBytes(JSON.stringify(key)) : key;
   }

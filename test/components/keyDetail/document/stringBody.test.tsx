@@ -1,7 +1,10 @@
-import { gzipSync } from 'node:zlib';
-import { screen } from '@testing-library/react-native';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../../../dev/waitUntil';
-import { fromUint8Array } from '../../../../src/lib/bytes/byteString';
+import {
+  encodeUtf8,
+  fromUint8Array,
+} from '../../../../src/lib/bytes/byteString';
 import {
   pressButton,
   pressTab,
@@ -84,8 +87,8 @@ describe('when another client changes the string before the save', () => {
   });
 
   it('shows both versions and writes nothing', async () => {
-    expect(screen.getAllByText('their words')).not.toHaveLength(0);
-    expect(screen.getAllByText('our text')).not.toHaveLength(0);
+    expect(screen.getByText('their words')).toBeOnTheScreen();
+    expect(screen.getByText('Mine').parent).toHaveTextContent(/our text/);
     expect(await server.run('GET', 'k')).toBe('their words');
   });
 
@@ -120,20 +123,138 @@ describe('Format', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  it('keeps every digit of a number through an edit', async () => {
+  it('saves an edit with every digit and the stored whitespace', async () => {
     await saveText(FORMATTED_TEXT.replace('id', 'key'));
 
     await screen.findByText('Value saved');
-    expect(await server.run('GET', 'j')).toBe(
-      '{\n  "key": 9007199254740993\n}',
-    );
+    expect(await server.run('GET', 'j')).toBe('{"key":9007199254740993}');
   });
 });
 
+describe('a refresh', () => {
+  async function refreshKey() {
+    await server.run('EXPIRE', 'k', 7230);
+    await pressButton('Refresh');
+    await screen.findByText(/2h/);
+  }
+
+  beforeEach(async () => {
+    await server.run('SET', 'k', '10');
+    await openDocument('k', { server });
+  });
+
+  it('leaves the escaped form on', async () => {
+    await fireEvent.press(screen.getByRole('switch', { name: 'Escaped' }));
+    await refreshKey();
+
+    await saveText('abc\\x00');
+
+    await screen.findByText('Value saved');
+    expect(await server.run('GET', 'k')).toBe('abc\0');
+  });
+
+  it('leaves a draft on its base, also when it passes through that text', async () => {
+    await typeText('Value', '105');
+    await server.run('SET', 'k', '777', 'KEEPTTL');
+    await refreshKey();
+    await typeText('Value', '10');
+    expect(screen.getByLabelText('Value')).toHaveProp('value', '10');
+
+    await saveText('106');
+
+    expect(
+      await screen.findByText('Someone else changed this'),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('no longer offers Undo of a discarded draft after Back', async () => {
+  await server.run('SET', 'k', 'a');
+  await openDocument('k', { server });
+  await typeText('Value', 'b');
+  await pressButton('Discard');
+  await screen.findByText('Changes discarded');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(screen.queryByText('Undo')).toBeNull());
+});
+
+describe('a PHP value', () => {
+  const CART = 'a:1:{s:5:"email";s:5:"a@b.c";}';
+
+  it('is changed in the tree under gzip, after the change is shown', async () => {
+    await server.run('SET', 'k', fromUint8Array(gzipSync(CART)));
+    await openDocument('k', { server, connection: { group: 'production' } });
+    await screen.findByRole('tab', { name: 'gzip › PHP' });
+    await pressButton(/^email/);
+
+    await saveText('zoë@b.c');
+    await screen.findByText('"zoë@b.c"');
+    await pressButton('Save');
+
+    await screen.findByText('Value saved');
+    const stored = Buffer.from(await server.run('GET', 'k'), 'latin1');
+    expect(gunzipSync(stored).toString()).toBe(
+      'a:1:{s:5:"email";s:8:"zoë@b.c";}',
+    );
+  });
+
+  it('is broken by a raw edit only after "Save anyway"', async () => {
+    await server.run('SET', 'k', CART);
+    await openDocument('k', { server });
+    await pressTab('Text');
+
+    await saveText(CART.replace('a@', 'ada@'));
+    await screen.findByText('This is no longer PHP');
+    expect(await server.run('GET', 'k')).toBe(CART);
+    await pressButton('Save anyway');
+
+    expect(await screen.findByText(/breaks at byte 27/)).toBeOnTheScreen();
+  });
+});
+
+it('decodes a format without a header once it is chosen', async () => {
+  await server.run('SET', 'k', '\x08\x96\x01');
+  await openDocument('k', { server });
+
+  await pressButton('Value actions');
+  await pressButton('Decode as');
+  await pressButton('Protobuf');
+
+  expect(await screen.findByText('150')).toBeOnTheScreen();
+});
+
+it('copies the stored text, without escapes', async () => {
+  const text = '{"a":"\\n\u200b"}\r\nПривет';
+  await server.run('SET', 'k', encodeUtf8(text));
+  const app = await openDocument('k', { server });
+
+  await pressButton('Value actions');
+  await pressButton('Copy value');
+
+  await screen.findByText('Copied');
+  expect(await app.services.clipboard.getText()).toBe(text);
+});
+
+it('counts a HyperLogLog only on request', async () => {
+  await server.run('PFADD', 'k', 'a', 'b', 'c');
+  await openDocument('k', { server });
+  await screen.findByText(/Counting is a write/);
+
+  await pressButton('Count');
+
+  await waitFor(() =>
+    expect(screen.getAllByText('About 3 distinct members')).toHaveLength(2),
+  );
+});
+
 describe('a large string', () => {
+  let app;
+
   beforeEach(async () => {
     await server.run('SETRANGE', 'big', 5_000_000, 'x');
-    await openDocument('big', { server });
+    app = await openDocument('big', { server });
     await screen.findByText('First 1 MB of 4.8 MB');
   });
 
@@ -143,6 +264,14 @@ describe('a large string', () => {
     await screen.findAllByText(/^\\x00\\x00/);
     expect(screen.queryByLabelText('Value')).toBeNull();
     expect(screen.queryByRole('button', { name: /^(Edit|Save)$/ })).toBeNull();
+  });
+
+  it('is shared whole, as a file', async () => {
+    await pressButton('Value actions');
+    await pressButton('Share value');
+
+    await waitUntil(() => app.files.sharedFiles.length > 0);
+    expect(app.files.sharedFiles[0].content.length).toBe(5_000_001);
   });
 
   it('says after "Load full" that it is too large to edit', async () => {
@@ -189,7 +318,7 @@ it('shares the content of a gzip value, which opens decompressed', async () => {
   const app = await openDocument('k', { server });
   await screen.findByText('hello');
 
-  await pressButton('Copy or share');
+  await pressButton('Value actions');
   await pressButton('Share value');
 
   await waitUntil(() => app.shares.length > 0);

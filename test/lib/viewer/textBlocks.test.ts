@@ -5,12 +5,12 @@ import {
   encodeUtf8,
 } from '../../../src/lib/bytes/byteString';
 import { unescapeText } from '../../../src/lib/bytes/escapedText';
-import { listHexBlocks, listHexLines } from '../../../src/lib/decoders/hexDump';
+import { listHexBlocks, listHexLines } from '../../../src/lib/viewer/hexDump';
 import {
   listTextLines,
   splitTextBlocks,
   type TextSyntax,
-} from '../../../src/lib/decoders/textBlocks';
+} from '../../../src/lib/viewer/textBlocks';
 import { runTask } from '../../../src/lib/task';
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 300 };

@@ -1,0 +1,88 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, TOUCH_TARGET } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+
+const CHEVRON_SIZE = 16;
+/** Deeper rows keep this indentation, so that their text stays on screen. */
+const MAX_INDENT_DEPTH = 8;
+
+interface TreeRowLayoutProps {
+  name?: string;
+  depth?: number;
+  /** Undefined for a row without children. */
+  isExpanded?: boolean;
+  onPress: () => unknown;
+  /** A button at the end of the row. */
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+export function TreeRowLayout({
+  name,
+  depth = 0,
+  isExpanded,
+  onPress,
+  trailing,
+  children,
+}: TreeRowLayoutProps) {
+  const indent = Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={onPress}
+        style={[styles.target, { paddingLeft: spacing.sm + indent }]}
+      >
+        <View style={styles.chevron}>
+          {isExpanded !== undefined && (
+            <Icon
+              icon={isExpanded ? ChevronDown : ChevronRight}
+              size={CHEVRON_SIZE}
+              color="secondaryText"
+            />
+          )}
+        </View>
+        <View style={styles.parts}>
+          {name !== undefined && (
+            <Text
+              variant="data"
+              color="hash"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.name}
+            >
+              {name}
+            </Text>
+          )}
+          {children}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 2,
+    paddingRight: spacing.md,
+  },
+  chevron: { width: CHEVRON_SIZE },
+  parts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
+});
