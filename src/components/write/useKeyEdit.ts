@@ -1,12 +1,11 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../lib/errors';
-import { type CheckAndSet, runCheckAndSet } from '../../lib/keys/checkAndSet';
+import { type CheckAndSet, findUncheckedFallback, runCheckAndSet } from '../../lib/keys/checkAndSet';
 import { useWrite, type WriteRequest } from './useWrite';
 
 /**
- * Runs a check-and-set write. If an ACL denies transactions or the key is too
- * busy to watch, it offers to run the write unchecked.
+ * Runs a check-and-set write. If the server refuses transactions or the key is
+ * too busy to watch, it offers to run the write unchecked.
  */
 export function useKeyEdit() {
   const { t } = useTranslation('keyDetail');
@@ -16,12 +15,8 @@ export function useKeyEdit() {
     const outcome = await submitWrite(request, (writer) =>
       runCheckAndSet(writer, edit),
     );
-    const isBusy = hasErrorCode(outcome.error, 'keyDetail.keyBusy');
-    const isDenied = hasErrorCode(
-      outcome.error,
-      'connection.transactionDenied',
-    );
-    if (!isBusy && !isDenied) return outcome;
+    const fallback = findUncheckedFallback(outcome.error);
+    if (fallback === undefined) return outcome;
 
     state.clearError();
     const uncheckedRequest: WriteRequest = {
@@ -29,7 +24,7 @@ export function useKeyEdit() {
       icon: ShieldAlert,
       title: t('unchecked.title'),
       message: [
-        t(isBusy ? 'unchecked.busy' : 'unchecked.denied'),
+        t(`unchecked.${fallback.reason}`),
         t(edit.isByIndex ? 'unchecked.indexRisk' : 'unchecked.risk'),
       ].join(' '),
       confirmLabel: t('unchecked.confirm'),
@@ -37,7 +32,7 @@ export function useKeyEdit() {
       alwaysConfirm: true,
     };
     return submitWrite(uncheckedRequest, (writer) =>
-      runCheckAndSet(writer, edit, isBusy ? 'unwatched' : 'none'),
+      runCheckAndSet(writer, edit, fallback.isolation),
     );
   };
 

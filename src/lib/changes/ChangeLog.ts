@@ -27,6 +27,8 @@ function countCopyBytes(copy: ChangeCopy): number {
 export class ChangeLog {
   /** Fires with each entry that is added or replaced. */
   readonly updates = new Emitter<Change>();
+  /** The changes whose revert is under way. */
+  readonly revertingIds = new Set<string>();
 
   /** Oldest first. */
   private readonly changesById = new Map<string, Change>();
@@ -42,6 +44,15 @@ export class ChangeLog {
 
   get(id: string): Change | undefined {
     return this.changesById.get(id);
+  }
+
+  /** Calls `listener` once, when a read has settled the unknown outcome of `id`. */
+  onSettled(id: string, listener: (change: Change) => void): void {
+    const unsubscribe = this.updates.subscribe((change) => {
+      if (change.id !== id || change.status === 'unknown') return;
+      unsubscribe();
+      listener(change);
+    });
   }
 
   /** Records the writes of `session`, and settles unknown outcomes whenever it is connected. */
@@ -78,13 +89,13 @@ export class ChangeLog {
   }
 
   private put(change: Change): void {
-    // A copy that can never fit must not displace the others.
-    const canFit = countCopyBytes(change) <= this.byteLimit;
-    this.replace(canFit ? change : dropCopy(change));
     const reverted = change.revertedId && this.get(change.revertedId);
     if (reverted && ['applied', 'unchanged'].includes(change.status)) {
       this.replace({ ...reverted, isReverted: true, revert: undefined });
     }
+    // A copy that can never fit must not displace the others.
+    const canFit = countCopyBytes(change) <= this.byteLimit;
+    this.replace(canFit ? change : dropCopy(change));
     for (const oldest of this.changesById.values()) {
       if (this.copyByteCount <= this.byteLimit) break;
       if (countCopyBytes(oldest) > 0) this.replace(dropCopy(oldest));

@@ -1,6 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ChangeDetails } from '../changes/Change';
-import { AppError } from '../errors';
+import { AppError, hasErrorCode } from '../errors';
 import type { ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
@@ -18,6 +18,8 @@ import { resetSocket } from './transaction';
 
 /** A write to another element aborts the transaction too, so each attempt compares anew. */
 export const MAX_ATTEMPT_COUNT = 3;
+/** A full server runs these alone, but older ones refuse to queue them in a transaction. */
+const REMOVAL_COMMANDS = new Set(['UNLINK', 'HDEL', 'SREM', 'ZREM', 'LREM', 'XDEL']);
 const EXEC_REFUSAL = /^EXECABORT Transaction discarded because of: (.*)/;
 
 export interface CheckAndSet {
@@ -38,6 +40,8 @@ export interface CheckAndSet {
   describeChange?: (writeReplies?: RespValue[]) => ChangeDetails;
   /** The writes address a list element by its index, which any push or pop can shift. */
   isByIndex?: boolean;
+  /** `reads` return much data, so the edit stays off the main socket and is tried once. */
+  isLarge?: boolean;
   /** The writes remove `key` to complete its rename to this name. */
   renamedTo?: ByteString;
 }
@@ -46,9 +50,22 @@ export interface CheckAndSet {
  * `watched` notices a change between the comparison and the writes. The others
  * do not, and are only for a user who chose them: `unwatched` after
  * `keyDetail.keyBusy` (the writes are still atomic), and `none` after
- * `connection.transactionDenied`.
+ * `connection.transactionDenied` or `keyDetail.transactionOutOfMemory`.
  */
 export type Isolation = 'watched' | 'unwatched' | 'none';
+
+const UNCHECKED_FALLBACKS = [
+  { code: 'keyDetail.keyBusy', reason: 'busy', isolation: 'unwatched' },
+  { code: 'connection.transactionDenied', reason: 'denied', isolation: 'none' },
+  { code: 'keyDetail.transactionOutOfMemory', reason: 'outOfMemory', isolation: 'none' },
+] as const;
+
+export type UncheckedReason = (typeof UNCHECKED_FALLBACKS)[number]['reason'];
+
+/** Returns the weaker isolation that the user can choose after `error`, if one helps. */
+export function findUncheckedFallback(error: unknown) {
+  return UNCHECKED_FALLBACKS.find(({ code }) => hasErrorCode(error, code));
+}
 
 /**
  * Writes only if the key is as the user saw it, in two round trips, and returns
@@ -65,8 +82,10 @@ export async function runCheckAndSet(
   const { key, renamedTo } = edit;
   // A failed check also shows that the screens are out of date.
   writer.markStale([key]);
-  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-    const replies = await writer.session.main.runExclusive(key, (runner) =>
+  const executor = edit.isLarge ? writer.session.jobs : writer.session.main;
+  const attemptCount = edit.isLarge ? 1 : MAX_ATTEMPT_COUNT;
+  for (let attempt = 1; attempt <= attemptCount; attempt++) {
+    const replies = await executor.runExclusive(key, (runner) =>
       isolation === 'none'
         ? runWithoutTransaction(writer, runner, edit)
         : runTransaction(writer, runner, edit, isolation === 'watched'),
@@ -78,7 +97,7 @@ export async function runCheckAndSet(
   }
   throw new AppError(
     'keyDetail.keyBusy',
-    `Another client wrote to the key during each of ${MAX_ATTEMPT_COUNT} attempts`,
+    `Another client wrote to the key during each of ${attemptCount} attempts`,
   );
 }
 
@@ -116,6 +135,7 @@ async function runTransaction(
   const execReply = replies.pop();
   // A server that lacks EXEC leaves the transaction open; one that refuses it does not.
   if (isUnavailable(execReply)) await resetSocket(runner, 'DISCARD');
+  checkQueueMemory(writes, replies);
   // A write that the server refused to queue explains more than EXEC's own error.
   replies.forEach(expectValue);
   checkTransactionReply(unwrapExecRefusal(execReply));
@@ -158,6 +178,22 @@ function checkType(
   throw expectedType === MISSING_TYPE
     ? new AppError('connection.keyExists', message)
     : new AppError('connection.typeChanged', message, { params: { type } });
+}
+
+function checkQueueMemory(
+  writes: readonly Command[],
+  [firstReply]: RespReply[],
+): void {
+  const canRunAlone = writes.every(([name]) =>
+    REMOVAL_COMMANDS.has(String(name)),
+  );
+  if (canRunAlone && hasErrorCode(firstReply, 'connection.outOfMemory')) {
+    throw new AppError(
+      'keyDetail.transactionOutOfMemory',
+      'The server is over maxmemory and refuses to queue a removal',
+      { detail: firstReply.message },
+    );
+  }
 }
 
 function checkTransactionReply(reply: RespReply | undefined): void {

@@ -16,15 +16,24 @@ export interface KeySize {
   byteCount: number;
 }
 
-export type ServerRoom =
-  /** `unknown` if INFO is denied or lacks the figures. */
-  | { status: 'fits' | 'unknown' }
-  | {
-      /** `refused` if the server cannot evict: it refuses this write, or those after it. */
-      status: 'evicts' | 'refused';
-      requiredByteCount: number;
-      freeByteCount: number;
-    };
+export interface MemoryShortage {
+  /** `refused` if the server cannot evict: it refuses this write, or those after it. */
+  status: 'evicts' | 'refused';
+  requiredByteCount: number;
+  freeByteCount: number;
+}
+
+/** `unknown` if INFO is denied or lacks the figures. */
+export type ServerRoom = { status: 'fits' | 'unknown' } | MemoryShortage;
+
+export function sumKeySizes(sizes: readonly KeySize[]): number {
+  return sizes.reduce((sum, { byteCount }) => sum + byteCount, 0);
+}
+
+/** False if `sizes` are too small to be worth the round trip of `checkServerRoom`. */
+export function isLargeWrite(sizes: readonly KeySize[]): boolean {
+  return sumKeySizes(sizes) > MAX_ORDINARY_BYTE_COUNT;
+}
 
 const STATUSES_BY_SEVERITY = ['refused', 'evicts', 'unknown', 'fits'] as const;
 
@@ -77,12 +86,11 @@ export async function checkServerRoom(
   );
   const rooms = await Promise.all(
     [...groups.values()].map((group) => {
-      const byteCounts = group.map(({ byteCount }) => byteCount);
       // The server holds a request in its buffer while it builds the value.
-      const bufferByteCount = byteCounts.reduce((a, b) => Math.max(a, b));
+      const bufferByteCount = group.reduce((max, { byteCount }) => Math.max(max, byteCount), 0);
       return checkNodeRoom(
         executor.forNode(executor.locateKey(group[0].key)),
-        byteCounts.reduce((sum, count) => sum + count, bufferByteCount),
+        sumKeySizes(group) + bufferByteCount,
       );
     }),
   );

@@ -1,0 +1,13 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useAppContext } from '../../contexts/AppContext';
+import type { Change } from '../../lib/changes/Change';
+
+/** Newest first. */
+export function useChanges(): readonly Change[] {
+  const { changeLog } = useAppContext().workspaces;
+  const subscribe = useCallback(
+    (listener: () => void) => changeLog.updates.subscribe(listener),
+    [changeLog],
+  );
+  return useSyncExternalStore(subscribe, () => changeLog.list());
+}
