@@ -21,6 +21,7 @@ export type RouteParams = {
   Bulk: { pattern?: string; commands?: string } | undefined;
   Analysis: undefined;
   Server: ServerLocation | undefined;
+  Changes: undefined;
   Settings: undefined;
   Licenses: undefined;
 };

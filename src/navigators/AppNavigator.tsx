@@ -3,6 +3,7 @@ import { useDraftRegistry } from '../hooks/useUnsavedChanges';
 import { useConfirmDiscard } from '../components/ui/sheets/useConfirmDiscard';
 import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
 import { BulkScreen } from '../screens/Bulk/BulkScreen';
+import { ChangesScreen } from '../screens/Changes/ChangesScreen';
 import { CliScreen } from '../screens/Cli/CliScreen';
 import { ConnectionEditorScreen } from '../screens/ConnectionEditor/ConnectionEditorScreen';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
@@ -78,6 +79,7 @@ export function AppNavigator({ detachInactiveScreens }: AppNavigatorProps) {
       <Stack.Screen name="Bulk" component={BulkScreen} />
       <Stack.Screen name="Analysis" component={AnalysisScreen} />
       <Stack.Screen name="Server" component={ServerScreen} />
+      <Stack.Screen name="Changes" component={ChangesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>

@@ -13,7 +13,7 @@ import { Text } from './Text';
 export const HEADER_MAX_FONT_SCALE = 1.4;
 
 export interface HeaderProps {
-  title: string;
+  title: string | ReactElement;
   leading?: 'menu' | 'back' | 'none' | ReactElement;
   subtitle?: ReactNode;
   actions?: ReactNode;
@@ -49,14 +49,14 @@ export function Header({
     <View style={styles.header}>
       {leadingButton}
       <View style={[styles.titles, !leadingButton && styles.indented]}>
-        <Text
+        {typeof title === 'string' ? (<Text
           role="heading"
           variant="title"
           numberOfLines={1}
           maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         >
           {title}
-        </Text>
+        </Text>) : title}
         {typeof subtitle === 'string' ? (
           <Text
             variant="caption"

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Database from 'lucide-react-native/icons/database';
+import History from 'lucide-react-native/icons/history';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
 import Radio from 'lucide-react-native/icons/radio';
@@ -45,6 +47,7 @@ export const DrawerContent = memo(function DrawerContent({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const navigation = useNavigation();
   const openSection = useOpenSection();
   const openConnection = useOpenConnection();
 
@@ -87,6 +90,14 @@ export const DrawerContent = memo(function DrawerContent({
             onPress={() => selectSection(name)}
           />
         ))}
+        <DrawerItem
+          icon={History}
+          label={t('routes.Changes')}
+          onPress={() => {
+            onNavigate?.();
+            navigation.navigate('Changes');
+          }}
+        />
 
         <RecentConnections
           onSelect={(connectionId) => {

@@ -1,4 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -49,9 +50,11 @@ export function ChangeSheet({ changeId, onClose }: ChangeSheetProps) {
     await revertChange(changeId);
     onClose();
   });
+  const element = change?.element;
+  const path = useMemo(() => (element === undefined ? undefined : [element]), [element]);
   if (change === undefined) return null;
 
-  const { subject, keys, element, before, after, commands = [] } = change;
+  const { subject, keys, before, after, commands = [] } = change;
   const counts = describeCounts(change);
   return (
     <SheetLayout
@@ -99,13 +102,8 @@ export function ChangeSheet({ changeId, onClose }: ChangeSheetProps) {
           )}
         hasMore={commands.length > MAX_SHOWN_COMMAND_COUNT}
       />
-      {element !== undefined && (
-        <Text variant="dataSmall" color="secondaryText">
-          {toPreviewText(element)}
-        </Text>
-      )}
       {(before ?? after) !== undefined && (
-        <ValueChange before={before} after={after} />
+        <ValueChange before={before} after={after} path={path} />
       )}
       {change.isCopyDropped && (
         <Notice

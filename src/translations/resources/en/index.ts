@@ -1,6 +1,7 @@
 export { default as analysis } from './analysis.json';
 export { default as browser } from './browser.json';
 export { default as bulk } from './bulk.json';
+export { default as changes } from './changes.json';
 export { default as cli } from './cli.json';
 export { default as clients } from './clients.json';
 export { default as cluster } from './cluster.json';
