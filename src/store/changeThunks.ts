@@ -7,7 +7,8 @@ import type { AppThunk } from './AppThunk';
 import { selectConnection } from './selectors';
 
 function createRefusal(
-  name: 'alreadyReverted' | 'copyDropped' | 'connectionDeleted' | 'serverChanged',
+  name:
+    'alreadyReverted' | 'copyDropped' | 'connectionDeleted' | 'serverChanged',
 ): AppError {
   return new AppError(`changes.${name}`, `The revert was refused: ${name}`);
 }

@@ -49,14 +49,18 @@ export function Header({
     <View style={styles.header}>
       {leadingButton}
       <View style={[styles.titles, !leadingButton && styles.indented]}>
-        {typeof title === 'string' ? (<Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>) : title}
+        {typeof title === 'string' ? (
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {typeof subtitle === 'string' ? (
           <Text
             variant="caption"

@@ -11,7 +11,8 @@ import {
 } from '../../theme';
 import { announceMessage } from './announcement';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
 import { type Action, type Tone, TONES } from './Notice';
 import { RichText } from './RichText';
 import { Text } from './Text';
@@ -21,12 +22,14 @@ const LONG_DURATION_MS = 8000;
 /** Clears a bottom bar or a floating button. */
 const BOTTOM_OFFSET = 88;
 
-interface ToastOptions {
+export interface ToastOptions {
   message: string;
   /** Verbatim text from the server or the platform. */
   detail?: string;
   tone?: Tone;
   action?: Action;
+  /** A second action, shown as its icon. */
+  iconAction?: Action & { icon: IconComponent };
 }
 
 let latestOptions: ToastOptions | undefined;
@@ -61,6 +64,7 @@ function ToastCard({
   detail,
   tone = 'success',
   action,
+  iconAction,
 }: ToastOptions) {
   const styles = useStyles();
   return (
@@ -81,6 +85,19 @@ function ToastCard({
           onPress={() => {
             hideToast();
             return action.onPress();
+          }}
+        />
+      )}
+      {iconAction && (
+        <IconButton
+          icon={iconAction.icon}
+          label={iconAction.label}
+          size={20}
+          color="secondaryText"
+          style={styles.iconAction}
+          onPress={() => {
+            hideToast();
+            return iconAction.onPress();
           }}
         />
       )}
@@ -124,5 +141,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.opaqueSurface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  iconAction: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
 }));

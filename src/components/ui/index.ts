@@ -36,6 +36,12 @@ export { StatusDot } from './StatusDot';
 export { SwitchRow } from './SwitchRow';
 export { Span, Text } from './Text';
 export { dataInputProps, TextField, type TextFieldProps } from './TextField';
-export { hideToast, showErrorToast, showToast, ToastHost, type ToastOptions } from './Toast';
+export {
+  hideToast,
+  showErrorToast,
+  showToast,
+  ToastHost,
+  type ToastOptions,
+} from './Toast';
 export { Touchable } from './Touchable';
 export { VirtualList } from './VirtualList';

@@ -1,6 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
-import { type CheckAndSet, findUncheckedFallback, runCheckAndSet } from '../../lib/keys/checkAndSet';
+import {
+  type CheckAndSet,
+  findUncheckedFallback,
+  runCheckAndSet,
+} from '../../lib/keys/checkAndSet';
 import { useWrite, type WriteRequest } from './useWrite';
 
 /**

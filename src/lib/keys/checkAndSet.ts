@@ -19,7 +19,14 @@ import { resetSocket } from './transaction';
 /** A write to another element aborts the transaction too, so each attempt compares anew. */
 export const MAX_ATTEMPT_COUNT = 3;
 /** A full server runs these alone, but older ones refuse to queue them in a transaction. */
-const REMOVAL_COMMANDS = new Set(['UNLINK', 'HDEL', 'SREM', 'ZREM', 'LREM', 'XDEL']);
+const REMOVAL_COMMANDS = new Set([
+  'UNLINK',
+  'HDEL',
+  'SREM',
+  'ZREM',
+  'LREM',
+  'XDEL',
+]);
 const EXEC_REFUSAL = /^EXECABORT Transaction discarded because of: (.*)/;
 
 export interface CheckAndSet {
@@ -57,7 +64,11 @@ export type Isolation = 'watched' | 'unwatched' | 'none';
 const UNCHECKED_FALLBACKS = [
   { code: 'keyDetail.keyBusy', reason: 'busy', isolation: 'unwatched' },
   { code: 'connection.transactionDenied', reason: 'denied', isolation: 'none' },
-  { code: 'keyDetail.transactionOutOfMemory', reason: 'outOfMemory', isolation: 'none' },
+  {
+    code: 'keyDetail.transactionOutOfMemory',
+    reason: 'outOfMemory',
+    isolation: 'none',
+  },
 ] as const;
 
 export type UncheckedReason = (typeof UNCHECKED_FALLBACKS)[number]['reason'];

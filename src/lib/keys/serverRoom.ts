@@ -87,7 +87,10 @@ export async function checkServerRoom(
   const rooms = await Promise.all(
     [...groups.values()].map((group) => {
       // The server holds a request in its buffer while it builds the value.
-      const bufferByteCount = group.reduce((max, { byteCount }) => Math.max(max, byteCount), 0);
+      const bufferByteCount = group.reduce(
+        (max, { byteCount }) => Math.max(max, byteCount),
+        0,
+      );
       return checkNodeRoom(
         executor.forNode(executor.locateKey(group[0].key)),
         sumKeySizes(group) + bufferByteCount,

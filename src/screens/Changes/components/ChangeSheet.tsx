@@ -51,7 +51,10 @@ export function ChangeSheet({ changeId, onClose }: ChangeSheetProps) {
     onClose();
   });
   const element = change?.element;
-  const path = useMemo(() => (element === undefined ? undefined : [element]), [element]);
+  const path = useMemo(
+    () => (element === undefined ? undefined : [element]),
+    [element],
+  );
   if (change === undefined) return null;
 
   const { subject, keys, before, after, commands = [] } = change;

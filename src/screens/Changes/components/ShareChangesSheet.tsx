@@ -15,7 +15,10 @@ interface ShareChangesSheetProps {
   onClose: () => void;
 }
 
-export function ShareChangesSheet({ changes, onClose }: ShareChangesSheetProps) {
+export function ShareChangesSheet({
+  changes,
+  onClose,
+}: ShareChangesSheetProps) {
   const { t } = useTranslation(['changes', 'common']);
   const share = useShare();
   const [includesValues, setIncludesValues] = useState(false);
