@@ -1,44 +1,62 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { splitName } from '../../lib/browser/splitName';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toPreviewText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import { typography } from '../../theme';
 import { Span, Text, type TextProps } from './Text';
 
 const MAX_DISPLAYED_BYTE_COUNT = 1000;
+/** About what one line holds on a phone. */
+const LINE_LENGTH = 34;
 
 interface KeyNameProps extends Omit<TextProps, 'children'> {
   name: ByteString;
+  /** The names around this one in a list. */
+  neighbors?: readonly ByteString[];
+  /** The most characters that fit. */
+  maxLength?: number;
   /** Larger and bolder, for the heading of a key. */
   isProminent?: boolean;
 }
 
-/** A key name with everything up to its last colon dimmed. */
+const formatText = (name: ByteString) =>
+  formatName(name, MAX_DISPLAYED_BYTE_COUNT);
+
+/** A name with the part that tells it from its neighbors emphasized, or else its last segment. */
 export const KeyName = memo(function KeyName({
   name,
-  isProminent = false,
+  neighbors = [],
   numberOfLines = 1,
+  // The platforms shorten text in its middle only on a single line.
+  maxLength = numberOfLines > 1 ? numberOfLines * LINE_LENGTH : Infinity,
+  isProminent = false,
   style,
   ...props
 }: KeyNameProps) {
-  const { t } = useTranslation();
-  const text = toPreviewText(name, MAX_DISPLAYED_BYTE_COUNT);
-  const prefixLength = text.slice(0, -1).lastIndexOf(':') + 1;
+  const { prefix, distinct, suffix } = splitName(
+    formatText(name),
+    neighbors.map(formatText),
+    maxLength,
+  );
   return (
     <Text
       variant="data"
       weight={isProminent ? 'bold' : undefined}
       numberOfLines={numberOfLines}
-      // Android truncates in the middle only on a single line.
       ellipsizeMode={numberOfLines === 1 ? 'middle' : 'tail'}
       {...props}
       style={[styles.name, isProminent && styles.prominent, style]}
     >
       <Span isMono color="secondaryText">
-        {text === '' ? t('emptyKeyName') : text.slice(0, prefixLength)}
+        {prefix}
       </Span>
-      {text.slice(prefixLength)}
+      {distinct}
+      {suffix !== '' && (
+        <Span isMono color="secondaryText">
+          {suffix}
+        </Span>
+      )}
     </Text>
   );
 });

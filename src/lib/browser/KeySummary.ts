@@ -11,6 +11,8 @@ export interface KeySummary {
   type?: string;
   /** A device timestamp in ms; null for no expiry; undefined if PTTL failed. */
   expiresAt?: number | null;
+  /** From MEMORY USAGE, which samples a collection's elements, so it is only a hint. Undefined if it is denied. */
+  byteCount?: number;
   error?: ErrorInfo;
   fetchedAt: number;
 }
@@ -21,14 +23,19 @@ export function createFailedSummary(error: unknown): KeySummary {
   return { error: toErrorInfo(error), fetchedAt: Date.now() };
 }
 
-function parseSummary([typeReply, ttlReply]: RespReply[]): KeySummary {
+function parseSummary([
+  typeReply,
+  ttlReply,
+  sizeReply,
+]: RespReply[]): KeySummary {
   const expiresAt =
     typeof ttlReply === 'number' ? toExpiryTime(ttlReply) : undefined;
+  const byteCount = typeof sizeReply === 'number' ? sizeReply : undefined;
   const fetchedAt = Date.now();
   if (ttlReply === TTL_OF_MISSING_KEY) return { type: MISSING_TYPE, fetchedAt };
   return typeReply instanceof ServerError
     ? { error: typeReply.info, expiresAt, fetchedAt }
-    : { type: expectBytes(typeReply), expiresAt, fetchedAt };
+    : { type: expectBytes(typeReply), expiresAt, byteCount, fetchedAt };
 }
 
 /** Takes one round trip. A key that an ACL denies has its own `error`. */
@@ -42,6 +49,7 @@ export async function fetchKeySummaries(
       commands: [
         ['TYPE', key],
         ['PTTL', key],
+        ['MEMORY', 'USAGE', key],
       ],
     })),
   );

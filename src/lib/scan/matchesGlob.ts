@@ -2,6 +2,17 @@ import type { ByteString } from '../bytes/byteString';
 
 const NO_MATCH = -1;
 
+/** The server compares a range's bytes as C's `char`, which is signed on x86. */
+function toSignedByte(character: string): number {
+  return (character.charCodeAt(0) << 24) >> 24;
+}
+
+function isInRange(byte: string, first: string, last: string): boolean {
+  const bounds = [toSignedByte(first), toSignedByte(last)];
+  const value = toSignedByte(byte);
+  return Math.min(...bounds) <= value && value <= Math.max(...bounds);
+}
+
 /** Matches `byte` against the class whose `[` is at `startIndex`. An unclosed class ends with the pattern. */
 function matchClass(pattern: string, startIndex: number, byte: string): number {
   const isNegated = pattern[startIndex + 1] === '^';
@@ -13,9 +24,7 @@ function matchClass(pattern: string, startIndex: number, byte: string): number {
       isMember ||= pattern[index + 1] === byte;
       index += 2;
     } else if (pattern[index + 1] === '-' && index + 2 < pattern.length) {
-      const last = pattern.charAt(index + 2);
-      isMember ||=
-        (first <= byte && byte <= last) || (last <= byte && byte <= first);
+      isMember ||= isInRange(byte, first, pattern.charAt(index + 2));
       index += 3;
     } else {
       isMember ||= first === byte;
@@ -39,6 +48,8 @@ function matchElement(pattern: string, index: number, byte: string): number {
 
 /** Applies the rules of SCAN's MATCH on the device, to a key that the server did not list. */
 export function matchesGlob(pattern: ByteString, name: ByteString): boolean {
+  // The server's matcher never accepts a wildcard for the empty name. SCAN skips it for `*`.
+  if (name === '') return pattern === '' || pattern === '*';
   let patternIndex = 0;
   let nameIndex = 0;
   let lastStar: { patternIndex: number; nameIndex: number } | undefined;

@@ -1,13 +1,14 @@
 import { asBytes, type ByteString, encodeUtf8 } from '../bytes/byteString';
 import { escapeBytes, unescapeText } from '../bytes/escapedText';
+import { escapeCharacter } from '../bytes/nameText';
 
 export const MATCH_ALL = asBytes('*');
 
 const GLOB_SPECIAL = /[*?[\]\\]/g;
-const OUTER_WHITESPACE = /^[ \t\r\n]+|[ \t\r\n]+$/g;
 /** A byte escape, a glob escape, or a backslash that starts neither. */
 const BACKSLASH_SEQUENCE = /(\\(?:x[\da-fA-F]{2}|[nrt]))|(\\[*?[\]\\^-])|\\/g;
 const GLOB_ESCAPE = /\\([^])/g;
+const ESCAPED_BYTE = /(\\[^])/;
 
 /** Returns the glob that matches only `bytes`. */
 export function escapeGlob(bytes: ByteString): ByteString {
@@ -21,7 +22,7 @@ export function escapeGlob(bytes: ByteString): ByteString {
  * literal.
  */
 export function parsePattern(text: string): ByteString {
-  const bytes = encodeUtf8(text.replace(OUTER_WHITESPACE, ''));
+  const bytes = encodeUtf8(text.trim());
   return asBytes(
     bytes.replace(
       BACKSLASH_SEQUENCE,
@@ -33,12 +34,18 @@ export function parsePattern(text: string): ByteString {
   );
 }
 
-/** Returns the text that `parsePattern` turns into a glob for all keys that start with `prefix`. */
+/** Returns the text that `parsePattern` turns into `pattern`, whose only escapes are those of `escapeGlob`. */
+export function formatPattern(pattern: ByteString): string {
+  return pattern
+    .split(ESCAPED_BYTE)
+    .map((part, index) => (index % 2 === 0 ? escapeBytes(asBytes(part)) : part))
+    .join('')
+    .replace(/^\s|\s$/g, escapeCharacter);
+}
+
+/** Returns the text of the pattern for all keys that start with `prefix`. */
 export function formatPrefixPattern(prefix: ByteString): string {
-  const literalText = escapeBytes(prefix)
-    .replace(/[*?[\]]/g, '\\$&')
-    .replace(/^ /, '\\x20');
-  return `${literalText}*`;
+  return formatPattern(asBytes(`${escapeGlob(prefix)}*`));
 }
 
 /** Returns the only name that `pattern` can match, or undefined if it has a wildcard. */

@@ -43,7 +43,19 @@ describe('the first page', () => {
       'SCAN',
       'TYPE',
       'PTTL',
+      'MEMORY',
     ]);
+  });
+
+  test('has the sampled size of each key', async () => {
+    await server.run('SET', 'a', 'x'.repeat(1000));
+    const { session } = await openTestSession(server);
+
+    const { summaries } = await openBrowser(session);
+
+    expect(summaries.get(asBytes('a'))?.byteCount).toBe(
+      await server.run('MEMORY', 'USAGE', 'a'),
+    );
   });
 
   test('uses the page size as COUNT', async () => {

@@ -18,6 +18,11 @@ describe('parsePattern', () => {
   test.each([
     ['keeps wildcards', 'user:*:[ab]?', 'user:*:[ab]?'],
     ['drops outer whitespace', ' user:* \r\n', 'user:*'],
+    [
+      'keeps 400,000 inner spaces',
+      `a${' '.repeat(400_000)}b`,
+      `a${' '.repeat(400_000)}b`,
+    ],
     ['gives no bytes for blank text', '  ', ''],
     ['encodes text as UTF-8', 'Zürich*', encodeUtf8('Zürich*')],
     ['reads byte escapes', '\\x00\\xFF\\n*', '\x00\xff\n*'],
@@ -64,12 +69,21 @@ test.each(['a*', 'a?', 'a[b]', 'a\\\\*'])('%s has no exact name', (pattern) => {
 describe('matchesGlob', () => {
   const server = setUpServer();
 
+  test.each([
+    ['[a-\xe9]', '1', true],
+    ['[a-\xe9]', 'z', false],
+    ['**', '', false],
+    ['*', '', true],
+  ])('of %j and %j is %s', (pattern, name, isMatch) => {
+    expect(matchesGlob(asBytes(pattern), asBytes(name))).toBe(isMatch);
+  });
+
   test('agrees with the server on random patterns', async () => {
     const samples = await fc.sample(
-      createText('ab-]^\\*', 4),
+      createText('ab-]^\\*\x01', 4),
       PROPERTY_OPTIONS,
     );
-    const names = [...new Set(samples)].filter(Boolean).sort();
+    const names = [...new Set([asBytes(''), ...samples])].sort();
     await server.runAll(names.map((name) => ['SET', name, 'x']));
 
     await fc.assert(

@@ -8,7 +8,7 @@ import type { KeySummary } from '../../../lib/browser/KeySummary';
 import type { KeySummaryCache } from '../../../lib/browser/KeySummaryCache';
 import { getTreePosition } from '../../../lib/browser/KeyTree';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { formatDateTime, formatTtl } from '../../../lib/format';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
 import { TTL_OF_PERSISTENT_KEY } from '../../../lib/keys/ttl';
@@ -72,7 +72,7 @@ export const KeyRow = memo(function KeyRow({
 
   return (
     <Touchable
-      aria-label={toPreviewText(name) || t('common:emptyKeyName')}
+      aria-label={formatName(name)}
       aria-selected={isMarked}
       accessibilityHint={summary && describeSummary(summary, t)}
       accessibilityActions={[{ name: 'select', label: t('row.select') }]}
