@@ -81,7 +81,7 @@ const stringScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'gzip',
     async run({ page }) {
       await openString(page, 'cache:page:home');
-      await waitForText(page, 'Decompressed to');
+      await waitForText(page, 'gzip › JSON');
     },
   },
   {

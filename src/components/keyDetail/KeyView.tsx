@@ -10,7 +10,8 @@ import type { KeyBody } from './KeyBody';
 import { KeyCard } from './KeyCard';
 import { KeyHeaderBar } from './KeyHeaderBar';
 import { KeyNotices } from './KeyNotices';
-import { KeyErrorState, MissingKeyState, ModuleTypeState } from './KeyStates';
+import { KeyErrorState, MissingKeyState } from './KeyStates';
+import { ModuleSummary } from './ModuleSummary';
 
 export interface KeyViewProps {
   keyName: ByteString;
@@ -81,7 +82,9 @@ export function KeyView<Value>({
 
   const renderPlaceholder = () => {
     if (!metadata) return <SkeletonRows rowCount={6} />;
-    if (!metadata.valueError) return <ModuleTypeState type={metadata.type} />;
+    if (!metadata.valueError) {
+      return <ModuleSummary keyName={keyName} metadata={metadata} />;
+    }
     return (
       <KeyErrorState error={metadata.valueError} isInline onRetry={reload} />
     );

@@ -3,7 +3,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ByteString } from '../../lib/bytes/byteString';
 import type { ScalarInput } from '../../lib/decoders/ScalarInput';
 import type { ValueNode } from '../../lib/decoders/tree/ValueNode';
-import { Button, showToast } from '../ui';
+import { Button } from '../ui';
+import { useChangeToast } from '../write/useChangeToast';
 import { type CheckedSave, useCheckedSave } from '../write/useCheckedSave';
 import { ScalarForm } from './ScalarForm';
 
@@ -32,14 +33,15 @@ export function ScalarSheet<Value>({
 }: ScalarSheetProps<Value>) {
   const { t } = useTranslation('value');
   const { runSave, error } = useCheckedSave();
+  const showChangeToast = useChangeToast();
   const saving = useAsyncAction(
     async (save: CheckedSave<Value> | Promise<CheckedSave<Value>>) => {
-      const { status } = await runSave(await save);
-      if (status === 'applied') {
+      const outcome = await runSave(await save);
+      if (outcome.status === 'applied') {
         const message = save === removal ? 'property.removed' : 'editor.saved';
-        showToast({ message: t(message) });
+        showChangeToast(outcome.change, { message: t(message) });
       }
-      if (status === 'applied' || status === 'discarded') onClose();
+      if (['applied', 'discarded'].includes(outcome.status)) onClose();
     },
   );
 

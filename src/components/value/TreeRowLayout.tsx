@@ -15,6 +15,8 @@ interface TreeRowLayoutProps {
   /** Undefined for a row without children. */
   isExpanded?: boolean;
   onPress: () => unknown;
+  /** An icon at the end of the pressable part. */
+  accessory?: ReactNode;
   /** A button at the end of the row. */
   trailing?: ReactNode;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function TreeRowLayout({
   depth = 0,
   isExpanded,
   onPress,
+  accessory,
   trailing,
   children,
 }: TreeRowLayoutProps) {
@@ -59,6 +62,7 @@ export function TreeRowLayout({
           )}
           {children}
         </View>
+        {accessory}
       </Touchable>
       {trailing}
     </View>

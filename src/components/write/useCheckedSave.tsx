@@ -46,12 +46,13 @@ async function describeSave<Value>(
   const format =
     before !== undefined &&
     after !== undefined &&
-    !diffOptions?.format &&
-    (await runTaskInSlices(findBrokenChain(before, after)));
+    (await runTaskInSlices(
+      findBrokenChain(before, after, diffOptions?.format),
+    ));
   if (!format) return request;
   return {
     ...request,
-    title: t('value:broken.title', { format }),
+    title: t('value:broken.title'),
     message: t('value:broken.message', { format }),
     confirmLabel: t('value:broken.confirm'),
     cancelLabel: t('value:conflict.keepEditing'),

@@ -1,6 +1,7 @@
 import { asBytes, type ByteString } from '../bytes/byteString';
 import type { Task } from '../task';
 import { type Decoding, decodeLayers, formatChain } from './decodeLayers';
+import type { Format } from './formats';
 import type { ScalarEncoder, ScalarInput } from './ScalarInput';
 import type { ValueNode } from './tree/ValueNode';
 
@@ -59,10 +60,11 @@ export function* replaceScalar(
 export function* findBrokenChain(
   before: ByteString,
   after: ByteString,
+  format?: Format,
 ): Task<string | undefined> {
-  const original = yield* decodeLayers(before);
+  const original = yield* decodeLayers(before, { format });
   if (original.formats.length === 0 || original.failure) return undefined;
   const chain = formatChain(original.formats);
-  const edited = yield* decodeLayers(after);
+  const edited = yield* decodeLayers(after, { format });
   return formatChain(edited.formats) === chain ? undefined : chain;
 }

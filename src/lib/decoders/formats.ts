@@ -24,7 +24,13 @@ import {
   encodeMessagePackScalar,
   readMessagePack,
 } from './serialization/messagePack';
-import { encodePhpScalar, readPhp, readPhpSession } from './serialization/php';
+import {
+  encodePhpScalar,
+  readPhp,
+  readPhpSession,
+  unwrapPhpString,
+  wrapPhpString,
+} from './serialization/php';
 import { readPickle } from './serialization/pickle';
 import { readProtobuf } from './serialization/protobuf';
 import { readRailsEntry } from './serialization/rails';
@@ -42,6 +48,7 @@ interface FormatBase {
   isSelectable?: boolean;
 }
 
+/** A layer that holds other bytes. */
 export interface Compression extends FormatBase {
   decompress: Decompressor;
   /** Defined if a value under this layer can be edited. */
@@ -106,6 +113,13 @@ export const FORMATS: readonly Format[] = [
     name: 'Snappy',
     header: /^\x82SNAPPY\0/,
     decompress: (bytes, output) => decompressSnappyJava(bytes, output),
+  },
+  {
+    name: 'PHP',
+    hint: /^s:\d+:"(?:a:\d+:\{|O:\d+:"|\{")/,
+    canBeText: true,
+    decompress: (bytes, output) => unwrapPhpString(bytes, output),
+    compress: (content) => wrapPhpString(content),
   },
   {
     name: 'PHP',

@@ -12,18 +12,29 @@ import {
   MAX_CHANGED_BYTE_COUNT,
   MAX_DIFFERENCE_COUNT,
 } from './Difference';
-import { type ChangedRange, findChangedRanges } from './findChangedRanges';
+import {
+  type ChangedRange,
+  findChangedRanges,
+  trimSharedEnds,
+} from './findChangedRanges';
 
-const CONTEXT_BYTE_COUNT = 32;
+const CONTEXT_BYTE_COUNT = 24;
 const MAX_RANGES_PER_DIFFERENCE = 8;
 const BLOCK_BYTE_COUNT = 1024;
-/** A longer range is not split, since splitting cannot yield. */
-const MAX_SPLIT_BYTE_COUNT = 1024 * 1024;
 const ELLIPSIS = '…';
 
-const LINE = /[^\n]*\n|[^\n]+/g;
+/** Splitting cannot yield, so a range of more than `byteLimit` stays whole. */
+interface Tokenizer {
+  pattern: RegExp;
+  byteLimit: number;
+}
+
+const LINES = { pattern: /[^\n]*\n|[^\n]+/g, byteLimit: 1024 * 1024 };
 /** A word, with multi-byte characters kept whole, or any other byte. */
-const WORD = /[\w\x80-\xff]{1,64}[\x80-\xbf]{0,3}|[^]/g;
+const WORDS = {
+  pattern: /[\w\x80-\xff]{1,64}[\x80-\xbf]{0,3}|[^]/g,
+  byteLimit: 64 * 1024,
+};
 
 interface Versions {
   before: ByteString;
@@ -70,16 +81,33 @@ function splitTokens(bytes: string, start: number, pattern: RegExp) {
   return { tokens, getOffset: (index: number) => offsets[index] ?? offset };
 }
 
+/** The first offset from `offset` on that does not split a UTF-8 sequence. */
+function findCharacterEnd(bytes: string, offset: number): number {
+  const continuation = /^[\x80-\xbf]*/.exec(bytes.slice(offset, offset + 3));
+  return offset + (continuation?.[0].length ?? 0);
+}
+
 /** Narrows a range of bytes to the tokens in it that differ. */
 function refineRange(
   versions: Versions,
   range: ChangedRange,
-  pattern: RegExp,
+  { pattern, byteLimit }: Tokenizer,
 ): ChangedRange[] {
   const removed = versions.before.slice(range.beforeStart, range.beforeEnd);
   const added = versions.after.slice(range.afterStart, range.afterEnd);
-  if (Math.max(removed.length, added.length) > MAX_SPLIT_BYTE_COUNT) {
-    return [range];
+  if (Math.max(removed.length, added.length) > byteLimit) {
+    const inner = trimSharedEnds(removed, added);
+    const start = findCharacterBoundary(asBytes(removed), inner.beforeStart);
+    const endCount =
+      removed.length - findCharacterEnd(removed, inner.beforeEnd);
+    return [
+      {
+        beforeStart: range.beforeStart + start,
+        beforeEnd: range.beforeEnd - endCount,
+        afterStart: range.afterStart + start,
+        afterEnd: range.afterEnd - endCount,
+      },
+    ];
   }
   const before = splitTokens(removed, range.beforeStart, pattern);
   const after = splitTokens(added, range.afterStart, pattern);
@@ -197,9 +225,9 @@ export function* diffText(
   let lineNumber = 1;
   let countedOffset = 0;
 
-  for (const lines of refineRange(versions, findOuterRange(versions), LINE)) {
+  for (const lines of refineRange(versions, findOuterRange(versions), LINES)) {
     yield;
-    for (const group of groupRanges(refineRange(versions, lines, WORD))) {
+    for (const group of groupRanges(refineRange(versions, lines, WORDS))) {
       const offset = group[0]?.beforeStart ?? 0;
       if (hasLines) lineNumber += countLineFeeds(before, countedOffset, offset);
       countedOffset = offset;

@@ -97,11 +97,13 @@ function* excerptVersion({ tree, content }: Decoding) {
   return tree ? yield* excerptNode(tree) : excerptWhole(content);
 }
 
-function diffFormats(before: Decoding, after: Decoding): Difference[] {
-  const toSpans = ({ formats }: Decoding) =>
-    formats.length > 0
-      ? [{ text: formatChain(formats), isChanged: true }]
-      : undefined;
+/** A change of layers is listed only if the differences of the content would hide it. */
+function diffFormats(before: Version, after: Version): Difference[] {
+  const isRaw = (version: Version) => version.content === version.bytes;
+  if (isRaw(before) && isRaw(after) && !(before.tree && after.tree)) return [];
+  const toSpans = ({ formats }: Decoding) => [
+    { text: formatChain(formats) || '–', isChanged: true },
+  ];
   return formatChain(before.formats) === formatChain(after.formats)
     ? []
     : [

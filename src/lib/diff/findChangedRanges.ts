@@ -51,7 +51,7 @@ export function findChangedRanges<Item>(
 }
 
 /** What remains without the start and the end that both share. */
-function trimSharedEnds<Item>(
+export function trimSharedEnds<Item>(
   before: ArrayLike<Item>,
   after: ArrayLike<Item>,
 ): ChangedRange {

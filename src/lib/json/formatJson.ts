@@ -1,6 +1,6 @@
 import { AppError } from '../errors';
 import type { Task } from '../task';
-import { MAX_JSON_DEPTH, parseJson } from './JsonParser';
+import { JsonSyntaxError, MAX_JSON_DEPTH, parseJson } from './JsonParser';
 import type { JsonTokenKind } from './JsonTokenizer';
 
 /** Indentation can multiply the size of a deeply nested document by hundreds. */
@@ -42,25 +42,36 @@ function getLineBreak(depth: number): string {
 
 /**
  * Indents `text` by two spaces. Only whitespace between tokens changes, so a
- * `ByteString` stays one. Throws `JsonSyntaxError` or `value.formatTooLarge`.
+ * `ByteString` stays one. With `isPartial`, what follows a syntax error is kept
+ * as it is. Throws `JsonSyntaxError` or `value.formatTooLarge`.
  */
-export function* formatJson<Text extends string>(text: Text): Task<Text> {
+export function* formatJson<Text extends string>(
+  text: Text,
+  isPartial = false,
+): Task<Text> {
   const output = new TextBuilder();
   let depth = 0;
   let previousKind: JsonTokenKind = 'end';
+  let previousEnd = 0;
 
-  yield* parseJson(text, ({ kind, start, end }) => {
-    const followsOpening = previousKind === '{' || previousKind === '[';
-    if (kind === '}' || kind === ']') {
-      depth--;
-      if (!followsOpening) output.append(getLineBreak(depth));
-    } else if (followsOpening || previousKind === ',') {
-      output.append(getLineBreak(depth));
-    }
-    output.append(kind === ':' ? ': ' : text.slice(start, end));
-    if (kind === '{' || kind === '[') depth++;
-    previousKind = kind;
-  });
+  try {
+    yield* parseJson(text, ({ kind, start, end }) => {
+      const followsOpening = previousKind === '{' || previousKind === '[';
+      if (kind === '}' || kind === ']') {
+        depth--;
+        if (!followsOpening) output.append(getLineBreak(depth));
+      } else if (followsOpening || previousKind === ',') {
+        output.append(getLineBreak(depth));
+      }
+      output.append(kind === ':' ? ': ' : text.slice(start, end));
+      if (kind === '{' || kind === '[') depth++;
+      previousKind = kind;
+      previousEnd = end;
+    });
+  } catch (error) {
+    if (!isPartial || !(error instanceof JsonSyntaxError)) throw error;
+    output.append(text.slice(previousEnd));
+  }
   yield;
   return output.build() as Text;
 }

@@ -1,5 +1,6 @@
 import { findChangedRanges } from '../diff/findChangedRanges';
 import { runTask } from '../task';
+import { minifyJson } from './formatJson';
 import { parseJson } from './JsonParser';
 
 interface TokenList {
@@ -63,6 +64,9 @@ export function restoreWhitespace<Text extends string>(
   original: Text,
   edited: Text,
 ): Text {
+  if (runTask(minifyJson(original)) === original) {
+    return runTask(minifyJson(edited));
+  }
   const source = listTokens(original);
   const target = listTokens(edited);
   const gapByContext = new Map<string, string>();

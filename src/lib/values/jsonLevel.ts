@@ -143,9 +143,11 @@ export function listLevelGuards(
 ): JsonGuard[] {
   if (typeof level.path.at(-1) !== 'number') return [];
   const guards = [level, ...level.children]
-    .flatMap(({ path, json }) => (json === undefined ? [] : [{ path, json }]))
+    .flatMap(({ path, json }) =>
+      json === undefined ? [] : [{ path, expected: json }],
+    )
     .slice(0, MAX_GUARD_COUNT);
   return guards.length > 0
     ? guards
-    : [{ path: level.path.slice(0, -1), length: parentLength }];
+    : [{ path: level.path.slice(0, -1), expected: parentLength }];
 }

@@ -1,20 +1,20 @@
 import { asBytes, type ByteString } from '../bytes/byteString';
+import { createEditRevert } from '../changes/Revert';
 import { AppError } from '../errors';
 import { formatJsonPath, type JsonPath } from '../json/jsonPath';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import { JSON_TYPE } from '../keys/keyType';
+import { runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
-import {
-  expectArray,
-  expectBytes,
-  expectBytesArray,
-  type RespReply,
-} from '../resp/reply';
+import { expectBytes, expectBytesArray, type RespReply } from '../resp/reply';
 import { listSteps, type NodeRow } from '../viewer/treeRows';
 
 /** Identifies an array element on the way, since an insertion shifts the indexes. */
-export type JsonGuard =
-  { path: JsonPath; json: ByteString } | { path: JsonPath; length: number };
+export interface JsonGuard {
+  path: JsonPath;
+  /** The JSON at `path`, or the length of the array there. */
+  expected: ByteString | number | undefined;
+}
 
 /** One value of a JSON document, as the user saw it. */
 export interface JsonTarget {
@@ -57,15 +57,19 @@ export function findJsonTarget(document: ByteString, row: NodeRow): JsonTarget {
     path,
     json: getSource(row.node),
     guards: element
-      ? [{ path: path.slice(0, depth + 1), json: getSource(element) }]
+      ? [{ path: path.slice(0, depth + 1), expected: getSource(element) }]
       : [],
   };
 }
 
-function isGuardMet(guard: JsonGuard, reply: RespReply | undefined): boolean {
-  return 'json' in guard
-    ? parseJsonMatch(reply) === guard.json
-    : expectArray(reply)[0] === guard.length;
+function createGuardRead(key: ByteString, guard: JsonGuard): Command {
+  const name = typeof guard.expected === 'number' ? 'JSON.ARRLEN' : 'JSON.GET';
+  return [name, key, formatJsonPath(guard.path)];
+}
+
+function parseGuardReply(reply: RespReply | undefined): JsonGuard['expected'] {
+  if (!Array.isArray(reply)) return parseJsonMatch(reply);
+  return typeof reply[0] === 'number' ? reply[0] : undefined;
 }
 
 /**
@@ -82,35 +86,70 @@ export function createJsonPathEdit(
   const path = formatJsonPath(target.path);
   const parentType =
     typeof target.path.at(-1) === 'number' ? 'array' : 'object';
-  const guardReads = guards.map((guard): Command => [
-    'json' in guard ? 'JSON.GET' : 'JSON.ARRLEN',
-    key,
-    formatJsonPath(guard.path),
-  ]);
+  const valueRead: Command = ['JSON.GET', key, path];
+  const reads = [
+    valueRead,
+    ...guards.map((guard) => createGuardRead(key, guard)),
+  ];
+  const parseTarget = ([
+    valueReply,
+    ...guardReplies
+  ]: RespReply[]): JsonTarget => ({
+    path: target.path,
+    json: parseJsonMatch(valueReply),
+    guards: guards.map((guard, index) => ({
+      path: guard.path,
+      expected: parseGuardReply(guardReplies[index]),
+    })),
+  });
+  const createInverse = (current: JsonTarget) =>
+    createJsonPathEdit(key, current, target.json);
+
   return {
     key,
     expectedType: JSON_TYPE,
     reads: [
       ['JSON.TYPE', key, formatJsonPath(target.path.slice(0, -1))],
-      ['JSON.GET', key, path],
-      ...guardReads,
+      ...reads,
     ],
-    planWrites([typeReply, valueReply, ...guardReplies]) {
-      if (
-        expectBytesArray(typeReply)[0] !== parentType ||
-        !guards.every((guard, index) => isGuardMet(guard, guardReplies[index]))
-      ) {
-        throw new AppError('value.pathChanged', `The way to ${path} changed`);
+    planWrites([typeReply, ...replies]) {
+      const current = parseTarget(replies);
+      const areGuardsMet = guards.every(
+        ({ expected }, index) => current.guards[index]?.expected === expected,
+      );
+      if (expectBytesArray(typeReply)[0] !== parentType || !areGuardsMet) {
+        throw new AppError(
+          'value.pathChanged',
+          `An ancestor of ${path} changed`,
+        );
       }
-      const current = parseJsonMatch(valueReply);
-      if (current !== target.json) {
-        throw new JsonTargetConflictError({ ...target, json: current });
-      }
-      return [
+      if (current.json !== target.json)
+        throw new JsonTargetConflictError(current);
+      const write: Command =
         json === undefined
           ? ['JSON.DEL', key, path]
-          : ['JSON.SET', key, path, json],
-      ];
+          : ['JSON.SET', key, path, json];
+      // The reads tell a revert what to expect, in the server's spelling.
+      return [write, ...reads];
+    },
+    describeChange(writeReplies) {
+      const written = writeReplies
+        ? parseTarget(writeReplies.slice(1))
+        : { ...target, json };
+      return {
+        element: path,
+        before: target.json,
+        after: written.json,
+        revert: createEditRevert(createInverse(written), (error) => {
+          const current = getChangedTarget(error);
+          return (
+            current && { current: current.json, edit: createInverse(current) }
+          );
+        }),
+        verify: async (executor) =>
+          parseJsonMatch(await runCommand(executor.forKey(key), valueRead)) ===
+          json,
+      };
     },
   };
 }

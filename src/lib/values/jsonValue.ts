@@ -7,8 +7,8 @@ import type { ValueReader } from '../keys/ValueReader';
 import type { Command } from '../resp/encodeCommands';
 import { expectBytes, expectNumber } from '../resp/reply';
 import { runTask } from '../task';
+import { createDocumentEdit, type DocumentType } from './documentEdit';
 import {
-  checkUnchanged,
   createCompleteValue,
   createPartialValue,
   type DocumentValue,
@@ -39,24 +39,28 @@ export function countRootChildren({
   return children && { childCount: children.length, isObject: kind === 'map' };
 }
 
+const JSON_DOCUMENT: DocumentType = {
+  type: JSON_TYPE,
+  listReads: (key) => [
+    ['PTTL', key],
+    ['JSON.GET', key],
+  ],
+  parseReads: ([, reply]) => createCompleteValue(expectBytes(reply)),
+  listWrites(key, json, [ttlReply]) {
+    const ttlMs = expectNumber(ttlReply);
+    const writes: Command[] = [['JSON.SET', key, '$', json, 'XX']];
+    // valkey-json clears the TTL on a write at the root.
+    if (ttlMs >= 0) writes.push(['PEXPIRE', key, Math.max(ttlMs, 1)]);
+    return [...writes, ['JSON.GET', key]];
+  },
+  parseStoredBytes: (replies) => expectBytes(replies.at(-1)),
+};
+
 /** Replaces `expected` with the valid `json` and keeps the TTL. Fails with `DocumentConflictError`. */
 export function createJsonEdit(
   key: ByteString,
   expected: DocumentValue,
   json: ByteString,
 ): CheckAndSet {
-  const write: Command = ['JSON.SET', key, '$', json, 'XX'];
-  return {
-    key,
-    expectedType: JSON_TYPE,
-    reads: [['PTTL', key], ...JSON_READER.listCommands(key)],
-    planWrites([ttlReply, ...replies]) {
-      checkUnchanged(expected, JSON_READER.parseReplies(replies));
-      const ttlMs = expectNumber(ttlReply);
-      // valkey-json clears the TTL on a write at the root.
-      return ttlMs < 0
-        ? [write]
-        : [write, ['PEXPIRE', key, Math.max(ttlMs, 1)]];
-    },
-  };
+  return createDocumentEdit(JSON_DOCUMENT, key, expected, json);
 }

@@ -1,7 +1,12 @@
 import type { ByteString } from '../bytes/byteString';
 import { toPreviewText } from '../bytes/escapedText';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
-import { expectArray, type RespReply, ServerError } from '../resp/reply';
+import {
+  expectArray,
+  expectBytes,
+  type RespReply,
+  ServerError,
+} from '../resp/reply';
 
 /** By TYPE reply. Each command is O(1) and answers with names and values. */
 const MODULE_TYPES = {
@@ -31,8 +36,10 @@ export function findModuleType(type: string): ModuleType | undefined {
 function formatField(reply: RespReply | undefined): string {
   if (reply === null || reply === undefined) return '';
   if (reply instanceof ServerError) return reply.message;
-  if (typeof reply === 'string') return toPreviewText(reply);
-  if (!Array.isArray(reply)) return String(reply);
+  if (typeof reply === 'number' || typeof reply === 'bigint') {
+    return String(reply);
+  }
+  if (!Array.isArray(reply)) return toPreviewText(expectBytes(reply));
   return reply.map(formatField).join(Array.isArray(reply[0]) ? '\n' : ' ');
 }
 

@@ -4,8 +4,8 @@ import type { CheckAndSet } from '../keys/checkAndSet';
 import type { ValueReader } from '../keys/ValueReader';
 import { runCommand } from '../resp/CommandRunner';
 import { expectBytes, expectNumber, expectOptionalBytes } from '../resp/reply';
+import { createDocumentEdit, type DocumentType } from './documentEdit';
 import {
-  checkUnchanged,
   createCompleteValue,
   createPartialValue,
   type DocumentValue,
@@ -37,19 +37,18 @@ export async function fetchFullString(
   );
 }
 
+const STRING_DOCUMENT: DocumentType = {
+  type: 'string',
+  listReads: (key) => STRING_READER.listCommands(key),
+  parseReads: (replies) => STRING_READER.parseReplies(replies),
+  listWrites: (key, bytes) => [['SET', key, bytes, 'XX', 'KEEPTTL']],
+};
+
 /** Replaces `expected` with `bytes` and keeps the TTL. Fails with `DocumentConflictError`. */
 export function createStringEdit(
   key: ByteString,
   expected: DocumentValue,
   bytes: ByteString,
 ): CheckAndSet {
-  return {
-    key,
-    expectedType: 'string',
-    reads: STRING_READER.listCommands(key),
-    planWrites(replies) {
-      checkUnchanged(expected, STRING_READER.parseReplies(replies));
-      return [['SET', key, bytes, 'XX', 'KEEPTTL']];
-    },
-  };
+  return createDocumentEdit(STRING_DOCUMENT, key, expected, bytes);
 }

@@ -18,6 +18,9 @@ export type ValueView = 'decoded' | 'text' | 'hex';
 /** Text with a few escapes reads better than a hex dump, up to this share of control and non-ASCII bytes. */
 const MAX_TEXT_BINARY_SHARE = 0.3;
 
+/** Stricter than a bracket, with which many logs start. */
+const JSON_START = /^\s*(?:\[\s*(?:[[{"]|[-\d.]+\s*,)|\{\s*")/;
+
 export interface ViewOptions {
   view: ValueView;
   /** Indents JSON in the text view. */
@@ -90,10 +93,11 @@ export function* prepareView(
     isPlainText(chunk, { isMultiline: true }),
   );
   if (!isPlain) return yield* prepareText(shown, 'escaped');
-  // The start of a document cannot be validated, but it can be highlighted.
-  const isJsonStart =
-    (isPartial || decoding.isTruncated) && JSON_FORMAT.hint?.test(shown);
-  return yield* prepareText(shown, isJsonStart ? 'json' : 'plain');
+  // The start of a document cannot be validated, but it can be indented.
+  const isCut = isPartial || (isDecoded && decoding.isTruncated);
+  return isCut && JSON_START.test(shown)
+    ? yield* prepareText(yield* formatJson(shown, true), 'json')
+    : yield* prepareText(shown, 'plain');
 }
 
 function* prepareText(

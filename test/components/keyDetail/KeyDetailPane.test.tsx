@@ -20,7 +20,7 @@ const createModuleTypeConnector: typeof createNodeConnector = (options) => {
       const onData = transport.onData.bind(transport);
       transport.onData = (listener) =>
         onData((chunk) =>
-          listener(asBytes(chunk.replaceAll('+set\r\n', '+MBbloom--\r\n'))),
+          listener(asBytes(chunk.replaceAll('+set\r\n', '+graphdata\r\n'))),
         );
       return transport;
     },

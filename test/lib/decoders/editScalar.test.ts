@@ -24,6 +24,12 @@ function replaceFirstChild(bytes: string, input) {
 
 it.each([
   [
+    'a value that is serialized twice',
+    's:14:"a:1:{i:0;i:1;}";',
+    toNumber('10'),
+    's:15:"a:1:{i:0;i:10;}";',
+  ],
+  [
     'a JSON string',
     '[ "a" ,\r\n1.50]',
     toText('"é'),

@@ -82,6 +82,17 @@ it('shows distant changes of one long line apart', () => {
   ]);
 });
 
+it('shows both ends of a change that is too long to compare by word', () => {
+  const [shared, middle] = ['s'.repeat(5000), '-'.repeat(200_000)];
+
+  const [[, , after]] = listDifferences(
+    `${shared}a${middle}b${shared}`,
+    `${shared}x${middle}y${shared}`,
+  );
+
+  expect(after).toMatch(/^…s+<x-+> …194\.3 KB… <-+y>s+…$/);
+});
+
 it('says when it lists only the first differences', () => {
   const createArray = (value: number) =>
     encodeUtf8(JSON.stringify(Array(5000).fill(value)));

@@ -92,6 +92,19 @@ it('does not add a property over one that exists', async () => {
   ).rejects.toMatchObject({ current: { json: '1' } });
 });
 
+it.each([
+  ['a value inside an array', '[{"a":1}]', '2.50'],
+  ['a removal', '{"o":{"a":1}}', undefined],
+])('reverts %s', async (_name, document, json) => {
+  const { session } = await openTestSession(server);
+  const edit = createJsonPathEdit(KEY, await selectLastValue(document), json);
+  const replies = await applyWrite(session, runCheckAndSet, edit);
+
+  await applyWrite(session, edit.describeChange(replies).revert.run, 'watched');
+
+  expect(await getDocument()).toBe(document);
+});
+
 describe('browsing by path', () => {
   async function fetchLevel(path, offset = 0) {
     const { session } = await openTestSession(server);

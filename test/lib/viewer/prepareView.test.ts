@@ -25,19 +25,23 @@ it.each([
   expect(getLikelyView(decode(bytes))).toBe(expectedView);
 });
 
+function prepareLikelyView(bytes: string, isPartial = false) {
+  const decoding = decode(bytes, { isPartial });
+  const view = getLikelyView(decoding);
+  const options = { view, isFormatted: false, isPartial, hexBytesPerLine: 8 };
+  return runTask(prepareView(asBytes(bytes), decoding, options));
+}
+
 it('shows compressed Cyrillic text with CRLF as text', () => {
   const bytes = fromUint8Array(gzipSync(CYRILLIC_LINES));
 
-  const { blocks } = runTask(
-    prepareView(asBytes(bytes), decode(bytes), {
-      view: 'decoded',
-      isFormatted: false,
-      isPartial: false,
-      hexBytesPerLine: 8,
-    }),
-  );
+  expect(prepareLikelyView(bytes).blocks[0].kind).toBe('text');
+});
 
-  expect(blocks[0].kind).toBe('text');
+it('indents the start of JSON that is loaded in part', () => {
+  expect(prepareLikelyView('{"a":1,"b":"cu', true).bytes).toBe(
+    '{\n  "a": 1,\n  "b": "cu',
+  );
 });
 
 describe('findUnixTimeMs', () => {

@@ -74,26 +74,20 @@ export function DocumentView({
   } = useLatestValue(keyName, value, reload);
   const draftState = useDocumentDraft(latestValue, isJsonKey);
   const { base, draft, isFormatted, prefersEscapes } = draftState;
-  const saving = useDocumentSave({
-    keyName,
-    isJsonKey,
-    draftState,
-    setLatestValue,
-  });
-
   const isPartial = isPartialValue(base);
   const display = useValueDisplay(base.bytes, {
     isFormatted,
     isPartial,
     isJsonKey,
   });
-  const treeActions = useTreeActions(
+  const saving = useDocumentSave({
     keyName,
-    isJsonKey,
-    base,
-    display.decoding,
-  );
-  const formatControl = useFormatControl(draftState, display, isJsonKey);
+    display,
+    draftState,
+    setLatestValue,
+  });
+  const treeActions = useTreeActions(keyName, base, display);
+  const formatControl = useFormatControl(draftState, display);
   const { isJson } = display;
   const isChanged = draft?.isChanged ?? false;
 

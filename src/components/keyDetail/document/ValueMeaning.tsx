@@ -37,6 +37,7 @@ export function ValueMeaning({ keyName, bytes }: ValueMeaningProps) {
         title: t('hyperLogLog.confirmTitle'),
         message: t('hyperLogLog.stale'),
         confirmLabel: t('hyperLogLog.count'),
+        changeTitle: t('hyperLogLog.changeTitle'),
       },
       (writer) => countHyperLogLog(writer, keyName),
     );

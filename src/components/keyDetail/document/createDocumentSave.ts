@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { JSON_FORMAT } from '../../../lib/decoders/formats';
 import { listJsonPathLabels } from '../../../lib/json/jsonPath';
 import {
@@ -16,6 +16,7 @@ import {
 import { createJsonEdit } from '../../../lib/values/jsonValue';
 import { createStringEdit } from '../../../lib/values/stringValue';
 import { markCode } from '../../ui';
+import type { ValueDisplay } from '../../value/useValueDisplay';
 import type { CheckedSave } from '../../write/useCheckedSave';
 import type { WriteRequest } from '../../write/useWrite';
 
@@ -23,16 +24,17 @@ function createRequest(keyName: ByteString): WriteRequest {
   return {
     title: t('value:editor.confirmTitle'),
     message: t('value:editor.confirmMessage', {
-      key: markCode(toPreviewText(keyName)),
+      key: markCode(formatName(keyName)),
     }),
     confirmLabel: t('save'),
+    changeTitle: t('value:editor.changeTitle'),
   };
 }
 
 /** Replaces the whole value of a string or JSON key. */
 export function createDocumentSave(
   keyName: ByteString,
-  isJsonKey: boolean,
+  { isJsonKey, format }: Pick<ValueDisplay, 'isJsonKey' | 'format'>,
   base: DocumentValue,
   bytes: ByteString,
 ): CheckedSave<DocumentValue> {
@@ -46,7 +48,7 @@ export function createDocumentSave(
       remoteValue.bytes === bytes && !isPartialValue(remoteValue),
     localBytes: bytes,
     getRemoteBytes: (remoteValue) => remoteValue.bytes,
-    diffOptions: isJsonKey ? { format: JSON_FORMAT } : undefined,
+    diffOptions: { format },
   };
 }
 
@@ -59,6 +61,7 @@ export function createJsonPathSave(
   const removalOptions = json === undefined && {
     title: t('value:property.confirmRemove'),
     confirmLabel: t('value:property.removeLabel'),
+    changeTitle: t('value:property.remove'),
     isDestructive: true,
     alwaysConfirm: true,
   };

@@ -5,26 +5,28 @@ import {
   createCompleteValue,
   type DocumentValue,
 } from '../../../lib/values/DocumentValue';
-import { showToast } from '../../ui';
+import type { ValueDisplay } from '../../value/useValueDisplay';
+import { useChangeToast } from '../../write/useChangeToast';
 import { useCheckedSave } from '../../write/useCheckedSave';
 import { createDocumentSave } from './createDocumentSave';
 import type { DocumentDraftState } from './useDocumentDraft';
 
 interface DocumentSaveOptions {
   keyName: ByteString;
-  isJsonKey: boolean;
+  display: ValueDisplay;
   draftState: DocumentDraftState;
   setLatestValue: (value: DocumentValue) => void;
 }
 
 export function useDocumentSave({
   keyName,
-  isJsonKey,
+  display,
   draftState,
   setLatestValue,
 }: DocumentSaveOptions) {
   const { t } = useTranslation('value');
   const { runSave, isPending, error, clearError } = useCheckedSave();
+  const showChangeToast = useChangeToast();
 
   async function saveDraft() {
     const draft = draftState.validateDraft();
@@ -32,12 +34,12 @@ export function useDocumentSave({
     const { bytes } = draft;
     Keyboard.dismiss();
     const outcome = await runSave(
-      createDocumentSave(keyName, isJsonKey, draft.base, bytes),
+      createDocumentSave(keyName, display, draft.base, bytes),
     );
     if (outcome.status === 'applied') {
       setLatestValue(createCompleteValue(bytes));
       draftState.clearDraft();
-      showToast({ message: t('editor.saved') });
+      showChangeToast(outcome.change, { message: t('editor.saved') });
     } else if (outcome.status === 'discarded') {
       setLatestValue(outcome.remoteValue);
       draftState.discardDraft(outcome.remoteValue);

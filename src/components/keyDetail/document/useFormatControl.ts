@@ -7,9 +7,9 @@ import type { DocumentDraftState } from './useDocumentDraft';
 export function useFormatControl(
   { isFormatted, isIndented, changeFormat }: DocumentDraftState,
   display: ValueDisplay,
-  isJsonKey: boolean,
 ): FormatControl | undefined {
   const { t } = useTranslation('value');
+  const { isJsonKey } = display;
   if (!display.isJson) return undefined;
 
   const isOn =

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import type { Decoding } from '../../../lib/decoders/decodeLayers';
 import { canEditTree } from '../../../lib/decoders/editScalar';
 import { joinPath, previewLabel } from '../../../lib/decoders/tree/formatTree';
 import {
@@ -11,9 +10,11 @@ import {
 } from '../../../lib/values/DocumentValue';
 import { findJsonTarget } from '../../../lib/values/jsonPathEdit';
 import { listPathLabels, type NodeRow } from '../../../lib/viewer/treeRows';
-import { type MenuOption, showErrorToast, showToast, useMenu } from '../../ui';
+import { type MenuOption, showErrorToast, useMenu } from '../../ui';
 import { useScalarEdit } from '../../value/useScalarEdit';
+import type { ValueDisplay } from '../../value/useValueDisplay';
 import type { TreeActions } from '../../value/ValueTreeRow';
+import { useChangeToast } from '../../write/useChangeToast';
 import { useCheckedSave } from '../../write/useCheckedSave';
 import { createDocumentSave, createJsonPathSave } from './createDocumentSave';
 import { useJsonPathActions } from './useJsonPathActions';
@@ -21,15 +22,16 @@ import { useJsonPathActions } from './useJsonPathActions';
 /** An edit in the tree rewrites a string, but writes only its path of a JSON key. */
 export function useTreeActions(
   keyName: ByteString,
-  isJsonKey: boolean,
   base: DocumentValue,
-  decoding: Decoding | undefined,
+  display: ValueDisplay,
 ): TreeActions | undefined {
+  const { decoding, isJsonKey } = display;
   const { t } = useTranslation('value');
   const showMenu = useMenu();
   const editInValue = useScalarEdit();
   const pathActions = useJsonPathActions(keyName);
   const { runSave } = useCheckedSave();
+  const showChangeToast = useChangeToast();
   if (!decoding || !canEditTree(decoding)) return undefined;
 
   if (!isJsonKey || !decoding.tree?.children) {
@@ -37,7 +39,7 @@ export function useTreeActions(
     return {
       editScalar: (row) =>
         editInValue(decoding, row, (bytes) =>
-          createDocumentSave(keyName, isJsonKey, base, bytes),
+          createDocumentSave(keyName, display, base, bytes),
         ),
     };
   }
@@ -61,11 +63,12 @@ export function useTreeActions(
     const action = await showMenu({ title, options });
     if (action === 'add') await pathActions.addProperty(target);
     if (action !== 'remove') return;
-    const { status, error } = await runSave(
+    const outcome = await runSave(
       createJsonPathSave(keyName, target, undefined),
     );
-    if (status === 'applied') showToast({ message: t('property.removed') });
-    else if (error) showErrorToast(error);
+    if (outcome.status === 'applied') {
+      showChangeToast(outcome.change, { message: t('property.removed') });
+    } else if (outcome.error) showErrorToast(outcome.error);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { asBytes, type ByteString } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
+import type { OutputBuffer } from '../compression/OutputBuffer';
 import {
   parseFiniteFloat,
   parseInteger,
@@ -196,7 +197,21 @@ export function readPhpSession(
   });
 }
 
-export function encodePhpString(bytes: ByteString): ByteString {
+/** Laravel serializes a session, and then its cache serializes that string. */
+export function* unwrapPhpString(
+  bytes: ByteString,
+  output: OutputBuffer,
+): Task<void> {
+  const { text } = yield* readPhp(bytes);
+  output.appendRange(text, 0, text.length);
+}
+
+export function* wrapPhpString(content: ByteString): Task<ByteString> {
+  yield;
+  return encodePhpString(content);
+}
+
+function encodePhpString(bytes: ByteString): ByteString {
   return asBytes(`s:${bytes.length}:"${bytes}";`);
 }
 

@@ -32,6 +32,17 @@ describe('saving', () => {
     expect(await server.run('TTL', 'k')).toBeGreaterThan(0);
   });
 
+  it('restores the value with Undo', async () => {
+    await server.run('SET', 'k', 'a');
+    await openDocument('k', { server });
+    await saveText('b');
+
+    await pressButton('Undo');
+
+    await screen.findByDisplayValue('a');
+    expect(await server.run('GET', 'k')).toBe('a');
+  });
+
   it('offers no save when the text is changed back', async () => {
     await server.run('SET', 'k', 'a');
     await openDocument('k', { server });
@@ -206,7 +217,7 @@ describe('a PHP value', () => {
     await pressTab('Text');
 
     await saveText(CART.replace('a@', 'ada@'));
-    await screen.findByText('This is no longer PHP');
+    await screen.findByText('This edit breaks the value');
     expect(await server.run('GET', 'k')).toBe(CART);
     await pressButton('Save anyway');
 

@@ -1,0 +1,24 @@
+import type { ByteString } from '../../lib/bytes/byteString';
+import type { JsonPath } from '../../lib/json/jsonPath';
+import { fetchJsonLevel } from '../../lib/values/jsonLevel';
+import {
+  fetchModuleSummary,
+  type ModuleType,
+} from '../../lib/values/moduleSummary';
+import { defineQuery } from './defineQuery';
+
+export const jsonLevelQuery = defineQuery('jsonLevel', {
+  fetch: (
+    { session },
+    { key, path, offset }: { key: ByteString; path: JsonPath; offset: number },
+  ) => fetchJsonLevel(session.main.forKey(key), key, path, offset),
+  dependsOn: ({ key }) => [key],
+});
+
+export const moduleSummaryQuery = defineQuery('moduleSummary', {
+  fetch: (
+    { session },
+    { key, command }: { key: ByteString; command: ModuleType['command'] },
+  ) => fetchModuleSummary(session.main.forKey(key), key, command),
+  dependsOn: ({ key }) => [key],
+});
