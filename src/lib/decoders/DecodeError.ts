@@ -1,3 +1,5 @@
+import { MAX_NAME_BYTE_COUNT } from './limits';
+
 /** `unsupported`: a tag that the reader does not know. `tooLarge`: a limit on size or depth. */
 export type DecodeProblem = 'corrupt' | 'unsupported' | 'tooLarge';
 
@@ -14,4 +16,11 @@ export class DecodeError extends Error {
 
 export function throwTooLarge(what: string, limit: number): never {
   throw new DecodeError('tooLarge', 0, `The ${what} exceeds ${limit}`);
+}
+
+/** Returns `name`, unless it exceeds `MAX_NAME_BYTE_COUNT`. */
+export function checkName<Name extends string>(name: Name): Name {
+  return name.length <= MAX_NAME_BYTE_COUNT
+    ? name
+    : throwTooLarge('length of a name', MAX_NAME_BYTE_COUNT);
 }

@@ -8,5 +8,8 @@ export const MAX_TREE_DEPTH = 512;
 /** Bounds the text of a tree in which back-references repeat long strings. */
 export const MAX_TREE_BYTE_COUNT = 64 * MB;
 
+/** Bounds the work on a class or property name, which back-references can repeat. */
+export const MAX_NAME_BYTE_COUNT = 512;
+
 /** How much input a reader consumes between yields. */
 export const STEP_BYTE_COUNT = 2048;

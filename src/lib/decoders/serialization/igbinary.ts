@@ -1,6 +1,7 @@
 import { type ByteString, EMPTY_BYTES } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
+import { checkName } from '../DecodeError';
 import { linkReferences } from '../tree/linkReferences';
 import { readTree, type Subtree } from '../tree/readTree';
 import {
@@ -146,7 +147,7 @@ class IgbinaryReader {
     if (tag !== ENUM_CASE_TAG) cursor.throwUnsupportedTag();
     const name =
       this.readString(cursor.readByte()) ?? cursor.throwUnsupportedTag();
-    return this.addTarget(createLiteral(`${className}::${name}`));
+    return this.addTarget(createLiteral(checkName(`${className}::${name}`)));
   }
 
   private *readEntries(map: MapNode, arrayTag: number): Subtree {

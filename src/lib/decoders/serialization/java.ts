@@ -1,7 +1,7 @@
 import type { ByteString } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
-import { DecodeError, throwTooLarge } from '../DecodeError';
+import { checkName, DecodeError, throwTooLarge } from '../DecodeError';
 import { linkReferences } from '../tree/linkReferences';
 import { readTree, type Subtree } from '../tree/readTree';
 import {
@@ -119,7 +119,7 @@ class JavaReader {
 
   private *readDescriptor(isProxy: boolean): Subtree {
     const { cursor } = this;
-    const name = isProxy ? this.readProxyName() : this.readString();
+    const name = isProxy ? this.readProxyName() : checkName(this.readString());
     const node = this.addHandle(createLiteral(name));
     const fields: ClassDescriptor['fields'] = [];
     let flags = 0;

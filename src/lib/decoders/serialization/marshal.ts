@@ -1,6 +1,7 @@
 import type { ByteString } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
+import { checkName } from '../DecodeError';
 import { linkReferences } from '../tree/linkReferences';
 import { readTree, type Subtree } from '../tree/readTree';
 import {
@@ -115,7 +116,7 @@ class MarshalReader {
 
   private getSymbolName({ kind, text }: ValueNode): string {
     return kind === 'literal' && text.startsWith(':')
-      ? text.slice(1)
+      ? checkName(text).slice(1)
       : this.cursor.throwCorrupt('Expected a symbol');
   }
 
@@ -171,7 +172,7 @@ class MarshalReader {
     const node = yield;
     const { annotation } = node;
     node.annotation = (
-      annotation ? `${annotation}, ${name}` : name
+      annotation ? checkName(`${annotation}, ${name}`) : name
     ) as ByteString;
     return node;
   }

@@ -1,4 +1,5 @@
 import { asBytes, type ByteString } from '../../bytes/byteString';
+import { checkName } from '../DecodeError';
 import {
   createScalar,
   type MapNode,
@@ -9,7 +10,7 @@ import {
 /** PHP stores a protected property as `\0*\0name`, and a private one as `\0Class\0name`. */
 export function toPropertyKey(key: NodeKey): NodeKey {
   if (typeof key !== 'string' || key[0] !== '\0') return key;
-  const scopeEnd = key.lastIndexOf('\0');
+  const scopeEnd = checkName(key).lastIndexOf('\0');
   if (scopeEnd === 0) return key;
   const scope = key.slice(1, scopeEnd);
   const name: ByteString = asBytes(key.slice(scopeEnd + 1));

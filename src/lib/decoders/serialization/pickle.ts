@@ -1,7 +1,7 @@
 import type { ByteString } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
-import { throwTooLarge } from '../DecodeError';
+import { checkName, throwTooLarge } from '../DecodeError';
 import { MAX_NODE_COUNT, STEP_BYTE_COUNT } from '../limits';
 import { linkReferences } from '../tree/linkReferences';
 import {
@@ -143,12 +143,14 @@ class PickleMachine {
       case '\x93': {
         // STACK_GLOBAL
         const name = this.pop().text;
-        return createLiteral(this.joinName(this.pop().text, name));
+        return createLiteral(checkName(`${this.pop().text}.${name}`));
       }
       case 'R': {
         // REDUCE
         const callArguments = this.popCopiedItems();
-        this.countNodes(callArguments[0]?.children?.length ?? 0);
+        // A constructor may copy its first argument, which the memo can repeat.
+        const { children = [], text = '' } = callArguments[0] ?? {};
+        this.countNodes(children.length + text.length / 16);
         return createCall(this.pop(), callArguments);
       }
       case '\x81': {
@@ -192,14 +194,7 @@ class PickleMachine {
 
   private readGlobalName(): string {
     const moduleName = this.cursor.readUntil('\n');
-    return this.joinName(moduleName, this.cursor.readUntil('\n'));
-  }
-
-  private joinName(moduleName: string, name: string): string {
-    if (moduleName.length + name.length > 1024) {
-      this.cursor.throwCorrupt('A class name is longer than 1024 bytes');
-    }
-    return `${moduleName}.${name}`;
+    return checkName(`${moduleName}.${this.cursor.readUntil('\n')}`);
   }
 
   private setItems(items: ValueNode[], target: ValueNode): ValueNode {

@@ -80,10 +80,11 @@ function readField(
   }
 }
 
-function readUint64Varint(cursor: ByteCursor): bigint {
+/** A `bigint` only where a `number` would round, since it is far slower. */
+function readUint64Varint(cursor: ByteCursor): number | bigint {
   const start = cursor.offset;
   const approximation = cursor.readVarint();
-  if (Number.isSafeInteger(approximation)) return BigInt(approximation);
+  if (Number.isSafeInteger(approximation)) return approximation;
   let value = 0n;
   for (let offset = cursor.offset - 1; offset >= start; offset--) {
     value = (value << 7n) | BigInt(cursor.bytes.charCodeAt(offset) & 0x7f);
@@ -93,10 +94,13 @@ function readUint64Varint(cursor: ByteCursor): bigint {
 
 function readVarintField(cursor: ByteCursor): ValueNode {
   const value = readUint64Varint(cursor);
+  if (typeof value === 'number') {
+    const zigzag = value % 2 === 0 ? value / 2 : -(value + 1) / 2;
+    return createNumber(value, value > 0 ? `sint ${zigzag}` : undefined);
+  }
   const signed = BigInt.asIntN(64, value);
-  if (signed < 0n) return createNumber(value, `int ${signed}`);
   const zigzag = (value >> 1n) ^ -(value & 1n);
-  return createNumber(value, value > 0n ? `sint ${zigzag}` : undefined);
+  return createNumber(value, signed < 0n ? `int ${signed}` : `sint ${zigzag}`);
 }
 
 /** An integer read as a float is tiny or huge, so a moderate float is shown first. */
@@ -164,7 +168,7 @@ function describePacked(bytes: ByteString): ByteString | undefined {
   if (bytes.length > MAX_PACKED_BYTE_COUNT || /[\x80-\xff]\0/.test(bytes)) {
     return undefined;
   }
-  const values: bigint[] = [];
+  const values: (number | bigint)[] = [];
   return isWellFormed(
     bytes,
     (cursor) => values.push(readUint64Varint(cursor)) > 0,

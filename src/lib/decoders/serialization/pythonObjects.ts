@@ -1,5 +1,6 @@
 import { decodeUtf8 } from '../../bytes/byteString';
 import { ByteCursor } from '../ByteCursor';
+import { checkName } from '../DecodeError';
 import {
   addEntry,
   createList,
@@ -42,7 +43,7 @@ export function createCall(
   if (callable.children) {
     return createInstance('call', [callable, ...callArguments]);
   }
-  const name = callable.text;
+  const name = checkName(callable.text);
   const [first, second, third] = callArguments;
   if (RECONSTRUCTOR.test(name) && first) {
     return createInstance(first.text, third && !isNull(third) ? [third] : []);
