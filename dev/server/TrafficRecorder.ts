@@ -8,10 +8,11 @@ import { RespDecoder } from '../../src/lib/resp/RespDecoder';
 import type { RespTransport } from '../../src/lib/resp/RespTransport';
 import { createNodeConnector } from '../transport/createNodeConnector';
 import { createCommandParser } from './createCommandParser';
+import { createIdentificationFilter } from './createIdentificationFilter';
 
 /** Observes and disturbs the sockets that `createConnector` opens. */
 export class TrafficRecorder {
-  /** Every command since `reset`, on any socket. */
+  /** Every command since `reset`, on any socket, without the CLIENT commands that open each. */
   commands: string[][] = [];
   /** The options of every connector created. */
   readonly connectorOptions: ConnectorOptions[] = [];
@@ -88,7 +89,10 @@ export class TrafficRecorder {
     const pendingDepths = new Queue<number>();
     let closeListener: (error?: Error) => void = () => {};
 
+    const isIdentification = createIdentificationFilter();
     const parseCommands = createCommandParser((command) => {
+      // Nothing waits for these replies, so they add no depth.
+      if (isIdentification(command)) return pendingDepths.add(0);
       this.commands.push(command);
       pendingDepths.add(this.receivedDepth + 1);
       this.sentDepth = Math.max(this.sentDepth, this.receivedDepth + 1);

@@ -15,7 +15,8 @@ import { ServerProcess } from './ServerProcess';
 const MIN_PORT = 12_000;
 const MAX_PORT = 22_000;
 const MAX_ATTEMPT_COUNT = 10;
-const READY_PATTERN = /Ready to accept connections|Sentinel ID is/i;
+const READY_PATTERN =
+  /Ready to accept connections|Thread 0 alive|Sentinel ID is/i;
 const PORT_IN_USE_PATTERN = /Address already in use/i;
 
 export interface ServerOptions {

@@ -20,7 +20,7 @@ export type GetPollDelay<Data> = (
  * passed only while `useCanPoll` is true.
  */
 export function useServerQuery<Params, Data>(
-  { endpoint, isConstant }: ServerQuery<Params, Data>,
+  { endpoint, isConstant, droppedReads }: ServerQuery<Params, Data>,
   params: NoInfer<Params> | undefined,
   getPollDelayMs?: GetPollDelay<Data>,
 ) {
@@ -34,17 +34,26 @@ export function useServerQuery<Params, Data>(
     },
     [getPollDelayMs],
   );
-  const { data, currentData, error, isFetching, isUninitialized, refetch } =
-    endpoint.useQuery(
-      params === undefined ? skipToken : { sessionId: session.id, params },
-      {
-        pollingInterval: getPollDelayMs && pollingInterval,
-        refetchOnMountOrArgChange: !isConstant,
-      },
-    );
+  const {
+    data,
+    currentData,
+    error,
+    isFetching,
+    isUninitialized,
+    originalArgs,
+    refetch,
+  } = endpoint.useQuery(
+    params === undefined ? skipToken : { sessionId: session.id, params },
+    {
+      pollingInterval: getPollDelayMs && pollingInterval,
+      refetchOnMountOrArgChange: !isConstant,
+    },
+  );
   const reload = useCallback(async () => {
-    if (!isUninitialized) await refetch();
-  }, [isUninitialized, refetch]);
+    if (isUninitialized) return;
+    droppedReads.forget(originalArgs);
+    await refetch();
+  }, [droppedReads, isUninitialized, originalArgs, refetch]);
 
   return {
     data: currentData,
@@ -54,7 +63,7 @@ export function useServerQuery<Params, Data>(
     error: isFetching ? undefined : (error as ErrorInfo | undefined),
     isLoading: isFetching && currentData === undefined,
     isRefreshing: isFetching && currentData !== undefined,
-    /** Never rejects. Joins a read that is under way. */
+    /** Never rejects. Joins a read that is under way, and repeats one that dropped the socket. */
     reload,
   };
 }

@@ -15,6 +15,8 @@ export class WorkspaceRegistry {
   readonly opened = new Emitter<Workspace>();
   /** The writes of all sessions. */
   readonly changeLog = new ChangeLog();
+  /** Set by the component that can ask the user. */
+  confirmUnverifiedPrimary?: (session: Session) => Promise<boolean>;
 
   private readonly workspacesBySessionId = new Map<string, Workspace>();
 
@@ -39,13 +41,16 @@ export class WorkspaceRegistry {
   /** The caller connects the session, and ends it with `close`. */
   open(connection: Connection, dbIndex = connection.dbIndex): Workspace {
     const getSettings = () => this.getState().settings;
-    const session = new Session({
+    const session: Session = new Session({
       getConnection: () =>
         selectConnection(this.getState(), connection.id) ?? connection,
       getReadOnlyConfirm: () => getSettings().readOnlyConfirm,
       dbIndex,
       createConnector: this.services.createConnector,
       secretStore: this.services.secretStore,
+      keepAwake: this.services.keepAwake,
+      confirmUnverifiedPrimary: async () =>
+        this.confirmUnverifiedPrimary?.(session) ?? false,
     });
     this.changeLog.observe(session);
     const workspace = new Workspace(session, getSettings);

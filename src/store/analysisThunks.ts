@@ -21,12 +21,14 @@ export function startAnalysis(workspace: Workspace): AppThunk<Promise<void>> {
     };
 
     setReport(
-      await analyzeKeyspace(session.jobs, {
-        pattern: parsePattern(query.patternText),
-        keyLimit: query.keyLimit,
-        signal,
-        onProgress: setReport,
-      }),
+      await session.runJob(signal, ({ reader }) =>
+        analyzeKeyspace(reader, {
+          pattern: parsePattern(query.patternText),
+          keyLimit: query.keyLimit,
+          signal,
+          onProgress: setReport,
+        }),
+      ),
     );
   };
 }

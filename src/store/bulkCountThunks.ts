@@ -32,11 +32,13 @@ export function startCount(workspace: Workspace): AppThunk<Promise<void>> {
 
     setCount({ status: 'running' });
     try {
-      const count = await countKeys(workspace.session.jobs, {
-        pattern: parsePattern(getState().bulk.patternText),
-        signal,
-        onProgress: (progress) => setCount({ status: 'running', progress }),
-      });
+      const count = await workspace.session.runJob(signal, ({ reader }) =>
+        countKeys(reader, {
+          pattern: parsePattern(getState().bulk.patternText),
+          signal,
+          onProgress: (progress) => setCount({ status: 'running', progress }),
+        }),
+      );
       if (count) setCount({ status: 'finished', ...count });
     } catch (error) {
       setCount({ status: 'failed', error: toErrorInfo(error) });

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SessionState } from '../lib/connection/Session';
+import type { ServerCondition } from '../lib/connection/serverCondition';
+import type { SessionState } from '../lib/connection/SessionState';
 
 export interface SessionIdentity {
   id: string;
@@ -10,6 +11,7 @@ export interface SessionIdentity {
 /** A serializable mirror of the active Session. */
 export interface SessionSliceState extends SessionState {
   active?: SessionIdentity;
+  condition?: ServerCondition;
 }
 
 const initialState: SessionSliceState = { status: 'idle', connectCount: 0 };
@@ -25,10 +27,21 @@ export const sessionSlice = createSlice({
     sessionStateChanged: (state, action: PayloadAction<SessionState>) => ({
       ...action.payload,
       active: state.active,
+      condition: state.condition,
     }),
+    conditionChanged(
+      state,
+      action: PayloadAction<ServerCondition | undefined>,
+    ) {
+      state.condition = action.payload;
+    },
     sessionClosed: () => initialState,
   },
 });
 
-export const { sessionOpened, sessionStateChanged, sessionClosed } =
-  sessionSlice.actions;
+export const {
+  conditionChanged,
+  sessionOpened,
+  sessionStateChanged,
+  sessionClosed,
+} = sessionSlice.actions;

@@ -3,6 +3,7 @@ import { connectionUpdated } from './connectionsSlice';
 import { transferPubSub } from './pubSubThunks';
 import { selectConnection } from './selectors';
 import {
+  conditionChanged,
   sessionClosed,
   sessionOpened,
   sessionStateChanged,
@@ -29,6 +30,9 @@ export function openSession(
     );
     session.stateChanges.subscribe((state) =>
       dispatch(sessionStateChanged(state)),
+    );
+    session.conditionChanges.subscribe((condition) =>
+      dispatch(conditionChanged(condition)),
     );
     await session.connect();
   };

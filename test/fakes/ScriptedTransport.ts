@@ -1,4 +1,5 @@
 import { createCommandParser } from '../../dev/server/createCommandParser';
+import { createIdentificationFilter } from '../../dev/server/createIdentificationFilter';
 import { asBytes, type ByteString } from '../../src/lib/bytes/byteString';
 import type { Connector } from '../../src/lib/connection/Connector';
 import type {
@@ -24,7 +25,7 @@ export interface Script {
   replies?: ScriptStep[] | ((command: string[]) => ScriptStep);
 }
 
-/** Replays a script, for what a real server cannot be made to do. */
+/** Replays a script, for what a real server cannot be made to do. It answers the CLIENT commands that open a socket itself. */
 export class ScriptedTransport implements RespTransport {
   readonly writes: ByteString[] = [];
   readonly commands: string[][] = [];
@@ -36,7 +37,13 @@ export class ScriptedTransport implements RespTransport {
   /** Steps run in order, so a slow reply delays those after it. */
   private lastStep = Promise.resolve();
 
+  private readonly isIdentification = createIdentificationFilter();
+
   private readonly parseCommands = createCommandParser((command) => {
+    if (this.isIdentification(command)) {
+      this.lastStep = this.lastStep.then(() => this.runStep('+OK\r\n'));
+      return;
+    }
     const { replies = [] } = this.script;
     const step = Array.isArray(replies)
       ? replies[this.commands.length]

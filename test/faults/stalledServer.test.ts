@@ -2,7 +2,7 @@ import { waitUntil } from '../../dev/waitUntil';
 import { HEARTBEAT_TIMEOUT_MS } from '../../src/lib/connection/ClientPool';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/lib/connection/Session';
 import { runCommand } from '../../src/lib/resp/CommandRunner';
-import { REPLY_TIMEOUT_MS } from '../../src/lib/resp/RespClient';
+import { REPLY_TIMEOUT_MS, SILENCE_MS } from '../../src/lib/resp/RespClient';
 import { openTestSession } from '../support/openTestSession';
 import { setUpServer } from '../support/setUpServer';
 import { COUNTER_KEY, incrementCounter, readCounter } from './incrementCounter';
@@ -70,7 +70,7 @@ describe('after the system has suspended the app for an hour', () => {
   async function resumeWithStalledWrite() {
     const stalled = await startStalledWrite('EXEC');
     jest.setSystemTime(Date.now() + 3_600_000);
-    await jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS + 100);
+    await jest.advanceTimersByTimeAsync(SILENCE_MS + 100);
     return stalled;
   }
 

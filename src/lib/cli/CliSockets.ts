@@ -72,6 +72,7 @@ export class CliSockets {
     const client = await this.session.openClient({
       endpoint,
       dbIndex: state.dbIndex,
+      purpose: 'cli',
       canPing: () => !state.isInTransaction,
     });
     if (state.authCommand === undefined) return client;

@@ -10,6 +10,7 @@ import {
   formatEndpoint,
   isSameEndpoint,
 } from '../connection/Connector';
+import { hasErrorCode } from '../errors';
 import { groupBy } from '../groupBy';
 import type {
   CommandRunner,
@@ -23,7 +24,11 @@ import { createAskingRunner } from './createAskingRunner';
 import { getSlot, getSlotGroup } from './getSlot';
 import type { NodeClient } from './NodeClient';
 import { NodeFailure } from './NodeFailure';
-import { MAX_REDIRECTION_COUNT, parseRedirection } from './redirection';
+import {
+  MAX_REDIRECTION_COUNT,
+  MIGRATION_RETRY_DELAYS_MS,
+  parseRedirection,
+} from './redirection';
 
 interface RoutedCommand {
   command: Command;
@@ -38,6 +43,21 @@ function createRedirectionLimitError({ endpoint }: Route): ServerError {
     `More than ${MAX_REDIRECTION_COUNT} redirections, the last to ${address}`,
     { code: 'cluster.tooManyRedirections', params: { address } },
   );
+}
+
+const isMigrationError = (reply: unknown) =>
+  hasErrorCode(reply, 'cluster.migrating');
+
+/** Repeats `attempt`, a few times at most, while it reports keys that are split between two nodes. */
+async function retryDuringMigration(
+  attempt: () => Promise<boolean>,
+): Promise<void> {
+  let isMigrating = await attempt();
+  for (const delayMs of MIGRATION_RETRY_DELAYS_MS) {
+    if (!isMigrating) return;
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    isMigrating = await attempt();
+  }
 }
 
 /** Routes by slot. It sends a command again only if no node can have run it. */
@@ -77,7 +97,13 @@ export class ClusterExecutor implements CommandExecutor {
         reply: null,
       }));
     });
-    await this.runRouted(entriesByRequest.flat(), 0, options);
+    let pending = entriesByRequest.flat();
+    await retryDuringMigration(async () => {
+      await this.runRouted(pending, 0, options);
+      pending = pending.filter(({ reply }) => isMigrationError(reply));
+      for (const entry of pending) entry.route = this.getRoute(entry.slot);
+      return pending.length > 0;
+    });
     return entriesByRequest.map((entries) => entries.map(({ reply }) => reply));
   }
 
@@ -213,7 +239,6 @@ export class ClusterExecutor implements CommandExecutor {
       if (!(error instanceof NodeFailure)) throw error;
       for (const entry of group) entry.reply = error;
       if (error.isUnanswered) return [];
-      await this.topology.refresh();
       getNextRoute = ({ slot }) => this.findNewOwner(slot, route);
     }
     return group.filter((entry) => {

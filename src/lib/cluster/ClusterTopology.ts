@@ -1,11 +1,12 @@
-import type { ServerNode } from '../connection/CommandExecutor';
 import {
   type Endpoint,
   formatEndpoint,
   isSameEndpoint,
 } from '../connection/Connector';
-import { type ClusterLayout, fetchClusterLayout } from './fetchClusterLayout';
+import { Emitter } from '../Emitter';
+import type { ClusterLayout, ClusterOutage } from './fetchClusterLayout';
 import { SLOT_COUNT } from './getSlot';
+import type { LayoutSource } from './LayoutSource';
 
 const FAILOVER_POLL_INTERVAL_MS = 1000;
 const MAX_FAILOVER_POLL_COUNT = 60;
@@ -20,19 +21,24 @@ function removeDuplicates(endpoints: Endpoint[]): Endpoint[] {
 
 /** Which primary serves each slot. */
 export class ClusterTopology {
+  /** Fires after each refresh. */
+  readonly changes = new Emitter();
+  outage?: ClusterOutage;
+
   private owners: (Endpoint | undefined)[] = [];
   private primaries: Endpoint[] = [];
   private members: Endpoint[] = [];
   private refreshing?: Promise<void>;
   private pollTimer?: ReturnType<typeof setTimeout>;
+  private outageTimer?: ReturnType<typeof setTimeout>;
   private isClosed = false;
 
-  /** `source` is the node that answers refreshes. */
   constructor(
-    private readonly source: ServerNode,
+    private readonly source: LayoutSource,
     layout: ClusterLayout,
   ) {
     this.applyLayout(layout);
+    this.watchOutage();
   }
 
   listPrimaries(): Endpoint[] {
@@ -54,12 +60,17 @@ export class ClusterTopology {
     void this.refresh();
   }
 
-  /** Never rejects: if the source fails, the session reconnects. */
+  /** Never rejects: if the source fails, another node or a reconnect replaces it. */
   refresh(): Promise<void> {
-    this.refreshing ??= fetchClusterLayout(this.source)
+    this.refreshing ??= this.source
+      .fetchLayout()
       .then((layout) => this.applyLayout(layout))
       .catch(() => undefined)
-      .finally(() => (this.refreshing = undefined));
+      .finally(() => {
+        this.refreshing = undefined;
+        this.watchOutage();
+        this.changes.emit();
+      });
     return this.refreshing;
   }
 
@@ -80,9 +91,20 @@ export class ClusterTopology {
   close(): void {
     this.isClosed = true;
     clearTimeout(this.pollTimer);
+    clearTimeout(this.outageTimer);
   }
 
-  private applyLayout({ assignments, nodes }: ClusterLayout): void {
+  private watchOutage(): void {
+    clearTimeout(this.outageTimer);
+    if (this.isClosed || this.outage === undefined) return;
+    this.outageTimer = setTimeout(
+      () => void this.refresh(),
+      FAILOVER_POLL_INTERVAL_MS,
+    );
+  }
+
+  private applyLayout({ assignments, nodes, outage }: ClusterLayout): void {
+    this.outage = outage;
     this.owners = new Array<Endpoint | undefined>(SLOT_COUNT);
     for (const { first, last, primary } of assignments) {
       this.owners.fill(primary, first, last + 1);

@@ -1,47 +1,29 @@
 import type { ServerNode } from '../connection/CommandExecutor';
 import type { Endpoint } from '../connection/Connector';
-import { LazyClient } from '../connection/LazyClient';
-import { AppError, hasErrorCode } from '../errors';
+import { AppError } from '../errors';
 import type {
   CommandRunner,
   ExclusiveRunner,
+  LockableRunner,
   RunOptions,
 } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
+import { isSocketDroppedByRequest } from '../resp/protocolErrors';
 import type { RespReply } from '../resp/reply';
-import type { RespClient } from '../resp/RespClient';
 import { NodeFailure } from './NodeFailure';
 
-interface NodeClientOptions {
-  openClient: () => Promise<RespClient>;
-  /** A socket to this node that is already open. */
-  client?: RespClient;
-  onFailure: () => void;
-}
-
-/** The on-demand socket to one cluster node. Every socket failure becomes a NodeFailure. */
+/** The on-demand sockets to one cluster node. Their failure becomes a NodeFailure, unless the whole link has failed. */
 export class NodeClient implements ServerNode {
-  private readonly client: LazyClient;
-
+  /** `checkLink` is called after a failure, and resolves with true if the link is still up. */
   constructor(
     readonly endpoint: Endpoint,
-    { openClient, client, onFailure }: NodeClientOptions,
-  ) {
-    this.client = new LazyClient(async () => {
-      try {
-        const opened = await openClient();
-        opened.closed.subscribe((cause) => cause && onFailure());
-        return opened;
-      } catch (error) {
-        onFailure();
-        throw new NodeFailure(endpoint, error);
-      }
-    }, client);
-  }
+    private readonly client: LockableRunner,
+    private readonly checkLink: () => Promise<boolean>,
+  ) {}
 
-  /** Resolves once the socket is open. */
+  /** Resolves once a socket is open. */
   async open(): Promise<this> {
-    await this.client.runBatch([]);
+    await this.runBatch([]);
     return this;
   }
 
@@ -52,15 +34,22 @@ export class NodeClient implements ServerNode {
     return this.runOn(this.client, commands, options);
   }
 
-  runExclusive<Result>(
+  async runExclusive<Result>(
     task: (runner: ExclusiveRunner) => Promise<Result>,
   ): Promise<Result> {
-    return this.client.runExclusive((runner) =>
-      task({
-        runBatch: (commands, options) => this.runOn(runner, commands, options),
-        close: () => runner.close(),
-      }),
-    );
+    let hasStarted = false;
+    try {
+      return await this.client.runExclusive((runner) => {
+        hasStarted = true;
+        return task({
+          runBatch: (commands, options) =>
+            this.runOn(runner, commands, options),
+          close: () => runner.close(),
+        });
+      });
+    } catch (error) {
+      throw hasStarted ? error : await this.explainFailure(error);
+    }
   }
 
   private async runOn(
@@ -71,16 +60,15 @@ export class NodeClient implements ServerNode {
     try {
       return await runner.runBatch(commands, options);
     } catch (error) {
-      // A reply that exceeds a limit closes the socket of a healthy node.
-      const isSocketFailure =
-        error instanceof AppError &&
-        !(error instanceof NodeFailure) &&
-        !hasErrorCode(
-          error,
-          'connection.replyTooLarge',
-          'connection.replyTooDeep',
-        );
-      throw isSocketFailure ? new NodeFailure(this.endpoint, error) : error;
+      throw await this.explainFailure(error);
     }
+  }
+
+  private async explainFailure(error: unknown): Promise<unknown> {
+    const isSocketFailure =
+      error instanceof AppError && !isSocketDroppedByRequest(error);
+    return isSocketFailure && (await this.checkLink())
+      ? new NodeFailure(this.endpoint, error)
+      : error;
   }
 }

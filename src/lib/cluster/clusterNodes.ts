@@ -18,6 +18,8 @@ export interface ClusterNode {
   endpoint: Endpoint;
   role: 'primary' | 'replica';
   primaryId?: string;
+  /** The node that answered. */
+  isMyself: boolean;
   slotRanges: SlotRange[];
   /** The cluster suspects or has agreed that the node is down. */
   isFailing: boolean;
@@ -58,6 +60,7 @@ export function parseClusterNodes(
       },
       role: flags.includes('master') ? 'primary' : 'replica',
       primaryId: primaryId === '-' ? undefined : primaryId,
+      isMyself: flags.includes('myself'),
       slotRanges: fields.slice(8).flatMap(parseSlotRange),
       isFailing: flags.includes('fail') || flags.includes('fail?'),
       isLinkUp: fields[7] === 'connected',

@@ -2,6 +2,8 @@ import type { Endpoint } from '../connection/Connector';
 import { ServerError } from '../resp/reply';
 
 export const MAX_REDIRECTION_COUNT = 5;
+/** The waits before a command that drew TRYAGAIN, and so did not run, is sent again. */
+export const MIGRATION_RETRY_DELAYS_MS = [100, 200, 400, 800];
 
 export interface Redirection {
   /** `ASK` holds for one command, which ASKING must precede; `MOVED` holds from now on. */

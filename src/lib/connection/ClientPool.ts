@@ -1,14 +1,22 @@
+import { Emitter } from '../Emitter';
 import { AppError, hasErrorCode } from '../errors';
+import { isUnavailable, type ServerError } from '../resp/reply';
 import {
   createNotConnectedError,
   REPLY_TIMEOUT_MS,
   RespClient,
 } from '../resp/RespClient';
 import {
+  type ClientPurpose,
+  createClientNamePrefix,
+  listIdentificationCommands,
+} from './clientIdentification';
+import {
   type Connector,
   type ConnectorOptions,
   type Endpoint,
   formatEndpoint,
+  isSameEndpoint,
 } from './Connector';
 import {
   authenticateClient,
@@ -24,6 +32,7 @@ export interface OpenOptions<Probe> {
   endpoint: Endpoint;
   credentials: Credentials;
   dbIndex: number;
+  purpose: ClientPurpose;
   onStage?: (stage: ConnectStage) => void;
   /** Returns false while a heartbeat PING would disturb the socket's owner. */
   canPing?: () => boolean;
@@ -36,16 +45,36 @@ export interface OpenedClient<Probe> {
   probeResult: Probe;
 }
 
+interface PooledSocket {
+  client: RespClient;
+  endpoint: Endpoint;
+  purpose: ClientPurpose;
+  canPing: () => boolean;
+  /** The server's reply to CLIENT ID. */
+  clientId?: number;
+}
+
 /** Opens sockets through one connector, and tracks them for the heartbeat and for closing. */
 export class ClientPool {
-  private readonly pingConditions = new Map<RespClient, () => boolean>();
+  readonly closed = new Emitter();
+  /** These two repeat the events of every socket but those to sentinels. */
+  readonly stateErrors = new Emitter<{
+    endpoint: Endpoint;
+    error: ServerError;
+  }>();
+  readonly silences = new Emitter<Endpoint>();
+  isClosed = false;
+
+  private readonly sockets = new Set<PooledSocket>();
+  /** The CLIENT subcommands that were refused. Sending one again would fill the server's ACL log. */
+  private readonly refusedSubcommands = new Set<unknown>();
   /** By address. A rejected password is not sent there again, which could lock the account. */
   private readonly passwordErrors = new Map<string, AppError>();
-  private isClosed = false;
 
   constructor(
     private readonly connector: Connector,
     private readonly usesTls: boolean,
+    private readonly clientNamePrefix: string,
   ) {}
 
   /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, then the caller's probe. */
@@ -69,11 +98,13 @@ export class ClientPool {
     const client = new RespClient(transport);
     let isReady = false;
     let hasTimedOut = false;
-    this.pingConditions.set(
+    const socket: PooledSocket = {
       client,
-      () => isReady && (options.canPing?.() ?? true),
-    );
-    client.closed.subscribe(() => this.pingConditions.delete(client));
+      endpoint: options.endpoint,
+      purpose: options.purpose,
+      canPing: () => isReady && (options.canPing?.() ?? true),
+    };
+    this.trackSocket(socket);
     const timer = setTimeout(() => {
       hasTimedOut = true;
       client.close();
@@ -84,10 +115,12 @@ export class ClientPool {
       options.onStage?.('auth');
       await authenticateClient(client, options.credentials);
       options.onStage?.('ping');
+      void this.identifySocket(socket);
       const [, probeResult] = await Promise.all([
         selectDatabase(client, options.dbIndex),
         options.probe(client),
       ]);
+      if (client.isClosed) throw createNotConnectedError();
       isReady = true;
       return { client, probeResult };
     } catch (error) {
@@ -106,23 +139,69 @@ export class ClientPool {
     }
   }
 
-  /** Pings each idle socket. One that stays silent closes, which its owner observes. */
-  sendHeartbeat(): void {
+  /** Pings each idle socket. One that stays silent closes, which its owner observes. Never rejects. */
+  async sendHeartbeat(): Promise<void> {
+    const sockets = [...this.sockets];
     // A slow command on one socket blocks the server, or fills the link, for all of them.
-    const isIdle = [...this.pingConditions.keys()].every(
-      (client) => client.isIdle,
-    );
+    const isIdle = sockets.every(({ client }) => client.isIdle);
     const timeoutMs = isIdle ? HEARTBEAT_TIMEOUT_MS : REPLY_TIMEOUT_MS;
-    for (const [client, canPing] of this.pingConditions) {
-      if (!client.isIdle || !canPing()) continue;
-      client.runBatch([['PING']], { timeoutMs }).catch(() => client.close());
-    }
+    await Promise.allSettled(
+      sockets
+        .filter(({ client, canPing }) => client.isIdle && canPing())
+        .map(({ client }) => client.runBatch([['PING']], { timeoutMs })),
+    );
+  }
+
+  /** When any open socket last received bytes from `endpoint`, or 0. */
+  getLastDataTime(endpoint: Endpoint): number {
+    const sockets = this.listSockets(endpoint);
+    return Math.max(0, ...sockets.map(({ client }) => client.lastDataAt));
+  }
+
+  /** The sockets that await a reply. A user's own command may block by design, so the CLI's are left out. */
+  listWaitingClientIds(endpoint: Endpoint): number[] {
+    return this.listSockets(endpoint)
+      .filter(({ client, purpose }) => !client.isIdle && purpose !== 'cli')
+      .flatMap(({ clientId }) => clientId ?? []);
   }
 
   close(): void {
     this.isClosed = true;
-    for (const client of [...this.pingConditions.keys()]) client.close();
+    this.closed.emit();
+    for (const { client } of [...this.sockets]) client.close();
     this.connector.close();
+  }
+
+  private listSockets(endpoint: Endpoint): PooledSocket[] {
+    return [...this.sockets].filter((socket) =>
+      isSameEndpoint(socket.endpoint, endpoint),
+    );
+  }
+
+  private trackSocket(socket: PooledSocket): void {
+    const { client, endpoint, purpose } = socket;
+    this.sockets.add(socket);
+    client.closed.subscribe(() => this.sockets.delete(socket));
+    if (purpose === 'sentinel') return;
+    client.stateErrors.subscribe((error) =>
+      this.stateErrors.emit({ endpoint, error }),
+    );
+    client.silences.subscribe(() => this.silences.emit(endpoint));
+  }
+
+  /** Nothing waits for the replies, so this costs no round trip. */
+  private async identifySocket(socket: PooledSocket): Promise<void> {
+    const commands = listIdentificationCommands(
+      this.clientNamePrefix,
+      socket.purpose,
+    ).filter(([, subcommand]) => !this.refusedSubcommands.has(subcommand));
+    const replies = await socket.client.runBatch(commands).catch(() => []);
+    if (socket.purpose === 'sentinel') return;
+    commands.forEach(([, subcommand], index) => {
+      const reply = replies[index];
+      if (isUnavailable(reply)) this.refusedSubcommands.add(subcommand);
+      if (typeof reply === 'number') socket.clientId = reply;
+    });
   }
 
   /** A TLS port closes a plain connection without a reply. */
@@ -147,6 +226,8 @@ function createTimeoutError(): AppError {
 export function createClientPool(
   createConnector: (options: ConnectorOptions) => Connector,
   options: ConnectorOptions,
+  clientNamePrefix = createClientNamePrefix(),
 ): ClientPool {
-  return new ClientPool(createConnector(options), options.tls !== undefined);
+  const usesTls = options.tls !== undefined;
+  return new ClientPool(createConnector(options), usesTls, clientNamePrefix);
 }

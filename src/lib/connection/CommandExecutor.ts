@@ -1,5 +1,9 @@
 import type { ByteString } from '../bytes/byteString';
-import type { CommandRunner, ExclusiveRunner } from '../resp/CommandRunner';
+import type {
+  CommandRunner,
+  ExclusiveRunner,
+  RunOptions,
+} from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import type { RespReply, ServerError } from '../resp/reply';
 import type { Endpoint } from './Connector';
@@ -39,7 +43,10 @@ export interface CommandExecutor {
    * Runs all `requests` in one round trip per node, and returns the replies of
    * each. If one node of a cluster fails, its replies are `NodeFailure` errors.
    */
-  runForKeys(requests: readonly KeyRequest[]): Promise<RespReply[][]>;
+  runForKeys(
+    requests: readonly KeyRequest[],
+    options?: RunOptions,
+  ): Promise<RespReply[][]>;
   /**
    * Runs `task` with sole use of the socket for `key`. If `task` throws a
    * cluster redirection, it runs again on the right node.
@@ -65,9 +72,11 @@ export interface CommandExecutor {
 export async function runRequests(
   runner: CommandRunner,
   requests: readonly KeyRequest[],
+  options?: RunOptions,
 ): Promise<RespReply[][]> {
   const replies = await runner.runBatch(
     requests.flatMap((request) => request.commands),
+    options,
   );
   let offset = 0;
   return requests.map(({ commands }) =>

@@ -1,6 +1,6 @@
 import type {
-  CommandRunner,
   ExclusiveRunner,
+  LockableRunner,
   RunOptions,
 } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
@@ -8,13 +8,11 @@ import type { RespReply } from '../resp/reply';
 import type { RespClient } from '../resp/RespClient';
 
 /** A socket that opens on first use, and again on the first use after it has closed. */
-export class LazyClient implements CommandRunner {
+export class LazyClient implements LockableRunner {
+  private client?: RespClient;
   private opening?: Promise<RespClient>;
 
-  constructor(
-    private readonly openClient: () => Promise<RespClient>,
-    private client?: RespClient,
-  ) {}
+  constructor(private readonly openClient: () => Promise<RespClient>) {}
 
   runBatch(
     commands: readonly Command[],

@@ -1,10 +1,14 @@
 import type { Change } from '../changes/Change';
+import { isAwaitingFailover } from '../cluster/sentinel';
+import type { SentinelWatcher } from '../cluster/SentinelWatcher';
 import { createId } from '../createId';
 import { Emitter } from '../Emitter';
-import { AppError, type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
+import { AppError, hasErrorCode, toErrorInfo } from '../errors';
 import type { KeyChange } from '../keys/KeyChange';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
+import { createClientNamePrefix } from './clientIdentification';
 import { type ClientPool, createClientPool } from './ClientPool';
+import type { CommandExecutor } from './CommandExecutor';
 import type { Connection } from './Connection';
 import {
   type ConnectionSecrets,
@@ -12,27 +16,23 @@ import {
   readSecrets,
 } from './connectionSecrets';
 import type { Connector, ConnectorOptions, Endpoint } from './Connector';
+import { createReadExecutor } from './createReadExecutor';
 import { createSessionExecutor } from './createSessionExecutor';
 import { getConnectorOptions } from './getConnectorOptions';
-import { type DedicatedClientOptions, type Link, openLink } from './openLink';
+import { getFirstPrimary } from './getFirstPrimary';
+import { HealthMonitor } from './HealthMonitor';
+import { type Job, JobRunner } from './JobRunner';
+import { type Link, openLink } from './openLink';
 import { PERMANENT_FAILURES } from './permanentFailures';
+import type { ClientOptions } from './Routing';
 import type { SecretStore } from './SecretStore';
-import type { ServerProfile } from './serverProfile';
+import type { ServerCondition } from './serverCondition';
+import type { SessionState } from './SessionState';
 import type { WriteContext } from './writePolicy';
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+export const FAILOVER_RETRY_DELAY_MS = 2000;
 export const HEARTBEAT_INTERVAL_MS = 15_000;
-
-export interface SessionState {
-  status: 'idle' | 'connecting' | 'connected' | 'error';
-  /** Why the status is `error`, or why the session is reconnecting. */
-  error?: ErrorInfo;
-  /** From the latest connect; kept while reconnecting. */
-  profile?: ServerProfile;
-  roundTripMs?: number;
-  /** The number of successful connects, so a value above 1 follows a gap. */
-  connectCount: number;
-}
 
 export interface SessionOptions {
   /** Read before each attempt, so that a newly trusted host key takes effect. */
@@ -42,6 +42,10 @@ export interface SessionOptions {
   dbIndex: number;
   createConnector: (options: ConnectorOptions) => Connector;
   secretStore: SecretStore;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake?: () => () => void;
+  /** Asks the user whether to write although no sentinel confirms the primary. */
+  confirmUnverifiedPrimary?: () => Promise<boolean>;
 }
 
 /**
@@ -62,10 +66,17 @@ export class Session {
     () => this.getLink().routing.jobExecutor,
   );
   readonly stateChanges = new Emitter<SessionState>();
+  /** Apart from `stateChanges`, since a condition ends no socket. */
+  readonly conditionChanges = new Emitter<ServerCondition | undefined>();
   readonly keyChanges = new Emitter<KeyChange>();
   /** Fires when a write sends its first request, and again with its outcome. */
   readonly writes = new Emitter<Change>();
 
+  /** What limits the connected server, if anything does. */
+  condition?: ServerCondition;
+
+  private readonly clientNamePrefix = createClientNamePrefix();
+  private readonly jobRunner: JobRunner;
   private currentState: SessionState = { status: 'idle', connectCount: 0 };
   private pool?: ClientPool;
   private link?: Link;
@@ -83,6 +94,11 @@ export class Session {
   constructor(private readonly options: SessionOptions) {
     this.connectionId = options.getConnection().id;
     this.dbIndex = options.dbIndex;
+    this.jobRunner = new JobRunner({
+      executor: this.jobs,
+      getState: () => this.state,
+      keepAwake: options.keepAwake,
+    });
   }
 
   get state(): SessionState {
@@ -102,6 +118,38 @@ export class Session {
     };
   }
 
+  /** Absent without Sentinel, and while disconnected. */
+  get sentinels(): SentinelWatcher | undefined {
+    return this.link?.sentinels;
+  }
+
+  async confirmUnverifiedPrimary(): Promise<boolean> {
+    return this.options.confirmUnverifiedPrimary?.() ?? false;
+  }
+
+  /** `clientName` is the name in CLIENT LIST. */
+  isOwnClient(clientName: string): boolean {
+    return clientName.startsWith(this.clientNamePrefix);
+  }
+
+  /** Like `main`, for reads only. They are dropped when `signal` aborts, and pass a slow request. */
+  createReader(signal: AbortSignal): CommandExecutor {
+    return createReadExecutor(this.main, (read) => read({ signal }));
+  }
+
+  /** Runs long work, which keeps the screen awake and pauses outside the foreground. */
+  runJob<Result>(
+    signal: AbortSignal | undefined,
+    task: (job: Job) => Promise<Result>,
+  ): Promise<Result> {
+    return this.jobRunner.run(signal, task);
+  }
+
+  /** Re-reads which node of a cluster holds what. Never rejects. */
+  async refreshRouting(): Promise<void> {
+    await this.link?.routing.refresh();
+  }
+
   readSecrets(): Promise<ConnectionSecrets> {
     return readSecrets(this.connection, this.options.secretStore);
   }
@@ -112,8 +160,8 @@ export class Session {
   }
 
   /** Opens a socket for the caller's sole use. It closes when the session drops or closes. */
-  async openClient(options?: DedicatedClientOptions): Promise<RespClient> {
-    return this.getLink().openClient(options);
+  async openClient(options?: ClientOptions): Promise<RespClient> {
+    return this.getLink().routing.openClient(options);
   }
 
   setOnline(isOnline: boolean): void {
@@ -126,13 +174,18 @@ export class Session {
   setForeground(isForeground: boolean): void {
     if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
-    if (!isForeground) return;
-    this.checkLink();
+    if (!isForeground) return this.jobRunner.pause();
+    const linkCheck = this.checkLink();
     // The retries may have run out while the system had suspended the network.
     const { status, connectCount } = this.state;
     if (status === 'error' && connectCount > 0 && this.canResume()) {
       void this.attemptConnect(RETRY_DELAYS_MS);
     }
+    void this.jobRunner.resume(async () => {
+      await linkCheck;
+      // This waits for a main socket that is being replaced.
+      await getFirstPrimary(this.main).runBatch([]);
+    });
   }
 
   close(): void {
@@ -141,9 +194,12 @@ export class Session {
     this.setState({ status: 'idle', error: undefined });
   }
 
-  private checkLink(): void {
-    this.pool?.sendHeartbeat();
-    this.link?.routing.refresh();
+  private async checkLink(): Promise<void> {
+    await Promise.all([
+      this.pool?.sendHeartbeat(),
+      this.refreshRouting(),
+      this.sentinels?.checkPrimary(),
+    ]);
   }
 
   private canResume(): boolean {
@@ -168,7 +224,11 @@ export class Session {
     if (this.isClosed) return;
     this.disconnect();
     const { attemptId } = this;
-    this.setState({ status: 'connecting', error: undefined });
+    const { error: lastError } = this.state;
+    this.setState({
+      status: 'connecting',
+      error: isAwaitingFailover(lastError) ? lastError : undefined,
+    });
     if (this.isWaitingForNetwork && !isExplicit) return;
 
     try {
@@ -193,6 +253,7 @@ export class Session {
     const pool = createClientPool(
       this.options.createConnector,
       getConnectorOptions(connection, secrets),
+      this.clientNamePrefix,
     );
     this.pool = pool;
     const { dbIndex, peers } = this;
@@ -206,10 +267,19 @@ export class Session {
       if (this.link === link) this.retry(error, RETRY_DELAYS_MS);
     });
     this.heartbeatTimer = setInterval(() => {
-      if (this.isForeground) this.checkLink();
+      if (this.isForeground) void this.checkLink();
     }, HEARTBEAT_INTERVAL_MS);
+    void link.sentinels?.checkPrimary();
+    new HealthMonitor(link, {
+      onChange: (condition) => this.setCondition(condition),
+      onRecovery: () =>
+        link.isProvisional
+          ? void this.attemptConnect(RETRY_DELAYS_MS)
+          : this.keyChanges.emit({ kind: 'unknown' }),
+    }).start();
     this.setState({
       status: 'connected',
+      error: undefined,
       profile: link.profile,
       roundTripMs: link.roundTripMs,
       connectCount: this.state.connectCount + 1,
@@ -218,7 +288,10 @@ export class Session {
 
   private retry(error: unknown, retryDelaysMs: number[]): void {
     this.disconnect();
-    const [delayMs, ...laterDelaysMs] = retryDelaysMs;
+    // Waiting for a failover spends none of the retries.
+    const [delayMs, ...laterDelaysMs] = isAwaitingFailover(toErrorInfo(error))
+      ? [FAILOVER_RETRY_DELAY_MS, ...RETRY_DELAYS_MS]
+      : retryDelaysMs;
     const isPermanent = hasErrorCode(error, ...PERMANENT_FAILURES);
     if (this.isWaitingForNetwork && !isPermanent) {
       this.setState({ status: 'connecting', error: toErrorInfo(error) });
@@ -237,17 +310,25 @@ export class Session {
 
   private disconnect(): void {
     const { pool } = this;
-    this.peers = this.link?.routing.listPeers() ?? this.peers;
+    this.peers =
+      (this.sentinels ?? this.link?.routing)?.listPeers() ?? this.peers;
     this.attemptId++;
     this.link = undefined;
     this.pool = undefined;
     clearTimeout(this.retryTimer);
     clearInterval(this.heartbeatTimer);
     pool?.close();
+    if (this.condition) this.setCondition(undefined);
+  }
+
+  private setCondition(condition: ServerCondition | undefined): void {
+    this.condition = condition;
+    this.conditionChanges.emit(condition);
   }
 
   private setState(changes: Partial<SessionState>): void {
     this.currentState = { ...this.currentState, ...changes };
     this.stateChanges.emit(this.currentState);
+    this.jobRunner.handleStateChange();
   }
 }

@@ -9,7 +9,8 @@ export function createSessionExecutor(
       runBatch: async (commands, options) =>
         getExecutor().forKey(key).runBatch(commands, options),
     }),
-    runForKeys: async (requests) => getExecutor().runForKeys(requests),
+    runForKeys: async (requests, options) =>
+      getExecutor().runForKeys(requests, options),
     runExclusive: async (key, task) => getExecutor().runExclusive(key, task),
     routeTask: async (task) => getExecutor().routeTask(task),
     listPrimaries: () => getExecutor().listPrimaries(),

@@ -1,7 +1,7 @@
 import { encodeUtf8 } from '../bytes/byteString';
-import { AppError } from '../errors';
+import { AppError, hasErrorCode } from '../errors';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
-import { expectValue, ServerError } from '../resp/reply';
+import { type RespReply, ServerError } from '../resp/reply';
 import type { TransportStage } from '../resp/RespTransport';
 
 export type ConnectStage = TransportStage | 'auth' | 'ping';
@@ -22,9 +22,7 @@ export async function authenticateClient(
   if (!(reply instanceof ServerError)) return;
   // A server that lacks AUTH echoes its arguments in the error.
   const detail = reply.message.replace(/, with args beginning with:.*/, '');
-  const isTemporary =
-    reply.prefix === 'BUSY' || detail.includes('max number of clients');
-  if (isTemporary) throw reply;
+  if (reply.prefix === 'BUSY') throw reply;
   throw new AppError('connection.wrongPassword', detail, { detail });
 }
 
@@ -32,16 +30,21 @@ export async function authenticateClient(
 export async function selectDatabase(
   runner: CommandRunner,
   dbIndex: number,
-): Promise<void> {
+): Promise<undefined> {
   if (dbIndex !== 0) await runCommand(runner, ['SELECT', dbIndex]);
 }
 
-/** Returns the round-trip time in milliseconds. */
-export async function measurePing(runner: CommandRunner): Promise<number> {
+/** Any reply but a refused sign-in proves the connection. */
+export async function measurePing(
+  runner: CommandRunner,
+): Promise<{ reply?: RespReply; roundTripMs: number }> {
   const startedAt = Date.now();
   const [reply] = await runner.runBatch([['PING']]);
-  // An ACL user may be denied PING, which still proves the connection.
-  const isDenied = reply instanceof ServerError && reply.prefix === 'NOPERM';
-  if (!isDenied) expectValue(reply);
-  return Date.now() - startedAt;
+  const isSignInRefused = hasErrorCode(
+    reply,
+    'connection.passwordRequired',
+    'connection.wrongPassword',
+  );
+  if (isSignInRefused) throw reply;
+  return { reply, roundTripMs: Date.now() - startedAt };
 }

@@ -1,73 +1,106 @@
 import { createClusterRouting } from '../cluster/createClusterRouting';
+import { SentinelWatcher } from '../cluster/SentinelWatcher';
 import { Emitter } from '../Emitter';
-import type { AppError } from '../errors';
-import type { RespClient } from '../resp/RespClient';
+import type { CommandRunner } from '../resp/CommandRunner';
+import { isStateError, type ServerError } from '../resp/reply';
+import type { ClientPool } from './ClientPool';
 import type { Endpoint } from './Connector';
-import { createStandaloneRouting } from './createStandaloneRouting';
-import { getCredentials, openSeed, type SeedOptions } from './openSeed';
-import type { Routing, SeedServer } from './Routing';
-import type { ServerProfile } from './serverProfile';
-
-export interface DedicatedClientOptions {
-  /** Defaults to the server that the link connected to. */
-  endpoint?: Endpoint;
-  /** Defaults to the link's database. */
-  dbIndex?: number;
-  /** Returns false while a heartbeat PING would disturb the socket, as inside MULTI. */
-  canPing?: () => boolean;
-}
+import {
+  createRefusingRouting,
+  createStandaloneRouting,
+} from './createStandaloneRouting';
+import {
+  getCredentials,
+  getSentinelAccess,
+  type OpenedSeed,
+  openSeed,
+  type SeedOptions,
+} from './openSeed';
+import type { ClientOptions, Routing, SeedServer } from './Routing';
+import { type NodeCondition, readCondition } from './serverCondition';
+import { checkSameServer, type ServerProfile } from './serverProfile';
 
 /** One successful connect. */
 export interface Link {
+  pool: ClientPool;
+  /** The server that answered, and its condition at that time. */
+  endpoint: Endpoint;
+  condition?: NodeCondition;
+  /** True if the condition kept the connect from finishing, so it has to be repeated afterwards. */
+  isProvisional: boolean;
   profile: ServerProfile;
   roundTripMs: number;
   routing: Routing;
-  openClient(options?: DedicatedClientOptions): Promise<RespClient>;
-  /** Fires when the main socket closes, or when a Sentinel primary turns out to be demoted. */
-  dropped: Emitter<AppError | undefined>;
+  /** For commands that need no database, which reach the server also on a provisional link. */
+  getProbeRunner: (endpoint: Endpoint) => CommandRunner;
+  /** Absent without Sentinel. */
+  sentinels?: SentinelWatcher;
+  /** Fires when the link or the server fails, or when a Sentinel primary has been replaced. */
+  dropped: Emitter<unknown>;
+}
+
+async function createRouting(
+  seed: SeedServer,
+  { identity, refusal }: OpenedSeed,
+): Promise<{ routing: Routing; refusal?: ServerError }> {
+  if (refusal)
+    return { routing: createRefusingRouting(seed, refusal), refusal };
+  if (identity.mode !== 'cluster') {
+    return { routing: createStandaloneRouting(seed) };
+  }
+  try {
+    return { routing: await createClusterRouting(seed) };
+  } catch (error) {
+    if (!isStateError(error)) throw error;
+    return { routing: createRefusingRouting(seed, error), refusal: error };
+  }
 }
 
 /** The caller closes `options.pool`, which holds every socket of the link. */
 export async function openLink(options: SeedOptions): Promise<Link> {
-  const { endpoint, client, identity, roundTripMs } = await openSeed(options);
-  const dropped = new Emitter<AppError | undefined>();
-  client.closed.subscribe((cause) => dropped.emit(cause));
+  const { pool, dbIndex } = options;
+  const opened = await openSeed(options);
+  const { endpoint, client, identity, roundTripMs, resolution } = opened;
+  const dropped = new Emitter<unknown>();
+  const onLost = (cause: unknown) => dropped.emit(cause);
 
-  const watchDemotion = (watchedClient: RespClient) => {
-    if (!options.connection.sentinelEnabled) return;
-    watchedClient.readOnlyReplies.subscribe((error) => dropped.emit(error));
-  };
-  watchDemotion(client);
-
-  const openClient = async (overrides: DedicatedClientOptions = {}) => {
-    const opened = await options.pool.open({
+  const openClient = async (overrides: ClientOptions = {}) => {
+    const result = await pool.open({
       endpoint: overrides.endpoint ?? endpoint,
       credentials: getCredentials(options),
-      dbIndex: overrides.dbIndex ?? options.dbIndex,
+      dbIndex: overrides.dbIndex ?? dbIndex,
+      purpose: overrides.purpose ?? 'job',
       canPing: overrides.canPing,
-      // The main socket's PING has proved the server, so this one saves the round trip.
-      probe: () => Promise.resolve(),
+      // The first socket has proved the server, so most others save the round trip.
+      probe: async (runner) =>
+        overrides.shouldVerify && checkSameServer(runner, identity),
     });
-    watchDemotion(opened.client);
-    return opened.client;
+    return result.client;
   };
 
-  const seed: SeedServer = {
-    endpoint,
-    client,
-    openClient: (nodeEndpoint) => openClient({ endpoint: nodeEndpoint }),
-  };
-  const isCluster = identity.mode === 'cluster';
-  const routing = isCluster
-    ? await createClusterRouting(seed)
-    : createStandaloneRouting(seed);
+  const seed = { endpoint, client, roundTripMs, pool, openClient, onLost };
+  const { routing, refusal } = await createRouting(seed, opened);
   if (client.failure) throw client.failure;
 
-  const profile = {
-    ...identity,
-    // Commands go to the primaries, whichever node was dialed.
-    isReplica: identity.isReplica && !isCluster,
-    databaseCount: Math.max(routing.databaseCount, options.dbIndex + 1),
+  const sentinels =
+    resolution &&
+    new SentinelWatcher(getSentinelAccess(options), resolution, onLost);
+  return {
+    pool,
+    endpoint,
+    condition: opened.condition ?? readCondition({ replies: [refusal] }),
+    isProvisional: refusal !== undefined,
+    profile: {
+      ...identity,
+      // Commands go to the primaries, whichever node was dialed.
+      isReplica: identity.isReplica && identity.mode !== 'cluster',
+      databaseCount: Math.max(routing.databaseCount, dbIndex + 1),
+    },
+    roundTripMs,
+    routing,
+    getProbeRunner: (node) =>
+      refusal ? client : routing.mainExecutor.forNode(node),
+    sentinels,
+    dropped,
   };
-  return { profile, roundTripMs, routing, openClient, dropped };
 }

@@ -1,32 +1,48 @@
+import { MAX_PEER_COUNT } from '../cluster/LayoutSource';
 import { NodeFailure } from '../cluster/NodeFailure';
-import { fetchPrimaryNames, resolvePrimary } from '../cluster/sentinel';
-import { AppError, hasErrorCode } from '../errors';
+import {
+  fetchPrimaryNames,
+  type Resolution,
+  resolvePrimary,
+  type SentinelAccess,
+} from '../cluster/sentinel';
+import { AppError, hasErrorCode, toErrorInfo } from '../errors';
+import { isStateError, type ServerError } from '../resp/reply';
 import type { RespClient } from '../resp/RespClient';
 import type { ClientPool } from './ClientPool';
 import type { Connection } from './Connection';
 import type { ConnectionSecrets } from './connectionSecrets';
 import { type Endpoint, formatEndpoint, isSameEndpoint } from './Connector';
-import { type ConnectStage, type Credentials, measurePing } from './handshake';
+import {
+  type ConnectStage,
+  type Credentials,
+  measurePing,
+  selectDatabase,
+} from './handshake';
 import { PERMANENT_FAILURES } from './permanentFailures';
+import { type NodeCondition, readCondition } from './serverCondition';
 import { fetchServerIdentity, type ServerIdentity } from './serverProfile';
-
-const MAX_PEER_COUNT = 3;
 
 export interface SeedOptions {
   pool: ClientPool;
   connection: Connection;
   secrets: ConnectionSecrets;
   dbIndex: number;
-  /** Cluster nodes from the previous link, tried if the saved address fails. */
+  /** From the previous link: cluster nodes to try if the saved address fails, or the sentinel to ask first. */
   peers?: Endpoint[];
   onStage?: (stage: ConnectStage) => void;
 }
 
-interface OpenedSeed {
+export interface OpenedSeed {
   endpoint: Endpoint;
   client: RespClient;
   identity: ServerIdentity;
   roundTripMs: number;
+  condition?: NodeCondition;
+  /** Why the socket's database or the server's identity is not established. */
+  refusal?: ServerError;
+  /** Which sentinel named this server. */
+  resolution?: Resolution;
 }
 
 export function getCredentials({
@@ -36,11 +52,32 @@ export function getCredentials({
   return { username: connection.username, password: secrets.secretRef };
 }
 
-/** Opens the main socket: to the saved address, a cluster peer, or the primary that a sentinel names. */
+export function getSentinelAccess({
+  pool,
+  connection,
+  secrets,
+}: SeedOptions): SentinelAccess {
+  return {
+    pool,
+    endpoints: connection.sentinelAddresses,
+    credentials: {
+      username: connection.sentinelUsername,
+      password: secrets.sentinelSecretRef,
+    },
+    primaryName: connection.sentinelPrimaryName ?? '',
+  };
+}
+
+/** Opens the first socket: to the saved address, a cluster peer, or the primary that a sentinel names. */
 export function openSeed(options: SeedOptions): Promise<OpenedSeed> {
   const { connection, peers = [] } = options;
   if (connection.sentinelEnabled) {
-    return tryInOrder(connection.sentinelAddresses, (sentinel) =>
+    const getRank = (sentinel: Endpoint) =>
+      peers.some((peer) => isSameEndpoint(peer, sentinel)) ? 0 : 1;
+    const sentinels = [...connection.sentinelAddresses].sort(
+      (first, second) => getRank(first) - getRank(second),
+    );
+    return tryInOrder(sentinels, (sentinel) =>
       openThroughSentinel(sentinel, options),
     );
   }
@@ -77,6 +114,22 @@ async function tryInOrder(
   throw lastError;
 }
 
+/** Takes one round trip. A server's condition does not fail it. */
+async function probeServer(client: RespClient, dbIndex: number) {
+  const [selectError, ping, { identity, info, replies }] = await Promise.all([
+    selectDatabase(client, dbIndex).catch((error: unknown) => {
+      if (isStateError(error)) return error;
+      throw error;
+    }),
+    measurePing(client),
+    fetchServerIdentity(client),
+  ]);
+  const errors = [ping.reply, ...replies].filter(isStateError);
+  const refusal = selectError ?? errors.find(({ prefix }) => prefix === 'BUSY');
+  const condition = readCondition({ replies: [refusal, ...errors], info });
+  return { identity, roundTripMs: ping.roundTripMs, condition, refusal };
+}
+
 async function openServer(
   endpoint: Endpoint,
   options: SeedOptions,
@@ -84,13 +137,13 @@ async function openServer(
   const { client, probeResult } = await options.pool.open({
     endpoint,
     credentials: getCredentials(options),
-    dbIndex: options.dbIndex,
+    // The probe selects the database, since it tolerates a busy server.
+    dbIndex: 0,
+    purpose: 'main',
     onStage: options.onStage,
-    probe: (runner) =>
-      Promise.all([measurePing(runner), fetchServerIdentity(runner)]),
+    probe: (runner) => probeServer(runner, options.dbIndex),
   });
-  const [roundTripMs, identity] = probeResult;
-  if (identity.mode === 'sentinel') {
+  if (probeResult.identity.mode === 'sentinel') {
     const primaryNames = (await fetchPrimaryNames(client)).join(' ');
     throw new AppError(
       'cluster.isSentinel',
@@ -98,7 +151,7 @@ async function openServer(
       { params: { primaryNames } },
     );
   }
-  return { endpoint, client, roundTripMs, identity };
+  return { endpoint, client, ...probeResult };
 }
 
 /** The address of a former cluster node may have passed to an unrelated server. */
@@ -116,21 +169,20 @@ async function openThroughSentinel(
   sentinel: Endpoint,
   options: SeedOptions,
 ): Promise<OpenedSeed> {
-  const { pool, connection, secrets, onStage } = options;
-  const credentials = {
-    username: connection.sentinelUsername,
-    password: secrets.sentinelSecretRef,
-  };
-  const primary = await resolvePrimary(
-    pool,
-    { endpoint: sentinel, credentials, onStage },
-    connection.sentinelPrimaryName ?? '',
-  );
-  const seed = await openServer(primary, options);
-  if (!seed.identity.isReplica) return seed;
+  const access = getSentinelAccess(options);
+  const resolution = await resolvePrimary(access, sentinel, options.onStage);
+  const { endpoint, isDown } = resolution.view;
+  const params = { address: formatEndpoint(endpoint) };
+  const seed = await openServer(endpoint, options).catch((error: unknown) => {
+    if (!isDown || hasErrorCode(error, ...PERMANENT_FAILURES)) throw error;
+    throw new AppError('cluster.primaryDown', `${params.address} is down`, {
+      params,
+      detail: toErrorInfo(error).detail,
+    });
+  });
+  if (!seed.identity.isReplica) return { ...seed, resolution };
   seed.client.close();
-  const address = formatEndpoint(primary);
-  throw new AppError('cluster.notPrimary', `${address} is a replica`, {
-    params: { address },
+  throw new AppError('cluster.notPrimary', `${params.address} is a replica`, {
+    params,
   });
 }

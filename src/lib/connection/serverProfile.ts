@@ -1,7 +1,13 @@
 import { decodeUtf8 } from '../bytes/byteString';
+import { AppError } from '../errors';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { expectMap, type RespReply } from '../resp/reply';
 import { type InfoSections, parseInfo } from '../server/parseInfo';
+
+/** The commands that a feature has to know about before it sends anything. */
+const OPTIONAL_COMMANDS = ['JSON.GET', 'HPTTL'] as const;
+
+export type OptionalCommand = (typeof OPTIONAL_COMMANDS)[number];
 
 export interface ServerProduct {
   name: 'Valkey' | 'KeyDB' | 'Redis';
@@ -15,12 +21,23 @@ export interface ServerIdentity {
   mode: 'standalone' | 'cluster' | 'sentinel';
   isReplica: boolean;
   hasJson: boolean;
-  hasHashFieldTtl: boolean;
+  /** Changes with each start of the server. Absent if INFO is refused. */
+  runId?: string;
+  /** Read it with `hasCommand`. */
+  commandNames: OptionalCommand[];
 }
 
 export interface ServerProfile extends ServerIdentity {
   /** How many databases the picker offers. */
   databaseCount: number;
+}
+
+/** False also if the server refuses COMMAND. An ACL may still deny a command that exists. */
+export function hasCommand(
+  profile: ServerIdentity | undefined,
+  name: OptionalCommand,
+): boolean {
+  return profile?.commandNames.includes(name) ?? false;
 }
 
 export function identifyProduct(info: InfoSections): ServerProduct | undefined {
@@ -45,20 +62,18 @@ function identifyProductByHello(
   return version ? { name, version } : undefined;
 }
 
-/** Takes one round trip. A denied or missing command only leaves its part unknown. */
-export async function fetchServerIdentity(
-  runner: CommandRunner,
-): Promise<ServerIdentity> {
-  const [infoReply, helloReply, commandReply] = await runner.runBatch([
-    ['INFO'],
-    ['HELLO'],
-    ['COMMAND', 'INFO', 'JSON.GET', 'HPTTL'],
-  ]);
-  const info = parseInfo(readText(infoReply) ?? '');
+/** Empty for an error reply. */
+export function parseInfoReply(reply: RespReply | undefined): InfoSections {
+  return parseInfo(readText(reply) ?? '');
+}
+
+function parseIdentity(
+  info: InfoSections,
+  helloReply?: RespReply,
+  commandReply?: RespReply,
+): ServerIdentity {
   const hello = expectMap(Array.isArray(helloReply) ? helloReply : []);
-  const [jsonEntry, fieldTtlEntry] = Array.isArray(commandReply)
-    ? commandReply
-    : [];
+  const commandEntries = Array.isArray(commandReply) ? commandReply : [];
   const server = info.get('server');
   const mode =
     server?.get('server_mode') ??
@@ -71,7 +86,51 @@ export async function fetchServerIdentity(
     product: identifyProduct(info) ?? identifyProductByHello(hello),
     mode: mode === 'cluster' || mode === 'sentinel' ? mode : 'standalone',
     isReplica: role === 'slave' || role === 'replica',
-    hasJson: Array.isArray(jsonEntry),
-    hasHashFieldTtl: Array.isArray(fieldTtlEntry),
+    hasJson: Array.isArray(commandEntries[0]),
+    runId: server?.get('run_id'),
+    commandNames: OPTIONAL_COMMANDS.filter((_name, index) =>
+      Array.isArray(commandEntries[index]),
+    ),
   };
+}
+
+/** Takes one round trip. A denied or missing command only leaves its part unknown. */
+export async function fetchServerIdentity(runner: CommandRunner) {
+  const replies = await runner.runBatch([
+    ['INFO'],
+    ['HELLO'],
+    ['COMMAND', 'INFO', ...OPTIONAL_COMMANDS],
+  ]);
+  const info = parseInfoReply(replies[0]);
+  return {
+    identity: parseIdentity(info, replies[1], replies[2]),
+    info,
+    replies,
+  };
+}
+
+export function createServerChangedError(): AppError {
+  return new AppError(
+    'connection.serverChanged',
+    'The run_id or the role of the server has changed',
+  );
+}
+
+/** Rejects if a standalone server has restarted, been replaced or changed its role. */
+export async function checkSameServer(
+  runner: CommandRunner,
+  expected: ServerIdentity,
+): Promise<void> {
+  const [infoReply, helloReply] = await runner.runBatch([
+    ['INFO', 'server'],
+    ['HELLO'],
+  ]);
+  if (expected.mode === 'cluster') return;
+  const { runId, isReplica } = parseIdentity(
+    parseInfoReply(infoReply),
+    helloReply,
+  );
+  if (runId !== expected.runId || isReplica !== expected.isReplica) {
+    throw createServerChangedError();
+  }
 }

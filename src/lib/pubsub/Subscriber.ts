@@ -133,7 +133,10 @@ export class Subscriber {
     const existingSocket = this.sockets.get(address);
     if (existingSocket) return existingSocket;
     const socket: LazyClient = new LazyClient(async () => {
-      const client = await this.session.openClient({ endpoint });
+      const client = await this.session.openClient({
+        endpoint,
+        purpose: 'pubsub',
+      });
       client.pushHandler = (reply) => this.handlePush(reply);
       client.closed.subscribe(() =>
         this.interrupt((entry) => entry.socket === socket),

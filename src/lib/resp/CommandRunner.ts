@@ -4,6 +4,8 @@ import { expectValue, type RespReply, type RespValue } from './reply';
 export interface RunOptions {
   /** The longest silence before the socket is closed. */
   timeoutMs?: number;
+  /** Marks the commands as reads, which the main sockets may send twice, and drop once it aborts. */
+  signal?: AbortSignal;
 }
 
 /** Sends commands to one server. Commands issued in one tick share a round trip. */
@@ -23,6 +25,14 @@ export interface CommandRunner {
 export interface ExclusiveRunner extends CommandRunner {
   /** Closes the socket, for when its transaction state cannot be reset. */
   close(): void;
+}
+
+/** A socket, or several that stand in for one. */
+export interface LockableRunner extends CommandRunner {
+  /** Runs `task` with sole use of a socket. */
+  runExclusive<Result>(
+    task: (runner: ExclusiveRunner) => Promise<Result>,
+  ): Promise<Result>;
 }
 
 /** Runs one command, and rejects with its error reply. */

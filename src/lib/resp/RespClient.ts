@@ -3,30 +3,31 @@ import { Emitter } from '../Emitter';
 import { AppError, getErrorMessage } from '../errors';
 import { Queue } from '../Queue';
 import type {
-  CommandRunner,
   ExclusiveRunner,
+  LockableRunner,
   RunOptions,
 } from './CommandRunner';
 import { type Command, encodeCommands } from './encodeCommands';
-import { type RespReply, ServerError } from './reply';
+import { isStateError, type RespReply, ServerError } from './reply';
 import { RespDecoder } from './RespDecoder';
 import type { RespTransport } from './RespTransport';
+import { type CancelTimer, startReplyTimer } from './startReplyTimer';
 
 export const REPLY_TIMEOUT_MS = 30_000;
 /** A request's timeout grows by the time its upload takes at 128 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 16;
-/** A timer that is later than this shows that the app was suspended or blocked. */
-const MAX_TIMER_LAG_MS = 1000;
-/** The time for replies that arrived during a suspension to be delivered. */
-const RESUME_GRACE_MS = 2000;
+/** How long a reply may take to start before `silences` fires. */
+export const SILENCE_MS = 1500;
 
 interface Request {
   bytes: ByteString;
   commandCount: number;
   endsWithScan: boolean;
   timeoutMs: number;
+  uploadMs: number;
   replies: RespReply[];
-  readOnlyError?: ServerError;
+  stateError?: ServerError;
+  hasReportedSilence?: boolean;
   resolve(replies: RespReply[]): void;
   reject(error: AppError): void;
 }
@@ -35,7 +36,7 @@ export function createNotConnectedError(): AppError {
   return new AppError('connection.notConnected', 'The command was not sent');
 }
 
-function createUnansweredError(
+export function createUnansweredError(
   cause = new AppError('connection.lost', 'The client closed'),
 ): AppError {
   const error = new AppError(cause.code, cause.message, cause.info);
@@ -43,16 +44,30 @@ function createUnansweredError(
   return error;
 }
 
+/** A server announces protected mode or its client limit unprompted, and reads no command. */
+function isSocketRefusal(reply: RespReply): reply is ServerError {
+  return (
+    reply instanceof ServerError &&
+    (reply.prefix === 'DENIED' || reply.code === 'connection.tooManyClients')
+  );
+}
+
 /**
  * Pipelines commands over one transport and pairs replies by order. A timeout
  * or protocol error closes the transport and rejects everything pending, so a
  * reply never reaches the wrong caller. Nothing is ever resent.
  */
-export class RespClient implements CommandRunner {
+export class RespClient implements LockableRunner {
   /** Fires once, with the cause unless `close` was called. */
   readonly closed = new Emitter<AppError | undefined>();
-  /** Fires after the last reply of a request that got a READONLY error. */
-  readonly readOnlyReplies = new Emitter<ServerError>();
+  /** Fires after the last reply of a request that got an error such as LOADING or READONLY. */
+  readonly stateErrors = new Emitter<ServerError>();
+  /** Fires once for a request whose reply has not started within `SILENCE_MS`. */
+  readonly silences = new Emitter();
+  /** True if the other end closed the socket in order, rather than by a reset. */
+  wasClosedByPeer = false;
+  /** When the latest bytes arrived, or 0. */
+  lastDataAt = 0;
   /** Receives each reply first, and returns true to consume it as a Pub/Sub message. */
   pushHandler?: (reply: RespReply) => boolean;
 
@@ -69,18 +84,21 @@ export class RespClient implements CommandRunner {
   private isAwaitingScan = false;
   private hasClosed = false;
   private closeCause?: AppError;
+  private refusal?: AppError;
   private lastActivityAt = 0;
-  private timer?: ReturnType<typeof setTimeout>;
+  private hasReplied = false;
+  private cancelTimer?: CancelTimer;
 
   constructor(private readonly transport: RespTransport) {
     transport.onData((chunk) => this.handleData(chunk));
-    transport.onClose((error) =>
+    transport.onClose((error) => {
+      this.wasClosedByPeer = error === undefined;
       this.terminate(
         new AppError('connection.lost', 'The transport closed', {
           detail: error && getErrorMessage(error),
         }),
-      ),
-    );
+      );
+    });
   }
 
   get isClosed(): boolean {
@@ -140,7 +158,7 @@ export class RespClient implements CommandRunner {
     { timeoutMs = REPLY_TIMEOUT_MS }: RunOptions = {},
   ): Promise<RespReply[]> {
     return new Promise((resolve, reject) => {
-      if (this.hasClosed) return reject(createNotConnectedError());
+      if (this.hasClosed) return reject(this.createUnsentError());
       const lastCommand = commands[commands.length - 1];
       if (lastCommand === undefined) return resolve([]);
       const bytes = encodeCommands(commands);
@@ -148,7 +166,8 @@ export class RespClient implements CommandRunner {
         bytes,
         commandCount: commands.length,
         endsWithScan: String(lastCommand[0]).toUpperCase() === 'SCAN',
-        timeoutMs: timeoutMs + bytes.length / MIN_UPLOAD_BYTES_PER_MS,
+        timeoutMs,
+        uploadMs: bytes.length / MIN_UPLOAD_BYTES_PER_MS,
         replies: [],
         resolve,
         reject,
@@ -184,7 +203,7 @@ export class RespClient implements CommandRunner {
 
   private handleData(chunk: ByteString): void {
     if (this.hasClosed) return;
-    this.lastActivityAt = Date.now();
+    this.lastActivityAt = this.lastDataAt = Date.now();
     try {
       this.decoder.push(chunk);
     } catch (error) {
@@ -197,64 +216,73 @@ export class RespClient implements CommandRunner {
 
   private handleReply(reply: RespReply): void {
     if (this.hasClosed || this.pushHandler?.(reply)) return;
+    if (!this.hasReplied && isSocketRefusal(reply)) {
+      return this.terminate(reply, { wasRefused: true });
+    }
+    this.hasReplied = true;
     const request = this.sentRequests.peek();
     if (request === undefined) {
-      // A server announces protected mode or its client limit unprompted.
       throw reply instanceof ServerError
         ? reply
         : new AppError('connection.unexpectedReply', 'Reply without a request');
     }
-    if (reply instanceof ServerError && reply.prefix === 'READONLY') {
-      request.readOnlyError = reply;
-    }
+    if (isStateError(reply)) request.stateError ??= reply;
     if (request.replies.push(reply) < request.commandCount) return;
     this.sentRequests.remove();
     if (request.endsWithScan) {
       this.isAwaitingScan = false;
       this.scheduleFlush();
     }
-    if (this.sentRequests.size === 0) clearTimeout(this.timer);
+    if (this.sentRequests.size === 0) this.cancelTimer?.();
     request.resolve(request.replies);
-    if (request.readOnlyError) this.readOnlyReplies.emit(request.readOnlyError);
+    if (request.stateError) this.stateErrors.emit(request.stateError);
   }
 
-  /** Closes the socket if the oldest request is overdue, or checks again when it will be. */
+  /** Closes the socket if the oldest request is overdue, or checks again later. */
   private checkTimeout(): void {
     const request = this.sentRequests.peek();
     if (request === undefined) return;
-    const remainingMs = this.lastActivityAt + request.timeoutMs - Date.now();
-    if (remainingMs > 0) return this.scheduleTimeoutCheck(remainingMs);
-    this.terminate(
-      new AppError(
-        'connection.replyTimeout',
-        `No reply within ${request.timeoutMs} ms`,
-        { params: { seconds: Math.round(request.timeoutMs / 1000) } },
-      ),
+    const { timeoutMs, uploadMs, hasReportedSilence } = request;
+    const silentMs = Date.now() - this.lastActivityAt - uploadMs;
+    if (silentMs >= timeoutMs) {
+      return this.terminate(
+        new AppError(
+          'connection.replyTimeout',
+          `No reply within ${timeoutMs} ms`,
+          { params: { seconds: Math.round((timeoutMs + uploadMs) / 1000) } },
+        ),
+      );
+    }
+    const isSilent = silentMs >= SILENCE_MS;
+    const limitMs = isSilent ? timeoutMs : Math.min(SILENCE_MS, timeoutMs);
+    this.cancelTimer = startReplyTimer(Math.ceil(limitMs - silentMs), () =>
+      this.checkTimeout(),
     );
+    request.hasReportedSilence ||= isSilent;
+    if (isSilent && !hasReportedSilence) this.silences.emit();
   }
 
-  private scheduleTimeoutCheck(delayMs: number): void {
-    const dueAt = Date.now() + delayMs;
-    this.timer = setTimeout(() => {
-      const wasSuspended = Date.now() - dueAt > MAX_TIMER_LAG_MS;
-      if (wasSuspended) this.scheduleTimeoutCheck(RESUME_GRACE_MS);
-      else this.checkTimeout();
-    }, delayMs);
-  }
-
-  private terminate(cause: AppError | undefined): void {
+  private terminate(
+    cause: AppError | undefined,
+    { wasRefused = false } = {},
+  ): void {
     if (this.hasClosed) return;
     this.hasClosed = true;
     this.closeCause = cause;
-    clearTimeout(this.timer);
+    this.refusal = wasRefused ? cause : undefined;
+    this.cancelTimer?.();
     this.transport.close();
-    const error = createUnansweredError(cause);
+    const error = this.refusal ?? createUnansweredError(cause);
     while (this.sentRequests.size > 0) {
       this.sentRequests.remove()?.reject(error);
     }
     while (this.unsentRequests.size > 0) {
-      this.unsentRequests.remove()?.reject(createNotConnectedError());
+      this.unsentRequests.remove()?.reject(this.createUnsentError());
     }
     this.closed.emit(cause);
+  }
+
+  private createUnsentError(): AppError {
+    return this.refusal ?? createNotConnectedError();
   }
 }

@@ -1,6 +1,6 @@
 import { asBytes } from '../bytes/byteString';
 import { toPreviewText } from '../bytes/escapedText';
-import { AppError, type ErrorCode } from '../errors';
+import { AppError, type ErrorCode, hasErrorCode } from '../errors';
 
 const PREVIEW_BYTE_COUNT = 60;
 
@@ -11,6 +11,16 @@ export function createProtocolError(input: string, offset: number): AppError {
   return new AppError(code, 'Received bytes that are not RESP2', {
     detail: toPreviewText(asBytes(receivedBytes), PREVIEW_BYTE_COUNT),
   });
+}
+
+/** True if a request made the socket of a healthy server close, and would again. */
+export function isSocketDroppedByRequest(error: unknown): error is AppError {
+  return hasErrorCode(
+    error,
+    'connection.replyTooLarge',
+    'connection.replyTooDeep',
+    'connection.requestDropped',
+  );
 }
 
 function identifyProtocol(bytes: string): ErrorCode {

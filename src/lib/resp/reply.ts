@@ -6,16 +6,28 @@ export class StatusReply {
   constructor(readonly bytes: ByteString) {}
 }
 
-const ERROR_CODE_BY_PREFIX = new Map<string, ErrorCode>([
-  ['NOPERM', 'connection.denied'],
-  ['NOAUTH', 'connection.passwordRequired'],
-  ['WRONGPASS', 'connection.wrongPassword'],
+/** The errors that describe the state of the server rather than the command. */
+const STATE_CODE_BY_PREFIX = new Map<string, ErrorCode>([
   ['LOADING', 'connection.loading'],
   ['BUSY', 'connection.busy'],
   ['OOM', 'connection.outOfMemory'],
   ['READONLY', 'connection.readOnlyReplica'],
+  ['MISCONF', 'connection.persistenceFailed'],
+  ['MASTERDOWN', 'connection.primaryDown'],
+  ['CLUSTERDOWN', 'cluster.down'],
 ]);
-const UNSUPPORTED_COMMAND = /^ERR (unknown|unsupported) (sub)?command/i;
+const ERROR_CODE_BY_PREFIX = new Map<string, ErrorCode>([
+  ...STATE_CODE_BY_PREFIX,
+  ['NOPERM', 'connection.denied'],
+  ['NOAUTH', 'connection.passwordRequired'],
+  ['WRONGPASS', 'connection.wrongPassword'],
+  ['TRYAGAIN', 'cluster.migrating'],
+]);
+const ERROR_CODE_BY_PATTERN: [RegExp, ErrorCode][] = [
+  [/^ERR (unknown|unsupported) (sub)?command/i, 'connection.unsupported'],
+  [/^ERR Command is not available/i, 'connection.unsupported'],
+  [/^ERR max number of clients/, 'connection.tooManyClients'],
+];
 
 /** A RESP error reply. `message` is the server's text, verbatim. */
 export class ServerError extends AppError {
@@ -24,10 +36,11 @@ export class ServerError extends AppError {
 
   constructor(message: string, info?: ErrorInfo) {
     const prefix = message.split(' ', 1)[0] ?? '';
-    const defaultCode = UNSUPPORTED_COMMAND.test(message)
-      ? 'connection.unsupported'
-      : 'connection.server';
-    const code = info?.code ?? ERROR_CODE_BY_PREFIX.get(prefix) ?? defaultCode;
+    const code =
+      info?.code ??
+      ERROR_CODE_BY_PREFIX.get(prefix) ??
+      ERROR_CODE_BY_PATTERN.find(([pattern]) => pattern.test(message))?.[1] ??
+      'connection.server';
     super(code, message, info ?? { detail: message });
     this.prefix = prefix;
   }
@@ -42,6 +55,11 @@ export type RespReply = RespValue | ServerError;
 /** Like `isDenial`, for a reply. */
 export function isUnavailable(reply: unknown): reply is ServerError {
   return reply instanceof ServerError && isDenial(reply.info);
+}
+
+/** True for an error such as LOADING or OOM, which describes the state of the server. */
+export function isStateError(reply: unknown): reply is ServerError {
+  return reply instanceof ServerError && STATE_CODE_BY_PREFIX.has(reply.prefix);
 }
 
 /** A `catch` handler that turns an error reply back into a result. */

@@ -22,6 +22,8 @@ async function runOnPrimaries<Result>(
   session: Session,
   task: (node: ServerNode) => Promise<Result>,
 ): Promise<PrimaryOutcomes<Result>> {
+  // After a failover, a former primary would refuse and its shard would keep its keys.
+  await session.refreshRouting();
   const primaries = session.main.listPrimaries();
   const results: Result[] = [];
   const failures: PrimaryFailure[] = [];

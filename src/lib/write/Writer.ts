@@ -3,7 +3,10 @@ import type { ChangeDetails } from '../changes/Change';
 import type { ChangeRecorder } from '../changes/ChangeRecorder';
 import type { Session } from '../connection/Session';
 import { checkWritePolicy } from '../connection/writePolicy';
+import { hasErrorCode } from '../errors';
 import type { KeyChange } from '../keys/KeyChange';
+import { createUnansweredError } from '../resp/RespClient';
+import { PrimaryGuard } from './PrimaryGuard';
 import { toWriteFailure } from './WriteOutcome';
 
 /** After a write to more keys, screens reload instead of applying each change. */
@@ -20,30 +23,37 @@ export class Writer {
   private readonly staleKeys = new Set<ByteString>();
   private readonly removedKeys = new Set<ByteString>();
   private readonly renames: KeyChange[] = [];
+  private readonly primaryGuard: PrimaryGuard;
   private isScopeUnknown = false;
 
   constructor(
     readonly session: Session,
     private readonly recorder: ChangeRecorder,
-  ) {}
+  ) {
+    this.primaryGuard = new PrimaryGuard(session);
+  }
 
   /**
    * Sends the commands of `request`, which write. Rejects with
-   * `connection.outcomeUnknown` if they get no reply.
+   * `connection.outcomeUnknown` if they get no reply or overlap a failover.
    */
   async send<Reply>(
     scope: WriteScope,
     request: () => Promise<Reply>,
   ): Promise<Reply> {
+    if (this.primaryGuard.isInDoubt) await this.primaryGuard.waitForPrimary();
     // The connection can become read-only during a job or a prompt.
     checkWritePolicy(this.session);
     this.markStale(scope);
     this.recorder.addRequest(scope === 'any' ? [] : scope);
     try {
-      const reply = await request();
+      const reply = await this.primaryGuard.send(request);
       this.recorder.addReply(reply);
       return reply;
-    } catch (error) {
+    } catch (cause) {
+      const error = this.canBePartlySent(scope, cause)
+        ? createUnansweredError()
+        : cause;
       this.recorder.addError(error);
       throw toWriteFailure(error).error;
     }
@@ -90,5 +100,15 @@ export class Writer {
       changes.push({ kind: 'written', keys: [...this.staleKeys] });
     }
     return changes;
+  }
+
+  /** If the link ends, one node's share of a request can be unsent while another's has run. */
+  private canBePartlySent(scope: WriteScope, error: unknown): boolean {
+    return (
+      this.session.state.profile?.mode === 'cluster' &&
+      scope !== 'any' &&
+      scope.length > 1 &&
+      hasErrorCode(error, 'connection.notConnected')
+    );
   }
 }

@@ -34,6 +34,8 @@ export async function runWrite<Result>(
     return { status: 'notApplied', error };
   }
 
+  // This shares the round trip in which a save reads, so its writes can still be refused.
+  void session.sentinels?.checkPrimary();
   const recorder = new ChangeRecorder(session, title);
   const writer = new Writer(session, recorder);
   try {

@@ -11,13 +11,23 @@ interface KeySnapshotParams {
 }
 
 export const keySnapshotQuery = defineQuery('keySnapshot', {
-  fetch: ({ session }, { key, type }: KeySnapshotParams) =>
+  fetch: ({ session }, { key, type }: KeySnapshotParams, signal) =>
     fetchKeySnapshot<unknown>(
-      session.main,
+      session.createReader(signal),
       key,
       type,
       findKeyType(type)?.reader,
     ),
+  // Without its value, the key can still be deleted or renamed.
+  fetchFallback: async ({ session }, { key }, signal, valueError) => ({
+    ...(await fetchKeySnapshot(
+      session.createReader(signal),
+      key,
+      undefined,
+      undefined,
+    )),
+    valueError,
+  }),
   dependsOn: ({ key }) => [key],
 });
 
@@ -25,7 +35,9 @@ export const fieldExpiriesQuery = defineQuery('fieldExpiries', {
   fetch: (
     { session },
     { key, fields }: { key: ByteString; fields: ByteString[] },
-  ) => fetchFieldExpiries(session.main.forKey(key), key, fields),
+    signal,
+  ) =>
+    fetchFieldExpiries(session.createReader(signal).forKey(key), key, fields),
   // The screen reloads this with the fields, which follow the key's changes.
   dependsOn: () => [],
 });

@@ -8,12 +8,13 @@ export const serverStatusQuery = defineQuery('serverStatus', {
 });
 
 export const keyspaceQuery = defineQuery('keyspace', {
-  fetch: ({ session }, _params: null) => fetchKeyspace(session.main),
+  fetch: ({ session }, _params: null, signal) =>
+    fetchKeyspace(session.createReader(signal)),
   dependsOn: 'server',
 });
 
 export const activeChannelsQuery = defineQuery('activeChannels', {
-  fetch: ({ session }, params: { isSharded: boolean }) =>
-    fetchActiveChannels(session.main, params),
+  fetch: ({ session }, params: { isSharded: boolean }, signal) =>
+    fetchActiveChannels(session.createReader(signal), params),
   dependsOn: 'server',
 });

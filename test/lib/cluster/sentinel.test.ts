@@ -71,9 +71,7 @@ test('signs in to the sentinel with its own credentials', async () => {
   await session.connect();
 
   expect(session.state.status).toBe('connected');
-  expect(recorder.commands.filter(([name]) => name === 'AUTH')).toEqual([
-    ['AUTH', username, password],
-  ]);
+  expect(recorder.commands[0]).toEqual(['AUTH', username, password]);
 });
 
 test('a sentinel dialed as a server offers its primaries', async () => {

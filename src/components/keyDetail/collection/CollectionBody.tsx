@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useSession } from '../../../hooks/useSession';
+import { hasCommand } from '../../../lib/connection/serverProfile';
 import type {
   CollectionElement,
   ElementPage,
@@ -47,8 +48,8 @@ export function CollectionBody<Element extends CollectionElement>({
   const session = useSession();
   const showSheet = useSheet();
   const contentStyle = useListContentStyle();
-  const hasFieldTtl = useAppSelector(
-    (state) => state.session.profile?.hasHashFieldTtl === true,
+  const hasFieldTtl = useAppSelector((state) =>
+    hasCommand(state.session.profile, 'HPTTL'),
   );
   const { collection } = view;
   const source = useMemo(

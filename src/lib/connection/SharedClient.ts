@@ -1,0 +1,242 @@
+import { AppError, hasErrorCode, isUnanswered } from '../errors';
+import type {
+  ExclusiveRunner,
+  LockableRunner,
+  RunOptions,
+} from '../resp/CommandRunner';
+import type { Command } from '../resp/encodeCommands';
+import { isSocketDroppedByRequest } from '../resp/protocolErrors';
+import type { RespReply } from '../resp/reply';
+import type { RespClient } from '../resp/RespClient';
+import { type CancelTimer, startReplyTimer } from '../resp/startReplyTimer';
+import { PERMANENT_FAILURES } from './permanentFailures';
+
+const MAX_SOCKET_COUNT = 3;
+/** A server that closes a replacement sooner than this is not just timing out idle clients. */
+const MIN_IDLE_TIMEOUT_MS = 1000;
+
+interface Request {
+  /** Rejects if the attempt fails, and otherwise resolves the request. */
+  run: (client: RespClient) => Promise<void>;
+  reject: (error: unknown) => void;
+  isRead: boolean;
+  isSettled: boolean;
+  /** The socket whose failure would be this request's. */
+  socket?: Socket;
+}
+
+interface Socket {
+  client: RespClient;
+  /** Oldest first, including those that no caller waits for. */
+  requests: Request[];
+  isSlow: boolean;
+  /** Set if the socket was opened beside or after another. */
+  verifiedAt?: number;
+  cancelTimer?: CancelTimer;
+}
+
+export interface SharedClientOptions {
+  /** If `shouldVerify`, resolves only once the same server has answered on the socket. */
+  openClient: (shouldVerify: boolean) => Promise<RespClient>;
+  /** A socket that is already open. */
+  client?: RespClient;
+  /** A request that takes longer makes its socket slow. */
+  slowRequestMs: number;
+  /** True if a socket should stay open while idle, so that a failure is noticed. */
+  shouldStayOpen: () => boolean;
+  /** True if the server is answering on another socket. */
+  isServerAnswering: () => boolean;
+  /** Called when the link or the server has failed, rather than one socket. */
+  onLost: (cause: unknown) => void;
+}
+
+/**
+ * The sockets that all screens share to one server. Normally there is one. A
+ * slow request delays only itself: later requests take a spare socket, reads
+ * behind it move there too, and a slow socket that nobody waits for is closed.
+ * A socket that closes while the server is well is replaced without a reconnect.
+ */
+export class SharedClient implements LockableRunner {
+  private sockets: Socket[] = [];
+  private waitingRequests: Request[] = [];
+  /** Resolves with the failure, if there is one. */
+  private opening?: Promise<unknown>;
+
+  constructor(private readonly options: SharedClientOptions) {
+    if (options.client) this.addSocket(options.client);
+  }
+
+  runBatch(
+    commands: readonly Command[],
+    options?: RunOptions,
+  ): Promise<RespReply[]> {
+    const run = (client: RespClient) => client.runBatch(commands, options);
+    return this.submit(run, options?.signal);
+  }
+
+  runExclusive<Result>(
+    task: (runner: ExclusiveRunner) => Promise<Result>,
+  ): Promise<Result> {
+    return this.submit((client) => client.runExclusive(task));
+  }
+
+  private submit<Result>(
+    run: (client: RespClient) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    return new Promise((resolve, reject: (error: unknown) => void) => {
+      const settle = () => {
+        request.isSettled = true;
+        signal?.removeEventListener('abort', abandon);
+      };
+      const request: Request = {
+        run: (client) => run(client).then(resolve).then(settle),
+        reject: (error) => {
+          reject(error);
+          settle();
+        },
+        isRead: signal !== undefined,
+        isSettled: false,
+      };
+      const abandon = () => {
+        request.reject(new Error('The signal of the read aborted'));
+        if (request.socket) this.closeIfAbandoned(request.socket);
+      };
+      if (signal?.aborted) return abandon();
+      signal?.addEventListener('abort', abandon);
+      this.waitingRequests.push(request);
+      this.dispatchRequests();
+    });
+  }
+
+  /** Synchronous if a socket is free, so that one tick is one write. */
+  private dispatchRequests(): void {
+    const requests = this.waitingRequests.filter(({ isSettled }) => !isSettled);
+    const socket = this.sockets.find(({ isSlow }) => !isSlow);
+    this.waitingRequests = socket ? [] : requests;
+    if (socket) {
+      for (const request of requests) void this.runRequest(request, socket);
+    } else if (requests.length > 0 && this.sockets.length < MAX_SOCKET_COUNT) {
+      void this.openSocket(this.sockets.length > 0);
+    }
+  }
+
+  private async runRequest(request: Request, socket: Socket): Promise<void> {
+    request.socket = socket;
+    if (socket.requests.push(request) === 1) this.startSlowTimer(socket);
+    try {
+      await request.run(socket.client);
+    } catch (error) {
+      if (request.socket === socket) {
+        request.reject(await this.explainFailure(error, request, socket));
+      }
+    }
+    const wasOldest = socket.requests[0] === request;
+    socket.requests.splice(socket.requests.indexOf(request), 1);
+    if (socket.client.isClosed) return;
+    if (socket.requests.length === 0) {
+      socket.cancelTimer?.();
+      socket.isSlow = false;
+      this.dispatchRequests();
+    } else if (socket.isSlow) {
+      this.closeIfAbandoned(socket);
+    } else if (wasOldest) {
+      this.startSlowTimer(socket);
+    }
+  }
+
+  /** A server that closes a socket during a read, and answers on the next, has refused that read. */
+  private async explainFailure(
+    error: unknown,
+    { isRead }: Request,
+    { client }: Socket,
+  ): Promise<unknown> {
+    const isSuspect = isRead && isUnanswered(error) && client.wasClosedByPeer;
+    if (!isSuspect || !this.opening || (await this.opening)) return error;
+    return new AppError(
+      'connection.requestDropped',
+      'The server closed the socket instead of answering the read',
+    );
+  }
+
+  private startSlowTimer(socket: Socket): void {
+    socket.cancelTimer?.();
+    socket.cancelTimer = startReplyTimer(this.options.slowRequestMs, () => {
+      socket.isSlow = true;
+      for (const request of socket.requests.slice(1)) {
+        if (!request.isRead) continue;
+        request.socket = undefined;
+        this.waitingRequests.push(request);
+      }
+      this.closeIfAbandoned(socket);
+      this.dispatchRequests();
+    });
+  }
+
+  private closeIfAbandoned(socket: Socket): void {
+    const isAwaited = socket.requests.some(
+      (request) => request.socket === socket && !request.isSettled,
+    );
+    if (socket.isSlow && !isAwaited && !socket.client.isIdle) {
+      socket.client.close();
+    }
+  }
+
+  private openSocket(shouldVerify: boolean): Promise<unknown> {
+    this.opening ??= this.options.openClient(shouldVerify).then(
+      (client) => {
+        this.opening = undefined;
+        this.addSocket(client, shouldVerify ? Date.now() : undefined);
+        return undefined;
+      },
+      (error: unknown) => {
+        this.opening = undefined;
+        // Without a spare, as at the server's client limit, requests wait for a slow socket.
+        if (this.sockets.length === 0) this.rejectWaitingRequests(error);
+        return error;
+      },
+    );
+    return this.opening;
+  }
+
+  private rejectWaitingRequests(error: unknown): void {
+    for (const request of this.waitingRequests.splice(0)) request.reject(error);
+  }
+
+  private addSocket(client: RespClient, verifiedAt?: number): void {
+    const socket: Socket = { client, requests: [], isSlow: false, verifiedAt };
+    this.sockets.push(socket);
+    client.closed.subscribe((cause) => void this.handleClose(socket, cause));
+    this.dispatchRequests();
+  }
+
+  private async handleClose(socket: Socket, cause?: AppError): Promise<void> {
+    const { shouldStayOpen, onLost } = this.options;
+    socket.cancelTimer?.();
+    this.sockets = this.sockets.filter((other) => other !== socket);
+    if (cause && !this.isReplaceable(socket, cause)) {
+      onLost(cause);
+      return this.dispatchRequests();
+    }
+    const hasRefusedRequest =
+      socket.client.wasClosedByPeer && socket.requests.length > 0;
+    const isLastNeeded = this.sockets.length === 0 && shouldStayOpen();
+    if (!hasRefusedRequest && !isLastNeeded) return this.dispatchRequests();
+
+    const error = await this.openSocket(true);
+    if (error === undefined || this.sockets.length > 0) return;
+    onLost(
+      hasErrorCode(error, ...PERMANENT_FAILURES) ? error : (cause ?? error),
+    );
+  }
+
+  /** False if `cause` points to the link, whose other sockets have then failed as well. */
+  private isReplaceable(socket: Socket, cause: AppError): boolean {
+    if (cause.code === 'connection.replyTimeout') {
+      return this.options.isServerAnswering();
+    }
+    if (!socket.client.wasClosedByPeer) return isSocketDroppedByRequest(cause);
+    const ageMs = Date.now() - (socket.verifiedAt ?? 0);
+    return socket.requests.length > 0 || ageMs >= MIN_IDLE_TIMEOUT_MS;
+  }
+}
