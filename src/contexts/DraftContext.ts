@@ -12,8 +12,11 @@ export class DraftRegistry {
     this.scopeByDraftId.delete(draftId);
   }
 
-  clear(): void {
-    this.scopeByDraftId.clear();
+  /** Without `scope`, clears every screen and sheet. */
+  clear(scope?: string): void {
+    for (const [draftId, draftScope] of this.scopeByDraftId) {
+      if (scope === undefined || scope === draftScope) this.remove(draftId);
+    }
   }
 
   /** Without `scope`, considers every screen and sheet. */

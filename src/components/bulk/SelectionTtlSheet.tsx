@@ -34,7 +34,7 @@ export function SelectionTtlSheet({
             onPress={() => onClose()}
           />
           <Button
-            label={t('ttl.submit')}
+            label={t(options?.ttlSeconds === null ? 'ttl.persist.confirm' : 'ttl.submit')}
             isDisabled={options === undefined}
             onPress={submit}
           />

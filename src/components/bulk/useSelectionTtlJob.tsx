@@ -24,7 +24,9 @@ export function useSelectionTtlJob() {
     if (options === undefined) return false;
     const texts = describeTtlChange(options, keys.length);
     const action = { kind: 'ttl', ...options } as const;
-    const outcome = await submitWrite({ ...texts, icon: Timer }, (writer) =>
+    // A blank field is the sheet's initial state, so it may be an oversight.
+    const alwaysConfirm = options.ttlSeconds === null;
+    const outcome = await submitWrite({ ...texts, icon: Timer, alwaysConfirm }, (writer) =>
       launchJob(startKeyJob(writer, { action, keys })),
     );
     if (outcome.error) showErrorToast(outcome.error);

@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -7,10 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import type { ByteString } from '../../lib/bytes/byteString';
+import { toDisplayText } from '../../lib/bytes/escapedText';
 import { selectIsConnected } from '../../store/selectors';
 import { SessionHeader } from '../SessionHeader';
 import { Header, IconButton, useMenu, useSheet } from '../ui';
+import { useCopy } from '../useCopy';
 import { KeyNameSheet } from './KeyNameSheet';
+import { KeyTitle } from './KeyTitle';
 
 /** In seconds; 0 stands for off. */
 const REFRESH_INTERVALS = [0, 2, 5, 15, 60];
@@ -37,6 +41,7 @@ export function KeyHeaderBar({
   const { t } = useTranslation(['keyDetail', 'common']);
   const showMenu = useMenu();
   const showSheet = useSheet();
+  const copy = useCopy();
   const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
   const selectedInterval = refreshIntervalSeconds ?? 0;
@@ -59,6 +64,7 @@ export function KeyHeaderBar({
   const showActions = async () => {
     const action = await showMenu({
       options: [
+        { value: 'copyName', label: t('actions.copyName'), icon: Copy },
         {
           value: 'duplicate',
           label: t('duplicate.title'),
@@ -73,6 +79,7 @@ export function KeyHeaderBar({
         },
       ],
     });
+    if (action === 'copyName') copy(toDisplayText(keyName));
     if (action === 'autoRefresh') await chooseInterval();
     if (action !== 'duplicate') return;
     await showSheet<void>((close) => (
@@ -101,15 +108,16 @@ export function KeyHeaderBar({
     </>
   );
 
+  const title = <KeyTitle keyName={keyName} />;
   const backButton = onBack && (
     <IconButton icon={ChevronLeft} label={t('common:back')} onPress={onBack} />
   );
 
   return isSplitView ? (
-    <Header title={t('title')} leading="none" actions={actions} />
+    <Header title={title} leading="none" actions={actions} />
   ) : (
     <SessionHeader
-      title={t('title')}
+      title={title}
       leading={backButton ?? 'back'}
       actions={actions}
     />

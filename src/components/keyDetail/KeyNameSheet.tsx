@@ -42,6 +42,7 @@ export function KeyNameSheet({ kind, keyName, onClose }: KeyNameSheetProps) {
           <Button
             label={t('common:cancel')}
             variant="secondary"
+            isDisabled={isPending}
             onPress={onClose}
           />
           <Button

@@ -7,10 +7,10 @@ import { spacing } from '../../theme';
 import { ScreenScrollView, SkeletonRows } from '../ui';
 import { useKeySnapshot } from './hooks/useKeySnapshot';
 import type { KeyBody } from './KeyBody';
-import { KeyCard } from './KeyCard';
 import { KeyHeaderBar } from './KeyHeaderBar';
 import { KeyNotices } from './KeyNotices';
 import { KeyErrorState, MissingKeyState } from './KeyStates';
+import { KeySummary } from './KeySummary';
 import { ModuleSummary } from './ModuleSummary';
 
 export interface KeyViewProps {
@@ -61,7 +61,7 @@ export function KeyView<Value>({
 
   const header = (
     <View style={styles.header}>
-      <KeyCard
+      <KeySummary
         keyName={keyName}
         type={type}
         metadata={metadata}

@@ -15,6 +15,7 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
   const [text, setText] = useState(String(initialSeconds ?? ''));
   const error = validateTtl(text);
+  const isRemoval = initialSeconds !== null && error === undefined && parseTtl(text) === null;
 
   const submit = () => {
     if (error === undefined) onClose(parseTtl(text));
@@ -33,7 +34,7 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
             onPress={() => onClose()}
           />
           <Button
-            label={t('ttl.submit')}
+            label={t(isRemoval ? 'ttl.remove' : 'ttl.submit')}
             isDisabled={error !== undefined}
             onPress={submit}
           />

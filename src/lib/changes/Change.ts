@@ -47,8 +47,8 @@ export interface ChangeDetails extends ChangeCopy {
   counts?: ChangeCounts;
   /** The database that was written to, if it is not the session's. */
   dbIndex?: number;
-  /** Settles an unknown outcome by a read. Resolves with true if the write was applied. */
-  verify?: (executor: CommandExecutor) => Promise<boolean>;
+  /** Settles an unknown outcome by a read. Resolves with true if the unanswered part was applied, and undefined if the read cannot tell. */
+  verify?: (executor: CommandExecutor) => Promise<boolean | undefined>;
   /** The `id` of the change that this one reverts. */
   revertedId?: string;
 }

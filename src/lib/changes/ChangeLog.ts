@@ -1,6 +1,6 @@
 import type { Session } from '../connection/Session';
 import { Emitter } from '../Emitter';
-import type { Change, ChangeCopy } from './Change';
+import { type Change, type ChangeCopy, getCountsStatus } from './Change';
 import { isSameServer } from './isSameServer';
 
 export const MAX_COPY_BYTE_COUNT = 32 * 1024 * 1024;
@@ -79,10 +79,13 @@ export class ChangeLog {
       .catch(() => undefined);
     const current = this.get(change.id);
     if (isApplied === undefined || current?.status !== 'unknown') return;
+    const { unknown = 1, ...counts } = current.counts ?? {};
+    const countName = isApplied ? 'applied' : 'failed';
+    counts[countName] = (counts[countName] ?? 0) + unknown;
     this.put({
       ...current,
-      status: isApplied ? 'applied' : 'notApplied',
-      counts: undefined,
+      status: getCountsStatus(counts),
+      counts,
       error: undefined,
       verify: undefined,
     });

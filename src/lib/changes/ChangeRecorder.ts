@@ -63,6 +63,7 @@ export class ChangeRecorder {
     const error = isSuccess ? undefined : (failure?.error ?? this.firstError);
     const change = {
       ...this.createChange(this.origin, status),
+      verify: status === 'unknown' ? this.details.verify : undefined,
       error: error === undefined ? undefined : toErrorInfo(error),
     };
     this.session.writes.emit(change);

@@ -32,14 +32,14 @@ export interface RevertConflict {
 
 export class RevertConflictError extends AppError {
   constructor(readonly conflict: RevertConflict) {
-    super('connection.conflict', 'The key changed after the change to revert');
+    super('changes.changedSince', 'The key changed after the change to revert');
   }
 }
 
 /** Returns the value that `error` reports as changed, and the edit that replaces it. */
 export type FindEditConflict = (
   error: unknown,
-) => { current: ByteString | undefined; edit: CheckAndSet } | undefined;
+) => (Pick<RevertConflict, 'current' | 'restored'> & { edit: CheckAndSet }) | undefined;
 
 /** Returns the revert that runs `edit`. Errors that are no conflict are shown as they are. */
 export function createEditRevert(
@@ -55,6 +55,7 @@ export function createEditRevert(
         if (conflict === undefined) throw error;
         throw new RevertConflictError({
           current: conflict.current,
+          restored: conflict.restored,
           overwrite: createEditRevert(conflict.edit, findConflict),
         });
       }

@@ -31,8 +31,8 @@ const EXEC_REFUSAL = /^EXECABORT Transaction discarded because of: (.*)/;
 
 export interface CheckAndSet {
   key: ByteString;
-  /** The type that `key` must have; `MISSING_TYPE` to create it. */
-  expectedType: string;
+  /** The type that `key` must have; `MISSING_TYPE` to create it. Without one, it only has to exist. */
+  expectedType?: string;
   /** Re-read what the user saw. */
   reads: readonly Command[];
   /**
@@ -181,8 +181,8 @@ function checkType(
   reply: RespReply | undefined,
 ): void {
   const type = expectBytes(reply);
-  if (type === expectedType) return;
-  const message = `Expected type ${expectedType}, found ${type}`;
+  if (expectedType ? type === expectedType : type !== MISSING_TYPE) return;
+  const message = `Expected type ${expectedType ?? 'any'}, found ${type}`;
   if (type === MISSING_TYPE) {
     throw new AppError('connection.keyMissing', message);
   }

@@ -1,7 +1,18 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import type { Command } from '../resp/encodeCommands';
-import { expectNumber, type RespReply, ServerError } from '../resp/reply';
+import {
+  expectNumber,
+  expectOptionalBytes,
+  type RespReply,
+  ServerError,
+} from '../resp/reply';
+import { type KeySize, sumKeySizes } from './serverRoom';
+
+/** The app copies more than this only for a user who has seen the size. */
+export const MAX_UNASKED_BYTE_COUNT = 1024 * 1024;
+/** A size that the user has accepted is an estimate, and may be exceeded by this factor. */
+const ESTIMATE_TOLERANCE = 1.5;
 
 /** A key as DUMP serializes it. */
 export interface KeyDump {
@@ -18,45 +29,76 @@ export function listDumpCommands(key: ByteString): Command[] {
   ];
 }
 
-export function createRestoreCommand({
-  key,
-  payload,
-  ttlMs,
-}: KeyDump): Command {
-  // RESTORE reads 0 as no expiry.
-  return ['RESTORE', key, ttlMs < 0 ? 0 : Math.max(1, ttlMs), payload];
+/** Takes the replies to `listDumpCommands`. Returns undefined if `key` does not exist. */
+export function parseDump(
+  key: ByteString,
+  [ttlReply, dumpReply]: readonly RespReply[],
+): KeyDump | undefined {
+  const payload = expectOptionalBytes(dumpReply);
+  if (payload === null) return undefined;
+  return { key, payload, ttlMs: expectNumber(ttlReply) };
 }
 
-export function isBusyKeyError(reply: RespReply | undefined): boolean {
+export function createRestoreCommand(
+  { key, payload, ttlMs }: KeyDump,
+  { shouldReplace = false } = {},
+): Command {
+  // RESTORE reads 0 as no expiry.
+  const command = ['RESTORE', key, ttlMs < 0 ? 0 : Math.max(1, ttlMs), payload];
+  return shouldReplace ? [...command, 'REPLACE'] : command;
+}
+
+export function isBusyKeyError(reply: unknown): boolean {
   return reply instanceof ServerError && reply.prefix === 'BUSYKEY';
 }
 
-export type SizeCheck = 'fits' | 'tooLarge' | 'sizeUnknown';
+/** Returns how much the app may copy, given the size that the user has accepted, if any. */
+export function getCopyByteLimit(acceptedByteCount = 0): number {
+  return Math.max(
+    MAX_UNASKED_BYTE_COUNT,
+    acceptedByteCount * ESTIMATE_TOLERANCE,
+  );
+}
 
 /**
- * Finds out whether `keys` together take at most `maxByteCount` without reading
- * them. The estimate comes first, since the exact size takes O(n) on the server.
+ * Returns the memory of each of `keys` without reading them, or undefined if
+ * the server does not say. The exact size takes O(n) on the server, so sizes
+ * whose estimates exceed `byteLimit` together stay estimates.
  */
-export async function checkKeySizes(
+export async function measureKeys(
   executor: CommandExecutor,
   keys: readonly ByteString[],
-  maxByteCount: number,
-): Promise<SizeCheck> {
-  for (const sampleOptions of [[], ['SAMPLES', 0]]) {
+  byteLimit: number,
+): Promise<KeySize[] | undefined> {
+  const fetchSizes = async (options: Command) => {
     const repliesByKey = await executor.runForKeys(
       keys.map((key) => ({
         key,
-        commands: [['MEMORY', 'USAGE', key, ...sampleOptions]],
+        commands: [['MEMORY', 'USAGE', key, ...options]],
       })),
     );
-    let byteCount = 0;
-    for (const [reply] of repliesByKey) {
-      if (reply instanceof ServerError) {
-        return 'sizeUnknown';
-      }
-      if (reply !== null) byteCount += expectNumber(reply);
-    }
-    if (byteCount > maxByteCount) return 'tooLarge';
-  }
-  return 'fits';
+    const replies = repliesByKey.flat();
+    if (replies.some((reply) => reply instanceof ServerError)) return undefined;
+    return keys.map((key, index) => ({
+      key,
+      byteCount: expectNumber(replies[index] ?? 0),
+    }));
+  };
+  const estimates = await fetchSizes([]);
+  return estimates && sumKeySizes(estimates) <= byteLimit
+    ? fetchSizes(['SAMPLES', 0])
+    : estimates;
+}
+
+/** Resolves with true if all of `keys` exist, false if none does, and otherwise undefined. */
+export async function checkKeysExist(
+  executor: CommandExecutor,
+  keys: readonly ByteString[],
+): Promise<boolean | undefined> {
+  const repliesByKey = await executor.runForKeys(
+    keys.map((key) => ({ key, commands: [['EXISTS', key]] })),
+  );
+  const counts = repliesByKey.flat().map(expectNumber);
+  if (counts.every((count) => count === 1)) return true;
+  return counts.includes(1) ? undefined : false;
 }

@@ -9,6 +9,8 @@ import { parseInfo, parseInfoAttributes } from '../server/parseInfo';
 
 /** A cache at its limit evicts for every write, so one up to this size is no reason to ask. */
 const MAX_ORDINARY_BYTE_COUNT = 64 * 1024;
+const MAX_BATCH_KEY_COUNT = 500;
+const MAX_BATCH_BYTE_COUNT = 512 * 1024;
 
 export interface KeySize {
   key: ByteString;
@@ -101,4 +103,32 @@ export async function checkServerRoom(
     STATUSES_BY_SEVERITY.indexOf(status);
   rooms.sort((first, second) => getRank(first) - getRank(second));
   return rooms[0] ?? { status: 'fits' };
+}
+
+/** Splits `sizes` into requests that are bounded in keys and bytes. A large key is alone in its batch. */
+export function splitIntoBatches<Size extends KeySize>(
+  sizes: readonly Size[],
+): [Size, ...Size[]][] {
+  const batches: [Size, ...Size[]][] = [];
+  let openBatch: [Size, ...Size[]] | undefined;
+  let byteCount = 0;
+  for (const size of sizes) {
+    if (isLargeWrite([size])) {
+      batches.push([size]);
+      continue;
+    }
+    byteCount += size.byteCount;
+    if (
+      openBatch === undefined ||
+      openBatch.length === MAX_BATCH_KEY_COUNT ||
+      byteCount > MAX_BATCH_BYTE_COUNT
+    ) {
+      openBatch = [size];
+      byteCount = size.byteCount;
+      batches.push(openBatch);
+    } else {
+      openBatch.push(size);
+    }
+  }
+  return batches;
 }

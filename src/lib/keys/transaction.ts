@@ -9,10 +9,8 @@ import {
 import { formatEndpoint } from '../connection/Connector';
 import { groupBy } from '../groupBy';
 import { type ExclusiveRunner, runCommand } from '../resp/CommandRunner';
-import type { Command } from '../resp/encodeCommands';
 import {
   expectValue,
-  isUnavailable,
   type RespReply,
   returnServerError,
   ServerError,
@@ -28,35 +26,6 @@ export async function resetSocket(
   } catch {
     runner.close();
   }
-}
-
-/**
- * Finds out whether the user may run `commands` in a transaction, without
- * executing them: the server checks the ACL as it queues each one, and the
- * transaction is then discarded. Takes two round trips.
- */
-export function canRunTransaction(
-  executor: CommandExecutor,
-  key: ByteString,
-  commands: readonly Command[],
-): Promise<boolean> {
-  return executor.runExclusive(key, async (runner) => {
-    // Two empty transactions test DISCARD and EXEC. `commands` wait until a third is open.
-    const replies = await runner.runBatch(
-      ['MULTI', 'DISCARD', 'MULTI', 'EXEC', 'MULTI'].map((name) => [name]),
-    );
-    const [multiReply, discardReply] = replies;
-    if (multiReply instanceof ServerError) return false;
-    if (replies.some((reply) => reply instanceof ServerError)) {
-      // Nothing is queued, so either command ends the transaction.
-      const canDiscard = !(discardReply instanceof ServerError);
-      await resetSocket(runner, canDiscard ? 'DISCARD' : 'EXEC');
-      return false;
-    }
-    const queueReplies = await runner.runBatch([...commands, ['DISCARD']]);
-    if (queueReplies.pop() instanceof ServerError) runner.close();
-    return !queueReplies.some(isUnavailable);
-  });
 }
 
 function toTransaction({ key, commands }: KeyRequest): KeyRequest {
@@ -86,7 +55,7 @@ function runRedirectedTransaction(
 /**
  * Runs each of `requests` as a transaction of its own, in one round trip per
  * node, and returns its replies or the error that stopped it, by key. The
- * caller has checked `canRunTransaction`. `runForKeys` does not fit, since it
+ * caller has checked that MULTI is allowed. `runForKeys` does not fit, since it
  * would follow a redirection for single commands and so split a transaction.
  */
 export async function runTransactions(

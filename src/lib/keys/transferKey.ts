@@ -1,60 +1,121 @@
-import type { ByteString } from '../bytes/byteString';
-import { AppError } from '../errors';
+import { toPreviewText } from '../bytes/escapedText';
+import type { ChangeDetails } from '../changes/Change';
+import { type Revert, RevertConflictError } from '../changes/Revert';
+import { AppError, hasErrorCode } from '../errors';
 import type { Command } from '../resp/encodeCommands';
-import {
-  expectBytes,
-  expectNumber,
-  expectOptionalBytes,
-  expectValue,
-  type RespReply,
-  ServerError,
-} from '../resp/reply';
+import { expectNumber, expectValue, ServerError } from '../resp/reply';
 import type { Writer } from '../write/Writer';
-import type { CheckAndSet } from './checkAndSet';
+import { type CheckAndSet, runCheckAndSet } from './checkAndSet';
 import {
-  checkKeySizes,
-  createRestoreCommand,
-  isBusyKeyError,
-  listDumpCommands,
-} from './keyDump';
+  copyAcrossSlots,
+  type CopyResult,
+  createSourceMissingError,
+  type KeyTransfer,
+} from './copyAcrossSlots';
+import { checkKeysExist } from './keyDump';
 
-/** A copy across cluster slots passes through the device. */
-const MAX_TRANSFER_BYTE_COUNT = 64 * 1024 * 1024;
-/** Allows for clock drift when two PTTL replies are compared. */
-const TTL_TOLERANCE_MS = 1000;
-
-export interface KeyTransfer {
-  source: ByteString;
-  target: ByteString;
-  shouldOverwrite: boolean;
-}
+export type { KeyTransfer };
 
 export type TransferResult =
-  | { status: 'targetExists' }
-  /** A rename across slots is complete only after `sourceRemoval` has run. */
-  | { status: 'written'; sourceRemoval?: CheckAndSet };
+  | Exclude<CopyResult, { status: 'copied' }>
+  | { status: 'written' }
+  /** A rename across slots wrote the target. `error` says why the source remains, or may. */
+  | { status: 'sourceKept'; error: unknown; sourceRemoval: CheckAndSet };
 
-function createSourceMissingError(): AppError {
-  return new AppError('connection.keyMissing', 'The source key does not exist');
-}
-
-function checkDistinct({ source, target }: KeyTransfer): void {
+/** Returns undefined if the names are in different slots, by the layout or by the server's reply. */
+async function sendInSlot(
+  writer: Writer,
+  { source, target }: KeyTransfer,
+  commands: Command[],
+) {
   if (source === target) {
     throw new AppError('keyDetail.sameName', 'target equals source');
   }
+  const { main } = writer.session;
+  writer.record({
+    subject: `${toPreviewText(source)} → ${toPreviewText(target)}`,
+  });
+  if (main.groupBySlot([source, target]).length > 1) return undefined;
+  const replies = await writer.send([source, target], () =>
+    main.forKey(target).runBatch(commands),
+  );
+  // A sharded proxy has slots without being a cluster.
+  const [reply] = replies;
+  const isCrossSlot =
+    reply instanceof ServerError && reply.message.includes('CROSSSLOT');
+  return isCrossSlot ? undefined : replies;
 }
 
-function isSameSlot(writer: Writer, { source, target }: KeyTransfer): boolean {
-  return writer.session.main.groupBySlot([source, target]).length === 1;
-}
-
-function runWrites(
+function recordResult<Result extends TransferResult>(
   writer: Writer,
-  target: ByteString,
-  commands: Command[],
-): Promise<RespReply[]> {
-  const runner = writer.session.main.forKey(target);
-  return writer.send([target], () => runner.runBatch(commands));
+  result: Result,
+): Result {
+  const isWritten = result.status === 'written';
+  writer.record({ counts: isWritten ? { applied: 1 } : { skipped: 1 } });
+  return result;
+}
+
+/** A revert has no one to ask about the cost, so it copies no more than the rename did. */
+function createRenameRevert(transfer: KeyTransfer): Revert {
+  return {
+    async run(writer) {
+      const result = await renameKey(writer, transfer);
+      if (result.status === 'sourceKept') throw result.error;
+      if (result.status === 'costly') {
+        throw new AppError(
+          'keyDetail.revertTooCostly',
+          'The copy back exceeds the accepted cost',
+        );
+      }
+      if (result.status === 'written') return;
+      throw new RevertConflictError({
+        existingKeys: [transfer.target],
+        overwrite: createRenameRevert({ ...transfer, shouldOverwrite: true }),
+      });
+    },
+  };
+}
+
+function describeRename(transfer: KeyTransfer): ChangeDetails {
+  const { source, target, shouldOverwrite, acceptedCost } = transfer;
+  const inverse = {
+    source: target,
+    target: source,
+    shouldOverwrite: false,
+    acceptedCost: acceptedCost && { byteCount: acceptedCost.byteCount },
+  };
+  return {
+    // Renaming back would not restore the key that was overwritten.
+    revert: shouldOverwrite ? undefined : createRenameRevert(inverse),
+    async verify(executor) {
+      if (await checkKeysExist(executor, [source])) return false;
+      return (await checkKeysExist(executor, [target])) || undefined;
+    },
+  };
+}
+
+async function renameAcrossSlots(
+  writer: Writer,
+  transfer: KeyTransfer,
+): Promise<TransferResult> {
+  writer.record({ revert: undefined, verify: undefined });
+  const copy = await copyAcrossSlots(writer, transfer);
+  if (copy.status !== 'copied') return recordResult(writer, copy);
+  const sourceRemoval: CheckAndSet = {
+    ...copy.sourceRemoval,
+    describeChange: () => describeRename(transfer),
+  };
+  try {
+    await runCheckAndSet(writer, sourceRemoval);
+    return recordResult(writer, { status: 'written' });
+  } catch (error) {
+    const isUnknown = hasErrorCode(error, 'connection.outcomeUnknown');
+    writer.record({
+      counts: { applied: 1, [isUnknown ? 'unknown' : 'failed']: 1 },
+      ...(!isUnknown && { revert: undefined }),
+    });
+    return { status: 'sourceKept', error, sourceRemoval };
+  }
 }
 
 /** Keeps the value and the TTL. */
@@ -62,21 +123,21 @@ export async function renameKey(
   writer: Writer,
   transfer: KeyTransfer,
 ): Promise<TransferResult> {
-  checkDistinct(transfer);
-  if (!isSameSlot(writer, transfer)) {
-    return copyAcrossSlots(writer, transfer);
-  }
   const { source, target, shouldOverwrite } = transfer;
-  writer.markStale([source]);
-  const [reply] = await runWrites(writer, target, [
+  writer.record(describeRename(transfer));
+  const replies = await sendInSlot(writer, transfer, [
     [shouldOverwrite ? 'RENAME' : 'RENAMENX', source, target],
   ]);
+  if (replies === undefined) return renameAcrossSlots(writer, transfer);
+  const [reply] = replies;
   if (reply instanceof ServerError && reply.message.includes('no such key')) {
     throw createSourceMissingError();
   }
-  if (expectValue(reply) === 0) return { status: 'targetExists' };
+  if (expectValue(reply) === 0) {
+    return recordResult(writer, { status: 'targetExists' });
+  }
   writer.markRenamed(source, target);
-  return { status: 'written' };
+  return recordResult(writer, { status: 'written' });
 }
 
 /** Copies the value and the TTL. */
@@ -84,79 +145,20 @@ export async function duplicateKey(
   writer: Writer,
   transfer: KeyTransfer,
 ): Promise<TransferResult> {
-  checkDistinct(transfer);
-  if (!isSameSlot(writer, transfer)) {
-    const { status } = await copyAcrossSlots(writer, transfer);
-    return { status };
-  }
   const { source, target, shouldOverwrite } = transfer;
-  const [copyReply, existsReply] = await runWrites(writer, target, [
+  const replies = await sendInSlot(writer, transfer, [
     ['COPY', source, target, ...(shouldOverwrite ? ['REPLACE'] : [])],
     ['EXISTS', source],
   ]);
-  if (expectNumber(copyReply) === 1) return { status: 'written' };
-  if (expectNumber(existsReply) === 0) throw createSourceMissingError();
-  return { status: 'targetExists' };
-}
-
-async function copyAcrossSlots(
-  writer: Writer,
-  { source, target, shouldOverwrite }: KeyTransfer,
-): Promise<TransferResult> {
-  const executor = writer.session.main;
-  const size = await checkKeySizes(executor, [source], MAX_TRANSFER_BYTE_COUNT);
-  if (size === 'tooLarge') {
-    throw new AppError(
-      'keyDetail.transferTooLarge',
-      `The source key exceeds ${MAX_TRANSFER_BYTE_COUNT} bytes`,
-      { params: { limitMb: MAX_TRANSFER_BYTE_COUNT / 1024 / 1024 } },
-    );
+  if (replies === undefined) {
+    const copy = await copyAcrossSlots(writer, transfer);
+    const isCopied = copy.status === 'copied';
+    return recordResult(writer, isCopied ? { status: 'written' } : copy);
   }
-
-  const requestTime = Date.now();
-  const [typeReply, ttlReply, dumpReply] = await executor
-    .forKey(source)
-    .runBatch([['TYPE', source], ...listDumpCommands(source)]);
-  const payload = expectOptionalBytes(dumpReply);
-  if (payload === null) throw createSourceMissingError();
-  const ttlMs = expectNumber(ttlReply);
-
-  const restore = createRestoreCommand({ key: target, payload, ttlMs });
-  const [restoreReply] = await runWrites(writer, target, [
-    shouldOverwrite ? [...restore, 'REPLACE'] : restore,
-  ]);
-  if (isBusyKeyError(restoreReply)) return { status: 'targetExists' };
-  expectValue(restoreReply);
-
-  return {
-    status: 'written',
-    sourceRemoval: {
-      key: source,
-      renamedTo: target,
-      expectedType: expectBytes(typeReply),
-      reads: listDumpCommands(source),
-      planWrites: ([currentTtlReply, currentDumpReply]) => {
-        const isUnchanged =
-          expectOptionalBytes(currentDumpReply) === payload &&
-          isSameExpiry(ttlMs, expectNumber(currentTtlReply), requestTime);
-        if (isUnchanged) return [['UNLINK', source]];
-        throw new AppError(
-          'keyDetail.sourceChanged',
-          'The source key changed after it was copied',
-        );
-      },
-    },
-  };
-}
-
-/** True if `earlierTtlMs`, requested at `requestTime`, can have counted down to `laterTtlMs`. */
-function isSameExpiry(
-  earlierTtlMs: number,
-  laterTtlMs: number,
-  requestTime: number,
-): boolean {
-  if (earlierTtlMs < 0 || laterTtlMs < 0) return earlierTtlMs === laterTtlMs;
-  const decreaseMs = earlierTtlMs - laterTtlMs;
-  const elapsedMs = Date.now() - requestTime;
-  return decreaseMs >= 0 && decreaseMs <= elapsedMs + TTL_TOLERANCE_MS;
+  const [copyReply, existsReply] = replies;
+  const isCopied = expectNumber(copyReply) === 1;
+  if (!isCopied && expectNumber(existsReply) === 0) {
+    throw createSourceMissingError();
+  }
+  return recordResult(writer, { status: isCopied ? 'written' : 'targetExists' });
 }

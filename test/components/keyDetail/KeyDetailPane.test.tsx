@@ -70,7 +70,7 @@ test('a TTL preset sets the expiry', async () => {
   await pressButton('1 hour');
   await pressButton('Set TTL');
 
-  await screen.findByText('Expires in');
+  await screen.findByText(/^Expires in/);
   expect(await server.run('TTL', 'k')).toBeGreaterThan(3500);
 });
 
@@ -80,7 +80,7 @@ test('a TTL of 0 removes the expiry', async () => {
 
   await pressButton('TTL');
   await typeText('TTL in seconds', '0');
-  await pressButton('Set TTL');
+  await pressButton('Remove TTL');
 
   await screen.findByText('This key no longer expires');
   expect(await server.run('TTL', 'k')).toBe(-1);

@@ -1,16 +1,16 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
-import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
+import { deleteKeys } from '../../../src/lib/keys/deleteKeys';
+import { planUndo } from '../../../src/lib/keys/planUndo';
 import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
-import {
-  checkUndoAvailability,
-  deleteKeys,
-  restoreKeys,
-} from '../../../src/lib/keys/undoableDelete';
 import type { Command } from '../../../src/lib/resp/encodeCommands';
 import { HASH } from '../../../src/lib/values/hash';
 import { applyWrite } from '../../support/applyWrite';
+import { dropReply } from '../../support/dropReply';
+import { limitMemory } from '../../support/limitMemory';
 import { openCollection } from '../../support/openCollection';
 import { openTestSession } from '../../support/openTestSession';
+import { recordChanges } from '../../support/recordChanges';
 import {
   findKeyOn,
   setUpCluster,
@@ -27,44 +27,48 @@ describe('across slots', () => {
     const source = asBytes(findKeyOn(cluster, 1));
     const target = asBytes(findKeyOn(cluster, 2));
     await run('SET', source, 'value', 'EX', 600);
-    const { session } = await openTestSession(cluster);
+    const { session, recorder } = await openTestSession(cluster);
     const transfer = { source, target, shouldOverwrite: false };
-    const copyForRename = async (shouldOverwrite = false) => {
-      const result = await applyWrite(session, renameKey, {
-        ...transfer,
-        shouldOverwrite,
-      });
-      const removeSource = () =>
-        applyWrite(session, runCheckAndSet, result.sourceRemoval);
-      return { status: result.status, removeSource };
-    };
-    return { ...transfer, transfer, session, copyForRename };
+    const changes = recordChanges(session);
+    const rename = (options = {}) =>
+      changes.write(renameKey, { ...transfer, ...options });
+    return { ...transfer, ...changes, transfer, session, recorder, rename };
   }
 
   test('a rename keeps the value and the TTL', async () => {
-    const { source, target, copyForRename } = await arrangeTransfer();
+    const { source, target, rename } = await arrangeTransfer();
 
-    await (await copyForRename()).removeSource();
+    await rename();
 
     expect(await run('EXISTS', source)).toBe(0);
     expect(await run('GET', target)).toBe('value');
     expect(await run('TTL', target)).toBeGreaterThan(500);
   });
 
+  test('a rename can be reverted', async () => {
+    const { source, target, rename, revert } = await arrangeTransfer();
+    await rename();
+
+    await revert();
+
+    expect(await run('GET', source)).toBe('value');
+    expect(await run('EXISTS', target)).toBe(0);
+  });
+
   test('a rename changes nothing if the target exists', async () => {
-    const { source, target, copyForRename } = await arrangeTransfer();
+    const { source, target, rename } = await arrangeTransfer();
     await run('SET', target, 'other');
 
-    expect((await copyForRename()).status).toBe('targetExists');
+    expect((await rename()).result.status).toBe('targetExists');
     expect(await run('GET', source)).toBe('value');
     expect(await run('GET', target)).toBe('other');
   });
 
   test('a rename overwrites the target on request', async () => {
-    const { target, copyForRename } = await arrangeTransfer();
+    const { target, rename } = await arrangeTransfer();
     await run('SET', target, 'other');
 
-    await copyForRename(true);
+    await rename({ shouldOverwrite: true });
 
     expect(await run('GET', target)).toBe('value');
   });
@@ -76,16 +80,58 @@ describe('across slots', () => {
   )(
     'a rename keeps a source that got $name $args after the copy',
     async ({ name, args }) => {
-      const { source, copyForRename } = await arrangeTransfer();
-      const { removeSource } = await copyForRename();
+      const { source, target, rename, recorder } = await arrangeTransfer();
+      recorder.holdReplies('RESTORE');
+      const outcome = rename();
+      await waitUntil(async () => (await run('EXISTS', target)) === 1);
       await run(name, source, ...args);
 
-      await expect(removeSource()).rejects.toMatchObject({
-        code: 'keyDetail.sourceChanged',
+      recorder.releaseReplies();
+
+      expect(await outcome).toMatchObject({
+        result: { error: { code: 'keyDetail.sourceChanged' } },
+        change: { status: 'partial' },
       });
       expect(await run('EXISTS', source)).toBe(1);
     },
   );
+
+  test('a rename whose last reply is lost is unknown until a read settles it', async () => {
+    const { source, rename, recorder, waitUntilSettled } =
+      await arrangeTransfer();
+
+    const { change } = await dropReply(
+      recorder,
+      'UNLINK',
+      rename,
+      async () => (await run('EXISTS', source)) === 0,
+    );
+
+    expect(change.status).toBe('unknown');
+    expect((await waitUntilSettled()).status).toBe('applied');
+  });
+
+  test('a key of 2 MB is read only after the user has accepted its size', async () => {
+    const { source, rename, recorder } = await arrangeTransfer();
+    await run('SETRANGE', source, 2 * 1024 * 1024, 'x');
+
+    const { result } = await rename();
+    const unaskedCommandNames = recorder.commandNames;
+    const { change } = await rename({ acceptedCost: result.cost });
+
+    expect(unaskedCommandNames).not.toContain('DUMP');
+    expect(change.status).toBe('applied');
+  });
+
+  test('a copy that would evict keys on the target node is not started', async () => {
+    const { source, target, rename } = await arrangeTransfer();
+    await run('SETRANGE', source, 400_000, 'x');
+    await limitMemory(cluster.getOwner(target).client, 'allkeys-lru', 500_000);
+
+    expect((await rename()).result).toMatchObject({
+      cost: { shortage: { status: 'evicts' } },
+    });
+  });
 
   test('a duplicate keeps the source key', async () => {
     const { source, target, session, transfer } = await arrangeTransfer();
@@ -101,15 +147,13 @@ describe('across slots', () => {
     const keys = [0, 1, 2].map((index) => asBytes(findKeyOn(cluster, index)));
     await cluster.runAll(keys.map((key) => ['SET', key, key]));
     const { session } = await openTestSession(cluster);
-    const availability = await checkUndoAvailability(session.main, keys);
-    const { dumps } = await applyWrite(session, deleteKeys, keys, {
-      shouldDump: true,
-    });
+    const { write, revert } = recordChanges(session);
+    const { sizes } = await planUndo(session, keys);
+    await write(deleteKeys, keys, { copySizes: sizes });
 
-    const { restoredKeys } = await applyWrite(session, restoreKeys, dumps);
+    const { change } = await revert();
 
-    expect(availability).toBe('available');
-    expect(restoredKeys).toEqual(keys);
+    expect(change.counts.applied).toBe(3);
     expect(await Promise.all(keys.map((key) => run('GET', key)))).toEqual(keys);
   });
 });
@@ -142,13 +186,13 @@ describe('during a slot migration', () => {
     const { hash, readField } = await openMigratedHash();
     const { session, source } = hash;
     const { key } = source;
-    const { dumps } = await applyWrite(session, deleteKeys, [key], {
-      shouldDump: true,
-    });
+    const { write, revert } = recordChanges(session);
+    const { sizes } = await planUndo(session, [key]);
+    await write(deleteKeys, [key], { copySizes: sizes });
 
-    const { restoredKeys } = await applyWrite(session, restoreKeys, dumps);
+    const { change } = await revert();
 
-    expect(restoredKeys).toEqual([key]);
+    expect(change.counts.applied).toBe(1);
     expect(await readField()).toBe('old');
   });
 

@@ -5,7 +5,7 @@ import { describeError } from '../../../lib/describeError';
 import { formatSize } from '../../../lib/format';
 import type { CheckAndSet } from '../../../lib/keys/checkAndSet';
 import { createOverwrite } from '../../../lib/keys/createOverwrite';
-import { MAX_UNDO_BYTE_COUNT } from '../../../lib/keys/undoableDelete';
+import { MAX_UNDO_BYTE_COUNT } from '../../../lib/keys/planUndo';
 import type { CollectionElement } from '../../../lib/values/Collection';
 import {
   createElementRemoval,

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useCanPoll } from '../../../hooks/useCanPoll';
 import {
   type GetPollDelay,
@@ -17,6 +17,7 @@ const MIN_EXPIRY_DELAY_MS = 1000;
 interface RefreshOptions {
   /** Null turns auto-refresh off. */
   intervalSeconds: number | null;
+  /** Stops auto-refresh. The key is still read when its TTL runs out. */
   isPaused: boolean;
 }
 
@@ -30,19 +31,19 @@ export function useKeySnapshot<Value>(
   { intervalSeconds, isPaused }: RefreshOptions,
 ) {
   const session = useSession();
-  const canPoll = useCanPoll() && !isPaused;
+  const canPoll = useCanPoll();
   const getPollDelayMs = useCallback<GetPollDelay<KeyMetadata>>(
     (metadata, hasFailed) => {
       const expiresAt = hasFailed ? null : metadata?.expiresAt;
       const delayMs = Math.min(
-        intervalSeconds === null ? Infinity : intervalSeconds * 1000,
+        intervalSeconds === null || isPaused ? Infinity : intervalSeconds * 1000,
         expiresAt
           ? Math.max(MIN_EXPIRY_DELAY_MS, expiresAt - Date.now())
           : Infinity,
       );
       return delayMs === Infinity ? null : delayMs;
     },
-    [intervalSeconds],
+    [intervalSeconds, isPaused],
   );
 
   // An oversized reply closes the socket, so each reconnect would request it again.
@@ -63,12 +64,19 @@ export function useKeySnapshot<Value>(
     setLastValue(snapshot.value);
   }
 
-  const isMissing = data?.type === MISSING_TYPE;
+  // The key list learns what this screen has found out.
+  const currentType = data?.type;
+  const announcedType = useRef(expectedType);
   useEffect(() => {
-    if (isMissing) {
+    const previousType = announcedType.current;
+    if (currentType === undefined || currentType === previousType) return;
+    announcedType.current = currentType;
+    if (currentType === MISSING_TYPE) {
       session.keyChanges.emit({ kind: 'removed', keys: [keyName] });
+    } else if (previousType !== undefined) {
+      session.keyChanges.emit({ kind: 'written', keys: [keyName] });
     }
-  }, [session, keyName, isMissing]);
+  }, [session, keyName, currentType]);
 
   return {
     snapshot:

@@ -1,10 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useAppContext } from '../../../contexts/AppContext';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
+import type { Change } from '../../../lib/changes/Change';
 import { describeError } from '../../../lib/describeError';
-import type { CheckAndSet } from '../../../lib/keys/checkAndSet';
-import { duplicateKey, renameKey } from '../../../lib/keys/transferKey';
-import { markCode, showToast } from '../../ui';
+import { formatSize } from '../../../lib/format';
+import { findUncheckedFallback } from '../../../lib/keys/checkAndSet';
+import type { CopyCost } from '../../../lib/keys/copyAcrossSlots';
+import {
+  duplicateKey,
+  type KeyTransfer,
+  renameKey,
+} from '../../../lib/keys/transferKey';
+import { markCode } from '../../ui';
+import { useChangeToast } from '../../write/useChangeToast';
 import { useKeyEdit } from '../../write/useKeyEdit';
 import { useWrite, type WriteRequest } from '../../write/useWrite';
 
@@ -13,62 +22,102 @@ export type TransferKind = 'rename' | 'duplicate';
 /** `transferKey` resolves to true once the target has been written. */
 export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   const { t } = useTranslation('keyDetail');
+  const { changeLog } = useAppContext().workspaces;
   const { submitWrite, isPending, error } = useWrite();
   const removal = useKeyEdit();
+  const showChangeToast = useChangeToast();
   const writeTarget = kind === 'rename' ? renameKey : duplicateKey;
+  const changeTitle = t(`${kind}.title`);
 
-  /** Resolves to false, and tells the user why, if both keys remain. */
-  const removeSource = async (edit: CheckAndSet, request: WriteRequest) => {
-    const outcome = await removal.runEdit(edit, {
-      ...request,
-      isConfirmed: true,
-    });
-    if (outcome.status === 'applied') return true;
-    showToast({
-      tone: 'danger',
-      message: t('rename.partial'),
-      detail: outcome.error ? describeError(outcome.error).message : undefined,
-    });
-    return false;
+  const getNames = (target: ByteString) => ({
+    source: markCode(toPreviewText(source)),
+    target: markCode(toPreviewText(target)),
+  });
+
+  const createCostRequest = ({ byteCount, shortage }: CopyCost) => ({
+    title: t('copyCost.title'),
+    message: [
+      byteCount === undefined
+        ? t('copyCost.sizeUnknown')
+        : t('copyCost.size', { size: formatSize(byteCount) }),
+      shortage &&
+        t(`copyCost.${shortage.status}`, {
+          free: formatSize(shortage.freeByteCount),
+        }),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    confirmLabel: t(`${kind}.submit`),
+    isDestructive: shortage !== undefined,
+    alwaysConfirm: true,
+  });
+
+  /** The target exists by now, so only the source of a rename is in doubt. */
+  const report = (target: ByteString, change?: Change, cause?: unknown) => {
+    if (change?.status === 'unknown') {
+      showChangeToast(change, { tone: 'danger', message: t('rename.unknown') });
+      changeLog.onSettled(change.id, (settled) => report(target, settled));
+    } else if (change?.status === 'applied') {
+      showChangeToast(change, { message: t(`${kind}.done`, getNames(target)) });
+    } else {
+      const detail = cause ? describeError(cause).message : undefined;
+      const message = t('rename.partial');
+      showChangeToast(change, { tone: 'danger', message, detail });
+    }
   };
 
-  const transferKey = async (target: ByteString): Promise<boolean> => {
-    const names = {
-      source: markCode(toPreviewText(source)),
-      target: markCode(toPreviewText(target)),
-    };
-    const request: WriteRequest = {
-      title: t(`${kind}.confirmTitle`),
-      message: t(`${kind}.confirmMessage`, names),
-      confirmLabel: t(`${kind}.submit`),
-    };
-    const overwriteRequest: WriteRequest = {
-      title: t('overwrite.title'),
-      message: t('overwrite.message', names),
-      confirmLabel: t('overwrite.confirm'),
-      isDestructive: true,
-      alwaysConfirm: true,
-    };
-    const submitTransfer = (shouldOverwrite: boolean) =>
-      submitWrite(shouldOverwrite ? overwriteRequest : request, (writer) =>
-        writeTarget(writer, { source, target, shouldOverwrite }),
-      );
-
-    let outcome = await submitTransfer(false);
-    if (
-      outcome.status === 'applied' &&
-      outcome.result.status === 'targetExists'
-    ) {
-      outcome = await submitTransfer(true);
-    }
+  const submitTransfer = async (
+    transfer: KeyTransfer,
+    request: WriteRequest,
+  ): Promise<boolean> => {
+    const { target } = transfer;
+    const outcome = await submitWrite({ ...request, changeTitle }, (writer) =>
+      writeTarget(writer, transfer),
+    );
     if (outcome.status !== 'applied') return false;
 
     const { result } = outcome;
-    const edit = result.status === 'written' && result.sourceRemoval;
-    const isComplete = !edit || (await removeSource(edit, request));
-    if (isComplete) showToast({ message: t(`${kind}.done`, names) });
+    if (result.status === 'targetExists') {
+      return submitTransfer(
+        { ...transfer, shouldOverwrite: true },
+        {
+          title: t('overwrite.title'),
+          message: t('overwrite.message', getNames(target)),
+          confirmLabel: t('overwrite.confirm'),
+          isDestructive: true,
+          alwaysConfirm: true,
+        },
+      );
+    }
+    if (result.status === 'costly') {
+      const acceptedCost = result.cost;
+      const costRequest = createCostRequest(acceptedCost);
+      return submitTransfer({ ...transfer, acceptedCost }, costRequest);
+    }
+    if (result.status === 'written') {
+      report(target, outcome.change);
+    } else if (findUncheckedFallback(result.error)) {
+      const retry = await removal.runEdit(result.sourceRemoval, {
+        ...request,
+        changeTitle,
+        isConfirmed: true,
+      });
+      report(target, retry.change ?? outcome.change, retry.error);
+    } else {
+      report(target, outcome.change, result.error);
+    }
     return true;
   };
+
+  const transferKey = (target: ByteString) =>
+    submitTransfer(
+      { source, target, shouldOverwrite: false },
+      {
+        title: t(`${kind}.confirmTitle`),
+        message: t(`${kind}.confirmMessage`, getNames(target)),
+        confirmLabel: t(`${kind}.submit`),
+      },
+    );
 
   return { transferKey, isPending: isPending || removal.isPending, error };
 }

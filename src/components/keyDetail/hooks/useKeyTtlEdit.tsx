@@ -4,7 +4,8 @@ import { toPreviewText } from '../../../lib/bytes/escapedText';
 import { formatDuration } from '../../../lib/format';
 import { setKeyTtl } from '../../../lib/keys/setKeyTtl';
 import { getRemainingSeconds, type TtlSeconds } from '../../../lib/keys/ttl';
-import { markCode, showErrorToast, showToast, useSheet } from '../../ui';
+import { markCode, showErrorToast, useSheet } from '../../ui';
+import { useChangeToast } from '../../write/useChangeToast';
 import { useWrite } from '../../write/useWrite';
 import { TtlSheet } from '../TtlSheet';
 
@@ -13,6 +14,7 @@ export function useKeyTtlEdit(keyName: ByteString, expiresAt?: number | null) {
   const { t } = useTranslation('keyDetail');
   const showSheet = useSheet();
   const { submitWrite } = useWrite();
+  const showChangeToast = useChangeToast();
 
   return async () => {
     const name = markCode(toPreviewText(keyName));
@@ -34,14 +36,14 @@ export function useKeyTtlEdit(keyName: ByteString, expiresAt?: number | null) {
     const request = {
       title: t('ttl.confirmTitle'),
       message: t(`ttl.${change}.confirmMessage`, params),
-      confirmLabel: t('ttl.submit'),
+      confirmLabel: t(ttlSeconds === null ? 'ttl.remove' : 'ttl.submit'),
     };
-    const { status, error } = await submitWrite(request, (writer) =>
+    const outcome = await submitWrite(request, (writer) =>
       setKeyTtl(writer, keyName, ttlSeconds),
     );
-    if (error) showErrorToast(error);
-    if (status === 'applied') {
-      showToast({ message: t(`ttl.${change}.done`, params) });
+    if (outcome.error) showErrorToast(outcome.error);
+    if (outcome.status === 'applied') {
+      showChangeToast(outcome.change, { message: t(`ttl.${change}.done`, params) });
     }
   };
 }

@@ -1,35 +1,24 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DraftScopeContext } from '../../contexts/DraftContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useCopy } from '../useCopy';
-import { useDeleteKeys } from '../write/useDeleteKeys';
 import { useCanWrite } from '../../hooks/useCanWrite';
+import { useDraftRegistry } from '../../hooks/useUnsavedChanges';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toDisplayText } from '../../lib/bytes/escapedText';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
 import { spacing, useLayout } from '../../theme';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  IconButton,
-  KeyName,
-  TypeBadge,
-  useSheet,
-} from '../ui';
+import { Chip, useSheet } from '../ui';
+import { useDeleteKeys } from '../write/useDeleteKeys';
 import { useKeyTtlEdit } from './hooks/useKeyTtlEdit';
 import type { KeyStat } from './KeyBody';
+import { KeyFacts } from './KeyFacts';
 import { KeyNameSheet } from './KeyNameSheet';
-import { KeyStats } from './KeyStats';
 
-/** The longest name that fits between the badge and the copy button on a phone. */
-const MAX_INLINE_NAME_LENGTH = 22;
-
-interface KeyCardProps {
+interface KeySummaryProps {
   keyName: ByteString;
   type?: string;
   /** Undefined while the key loads, and if it is gone. */
@@ -38,87 +27,65 @@ interface KeyCardProps {
   onDeleted: () => void;
 }
 
-/** The name, figures and actions that every key type has. */
-export function KeyCard({
+/** The figures and actions that every key type has. */
+export function KeySummary({
   keyName,
   type,
   metadata,
   stat,
   onDeleted,
-}: KeyCardProps) {
+}: KeySummaryProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
   const { isCompact } = useLayout();
-  const copy = useCopy();
   const showSheet = useSheet();
+  const drafts = useDraftRegistry();
+  const draftScope = useContext(DraftScopeContext);
   const editTtl = useKeyTtlEdit(keyName, metadata?.expiresAt);
   const deleteKeys = useDeleteKeys();
   const isDisabled = !useCanWrite() || metadata === undefined;
 
   const deletion = useAsyncAction(async () => {
-    if (await deleteKeys([keyName])) onDeleted();
+    const hasDraft = drafts.hasDrafts(draftScope);
+    if (!(await deleteKeys([keyName], { hasDraft }))) return;
+    // The confirmation has named the draft, so leaving does not ask again.
+    drafts.clear(draftScope);
+    onDeleted();
   });
   const showRenameSheet = () =>
     showSheet<void>((close) => (
       <KeyNameSheet kind="rename" keyName={keyName} onClose={() => close()} />
     ));
 
-  const isNameInline = !isCompact && keyName.length <= MAX_INLINE_NAME_LENGTH;
-  const name = <KeyName name={keyName} numberOfLines={4} isProminent />;
-
   return (
-    <Card>
-      <View style={styles.nameRow}>
-        {type !== undefined && <TypeBadge type={type} />}
-        <View style={styles.name}>{isNameInline && name}</View>
-        <IconButton
-          icon={Copy}
-          label={t('actions.copyName')}
-          size={18}
-          color="secondaryText"
-          onPress={() => copy(toDisplayText(keyName))}
-        />
-      </View>
-      {!isNameInline && name}
-      <KeyStats metadata={metadata} stat={stat} />
-      <ButtonRow>
-        <Button
+    <View style={styles.summary}>
+      <KeyFacts type={type} metadata={metadata} stat={stat} />
+      <View style={styles.actions}>
+        <Chip
           label={t('actions.rename')}
           icon={isCompact ? undefined : Pencil}
-          variant="secondary"
-          size="small"
           isDisabled={isDisabled}
           onPress={showRenameSheet}
         />
-        <Button
+        <Chip
           label={t('actions.ttl')}
           icon={isCompact ? undefined : Timer}
-          variant="secondary"
-          size="small"
           isDisabled={isDisabled}
           onPress={editTtl}
         />
-        <Button
+        <Chip
           label={t('common:delete')}
           icon={isCompact ? undefined : Trash}
-          variant="dangerSecondary"
-          size="small"
-          isDisabled={isDisabled}
-          isLoading={deletion.isPending}
+          color="dangerText"
+          isDisabled={isDisabled || deletion.isPending}
           onPress={deletion.run}
         />
-      </ButtonRow>
-    </Card>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  nameRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    // The copy button's touch target reaches into the card's padding.
-    marginVertical: -spacing.sm,
-    marginRight: -spacing.md,
-  },
-  name: { flex: 1, marginVertical: spacing.sm },
+  // A chip's touch target is taller than its pill.
+  summary: { gap: 2, marginBottom: -spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { formatSize, formatTtl } from '../../lib/format';
+import type { KeyMetadata } from '../../lib/keys/keySnapshot';
+import {
+  EXPIRY_WARNING_SECONDS,
+  getRemainingSeconds,
+} from '../../lib/keys/ttl';
+import { spacing } from '../../theme';
+import { Text, TypeBadge } from '../ui';
+import type { KeyStat } from './KeyBody';
+
+const factProps = {
+  variant: 'label',
+  weight: 'regular',
+  color: 'secondaryText',
+} as const;
+
+function Countdown({ expiresAt }: { expiresAt: number }) {
+  const { t } = useTranslation('keyDetail');
+  // useNow lags by up to a second, which would show more than the TTL that was set.
+  const seconds = getRemainingSeconds(
+    expiresAt,
+    Math.max(useNow(), Date.now()),
+  );
+  return (
+    <Text
+      {...factProps}
+      color={seconds <= EXPIRY_WARNING_SECONDS ? 'dangerText' : factProps.color}
+    >
+      {t('facts.expiresIn', { duration: formatTtl(seconds) })}
+    </Text>
+  );
+}
+
+function MetadataFacts({ expiresAt, memoryBytes }: KeyMetadata) {
+  const { t } = useTranslation('keyDetail');
+  const size = memoryBytes === undefined ? undefined : formatSize(memoryBytes);
+  return (
+    <>
+      {expiresAt ? (
+        <Countdown expiresAt={expiresAt} />
+      ) : (
+        <Text {...factProps}>
+          {t(expiresAt === null ? 'facts.noExpiry' : 'facts.ttlDenied')}
+        </Text>
+      )}
+      <Text {...factProps} aria-label={size && t('facts.memory', { size })}>
+        {size ?? t('facts.memoryDenied')}
+      </Text>
+    </>
+  );
+}
+
+interface KeyFactsProps {
+  type?: string;
+  /** Undefined while the key loads, and if it is gone. */
+  metadata?: KeyMetadata;
+  stat?: KeyStat;
+}
+
+/** The type, TTL, memory and length of a key, on one line. */
+export function KeyFacts({ type, metadata, stat }: KeyFactsProps) {
+  return (
+    <View style={styles.facts}>
+      {type !== undefined && <TypeBadge type={type} />}
+      {metadata && <MetadataFacts {...metadata} />}
+      {metadata && stat && (
+        <Text {...factProps}>
+          {`${stat.value} ${stat.label.toLowerCase()}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: 2,
+  },
+});

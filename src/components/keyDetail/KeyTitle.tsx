@@ -1,0 +1,78 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ByteString } from '../../lib/bytes/byteString';
+import { toDisplayText, toPreviewText } from '../../lib/bytes/escapedText';
+import {
+  Button,
+  Card,
+  HEADER_MAX_FONT_SCALE,
+  SheetLayout,
+  Text,
+  Touchable,
+  useSheet,
+} from '../ui';
+import { useCopy } from '../useCopy';
+
+const MAX_TITLE_BYTE_COUNT = 1000;
+const MAX_SHEET_BYTE_COUNT = 10_000;
+/** Extends the line of text to a full touch target. */
+const TITLE_HIT_SLOP = { top: 20 };
+
+/** The name of a key as a screen's title. A tap shows it whole. */
+export function KeyTitle({ keyName }: { keyName: ByteString }) {
+  const { t } = useTranslation(['keyDetail', 'common']);
+  const showSheet = useSheet();
+  const copy = useCopy();
+  const formatName = (maxByteCount: number) =>
+    toPreviewText(keyName, maxByteCount) || t('common:emptyKeyName');
+
+  const showName = () =>
+    showSheet((close) => (
+      <SheetLayout
+        title={t('name.title')}
+        buttons={
+          <Button
+            variant="secondary"
+            icon={Copy}
+            label={t('actions.copyName')}
+            onPress={() => {
+              close();
+              copy(toDisplayText(keyName));
+            }}
+          />
+        }
+      >
+        <Card>
+          <Text selectable variant="data">
+            {formatName(MAX_SHEET_BYTE_COUNT)}
+          </Text>
+        </Card>
+      </SheetLayout>
+    ));
+
+  const name = formatName(MAX_TITLE_BYTE_COUNT);
+  return (
+    <Touchable
+      role="heading"
+      aria-label={name}
+      accessibilityHint={t('name.hint')}
+      feedback="opacity"
+      hitSlop={TITLE_HIT_SLOP}
+      onPress={showName}
+    >
+      <Text
+        variant="data"
+        weight="bold"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ title: { fontSize: 16, lineHeight: 26 } });
