@@ -181,7 +181,7 @@ describe('a production connection', () => {
       'key',
       () => pressButtons('hash', 'Delete'),
       'Delete this key?',
-      'Restore the key?',
+      'Revert this change?',
       'RESTORE',
     ],
     [

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toDisplayText } from '../../lib/bytes/escapedText';
+import { toExportText } from '../../lib/bytes/escapedText';
 import { selectIsConnected } from '../../store/selectors';
 import { SessionHeader } from '../SessionHeader';
 import { Header, IconButton, useMenu, useSheet } from '../ui';
@@ -79,7 +79,7 @@ export function KeyHeaderBar({
         },
       ],
     });
-    if (action === 'copyName') copy(toDisplayText(keyName));
+    if (action === 'copyName') copy(toExportText(keyName));
     if (action === 'autoRefresh') await chooseInterval();
     if (action !== 'duplicate') return;
     await showSheet<void>((close) => (

@@ -2,7 +2,7 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toPreviewText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import { type ErrorInfo, isDenial } from '../../lib/errors';
 import { Button, EmptyState, ErrorState, markCode } from '../ui';
 
@@ -22,7 +22,7 @@ export function MissingKeyState({
     <EmptyState
       icon={SearchX}
       title={t('missing.title')}
-      message={t('missing.message', { name: markCode(toPreviewText(keyName)) })}
+      message={t('missing.message', { name: markCode(formatName(keyName)) })}
     >
       <Button label={t('common:close')} onPress={onClose} />
       <Button

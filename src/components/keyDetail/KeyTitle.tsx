@@ -2,7 +2,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toDisplayText, toPreviewText } from '../../lib/bytes/escapedText';
+import { toExportText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import {
   Button,
   Card,
@@ -21,11 +22,9 @@ const TITLE_HIT_SLOP = { top: 20 };
 
 /** The name of a key as a screen's title. A tap shows it whole. */
 export function KeyTitle({ keyName }: { keyName: ByteString }) {
-  const { t } = useTranslation(['keyDetail', 'common']);
+  const { t } = useTranslation('keyDetail');
   const showSheet = useSheet();
   const copy = useCopy();
-  const formatName = (maxByteCount: number) =>
-    toPreviewText(keyName, maxByteCount) || t('common:emptyKeyName');
 
   const showName = () =>
     showSheet((close) => (
@@ -38,20 +37,20 @@ export function KeyTitle({ keyName }: { keyName: ByteString }) {
             label={t('actions.copyName')}
             onPress={() => {
               close();
-              copy(toDisplayText(keyName));
+              copy(toExportText(keyName));
             }}
           />
         }
       >
         <Card>
           <Text selectable variant="data">
-            {formatName(MAX_SHEET_BYTE_COUNT)}
+            {formatName(keyName, MAX_SHEET_BYTE_COUNT)}
           </Text>
         </Card>
       </SheetLayout>
     ));
 
-  const name = formatName(MAX_TITLE_BYTE_COUNT);
+  const name = formatName(keyName, MAX_TITLE_BYTE_COUNT);
   return (
     <Touchable
       role="heading"

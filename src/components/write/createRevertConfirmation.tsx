@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { toPreviewText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import type { Change } from '../../lib/changes/Change';
 import { describeTarget } from '../../lib/changes/describeChange';
 import type { RevertConflict } from '../../lib/changes/Revert';
@@ -42,7 +42,7 @@ function describeConflict(
           }),
           message: t('changes:revert.existing.message', {
             count: existingKeys?.length,
-            name: markCode(toPreviewText(existingKey)),
+            name: markCode(formatName(existingKey)),
           }),
           confirmLabel: t('changes:revert.existing.confirm'),
           cancelLabel: t('changes:revert.existing.cancel'),

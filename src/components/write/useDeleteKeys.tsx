@@ -5,7 +5,7 @@ import { useAppContext } from '../../contexts/AppContext';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useSession } from '../../hooks/useSession';
 import type { ByteString } from '../../lib/bytes/byteString';
-import { toPreviewText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import type { Change, ChangeCounts } from '../../lib/changes/Change';
 import { describeError } from '../../lib/describeError';
 import { formatCount, formatSize } from '../../lib/format';
@@ -81,7 +81,7 @@ export function useDeleteKeys() {
   const confirmOlderCopy = (key: ByteString) =>
     confirm({
       title: t('delete.busy.title'),
-      message: t('delete.busy.message', { name: markCode(toPreviewText(key)) }),
+      message: t('delete.busy.message', { name: markCode(formatName(key)) }),
       confirmLabel: t('delete.busy.confirm'),
       isDestructive: true,
     });
@@ -90,7 +90,7 @@ export function useDeleteKeys() {
     [
       t('delete.message', {
         count: keys.length,
-        name: markCode(toPreviewText(keys[0])),
+        name: markCode(formatName(keys[0])),
       }),
       hasDraft && t('delete.draft'),
       plan.needsConsent && t('delete.undo.needsConsent'),

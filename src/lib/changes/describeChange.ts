@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { toPreviewText } from '../bytes/escapedText';
+import { formatName } from '../bytes/nameText';
 import type { Change } from './Change';
 
 const COUNT_NAMES = [
@@ -26,7 +26,7 @@ export function describeTarget({ subject, keys, hasMoreKeys }: Change): string {
   if (firstKey === undefined || (subject && keys.length > 1)) {
     return subject ?? '';
   }
-  const name = toPreviewText(firstKey);
+  const name = formatName(firstKey);
   if (hasMoreKeys) return t('changes:target.many', { name });
   const count = keys.length - 1;
   return count === 0 ? name : t('changes:target.several', { name, count });

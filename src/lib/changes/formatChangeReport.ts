@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { ByteString } from '../bytes/byteString';
 import { toPreviewText } from '../bytes/escapedText';
+import { formatName } from '../bytes/nameText';
 import { describeError } from '../describeError';
 import type { Change } from './Change';
 import { describeCounts, describeStatus } from './describeChange';
@@ -29,7 +30,7 @@ function formatBytes(bytes: ByteString | undefined): string | undefined {
 function formatChange(change: Change, includesValues: boolean): string {
   const { connection, keys, subject, commands = [] } = change;
   const cause = change.error && describeError(change.error);
-  const keyNames = keys.map(formatBytes);
+  const keyNames = keys.map((key) => toCodeSpan(formatName(key)));
   if (change.hasMoreKeys) keyNames.push('…');
   const fields = [
     ['time', dayjs(change.startedAt).format('YYYY-MM-DD HH:mm:ss Z')],

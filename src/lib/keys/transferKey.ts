@@ -1,4 +1,4 @@
-import { toPreviewText } from '../bytes/escapedText';
+import { formatName } from '../bytes/nameText';
 import type { ChangeDetails } from '../changes/Change';
 import { type Revert, RevertConflictError } from '../changes/Revert';
 import { AppError, hasErrorCode } from '../errors';
@@ -33,7 +33,7 @@ async function sendInSlot(
   }
   const { main } = writer.session;
   writer.record({
-    subject: `${toPreviewText(source)} → ${toPreviewText(target)}`,
+    subject: `${formatName(source)} → ${formatName(target)}`,
   });
   if (main.groupBySlot([source, target]).length > 1) return undefined;
   const replies = await writer.send([source, target], () =>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '../../../contexts/AppContext';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import type { Change } from '../../../lib/changes/Change';
 import { describeError } from '../../../lib/describeError';
 import { formatSize } from '../../../lib/format';
@@ -30,8 +30,8 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   const changeTitle = t(`${kind}.title`);
 
   const getNames = (target: ByteString) => ({
-    source: markCode(toPreviewText(source)),
-    target: markCode(toPreviewText(target)),
+    source: markCode(formatName(source)),
+    target: markCode(formatName(target)),
   });
 
   const createCostRequest = ({ byteCount, shortage }: CopyCost) => ({

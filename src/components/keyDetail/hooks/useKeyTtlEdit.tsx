@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { formatDuration } from '../../../lib/format';
 import { setKeyTtl } from '../../../lib/keys/setKeyTtl';
 import { getRemainingSeconds, type TtlSeconds } from '../../../lib/keys/ttl';
@@ -17,7 +17,7 @@ export function useKeyTtlEdit(keyName: ByteString, expiresAt?: number | null) {
   const showChangeToast = useChangeToast();
 
   return async () => {
-    const name = markCode(toPreviewText(keyName));
+    const name = markCode(formatName(keyName));
     // A field that shows 0 would mean no expiry.
     const initialSeconds = expiresAt
       ? Math.max(1, getRemainingSeconds(expiresAt, Date.now()))

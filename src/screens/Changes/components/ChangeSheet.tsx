@@ -14,7 +14,7 @@ import { ValueChange } from '../../../components/value/ValueChange';
 import { ChangeTarget } from '../../../components/write/ChangeTarget';
 import { useRevert } from '../../../components/write/useChangeToast';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { canRevert } from '../../../lib/changes/Change';
 import { MAX_COPY_BYTE_COUNT } from '../../../lib/changes/ChangeLog';
 import { describeCounts } from '../../../lib/changes/describeChange';
@@ -92,7 +92,7 @@ export function ChangeSheet({ changeId, onClose }: ChangeSheetProps) {
       </View>
       {change.error && <ErrorNotice error={change.error} />}
       <DataLines
-        lines={keys.map((key) => toPreviewText(key, MAX_SHOWN_LINE_LENGTH))}
+        lines={keys.map((key) => formatName(key, MAX_SHOWN_LINE_LENGTH))}
         hasMore={change.hasMoreKeys}
       />
       <DataLines
