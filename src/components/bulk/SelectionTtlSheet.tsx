@@ -34,7 +34,11 @@ export function SelectionTtlSheet({
             onPress={() => onClose()}
           />
           <Button
-            label={t(options?.ttlSeconds === null ? 'ttl.persist.confirm' : 'ttl.submit')}
+            label={t(
+              options?.ttlSeconds === null
+                ? 'ttl.persist.confirm'
+                : 'ttl.submit',
+            )}
             isDisabled={options === undefined}
             onPress={submit}
           />

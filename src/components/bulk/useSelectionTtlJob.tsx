@@ -26,8 +26,9 @@ export function useSelectionTtlJob() {
     const action = { kind: 'ttl', ...options } as const;
     // A blank field is the sheet's initial state, so it may be an oversight.
     const alwaysConfirm = options.ttlSeconds === null;
-    const outcome = await submitWrite({ ...texts, icon: Timer, alwaysConfirm }, (writer) =>
-      launchJob(startKeyJob(writer, { action, keys })),
+    const outcome = await submitWrite(
+      { ...texts, icon: Timer, alwaysConfirm },
+      (writer) => launchJob(startKeyJob(writer, { action, keys })),
     );
     if (outcome.error) showErrorToast(outcome.error);
     return outcome.status === 'applied' && outcome.result;

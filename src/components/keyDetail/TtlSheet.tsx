@@ -15,7 +15,8 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
   const [text, setText] = useState(String(initialSeconds ?? ''));
   const error = validateTtl(text);
-  const isRemoval = initialSeconds !== null && error === undefined && parseTtl(text) === null;
+  const isRemoval =
+    initialSeconds !== null && error === undefined && parseTtl(text) === null;
 
   const submit = () => {
     if (error === undefined) onClose(parseTtl(text));

@@ -39,7 +39,9 @@ export class RevertConflictError extends AppError {
 /** Returns the value that `error` reports as changed, and the edit that replaces it. */
 export type FindEditConflict = (
   error: unknown,
-) => (Pick<RevertConflict, 'current' | 'restored'> & { edit: CheckAndSet }) | undefined;
+) =>
+  | (Pick<RevertConflict, 'current' | 'restored'> & { edit: CheckAndSet })
+  | undefined;
 
 /** Returns the revert that runs `edit`. Errors that are no conflict are shown as they are. */
 export function createEditRevert(

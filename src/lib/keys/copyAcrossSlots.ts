@@ -69,7 +69,9 @@ async function fetchCopyCost(
     size,
     { key: target, byteCount },
   ]);
-  return 'freeByteCount' in room ? { byteCount, shortage: room } : { byteCount };
+  return 'freeByteCount' in room
+    ? { byteCount, shortage: room }
+    : { byteCount };
 }
 
 /** Copies a key with DUMP and RESTORE, for names that one command cannot address. */

@@ -87,9 +87,15 @@ export function createRestoreRevert(
     keySizes: copies,
     async run(writer) {
       const totalCount = pendingCopies.size;
-      const errorByCopy = await sendRestores(writer, pendingCopies, shouldReplace);
+      const errorByCopy = await sendRestores(
+        writer,
+        pendingCopies,
+        shouldReplace,
+      );
       const listCopies = (isMatch: (error: unknown) => boolean) =>
-        [...errorByCopy].flatMap(([copy, error]) => isMatch(error) ? [copy] : []);
+        [...errorByCopy].flatMap(([copy, error]) =>
+          isMatch(error) ? [copy] : [],
+        );
       const unknownCopies = listCopies(
         (error) => toWriteFailure(error).status === 'unknown',
       );

@@ -160,5 +160,7 @@ export async function duplicateKey(
   if (!isCopied && expectNumber(existsReply) === 0) {
     throw createSourceMissingError();
   }
-  return recordResult(writer, { status: isCopied ? 'written' : 'targetExists' });
+  return recordResult(writer, {
+    status: isCopied ? 'written' : 'targetExists',
+  });
 }

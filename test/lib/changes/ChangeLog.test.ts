@@ -32,7 +32,13 @@ describe('the entry of a write', () => {
     await write(sendCommands, [SET]);
 
     expect(log.list()).toMatchObject([
-      { title: 'Write', connection, dbIndex: 3, keys: [KEY], status: 'applied' },
+      {
+        title: 'Write',
+        connection,
+        dbIndex: 3,
+        keys: [KEY],
+        status: 'applied',
+      },
     ]);
   });
 

@@ -189,7 +189,10 @@ describe('Undo', () => {
       await revert(answer);
 
       expect(questions).toMatchObject([{ conflict: { existingKeys: ['a'] } }]);
-      expect(await server.run('MGET', 'a', 'b')).toEqual([expectedValue, 'old']);
+      expect(await server.run('MGET', 'a', 'b')).toEqual([
+        expectedValue,
+        'old',
+      ]);
     },
   );
 
@@ -277,7 +280,11 @@ describe('over maxmemory', () => {
       const edit = { key: 'k', reads: [], planWrites: () => [removal] };
 
       const { error } = await write(runCheckAndSet, edit);
-      await write(runCheckAndSet, edit, findUncheckedFallback(error)?.isolation);
+      await write(
+        runCheckAndSet,
+        edit,
+        findUncheckedFallback(error)?.isolation,
+      );
 
       expect(await server.run(lengthCommand, 'k')).toBe(0);
     },

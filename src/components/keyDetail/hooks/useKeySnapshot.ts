@@ -36,7 +36,9 @@ export function useKeySnapshot<Value>(
     (metadata, hasFailed) => {
       const expiresAt = hasFailed ? null : metadata?.expiresAt;
       const delayMs = Math.min(
-        intervalSeconds === null || isPaused ? Infinity : intervalSeconds * 1000,
+        intervalSeconds === null || isPaused
+          ? Infinity
+          : intervalSeconds * 1000,
         expiresAt
           ? Math.max(MIN_EXPIRY_DELAY_MS, expiresAt - Date.now())
           : Infinity,

@@ -43,7 +43,9 @@ export function useKeyTtlEdit(keyName: ByteString, expiresAt?: number | null) {
     );
     if (outcome.error) showErrorToast(outcome.error);
     if (outcome.status === 'applied') {
-      showChangeToast(outcome.change, { message: t(`ttl.${change}.done`, params) });
+      showChangeToast(outcome.change, {
+        message: t(`ttl.${change}.done`, params),
+      });
     }
   };
 }
