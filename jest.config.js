@@ -1,5 +1,6 @@
 /** Packages that ship ES modules, Flow or JSX, which Jest has to transform. */
 const transformedPackages = [
+  '@noble/hashes',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -1,9 +1,9 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { type ErrorInfo, toErrorInfo } from '../errors';
-import { MISSING_TYPE } from '../keys/keyType';
+import { MISSING_TYPE, parseKeyType } from '../keys/keyType';
 import { toExpiryTime, TTL_OF_MISSING_KEY } from '../keys/ttl';
-import { expectBytes, type RespReply, ServerError } from '../resp/reply';
+import { type RespReply, ServerError } from '../resp/reply';
 
 /** What a row shows beside the name. */
 export interface KeySummary {
@@ -35,7 +35,7 @@ function parseSummary([
   if (ttlReply === TTL_OF_MISSING_KEY) return { type: MISSING_TYPE, fetchedAt };
   return typeReply instanceof ServerError
     ? { error: typeReply.info, expiresAt, fetchedAt }
-    : { type: expectBytes(typeReply), expiresAt, byteCount, fetchedAt };
+    : { type: parseKeyType(typeReply), expiresAt, byteCount, fetchedAt };
 }
 
 /** Takes one round trip. A key that an ACL denies has its own `error`. */
