@@ -17,6 +17,8 @@ export interface ScenarioEnvironment {
   connections: ConnectionSeed[];
   /** Three primaries with replicas and the sample keys, started on the first call. */
   getCluster: () => Promise<RunningCluster>;
+  /** Runs `cleanUp` after the last capture, before those added earlier. */
+  addCleanup: (cleanUp: () => unknown) => void;
 }
 
 export interface Scenario {

@@ -46,7 +46,10 @@ async function startEnvironment({ aclRules }: Scenario) {
   ];
   let cluster: Promise<RunningCluster> | undefined;
   const getCluster = () => (cluster ??= startSampleCluster());
+  const cleanups: (() => unknown)[] = [];
+  const addCleanup = (cleanUp: () => unknown) => void cleanups.unshift(cleanUp);
   const stop = async () => {
+    for (const cleanUp of cleanups) await cleanUp();
     server.close();
     jsonServer.close();
     await Promise.all([link.stop(), json.stop(), shop.stop()]);
@@ -56,7 +59,7 @@ async function startEnvironment({ aclRules }: Scenario) {
       () => undefined,
     );
   };
-  return { server, jsonServer, link, connections, getCluster, stop };
+  return { server, jsonServer, link, connections, getCluster, addCleanup, stop };
 }
 
 async function saveImage(page: Page, name: string): Promise<string> {

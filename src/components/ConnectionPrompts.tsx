@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '../contexts/AppContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import type { Connection } from '../lib/connection/Connection';
@@ -15,10 +17,30 @@ import {
   useHostKeyPrompt,
 } from './connections/useHostKeyPrompt';
 import { usePrimaryPrompt } from './connections/usePrimaryPrompt';
-import { showErrorToast, useSheet } from './ui';
+import { markBold, showErrorToast, useConfirm, useSheet } from './ui';
+
+/** Asks before a write whose primary no sentinel confirms. */
+function useUnverifiedPrimaryPrompt(): void {
+  const { t } = useTranslation('connection');
+  const { workspaces } = useAppContext();
+  const confirm = useConfirm();
+  useEffect(
+    () =>
+      workspaces.setUnverifiedPrimaryPrompt(({ connection }) =>
+        confirm({
+          title: t('unverifiedPrimary.title'),
+          message: t('unverifiedPrimary.message', { name: markBold(connection.name) }),
+          confirmLabel: t('unverifiedPrimary.confirm'),
+          isDestructive: true,
+        }),
+      ),
+    [workspaces, confirm, t],
+  );
+}
 
 /** When a connect fails for a reason that the user can settle, asks and connects again. */
 export function ConnectionPrompts() {
+  useUnverifiedPrimaryPrompt();
   const dispatch = useAppDispatch();
   const { secretStore } = useServices();
   const showSheet = useSheet();

@@ -1,46 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { describeError } from '../lib/describeError';
-import { selectIsOffline } from '../store/selectors';
-import { reconnectSession } from '../store/sessionThunks';
-import { bannerStyle, OfflineBanner } from './OfflineBanner';
+import { SessionBanner } from './session/SessionBanner';
 import { SessionLabel } from './SessionLabel';
-import { Header, type HeaderProps, Notice } from './ui';
+import { Header, type HeaderProps } from './ui';
 
-function SessionBanner() {
-  const { t } = useTranslation('shell');
-  const dispatch = useAppDispatch();
-  const isOffline = useAppSelector(selectIsOffline);
-  const { status, error } = useAppSelector((state) => state.session);
-
-  if (isOffline && status !== 'error') return <OfflineBanner />;
-  if (status === 'connecting') {
-    return (
-      <Notice
-        tone="warning"
-        icon={RefreshCw}
-        title={t('session.reconnecting')}
-        style={bannerStyle}
-      />
-    );
-  }
-  if (status !== 'error') return null;
-  return (
-    <Notice
-      tone="danger"
-      title={t('session.disconnected')}
-      {...describeError(error)}
-      action={{
-        label: t('session.reconnect'),
-        onPress: () => dispatch(reconnectSession()),
-      }}
-      style={bannerStyle}
-    />
-  );
-}
-
-/** A `Header` that names the session, followed by a banner while it is not connected. */
+/** A `Header` that names the session, followed by the session's banner. */
 export function SessionHeader(props: HeaderProps) {
   return (
     <>

@@ -15,9 +15,7 @@ export class WorkspaceRegistry {
   readonly opened = new Emitter<Workspace>();
   /** The writes of all sessions. */
   readonly changeLog = new ChangeLog();
-  /** Set by the component that can ask the user. */
-  confirmUnverifiedPrimary?: (session: Session) => Promise<boolean>;
-
+  private confirmUnverifiedPrimary?: (session: Session) => Promise<boolean>;
   private readonly workspacesBySessionId = new Map<string, Workspace>();
 
   constructor(
@@ -97,6 +95,11 @@ export class WorkspaceRegistry {
     } finally {
       this.close(workspace);
     }
+  }
+
+  /** `prompt` asks the user whether to write although no sentinel answers. */
+  setUnverifiedPrimaryPrompt(prompt: (session: Session) => Promise<boolean>): void {
+    this.confirmUnverifiedPrimary = prompt;
   }
 
   forwardDeviceState(): void {

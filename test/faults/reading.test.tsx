@@ -95,3 +95,26 @@ test('the Server screen sends nothing in the background, and reads again on retu
 
   await waitUntil(() => recorder.commandNames.includes('INFO'));
 });
+
+test('a script that blocks the server is stopped from the app, and the keys appear', async () => {
+  await startRefusing('BUSY');
+  await renderApp({ server });
+  await screen.findByText('A script is blocking the server');
+
+  await pressButton('Stop script');
+  await screen.findByText('Stop the script?');
+  await pressButton('Stop script');
+
+  expect(await screen.findByText('no expiry')).toBeOnTheScreen();
+  expect(screen.queryByText('A script is blocking the server')).toBeNull();
+});
+
+test('the banner of a password that has changed opens the editor', async () => {
+  const connection = await server.createUser('~* +@all');
+  await renderApp({ server, connection });
+  await server.run('ACL', 'DELUSER', connection.username);
+
+  await pressButton('Edit connection');
+
+  expect(await screen.findByLabelText('Host')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { describeError } from '../../lib/describeError';
@@ -49,6 +50,10 @@ interface NoticeProps {
   detail?: string;
   icon?: IconComponent;
   action?: Action;
+  /** Shown before `action`. */
+  secondaryAction?: Action;
+  /** Shown below the texts, and not announced. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -59,6 +64,8 @@ export function Notice({
   detail,
   icon = TONES[tone].icon,
   action,
+  secondaryAction,
+  children,
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
@@ -105,10 +112,14 @@ export function Notice({
               {detail}
             </Text>
           )}
+          {children}
         </View>
       </View>
       {action && (
-        <Button variant="link" {...action} style={isStacked && styles.below} />
+        <View style={[styles.actions, isStacked && styles.below]}>
+          {secondaryAction && <Button variant="link" {...secondaryAction} />}
+          <Button variant="link" {...action} />
+        </View>
       )}
     </View>
   );
@@ -142,5 +153,6 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
   fill: { flex: 1 },
   texts: { gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.lg },
   below: { alignSelf: 'flex-end', marginTop: -spacing.md },
 });

@@ -16,7 +16,7 @@ export { Icon, type IconComponent, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyName } from './KeyName';
 export { ListRow } from './ListRow';
-export { ErrorNotice, Notice } from './Notice';
+export { type Action, ErrorNotice, Notice, type Tone } from './Notice';
 export { OverlayBackground } from './OverlayBackground';
 export { ProgressBar } from './ProgressBar';
 export { markBold, markCode, RichText } from './RichText';

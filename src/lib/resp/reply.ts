@@ -21,6 +21,7 @@ const ERROR_CODE_BY_PREFIX = new Map<string, ErrorCode>([
   ['NOPERM', 'connection.denied'],
   ['NOAUTH', 'connection.passwordRequired'],
   ['WRONGPASS', 'connection.wrongPassword'],
+  ['UNKILLABLE', 'connection.unkillable'],
   ['TRYAGAIN', 'cluster.migrating'],
 ]);
 const ERROR_CODE_BY_PATTERN: [RegExp, ErrorCode][] = [

@@ -5,6 +5,9 @@ import {
 import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
+import { runWrite } from '../../../src/lib/write/runWrite';
+import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
+import { applyWrite } from '../../support/applyWrite';
 import {
   createTestSession,
   openTestSession,
@@ -16,7 +19,10 @@ let group: SentinelGroup;
 beforeEach(async () => {
   group = await startSentinelGroup();
 });
-afterEach(() => group.stop());
+afterEach(() => {
+  jest.useRealTimers();
+  return group.stop();
+});
 
 function createSentinelSession(overrides = {}) {
   return createTestSession(group.sentinels[0], {
@@ -125,3 +131,97 @@ test('recovers from a killed primary without resending a write', async () => {
     1,
   );
 }, 120_000);
+
+describe('a write', () => {
+  const setValue = (writer) =>
+    writer.send([KEY], () => runCommand(writer.session.main.forKey(KEY), ['SET', KEY, 'v']));
+  const tryWrite = (session) => runWrite(session, async () => true, setValue);
+
+  async function openWatchingSession() {
+    const opened = await openSentinelSession();
+    await waitUntil(() => opened.session.sentinels.isPrimaryCurrent);
+    opened.recorder.reset();
+    return opened;
+  }
+
+  const startFailover = (sentinelIndex = 0) =>
+    group.sentinels[sentinelIndex].client.run('SENTINEL', 'FAILOVER', group.primaryName);
+
+  test('costs no extra round trip', async () => {
+    const { session, recorder } = await openWatchingSession();
+
+    await applyWrite(session, setValue);
+
+    expect(recorder.commandNames).toContain('SENTINEL');
+    expect(recorder.roundTripCount).toBe(1);
+  });
+
+  test('reaches the new primary after a failover that left the old one running', async () => {
+    const { session } = await openWatchingSession();
+    await startFailover();
+
+    await waitUntil(() => session.state.connectCount === 2);
+    await waitUntil(async () => (await tryWrite(session)).status === 'applied');
+
+    expect(session.main.locateKey(KEY).port).toBe(group.replica.port);
+  });
+
+  test('is refused while a failover is under way', async () => {
+    const { session } = await openWatchingSession();
+    // The frozen replica keeps the promotion from finishing.
+    group.replica.sendSignal('SIGSTOP');
+    await startFailover();
+    await waitUntil(() => !session.sentinels.isPrimaryCurrent);
+
+    const outcome = await tryWrite(session);
+
+    expect(outcome).toMatchObject({ status: 'notApplied', error: { code: 'cluster.failingOver' } });
+    expect(await group.primary.client.run('GET', KEY)).toBeNull();
+  });
+
+  test('that overlaps an unannounced failover has an unknown outcome', async () => {
+    const { session } = await openWatchingSession();
+    group.replica.sendSignal('SIGSTOP');
+    // The session is subscribed to one sentinel, and the other starts the failover.
+    const clientLists = await Promise.all(
+      group.sentinels.map(({ readText }) => readText('CLIENT', 'LIST')),
+    );
+    await startFailover(clientLists.findIndex((list) => !/keyloupe.* flags=P/.test(list)));
+
+    const outcome = await tryWrite(session);
+
+    expect(outcome).toMatchObject({ status: 'unknown', error: { info: { params: { context: 'failover' } } } });
+  });
+
+  test.each([
+    [true, 'applied', 'v'],
+    [false, 'notApplied', null],
+  ])('that no sentinel confirms is put to the user, whose %s makes it %s', async (answer, expectedStatus, expectedValue) => {
+    const { session } = await openWatchingSession();
+    jest.spyOn(session, 'confirmUnverifiedPrimary').mockResolvedValue(answer);
+    await Promise.all(group.sentinels.map((sentinel) => sentinel.kill()));
+    await waitUntil(() => !session.sentinels.isPrimaryCurrent);
+
+    const { status } = await tryWrite(session);
+
+    expect([status, await group.primary.client.run('GET', KEY)]).toEqual([expectedStatus, expectedValue]);
+  });
+});
+
+test('waits for a failover beyond the three retries, and then connects by itself', async () => {
+  const { session } = await openSentinelSession();
+  const setDownAfter = (delayMs: number) =>
+    Promise.all(group.sentinels.map(({ client }) => client.run('SENTINEL', 'SET', group.primaryName, 'down-after-milliseconds', delayMs)));
+  await setDownAfter(30_000);
+  installFakeTimers();
+  let attemptCount = 0;
+  session.stateChanges.subscribe(({ error }) => (attemptCount += Number(error?.code === 'cluster.primaryDown')));
+
+  await group.primary.kill();
+  await advanceUntil(() => attemptCount > 10);
+  const waitingStatus = session.state.status;
+  await group.sentinels[0].client.run('SENTINEL', 'FAILOVER', group.primaryName);
+  await advanceUntil(() => session.state.status === 'connected');
+
+  expect([waitingStatus, session.main.locateKey(KEY).port]).toEqual(['connecting', group.replica.port]);
+}, 60_000);

@@ -1,0 +1,181 @@
+import { waitUntil } from '../../../dev/waitUntil';
+import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { hasCommand } from '../../../src/lib/connection/serverProfile';
+import { isDenial } from '../../../src/lib/errors';
+import { runCommand } from '../../../src/lib/resp/CommandRunner';
+import { ServerError } from '../../../src/lib/resp/reply';
+import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
+import { applyWrite } from '../../support/applyWrite';
+import { openTestSession } from '../../support/openTestSession';
+import { setUpServer } from '../../support/setUpServer';
+import { DELETE } from '../bulk/support';
+
+const server = setUpServer();
+const KEY = asBytes('k');
+
+beforeEach(() => server.run('SET', KEY, 'v'));
+afterEach(async () => {
+  jest.useRealTimers();
+  await server.run('CONFIG', 'SET', 'maxclients', 100);
+  await server.run('CONFIG', 'SET', 'timeout', 0);
+});
+
+const getValue = (executor) => runCommand(executor.forKey(KEY), ['GET', KEY]);
+
+async function listOwnClients(session) {
+  const lines = String(await server.run('CLIENT', 'LIST')).trim().split('\n');
+  return lines
+    .map((line) => Object.fromEntries(line.split(' ').map((field) => field.split('='))))
+    .filter(({ name }) => session.isOwnClient(name));
+}
+
+describe('in CLIENT LIST', () => {
+  async function openEveryKindOfSocket() {
+    const { session } = await openTestSession(server);
+    await getValue(session.jobs);
+    await runCommand(await session.openClient({ purpose: 'cli' }), ['PING']);
+    return session;
+  }
+
+  test('each socket is named by its purpose, and told from another session’s', async () => {
+    await openTestSession(server);
+    const session = await openEveryKindOfSocket();
+
+    const names = (await listOwnClients(session)).map(({ name }) => name);
+
+    expect(names).toEqual([
+      expect.stringMatching(/^keyloupe-\w+-main$/),
+      expect.stringMatching(/^keyloupe-\w+-job$/),
+      expect.stringMatching(/^keyloupe-\w+-cli$/),
+    ]);
+  });
+
+  test('where the server has them, each has the library name, and all but the CLI’s have NO-TOUCH', async () => {
+    const isSupported = await server.run('CLIENT', 'NO-TOUCH', 'OFF').then(() => true, () => false);
+    const session = await openEveryKindOfSocket();
+
+    const clients = await listOwnClients(session);
+
+    expect(clients.map((client) => [client['lib-name'] === 'keyloupe', client.flags.includes('T')])).toEqual([
+      [isSupported, isSupported],
+      [isSupported, isSupported],
+      [isSupported, false],
+    ]);
+  });
+
+  test('a name that an ACL denies is not tried on later sockets', async () => {
+    const { session } = await openTestSession(server, await server.createUser('~* +@all -client'));
+    await server.run('ACL', 'LOG', 'RESET');
+
+    await getValue(session.jobs);
+
+    expect(await server.run('ACL', 'LOG')).toEqual([]);
+  });
+});
+
+describe('a slow read', () => {
+  /** BLPOP stands in for a reply that takes long to arrive. */
+  async function startSlowRead() {
+    const { session } = await openTestSession(server);
+    installFakeTimers();
+    const controller = new AbortController();
+    const runner = session.createReader(controller.signal).forKey(KEY);
+    const read = runCommand(runner, ['BLPOP', 'list', 0]).catch(() => 'abandoned');
+    await waitUntil(() => isBlocked(session));
+    return { session, controller, read };
+  }
+
+  const isBlocked = async (session) =>
+    (await listOwnClients(session)).some(({ flags }) => flags.includes('b'));
+
+  test('delays no later request, and still gets its reply', async () => {
+    const { session, read } = await startSlowRead();
+    await jest.advanceTimersByTimeAsync(1400);
+
+    const value = await getValue(session.main);
+    await server.run('RPUSH', 'list', 'element');
+
+    expect([value, await read]).toEqual(['v', ['list', 'element']]);
+  });
+
+  test('is dropped once abandoned, without a reconnect', async () => {
+    const { session, controller, read } = await startSlowRead();
+
+    controller.abort();
+    await advanceUntil(async () => !(await isBlocked(session)));
+
+    expect([await read, await getValue(session.main)]).toEqual(['abandoned', 'v']);
+    expect(session.state.connectCount).toBe(1);
+  });
+
+  test('is kept once abandoned while a write waits behind it', async () => {
+    const { session, controller } = await startSlowRead();
+    const write = runCommand(session.main.forKey(KEY), ['INCR', 'counter']);
+
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(1400);
+    await server.run('RPUSH', 'list', 'element');
+
+    expect(await write).toBe(1);
+  });
+
+  test('is waited for if the server takes no further socket', async () => {
+    const { session } = await startSlowRead();
+    await server.run('CONFIG', 'SET', 'maxclients', 2);
+    await server.run('CONFIG', 'RESETSTAT');
+    await jest.advanceTimersByTimeAsync(1400);
+
+    const value = getValue(session.main);
+    await waitUntil(async () => !String(await server.run('INFO', 'stats')).includes('rejected_connections:0'));
+    await server.run('RPUSH', 'list', 'element');
+
+    expect(await value).toBe('v');
+  });
+});
+
+test('an idle socket that the server closes is reopened without a change of state', async () => {
+  const { session } = await openTestSession(server);
+  const [{ id }] = await listOwnClients(session);
+  const states = [];
+  session.stateChanges.subscribe((state) => states.push(state));
+
+  await server.run('CONFIG', 'SET', 'timeout', 1);
+  await waitUntil(async () => (await listOwnClients(session)).some((client) => client.id !== id));
+
+  expect(states).toEqual([]);
+});
+
+test('a server that comes back as a replica is not taken for an idle close', async () => {
+  const { session } = await openTestSession(server);
+
+  await server.runAll([['REPLICAOF', server.host, server.port], ['CLIENT', 'KILL', 'TYPE', 'normal']]);
+  await waitUntil(() => session.state.connectCount === 2);
+  await server.run('REPLICAOF', 'NO', 'ONE');
+
+  expect(session.state.profile.isReplica).toBe(true);
+});
+
+test('at the client limit, a deletion reports the refusal and nothing as unknown', async () => {
+  const { session } = await openTestSession(server);
+  await server.run('CONFIG', 'SET', 'maxclients', 2);
+
+  const report = await applyWrite(session, runKeyJob, DELETE, [KEY]);
+
+  expect(report).toMatchObject({
+    error: { code: 'connection.tooManyClients' },
+    counts: { succeeded: 0, unknown: 0 },
+  });
+});
+
+test('the profile knows that a command is missing', async () => {
+  const { session } = await openTestSession(server);
+
+  expect(hasCommand(session.state.profile, 'JSON.GET')).toBe(false);
+});
+
+test('a command that Upstash does not offer counts as a denial', () => {
+  const { info } = new ServerError("ERR Command is not available: 'CONFIG'");
+
+  expect(isDenial(info)).toBe(true);
+});
