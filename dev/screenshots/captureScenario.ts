@@ -59,7 +59,15 @@ async function startEnvironment({ aclRules }: Scenario) {
       () => undefined,
     );
   };
-  return { server, jsonServer, link, connections, getCluster, addCleanup, stop };
+  return {
+    server,
+    jsonServer,
+    link,
+    connections,
+    getCluster,
+    addCleanup,
+    stop,
+  };
 }
 
 async function saveImage(page: Page, name: string): Promise<string> {

@@ -131,6 +131,9 @@ const START_BY_REFUSAL = {
 export type Refusal = keyof typeof START_BY_REFUSAL;
 
 /** Puts a real server into a state in which it refuses or holds commands, with its sockets kept open. */
-export function startRefusal(server: Server, refusal: Refusal): Promise<Recover> {
+export function startRefusal(
+  server: Server,
+  refusal: Refusal,
+): Promise<Recover> {
   return START_BY_REFUSAL[refusal](server);
 }

@@ -29,7 +29,9 @@ function useUnverifiedPrimaryPrompt(): void {
       workspaces.setUnverifiedPrimaryPrompt(({ connection }) =>
         confirm({
           title: t('unverifiedPrimary.title'),
-          message: t('unverifiedPrimary.message', { name: markBold(connection.name) }),
+          message: t('unverifiedPrimary.message', {
+            name: markBold(connection.name),
+          }),
           confirmLabel: t('unverifiedPrimary.confirm'),
           isDestructive: true,
         }),

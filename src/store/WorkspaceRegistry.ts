@@ -98,7 +98,9 @@ export class WorkspaceRegistry {
   }
 
   /** `prompt` asks the user whether to write although no sentinel answers. */
-  setUnverifiedPrimaryPrompt(prompt: (session: Session) => Promise<boolean>): void {
+  setUnverifiedPrimaryPrompt(
+    prompt: (session: Session) => Promise<boolean>,
+  ): void {
     this.confirmUnverifiedPrimary = prompt;
   }
 

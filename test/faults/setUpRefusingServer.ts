@@ -1,4 +1,10 @@
-import { canHoldLoading, listRefusalConfig, type Recover, type Refusal, startRefusal } from '../../dev/server/refusals';
+import {
+  canHoldLoading,
+  listRefusalConfig,
+  type Recover,
+  type Refusal,
+  startRefusal,
+} from '../../dev/server/refusals';
 import { setUpServer } from '../support/setUpServer';
 
 /** Returns the test cases, each led by a refusal, that the server under test can produce. */

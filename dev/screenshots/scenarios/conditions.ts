@@ -1,9 +1,22 @@
 import type { Page } from 'playwright-core';
-import { openConnection, openSection, pressButton, typeText, waitForText } from '../../browser/pageActions';
+import {
+  openConnection,
+  openSection,
+  pressButton,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
 import { SAMPLE_DATABASES } from '../../sample-data/sampleDatabases';
 import { AdminClient } from '../../server/AdminClient';
-import { listRefusalConfig, type Refusal, startRefusal } from '../../server/refusals';
-import { type SentinelGroup, startSentinelGroup } from '../../server/startSentinelGroup';
+import {
+  listRefusalConfig,
+  type Refusal,
+  startRefusal,
+} from '../../server/refusals';
+import {
+  type SentinelGroup,
+  startSentinelGroup,
+} from '../../server/startSentinelGroup';
 import { startServer } from '../../server/startServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
 import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
@@ -14,19 +27,29 @@ const SAMPLE_COMMANDS = SAMPLE_DATABASES[0]?.createData() ?? [];
 /** The sample server's live traffic would fail in these states, so each gets a server of its own. */
 function prepareRefusal(refusal: Refusal) {
   return async ({ addCleanup }: ScenarioEnvironment) => {
-    const { host, port, stop } = await startServer({ config: listRefusalConfig() });
-    const server = Object.assign(new AdminClient({ host, port }), { host, port });
+    const { host, port, stop } = await startServer({
+      config: listRefusalConfig(),
+    });
+    const server = Object.assign(new AdminClient({ host, port }), {
+      host,
+      port,
+    });
     addCleanup(stop);
     addCleanup(() => server.close());
     await server.runAll(SAMPLE_COMMANDS);
     addCleanup(await startRefusal(server, refusal));
     // The refusal's own limit of one byte would not look real.
-    if (refusal === 'OOM') await server.run('CONFIG', 'SET', 'maxmemory', '1mb');
+    if (refusal === 'OOM')
+      await server.run('CONFIG', 'SET', 'maxmemory', '1mb');
     return { connections: [{ name: NAME, group: 'production', host, port }] };
   };
 }
 
-function createRefusalScenario(state: string, refusal: Refusal, title: string): Scenario {
+function createRefusalScenario(
+  state: string,
+  refusal: Refusal,
+  title: string,
+): Scenario {
   return {
     screen: 'condition',
     state,
@@ -45,11 +68,21 @@ async function prepareSentinels({ server, addCleanup }: ScenarioEnvironment) {
   addCleanup(group.stop);
   groupByEnvironment.set(server, group);
   await group.primary.client.runAll(SAMPLE_COMMANDS);
-  const sentinelAddresses = group.sentinels.map(({ host, port }) => ({ host, port }));
+  const sentinelAddresses = group.sentinels.map(({ host, port }) => ({
+    host,
+    port,
+  }));
   const { host, port } = group.primary;
   return {
     connections: [
-      { name: NAME, host, port, sentinelEnabled: true, sentinelAddresses, sentinelPrimaryName: group.primaryName },
+      {
+        name: NAME,
+        host,
+        port,
+        sentinelEnabled: true,
+        sentinelAddresses,
+        sentinelPrimaryName: group.primaryName,
+      },
     ],
   };
 }
@@ -63,8 +96,16 @@ async function runCliCommand(page: Page, command: string) {
 export const scenarios: Scenario[] = [
   createRefusalScenario('loading', 'LOADING', '% loaded'),
   createRefusalScenario('busy', 'BUSY', 'A script is blocking the server'),
-  createRefusalScenario('snapshot-failed', 'MISCONF', 'The last snapshot failed'),
-  createRefusalScenario('primary-down', 'MASTERDOWN', 'This replica has lost its primary'),
+  createRefusalScenario(
+    'snapshot-failed',
+    'MISCONF',
+    'The last snapshot failed',
+  ),
+  createRefusalScenario(
+    'primary-down',
+    'MASTERDOWN',
+    'This replica has lost its primary',
+  ),
   createRefusalScenario('out-of-memory', 'OOM', 'The server is out of memory'),
   createRefusalScenario('write-pause', 'PAUSE', 'Writes are paused'),
   {
@@ -94,7 +135,12 @@ export const scenarios: Scenario[] = [
     prepare: async (environment) => {
       const seed = await seedCluster(environment);
       for (const { client } of (await environment.getCluster()).primaries) {
-        await client.run('CONFIG', 'SET', 'cluster-require-full-coverage', 'yes');
+        await client.run(
+          'CONFIG',
+          'SET',
+          'cluster-require-full-coverage',
+          'yes',
+        );
       }
       await killShard(environment);
       return seed;

@@ -10,7 +10,13 @@ import { useIsCluster } from '../../hooks/useIsCluster';
 import type { ServerCondition } from '../../lib/connection/serverCondition';
 import { spacing } from '../../theme';
 import { bannerStyle } from '../OfflineBanner';
-import { type IconComponent, Notice, ProgressBar, Text, type Tone } from '../ui';
+import {
+  type IconComponent,
+  Notice,
+  ProgressBar,
+  Text,
+  type Tone,
+} from '../ui';
 import { describeCondition } from './describeCondition';
 import { useStopScriptAction } from './useStopScriptAction';
 
@@ -32,7 +38,8 @@ const APPEARANCE_BY_KIND: Record<
 export function ConditionBanner({ condition }: { condition: ServerCondition }) {
   const { caption, ...texts } = describeCondition(condition, useIsCluster());
   const action = useStopScriptAction(condition);
-  const progress = condition.kind === 'loading' ? condition.progress : undefined;
+  const progress =
+    condition.kind === 'loading' ? condition.progress : undefined;
   return (
     <Notice
       {...APPEARANCE_BY_KIND[condition.kind]}

@@ -29,7 +29,10 @@ function describeCause(condition: ServerCondition): string[] {
   }
   return [
     unassignedSlotCount > 0
-      ? t('conditions.clusterDown.unassigned', { ns, count: unassignedSlotCount })
+      ? t('conditions.clusterDown.unassigned', {
+          ns,
+          count: unassignedSlotCount,
+        })
       : t('conditions.clusterDown.partitioned', { ns }),
   ];
 }
@@ -60,7 +63,12 @@ export function describeCondition(
   const options = { ns, context: getTextContext(condition) } as const;
   const nodeLabels =
     isCluster && condition.kind !== 'clusterDown'
-      ? [t('conditions.onNode', { ns, address: formatEndpoint(condition.endpoint) })]
+      ? [
+          t('conditions.onNode', {
+            ns,
+            address: formatEndpoint(condition.endpoint),
+          }),
+        ]
       : [];
   return {
     title: t(`conditions.${condition.kind}.title`, options),

@@ -153,6 +153,11 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
   fill: { flex: 1 },
   texts: { gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+  },
   below: { alignSelf: 'flex-end', marginTop: -spacing.md },
 });

@@ -189,13 +189,15 @@ export class ClientPool {
     client.silences.subscribe(() => this.silences.emit(endpoint));
   }
 
-  /** Nothing waits for the replies, so this costs no round trip. */
+  /** Costs no write and no round trip of its own. */
   private async identifySocket(socket: PooledSocket): Promise<void> {
     const commands = listIdentificationCommands(
       this.clientNamePrefix,
       socket.purpose,
     ).filter(([, subcommand]) => !this.refusedSubcommands.has(subcommand));
-    const replies = await socket.client.runBatch(commands).catch(() => []);
+    const replies = await socket.client
+      .runWithNextWrite(commands)
+      .catch(() => []);
     if (socket.purpose === 'sentinel') return;
     commands.forEach(([, subcommand], index) => {
       const reply = replies[index];

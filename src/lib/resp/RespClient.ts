@@ -122,6 +122,11 @@ export class RespClient implements LockableRunner {
     return this.runWhenUnlocked(() => this.enqueue(commands, options));
   }
 
+  /** Like `runBatch`, but the commands wait to share the write of the next request. */
+  runWithNextWrite(commands: readonly Command[]): Promise<RespReply[]> {
+    return this.enqueue(commands, {}, { shouldFlush: false });
+  }
+
   /** Holds back every other caller's commands until `task` settles. */
   runExclusive<Result>(
     task: (runner: ExclusiveRunner) => Promise<Result>,
@@ -156,6 +161,7 @@ export class RespClient implements LockableRunner {
   private enqueue(
     commands: readonly Command[],
     { timeoutMs = REPLY_TIMEOUT_MS }: RunOptions = {},
+    { shouldFlush = true } = {},
   ): Promise<RespReply[]> {
     return new Promise((resolve, reject) => {
       if (this.hasClosed) return reject(this.createUnsentError());
@@ -172,7 +178,7 @@ export class RespClient implements LockableRunner {
         resolve,
         reject,
       });
-      this.scheduleFlush();
+      if (shouldFlush) this.scheduleFlush();
     });
   }
 

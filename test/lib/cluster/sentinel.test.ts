@@ -6,7 +6,10 @@ import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { runWrite } from '../../../src/lib/write/runWrite';
-import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
+import {
+  advanceUntil,
+  installFakeTimers,
+} from '../../faults/installFakeTimers';
 import { applyWrite } from '../../support/applyWrite';
 import {
   createTestSession,
@@ -134,7 +137,9 @@ test('recovers from a killed primary without resending a write', async () => {
 
 describe('a write', () => {
   const setValue = (writer) =>
-    writer.send([KEY], () => runCommand(writer.session.main.forKey(KEY), ['SET', KEY, 'v']));
+    writer.send([KEY], () =>
+      runCommand(writer.session.main.forKey(KEY), ['SET', KEY, 'v']),
+    );
   const tryWrite = (session) => runWrite(session, async () => true, setValue);
 
   async function openWatchingSession() {
@@ -145,7 +150,11 @@ describe('a write', () => {
   }
 
   const startFailover = (sentinelIndex = 0) =>
-    group.sentinels[sentinelIndex].client.run('SENTINEL', 'FAILOVER', group.primaryName);
+    group.sentinels[sentinelIndex].client.run(
+      'SENTINEL',
+      'FAILOVER',
+      group.primaryName,
+    );
 
   test('costs no extra round trip', async () => {
     const { session, recorder } = await openWatchingSession();
@@ -175,7 +184,10 @@ describe('a write', () => {
 
     const outcome = await tryWrite(session);
 
-    expect(outcome).toMatchObject({ status: 'notApplied', error: { code: 'cluster.failingOver' } });
+    expect(outcome).toMatchObject({
+      status: 'notApplied',
+      error: { code: 'cluster.failingOver' },
+    });
     expect(await group.primary.client.run('GET', KEY)).toBeNull();
   });
 
@@ -186,42 +198,73 @@ describe('a write', () => {
     const clientLists = await Promise.all(
       group.sentinels.map(({ readText }) => readText('CLIENT', 'LIST')),
     );
-    await startFailover(clientLists.findIndex((list) => !/keyloupe.* flags=P/.test(list)));
+    await startFailover(
+      clientLists.findIndex((list) => !/keyloupe.* flags=P/.test(list)),
+    );
 
     const outcome = await tryWrite(session);
 
-    expect(outcome).toMatchObject({ status: 'unknown', error: { info: { params: { context: 'failover' } } } });
+    expect(outcome).toMatchObject({
+      status: 'unknown',
+      error: { info: { params: { context: 'failover' } } },
+    });
   });
 
   test.each([
     [true, 'applied', 'v'],
     [false, 'notApplied', null],
-  ])('that no sentinel confirms is put to the user, whose %s makes it %s', async (answer, expectedStatus, expectedValue) => {
-    const { session } = await openWatchingSession();
-    jest.spyOn(session, 'confirmUnverifiedPrimary').mockResolvedValue(answer);
-    await Promise.all(group.sentinels.map((sentinel) => sentinel.kill()));
-    await waitUntil(() => !session.sentinels.isPrimaryCurrent);
+  ])(
+    'that no sentinel confirms is put to the user, whose %s makes it %s',
+    async (answer, expectedStatus, expectedValue) => {
+      const { session } = await openWatchingSession();
+      jest.spyOn(session, 'confirmUnverifiedPrimary').mockResolvedValue(answer);
+      await Promise.all(group.sentinels.map((sentinel) => sentinel.kill()));
+      await waitUntil(() => !session.sentinels.isPrimaryCurrent);
 
-    const { status } = await tryWrite(session);
+      const { status } = await tryWrite(session);
 
-    expect([status, await group.primary.client.run('GET', KEY)]).toEqual([expectedStatus, expectedValue]);
-  });
+      expect([status, await group.primary.client.run('GET', KEY)]).toEqual([
+        expectedStatus,
+        expectedValue,
+      ]);
+    },
+  );
 });
 
 test('waits for a failover beyond the three retries, and then connects by itself', async () => {
   const { session } = await openSentinelSession();
   const setDownAfter = (delayMs: number) =>
-    Promise.all(group.sentinels.map(({ client }) => client.run('SENTINEL', 'SET', group.primaryName, 'down-after-milliseconds', delayMs)));
+    Promise.all(
+      group.sentinels.map(({ client }) =>
+        client.run(
+          'SENTINEL',
+          'SET',
+          group.primaryName,
+          'down-after-milliseconds',
+          delayMs,
+        ),
+      ),
+    );
   await setDownAfter(30_000);
   installFakeTimers();
   let attemptCount = 0;
-  session.stateChanges.subscribe(({ error }) => (attemptCount += Number(error?.code === 'cluster.primaryDown')));
+  session.stateChanges.subscribe(
+    ({ error }) =>
+      (attemptCount += Number(error?.code === 'cluster.primaryDown')),
+  );
 
   await group.primary.kill();
   await advanceUntil(() => attemptCount > 10);
   const waitingStatus = session.state.status;
-  await group.sentinels[0].client.run('SENTINEL', 'FAILOVER', group.primaryName);
+  await group.sentinels[0].client.run(
+    'SENTINEL',
+    'FAILOVER',
+    group.primaryName,
+  );
   await advanceUntil(() => session.state.status === 'connected');
 
-  expect([waitingStatus, session.main.locateKey(KEY).port]).toEqual(['connecting', group.replica.port]);
+  expect([waitingStatus, session.main.locateKey(KEY).port]).toEqual([
+    'connecting',
+    group.replica.port,
+  ]);
 }, 60_000);

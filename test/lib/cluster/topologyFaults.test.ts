@@ -6,10 +6,17 @@ import { asBytes } from '../../../src/lib/bytes/byteString';
 import { SLOT_COUNT } from '../../../src/lib/cluster/getSlot';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { flushDatabase } from '../../../src/lib/server/flushDatabase';
-import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
+import {
+  advanceUntil,
+  installFakeTimers,
+} from '../../faults/installFakeTimers';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
-import { findKeyOn, setUpDisposableCluster, startMigration } from '../../support/setUpCluster';
+import {
+  findKeyOn,
+  setUpDisposableCluster,
+  startMigration,
+} from '../../support/setUpCluster';
 import { countPattern, DELETE, listNames } from '../bulk/support';
 
 afterEach(() => jest.useRealTimers());
@@ -35,24 +42,34 @@ describe('during a bulk deletion', () => {
     await enteredNode.kill();
     recorder.releaseReplies();
 
-    expect((await report).unreachableNodes).toEqual([`${enteredNode.host}:${enteredNode.port}`]);
-    expect(await Promise.all(otherNodes.map(({ client }) => client.run('DBSIZE')))).toEqual([0, 0]);
-    expect(session.state).toMatchObject({ status: 'connected', connectCount: 1 });
+    expect((await report).unreachableNodes).toEqual([
+      `${enteredNode.host}:${enteredNode.port}`,
+    ]);
+    expect(
+      await Promise.all(otherNodes.map(({ client }) => client.run('DBSIZE'))),
+    ).toEqual([0, 0]);
+    expect(session.state).toMatchObject({
+      status: 'connected',
+      connectCount: 1,
+    });
   });
 
   test.each([
     ['going offline', ({ session }) => session.setOnline(false)],
     ['a reset of every socket', ({ recorder }) => recorder.dropSockets()],
-  ])('%s is reported as a drop, and names no node', async (_name, dropNetwork) => {
-    const deletion = await startDeletion();
+  ])(
+    '%s is reported as a drop, and names no node',
+    async (_name, dropNetwork) => {
+      const deletion = await startDeletion();
 
-    dropNetwork(deletion);
+      dropNetwork(deletion);
 
-    expect(await deletion.report).toMatchObject({
-      error: { code: 'connection.outcomeUnknown' },
-      unreachableNodes: [],
-    });
-  });
+      expect(await deletion.report).toMatchObject({
+        error: { code: 'connection.outcomeUnknown' },
+        unreachableNodes: [],
+      });
+    },
+  );
 });
 
 describe('after CLUSTER FAILOVER', () => {
@@ -64,7 +81,9 @@ describe('after CLUSTER FAILOVER', () => {
     const replica = cluster.replicas[1];
     await replica.client.run('CLUSTER', 'FAILOVER');
     await waitUntil(async () =>
-      new RegExp(`:${replica.port}@\\S+ master`).test(await cluster.primaries[0].readText('CLUSTER', 'NODES')),
+      new RegExp(`:${replica.port}@\\S+ master`).test(
+        await cluster.primaries[0].readText('CLUSTER', 'NODES'),
+      ),
     );
 
     const { failures } = await applyWrite(session, flushDatabase);
@@ -75,12 +94,19 @@ describe('after CLUSTER FAILOVER', () => {
 
 test('a one-shard cluster behind a port forward is used at the entered address', async () => {
   const announcedServer = await startTcpServer((socket) => socket.destroy());
-  const node = await startNode({ config: ['cluster-enabled yes', `cluster-announce-port ${announcedServer.port}`] });
+  const node = await startNode({
+    config: [
+      'cluster-enabled yes',
+      `cluster-announce-port ${announcedServer.port}`,
+    ],
+  });
   await node.client.run('CLUSTER', 'ADDSLOTS', ...Array(SLOT_COUNT).keys());
   await waitUntil(() => node.client.run('SET', 'k', 1).catch(() => false));
   const { session } = await openTestSession(node);
 
-  const count = await countPattern(session, '*').finally(() => Promise.all([node.stop(), announcedServer.stop()]));
+  const count = await countPattern(session, '*').finally(() =>
+    Promise.all([node.stop(), announcedServer.stop()]),
+  );
 
   expect(count).toMatchObject({ keys: ['k'], unreachableNodes: [] });
 });
@@ -104,7 +130,10 @@ describe('a cluster that requires every slot', () => {
     await lostNode.restart();
     await waitUntil(() => !session.condition);
 
-    expect(condition).toMatchObject({ kind: 'clusterDown', failedAddresses: [`${lostNode.host}:${lostNode.port}`] });
+    expect(condition).toMatchObject({
+      kind: 'clusterDown',
+      failedAddresses: [`${lostNode.host}:${lostNode.port}`],
+    });
   }, 60_000);
 });
 
@@ -118,7 +147,11 @@ describe('a rename within a slot that is migrating', () => {
     await migration.moveKey();
     installFakeTimers();
     const rename = { outcome: undefined };
-    void runCommand(session.main.forKey(asBytes('{a}old')), ['RENAME', '{a}old', '{a}new']).then(
+    void runCommand(session.main.forKey(asBytes('{a}old')), [
+      'RENAME',
+      '{a}old',
+      '{a}new',
+    ]).then(
       () => (rename.outcome = 'renamed'),
       (error) => (rename.outcome = error.code),
     );
@@ -130,7 +163,14 @@ describe('a rename within a slot that is migrating', () => {
     const { migration, rename } = await startRename();
     const { source, target } = migration;
 
-    await source.client.run('MIGRATE', target.host, target.port, '{a}new', 0, 5000);
+    await source.client.run(
+      'MIGRATE',
+      target.host,
+      target.port,
+      '{a}new',
+      0,
+      5000,
+    );
     await advanceUntil(() => rename.outcome);
 
     expect(rename.outcome).toBe('renamed');

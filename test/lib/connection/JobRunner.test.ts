@@ -9,10 +9,16 @@ const server = setUpServer();
 const KEY_COUNT = 12_000;
 
 beforeEach(() =>
-  server.run('EVAL', "for i = 1, ARGV[1] do redis.call('SET', 'k' .. i, 1) end", 0, KEY_COUNT),
+  server.run(
+    'EVAL',
+    "for i = 1, ARGV[1] do redis.call('SET', 'k' .. i, 1) end",
+    0,
+    KEY_COUNT,
+  ),
 );
 
-const countScans = (recorder) => recorder.commandNames.filter((name) => name === 'SCAN').length;
+const countScans = (recorder) =>
+  recorder.commandNames.filter((name) => name === 'SCAN').length;
 
 /** Leaves the foreground while the count's first SCAN is unanswered. */
 async function leaveDuringCount() {
@@ -20,7 +26,10 @@ async function leaveDuringCount() {
   recorder.holdReplies('SCAN');
   const progress = [];
   const count = session.runJob(undefined, ({ reader }) =>
-    countKeys(reader, { pattern: asBytes('*'), onProgress: (current) => progress.push(current) }),
+    countKeys(reader, {
+      pattern: asBytes('*'),
+      onProgress: (current) => progress.push(current),
+    }),
   );
   await waitUntil(() => countScans(recorder) === 1);
   session.setForeground(false);
@@ -65,7 +74,9 @@ test('a count does not take its cursor to a server that restarted meanwhile', as
 
   session.setForeground(true);
 
-  await expect(count).rejects.toMatchObject({ code: 'connection.serverChanged' });
+  await expect(count).rejects.toMatchObject({
+    code: 'connection.serverChanged',
+  });
 });
 
 test.each([
@@ -75,7 +86,9 @@ test.each([
   const { session } = await openTestSession(server);
   const controller = new AbortController();
   session.setForeground(false);
-  const job = session.runJob(controller.signal, ({ waitUntilReady }) => waitUntilReady());
+  const job = session.runJob(controller.signal, ({ waitUntilReady }) =>
+    waitUntilReady(),
+  );
 
   end({ session, controller });
 
@@ -85,7 +98,9 @@ test.each([
 test('the screen stays awake for as long as a job runs', async () => {
   const { session, isKeptAwake } = await openTestStore(server);
 
-  const wasKeptAwake = await session.runJob(undefined, async () => isKeptAwake());
+  const wasKeptAwake = await session.runJob(undefined, async () =>
+    isKeptAwake(),
+  );
 
   expect([wasKeptAwake, isKeptAwake()]).toEqual([true, false]);
 });

@@ -4,8 +4,14 @@ import { readCondition } from '../../../src/lib/connection/serverCondition';
 import { stopScript } from '../../../src/lib/connection/stopScript';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { ServerError } from '../../../src/lib/resp/reply';
-import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
-import { filterRefusalCases, setUpRefusingServer } from '../../faults/setUpRefusingServer';
+import {
+  advanceUntil,
+  installFakeTimers,
+} from '../../faults/installFakeTimers';
+import {
+  filterRefusalCases,
+  setUpRefusingServer,
+} from '../../faults/setUpRefusingServer';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 
@@ -20,12 +26,17 @@ const CONDITIONS = filterRefusalCases([
 ]);
 
 beforeEach(async () => {
-  await server.runAll([['SET', KEY, 'in 0'], ['SELECT', 3], ['SET', KEY, 'in 3']]);
+  await server.runAll([
+    ['SET', KEY, 'in 0'],
+    ['SELECT', 3],
+    ['SET', KEY, 'in 3'],
+  ]);
   installFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
 
-const run = (session, ...command) => runCommand(session.main.forKey(KEY), command);
+const run = (session, ...command) =>
+  runCommand(session.main.forKey(KEY), command);
 const tryWrite = (session) => run(session, 'SET', 'other', 'v').catch(String);
 
 async function openInCondition(refusal, overrides = {}) {
@@ -33,26 +44,32 @@ async function openInCondition(refusal, overrides = {}) {
   return openTestSession(server, overrides);
 }
 
-test.each(CONDITIONS)('a server that answers %s is connected, as %s', async (refusal, expectedKind) => {
-  const { session } = await openInCondition(refusal);
+test.each(CONDITIONS)(
+  'a server that answers %s is connected, as %s',
+  async (refusal, expectedKind) => {
+    const { session } = await openInCondition(refusal);
 
-  // Redis 6 shows MASTERDOWN only to a command that reads a key.
-  await run(session, 'GET', KEY).catch(String);
+    // Redis 6 shows MASTERDOWN only to a command that reads a key.
+    await run(session, 'GET', KEY).catch(String);
 
-  expect(session.state.status).toBe('connected');
-  expect(session.condition.kind).toBe(expectedKind);
-});
+    expect(session.state.status).toBe('connected');
+    expect(session.condition.kind).toBe(expectedKind);
+  },
+);
 
-test.each(CONDITIONS)('%s in an open session becomes the condition %s, without a reconnect', async (refusal, expectedKind) => {
-  const { session } = await openTestSession(server);
-  await startRefusing(refusal);
+test.each(CONDITIONS)(
+  '%s in an open session becomes the condition %s, without a reconnect',
+  async (refusal, expectedKind) => {
+    const { session } = await openTestSession(server);
+    await startRefusing(refusal);
 
-  await run(session, 'GET', KEY).catch(String);
-  await tryWrite(session);
+    await run(session, 'GET', KEY).catch(String);
+    await tryWrite(session);
 
-  await waitUntil(() => session.condition?.kind === expectedKind);
-  expect(session.state.connectCount).toBe(1);
-});
+    await waitUntil(() => session.condition?.kind === expectedKind);
+    expect(session.state.connectCount).toBe(1);
+  },
+);
 
 test.each(CONDITIONS)('%s clears by itself', async (refusal) => {
   const { session } = await openInCondition(refusal);
@@ -60,7 +77,9 @@ test.each(CONDITIONS)('%s clears by itself', async (refusal) => {
 
   await stopRefusing();
 
-  await advanceUntil(() => !session.condition && session.state.status === 'connected');
+  await advanceUntil(
+    () => !session.condition && session.state.status === 'connected',
+  );
   expect(await run(session, 'GET', KEY)).toBe('in 0');
 });
 
@@ -68,16 +87,22 @@ test('reads and CONFIG work after a failed snapshot', async () => {
   const { session } = await openInCondition('MISCONF');
 
   expect(await run(session, 'GET', KEY)).toBe('in 0');
-  expect(await run(session, 'CONFIG', 'GET', 'save')).toEqual(['save', '3600 1']);
+  expect(await run(session, 'CONFIG', 'GET', 'save')).toEqual([
+    'save',
+    '3600 1',
+  ]);
 });
 
-test.each(filterRefusalCases([['LOADING']]))('%s reports its progress', async (refusal) => {
-  const { session } = await openInCondition(refusal);
+test.each(filterRefusalCases([['LOADING']]))(
+  '%s reports its progress',
+  async (refusal) => {
+    const { session } = await openInCondition(refusal);
 
-  await advanceUntil(() => session.condition.progress > 0);
+    await advanceUntil(() => session.condition.progress > 0);
 
-  expect(session.condition.progress).toBeLessThan(1);
-});
+    expect(session.condition.progress).toBeLessThan(1);
+  },
+);
 
 test('the screens are told to read again once reads work', async () => {
   const { session } = await openInCondition('MASTERDOWN');
@@ -103,14 +128,17 @@ describe('a script that never ends', () => {
   const stop = (session) =>
     applyWrite(session, stopScript, session.condition.endpoint, 'SCRIPT');
 
-  test.each([0, 3])('is stopped from db %d, whose keys are read afterwards', async (dbIndex) => {
-    const { session } = await openInCondition('BUSY', { dbIndex });
+  test.each([0, 3])(
+    'is stopped from db %d, whose keys are read afterwards',
+    async (dbIndex) => {
+      const { session } = await openInCondition('BUSY', { dbIndex });
 
-    await stop(session);
+      await stop(session);
 
-    await advanceUntil(() => session.state.connectCount === 2);
-    expect(await run(session, 'GET', KEY)).toBe(`in ${dbIndex}`);
-  });
+      await advanceUntil(() => session.state.connectCount === 2);
+      expect(await run(session, 'GET', KEY)).toBe(`in ${dbIndex}`);
+    },
+  );
 
   test('is stopped from a session that was already open in db 3', async () => {
     const { session } = await openTestSession(server, { dbIndex: 3 });
@@ -128,11 +156,16 @@ describe('a script that never ends', () => {
 
     await stopRefusing();
 
-    await expect(run(session, 'GET', KEY)).rejects.toMatchObject({ code: 'connection.busy' });
+    await expect(run(session, 'GET', KEY)).rejects.toMatchObject({
+      code: 'connection.busy',
+    });
   });
 
   test.each([
-    ['BUSY Redis is busy running a script. You can only call FUNCTION KILL or SHUTDOWN NOSAVE.', 'FUNCTION'],
+    [
+      'BUSY Redis is busy running a script. You can only call FUNCTION KILL or SHUTDOWN NOSAVE.',
+      'FUNCTION',
+    ],
     ['BUSY Slow module operation', undefined],
   ])('%j is stopped with %s', (message, killCommand) => {
     const condition = readCondition({ replies: [new ServerError(message)] });
@@ -146,7 +179,9 @@ describe('a write pause', () => {
     const opened = await openTestSession(server);
     await startRefusing('PAUSE');
     const write = run(opened.session, 'APPEND', KEY, '!');
-    await waitUntil(async () => String(await server.run('CLIENT', 'LIST')).includes('flags=b'));
+    await waitUntil(async () =>
+      String(await server.run('CLIENT', 'LIST')).includes('flags=b'),
+    );
     return { ...opened, write };
   }
 
@@ -156,7 +191,9 @@ describe('a write pause', () => {
     const reader = session.createReader(new AbortController().signal);
     let value;
 
-    void runCommand(reader.forKey(KEY), ['GET', KEY]).then((reply) => (value = reply));
+    void runCommand(reader.forKey(KEY), ['GET', KEY]).then(
+      (reply) => (value = reply),
+    );
     await advanceUntil(() => value);
 
     expect(value).toBe('in 0');

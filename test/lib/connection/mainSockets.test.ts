@@ -5,7 +5,10 @@ import { hasCommand } from '../../../src/lib/connection/serverProfile';
 import { isDenial } from '../../../src/lib/errors';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { ServerError } from '../../../src/lib/resp/reply';
-import { advanceUntil, installFakeTimers } from '../../faults/installFakeTimers';
+import {
+  advanceUntil,
+  installFakeTimers,
+} from '../../faults/installFakeTimers';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -24,9 +27,13 @@ afterEach(async () => {
 const getValue = (executor) => runCommand(executor.forKey(KEY), ['GET', KEY]);
 
 async function listOwnClients(session) {
-  const lines = String(await server.run('CLIENT', 'LIST')).trim().split('\n');
+  const lines = String(await server.run('CLIENT', 'LIST'))
+    .trim()
+    .split('\n');
   return lines
-    .map((line) => Object.fromEntries(line.split(' ').map((field) => field.split('='))))
+    .map((line) =>
+      Object.fromEntries(line.split(' ').map((field) => field.split('='))),
+    )
     .filter(({ name }) => session.isOwnClient(name));
 }
 
@@ -52,12 +59,20 @@ describe('in CLIENT LIST', () => {
   });
 
   test('where the server has them, each has the library name, and all but the CLI’s have NO-TOUCH', async () => {
-    const isSupported = await server.run('CLIENT', 'NO-TOUCH', 'OFF').then(() => true, () => false);
+    const isSupported = await server.run('CLIENT', 'NO-TOUCH', 'OFF').then(
+      () => true,
+      () => false,
+    );
     const session = await openEveryKindOfSocket();
 
     const clients = await listOwnClients(session);
 
-    expect(clients.map((client) => [client['lib-name'] === 'keyloupe', client.flags.includes('T')])).toEqual([
+    expect(
+      clients.map((client) => [
+        client['lib-name'] === 'keyloupe',
+        client.flags.includes('T'),
+      ]),
+    ).toEqual([
       [isSupported, isSupported],
       [isSupported, isSupported],
       [isSupported, false],
@@ -65,7 +80,10 @@ describe('in CLIENT LIST', () => {
   });
 
   test('a name that an ACL denies is not tried on later sockets', async () => {
-    const { session } = await openTestSession(server, await server.createUser('~* +@all -client'));
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~* +@all -client'),
+    );
     await server.run('ACL', 'LOG', 'RESET');
 
     await getValue(session.jobs);
@@ -81,7 +99,9 @@ describe('a slow read', () => {
     installFakeTimers();
     const controller = new AbortController();
     const runner = session.createReader(controller.signal).forKey(KEY);
-    const read = runCommand(runner, ['BLPOP', 'list', 0]).catch(() => 'abandoned');
+    const read = runCommand(runner, ['BLPOP', 'list', 0]).catch(
+      () => 'abandoned',
+    );
     await waitUntil(() => isBlocked(session));
     return { session, controller, read };
   }
@@ -105,7 +125,10 @@ describe('a slow read', () => {
     controller.abort();
     await advanceUntil(async () => !(await isBlocked(session)));
 
-    expect([await read, await getValue(session.main)]).toEqual(['abandoned', 'v']);
+    expect([await read, await getValue(session.main)]).toEqual([
+      'abandoned',
+      'v',
+    ]);
     expect(session.state.connectCount).toBe(1);
   });
 
@@ -127,7 +150,12 @@ describe('a slow read', () => {
     await jest.advanceTimersByTimeAsync(1400);
 
     const value = getValue(session.main);
-    await waitUntil(async () => !String(await server.run('INFO', 'stats')).includes('rejected_connections:0'));
+    await waitUntil(
+      async () =>
+        !String(await server.run('INFO', 'stats')).includes(
+          'rejected_connections:0',
+        ),
+    );
     await server.run('RPUSH', 'list', 'element');
 
     expect(await value).toBe('v');
@@ -141,7 +169,9 @@ test('an idle socket that the server closes is reopened without a change of stat
   session.stateChanges.subscribe((state) => states.push(state));
 
   await server.run('CONFIG', 'SET', 'timeout', 1);
-  await waitUntil(async () => (await listOwnClients(session)).some((client) => client.id !== id));
+  await waitUntil(async () =>
+    (await listOwnClients(session)).some((client) => client.id !== id),
+  );
 
   expect(states).toEqual([]);
 });
@@ -149,7 +179,10 @@ test('an idle socket that the server closes is reopened without a change of stat
 test('a server that comes back as a replica is not taken for an idle close', async () => {
   const { session } = await openTestSession(server);
 
-  await server.runAll([['REPLICAOF', server.host, server.port], ['CLIENT', 'KILL', 'TYPE', 'normal']]);
+  await server.runAll([
+    ['REPLICAOF', server.host, server.port],
+    ['CLIENT', 'KILL', 'TYPE', 'normal'],
+  ]);
   await waitUntil(() => session.state.connectCount === 2);
   await server.run('REPLICAOF', 'NO', 'ONE');
 

@@ -3,15 +3,24 @@ import { keySnapshotQuery } from '../../../src/store/queries/keyQueries';
 import { openTestStore } from '../../support/openTestStore';
 import { setUpServer } from '../../support/setUpServer';
 
-const server = setUpServer({ config: ['client-output-buffer-limit normal 32kb 0 0'] });
+const server = setUpServer({
+  config: ['client-output-buffer-limit normal 32kb 0 0'],
+});
 
 async function openKey(byteCount: number, app?) {
   await server.run('SETRANGE', 'k', byteCount - 1, 'x');
   const { store, session, recorder } = app ?? (await openTestStore(server));
-  const argument = { sessionId: session.id, params: { key: 'k', type: 'string' } };
-  const subscription = store.dispatch(keySnapshotQuery.endpoint.initiate(argument));
-  const getEntry = () => keySnapshotQuery.endpoint.select(argument)(store.getState());
-  const countValueReads = () => recorder.commandNames.filter((name) => name === 'GETRANGE').length;
+  const argument = {
+    sessionId: session.id,
+    params: { key: 'k', type: 'string' },
+  };
+  const subscription = store.dispatch(
+    keySnapshotQuery.endpoint.initiate(argument),
+  );
+  const getEntry = () =>
+    keySnapshotQuery.endpoint.select(argument)(store.getState());
+  const countValueReads = () =>
+    recorder.commandNames.filter((name) => name === 'GETRANGE').length;
   return { session, argument, subscription, getEntry, countValueReads };
 }
 
@@ -21,12 +30,19 @@ describe('a value over the server’s output buffer limit', () => {
 
     const { data } = await subscription;
 
-    expect(data).toMatchObject({ type: 'string', valueError: { code: 'connection.requestDropped' } });
-    expect(session.state).toMatchObject({ status: 'connected', connectCount: 1 });
+    expect(data).toMatchObject({
+      type: 'string',
+      valueError: { code: 'connection.requestDropped' },
+    });
+    expect(session.state).toMatchObject({
+      status: 'connected',
+      connectCount: 1,
+    });
   });
 
   test('is not requested again by a poll or a reconnect', async () => {
-    const { session, subscription, getEntry, countValueReads } = await openKey(900_000);
+    const { session, subscription, getEntry, countValueReads } =
+      await openKey(900_000);
     await subscription;
 
     await subscription.refetch();
