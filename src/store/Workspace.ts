@@ -5,7 +5,7 @@ import type { Session } from '../lib/connection/Session';
 import { JobSlot } from '../lib/JobSlot';
 import type { MessageFeed } from '../lib/pubsub/MessageFeed';
 import { Subscriber } from '../lib/pubsub/Subscriber';
-import { StatusMonitor } from '../lib/server/StatusMonitor';
+import { type StatusHistory, StatusMonitor } from '../lib/server/StatusMonitor';
 import type { Settings } from './settingsSlice';
 
 /**
@@ -26,6 +26,7 @@ export class Workspace {
   constructor(
     readonly session: Session,
     getSettings: () => Settings,
+    statusHistory: StatusHistory,
   ) {
     this.keyBrowser = new KeyBrowser(
       session,
@@ -34,6 +35,6 @@ export class Workspace {
     );
     this.cli = new CliConsole(session);
     this.subscriber = new Subscriber(session);
-    this.statusMonitor = new StatusMonitor(session);
+    this.statusMonitor = new StatusMonitor(session, statusHistory);
   }
 }

@@ -7,6 +7,7 @@ import { createNotConnectedError } from '../lib/resp/RespClient';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { RootState } from './createRootReducer';
 import { selectConnection } from './selectors';
+import { StatusHistories } from './StatusHistories';
 import { Workspace } from './Workspace';
 
 /** Owns every open session: the one that the screens show, and short-lived ones beside it. */
@@ -17,6 +18,7 @@ export class WorkspaceRegistry {
   readonly changeLog = new ChangeLog();
   private confirmUnverifiedPrimary?: (session: Session) => Promise<boolean>;
   private readonly workspacesBySessionId = new Map<string, Workspace>();
+  private readonly statusHistories = new StatusHistories();
 
   constructor(
     private readonly services: DeviceServices,
@@ -51,7 +53,11 @@ export class WorkspaceRegistry {
         this.confirmUnverifiedPrimary?.(session) ?? false,
     });
     this.changeLog.observe(session);
-    const workspace = new Workspace(session, getSettings);
+    const workspace = new Workspace(
+      session,
+      getSettings,
+      this.statusHistories.get(connection),
+    );
     this.workspacesBySessionId.set(session.id, workspace);
     this.forwardDeviceState();
     this.opened.emit(workspace);

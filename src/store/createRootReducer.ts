@@ -5,6 +5,7 @@ import { bulkSlice } from './bulkSlice';
 import { cliSlice } from './cliSlice';
 import { CONNECTIONS_FORMAT, connectionsSlice } from './connectionsSlice';
 import { deviceSlice } from './deviceSlice';
+import { healthSlice } from './healthSlice';
 import { persistSlice } from './persistSlice';
 import { pubSubSlice } from './pubSubSlice';
 import { serverApi } from './queries/serverApi';
@@ -25,6 +26,7 @@ export function createRootReducer(documents: DocumentStore) {
     pubSub: pubSubSlice.reducer,
     bulk: bulkSlice.reducer,
     analysis: analysisSlice.reducer,
+    health: healthSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer,
   });
 }

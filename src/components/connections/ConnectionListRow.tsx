@@ -39,6 +39,8 @@ interface ConnectionListRowProps extends Omit<
   connection: Connection;
   /** Gives the name the width of the marks and the status. */
   isCondensed?: boolean;
+  /** Replaces the address on screen. */
+  summary?: ReactNode;
   /** Follows the address, or moves below it in a compact layout. */
   status: ReactNode;
   /** `status` as text, for the accessibility label. */
@@ -51,6 +53,7 @@ interface ConnectionListRowProps extends Omit<
 export function ConnectionListRow({
   connection,
   isCondensed = false,
+  summary,
   status,
   statusLabel,
   notes = [],
@@ -97,14 +100,16 @@ export function ConnectionListRow({
       }
       subtitle={
         <>
-          <Text
-            variant="dataSmall"
-            color="secondaryText"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {address}
-          </Text>
+          {summary ?? (
+            <Text
+              variant="dataSmall"
+              color="secondaryText"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {address}
+            </Text>
+          )}
           {marks.includes('tlsUnverified') && (
             <Text variant="caption" color="dangerText" numberOfLines={1}>
               {t('list.tlsUnverified')}

@@ -1,7 +1,7 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import {
   type Connection,
   isProductionGroup,
@@ -57,6 +57,7 @@ interface GroupedConnectionListProps {
   renderRow: (connection: Connection) => ReactElement;
   header?: ReactElement;
   hasFab?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
   onScrollBeginDrag?: () => void;
 }
 
@@ -65,6 +66,7 @@ export function GroupedConnectionList({
   renderRow,
   header,
   hasFab,
+  refreshControl,
   onScrollBeginDrag,
 }: GroupedConnectionListProps) {
   const contentStyle = useListContentStyle({ hasFab });
@@ -75,6 +77,7 @@ export function GroupedConnectionList({
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       onScrollBeginDrag={onScrollBeginDrag}
+      refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
       renderItem={({ item }) =>

@@ -4,6 +4,7 @@ export const SERVER_TAB_NAMES = [
   'overview',
   'latency',
   'clients',
+  'replicas',
   'config',
 ] as const;
 

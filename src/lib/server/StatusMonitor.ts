@@ -1,61 +1,70 @@
 import type { Session } from '../connection/Session';
-import { type ErrorInfo, isDenial, toErrorInfo } from '../errors';
-import {
-  appendSample,
-  type MetricSample,
-  POLL_INTERVAL_MS,
-} from './metricHistory';
+import { isDenial, toErrorInfo } from '../errors';
+import { POLL_INTERVAL_MS } from './metricHistory';
+import { advanceStatus, createStatus, type ServerStatus } from './ServerStatus';
 import { type PollResult, StatusReader } from './StatusReader';
 
-export interface ServerStatus {
-  /** The latest poll that a node answered. */
-  reading?: PollResult;
-  /** Why the latest poll failed. */
-  error?: ErrorInfo;
-  samples: MetricSample[];
+/** Holds the status of one connection, across its sessions. */
+export interface StatusHistory {
+  status: ServerStatus;
+}
+
+export function createStatusHistory(): StatusHistory {
+  return { status: createStatus() };
+}
+
+export interface PolledStatus extends ServerStatus {
   pollStartedAtMs: number;
 }
 
 /** Polls start `POLL_INTERVAL_MS` apart, and a denial ends them. */
-export function getStatusPollDelayMs(status?: ServerStatus): number | null {
+export function getStatusPollDelayMs(status?: PolledStatus): number | null {
   if (status === undefined || isDenial(status.error)) return null;
   return status.pollStartedAtMs + POLL_INTERVAL_MS - Date.now();
 }
 
-/** Keeps the latest reading of one session's server, and the samples for its charts. */
+/** Reads one session's server into the history of its connection. */
 export class StatusMonitor {
-  status: ServerStatus = { samples: [], pollStartedAtMs: 0 };
-
   private reader?: StatusReader;
 
-  constructor(private readonly session: Session) {
+  constructor(
+    private readonly session: Session,
+    private readonly history = createStatusHistory(),
+  ) {
     // A reader remembers members and failures, which a reconnect makes obsolete.
     session.stateChanges.subscribe(() => (this.reader = undefined));
   }
 
+  get status(): ServerStatus {
+    return this.history.status;
+  }
+
   /** Never rejects. */
-  async poll(): Promise<ServerStatus> {
+  async poll(): Promise<PolledStatus> {
     const pollStartedAtMs = Date.now();
     const result = await this.readNodes();
-    this.status = {
-      reading: result.error ? this.status.reading : result,
-      error: result.error,
-      samples: appendSample(this.status.samples, result),
-      pollStartedAtMs,
-    };
-    return this.status;
+    // The end of the session aborts its read, which says nothing about the server.
+    if (this.session.state.status !== 'idle') {
+      this.history.status = advanceStatus(this.status, result);
+    }
+    return { ...this.status, error: result.error, pollStartedAtMs };
   }
 
   private async readNodes(): Promise<PollResult> {
-    const { main, state } = this.session;
-    this.reader ??= new StatusReader(main, state.profile?.mode === 'cluster');
+    const isCluster = this.session.state.profile?.mode === 'cluster';
+    // Screens and Check all share each request, so none of them aborts it.
+    this.reader ??= new StatusReader(
+      this.session.createReader(new AbortController().signal),
+      isCluster,
+    );
     try {
       const nodes = await this.reader.read();
       const hasAnswer = nodes.some((node) => node.info);
       const error = hasAnswer ? undefined : nodes[0]?.error;
-      return { atMs: Date.now(), nodes, error };
-    } catch (error) {
-      return { atMs: Date.now(), nodes: [], error: toErrorInfo(error) };
+      return { atMs: Date.now(), isCluster, nodes, error };
+    } catch (thrown) {
+      const error = toErrorInfo(thrown);
+      return { atMs: Date.now(), isCluster, nodes: [], error };
     }
   }
 }

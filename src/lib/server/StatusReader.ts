@@ -1,36 +1,35 @@
-import { decodeUtf8 } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { type Endpoint, formatEndpoint } from '../connection/Connector';
 import { type ErrorInfo, toErrorInfo } from '../errors';
-import { runCommand } from '../resp/CommandRunner';
-import { expectBytes } from '../resp/reply';
+import { resolveWithin } from '../resolveWithin';
 import { fetchMembers, listPrimaryMembers, type Member } from './fetchMembers';
-import { type InfoSections, parseInfo } from './parseInfo';
+import { NodeProbe, type NodeReading } from './NodeProbe';
 
 /** How long one cluster node may hold up the figures of the others. */
 const NODE_TIMEOUT_MS = 5000;
 const MEMBERS_MAX_AGE_MS = 10_000;
 
-/** Has either `info` or `error`. */
-interface InfoResult {
-  info?: InfoSections;
+/** Has either a reading or `error`. */
+interface NodeResult extends Partial<NodeReading> {
   error?: ErrorInfo;
 }
 
-export interface NodeStatus extends Member, InfoResult {
+export interface NodeStatus extends Member, NodeResult {
   address: string;
 }
 
 export interface PollResult {
   atMs: number;
+  isCluster: boolean;
   nodes: NodeStatus[];
   /** Set if no node answered. */
   error?: ErrorInfo;
 }
 
-/** Reads INFO from every node, with at most one request in flight per node. */
+/** Reads every node, with at most one request in flight per node. */
 export class StatusReader {
-  private readonly requests = new Map<string, Promise<InfoResult>>();
+  private readonly probes = new Map<string, NodeProbe>();
+  private readonly requests = new Map<string, Promise<NodeResult>>();
   /** The error of each node whose latest request failed or timed out. */
   private readonly failures = new Map<string, ErrorInfo>();
   private members?: { request: Promise<Member[]>; requestedAtMs: number };
@@ -49,7 +48,7 @@ export class StatusReader {
     return Promise.all(
       members.map(async (member) => {
         const address = formatEndpoint(member.endpoint);
-        const request = this.requestInfo(member.endpoint);
+        const request = this.requestReading(member.endpoint);
         const error = this.failures.get(address);
         // A failed node is retried in the background, so that it delays no other.
         if (error && hasResponsiveNode) return { ...member, address, error };
@@ -64,9 +63,11 @@ export class StatusReader {
   private async listMembers(): Promise<Member[]> {
     if (!this.isCluster) return listPrimaryMembers(this.executor);
     const nowMs = Date.now();
+    // While a node fails, the cluster's view of it is about to change.
+    const maxAgeMs = this.failures.size > 0 ? 0 : MEMBERS_MAX_AGE_MS;
     if (
       this.members === undefined ||
-      nowMs - this.members.requestedAtMs > MEMBERS_MAX_AGE_MS
+      nowMs - this.members.requestedAtMs >= maxAgeMs
     ) {
       const request = fetchMembers(this.executor);
       this.members = { request, requestedAtMs: nowMs };
@@ -74,21 +75,25 @@ export class StatusReader {
     return this.members.request;
   }
 
-  private requestInfo(endpoint: Endpoint): Promise<InfoResult> {
+  private requestReading(endpoint: Endpoint): Promise<NodeResult> {
     const address = formatEndpoint(endpoint);
     const request =
       this.requests.get(address) ??
-      this.fetchInfo(endpoint).finally(() => this.requests.delete(address));
+      this.fetchReading(endpoint).finally(() => this.requests.delete(address));
     this.requests.set(address, request);
     return request;
   }
 
-  private async fetchInfo(endpoint: Endpoint): Promise<InfoResult> {
+  private async fetchReading(endpoint: Endpoint): Promise<NodeResult> {
     const address = formatEndpoint(endpoint);
     try {
-      const reply = await runCommand(this.executor.forNode(endpoint), ['INFO']);
+      const probe =
+        this.probes.get(address) ??
+        new NodeProbe(this.executor.forNode(endpoint), this.isCluster);
+      this.probes.set(address, probe);
+      const reading = await probe.read();
       this.failures.delete(address);
-      return { info: parseInfo(decodeUtf8(expectBytes(reply))) };
+      return reading;
     } catch (thrown) {
       const error = toErrorInfo(thrown);
       this.failures.set(address, error);
@@ -97,22 +102,16 @@ export class StatusReader {
   }
 
   private applyTimeout(
-    request: Promise<InfoResult>,
+    request: Promise<NodeResult>,
     address: string,
-  ): Promise<InfoResult> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => {
-        const error: ErrorInfo = {
-          code: 'server.nodeTimeout',
-          params: { address },
-        };
-        this.failures.set(address, error);
-        resolve({ error });
-      }, NODE_TIMEOUT_MS);
-      void request.then((result) => {
-        clearTimeout(timer);
-        resolve(result);
-      });
+  ): Promise<NodeResult> {
+    return resolveWithin(request, NODE_TIMEOUT_MS, () => {
+      const error: ErrorInfo = {
+        code: 'server.nodeTimeout',
+        params: { address },
+      };
+      this.failures.set(address, error);
+      return { error };
     });
   }
 }

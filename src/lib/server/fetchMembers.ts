@@ -70,3 +70,20 @@ export async function fetchMembers(
     ...[...unlisted].map(({ endpoint }) => createMember(endpoint, false)),
   ];
 }
+
+export function countSlots(slotRanges: readonly SlotRange[]): number {
+  return slotRanges.reduce((sum, { first, last }) => sum + last - first + 1, 0);
+}
+
+/** Splits the result of `fetchMembers` into each primary with its replicas. */
+export function groupByShard<Node extends Member>(
+  nodes: readonly Node[],
+): [Node, ...Node[]][] {
+  const shards: [Node, ...Node[]][] = [];
+  for (const node of nodes) {
+    const shard = shards.at(-1);
+    if (shard && node.role === 'replica') shard.push(node);
+    else shards.push([node]);
+  }
+  return shards;
+}

@@ -1,44 +1,74 @@
 import { decodeUtf8 } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
+import { AppError } from '../errors';
+import { groupBy } from '../groupBy';
 import { runCommand } from '../resp/CommandRunner';
 import { expectBytes } from '../resp/reply';
-import { type InfoSections, parseInfo, parseInfoAttributes } from './parseInfo';
+import { sumKnown } from './metrics';
+import {
+  type InfoSections,
+  parseInfo,
+  parseInfoAttributes,
+  parseNumber,
+} from './parseInfo';
 
+/** A figure is undefined if a node does not report it. */
 export interface DatabaseStats {
   dbIndex: number;
   keyCount: number;
-  expiringKeyCount: number;
-  averageTtlMs: number;
+  expiringKeyCount?: number;
+  averageTtlMs?: number;
 }
 
-/** Sums the keyspace sections of `infos`, one per primary. Empty databases are absent. */
-export function sumKeyspaces(infos: readonly InfoSections[]): DatabaseStats[] {
-  const databases = new Map<number, DatabaseStats>();
-  for (const [name, value] of infos.flatMap((info) => [
-    ...(info.get('keyspace') ?? []),
-  ])) {
-    if (!/^db\d+$/.test(name)) continue;
-    const dbIndex = Number(name.slice(2));
-    const attributes = parseInfoAttributes(value);
-    const getNumber = (attribute: string) =>
-      Number(attributes.get(attribute)) || 0;
-    const total = databases.get(dbIndex);
-    const expiringKeyCount =
-      (total?.expiringKeyCount ?? 0) + getNumber('expires');
-    const ttlSumMs =
-      (total ? total.averageTtlMs * total.expiringKeyCount : 0) +
-      getNumber('avg_ttl') * getNumber('expires');
-    databases.set(dbIndex, {
-      dbIndex,
-      keyCount: (total?.keyCount ?? 0) + getNumber('keys'),
-      expiringKeyCount,
-      averageTtlMs: expiringKeyCount === 0 ? 0 : ttlSumMs / expiringKeyCount,
-    });
-  }
-  return [...databases.values()].sort((a, b) => a.dbIndex - b.dbIndex);
+function parseDatabase([name, value]: [string, string]): DatabaseStats[] {
+  const attributes = parseInfoAttributes(value);
+  const keyCount = parseNumber(attributes.get('keys'));
+  if (!/^db\d+$/.test(name) || keyCount === undefined) return [];
+  return [
+    {
+      dbIndex: Number(name.slice(2)),
+      keyCount,
+      expiringKeyCount: parseNumber(attributes.get('expires')),
+      // The server reports 0 until it has sampled, and always on a replica.
+      averageTtlMs: parseNumber(attributes.get('avg_ttl')) || undefined,
+    },
+  ];
 }
 
-/** Rejects if any primary fails or denies INFO. */
+function sumDatabases(dbIndex: number, parts: DatabaseStats[]): DatabaseStats {
+  const expiringKeyCount = sumKnown(parts.map((part) => part.expiringKeyCount));
+  const ttlSumMs = sumKnown(
+    parts.map(({ expiringKeyCount: count, averageTtlMs }) =>
+      count ? averageTtlMs && averageTtlMs * count : count,
+    ),
+  );
+  return {
+    dbIndex,
+    keyCount: parts.reduce((sum, { keyCount }) => sum + keyCount, 0),
+    expiringKeyCount,
+    averageTtlMs:
+      ttlSumMs && expiringKeyCount ? ttlSumMs / expiringKeyCount : undefined,
+  };
+}
+
+/**
+ * Sums the keyspace sections of `infos`, one per primary. Empty databases are
+ * absent. Returns undefined if a node has no such section.
+ */
+export function sumKeyspaces(
+  infos: readonly InfoSections[],
+): DatabaseStats[] | undefined {
+  const sections = infos.flatMap((info) => info.get('keyspace') ?? []);
+  if (sections.length < infos.length) return undefined;
+  const parts = sections.flatMap((fields) =>
+    [...fields].flatMap(parseDatabase),
+  );
+  return [...groupBy(parts, ({ dbIndex }) => dbIndex)]
+    .map(([dbIndex, group]) => sumDatabases(dbIndex, group))
+    .sort((first, second) => first.dbIndex - second.dbIndex);
+}
+
+/** Rejects if any primary fails, denies INFO or has no keyspace section. */
 export async function fetchKeyspace(
   executor: CommandExecutor,
 ): Promise<DatabaseStats[]> {
@@ -47,7 +77,9 @@ export async function fetchKeyspace(
       .listPrimaries()
       .map((node) => runCommand(node, ['INFO', 'keyspace'])),
   );
-  return sumKeyspaces(
+  const databases = sumKeyspaces(
     replies.map((reply) => parseInfo(decodeUtf8(expectBytes(reply)))),
   );
+  if (databases) return databases;
+  throw new AppError('connection.unsupported', 'INFO has no keyspace section');
 }

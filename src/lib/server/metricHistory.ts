@@ -1,4 +1,5 @@
-import { type Metrics, sumMetrics } from './metrics';
+import type { Metrics } from './metrics';
+import { createNodeSample, type NodeSample } from './NodeSample';
 import type { PollResult } from './StatusReader';
 import { summarizeNodes } from './summarizeNodes';
 
@@ -17,7 +18,8 @@ export interface MetricSample {
   totals: Metrics;
   /** The number of primaries that `totals` lacks. */
   failedNodeCount: number;
-  metricsByAddress: Map<string, Metrics>;
+  /** By address, for the nodes that answered. */
+  nodeSamples: Map<string, NodeSample>;
 }
 
 // An interface would not satisfy the chart's Record<string, unknown>.
@@ -30,24 +32,31 @@ export type ChartPoint = {
 
 export function appendSample(
   samples: readonly MetricSample[],
-  { atMs, nodes }: PollResult,
+  { atMs, nodes }: Pick<PollResult, 'atMs' | 'nodes'>,
 ): MetricSample[] {
   const { metrics, failedNodes } = summarizeNodes(nodes);
   const sample: MetricSample = {
     atMs,
     totals: metrics,
     failedNodeCount: failedNodes.length,
-    metricsByAddress: new Map(
-      nodes.map(({ address, info }) => [
-        address,
-        sumMetrics(info ? [info] : []),
-      ]),
+    nodeSamples: new Map(
+      nodes.flatMap(({ address, info }) =>
+        info ? [[address, createNodeSample(info, atMs)] as const] : [],
+      ),
     ),
   };
   const recentSamples = samples.filter(
     (earlier) => earlier.atMs < atMs && atMs - earlier.atMs <= MAX_HISTORY_MS,
   );
   return [...recentSamples, sample].slice(-MAX_SAMPLE_COUNT);
+}
+
+/** Returns the samples of the node at `address`, oldest first. */
+export function listNodeHistory(
+  samples: readonly MetricSample[],
+  address: string,
+): NodeSample[] {
+  return samples.flatMap(({ nodeSamples }) => nodeSamples.get(address) ?? []);
 }
 
 /** Returns the series of the node at `address`, or of the totals if it is undefined. */
@@ -61,7 +70,7 @@ export function listChartPoints(
     const { atMs, failedNodeCount } = sample;
     const metrics = isTotal
       ? sample.totals
-      : sample.metricsByAddress.get(address);
+      : sample.nodeSamples.get(address)?.metrics;
     const point = {
       atMs,
       value: metrics?.[metric] ?? null,
@@ -81,4 +90,18 @@ export function listChartPoints(
   return (samples[0]?.atMs ?? -Infinity) > windowStartMs
     ? [{ atMs: windowStartMs, value: null }, ...points]
     : points;
+}
+
+/** Returns the change over the points since the last gap. */
+export function measureChange(points: readonly ChartPoint[]) {
+  const gapIndex = points.map(({ value }) => value).lastIndexOf(null);
+  const first = points[gapIndex + 1];
+  const last = points.at(-1);
+  if (!first || !last || first.value === null || last.value === null) {
+    return undefined;
+  }
+  return {
+    amount: last.value - first.value,
+    durationMs: last.atMs - first.atMs,
+  };
 }

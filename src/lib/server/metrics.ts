@@ -1,61 +1,56 @@
-import type { InfoSections } from './parseInfo';
+import { getNumberField, type InfoSections } from './parseInfo';
 
 /** A figure is undefined if the server does not report it. */
 export interface Metrics {
   opsPerSecond?: number;
   usedMemoryBytes?: number;
-  /** Also undefined if a node has no limit. */
+  /** The part of `usedMemoryBytes` that does not count toward the limit, such as replicas' buffers. */
+  exemptMemoryBytes?: number;
+  /** 0 if a node has no limit. */
   maxMemoryBytes?: number;
   clientCount?: number;
-  /** From 0 to 1. Also undefined before the first lookup. */
-  hitRate?: number;
-  evictedKeyCount?: number;
+  maxClientCount?: number;
   /** The shortest uptime of the nodes. */
   uptimeSeconds?: number;
 }
 
-export function getInfoNumber(
-  info: InfoSections,
-  sectionName: string,
-  fieldName: string,
+/** Returns the sum, or undefined if there is no value or one is unknown. */
+export function sumKnown(
+  values: readonly (number | undefined)[],
 ): number | undefined {
-  const value = parseFloat(info.get(sectionName)?.get(fieldName) ?? '');
-  return Number.isFinite(value) ? value : undefined;
+  const knownValues = values.filter((value) => value !== undefined);
+  const isComplete = values.length > 0 && knownValues.length === values.length;
+  return isComplete
+    ? knownValues.reduce((sum, value) => sum + value)
+    : undefined;
 }
 
 /** Returns the metrics of one node, or the totals of several. */
 export function sumMetrics(infos: readonly InfoSections[]): Metrics {
-  const listValues = (sectionName: string, fieldName: string) => {
-    const values = infos.flatMap(
-      (info) => getInfoNumber(info, sectionName, fieldName) ?? [],
-    );
-    const isComplete = values.length > 0 && values.length === infos.length;
-    return isComplete ? values : undefined;
-  };
-  const sumField = (sectionName: string, fieldName: string) =>
-    listValues(sectionName, fieldName)?.reduce((sum, value) => sum + value);
-
-  const hitCount = sumField('stats', 'keyspace_hits') ?? 0;
-  const lookupCount = hitCount + (sumField('stats', 'keyspace_misses') ?? 0);
-  const isUnlimited = listValues('memory', 'maxmemory')?.includes(0);
-  const uptimes = listValues('server', 'uptime_in_seconds');
+  const listValues = (fieldName: string) =>
+    infos.map((info) => getNumberField(info, fieldName));
+  const limits = listValues('maxmemory');
+  const uptimes = listValues('uptime_in_seconds').filter(
+    (value) => value !== undefined,
+  );
   return {
-    opsPerSecond: sumField('stats', 'instantaneous_ops_per_sec'),
-    usedMemoryBytes: sumField('memory', 'used_memory'),
-    maxMemoryBytes: isUnlimited ? undefined : sumField('memory', 'maxmemory'),
-    clientCount: sumField('clients', 'connected_clients'),
-    hitRate: lookupCount > 0 ? hitCount / lookupCount : undefined,
-    evictedKeyCount: sumField('stats', 'evicted_keys'),
-    uptimeSeconds: uptimes && Math.min(...uptimes),
+    opsPerSecond: sumKnown(listValues('instantaneous_ops_per_sec')),
+    usedMemoryBytes: sumKnown(listValues('used_memory')),
+    exemptMemoryBytes: sumKnown(listValues('mem_not_counted_for_evict')),
+    maxMemoryBytes: limits.includes(0) ? 0 : sumKnown(limits),
+    clientCount: sumKnown(listValues('connected_clients')),
+    maxClientCount: sumKnown(listValues('maxclients')),
+    uptimeSeconds: uptimes.length > 0 ? Math.min(...uptimes) : undefined,
   };
 }
 
-/** The used share of the memory limit, or undefined without a limit. */
+/** The used share of the memory limit, or undefined without a known limit. */
 export function getMemoryFraction({
   usedMemoryBytes,
+  exemptMemoryBytes = 0,
   maxMemoryBytes,
 }: Metrics): number | undefined {
-  return usedMemoryBytes === undefined || maxMemoryBytes === undefined
+  return usedMemoryBytes === undefined || !maxMemoryBytes
     ? undefined
-    : usedMemoryBytes / maxMemoryBytes;
+    : (usedMemoryBytes - exemptMemoryBytes) / maxMemoryBytes;
 }

@@ -7,6 +7,7 @@ export function parseInfo(text: string): InfoSections {
   for (const line of text.split(/\r?\n/)) {
     if (line.startsWith('#')) {
       sectionName = line.slice(1).trim().toLowerCase();
+      if (!sections.has(sectionName)) sections.set(sectionName, new Map());
       continue;
     }
     const separatorIndex = line.indexOf(':');
@@ -20,6 +21,28 @@ export function parseInfo(text: string): InfoSections {
     sections.set(sectionName, fields);
   }
   return sections;
+}
+
+/** Searches every section, since compatible servers arrange the fields differently. */
+export function getField(info: InfoSections, name: string): string | undefined {
+  for (const fields of info.values()) {
+    const value = fields.get(name);
+    if (value !== undefined) return value;
+  }
+  return undefined;
+}
+
+/** Returns undefined also for a negative number, which servers use for an unknown figure. */
+export function parseNumber(text: string | undefined): number | undefined {
+  const value = parseFloat(text ?? '');
+  return Number.isFinite(value) && value >= 0 ? value : undefined;
+}
+
+export function getNumberField(
+  info: InfoSections,
+  name: string,
+): number | undefined {
+  return parseNumber(getField(info, name));
 }
 
 /** Parses a compound INFO value such as `keys=1,expires=0`. */

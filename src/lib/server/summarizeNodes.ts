@@ -1,10 +1,12 @@
 import { type DatabaseStats, sumKeyspaces } from './keyspace';
+import { type MemoryUsage, sumMemoryUsage } from './memoryUsage';
 import { type Metrics, sumMetrics } from './metrics';
 import type { NodeStatus } from './StatusReader';
 
 export interface NodeSummary {
   metrics: Metrics;
-  keyspace: DatabaseStats[];
+  keyspace?: DatabaseStats[];
+  memoryUsage?: MemoryUsage;
   /** The nodes whose figures are included. */
   answeredNodes: NodeStatus[];
   /** The nodes whose figures are missing, which makes the summary partial. */
@@ -23,6 +25,7 @@ export function summarizeNodes(
   return {
     metrics: sumMetrics(infos),
     keyspace: sumKeyspaces(infos),
+    memoryUsage: sumMemoryUsage(infos),
     answeredNodes: selectedNodes.filter((node) => node.info),
     failedNodes: selectedNodes.filter((node) => !node.info),
   };

@@ -90,7 +90,11 @@ export function ConnectionsScreen() {
         />
       )}
       {matchingGroups.length > 0 ? (
-        <ConnectionList groups={matchingGroups} fab={fab} />
+        <ConnectionList
+          groups={matchingGroups}
+          isSearching={isSearching}
+          fab={fab}
+        />
       ) : (
         <>
           <EmptyState

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 
 /** A figure that the server does not report is shown as unknown, never as zero. */
@@ -6,4 +7,9 @@ export function formatFigure(
   format: (value: number) => string,
 ): string {
   return value === undefined ? t('server:unknownValue') : format(value);
+}
+
+/** `09:41:07`, in the device's time zone. */
+export function formatTime(timestampMs: number): string {
+  return dayjs(timestampMs).format('HH:mm:ss');
 }

@@ -25,6 +25,20 @@ test('keyspaces of several primaries add up, with a weighted average TTL', () =>
   ]);
 });
 
+test('the keyspace is unknown, not empty, without its section', () => {
+  expect(sumKeyspaces([parseInfo('# Memory\r\n')])).toBeUndefined();
+});
+
+test('a keyspace section without databases is empty', () => {
+  expect(sumKeyspaces([parseInfo('# Keyspace\r\n')])).toEqual([]);
+});
+
+test('the expiry figures that a server omits are unknown', () => {
+  expect(sumKeyspaces([parseInfo('# Keyspace\r\ndb0:keys=3')])).toEqual([
+    { dbIndex: 0, keyCount: 3 },
+  ]);
+});
+
 test('any text gives keyspace figures that are numbers', async () => {
   const token = fc.constantFrom(
     ...['# Keyspace\n', '#', '\r\n', 'db0:', ':', 'keys=', 'expires=', ','],
@@ -34,7 +48,7 @@ test('any text gives keyspace figures that are numbers', async () => {
   await fc.assert(
     fc.property(fc.array(token, { maxLength: 40, size: 'max' }), (tokens) => {
       const databases = sumKeyspaces([parseInfo(tokens.join(''))]);
-      expect(databases.flatMap(Object.values)).not.toContain(NaN);
+      expect((databases ?? []).flatMap(Object.values)).not.toContain(NaN);
     }),
     { seed: 20270110, numRuns: 2000 },
   );

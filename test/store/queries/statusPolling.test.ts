@@ -74,7 +74,7 @@ test('nothing is sent after polling stops', async () => {
   subscription.unsubscribe();
   await jest.advanceTimersByTimeAsync(3 * POLL_INTERVAL_MS);
 
-  expect(recorder.commandNames).toEqual(['INFO']);
+  expect(recorder.commandNames).toEqual(['SLOWLOG', 'INFO']);
 });
 
 test('a denied INFO is not sent again', async () => {
@@ -85,7 +85,7 @@ test('a denied INFO is not sent again', async () => {
   await jest.advanceTimersByTimeAsync(3 * POLL_INTERVAL_MS);
 
   expect(data.error?.code).toBe('connection.denied');
-  expect(recorder.commandNames).toEqual(['INFO']);
+  expect(recorder.commandNames).toEqual(['SLOWLOG', 'INFO']);
 });
 
 test('polls two servers at once, each with its own readings', async () => {

@@ -1,40 +1,76 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { GroupedConnectionList } from '../../../components/connections/GroupedConnectionList';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import type { ConnectionGroup } from '../../../lib/connection/groupConnections';
+import { isInTrouble } from '../../../lib/findings/checkHealth';
+import { checkAllConnections } from '../../../store/healthThunks';
 import { useConnectionActions } from '../hooks/useConnectionActions';
 import { ConnectionRow } from './ConnectionRow';
+import { HealthSummary } from './HealthSummary';
 
 interface ConnectionListProps {
   groups: ConnectionGroup[];
+  /** Hides the summary of Check all, and suspends its filter. */
+  isSearching: boolean;
   /** Hidden while a row's swipe actions show, which it could cover. */
   fab: ReactNode;
 }
 
-export function ConnectionList({ groups, fab }: ConnectionListProps) {
+export function ConnectionList({
+  groups,
+  isSearching,
+  fab,
+}: ConnectionListProps) {
+  const dispatch = useAppDispatch();
   const actions = useConnectionActions();
+  const checks = useAppSelector((state) => state.health.checks);
+  const [isFiltered, setIsFiltered] = useState(false);
   const [openRowId, setOpenRowId] = useState<string>();
   const [nowMs, setNowMs] = useState(Date.now);
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
+  const refreshControl = useRefreshControl(() =>
+    dispatch(checkAllConnections()),
+  );
+
+  const troubledGroups = useMemo(
+    () =>
+      groups.flatMap((group) => {
+        const connections = group.connections.filter(({ id }) =>
+          isInTrouble(checks[id]),
+        );
+        return connections.length > 0 ? [{ ...group, connections }] : [];
+      }),
+    [groups, checks],
+  );
+  const appliesFilter = isFiltered && !isSearching && troubledGroups.length > 0;
+  const shownGroups = appliesFilter ? troubledGroups : groups;
 
   const setRowOpen = (id: string, isOpen: boolean) => {
     if (isOpen) setOpenRowId(id);
     else setOpenRowId((current) => (current === id ? undefined : current));
   };
 
-  const hasOpenRow = groups.some(({ connections }) =>
+  const hasOpenRow = shownGroups.some(({ connections }) =>
     connections.some(({ id }) => id === openRowId),
+  );
+  const summary = (
+    <HealthSummary isFiltered={isFiltered} onFilterChange={setIsFiltered} />
   );
 
   return (
     <>
       <GroupedConnectionList
         hasFab
-        groups={groups}
+        groups={shownGroups}
+        header={isSearching ? undefined : summary}
+        refreshControl={refreshControl}
         onScrollBeginDrag={() => setOpenRowId(undefined)}
         renderRow={(connection) => (
           <ConnectionRow
             connection={connection}
+            check={checks[connection.id]}
             actions={actions}
             nowMs={nowMs}
             isOpen={openRowId === connection.id}

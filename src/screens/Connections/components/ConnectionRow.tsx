@@ -12,8 +12,11 @@ import { ConnectionListRow } from '../../../components/connections/ConnectionLis
 import { StatusDot, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { Connection } from '../../../lib/connection/Connection';
+import type { HealthCheck } from '../../../lib/findings/checkHealth';
 import { formatRelativeTime } from '../../../lib/format';
+import { describeHealth } from '../describeHealth';
 import type { ConnectionActions } from '../hooks/useConnectionActions';
+import { HealthFigures, HealthLine } from './HealthStatus';
 import { SwipeActions } from './SwipeActions';
 
 /** The row's padding and avatar, which a swipe may move out of view. */
@@ -21,6 +24,8 @@ const LEADING_WIDTH = 54;
 
 interface ConnectionRowProps {
   connection: Connection;
+  /** Null while Check all waits for this server, and undefined if it has not included it. */
+  check?: HealthCheck | null;
   actions: ConnectionActions;
   nowMs: number;
   /** Whether its swipe actions show. The list keeps this, since rows are recycled. */
@@ -30,6 +35,7 @@ interface ConnectionRowProps {
 
 export function ConnectionRow({
   connection,
+  check,
   actions,
   nowMs,
   isOpen,
@@ -59,7 +65,24 @@ export function ConnectionRow({
   const lastUse = connection.lastUsedAt
     ? formatRelativeTime(connection.lastUsedAt, nowMs)
     : t('list.neverUsed');
-  const statusLabel = status === 'idle' ? lastUse : t(`status.${status}`);
+  const usageLabel = status === 'idle' ? lastUse : t(`status.${status}`);
+  const usage = (
+    <View style={styles.status}>
+      {status !== 'idle' && <StatusDot status={status} />}
+      <Text
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={1}
+        style={styles.statusLabel}
+      >
+        {usageLabel}
+      </Text>
+    </View>
+  );
+  const health = check === undefined ? undefined : describeHealth(check);
+  const statusLabel = health
+    ? [health.text, ...health.figures].join(', ')
+    : usageLabel;
 
   return (
     <Swipeable
@@ -85,19 +108,8 @@ export function ConnectionRow({
           connection={connection}
           statusLabel={statusLabel}
           isCondensed={isOpen}
-          status={
-            <View style={styles.status}>
-              {status !== 'idle' && <StatusDot status={status} />}
-              <Text
-                variant="caption"
-                color="secondaryText"
-                numberOfLines={1}
-                style={styles.statusLabel}
-              >
-                {statusLabel}
-              </Text>
-            </View>
-          }
+          summary={health && !isOpen ? <HealthLine {...health} /> : undefined}
+          status={health ? <HealthFigures {...health} /> : usage}
           onPress={() => isSwiped() || actions.openConnection(connection.id)}
           onLongPress={() => isSwiped() || actions.showActionMenu(connection)}
           accessibilityHint={t('list.rowHint')}

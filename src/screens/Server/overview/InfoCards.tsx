@@ -24,7 +24,7 @@ interface SectionProps {
 }
 
 function Section({ section, isExpanded, onToggle }: SectionProps) {
-  const { isWide, isCompact } = useLayout();
+  const { isWide } = useLayout();
   const { title, icon, summary, keyFieldNames } = section;
   const isShown = (name: string) =>
     isExpanded || (isWide && keyFieldNames.includes(name));
@@ -37,8 +37,7 @@ function Section({ section, isExpanded, onToggle }: SectionProps) {
       <ListRow
         icon={icon}
         title={title}
-        value={isCompact ? undefined : summary}
-        subtitle={isCompact ? summary : undefined}
+        subtitle={summary}
         trailing={
           <Icon
             icon={isExpanded ? ChevronUp : ChevronDown}

@@ -41,7 +41,8 @@ function DatabaseRow({ database }: { database: DatabaseStats }) {
 }
 
 interface KeyspaceTableProps {
-  databases: readonly DatabaseStats[];
+  /** Undefined if the server does not report them. */
+  databases?: readonly DatabaseStats[];
   isPartial: boolean;
 }
 
@@ -55,12 +56,16 @@ export function KeyspaceTable({ databases, isPartial }: KeyspaceTableProps) {
         trailing={isPartial && <PartialBadge />}
       />
       <RowGroup>
-        {databases.length === 0 && (
+        {!databases?.length && (
           <ListRow
-            title={<Text color="secondaryText">{t('keyspace.empty')}</Text>}
+            title={
+              <Text color="secondaryText">
+                {t(databases ? 'keyspace.empty' : 'keyspace.unknown')}
+              </Text>
+            }
           />
         )}
-        {databases.length > 0 && !isCompact && (
+        {!!databases?.length && !isCompact && (
           <View aria-hidden style={styles.row}>
             <Text variant="caption" color="secondaryText" style={styles.name}>
               {t('keyspace.database')}
@@ -78,7 +83,7 @@ export function KeyspaceTable({ databases, isPartial }: KeyspaceTableProps) {
             ))}
           </View>
         )}
-        {databases.map((database) => (
+        {databases?.map((database) => (
           <DatabaseRow key={database.dbIndex} database={database} />
         ))}
       </RowGroup>

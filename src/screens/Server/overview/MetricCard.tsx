@@ -1,37 +1,74 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card, Stat, Text } from '../../../components/ui';
-import { formatClockTime, formatDuration } from '../../../lib/format';
 import type { ChartPoint } from '../../../lib/server/metricHistory';
 import { type ColorName, spacing } from '../../../theme';
-import { formatFigure } from '../formatFigure';
+import { formatFigure, formatTime } from '../formatFigure';
 import { MetricChart } from './MetricChart';
 import { PartialBadge } from './PartialBadge';
+
+const AXIS_MAX_FONT_SCALE = 1.4;
 
 interface MetricCardProps {
   label: string;
   value: string;
+  /** Shown beside the figure. */
+  aside?: ReactNode;
+  /** Shown between the figure and the chart. */
+  children?: ReactNode;
   isPartial: boolean;
+  /** The chart ends at the present. */
+  isLive: boolean;
   points: ChartPoint[];
   formatValue: (value: number) => string;
   color: ColorName;
   chartHeight: number;
-  /** Adds the peak and the time span. */
-  hasRange?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+function TimeAxis({
+  points,
+  isLive,
+}: Pick<MetricCardProps, 'points' | 'isLive'>) {
+  const { t } = useTranslation('server');
+  const startMs = points[0]?.atMs ?? 0;
+  const endMs = points.at(-1)?.atMs ?? 0;
+  const labels = [
+    formatTime(startMs),
+    formatTime((startMs + endMs) / 2),
+    isLive ? t('metrics.now') : formatTime(endMs),
+  ];
+  return (
+    <View aria-hidden style={styles.axis}>
+      {(['left', 'center', 'right'] as const).map((align, index) => (
+        <Text
+          key={align}
+          variant="caption"
+          color="secondaryText"
+          align={align}
+          maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
+          style={styles.axisLabel}
+        >
+          {labels[index]}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 /** A figure above its chart. While the chart is touched, the figure is that of the touched point. */
 export function MetricCard({
   label,
   value,
+  aside,
+  children,
   isPartial,
+  isLive,
   points,
   formatValue,
   color,
   chartHeight,
-  hasRange = false,
   style,
 }: MetricCardProps) {
   const { t } = useTranslation('server');
@@ -40,7 +77,6 @@ export function MetricCard({
   const hasValues = values.length > 0;
   const peak = hasValues ? Math.max(...values) : undefined;
   const minimum = hasValues ? Math.min(...values) : undefined;
-  const spanMs = (points.at(-1)?.atMs ?? 0) - (points[0]?.atMs ?? 0);
   const figure = selectedPoint
     ? {
         value: formatFigure(selectedPoint.value ?? undefined, formatValue),
@@ -48,51 +84,45 @@ export function MetricCard({
           selectedPoint.isPartial
             ? 'metrics.partialPointTime'
             : 'metrics.pointTime',
-          {
-            time: formatClockTime(selectedPoint.atMs),
-          },
+          { time: formatTime(selectedPoint.atMs) },
         ),
       }
     : { value, label };
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={style}>
       <View style={styles.header}>
         <View style={styles.figure}>
           <Stat {...figure} />
           {isPartial && <PartialBadge />}
         </View>
-        {hasRange && (
-          <View accessible style={styles.range}>
-            <Text variant="caption" color="secondaryText" align="right">
-              {t('metrics.peak', { value: formatFigure(peak, formatValue) })}
-            </Text>
-            <Text variant="caption" color="secondaryText" align="right">
-              {t('metrics.window', { duration: formatDuration(spanMs / 1000) })}
-            </Text>
-          </View>
-        )}
+        {aside}
       </View>
-      <MetricChart
-        points={points}
-        peak={peak ?? 0}
-        color={color}
-        height={chartHeight}
-        accessibilityLabel={t('metrics.chart', {
-          label,
-          minimum: formatFigure(minimum, formatValue),
-          maximum: formatFigure(peak, formatValue),
-        })}
-        selectedPoint={selectedPoint}
-        onSelect={setSelectedPoint}
-      />
+      {children}
+      <View style={styles.chart}>
+        <MetricChart
+          points={points}
+          peak={peak ?? 0}
+          color={color}
+          height={chartHeight}
+          accessibilityLabel={t('metrics.chart', {
+            label,
+            minimum: formatFigure(minimum, formatValue),
+            maximum: formatFigure(peak, formatValue),
+          })}
+          selectedPoint={selectedPoint}
+          onSelect={setSelectedPoint}
+        />
+        <TimeAxis points={points} isLive={isLive} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between' },
-  header: { flexDirection: 'row', gap: spacing.sm },
-  figure: { flex: 1, gap: spacing.xs },
-  range: { paddingTop: 10, gap: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figure: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
+  chart: { marginTop: 'auto', gap: spacing.xs },
+  axis: { flexDirection: 'row' },
+  axisLabel: { flex: 1 },
 });

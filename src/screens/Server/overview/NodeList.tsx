@@ -10,14 +10,14 @@ import {
   StatusDot,
   Text,
 } from '../../../components/ui';
-import type { Endpoint } from '../../../lib/connection/Connector';
+import { groupByShard } from '../../../lib/server/fetchMembers';
 import type { NodeStatus } from '../../../lib/server/StatusReader';
+import { useShowLocation } from '../hooks/useShowLocation';
 import { describeNode } from './describeMetrics';
 
 interface NodeListProps {
   /** Each primary is followed by its replicas. */
   nodes: readonly NodeStatus[];
-  onSelect: (endpoint: Endpoint) => void;
 }
 
 function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
@@ -56,30 +56,21 @@ function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
   );
 }
 
-function groupByShard(nodes: readonly NodeStatus[]): NodeStatus[][] {
-  const shards: NodeStatus[][] = [];
-  for (const node of nodes) {
-    const shard = shards.at(-1);
-    if (shard && node.role === 'replica') shard.push(node);
-    else shards.push([node]);
-  }
-  return shards;
-}
-
 /** One card per primary, with its replicas. */
-export function NodeList({ nodes, onSelect }: NodeListProps) {
+export function NodeList({ nodes }: NodeListProps) {
+  const showLocation = useShowLocation();
   const { t } = useTranslation('server');
   return (
     <>
       <SectionLabel title={t('nodes.title')} />
       <CardColumns>
         {groupByShard(nodes).map((shard) => (
-          <RowGroup key={shard[0]?.address}>
+          <RowGroup key={shard[0].address}>
             {shard.map((node) => (
               <NodeRow
                 key={node.address}
                 node={node}
-                onPress={() => onSelect(node.endpoint)}
+                onPress={() => showLocation({ node: node.endpoint })}
               />
             ))}
           </RowGroup>

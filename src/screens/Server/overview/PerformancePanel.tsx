@@ -1,85 +1,108 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Stat, StatRow } from '../../../components/ui';
-import { formatCount, formatSize } from '../../../lib/format';
+import { Stat, Text } from '../../../components/ui';
+import { formatCount, formatDuration, formatSize } from '../../../lib/format';
 import {
+  type ChartPoint,
   listChartPoints,
-  type MetricSample,
+  measureChange,
 } from '../../../lib/server/metricHistory';
 import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { spacing, useLayout } from '../../../theme';
-import { describeMetrics } from './describeMetrics';
+import type { ShownStatus } from '../components/StatusContent';
+import { describeFigures } from './describeMetrics';
+import { MemoryBar } from './MemoryBar';
 import { MetricCard } from './MetricCard';
-import { PartialBadge } from './PartialBadge';
 
-const LARGE_CHART_HEIGHT = 92;
-const SMALL_CHART_HEIGHT = 44;
+const LARGE_CHART_HEIGHT = 72;
+const SMALL_CHART_HEIGHT = 36;
+/** A smaller change of memory is the noise of buffers. */
+const MIN_CHANGE_BYTES = 256 * 1024;
 
-interface PerformancePanelProps {
-  summary: NodeSummary;
-  samples: readonly MetricSample[];
-  address?: string;
+function MemoryChange({ points }: { points: ChartPoint[] }) {
+  const { t } = useTranslation('server');
+  const change = measureChange(points);
+  if (!change || Math.abs(change.amount) < MIN_CHANGE_BYTES) return null;
+  const isGrowth = change.amount > 0;
+  return (
+    <Text
+      variant="caption"
+      color={isGrowth ? 'dangerText' : 'secondaryText'}
+      style={styles.change}
+    >
+      {t(isGrowth ? 'memory.growth' : 'memory.decline', {
+        size: formatSize(Math.abs(change.amount)),
+        duration: formatDuration(change.durationMs / 1000),
+      })}
+    </Text>
+  );
 }
 
-export function PerformancePanel({
-  summary,
-  samples,
-  address,
-}: PerformancePanelProps) {
-  const { isWide, isCompact } = useLayout();
-  const figures = describeMetrics(
-    summary.metrics,
-    summary.answeredNodes.length,
+interface PerformancePanelProps {
+  status: ShownStatus;
+  summary: NodeSummary;
+}
+
+/** The charts of memory, operations and clients, each below its figures. */
+export function PerformancePanel({ status, summary }: PerformancePanelProps) {
+  const { samples, address, isLive } = status;
+  const { isWide, isLargeText } = useLayout();
+  const { metrics, memoryUsage, failedNodes } = summary;
+  const figures = describeFigures(summary, samples);
+  const memoryPoints = listChartPoints(samples, 'usedMemoryBytes', address);
+  const sharedProps = { isLive, isPartial: failedNodes.length > 0 };
+  const columnStyle = isWide && !isLargeText ? styles.column : styles.full;
+  const minorChartHeight = isWide ? LARGE_CHART_HEIGHT : SMALL_CHART_HEIGHT;
+  const renderAside = (figure: typeof figures.hitRate) => (
+    <View style={!isLargeText && styles.aside}>
+      <Stat {...figure} />
+    </View>
   );
-  const isPartial = summary.failedNodes.length > 0;
-  const secondaryProps = {
-    isPartial,
-    chartHeight: isWide ? LARGE_CHART_HEIGHT : SMALL_CHART_HEIGHT,
-    style: isCompact ? styles.full : styles.shared,
-  };
 
   return (
-    <>
-      <View style={styles.charts}>
-        <MetricCard
-          {...figures.operations}
-          hasRange
-          isPartial={isPartial}
-          points={listChartPoints(samples, 'opsPerSecond', address)}
-          formatValue={formatCount}
-          color="accentStroke"
-          chartHeight={LARGE_CHART_HEIGHT}
-          style={isWide && !isCompact ? styles.double : styles.full}
-        />
-        <MetricCard
-          {...figures.memory}
-          {...secondaryProps}
-          points={listChartPoints(samples, 'usedMemoryBytes', address)}
-          formatValue={formatSize}
-          color="string"
-        />
-        <MetricCard
-          {...figures.clients}
-          {...secondaryProps}
-          points={listChartPoints(samples, 'clientCount', address)}
-          formatValue={formatCount}
-          color="hash"
-        />
-      </View>
-      <Card>
-        {isPartial && <PartialBadge />}
-        <StatRow>
-          <Stat {...figures.hitRate} />
-          <Stat {...figures.evicted} />
-          <Stat {...figures.uptime} />
-        </StatRow>
-      </Card>
-    </>
+    <View style={styles.charts}>
+      <MetricCard
+        {...figures.memory}
+        {...sharedProps}
+        aside={<MemoryChange points={memoryPoints} />}
+        points={memoryPoints}
+        formatValue={formatSize}
+        color="string"
+        chartHeight={SMALL_CHART_HEIGHT}
+        style={styles.full}
+      >
+        {memoryUsage && (
+          <MemoryBar usage={memoryUsage} limitBytes={metrics.maxMemoryBytes} />
+        )}
+      </MetricCard>
+      <MetricCard
+        {...figures.operations}
+        {...sharedProps}
+        aside={renderAside(figures.hitRate)}
+        points={listChartPoints(samples, 'opsPerSecond', address)}
+        formatValue={formatCount}
+        color="accentStroke"
+        chartHeight={LARGE_CHART_HEIGHT}
+        style={columnStyle}
+      />
+      <MetricCard
+        {...figures.clients}
+        {...sharedProps}
+        aside={renderAside(figures.uptime)}
+        points={listChartPoints(samples, 'clientCount', address)}
+        formatValue={formatCount}
+        color="hash"
+        chartHeight={minorChartHeight}
+        style={columnStyle}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   charts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   full: { width: '100%' },
-  double: { flex: 2 },
-  shared: { flex: 1 },
+  column: { flex: 1 },
+  aside: { width: '44%' },
+  change: { paddingTop: 6 },
 });

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { SlotRange } from '../../../lib/cluster/clusterNodes';
-import { describeError } from '../../../lib/describeError';
+import { formatByteRate, formatRate } from '../../../lib/findings/formatRate';
 import {
   formatCount,
   formatDuration,
@@ -8,99 +8,135 @@ import {
   formatPercent,
   formatSize,
 } from '../../../lib/format';
+import { countSlots } from '../../../lib/server/fetchMembers';
 import type { DatabaseStats } from '../../../lib/server/keyspace';
+import {
+  MEMORY_PARTS,
+  type MemoryUsage,
+} from '../../../lib/server/memoryUsage';
+import {
+  listNodeHistory,
+  type MetricSample,
+} from '../../../lib/server/metricHistory';
 import {
   getMemoryFraction,
   type Metrics,
   sumMetrics,
 } from '../../../lib/server/metrics';
+import { getField } from '../../../lib/server/parseInfo';
+import { findInterval, getHitRate, sumRates } from '../../../lib/server/rates';
 import type { NodeStatus } from '../../../lib/server/StatusReader';
-import type { ServerWarning } from '../../../lib/server/warnings';
+import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { formatFigure } from '../formatFigure';
 
+const FORMAT_BY_RATE = [
+  ['evictedKeys', formatRate],
+  ['expiredKeys', formatRate],
+  ['errors', formatRate],
+  ['connections', formatRate],
+  ['inputBytes', formatByteRate],
+  ['outputBytes', formatByteRate],
+] as const;
+
+function listHistories(
+  { answeredNodes }: NodeSummary,
+  samples: readonly MetricSample[],
+) {
+  return answeredNodes.map(({ address }) => listNodeHistory(samples, address));
+}
+
 function describeMemoryLimit(metrics: Metrics): string {
-  const fraction = getMemoryFraction(metrics);
-  if (fraction === undefined) return t('server:metrics.memoryUnlimited');
+  const { maxMemoryBytes } = metrics;
+  if (maxMemoryBytes === undefined) return t('server:metrics.memoryUnknown');
+  if (maxMemoryBytes === 0) return t('server:metrics.memoryUnlimited');
   return t('server:metrics.memoryOfLimit', {
-    percent: formatPercent(fraction),
-    limit: formatFigure(metrics.maxMemoryBytes, formatSize),
+    percent: formatFigure(getMemoryFraction(metrics), formatPercent),
+    limit: formatSize(maxMemoryBytes),
   });
 }
 
 /** Returns the label and the readable value of each headline figure. */
-export function describeMetrics(metrics: Metrics, nodeCount: number) {
+export function describeFigures(
+  summary: NodeSummary,
+  samples: readonly MetricSample[],
+) {
+  const { metrics, answeredNodes } = summary;
+  const hitRate = getHitRate(listHistories(summary, samples));
+  const isOneNode = answeredNodes.length === 1;
   return {
     operations: {
       label: t('server:metrics.operations'),
       value: formatFigure(metrics.opsPerSecond, formatCount),
     },
+    hitRate: {
+      label: hitRate
+        ? t('server:metrics.recentHitRate', {
+            seconds: Math.round(hitRate.seconds),
+          })
+        : t('server:metrics.hitRate'),
+      value: formatFigure(hitRate?.fraction, (rate) => formatPercent(rate, 1)),
+    },
+    clients: {
+      label: metrics.maxClientCount
+        ? t('server:metrics.clientsOfLimit', { limit: metrics.maxClientCount })
+        : t('server:metrics.clients'),
+      value: formatFigure(metrics.clientCount, formatCount),
+    },
+    uptime: {
+      label: t(`server:metrics.${isOneNode ? 'uptime' : 'shortestUptime'}`),
+      value: formatFigure(metrics.uptimeSeconds, formatDuration),
+    },
     memory: {
       label: describeMemoryLimit(metrics),
       value: formatFigure(metrics.usedMemoryBytes, formatSize),
     },
-    clients: {
-      label: t('server:metrics.clients'),
-      value: formatFigure(metrics.clientCount, formatCount),
-    },
-    hitRate: {
-      label: t('server:metrics.hitRate'),
-      value: formatFigure(metrics.hitRate, (rate) => formatPercent(rate, 1)),
-    },
-    evicted: {
-      label: t('server:metrics.evicted'),
-      value: formatFigure(metrics.evictedKeyCount, formatCount),
-    },
-    uptime: {
-      label: t(`server:metrics.${nodeCount > 1 ? 'shortestUptime' : 'uptime'}`),
-      value: formatFigure(metrics.uptimeSeconds, formatDuration),
-    },
   };
 }
 
-function describeAverageTtl(database: DatabaseStats): string {
-  const { expiringKeyCount, averageTtlMs } = database;
-  if (expiringKeyCount === 0) return t('server:keyspace.noTtl');
-  // The server reports 0 until it has sampled, and always on a replica.
-  if (averageTtlMs === 0) return t('server:unknownValue');
-  return averageTtlMs < 1000
-    ? formatMilliseconds(averageTtlMs)
-    : formatDuration(averageTtlMs / 1000);
+export function listRateFigures(
+  summary: NodeSummary,
+  samples: readonly MetricSample[],
+) {
+  const intervals = listHistories(summary, samples).map((history) =>
+    findInterval(history),
+  );
+  return FORMAT_BY_RATE.map(([counter, format]) => ({
+    label: t(`server:rates.${counter}`),
+    value: formatFigure(sumRates(intervals, counter), format),
+  }));
+}
+
+/** Leaves out the parts that hold nothing. */
+export function listMemoryParts(usage: MemoryUsage) {
+  return MEMORY_PARTS.filter((name) => usage[name] > 0).map((name) => ({
+    name,
+    byteCount: usage[name],
+    label: t(`server:memory.${name}`),
+    value: formatSize(usage[name]),
+  }));
+}
+
+function formatAverageTtl(durationMs: number): string {
+  return durationMs < 1000
+    ? formatMilliseconds(durationMs)
+    : formatDuration(durationMs / 1000);
 }
 
 export function describeDatabase(database: DatabaseStats) {
   return {
     dbIndex: database.dbIndex,
     keys: formatCount(database.keyCount),
-    expires: formatCount(database.expiringKeyCount),
-    averageTtl: describeAverageTtl(database),
+    expires: formatFigure(database.expiringKeyCount, formatCount),
+    averageTtl:
+      database.expiringKeyCount === 0
+        ? t('server:keyspace.noTtl')
+        : formatFigure(database.averageTtlMs, formatAverageTtl),
   };
-}
-
-export function describeWarning(warning: ServerWarning): string {
-  switch (warning.kind) {
-    case 'replicaLinkDown':
-      return t('server:warnings.replicaLinkDown.message', {
-        primaryAddress: warning.primaryAddress,
-      });
-    case 'memoryNearLimit':
-      return t('server:warnings.memoryNearLimit.message', {
-        percent: formatPercent(warning.fraction),
-      });
-    case 'evictions':
-      return t('server:warnings.evictions.message', {
-        count: warning.keyCount,
-      });
-    default:
-      return t(`server:warnings.${warning.kind}.message`);
-  }
 }
 
 function describeSlots(slotRanges: readonly SlotRange[]): string {
   return t('server:nodes.slots', {
-    count: slotRanges.reduce(
-      (sum, { first, last }) => sum + last - first + 1,
-      0,
-    ),
+    count: countSlots(slotRanges),
     ranges: slotRanges
       .map(({ first, last }) => (first === last ? first : `${first}–${last}`))
       .join(', '),
@@ -109,8 +145,7 @@ function describeSlots(slotRanges: readonly SlotRange[]): string {
 
 function getLinkState({ info, linkState = 'connected' }: NodeStatus) {
   if (info === undefined) return 'unreachable';
-  const isReplicationDown =
-    info.get('replication')?.get('master_link_status') === 'down';
+  const isReplicationDown = getField(info, 'master_link_status') === 'down';
   return isReplicationDown ? 'disconnected' : linkState;
 }
 
@@ -124,12 +159,4 @@ export function describeNode(node: NodeStatus) {
     link: t(`server:nodes.${linkState}`),
     isHealthy: linkState === 'connected',
   };
-}
-
-/** Says why `node` has no figures, and names it once. */
-export function describeFailure({ address, error }: NodeStatus): string {
-  const { message } = describeError(error);
-  return error?.params?.address === address
-    ? message
-    : t('server:warnings.onNode', { address, message });
 }

@@ -11,8 +11,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { IconComponent } from '../../../components/ui';
 import { identifyProduct } from '../../../lib/connection/serverProfile';
 import { formatSize } from '../../../lib/format';
-import { getInfoNumber } from '../../../lib/server/metrics';
-import type { InfoSections } from '../../../lib/server/parseInfo';
+import {
+  getField,
+  getNumberField,
+  type InfoSections,
+} from '../../../lib/server/parseInfo';
 
 export interface InfoSection {
   name: string;
@@ -24,27 +27,27 @@ export interface InfoSection {
   fields: ReadonlyMap<string, string>;
 }
 
-function describeProduct(info: InfoSections): string | undefined {
+export function describeProduct(info: InfoSections): string | undefined {
   const product = identifyProduct(info);
   return product && `${product.name} ${product.version}`;
 }
 
-function describeReplication(info: InfoSections): string {
-  const linkStatus = info.get('replication')?.get('master_link_status');
+function describeReplication(info: InfoSections): string | undefined {
+  const linkStatus = getField(info, 'master_link_status');
   if (linkStatus === 'up') return t('server:sections.replicaUp');
   if (linkStatus !== undefined) return t('server:sections.replicaDown');
-  return t('server:sections.primary', {
-    count: getInfoNumber(info, 'replication', 'connected_slaves') ?? 0,
-  });
+  const count = getNumberField(info, 'connected_slaves');
+  return count === undefined
+    ? undefined
+    : t('server:sections.primary', { count });
 }
 
 function listKnownSections(info: InfoSections) {
   const describeNumber = (
-    sectionName: string,
     fieldName: string,
     describe: (value: number) => string,
   ) => {
-    const value = getInfoNumber(info, sectionName, fieldName);
+    const value = getNumberField(info, fieldName);
     return value === undefined ? undefined : describe(value);
   };
   return [
@@ -70,7 +73,7 @@ function listKnownSections(info: InfoSections) {
     {
       name: 'clients',
       icon: Users,
-      summary: describeNumber('clients', 'connected_clients', (count) =>
+      summary: describeNumber('connected_clients', (count) =>
         t('server:sections.connected', { count }),
       ),
       keyFieldNames: [
@@ -83,7 +86,7 @@ function listKnownSections(info: InfoSections) {
     {
       name: 'memory',
       icon: MemoryStick,
-      summary: describeNumber('memory', 'used_memory', formatSize),
+      summary: describeNumber('used_memory', formatSize),
       keyFieldNames: [
         'used_memory_peak',
         'used_memory_rss',
@@ -94,7 +97,7 @@ function listKnownSections(info: InfoSections) {
     {
       name: 'stats',
       icon: Activity,
-      summary: describeNumber('stats', 'total_commands_processed', (count) =>
+      summary: describeNumber('total_commands_processed', (count) =>
         t('server:sections.commands', { count }),
       ),
       keyFieldNames: [
@@ -107,10 +110,8 @@ function listKnownSections(info: InfoSections) {
     {
       name: 'persistence',
       icon: HardDrive,
-      summary: describeNumber(
-        'persistence',
-        'rdb_changes_since_last_save',
-        (count) => t('server:sections.unsaved', { count }),
+      summary: describeNumber('rdb_changes_since_last_save', (count) =>
+        t('server:sections.unsaved', { count }),
       ),
       keyFieldNames: [
         'rdb_last_save_time',
@@ -129,14 +130,14 @@ export function listInfoSections(info: InfoSections): InfoSection[] {
   const knownSections = listKnownSections(info).flatMap((section) => {
     const fields = info.get(section.name);
     const title = t(`server:sections.${section.name}`);
-    return fields ? [{ ...section, title, fields }] : [];
+    return fields?.size ? [{ ...section, title, fields }] : [];
   });
   const listedNames = ['keyspace', ...knownSections.map(({ name }) => name)];
   const otherSections = [...info]
-    .filter(([name]) => !listedNames.includes(name))
+    .filter(([name, fields]) => fields.size > 0 && !listedNames.includes(name))
     .map(([name, fields]) => ({
       name,
-      title: name.charAt(0).toUpperCase() + name.slice(1),
+      title: name.charAt(0).toUpperCase() + name.slice(1) || 'INFO',
       icon: List,
       keyFieldNames: [],
       fields,

@@ -11,6 +11,8 @@ export { default as config } from './config.json';
 export { default as connection } from './connection.json';
 export { default as connections } from './connections.json';
 export { default as files } from './files.json';
+export { default as findings } from './findings.json';
+export { default as health } from './health.json';
 export { default as keyDetail } from './keyDetail.json';
 export { default as latency } from './latency.json';
 export { default as lock } from './lock.json';

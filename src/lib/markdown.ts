@@ -1,0 +1,24 @@
+/** Returns `text` as one line that Markdown renders literally. An underscore inside a word has no meaning, so it stays. */
+export function escapeMarkdown(text: string): string {
+  return text
+    .replace(/[\r\n]+/g, ' ')
+    .replace(/[\\`*[\]<>|~&#]|\b_|_\b/g, '\\$&');
+}
+
+export function formatHeading(level: number, text: string): string {
+  return `${'#'.repeat(level)} ${escapeMarkdown(text)}`;
+}
+
+export function formatList(items: readonly string[]): string {
+  return items.map((item) => `- ${escapeMarkdown(item)}`).join('\n');
+}
+
+/** The fence is longer than any run of backticks in `text`. */
+export function formatCodeBlock(text: string): string {
+  const fenceLength = (text.match(/`+/g) ?? []).reduce(
+    (length, run) => Math.max(length, run.length + 1),
+    3,
+  );
+  const fence = '`'.repeat(fenceLength);
+  return `${fence}\n${text}\n${fence}`;
+}

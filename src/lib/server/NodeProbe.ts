@@ -1,0 +1,156 @@
+import { decodeUtf8 } from '../bytes/byteString';
+import { toDisplayText } from '../bytes/escapedText';
+import { LIBRARY_NAME } from '../connection/clientIdentification';
+import type { CommandRunner } from '../resp/CommandRunner';
+import type { Command } from '../resp/encodeCommands';
+import {
+  expectBytes,
+  expectMap,
+  isUnavailable,
+  type RespReply,
+} from '../resp/reply';
+import { getClockMs, parseErrorCounts } from './NodeSample';
+import { type InfoSections, parseInfo } from './parseInfo';
+import { type RawSlowLogEntry, readSlowLogEntry } from './slowLog';
+
+/** At 32 arguments of 128 bytes each, the reply stays below 300 KB. */
+export const MAX_SLOW_CALL_COUNT = 64;
+const MAX_SLOW_CALL_AGE_MS = 600_000;
+const MAX_DENIAL_COUNT = 16;
+
+/** An entry of ACL LOG, which groups repeats that are less than a minute apart. */
+export interface Denial {
+  /** `command`, `key`, `channel`, `auth`, or a reason of a later server. */
+  reason: string;
+  username: string;
+  /** The denied command, key or channel. */
+  object: string;
+  count: number;
+  /** The latest occurrence, on the server's clock. */
+  atMs: number;
+}
+
+/** A log that the server denies or lacks is empty. */
+export interface NodeReading {
+  info: InfoSections;
+  clusterInfo?: InfoSections;
+  /** Of the last ten minutes, newest first. */
+  slowCalls: RawSlowLogEntry[];
+  denials: Denial[];
+}
+
+function listElements(reply: RespReply | undefined): RespReply[] {
+  return Array.isArray(reply) ? reply : [];
+}
+
+function parseSlowCalls(reply: RespReply | undefined): RawSlowLogEntry[] {
+  return listElements(reply).flatMap((entry) => readSlowLogEntry(entry) ?? []);
+}
+
+function parseDenial(entry: RespReply, clockMs: number): Denial[] {
+  const elements = listElements(entry);
+  const hasNames = elements.every(
+    (element, index) => index % 2 === 1 || typeof element === 'string',
+  );
+  const fields = expectMap(hasNames ? elements : []);
+  const getText = (name: string) => {
+    const value = fields.get(name);
+    return typeof value === 'string' ? toDisplayText(value) : '';
+  };
+  const count = fields.get('count');
+  const isOwn = getText('client-info').includes(`name=${LIBRARY_NAME}`);
+  if (typeof count !== 'number' || isOwn) return [];
+  return [
+    {
+      reason: getText('reason'),
+      username: getText('username'),
+      object: getText('object'),
+      count,
+      atMs: clockMs - parseFloat(getText('age-seconds')) * 1000,
+    },
+  ];
+}
+
+/**
+ * Reads one node in one round trip, and its logs in a second only if they have
+ * grown. A command that the server denies is not sent again, since each denial
+ * is itself logged and counted as an error.
+ */
+export class NodeProbe {
+  private readonly unavailableNames = new Set<string>();
+  private slowCalls: RawSlowLogEntry[] = [];
+  private denials: Denial[] = [];
+  private denialCount = 0;
+
+  constructor(
+    private readonly node: CommandRunner,
+    private readonly isCluster: boolean,
+  ) {}
+
+  /** Rejects if the node fails or refuses INFO. */
+  async read(): Promise<NodeReading> {
+    // INFO is last, so that its counters already include a denial of the others.
+    const [newestReply, clusterReply, [infoReply]] = await Promise.all([
+      this.runOptional(['SLOWLOG', 'GET', 1]),
+      this.isCluster ? this.runOptional(['CLUSTER', 'INFO']) : undefined,
+      this.node.runBatch([['INFO']]),
+    ]);
+    const info = parseInfo(decodeUtf8(expectBytes(infoReply)));
+    const clockMs = getClockMs(info, Date.now());
+    await Promise.all([
+      this.updateSlowCalls(parseSlowCalls(newestReply)[0], clockMs),
+      this.updateDenials(info, clockMs),
+    ]);
+    return {
+      info,
+      clusterInfo:
+        typeof clusterReply === 'string' ? parseInfo(clusterReply) : undefined,
+      slowCalls: this.slowCalls,
+      denials: this.denials,
+    };
+  }
+
+  private async runOptional(command: Command): Promise<RespReply | undefined> {
+    const name = String(command[0]);
+    if (this.unavailableNames.has(name)) return undefined;
+    const [reply] = await this.node.runBatch([command]);
+    if (isUnavailable(reply)) this.unavailableNames.add(name);
+    return reply;
+  }
+
+  private async updateSlowCalls(
+    newest: RawSlowLogEntry | undefined,
+    clockMs: number,
+  ): Promise<void> {
+    const isRecent = ({ atMs }: RawSlowLogEntry) =>
+      clockMs - atMs <= MAX_SLOW_CALL_AGE_MS;
+    if (newest === undefined || !isRecent(newest)) {
+      this.slowCalls = [];
+      return;
+    }
+    const [known] = this.slowCalls;
+    if (known?.id === newest.id && known.atMs === newest.atMs) return;
+    const isNext = known !== undefined && newest.id === known.id + 1;
+    const entries = isNext
+      ? [newest, ...this.slowCalls]
+      : parseSlowCalls(
+          await this.runOptional(['SLOWLOG', 'GET', MAX_SLOW_CALL_COUNT]),
+        );
+    this.slowCalls = entries.filter(isRecent).slice(0, MAX_SLOW_CALL_COUNT);
+  }
+
+  private async updateDenials(
+    info: InfoSections,
+    clockMs: number,
+  ): Promise<void> {
+    const errorCounts = parseErrorCounts(info);
+    const denialCount =
+      (errorCounts.get('NOPERM') ?? 0) + (errorCounts.get('WRONGPASS') ?? 0);
+    if (denialCount === this.denialCount) return;
+    const reply = await this.runOptional(['ACL', 'LOG', MAX_DENIAL_COUNT]);
+    this.denialCount = denialCount;
+    this.denials = listElements(reply).flatMap((entry) =>
+      parseDenial(entry, clockMs),
+    );
+  }
+}

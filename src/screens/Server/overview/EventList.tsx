@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SEVERITY_STYLES } from '../../../components/severityStyles';
+import {
+  Icon,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '../../../components/ui';
+import type { ServerEvent } from '../../../lib/server/events';
+import { formatTime } from '../formatFigure';
+
+const INITIAL_EVENT_COUNT = 5;
+
+interface EventListProps {
+  events: readonly ServerEvent[];
+  namesNodes: boolean;
+}
+
+/** What changed while the app watched, newest first. */
+export function EventList({ events, namesNodes }: EventListProps) {
+  const { t } = useTranslation('server');
+  const [showsAll, setShowsAll] = useState(false);
+  if (events.length === 0) return null;
+  const shownEvents = showsAll ? events : events.slice(0, INITIAL_EVENT_COUNT);
+
+  return (
+    <>
+      <SectionLabel title={t('events.title')} />
+      <RowGroup>
+        {shownEvents.map(({ atMs, address, severity, text }) => (
+          <ListRow
+            key={`${atMs} ${address} ${text}`}
+            leading={
+              <Text variant="caption" color="secondaryText">
+                {formatTime(atMs)}
+              </Text>
+            }
+            title={<Text variant="label">{text}</Text>}
+            subtitle={namesNodes ? address : undefined}
+            trailing={
+              severity !== 'notice' && (
+                <Icon {...SEVERITY_STYLES[severity]} size={16} />
+              )
+            }
+          />
+        ))}
+        {shownEvents.length < events.length && (
+          <ListRow
+            color="accentText"
+            title={t('events.showAll', { count: events.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { startLinkProxy } from '../../dev/server/startLinkProxy';
+import { waitUntil } from '../../dev/waitUntil';
+import { connectionsSaved } from '../../src/store/connectionsSlice';
+import { checkAllConnections } from '../../src/store/healthThunks';
+import { selectConnection } from '../../src/store/selectors';
+import { openSession } from '../../src/store/sessionThunks';
+import { createConnectionSeed } from '../support/createConnectionSeed';
+import { openTestStore } from '../support/openTestStore';
+import { setUpServer } from '../support/setUpServer';
+import { startTestNode } from '../support/watchServer';
+
+const activeServer = setUpServer({ config: ['slowlog-log-slower-than -1'] });
+
+/** Saves a connection named `Other` beside the active one. */
+async function openStore(endpoint, overrides = {}) {
+  const app = await openTestStore(activeServer, {
+    connections: [
+      createConnectionSeed(endpoint, { name: 'Other', ...overrides }),
+    ],
+  });
+  return {
+    ...app,
+    checkAll: () => app.store.dispatch(checkAllConnections()),
+    getCheck: (id = 'Other') => app.store.getState().health.checks[id],
+  };
+}
+
+test('nothing is dialed until the user asks', async () => {
+  const node = await startTestNode();
+
+  await openStore(node);
+
+  expect(await node.readText('INFO')).toContain(
+    'total_connections_received:1\r',
+  );
+});
+
+test('a check takes both readings on one socket, and closes it', async () => {
+  const node = await startTestNode();
+  const { checkAll, getCheck } = await openStore(node);
+
+  await checkAll();
+
+  expect(getCheck().state).toBe('healthy');
+  expect(await node.readText('INFO')).toContain(
+    'total_connections_received:2\r',
+  );
+  await waitUntil(async () =>
+    (await node.readText('INFO')).includes('connected_clients:1\r'),
+  );
+});
+
+test('the second reading adds the findings that need a rate', async () => {
+  const node = await startTestNode();
+  const { checkAll, getCheck } = await openStore(node);
+
+  const checking = checkAll();
+  await waitUntil(getCheck);
+  await Promise.allSettled(
+    Array.from({ length: 20 }, () => node.client.run('NOSUCHCOMMAND')),
+  );
+  await checking;
+
+  expect(getCheck().findings[0].title).toMatch(/ errors a second$/);
+});
+
+test('a silent server delays no other', async () => {
+  const proxy = await startLinkProxy(activeServer);
+  proxy.holdReplies();
+  const { checkAll, getCheck } = await openStore(proxy);
+
+  const checking = checkAll();
+  await waitUntil(() => getCheck('Test server'));
+
+  expect(getCheck()).toBeNull();
+  await Promise.all([proxy.stop(), checking]);
+});
+
+test('a server that denies INFO is unknown', async () => {
+  const node = await startTestNode();
+  const user = await node.client.createUser('~* +@all -@dangerous');
+  const { checkAll, getCheck } = await openStore(node, user);
+
+  await checkAll();
+
+  expect(getCheck()).toMatchObject({
+    state: 'unknown',
+    error: { code: 'connection.denied' },
+  });
+});
+
+test('a rejected password is tried once', async () => {
+  const node = await startTestNode();
+  const { username } = await node.client.createUser('+@all');
+  const { checkAll, getCheck } = await openStore(node, {
+    username,
+    password: 'wrong',
+  });
+
+  await checkAll();
+
+  expect(getCheck().error.code).toBe('connection.wrongPassword');
+  expect(await node.readText('INFO')).toContain(
+    'errorstat_WRONGPASS:count=1\r',
+  );
+});
+
+test('a missing secret is a status', async () => {
+  const { checkAll, getCheck } = await openStore(activeServer, {
+    secretRef: 'absent',
+  });
+
+  await checkAll();
+
+  expect(getCheck()).toMatchObject({
+    state: 'unknown',
+    error: { code: 'connection.secretMissing' },
+  });
+});
+
+test('an edit discards the connection’s result', async () => {
+  const { store, checkAll, getCheck } = await openStore(activeServer);
+  await checkAll();
+
+  const connection = selectConnection(store.getState(), 'Other');
+  store.dispatch(connectionsSaved([{ ...connection, port: 1 }]));
+
+  expect(getCheck()).toBeUndefined();
+});
+
+test('the readings of a connection survive a switch to another', async () => {
+  const { store, workspace, reopenSession } = await openStore(activeServer);
+  const { reading } = await workspace.statusMonitor.poll();
+
+  await store.dispatch(openSession('Other'));
+  const { statusMonitor } = await reopenSession();
+
+  expect(statusMonitor.status.reading).toBe(reading);
+});
