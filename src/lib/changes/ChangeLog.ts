@@ -55,13 +55,18 @@ export class ChangeLog {
     });
   }
 
-  /** Records the writes of `session`, and settles unknown outcomes whenever it is connected. */
+  /** Records the writes of `session`, and settles unknown outcomes as soon as it can read. */
   observe(session: Session): void {
     session.writes.subscribe((change) => {
       this.put(change);
+      // Until it reconnects, a session can still be on the primary that a failover has replaced.
+      if (session.connection.sentinelEnabled) return;
       void this.verifyChange(session, change);
     });
-    session.stateChanges.subscribe(() => {
+    let { connectCount } = session.state;
+    session.stateChanges.subscribe((state) => {
+      if (state.connectCount === connectCount) return;
+      connectCount = state.connectCount;
       for (const change of this.list()) void this.verifyChange(session, change);
     });
   }

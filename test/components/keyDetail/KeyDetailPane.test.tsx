@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { MAX_REPLY_BYTES } from '../../../src/lib/resp/RespDecoder';
+import { toggleSwitch } from '../../support/connectionActions';
 import { openKeyDetail } from '../../support/openKeyDetail';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/screenActions';
@@ -131,6 +132,114 @@ test('a key that expires while open is shown as gone', async () => {
   await pressButton('Set TTL');
 
   expect(await screen.findByText('This key is gone')).toBeOnTheScreen();
+});
+
+describe('while the key is being edited', () => {
+  async function startDraft() {
+    await server.run('SET', 'k', 'v');
+    await openKeyDetail('k', { server });
+    await typeText('Value', 'draft');
+  }
+
+  async function setTtl(seconds: number) {
+    await pressButton('TTL');
+    await typeText('TTL in seconds', String(seconds));
+    await pressButton('Set TTL');
+    await screen.findByText(/^TTL set to/);
+  }
+
+  test('its expiry is shown, and the draft stays', async () => {
+    await startDraft();
+
+    await setTtl(1);
+
+    await screen.findByText(/^This key has expired or was deleted/);
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+    expect(screen.getByDisplayValue('draft')).toBeOnTheScreen();
+  });
+
+  test('a TTL that another client has renewed replaces the countdown', async () => {
+    await startDraft();
+    await setTtl(3);
+    await screen.findByText(/^Expires in \ds/);
+
+    await server.run('SET', 'k', 'v', 'EX', 7500);
+
+    expect(await screen.findByText(/^Expires in 2h/)).toBeOnTheScreen();
+  });
+
+  test('the confirmation of a deletion names the draft', async () => {
+    await startDraft();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/unsaved edit/)).toBeOnTheScreen();
+  });
+
+  test('a failed save shows the current TTL', async () => {
+    await startDraft();
+    await server.run('SET', 'k', 'theirs', 'EX', 7500);
+
+    await pressButton('Save');
+    await pressButton('Use theirs');
+
+    expect(await screen.findByText(/^Expires in 2h/)).toBeOnTheScreen();
+  });
+});
+
+test('a key that has expired is reported as already gone by Delete', async () => {
+  await server.run('SADD', 'k', 'a');
+  await openKeyDetail('k', { server });
+  await pressButton('Delete');
+  await screen.findByText('Delete this key?');
+  await server.run('DEL', 'k');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('The key was already gone')).toBeOnTheScreen();
+});
+
+test('a large key is copied for Undo on request', async () => {
+  await server.run('EVAL', "redis.call('SADD', 'k', string.rep('x', 2e6))", 0);
+  await openKeyDetail('k', { server });
+  await pressButton('Delete');
+  await toggleSwitch('Keep a copy for Undo');
+  await pressButton('Delete');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Change reverted');
+  expect(await server.run('SCARD', 'k')).toBe(1);
+});
+
+test('a rename cannot be cancelled once it is sent', async () => {
+  await server.run('SADD', 'k', 'a');
+  const { recorder } = await openKeyDetail('k', { server });
+  await pressButton('Rename');
+  await typeText('New name', 'new');
+  recorder.holdReplies();
+
+  await pressButton('Rename');
+
+  expect(
+    await screen.findByRole('button', { name: 'Cancel', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
+test('a key that is created again returns to the list with its new type', async () => {
+  await server.run('SADD', 'k', 'a');
+  await openKeyDetail('k', { server });
+  await server.run('DEL', 'k');
+  await pressButton('Refresh');
+  await screen.findByText('This key is gone');
+  await server.run('HSET', 'k', 'f', 'v');
+
+  await pressButton('Check again');
+  await screen.findByRole('button', { name: 'f, v' });
+  await pressButton('Back');
+
+  const row = await screen.findByRole('button', { name: 'k' });
+  expect(await within(row).findByText('hash')).toBeOnTheScreen();
 });
 
 test('a key that changed type is shown as its new type, with a notice', async () => {

@@ -39,6 +39,17 @@ test('Set TTL gives only the selected keys an expiry, which their rows show', as
   expect(await server.run('TTL', 'c')).toBe(-1);
 });
 
+test('a blank TTL is offered as its removal, and asks first', async () => {
+  await selectTwoOfThreeKeys();
+  await server.run('EXPIRE', 'a', 600);
+  await pressButton('Set TTL');
+
+  await pressButton('Remove TTL');
+
+  await screen.findByText('Remove the TTL from 2 keys?');
+  expect(await server.run('TTL', 'a')).toBeGreaterThan(0);
+});
+
 test('a read-only connection cannot delete a selection', async () => {
   await server.run('SET', 'a', 1);
   await renderApp({ server, connection: { isReadOnly: true } });

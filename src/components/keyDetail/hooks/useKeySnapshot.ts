@@ -6,7 +6,6 @@ import {
 } from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import type { ErrorInfo } from '../../../lib/errors';
 import type { KeyMetadata, KeySnapshot } from '../../../lib/keys/keySnapshot';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
 import { keySnapshotQuery } from '../../../store/queries/keyQueries';
@@ -48,16 +47,11 @@ export function useKeySnapshot<Value>(
     [intervalSeconds, isPaused],
   );
 
-  // An oversized reply closes the socket, so each reconnect would request it again.
-  const [sizeError, setSizeError] = useState<ErrorInfo>();
   const { data, latestData, error, reload } = useServerQuery(
     keySnapshotQuery,
-    { key: keyName, type: sizeError ? undefined : expectedType },
+    { key: keyName, type: expectedType },
     canPoll ? getPollDelayMs : undefined,
   );
-  if (error?.code === 'connection.replyTooLarge' && !sizeError) {
-    setSizeError(error);
-  }
   // `latestData` outlives a rename, so that the body stays mounted.
   const snapshot = latestData as KeySnapshot<Value> | undefined;
 
@@ -81,8 +75,7 @@ export function useKeySnapshot<Value>(
   }, [session, keyName, currentType]);
 
   return {
-    snapshot:
-      snapshot && sizeError ? { ...snapshot, valueError: sizeError } : snapshot,
+    snapshot,
     /** The most recent value that could be read, even if the key is gone now. */
     lastValue,
     error,

@@ -1,0 +1,99 @@
+import type { Page } from 'playwright-core';
+import {
+  openConnection,
+  openSection,
+  pressButton,
+  typeText,
+  waitForText,
+} from '../../browser/pageActions';
+import type { Scenario } from '../Scenario';
+import { openKey } from '../steps/keys';
+
+const CART = 'cart:8f2c41';
+const LIMIT = 'config:rate-limit';
+
+async function deleteOpenKey(page: Page) {
+  await pressButton(page, 'Delete');
+  await waitForText(page, 'Delete this key?');
+  await pressButton(page, 'Delete');
+}
+
+function createScenario(
+  state: string,
+  steps: Scenario['run'],
+  options?: Partial<Scenario>,
+): Scenario {
+  return {
+    screen: 'changes',
+    state,
+    prepare: async ({ server }) => void (await server.run('SET', LIMIT, 250)),
+    run: async (context) => {
+      await openConnection(context.page);
+      await steps(context);
+    },
+    ...options,
+  };
+}
+
+async function deleteLimit(page: Page) {
+  await openKey(page, LIMIT);
+  await deleteOpenKey(page);
+  await waitForText(page, 'Key deleted');
+}
+
+async function openChanges(page: Page) {
+  await deleteLimit(page);
+  await openKey(page, CART);
+  await pressButton(page, 'TTL');
+  await pressButton(page, '1 hour');
+  await pressButton(page, 'Set TTL');
+  await waitForText(page, 'TTL set to');
+  await pressButton(page, 'Undo');
+  await waitForText(page, 'Change reverted');
+  await pressButton(page, 'Rename');
+  await typeText(page, 'New name', `${CART}:old`);
+  await page.keyboard.press('Enter');
+  await waitForText(page, 'Renamed to');
+  await pressButton(page, 'Changes');
+  await waitForText(page, 'Since the app started');
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('empty', async ({ page }) => {
+    await openSection(page, 'Changes');
+    await waitForText(page, 'No changes yet');
+  }),
+  createScenario('toast', ({ page }) => deleteLimit(page)),
+  createScenario('list', ({ page }) => openChanges(page)),
+  createScenario('entry', async ({ page }) => {
+    await openChanges(page);
+    await pressButton(page, /^Delete key/);
+    await waitForText(page, 'Before');
+  }),
+  createScenario('share', async ({ page }) => {
+    await openChanges(page);
+    await pressButton(page, 'Share');
+    await waitForText(page, 'Share changes');
+  }),
+  createScenario('conflict', async ({ page, server }) => {
+    await deleteLimit(page);
+    await server.run('SET', LIMIT, 500);
+    await pressButton(page, 'Undo');
+    await waitForText(page, /^500$/);
+  }),
+  createScenario('unknown-revert', async ({ page, link }) => {
+    link.setDelay(300);
+    await deleteLimit(page);
+    link.holdReplies('RESTORE');
+    await pressButton(page, 'Undo');
+    link.cutAfter('reply', 0);
+    link.releaseReplies();
+    await waitForText(page, 'The outcome is unknown');
+  }),
+  createScenario('large-deletion', async ({ page, server }) => {
+    await server.run('SETRANGE', 'report:2027-01', 3_000_000, 'x');
+    await openKey(page, 'report:2027-01');
+    await pressButton(page, 'Delete');
+    await waitForText(page, 'Keep a copy for Undo');
+  }),
+];
