@@ -9,6 +9,7 @@ import {
   tryParseEditableText,
 } from '../../lib/bytes/escapedText';
 import { Button, ErrorNotice, SheetLayout } from '../ui';
+import { useSheetLock } from '../ui/sheets/useSheetLock';
 import { BytesField } from '../value/BytesField';
 import { type TransferKind, useKeyTransfer } from './hooks/useKeyTransfer';
 
@@ -27,6 +28,7 @@ export function KeyNameSheet({ kind, keyName, onClose }: KeyNameSheetProps) {
   const target = tryParseEditableText(name);
   const canSubmit = !!target && target !== keyName;
   useUnsavedChanges(target !== initialName);
+  useSheetLock(isPending);
 
   const submitName = async () => {
     if (canSubmit && !isPending && (await transferKey(target))) onClose();

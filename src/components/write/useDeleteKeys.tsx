@@ -17,7 +17,7 @@ import {
   type UndoPlan,
 } from '../../lib/keys/planUndo';
 import { sumKeySizes } from '../../lib/keys/serverRoom';
-import { markCode, showErrorToast, useConfirm } from '../ui';
+import { markCode, showErrorToast, showToast, useConfirm } from '../ui';
 import { UndoCopySwitch } from './UndoCopySwitch';
 import { useChangeToast } from './useChangeToast';
 import { useWrite } from './useWrite';
@@ -130,6 +130,11 @@ export function useDeleteKeys() {
       async (writer) => {
         let copySizes = plan.needsConsent ? undefined : plan.sizes;
         if (isCopyRequested) {
+          const size = formatSize(byteCount);
+          showToast({
+            tone: 'info',
+            message: t('delete.copy.started', { size }),
+          });
           // The user saw an estimate, and is asked again if it was far off.
           const exactPlan = await planUndo(session, keys, byteCount);
           if (exactPlan.needsConsent !== false) return exactPlan;

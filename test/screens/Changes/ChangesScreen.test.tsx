@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { runRowAction, toggleSwitch } from '../../support/connectionActions';
-import {
-  createConnectionSeed,
-} from '../../support/createConnectionSeed';
+import { createConnectionSeed } from '../../support/createConnectionSeed';
 import { dropReply } from '../../support/dropReply';
 import { openKeyDetail } from '../../support/openKeyDetail';
 import {

@@ -14,6 +14,7 @@ import { createId } from '../../../lib/createId';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { ErrorState } from '../ErrorState';
 import { SheetFrame } from './SheetFrame';
+import { SheetLockContext } from './useSheetLock';
 
 type ResetKey = string | undefined;
 
@@ -33,7 +34,9 @@ interface SheetProps {
 
 function Sheet({ entry, isTop, onClosed }: SheetProps) {
   const confirmDiscard = useConfirmDiscard();
+  const [isLocked, setIsLocked] = useState(false);
   const requestDismissal = async () => {
+    if (isLocked) return;
     if (await confirmDiscard(entry.id)) entry.dismiss();
   };
   return (
@@ -46,7 +49,11 @@ function Sheet({ entry, isTop, onClosed }: SheetProps) {
       <ErrorBoundary
         renderFallback={(error) => <ErrorState isInline error={error} />}
       >
-        <DraftScopeContext value={entry.id}>{entry.content}</DraftScopeContext>
+        <DraftScopeContext value={entry.id}>
+          <SheetLockContext value={setIsLocked}>
+            {entry.content}
+          </SheetLockContext>
+        </DraftScopeContext>
       </ErrorBoundary>
     </SheetFrame>
   );

@@ -24,6 +24,7 @@ export function ChangeRow({ change, onPress }: ChangeRowProps) {
     startTime.isSame(dayjs(), 'day') ? 'HH:mm:ss' : 'D MMM, HH:mm',
   );
   const notes = [
+    change.subject !== target && change.subject,
     connection.name + t('shell:database.suffix', { dbIndex }),
     describeCounts(change),
     change.isCopyDropped && t('copyDroppedShort'),
