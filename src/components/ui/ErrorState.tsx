@@ -1,11 +1,21 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../lib/describeError';
+import { type ErrorCode, toErrorInfo } from '../../lib/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { PressHandler } from './Touchable';
+
+/** The session's banner explains these, so the screen below it stays calm. */
+const NOT_READY_CODES: readonly ErrorCode[] = [
+  'connection.loading',
+  'connection.busy',
+  'connection.primaryDown',
+  'cluster.down',
+];
 
 interface ErrorStateProps {
   /** An ErrorInfo or anything thrown. */
@@ -28,20 +38,23 @@ export function ErrorState({
   children,
 }: ErrorStateProps) {
   const { t } = useTranslation();
+  const isNotReady = NOT_READY_CODES.includes(toErrorInfo(error).code);
+  const isCalm = isDenied || isNotReady;
+  const failureIcon = isDenied ? ShieldX : TriangleAlert;
+  const failureTitle =
+    title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title');
   return (
     <EmptyState
-      icon={isDenied ? ShieldX : TriangleAlert}
-      iconColor={isDenied ? 'secondaryText' : 'dangerText'}
-      title={
-        title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title')
-      }
+      icon={isNotReady ? Hourglass : failureIcon}
+      iconColor={isCalm ? 'secondaryText' : 'dangerText'}
+      title={isNotReady ? t('notReady', { ns: 'connection' }) : failureTitle}
       isInline={isInline}
       {...describeError(error)}
     >
       {onRetry && (
         <Button
           label={t('retry')}
-          variant={isDenied ? 'secondary' : 'primary'}
+          variant={isCalm ? 'secondary' : 'primary'}
           onPress={onRetry}
         />
       )}

@@ -81,7 +81,7 @@ describe('after CLUSTER FAILOVER', () => {
     const replica = cluster.replicas[1];
     await replica.client.run('CLUSTER', 'FAILOVER');
     await waitUntil(async () =>
-      new RegExp(`:${replica.port}@\\S+ master`).test(
+      new RegExp(`:${cluster.primaries[1].port}@\\S+ slave`).test(
         await cluster.primaries[0].readText('CLUSTER', 'NODES'),
       ),
     );

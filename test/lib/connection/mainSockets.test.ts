@@ -1,3 +1,4 @@
+import { TrafficRecorder } from '../../../dev/server/TrafficRecorder';
 import { waitUntil } from '../../../dev/waitUntil';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
@@ -5,12 +6,17 @@ import { hasCommand } from '../../../src/lib/connection/serverProfile';
 import { isDenial } from '../../../src/lib/errors';
 import { runCommand } from '../../../src/lib/resp/CommandRunner';
 import { ServerError } from '../../../src/lib/resp/reply';
+import { MAX_REPLY_BYTES } from '../../../src/lib/resp/RespDecoder';
+import { createScriptedNetwork } from '../../fakes/ScriptedTransport';
 import {
   advanceUntil,
   installFakeTimers,
 } from '../../faults/installFakeTimers';
 import { applyWrite } from '../../support/applyWrite';
-import { openTestSession } from '../../support/openTestSession';
+import {
+  createTestSession,
+  openTestSession,
+} from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 import { DELETE } from '../bulk/support';
 
@@ -20,7 +26,10 @@ const KEY = asBytes('k');
 beforeEach(() => server.run('SET', KEY, 'v'));
 afterEach(async () => {
   jest.useRealTimers();
-  await server.run('CONFIG', 'SET', 'maxclients', 100);
+  // The server may not have freed the test's sockets yet.
+  await waitUntil(() =>
+    server.run('CONFIG', 'SET', 'maxclients', 100).catch(() => false),
+  );
   await server.run('CONFIG', 'SET', 'timeout', 0);
 });
 
@@ -160,6 +169,26 @@ describe('a slow read', () => {
 
     expect(await value).toBe('v');
   });
+});
+
+test('a reply over the size limit costs its socket, not the session', async () => {
+  const network = createScriptedNetwork({
+    replies: ([name]) =>
+      name === 'SCAN' ? `$${MAX_REPLY_BYTES + 1}\r\n` : '+OK\r\n',
+  });
+  const { session } = createTestSession(
+    server,
+    {},
+    new TrafficRecorder(network.createConnector),
+  );
+  await session.connect();
+
+  const scan = runCommand(session.main.forKey(KEY), ['SCAN', 0]);
+
+  await expect(scan).rejects.toMatchObject({
+    code: 'connection.replyTooLarge',
+  });
+  expect(await getValue(session.main)).toEqual({ bytes: 'OK' });
 });
 
 test('an idle socket that the server closes is reopened without a change of state', async () => {
