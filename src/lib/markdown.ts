@@ -14,11 +14,23 @@ export function formatList(items: readonly string[]): string {
 }
 
 /** The fence is longer than any run of backticks in `text`. */
-export function formatCodeBlock(text: string): string {
+function createFence(text: string, minLength: number): string {
   const fenceLength = (text.match(/`+/g) ?? []).reduce(
     (length, run) => Math.max(length, run.length + 1),
-    3,
+    minLength,
   );
-  const fence = '`'.repeat(fenceLength);
+  return '`'.repeat(fenceLength);
+}
+
+export function formatCodeBlock(text: string): string {
+  const fence = createFence(text, 3);
   return `${fence}\n${text}\n${fence}`;
+}
+
+/** Line breaks are written as `\r` and `\n`, since they could end the span. */
+export function formatCodeSpan(text: string): string {
+  const fence = createFence(text, 1);
+  const padding = /^[` ]|[` ]$|^$/.test(text) ? ' ' : '';
+  const line = text.replace(/\r/g, '\\r').replace(/\n/g, '\\n');
+  return fence + padding + line + padding + fence;
 }

@@ -10,6 +10,7 @@ import type { Scenario } from '../Scenario';
 import { openKey } from '../steps/keys';
 
 const CART = 'cart:8f2c41';
+const INDEX = 'index:orders';
 const LIMIT = 'config:rate-limit';
 
 async function deleteOpenKey(page: Page) {
@@ -18,11 +19,7 @@ async function deleteOpenKey(page: Page) {
   await pressButton(page, 'Delete');
 }
 
-function createScenario(
-  state: string,
-  steps: Scenario['run'],
-  options?: Partial<Scenario>,
-): Scenario {
+function createScenario(state: string, steps: Scenario['run']): Scenario {
   return {
     screen: 'changes',
     state,
@@ -31,7 +28,6 @@ function createScenario(
       await openConnection(context.page);
       await steps(context);
     },
-    ...options,
   };
 }
 
@@ -89,6 +85,55 @@ export const scenarios: Scenario[] = [
     link.cutAfter('reply', 0);
     link.releaseReplies();
     await waitForText(page, 'The outcome is unknown');
+  }),
+  createScenario('cut-copy', async ({ page, server, link }) => {
+    await server.seedKeys(30_000, (index) => [
+      'HSET',
+      INDEX,
+      `order:${index}`,
+      `customer:${index * 7}`,
+    ]);
+    link.setDelay(300);
+    await openKey(page, INDEX);
+    await pressButton(page, 'Delete');
+    await page.getByRole('switch', { name: 'Keep a copy for Undo' }).click();
+    link.cutAfter('reply', 100_000);
+    await pressButton(page, 'Delete');
+    await waitForText(page, 'The key wasn’t deleted');
+  }),
+  createScenario('busy-deletion', async ({ page, server, link }) => {
+    await openKey(page, LIMIT);
+    link.setDelay(300);
+    const timer = setInterval(() => void server.run('INCR', LIMIT), 20);
+    await deleteOpenKey(page)
+      .then(() => waitForText(page, 'This key keeps changing'))
+      .finally(() => clearInterval(timer));
+  }),
+  createScenario('full-server', async ({ page, server }) => {
+    await openKey(page, LIMIT);
+    await server.run('CONFIG', 'SET', 'maxmemory-policy', 'noeviction');
+    await server.run('CONFIG', 'SET', 'maxmemory', 1);
+    await pressButton(page, 'Delete');
+    await waitForText(page, /Undo works only once|can’t be undone/);
+  }),
+  createScenario('write-pause', async ({ page, server }) => {
+    await openKey(page, LIMIT);
+    await server.run('CLIENT', 'PAUSE', 45_000, 'WRITE');
+    await pressButton(page, 'Delete');
+    await waitForText(page, 'isn’t answering writes');
+    await server.run('CLIENT', 'UNPAUSE');
+  }),
+  createScenario('evicting-revert', async ({ page, server }) => {
+    await server.run('SETRANGE', INDEX, 700_000, 'x');
+    await openKey(page, INDEX);
+    await deleteOpenKey(page);
+    await waitForText(page, 'Key deleted');
+    const info = String(await server.run('INFO', 'memory'));
+    const usedByteCount = Number(/used_memory:(\d+)/.exec(info)?.[1]);
+    await server.run('CONFIG', 'SET', 'maxmemory-policy', 'allkeys-lru');
+    await server.run('CONFIG', 'SET', 'maxmemory', usedByteCount + 300_000);
+    await pressButton(page, 'Undo');
+    await waitForText(page, 'This would evict other keys');
   }),
   createScenario('large-deletion', async ({ page, server }) => {
     await server.run('SETRANGE', 'report:2027-01', 3_000_000, 'x');

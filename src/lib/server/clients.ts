@@ -135,8 +135,11 @@ export async function killClient(
   // Ids start over after a restart, so the address has to match as well.
   const filters = ['ID', encodeUtf8(id), 'ADDR', encodeUtf8(address)];
   const node = writer.session.main.forNode(endpoint);
+  writer.record({ subject: address });
   const reply = await writer.send([], () =>
     runCommand(node, ['CLIENT', 'KILL', ...filters]),
   );
-  return expectNumber(reply) > 0;
+  const killedCount = expectNumber(reply);
+  writer.record({ counts: { applied: killedCount } });
+  return killedCount > 0;
 }

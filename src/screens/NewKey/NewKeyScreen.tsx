@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../components/SessionHeader';
-import { markCode, Screen, showToast } from '../../components/ui';
+import { markCode, Screen } from '../../components/ui';
+import { useChangeToast } from '../../components/write/useChangeToast';
 import { useKeyEdit } from '../../components/write/useKeyEdit';
 import { toPreviewText } from '../../lib/bytes/escapedText';
 import { describeError } from '../../lib/describeError';
@@ -20,6 +21,7 @@ export function NewKeyScreen() {
   const { t } = useTranslation('value');
   const [initialValues] = useState(createInitialValues);
   const { runEdit, isPending, error, clearError } = useKeyEdit();
+  const showChangeToast = useChangeToast();
   const [isCreated, setIsCreated] = useState(false);
 
   async function createKey(values: NewKeyValues) {
@@ -30,9 +32,10 @@ export function NewKeyScreen() {
         key: markCode(toPreviewText(newKey.key)),
       }),
       confirmLabel: t('newKey.confirmLabel'),
+      changeTitle: t('newKey.title'),
     });
     if (outcome.status === 'applied') {
-      showToast({ message: t('newKey.created') });
+      showChangeToast(outcome.change, { message: t('newKey.created') });
       setIsCreated(true);
     }
     if (hasErrorCode(outcome.error, 'connection.keyExists')) {

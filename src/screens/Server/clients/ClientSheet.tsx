@@ -56,6 +56,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
       }),
       confirmLabel: t('killConfirm'),
       isDestructive: true,
+      changeTitle: t('kill'),
       alwaysConfirm: true,
     };
     const outcome = await submitWrite(request, (writer) =>

@@ -14,6 +14,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
+import { encodeUtf8 } from '../../../lib/bytes/byteString';
 import {
   parseEditableText,
   toEditableText,
@@ -75,11 +76,19 @@ export function ConfigSheet({
         </Card>
       ),
       confirmLabel: t('confirm'),
+      changeTitle: t('changeTitle'),
       alwaysConfirm: true,
     };
-    const { status } = await submitWrite(request, (writer) =>
-      setParameter(writer, endpoint, name, value),
-    );
+    const { status } = await submitWrite(request, (writer) => {
+      // A secret is recorded as it is displayed: masked.
+      const before = encodeUtf8(displayValue);
+      writer.record({
+        subject: name,
+        before,
+        after: encodeUtf8(newDisplayValue),
+      });
+      return setParameter(writer, endpoint, name, value);
+    });
     if (status !== 'applied') return;
     showToast({ tone: 'success', message: t('saved', { name }) });
     onClose();

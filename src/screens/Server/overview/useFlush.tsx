@@ -54,6 +54,7 @@ export function useFlush() {
       />
     )),
     confirmLabel: t('flush.confirm'),
+    changeTitle: t('flush.action'),
     isDestructive: true,
     typedConfirmation: {
       acceptedTexts: [String(dbIndex), name],
