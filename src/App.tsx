@@ -19,12 +19,6 @@ import { createStore } from './store/createStore';
 import { foregroundChanged } from './store/deviceSlice';
 import './translations';
 
-interface AppProps {
-  services: DeviceServices;
-  /** Passed to the stack navigator. */
-  detachInactiveScreens?: boolean;
-}
-
 function renderCrashScreen(error: ErrorInfo, remount: () => void) {
   return (
     <Screen>
@@ -33,7 +27,7 @@ function renderCrashScreen(error: ErrorInfo, remount: () => void) {
   );
 }
 
-export function App({ services, detachInactiveScreens }: AppProps) {
+export function App({ services }: { services: DeviceServices }) {
   const [{ store, context, persistor, dispose }] = useState(() =>
     createStore(services),
   );
@@ -58,9 +52,7 @@ export function App({ services, detachInactiveScreens }: AppProps) {
                     <PrivacyGate>
                       <StorageGate>
                         <ErrorBoundary renderFallback={renderCrashScreen}>
-                          <AppShell
-                            detachInactiveScreens={detachInactiveScreens}
-                          />
+                          <AppShell />
                         </ErrorBoundary>
                       </StorageGate>
                     </PrivacyGate>

@@ -1,32 +1,41 @@
-import {
-  createStackNavigator,
-  type StackScreenProps,
-} from '@react-navigation/stack';
+import type {
+  NavigationProp,
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ByteString } from './lib/bytes/byteString';
 import type { ServerLocation } from './lib/server/ServerLocation';
 
-// React Navigation needs a type alias here: an interface has no index signature.
-export type RouteParams = {
+// React Navigation needs type aliases here: an interface has no index signature.
+
+/** What the drawer and the section bar open, through `useOpenSection`. */
+export type SectionParams = {
   Connections: undefined;
-  /** A URL may hold a password, so the editor reads it from the clipboard itself. */
-  ConnectionEditor:
-    { connectionId?: string; shouldPasteUrl?: boolean } | undefined;
-  ImportConnections: undefined;
   Keys: { pattern?: string } | undefined;
-  KeyDetail: { keyName: ByteString; keyType?: string };
-  Value: { title: string; bytes: ByteString; totalByteCount?: number };
-  NewKey: undefined;
   Cli: undefined;
   PubSub: undefined;
   Bulk: { pattern?: string; commands?: string } | undefined;
   Analysis: undefined;
   Server: ServerLocation | undefined;
-  Changes: undefined;
   Settings: undefined;
+};
+
+/** The sections, and the screens that are pushed over them. */
+type StackParams = {
+  Sections: NavigatorScreenParams<SectionParams> | undefined;
+  /** A URL may hold a password, so the editor reads it from the clipboard itself. */
+  ConnectionEditor:
+    { connectionId?: string; shouldPasteUrl?: boolean } | undefined;
+  ImportConnections: undefined;
+  KeyDetail: { keyName: ByteString; keyType?: string };
+  Value: { title: string; bytes: ByteString; totalByteCount?: number };
+  NewKey: undefined;
+  Changes: undefined;
   Licenses: undefined;
 };
 
-export const Stack = createStackNavigator<RouteParams>();
+export const Stack = createStackNavigator<StackParams>();
 
 type StackType = typeof Stack;
 
@@ -35,27 +44,15 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends StackType {}
 }
 
+export type RouteParams = SectionParams & Omit<StackParams, 'Sections'>;
 export type RouteName = keyof RouteParams;
+export type SectionName = keyof SectionParams;
 
-export type ScreenProps<Name extends RouteName> = StackScreenProps<
-  RouteParams,
-  Name
->;
+export interface SectionOptions {
+  isSectionBarHidden?: boolean;
+}
 
-/** The routes that the drawer opens. They show the menu button instead of Back. */
-const SECTION_NAMES = [
-  'Connections',
-  'Keys',
-  'Cli',
-  'PubSub',
-  'Bulk',
-  'Analysis',
-  'Server',
-  'Settings',
-] as const satisfies RouteName[];
-
-export type SectionName = (typeof SECTION_NAMES)[number];
-
-export function isSectionName(routeName: string): routeName is SectionName {
-  return SECTION_NAMES.some((sectionName) => sectionName === routeName);
+export interface ScreenProps<Name extends RouteName> {
+  route: RouteProp<RouteParams, Name>;
+  navigation: NavigationProp<StackParams & Pick<RouteParams, Name>, Name>;
 }

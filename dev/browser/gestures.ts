@@ -53,3 +53,34 @@ export async function swipeElement(
 export async function longPressElement(locator: Locator): Promise<void> {
   await traceTouch(locator.page(), [await getCenter(locator)], LONG_PRESS_MS);
 }
+
+/** Taps the center of `locator` twice, whatever lies there the second time. */
+export async function doubleTapElement(
+  locator: Locator,
+  intervalMs: number,
+): Promise<void> {
+  // Waits until the element is at rest and can be tapped.
+  await locator.tap({ trial: true });
+  const touchPoints = [await getCenter(locator)];
+  const page = locator.page();
+  const devTools = await page.context().newCDPSession(page);
+  // The events carry their own time, as a phone's do, so the machine's load does not stretch the interval.
+  const sendTap = async (timeMs: number) => {
+    const timestamp = timeMs / 1000;
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints,
+      timestamp,
+    });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  };
+  const startMs = Date.now();
+  await sendTap(startMs);
+  await page.waitForTimeout(intervalMs);
+  await sendTap(startMs + intervalMs);
+  await devTools.detach();
+}

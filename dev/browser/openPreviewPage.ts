@@ -3,6 +3,7 @@ import type { AppSeed } from '../AppSeed';
 import type { PreviewBuild } from '../preview/buildPreview';
 import { servePreviewBuild } from '../preview/servePreviewBuild';
 import { type Device, type DeviceName, DEVICES } from './devices';
+import { separateClicks } from './separateClicks';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
@@ -38,6 +39,7 @@ export async function openPreviewPage(
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await separateClicks(context);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -30,10 +30,7 @@ async function renderPreview(container: HTMLElement): Promise<void> {
     webStorage.setItem(RUN_ID_KEY, runId);
   }
 
-  // On the web, detaching a screen that holds a long FlashList hangs the page.
-  createRoot(container).render(
-    <App services={services} detachInactiveScreens={false} />,
-  );
+  createRoot(container).render(<App services={services} />);
 }
 
 const root = document.getElementById('root');

@@ -55,3 +55,12 @@ textarea {
 textarea {
   caret-color: #d97706;
 }
+
+/*
+ * A phone keeps the layout of a detached screen. Without one, a FlashList
+ * measures its rows as empty and renders them all.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

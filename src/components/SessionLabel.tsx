@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
 import { isProductionGroup } from '../lib/connection/Connection';
 import { selectActiveConnection } from '../store/selectors';
+import { ConnectionAvatar } from './connections/ConnectionAvatar';
+import { SessionSwitcher } from './session/SessionSwitcher';
+import { useSessionStatus } from './session/useSessionStatus';
 import { Badge, HEADER_MAX_FONT_SCALE, StatusDot, Text } from './ui';
 
 const captionProps = {
@@ -12,6 +15,7 @@ const captionProps = {
 } as const;
 
 interface SessionLabelProps {
+  /** For a confirmation. Otherwise the label is a header's, and switches the session. */
   isProminent?: boolean;
   /** Defaults to the session's database. */
   dbIndex?: number;
@@ -24,32 +28,43 @@ export function SessionLabel({
 }: SessionLabelProps) {
   const { t } = useTranslation('shell');
   const connection = useAppSelector(selectActiveConnection);
-  const { active, status, profile } = useAppSelector((state) => state.session);
+  const { active, profile } = useAppSelector((state) => state.session);
+  const status = useSessionStatus();
   if (connection === undefined || active === undefined) return null;
 
   const { name } = connection;
   const database = t('database.suffix', { dbIndex: dbIndex ?? active.dbIndex });
 
+  const identity = (
+    <View style={styles.identity}>
+      <ConnectionAvatar connection={connection} size="small" />
+      <View accessible role="img" aria-label={status.label}>
+        <StatusDot status={status.dot} />
+      </View>
+      {isProminent ? (
+        <Text variant="label" style={styles.shrinkable}>
+          {name + database}
+        </Text>
+      ) : (
+        // Two texts, so that a long name is cut instead of the database.
+        <View accessible aria-label={name + database} style={styles.line}>
+          <Text
+            {...captionProps}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.shrinkable}
+          >
+            {name}
+          </Text>
+          <Text {...captionProps}>{database}</Text>
+        </View>
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.marks}>
-      <View style={styles.identity}>
-        <View accessible role="img" aria-label={t(`status.${status}`)}>
-          <StatusDot status={status} />
-        </View>
-        {isProminent ? (
-          <Text variant="label" style={styles.shrinkable}>
-            {name + database}
-          </Text>
-        ) : (
-          // Two texts, so that a long name is cut instead of the database.
-          <View accessible aria-label={name + database} style={styles.line}>
-            <Text {...captionProps} numberOfLines={1} style={styles.shrinkable}>
-              {name}
-            </Text>
-            <Text {...captionProps}>{database}</Text>
-          </View>
-        )}
-      </View>
+      {isProminent ? identity : <SessionSwitcher>{identity}</SessionSwitcher>}
       {isProductionGroup(connection.group) && (
         <Badge label={t('marks.production')} color="dangerText" />
       )}
@@ -69,6 +84,7 @@ const styles = StyleSheet.create({
   },
   identity: {
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

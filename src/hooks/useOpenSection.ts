@@ -1,38 +1,22 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RouteParams, SectionName } from '../routes';
-import { useAppStore } from './useAppStore';
+import { Keyboard } from 'react-native';
+import type { SectionName, SectionParams } from '../routes';
 
 /**
- * The returned function shows a drawer section. The section replaces all but
- * the bottom of the stack, which is Keys during a session and Connections
- * otherwise. Screens that are already in the stack keep their state.
+ * The returned function closes the pushed screens and shows a section, or the
+ * current one if none is named. Without `params`, the section is as it was left.
  */
 export function useOpenSection() {
   const navigation = useNavigation();
-  const store = useAppStore();
   return useCallback(
-    <Name extends SectionName>(
-      sectionName: Name,
-      params?: RouteParams[Name],
-    ) => {
-      const bottomName = store.getState().session.active
-        ? 'Keys'
-        : 'Connections';
-      const currentRoutes = navigation.getState()?.routes ?? [];
-      const routes = [...new Set([bottomName, sectionName])].map((name) => {
-        const current = currentRoutes.find((route) => route.name === name);
-        const newParams = name === sectionName ? params : undefined;
-        return {
-          name,
-          key: current?.key,
-          params: newParams ?? current?.params,
-        };
-      });
+    <Name extends SectionName>(screen?: Name, params?: SectionParams[Name]) => {
+      Keyboard.dismiss();
+      const merge = params === undefined;
       navigation.dispatch(
-        CommonActions.reset({ index: routes.length - 1, routes }),
+        StackActions.popTo('Sections', screen && { screen, params, merge }),
       );
     },
-    [navigation, store],
+    [navigation],
   );
 }

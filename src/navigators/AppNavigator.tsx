@@ -1,56 +1,43 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useDraftRegistry } from '../hooks/useUnsavedChanges';
 import { useConfirmDiscard } from '../components/ui/sheets/useConfirmDiscard';
-import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
-import { BulkScreen } from '../screens/Bulk/BulkScreen';
+import { useDraftRegistry } from '../hooks/useUnsavedChanges';
+import { Stack } from '../routes';
 import { ChangesScreen } from '../screens/Changes/ChangesScreen';
-import { CliScreen } from '../screens/Cli/CliScreen';
 import { ConnectionEditorScreen } from '../screens/ConnectionEditor/ConnectionEditorScreen';
-import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen';
 import { ImportConnectionsScreen } from '../screens/ImportConnections/ImportConnectionsScreen';
 import { KeyDetailScreen } from '../screens/KeyDetail/KeyDetailScreen';
-import { KeysScreen } from '../screens/Keys/KeysScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
-import { PubSubScreen } from '../screens/PubSub/PubSubScreen';
-import { ServerScreen } from '../screens/Server/ServerScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
 import { DrawerLayout } from './drawer/DrawerLayout';
-import { isSectionName, Stack } from '../routes';
 import { ScreenLayout } from './ScreenLayout';
+import { INITIAL_SECTION, SectionsScreen } from './sections/SectionsScreen';
 
-interface AppNavigatorProps {
-  detachInactiveScreens?: boolean;
-}
-
-export function AppNavigator({ detachInactiveScreens }: AppNavigatorProps) {
+export function AppNavigator() {
   const drafts = useDraftRegistry();
   const confirmDiscard = useConfirmDiscard();
   const isMotionReduced = useReducedMotion();
 
   return (
     <Stack.Navigator
-      initialRouteName="Connections"
-      detachInactiveScreens={detachInactiveScreens}
-      layout={({ state, children }) => (
-        <DrawerLayout routeNames={state.routes.map((route) => route.name)}>
+      initialRouteName="Sections"
+      layout={({ state: { routes }, children }) => (
+        <DrawerLayout
+          activeSection={
+            getFocusedRouteNameFromRoute(routes[0] ?? {}) ?? INITIAL_SECTION
+          }
+          isSectionOnTop={routes.length === 1}
+        >
           {children}
         </DrawerLayout>
       )}
-      screenLayout={({ route, children }) => (
-        <ScreenLayout route={route}>{children}</ScreenLayout>
-      )}
-      screenOptions={({ route }) => ({
+      screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        // On a section, the edge swipe belongs to the drawer.
-        ...(isSectionName(route.name) && {
-          gestureEnabled: false,
-          animation: 'none',
-        }),
-        ...(isMotionReduced && { animation: 'none' }),
-      })}
+        // With 'none', the stack takes the screen below out of the layout, which resets its lists.
+        ...(isMotionReduced && { animation: 'fade' }),
+      }}
       screenListeners={({ route, navigation }) => ({
         beforeRemove: (event) => {
           if (!drafts.hasDrafts(route.key)) return;
@@ -61,27 +48,24 @@ export function AppNavigator({ detachInactiveScreens }: AppNavigatorProps) {
         },
       })}
     >
-      <Stack.Screen name="Connections" component={ConnectionsScreen} />
-      <Stack.Screen
-        name="ConnectionEditor"
-        component={ConnectionEditorScreen}
-      />
-      <Stack.Screen
-        name="ImportConnections"
-        component={ImportConnectionsScreen}
-      />
-      <Stack.Screen name="Keys" component={KeysScreen} />
-      <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
-      <Stack.Screen name="Value" component={ValueScreen} />
-      <Stack.Screen name="NewKey" component={NewKeyScreen} />
-      <Stack.Screen name="Cli" component={CliScreen} />
-      <Stack.Screen name="PubSub" component={PubSubScreen} />
-      <Stack.Screen name="Bulk" component={BulkScreen} />
-      <Stack.Screen name="Analysis" component={AnalysisScreen} />
-      <Stack.Screen name="Server" component={ServerScreen} />
-      <Stack.Screen name="Changes" component={ChangesScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Sections" component={SectionsScreen} />
+      <Stack.Group
+        screenLayout={(props) => <ScreenLayout {...props} leading="back" />}
+      >
+        <Stack.Screen
+          name="ConnectionEditor"
+          component={ConnectionEditorScreen}
+        />
+        <Stack.Screen
+          name="ImportConnections"
+          component={ImportConnectionsScreen}
+        />
+        <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
+        <Stack.Screen name="Value" component={ValueScreen} />
+        <Stack.Screen name="NewKey" component={NewKeyScreen} />
+        <Stack.Screen name="Changes" component={ChangesScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -11,10 +11,6 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
 
-interface AppShellProps {
-  detachInactiveScreens?: boolean;
-}
-
 /** Sheets, and a toast with its Undo, belong to the session that showed them. */
 function SessionOverlays({ children }: { children: ReactNode }) {
   const sessionId = useAppSelector((state) => state.session.active?.id);
@@ -25,7 +21,7 @@ function SessionOverlays({ children }: { children: ReactNode }) {
 }
 
 /** The navigator, with the sheets and toasts that appear above it. */
-export function AppShell({ detachInactiveScreens }: AppShellProps) {
+export function AppShell() {
   const { colors, colorScheme } = useTheme();
   const [drafts] = useState(() => new DraftRegistry());
 
@@ -42,7 +38,7 @@ export function AppShell({ detachInactiveScreens }: AppShellProps) {
     >
       <DraftRegistryContext value={drafts}>
         <SessionOverlays>
-          <AppNavigator detachInactiveScreens={detachInactiveScreens} />
+          <AppNavigator />
           <ConnectionPrompts />
         </SessionOverlays>
       </DraftRegistryContext>

@@ -5,7 +5,7 @@ import { CrashState } from '../components/shell/CrashState';
 import { Button, ErrorBoundary, Header, Screen } from '../components/ui';
 import { DraftScopeContext } from '../contexts/DraftContext';
 import { useOpenSection } from '../hooks/useOpenSection';
-import { isSectionName, type RouteName } from '../routes';
+import type { RouteName } from '../routes';
 import { SessionGate } from './SessionGate';
 
 const SESSION_ROUTE_NAMES: RouteName[] = [
@@ -21,18 +21,17 @@ const SESSION_ROUTE_NAMES: RouteName[] = [
 ];
 
 interface ScreenLayoutProps {
-  route: Route<RouteName>;
+  route: Route<string>;
+  leading: 'menu' | 'back';
   children: ReactNode;
 }
 
 /** What surrounds each screen: its error boundary, its draft scope and, if it needs a session, the gate. */
-export function ScreenLayout({ route, children }: ScreenLayoutProps) {
+export function ScreenLayout({ route, leading, children }: ScreenLayoutProps) {
   const { t } = useTranslation('shell');
   const openSection = useOpenSection();
-  const headerProps = {
-    title: t(`routes.${route.name}`),
-    leading: isSectionName(route.name) ? 'menu' : 'back',
-  } as const;
+  const routeName = route.name as RouteName;
+  const headerProps = { title: t(`routes.${routeName}`), leading };
 
   const screen = (
     <ErrorBoundary
@@ -40,7 +39,7 @@ export function ScreenLayout({ route, children }: ScreenLayoutProps) {
         <Screen>
           <Header {...headerProps} />
           <CrashState error={error} onRetry={remount}>
-            {route.name !== 'Connections' && (
+            {routeName !== 'Connections' && (
               <Button
                 variant="secondary"
                 label={t('allConnections')}
@@ -55,7 +54,7 @@ export function ScreenLayout({ route, children }: ScreenLayoutProps) {
     </ErrorBoundary>
   );
 
-  if (SESSION_ROUTE_NAMES.includes(route.name)) {
+  if (SESSION_ROUTE_NAMES.includes(routeName)) {
     return <SessionGate {...headerProps}>{screen}</SessionGate>;
   }
   return screen;

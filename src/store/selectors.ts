@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Connection } from '../lib/connection/Connection';
+import { type Connection, MAX_DB_INDEX } from '../lib/connection/Connection';
 import { groupConnections } from '../lib/connection/groupConnections';
 import { evaluateWritePolicy } from '../lib/connection/writePolicy';
 import { JSON_TYPE } from '../lib/keys/keyType';
@@ -57,3 +57,10 @@ export const selectWriteDecision = createSelector(
       isConnected,
     }),
 );
+
+/** Without a profile, every database is offered, as a way out of one that the server refused. */
+export const selectDatabaseCount = (state: RootState) =>
+  state.session.profile?.databaseCount ?? MAX_DB_INDEX + 1;
+
+export const selectCanSwitchDatabase = (state: RootState) =>
+  selectDatabaseCount(state) > 1 && !selectIsOffline(state);

@@ -14,6 +14,8 @@ export function useLayout() {
     /** Split view, dialogs instead of bottom sheets. */
     isWide,
     hasPermanentDrawer: isWide && width >= PERMANENT_DRAWER_MIN_WIDTH,
+    /** A phone in landscape. */
+    isShort: height < WIDE_MIN_HEIGHT,
     /** A narrow window or large text: rows of controls should stack. */
     isCompact: width / fontScale <= COMPACT_MAX_WIDTH,
     /** For rows that stack under large text, but not in a narrow window. */

@@ -44,7 +44,7 @@ test('discarding a draft for another database asks only once', async () => {
   await startDraft();
   await pressButton(/change database/);
   await pressButton('db 3');
-  await pressButton('Discard');
+  await pressButton('Switch');
   expect(await screen.findByLabelText('Test server · db 3')).toBeOnTheScreen();
 });
 
@@ -75,8 +75,8 @@ describe('discarding an edit of the active connection asks once', () => {
   });
 
   /** Lets the editor render for the new session before any later task runs. */
-  async function pressDiscard() {
-    const button = await screen.findByRole('button', { name: 'Discard' });
+  async function pressSwitch() {
+    const button = await screen.findByRole('button', { name: 'Switch' });
     jest.useFakeTimers();
     await fireEvent.press(button);
     await act(() => jest.advanceTimersByTime(0));
@@ -91,7 +91,7 @@ describe('discarding an edit of the active connection asks once', () => {
   test('when another connection opens', async () => {
     await openSection('Other');
 
-    await pressDiscard();
+    await pressSwitch();
 
     await waitForHeading('Keys');
   });
@@ -100,7 +100,7 @@ describe('discarding an edit of the active connection asks once', () => {
     await pressButton(/change database/);
     await pressButton('db 1');
 
-    await pressDiscard();
+    await pressSwitch();
 
     await waitForHeading('Connections');
   });

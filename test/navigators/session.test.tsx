@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { MAX_RECENT_CONNECTION_COUNT } from '../../src/navigators/drawer/RecentConnections';
+import { MAX_RECENT_CONNECTION_COUNT } from '../../src/components/session/RecentConnections';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { setUpBackButton } from '../support/deviceEvents';
 import { renderApp } from '../support/renderApp';

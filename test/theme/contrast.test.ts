@@ -56,8 +56,8 @@ const SURFACES: ColorName[][] = [
   ['background', 'surface'],
   ['background', 'surface', 'controlSurface'],
   ['background', 'surface', 'selectedSurface'],
-  ['background', 'overlaySurface'],
-  ['background', 'overlaySurface', 'controlSurface'],
+  ['background', 'barSurface'],
+  ['background', 'barSurface', 'controlSurface'],
   ['background', 'backdrop', 'modalSurface', 'controlSurface'],
   ['opaqueSurface'],
 ];

@@ -4,6 +4,7 @@ import {
   openDrawer,
   openSection,
   pressButton,
+  typeText,
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
@@ -51,6 +52,37 @@ export const scenarios: Scenario[] = [
     state: 'long-name',
     prepare: lengthenNames,
     run: ({ page }) => openConnection(page, LONG_NAME),
+  },
+  {
+    screen: 'session',
+    state: 'switcher',
+    run: async ({ page }) => {
+      await openConnection(page);
+      await pressButton(page, 'Switch server or database');
+      await waitForText(page, 'Empty');
+    },
+  },
+  {
+    screen: 'session',
+    state: 'switch-question',
+    run: async ({ page }) => {
+      await openConnection(page);
+      await openSection(page, 'CLI');
+      await typeText(page, 'Command', 'BLPOP jobs:none 20');
+      await pressButton(page, 'Run');
+      await pressButton(page, 'Switch server or database');
+      await pressButton(page, 'db 3');
+      await waitForText(page, 'Switch to db 3?');
+    },
+  },
+  {
+    screen: 'session',
+    state: 'section-bar',
+    run: async ({ page }) => {
+      await openConnection(page, 'Sessions EU');
+      await openSection(page, 'Server');
+      await waitForText(page, 'Hit rate');
+    },
   },
   {
     screen: 'drawer',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatOutcomes, getJobTitle } from './describeJob';
@@ -12,11 +13,12 @@ export type LaunchJob = ReturnType<typeof useJobLauncher>;
 
 /**
  * The returned function runs a job's thunk and never rejects. A toast reports
- * the result, unless the caller shows it and is still mounted. Resolves with
+ * the result, unless the caller shows it and is on screen. Resolves with
  * true if the job finished without a failure.
  */
 export function useJobLauncher({ showsResult = false } = {}) {
   const { t } = useTranslation('bulk');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const openSection = useOpenSection();
   const isMounted = useRef(false);
@@ -50,7 +52,8 @@ export function useJobLauncher({ showsResult = false } = {}) {
   return async (startJob: AppThunk<Promise<BulkJob>>): Promise<boolean> => {
     try {
       const job = await dispatch(startJob);
-      if (!showsResult || !isMounted.current) announceResult(job);
+      const isOnScreen = isMounted.current && navigation.isFocused();
+      if (!showsResult || !isOnScreen) announceResult(job);
       return isSuccessful(job.report);
     } catch (error) {
       showErrorToast(error);

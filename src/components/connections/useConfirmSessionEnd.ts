@@ -5,6 +5,14 @@ import { useDraftRegistry } from '../../hooks/useUnsavedChanges';
 import { listRunningWork } from '../../store/runningWork';
 import { type ConfirmOptions, useConfirm } from '../ui';
 
+interface SessionEndOptions extends Pick<
+  ConfirmOptions,
+  'title' | 'confirmLabel'
+> {
+  /** Channels belong to no database, so Pub/Sub outlasts a change of database. */
+  keepsSubscriptions?: boolean;
+}
+
 /**
  * The returned function resolves with true if closing the active session stops
  * no work and discards no draft, or if the user agrees to that.
@@ -15,10 +23,12 @@ export function useConfirmSessionEnd() {
   const drafts = useDraftRegistry();
   const confirm = useConfirm();
   return useCallback(
-    async (options: Pick<ConfirmOptions, 'title' | 'confirmLabel'>) => {
+    async ({ keepsSubscriptions, ...options }: SessionEndOptions) => {
       const hasDrafts = drafts.hasDrafts();
       const consequences = [
-        ...listRunningWork(store.getState()),
+        ...listRunningWork(store.getState()).filter(
+          (kind) => !(keepsSubscriptions && kind === 'subscriptions'),
+        ),
         ...(hasDrafts ? (['drafts'] as const) : []),
       ];
       if (consequences.length === 0) return true;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, useLayout } from '../../theme';
-import { OverlayBackground } from './OverlayBackground';
 import { NARROW_CONTENT_WIDTH } from './Screen';
 
 interface BottomBarProps {
@@ -21,9 +20,7 @@ export function BottomBar({ children, isNarrow = false }: BottomBarProps) {
     : { left: -insets.left, right: -insets.right };
   return (
     <View style={{ paddingBottom: insets.bottom }}>
-      <View style={[styles.fill, sides]}>
-        <OverlayBackground />
-      </View>
+      <View style={[styles.fill, sides]} />
       <View style={[styles.content, isNarrow && styles.narrow]}>
         {children}
       </View>
@@ -38,6 +35,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: 0,
     borderTopWidth: 1,
     borderColor: colors.separator,
+    backgroundColor: colors.barSurface,
   },
   content: {
     gap: spacing.sm,

@@ -2,13 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../theme';
 
-interface OverlayBackgroundProps {
-  /** Denser, for a surface above a dimmed backdrop. */
-  isModal?: boolean;
-}
-
-/** The blurred, translucent fill of the drawer, sheets and bottom bars. It fills its parent. */
-export function OverlayBackground({ isModal = false }: OverlayBackgroundProps) {
+/**
+ * The blurred fill of the sliding drawer and of sheets. It fills its parent.
+ * Only for transient surfaces: Android's blur redraws the whole window on every frame.
+ */
+export function OverlayBackground() {
   const { BlurView } = useServices();
   const { colors, colorScheme } = useTheme();
   return (
@@ -17,11 +15,7 @@ export function OverlayBackground({ isModal = false }: OverlayBackgroundProps) {
       <View
         style={[
           StyleSheet.absoluteFill,
-          {
-            backgroundColor: isModal
-              ? colors.modalSurface
-              : colors.overlaySurface,
-          },
+          { backgroundColor: colors.modalSurface },
         ]}
       />
     </>

@@ -1,10 +1,14 @@
+import { useContext } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { ServicesContext } from '../../contexts/ServicesContext';
 import { createStyles } from '../../theme';
+import { acceptTap } from './doubleTap';
 
 /** May be async. The handler reports its own failures. */
 export type PressHandler = () => unknown;
@@ -16,27 +20,47 @@ export interface TouchableProps extends Omit<
   onPress?: PressHandler;
   onLongPress?: PressHandler;
   isDisabled?: boolean;
-  /** `highlight` suits rows and bare icons; `opacity` suits filled controls. */
-  feedback?: 'highlight' | 'opacity';
+  /** Acts on both taps of a double tap, as a key of a keyboard does. */
+  isRepeatable?: boolean;
+  /** A tap gives the selection haptic. Defaults to true for tabs and switches. */
+  isSelection?: boolean;
+  /** `highlight` suits rows and bare icons, `opacity` filled controls, and `none` backdrops. */
+  feedback?: 'highlight' | 'opacity' | 'none';
   style?: StyleProp<ViewStyle>;
 }
 
+/** The base of every control. A double tap acts once. */
 export function Touchable({
+  role = 'button',
   onPress,
   onLongPress,
   isDisabled = false,
+  isRepeatable = false,
+  isSelection = role === 'tab' || role === 'switch',
   feedback = 'highlight',
   style,
   ...props
 }: TouchableProps) {
   const styles = useStyles();
+  const services = useContext(ServicesContext);
+
+  const handlePress = (event: GestureResponderEvent) => {
+    if (!acceptTap(event, isRepeatable)) return;
+    if (isSelection) services?.triggerHaptic('selection');
+    onPress?.();
+  };
+  const handleLongPress = () => {
+    services?.triggerHaptic('selection');
+    onLongPress?.();
+  };
+
   return (
     <Pressable
-      role="button"
       {...props}
+      role={role}
       disabled={isDisabled}
-      onPress={onPress && (() => void onPress())}
-      onLongPress={onLongPress && (() => void onLongPress())}
+      onPress={onPress && handlePress}
+      onLongPress={onLongPress && handleLongPress}
       style={({ pressed }) => [
         isDisabled && styles.disabled,
         style,
@@ -49,5 +73,6 @@ export function Touchable({
 const useStyles = createStyles(({ colors }) => ({
   highlight: { backgroundColor: colors.pressedSurface },
   opacity: { opacity: 0.65 },
+  none: {},
   disabled: { opacity: 0.42 },
 }));

@@ -1,13 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Activity from 'lucide-react-native/icons/activity';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
-import Database from 'lucide-react-native/icons/database';
 import History from 'lucide-react-native/icons/history';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Layers from 'lucide-react-native/icons/layers';
-import Radio from 'lucide-react-native/icons/radio';
-import Settings from 'lucide-react-native/icons/settings';
-import Terminal from 'lucide-react-native/icons/terminal';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
@@ -19,22 +11,23 @@ import { useOpenConnection } from '../../components/connections/useOpenConnectio
 import { useOpenSection } from '../../hooks/useOpenSection';
 import { createStyles, spacing } from '../../theme';
 import type { SectionName } from '../../routes';
-import { DrawerItem } from './DrawerItem';
-import { RecentConnections } from './RecentConnections';
+import { NavigationRow } from '../../components/session/NavigationRow';
+import { RecentConnections } from '../../components/session/RecentConnections';
+import { SECTION_ICONS } from '../sections/sectionIcons';
 import { SessionCard } from './SessionCard';
 
-const SECTIONS = [
-  { name: 'Keys', icon: KeyRound },
-  { name: 'Cli', icon: Terminal },
-  { name: 'PubSub', icon: Radio },
-  { name: 'Bulk', icon: Layers },
-  { name: 'Analysis', icon: ChartPie },
-  { name: 'Server', icon: Activity },
-  { name: 'Settings', icon: Settings },
+const SECTION_NAMES = [
+  'Keys',
+  'Cli',
+  'PubSub',
+  'Bulk',
+  'Analysis',
+  'Server',
+  'Settings',
 ] as const;
 
 interface DrawerContentProps {
-  activeSection?: SectionName;
+  activeSection: string;
   /** Called when the user chooses a section, a connection or a database. */
   onNavigate?: () => void;
 }
@@ -77,20 +70,18 @@ export const DrawerContent = memo(function DrawerContent({
           <AppMark size={34} />
           <Text variant="title">{t('appName')}</Text>
         </View>
-        <SessionCard
-          onDatabaseChange={() => selectSection(activeSection ?? 'Keys')}
-        />
+        <SessionCard onSwitch={onNavigate} />
         <DrawerJobProgress onSelect={selectSection} />
-        {SECTIONS.map(({ name, icon }) => (
-          <DrawerItem
+        {SECTION_NAMES.map((name) => (
+          <NavigationRow
             key={name}
-            icon={icon}
+            icon={SECTION_ICONS[name]}
             label={t(`routes.${name}`)}
             isSelected={name === activeSection}
             onPress={() => selectSection(name)}
           />
         ))}
-        <DrawerItem
+        <NavigationRow
           icon={History}
           label={t('routes.Changes')}
           onPress={() => {
@@ -109,8 +100,8 @@ export const DrawerContent = memo(function DrawerContent({
         />
       </ScrollView>
       <View style={styles.footer}>
-        <DrawerItem
-          icon={Database}
+        <NavigationRow
+          icon={SECTION_ICONS.Connections}
           label={t('allConnections')}
           color="secondaryText"
           isSelected={activeSection === 'Connections'}

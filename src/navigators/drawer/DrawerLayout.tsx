@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OverlayBackground } from '../../components/ui';
+import { OverlayBackground, Touchable } from '../../components/ui';
 import { DrawerContext } from '../../contexts/DrawerContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyles, TOUCH_TARGET, useLayout } from '../../theme';
-import { isSectionName } from '../../routes';
 import { DrawerContent } from './DrawerContent';
 import { useDrawerMotion } from './useDrawerMotion';
 
@@ -16,13 +15,18 @@ const PERMANENT_WIDTH = 272;
 const SLIDING_WIDTH = 308;
 
 interface DrawerLayoutProps {
-  /** The stack, from bottom to top. */
-  routeNames: string[];
+  activeSection: string;
+  /** On a pushed screen, the edge swipe goes back instead. */
+  isSectionOnTop: boolean;
   children: ReactNode;
 }
 
 /** `children` keep their position in the tree, so a rotation does not remount them. */
-export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
+export function DrawerLayout({
+  activeSection,
+  isSectionOnTop,
+  children,
+}: DrawerLayoutProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,8 +35,6 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
     (hasPermanentDrawer ? PERMANENT_WIDTH : SLIDING_WIDTH) + insets.left,
     useWindowDimensions().width - TOUCH_TARGET,
   );
-  const activeSection = routeNames.filter(isSectionName).at(-1);
-  const isSectionOnTop = routeNames.at(-1) === activeSection;
 
   const { phase, progress, open, close, openGesture, closeGesture } =
     useDrawerMotion(width, isSectionOnTop && !hasPermanentDrawer);
@@ -48,7 +50,7 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
     <View style={styles.layout}>
       {hasPermanentDrawer && (
         <View style={[styles.panel, { width }]}>
-          <OverlayBackground />
+          <View style={[StyleSheet.absoluteFill, styles.permanentFill]} />
           <DrawerContent activeSection={activeSection} />
         </View>
       )}
@@ -75,14 +77,14 @@ export function DrawerLayout({ routeNames, children }: DrawerLayoutProps) {
                 ]}
               />
               <Animated.View style={[styles.panel, { width }, slideStyle]}>
-                <OverlayBackground isModal />
+                <OverlayBackground />
                 <DrawerContent
                   activeSection={activeSection}
                   onNavigate={close}
                 />
               </Animated.View>
-              <Pressable
-                role="button"
+              <Touchable
+                feedback="none"
                 aria-label={t('closeMenu')}
                 style={styles.content}
                 onPress={close}
@@ -100,5 +102,6 @@ const useStyles = createStyles(({ colors }) => ({
   content: { flex: 1 },
   inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
+  permanentFill: { backgroundColor: colors.barSurface },
   panel: { borderRightWidth: 1, borderColor: colors.separator },
 }));

@@ -121,6 +121,7 @@ test('the account of a job that a switch stopped names its connection', async ()
   const { recorder } = await startHeldDeletion();
 
   await openSection('Other');
+  await pressButton('Switch');
   recorder.releaseReplies();
   await screen.findAllByLabelText('Other · db 1');
   await openSection('Bulk');

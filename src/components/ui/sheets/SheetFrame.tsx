@@ -6,7 +6,7 @@ import {
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,9 @@ import {
   useLayout,
   useTheme,
 } from '../../../theme';
+import { acceptTap } from '../doubleTap';
 import { OverlayBackground } from '../OverlayBackground';
+import { Touchable } from '../Touchable';
 import { SHEET_PADDING } from './SheetLayout';
 import { SheetScrollView } from './SheetScrollView';
 import { useExitAnimation } from './useExitAnimation';
@@ -97,14 +99,19 @@ export function SheetFrame({
         useBottomSafeAreaPadding={false}
         overlayColor={colors.backdrop}
         defaultOverlayOpacity={1}
-        backdropProps={{ role: 'button', 'aria-label': t('dismiss') }}
+        backdropProps={{
+          role: 'button',
+          'aria-label': t('dismiss'),
+          onPress: (event) => acceptTap(event) && onDismissRequest(),
+        }}
         CustomHeaderComponent={<></>}
         containerStyle={isWide ? styles.dialogContainer : styles.sheetContainer}
         onRequestClose={handleCloseRequest}
         onClose={onClosed}
       >
         {isWide && (
-          <Pressable
+          <Touchable
+            feedback="none"
             aria-hidden
             tabIndex={-1}
             style={StyleSheet.absoluteFill}
@@ -120,7 +127,7 @@ export function SheetFrame({
             slideStyle,
           ]}
         >
-          <OverlayBackground isModal />
+          <OverlayBackground />
           {!isWide && <View style={styles.handle} />}
           <SheetScrollView
             paddingTop={isWide ? SHEET_PADDING : spacing.xs}

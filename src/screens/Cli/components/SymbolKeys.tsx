@@ -23,6 +23,7 @@ function Key({ label, children, ...props }: KeyProps) {
     <Touchable
       aria-label={label}
       feedback="opacity"
+      isRepeatable
       {...props}
       style={styles.target}
     >

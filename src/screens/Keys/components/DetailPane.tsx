@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyDetailPane } from '../../../components/keyDetail/KeyDetailPane';
 import { BackgroundGradient } from '../../../components/ui/BackgroundGradient';
 import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useHiddenSectionBar } from '../../../hooks/useHiddenSectionBar';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { useLayout } from '../../../theme';
 import type { OpenKey } from '../hooks/useOpenKey';
@@ -49,6 +50,7 @@ export function DetailPane({
   }
 
   useBackHandler(useIsFocused() && !isWide, goBack);
+  useHiddenSectionBar(!isWide);
 
   // The background extends under the system bars, like that of the screen below.
   const backgroundFrame = {

@@ -74,6 +74,8 @@ export const KeyRow = memo(function KeyRow({
     <Touchable
       aria-label={formatName(name)}
       aria-selected={isMarked}
+      isRepeatable={isSelecting}
+      isSelection={isSelecting}
       accessibilityHint={summary && describeSummary(summary, t)}
       accessibilityActions={[{ name: 'select', label: t('row.select') }]}
       onAccessibilityAction={() => onToggle(name)}

@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionLabel, StatusDot } from '../../components/ui';
+import { SectionLabel } from '../ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { isProductionGroup } from '../../lib/connection/Connection';
 import { groupConnections } from '../../lib/connection/groupConnections';
 import type { RootState } from '../../store/createRootReducer';
 import { createStyles, spacing } from '../../theme';
-import { DrawerItem } from './DrawerItem';
+import { ConnectionAvatar } from '../connections/ConnectionAvatar';
+import { NavigationRow } from './NavigationRow';
 
 export const MAX_RECENT_CONNECTION_COUNT = 12;
 
@@ -40,10 +41,10 @@ export function RecentConnections({
         style={styles.label}
       />
       {connections.map((connection) => (
-        <DrawerItem
+        <NavigationRow
           key={connection.id}
           label={connection.name}
-          leading={<StatusDot status="idle" />}
+          leading={<ConnectionAvatar connection={connection} size="medium" />}
           onPress={() => onSelect(connection.id)}
         />
       ))}

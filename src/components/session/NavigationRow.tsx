@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconComponent, ListRow, Text } from '../../components/ui';
+import { Icon, type IconComponent, ListRow, Text } from '../ui';
 import { type ColorName, radius, spacing, TOUCH_TARGET } from '../../theme';
 
-interface DrawerItemProps {
+interface NavigationRowProps {
   label: string;
   icon?: IconComponent;
   leading?: ReactNode;
@@ -12,14 +12,14 @@ interface DrawerItemProps {
   onPress: () => void;
 }
 
-export function DrawerItem({
+export function NavigationRow({
   label,
   icon,
   leading,
   color = 'text',
   isSelected,
   onPress,
-}: DrawerItemProps) {
+}: NavigationRowProps) {
   const contentColor = isSelected ? 'accentText' : color;
   return (
     <ListRow
@@ -32,6 +32,7 @@ export function DrawerItem({
           weight={isSelected ? 'semibold' : 'medium'}
           color={contentColor}
           numberOfLines={1}
+          ellipsizeMode="middle"
         >
           {label}
         </Text>
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
   item: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: spacing.md,
+    paddingVertical: 6,
     borderRadius: radius.control,
   },
 });
