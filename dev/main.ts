@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { startDevServer } from './preview/startDevServer';
+import { startIncidentBackends } from './sample-data/incidentBackends';
 import {
   type Backend,
   startJsonBackend,
@@ -20,7 +21,7 @@ async function startBackends(): Promise<Backend[]> {
     );
     return backends;
   }
-  backends.push(await startShopBackend());
+  backends.push(await startShopBackend(), ...(await startIncidentBackends()));
   if (flags.cluster) backends.push(await startClusterBackend());
   return backends;
 }

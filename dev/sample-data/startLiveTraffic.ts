@@ -25,16 +25,28 @@ function createTickCommands(tick: number): Command[] {
   return [...reads, ['PUBLISH', ...message]];
 }
 
-/** Reads keys and publishes to `orders` and `news.*`. It writes no key. Returns a stop function. */
-export function startLiveTraffic(endpoint: Endpoint): () => void {
+/** Sends the commands of each tick as the client `name`. Returns a stop function. */
+export function startClient(
+  endpoint: Endpoint,
+  name: string,
+  intervalMs: number,
+  createCommands: (tick: number) => Command[],
+): () => void {
   const client = new AdminClient(endpoint);
   let tick = 0;
-  const timer = setInterval(() => {
+  const sendCommands = () => {
+    const commands = [['CLIENT', 'SETNAME', name], ...createCommands(tick++)];
     // The user may pause the server or close this client from the app; the next tick reconnects.
-    client.runAll(createTickCommands(tick++)).catch(() => {});
-  }, TICK_INTERVAL_MS);
+    client.runAll(commands).catch(() => {});
+  };
+  const timer = setInterval(sendCommands, intervalMs);
   return () => {
     clearInterval(timer);
     client.close();
   };
+}
+
+/** Reads keys and publishes to `orders` and `news.*`. It writes no key. Returns a stop function. */
+export function startLiveTraffic(endpoint: Endpoint): () => void {
+  return startClient(endpoint, 'shop', TICK_INTERVAL_MS, createTickCommands);
 }

@@ -10,21 +10,15 @@ import type { AdminClient } from '../../server/AdminClient';
 import { startTcpServer } from '../../server/startTcpServer';
 import type { Scenario } from '../Scenario';
 import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
-import { openServer, openTab } from '../steps/server';
+import { openServer, openTab, scrollToText } from '../steps/server';
 
 const RESTRICTED_RULES = '~* &* +@all -@dangerous';
-const LOAD_STEP_COUNT = 75;
+const LOAD_STEP_COUNT = 50;
 const LOAD_STEP_MS = 300;
 
 async function openOverview(page: Page, connectionName?: string) {
   await openServer(page, connectionName);
   await waitForText(page, 'Operations per second');
-}
-
-function scrollToText(page: Page, text: string) {
-  return page
-    .getByText(text, { exact: true })
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
 /** Varies the load for long enough to give the charts a shape. */
@@ -164,7 +158,7 @@ export const scenarios: Scenario[] = [
     run: async ({ page, ...environment }) => {
       await openOverview(page, CLUSTER_NAME);
       await killShard(environment);
-      await waitForText(page, 'Partial totals');
+      await waitForText(page, 'Part of the cluster is down');
     },
   },
   {

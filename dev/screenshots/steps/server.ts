@@ -5,6 +5,8 @@ import {
   pressTab,
   waitForText,
 } from '../../browser/pageActions';
+import { startIncidentBackends } from '../../sample-data/incidentBackends';
+import type { ScenarioEnvironment } from '../Scenario';
 
 export async function openServer(page: Page, connectionName?: string) {
   await openConnection(page, connectionName);
@@ -19,4 +21,17 @@ export async function openTab(
   await openServer(page);
   await pressTab(page, tab);
   await waitForText(page, expectedText);
+}
+
+export function scrollToText(page: Page, text: string) {
+  return page
+    .getByText(text, { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Starts the servers behind "Cache EU" and "Orders", which are in trouble. */
+export async function seedIncidents({ addCleanup }: ScenarioEnvironment) {
+  const backends = await startIncidentBackends();
+  for (const { stop } of backends) addCleanup(stop);
+  return { connections: backends.flatMap(({ connections }) => connections) };
 }
