@@ -30,6 +30,8 @@ interface Sentinel {
   client: LazyClient;
   /** Its latest answer. Absent after a failure. */
   view?: PrimaryView;
+  /** Only the sentinel that leads a failover announces its start. */
+  subscription?: 'pending' | 'active' | 'refused';
 }
 
 /**
@@ -39,7 +41,6 @@ interface Sentinel {
 export class SentinelWatcher {
   /** The sentinel that named the primary comes first. */
   private readonly sentinels: Sentinel[];
-  private subscription: 'none' | 'pending' | 'active' | 'refused' = 'none';
 
   /** `onReplaced` is called when the server turns out not to be the primary. */
   constructor(
@@ -65,7 +66,10 @@ export class SentinelWatcher {
 
   /** True if the server was the primary at the last check, and a failover since would have been announced. */
   get isPrimaryCurrent(): boolean {
-    return this.subscription === 'active' && this.status === 'current';
+    const isSubscribed = this.sentinels.some(
+      ({ subscription }) => subscription === 'active',
+    );
+    return isSubscribed && this.status === 'current';
   }
 
   /** The sentinel to ask first on a reconnect. */
@@ -126,17 +130,19 @@ export class SentinelWatcher {
       this.onReplaced(
         new AppError('cluster.primaryReplaced', `${address} was replaced`),
       );
-    } else if (this.subscription === 'none') {
-      void this.subscribe(sentinel.endpoint);
+    } else if (sentinel.subscription === undefined) {
+      void this.subscribe(sentinel);
     }
   }
 
   /** A subscription that ends is renewed by the next check. */
-  private async subscribe(endpoint: Endpoint): Promise<void> {
-    this.subscription = 'pending';
-    const client = await this.openClient(endpoint).catch(() => undefined);
+  private async subscribe(sentinel: Sentinel): Promise<void> {
+    sentinel.subscription = 'pending';
+    const client = await this.openClient(sentinel.endpoint).catch(
+      () => undefined,
+    );
     if (client === undefined) {
-      this.subscription = 'none';
+      sentinel.subscription = undefined;
       return;
     }
     client.pushHandler = (reply) => {
@@ -151,11 +157,11 @@ export class SentinelWatcher {
         ),
       );
     } catch {
-      this.subscription = client.isClosed ? 'none' : 'refused';
+      sentinel.subscription = client.isClosed ? undefined : 'refused';
       return client.close();
     }
-    this.subscription = 'active';
-    client.closed.subscribe(() => (this.subscription = 'none'));
+    sentinel.subscription = 'active';
+    client.closed.subscribe(() => (sentinel.subscription = undefined));
   }
 
   private async openClient(endpoint: Endpoint): Promise<RespClient> {

@@ -144,17 +144,18 @@ describe('a write', () => {
 
   async function openWatchingSession() {
     const opened = await openSentinelSession();
+    for (const { readText } of group.sentinels) {
+      await waitUntil(async () =>
+        /keyloupe.* sub=3/.test(await readText('CLIENT', 'LIST')),
+      );
+    }
     await waitUntil(() => opened.session.sentinels.isPrimaryCurrent);
     opened.recorder.reset();
     return opened;
   }
 
-  const startFailover = (sentinelIndex = 0) =>
-    group.sentinels[sentinelIndex].client.run(
-      'SENTINEL',
-      'FAILOVER',
-      group.primaryName,
-    );
+  const startFailover = () =>
+    group.sentinels[0].client.run('SENTINEL', 'FAILOVER', group.primaryName);
 
   test('costs no extra round trip', async () => {
     const { session, recorder } = await openWatchingSession();
@@ -191,18 +192,16 @@ describe('a write', () => {
     expect(await group.primary.client.run('GET', KEY)).toBeNull();
   });
 
-  test('that overlaps an unannounced failover has an unknown outcome', async () => {
-    const { session } = await openWatchingSession();
+  test('that leaves before a failover’s announcement arrives has an unknown outcome', async () => {
+    const { session, recorder } = await openWatchingSession();
     group.replica.sendSignal('SIGSTOP');
-    // The session is subscribed to one sentinel, and the other starts the failover.
-    const clientLists = await Promise.all(
-      group.sentinels.map(({ readText }) => readText('CLIENT', 'LIST')),
-    );
-    await startFailover(
-      clientLists.findIndex((list) => !/keyloupe.* flags=P/.test(list)),
-    );
+    recorder.holdReplies();
+    await startFailover();
 
-    const outcome = await tryWrite(session);
+    const write = tryWrite(session);
+    await waitUntil(() => recorder.commandNames.includes('SET'));
+    recorder.releaseReplies();
+    const outcome = await write;
 
     expect(outcome).toMatchObject({
       status: 'unknown',
