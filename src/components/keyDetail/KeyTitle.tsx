@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toExportText } from '../../lib/bytes/escapedText';
 import { formatName } from '../../lib/bytes/nameText';
+import { TOUCH_TARGET } from '../../theme';
 import {
   Button,
   Card,
@@ -17,8 +18,7 @@ import { useCopy } from '../useCopy';
 
 const MAX_TITLE_BYTE_COUNT = 1000;
 const MAX_SHEET_BYTE_COUNT = 10_000;
-/** Extends the line of text to a full touch target. */
-const TITLE_HIT_SLOP = { top: 20 };
+const LINE_HEIGHT = 26;
 
 /** The name of a key as a screen's title. A tap shows it whole. */
 export function KeyTitle({ keyName }: { keyName: ByteString }) {
@@ -57,7 +57,7 @@ export function KeyTitle({ keyName }: { keyName: ByteString }) {
       aria-label={name}
       accessibilityHint={t('name.hint')}
       feedback="opacity"
-      hitSlop={TITLE_HIT_SLOP}
+      style={styles.target}
       onPress={showName}
     >
       <Text
@@ -74,4 +74,11 @@ export function KeyTitle({ keyName }: { keyName: ByteString }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { fontSize: 16, lineHeight: 26 } });
+const styles = StyleSheet.create({
+  // The touch target extends upwards, since the connection is below.
+  target: {
+    paddingTop: TOUCH_TARGET - LINE_HEIGHT,
+    marginTop: LINE_HEIGHT - TOUCH_TARGET,
+  },
+  title: { fontSize: 16, lineHeight: LINE_HEIGHT },
+});
