@@ -188,7 +188,7 @@ describe('a production connection', () => {
       'field',
       () => pressButtons('hash', 'f, stored', 'Delete'),
       'Delete this field?',
-      'Restore what was deleted?',
+      'Revert this change?',
       'HSET',
     ],
   ])(
@@ -206,7 +206,7 @@ describe('a production connection', () => {
       await expectWriteOnlyAfterConfirmation(
         recorder,
         title,
-        /^(Restore|Revert)$/,
+        'Revert',
         expectedWrite,
       );
     },

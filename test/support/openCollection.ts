@@ -1,22 +1,25 @@
+import type { ConnectionSeed } from '../../dev/AppSeed';
 import { asBytes } from '../../src/lib/bytes/byteString';
 import type { Endpoint } from '../../src/lib/connection/Connector';
 import { runCheckAndSet } from '../../src/lib/keys/checkAndSet';
 import { fetchKeySnapshot } from '../../src/lib/keys/keySnapshot';
+import { createKeySource } from '../../src/lib/keys/ValueReader';
 import type {
   Collection,
   CollectionElement,
+  ElementChange,
   ElementDraft,
 } from '../../src/lib/values/Collection';
 import {
-  createElementRemoval,
-  createElementSave,
+  createElementEdit,
   EMPTY_DRAFT,
-  parseElementRemoval,
+  toEditTarget,
 } from '../../src/lib/values/elementEdits';
 import {
   createFirstPageReader,
   createListing,
   extendListing,
+  fillListing,
   queryListing,
 } from '../../src/lib/values/elementListing';
 import { applyWrite } from './applyWrite';
@@ -29,40 +32,36 @@ export async function openCollection<Element extends CollectionElement>(
   server: Endpoint,
   collection: Collection<Element>,
   name = 'k',
+  connection?: Partial<ConnectionSeed>,
 ) {
-  const { session, recorder } = await openTestSession(server);
-  const key = asBytes(name);
-  const executor = session.main;
-  const source = { executor, key, collection };
+  const { session, recorder } = await openTestSession(server, connection);
+  const source = { ...createKeySource(session, asBytes(name)), collection };
   const reader = createFirstPageReader(collection);
-  const snapshot = await fetchKeySnapshot(
-    executor,
-    key,
-    collection.type,
-    reader,
-  );
-  const page = snapshot.value!;
+  const fetchPage = async () => {
+    const snapshot = await fetchKeySnapshot(source, collection.type, reader);
+    if (!snapshot.value) throw new Error(JSON.stringify(snapshot));
+    return snapshot.value;
+  };
+  const page = await fetchPage();
   const listing = createListing(collection, page);
 
   const findElement = (id: string) =>
     page.elements.find((element) => element.id === id)!;
-  const save = (
-    expectedElement: Element | undefined,
-    changes: DraftChanges,
-  ) => {
-    const draft = { ...EMPTY_DRAFT, ...changes } as ElementDraft;
-    const edit = createElementSave(collection, key, expectedElement, draft);
-    return applyWrite(session, runCheckAndSet, edit);
-  };
-  const removeElement = async (element: Element) => {
-    const edit = createElementRemoval(collection, key, element);
+  const createElement = (changes: DraftChanges) =>
+    collection.createElement({ ...EMPTY_DRAFT, ...changes } as ElementDraft);
+  const applyChange = async (change: ElementChange<Element>) => {
+    const edit = createElementEdit(collection, toEditTarget(source), change);
     const replies = await applyWrite(session, runCheckAndSet, edit);
-    const removal = parseElementRemoval(collection, key, element, replies);
+    const details = edit.describeChange!(replies);
     return {
-      ...removal,
-      runUndo: () => applyWrite(session, runCheckAndSet, removal.undo!),
+      ...details,
+      isKeyDeleted: edit.getChange(replies).isKeyDeleted,
+      runUndo: (revert = details.revert!) =>
+        applyWrite(session, revert.run, 'watched'),
     };
   };
+  const updateElement = (before: Element, changes: DraftChanges) =>
+    applyChange({ before, after: createElement(changes) });
 
   return {
     session,
@@ -70,14 +69,18 @@ export async function openCollection<Element extends CollectionElement>(
     source,
     page,
     listing,
-    insert: (changes: DraftChanges) => save(undefined, changes),
+    fetchPage,
+    insert: (changes: DraftChanges) =>
+      applyChange({ after: createElement(changes) }),
     update: (id: string, changes: DraftChanges) =>
-      save(findElement(id), changes),
-    remove: (id: string) => removeElement(findElement(id)),
-    removeElement,
+      updateElement(findElement(id), changes),
+    updateElement,
+    remove: (id: string) => applyChange({ before: findElement(id) }),
+    removeElement: (before: Element) => applyChange({ before }),
+    fill: () => fillListing(source, listing),
     loadMore: (current = listing) => extendListing(source, current),
     query: (filter: string, isReversed = false) =>
-      queryListing(source, listing, { filter: asBytes(filter), isReversed }),
+      queryListing(source, { filter: asBytes(filter), isReversed }),
   };
 }
 

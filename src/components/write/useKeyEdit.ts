@@ -29,10 +29,9 @@ export function useKeyEdit() {
       title: t('unchecked.title'),
       message: [
         t(`unchecked.${fallback.reason}`),
-        t(edit.isByIndex ? 'unchecked.indexRisk' : 'unchecked.risk'),
+        t('unchecked.risk'),
       ].join(' '),
       confirmLabel: t('unchecked.confirm'),
-      isDestructive: edit.isByIndex,
       alwaysConfirm: true,
     };
     return submitWrite(uncheckedRequest, (writer) =>

@@ -5,7 +5,7 @@ import { expectMap, type RespReply } from '../resp/reply';
 import { type InfoSections, parseInfo } from '../server/parseInfo';
 
 /** The commands that a feature has to know about before it sends anything. */
-const OPTIONAL_COMMANDS = ['JSON.GET', 'HPTTL'] as const;
+const OPTIONAL_COMMANDS = ['JSON.GET', 'HTTL'] as const;
 
 export type OptionalCommand = (typeof OPTIONAL_COMMANDS)[number];
 

@@ -1,10 +1,54 @@
 import type { ByteString } from '../bytes/byteString';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import { getScriptAccess, type ScriptAccess } from '../connection/ScriptAccess';
+import type { Session } from '../connection/Session';
 import type { Command } from '../resp/encodeCommands';
 import type { RespReply } from '../resp/reply';
 
-/** Reads the first page of a value, in the round trip that reads the key's metadata. */
-export interface ValueReader<Value> {
+/** A key, and the means to read it. */
+export interface KeySource {
+  executor: CommandExecutor;
+  scripts: ScriptAccess;
+  key: ByteString;
+}
+
+export function createKeySource(
+  session: Session,
+  key: ByteString,
+  executor = session.main,
+): KeySource {
+  return { executor, scripts: getScriptAccess(session), key };
+}
+
+export interface ValueRequest extends KeySource {
+  /** The key list's MEMORY USAGE. It is sampled, may be old, and is absent for a key that is not listed. */
+  sizeHint?: number;
+  /** The current MEMORY USAGE, or undefined if it is denied. Awaiting it costs a round trip. */
+  memoryBytes: Promise<number | undefined>;
+}
+
+/** For a value whose commands are bounded whatever its size. */
+export interface BatchReader<Value> {
   listCommands: (key: ByteString) => Command[];
-  /** Receives one reply per command, and only if the key has the expected type. */
+  /** Receives one reply per command. */
   parseReplies: (replies: RespReply[]) => Value;
+}
+
+/** For a value whose size decides how it is read. */
+export interface AdaptiveReader<Value> {
+  fetchValue: (request: ValueRequest) => Promise<Value>;
+}
+
+/** Reads the first part of a value. Its first commands share the round trip of the key's metadata. */
+export type ValueReader<Value> = BatchReader<Value> | AdaptiveReader<Value>;
+
+export async function fetchValue<Value>(
+  reader: ValueReader<Value>,
+  request: ValueRequest,
+): Promise<Value> {
+  if ('fetchValue' in reader) return reader.fetchValue(request);
+  const { executor, key } = request;
+  return reader.parseReplies(
+    await executor.forKey(key).runBatch(reader.listCommands(key)),
+  );
 }

@@ -5,7 +5,6 @@ import type { ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectArray,
-  expectBytes,
   expectValue,
   isUnavailable,
   type RespReply,
@@ -13,7 +12,7 @@ import {
   ServerError,
 } from '../resp/reply';
 import type { Writer } from '../write/Writer';
-import { MISSING_TYPE } from './keyType';
+import { MISSING_TYPE, parseKeyType } from './keyType';
 import { resetSocket } from './transaction';
 
 /** A write to another element aborts the transaction too, so each attempt compares anew. */
@@ -45,8 +44,11 @@ export interface CheckAndSet {
    * are sent, without replies, and again with their replies if they succeed.
    */
   describeChange?: (writeReplies?: RespValue[]) => ChangeDetails;
-  /** The writes address a list element by its index, which any push or pop can shift. */
-  isByIndex?: boolean;
+  /**
+   * Receives what the edit would reject with, and completes the write in
+   * another way or throws. For a list, whose elements can move.
+   */
+  recover?: (writer: Writer, error: unknown) => Promise<RespValue[]>;
   /** `reads` return much data, so the edit stays off the main socket and is tried once. */
   isLarge?: boolean;
   /** The writes remove `key` to complete its rename to this name. */
@@ -90,21 +92,34 @@ export async function runCheckAndSet(
   edit: CheckAndSet,
   isolation: Isolation = 'watched',
 ): Promise<RespValue[]> {
-  const { key, renamedTo } = edit;
+  const { key, renamedTo, recover } = edit;
   // A failed check also shows that the screens are out of date.
   writer.markStale([key]);
+  const replies = await runAttempts(writer, edit, isolation).catch(
+    (error: unknown) => {
+      if (!recover) throw error;
+      return recover(writer, error);
+    },
+  );
+  writer.record(edit.describeChange?.(replies) ?? {});
+  if (renamedTo !== undefined) writer.markRenamed(key, renamedTo);
+  return replies;
+}
+
+async function runAttempts(
+  writer: Writer,
+  edit: CheckAndSet,
+  isolation: Isolation,
+): Promise<RespValue[]> {
   const executor = edit.isLarge ? writer.session.jobs : writer.session.main;
   const attemptCount = edit.isLarge ? 1 : MAX_ATTEMPT_COUNT;
   for (let attempt = 1; attempt <= attemptCount; attempt++) {
-    const replies = await executor.runExclusive(key, (runner) =>
+    const replies = await executor.runExclusive(edit.key, (runner) =>
       isolation === 'none'
         ? runWithoutTransaction(writer, runner, edit)
         : runTransaction(writer, runner, edit, isolation === 'watched'),
     );
-    if (replies === null) continue;
-    writer.record(edit.describeChange?.(replies) ?? {});
-    if (renamedTo !== undefined) writer.markRenamed(key, renamedTo);
-    return replies;
+    if (replies !== null) return replies;
   }
   throw new AppError(
     'keyDetail.keyBusy',
@@ -180,7 +195,7 @@ function checkType(
   { expectedType }: CheckAndSet,
   reply: RespReply | undefined,
 ): void {
-  const type = expectBytes(reply);
+  const type = parseKeyType(reply);
   if (expectedType ? type === expectedType : type !== MISSING_TYPE) return;
   const message = `Expected type ${expectedType ?? 'any'}, found ${type}`;
   if (type === MISSING_TYPE) {

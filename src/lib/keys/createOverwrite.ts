@@ -17,6 +17,10 @@ export function createOverwrite<Value>(
   return {
     ...expectedEdit,
     describeChange: (replies) => plannedEdit.describeChange?.(replies) ?? {},
+    async recover(writer, error) {
+      if (!plannedEdit.recover) throw error;
+      return plannedEdit.recover(writer, error);
+    },
     planWrites(replies) {
       try {
         plannedEdit = createEdit(expectedValue);

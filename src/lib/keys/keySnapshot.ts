@@ -1,9 +1,7 @@
-import type { ByteString } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
-import { type ErrorInfo, toErrorInfo } from '../errors';
-import { expectBytes } from '../resp/reply';
+import { type ErrorInfo, isUnanswered, toErrorInfo } from '../errors';
+import { parseKeyType } from './keyType';
 import { toExpiryTime } from './ttl';
-import type { ValueReader } from './ValueReader';
+import { fetchValue, type KeySource, type ValueReader } from './ValueReader';
 
 export interface KeyMetadata {
   /** The TYPE reply; `MISSING_TYPE` if the key does not exist. */
@@ -20,31 +18,47 @@ export interface KeySnapshot<Value> extends KeyMetadata {
   valueError?: ErrorInfo;
 }
 
-/** Reads the metadata of `key` and the first page of its value in one round trip. */
-export async function fetchKeySnapshot<Value>(
-  executor: CommandExecutor,
-  key: ByteString,
-  expectedType: string | undefined,
-  reader: ValueReader<Value> | undefined,
-): Promise<KeySnapshot<Value>> {
-  const [typeReply, ttlReply, memoryReply, ...valueReplies] = await executor
+async function fetchMetadata({
+  executor,
+  key,
+}: KeySource): Promise<KeyMetadata> {
+  const [typeReply, ttlReply, memoryReply] = await executor
     .forKey(key)
     .runBatch([
       ['TYPE', key],
       ['PTTL', key],
       ['MEMORY', 'USAGE', key],
-      ...(reader?.listCommands(key) ?? []),
     ]);
-  const metadata: KeyMetadata = {
-    type: expectBytes(typeReply),
+  return {
+    type: parseKeyType(typeReply),
     expiresAt:
       typeof ttlReply === 'number' ? toExpiryTime(ttlReply) : undefined,
     memoryBytes: typeof memoryReply === 'number' ? memoryReply : undefined,
   };
-  if (metadata.type !== expectedType || !reader) return metadata;
-  try {
-    return { ...metadata, value: reader.parseReplies(valueReplies) };
-  } catch (error) {
-    return { ...metadata, valueError: toErrorInfo(error) };
-  }
+}
+
+/** Reads the metadata of a key and the first part of its value, in one round trip if its size is ordinary. */
+export async function fetchKeySnapshot<Value>(
+  source: KeySource,
+  expectedType?: string,
+  reader?: ValueReader<Value>,
+  sizeHint?: number,
+): Promise<KeySnapshot<Value>> {
+  const metadataRead = fetchMetadata(source);
+  if (!reader) return metadataRead;
+  const memoryBytes = metadataRead.then(
+    (metadata) => metadata.memoryBytes,
+    () => undefined,
+  );
+  const [metadata, result] = await Promise.all([
+    metadataRead,
+    fetchValue(reader, { ...source, sizeHint, memoryBytes }).then(
+      (value) => ({ value }),
+      (error: unknown) => {
+        if (isUnanswered(error)) throw error;
+        return { valueError: toErrorInfo(error) };
+      },
+    ),
+  ]);
+  return metadata.type === expectedType ? { ...metadata, ...result } : metadata;
 }

@@ -1,32 +1,31 @@
-import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
-import { formatHex } from '../bytes/hex';
-import type { CommandExecutor } from '../connection/CommandExecutor';
-import type { ValueReader } from '../keys/ValueReader';
+import { EMPTY_BYTES } from '../bytes/byteString';
+import type { AdaptiveReader, KeySource } from '../keys/ValueReader';
 import {
   type Collection,
   type CollectionElement,
   type ElementPage,
   type ElementQuery,
   PAGE_SIZE,
-  type PageRequest,
+  type PageCursor,
 } from './Collection';
+import { filterElements } from './elementFilter';
+import { countBytes, MAX_PART_ROW_COUNT } from './rows/Row';
 
 /** Beyond this, the next page replaces the loaded elements instead of joining them. */
 export const MAX_LISTING_BYTE_COUNT = 32 * 1024 * 1024;
-const BATCH_BYTE_TARGET = 2 * 1024 * 1024;
-const MAX_BATCH_SIZE = 2000;
-/** How long one load keeps searching for a page of matches. */
-const SEARCH_DURATION_MS = 3000;
+/** How long one load keeps reading parts to fill a page. */
+const LOAD_DURATION_MS = 3000;
 
 export const DEFAULT_QUERY: ElementQuery = {
   filter: EMPTY_BYTES,
   isReversed: false,
 };
 
-export interface ElementSource<Element extends CollectionElement> {
-  executor: CommandExecutor;
-  key: ByteString;
+export interface ElementSource<Element extends CollectionElement>
+  extends KeySource {
   collection: Collection<Element>;
+  /** Receives the listing after each part of a load that adds to it. */
+  onProgress?: (listing: ElementListing<Element>) => void;
 }
 
 /** The elements loaded so far for one query. */
@@ -36,51 +35,96 @@ export interface ElementListing<Element> {
   elements: Element[];
   visibleCount: number;
   byteCount: number;
-  /** How many elements to request at once, given their average size. */
-  batchSize: number;
+  /** How many elements were examined, matching or not. */
+  scannedCount: number;
+  /** How many elements were too large for the filter to search whole. */
+  unsearchedCount: number;
   /** Defined if earlier elements were dropped to bound memory. */
-  startCursor?: string;
+  startCursor?: PageCursor;
   /** Undefined before the first page, and null after the last. */
-  nextCursor?: string | null;
+  nextCursor?: PageCursor | null;
+  /** Defined if the next read is about this large, so that only the user can start it. */
+  largeReadByteCount?: number;
 }
 
 export function createFirstPageReader<Element extends CollectionElement>(
   collection: Collection<Element>,
-): ValueReader<ElementPage<Element>> {
-  const request: PageRequest = { ...DEFAULT_QUERY, count: PAGE_SIZE };
+): AdaptiveReader<ElementPage<Element>> {
   return {
-    listCommands: (key) => collection.listPageCommands(key, request),
-    parseReplies: (replies) => collection.parsePage(replies, request),
+    fetchValue: (source) =>
+      collection.fetchPage(source, { ...DEFAULT_QUERY, count: PAGE_SIZE }),
   };
 }
 
-export function countElementBytes<Element extends CollectionElement>(
-  collection: Collection<Element>,
-  elements: readonly Element[],
-): number {
-  return elements
-    .flatMap(collection.listContents)
-    .reduce((sum, bytes) => sum + bytes.length, 0);
+function createEmptyListing<Element>(
+  query: ElementQuery,
+  startCursor?: PageCursor,
+): ElementListing<Element> {
+  return {
+    query,
+    elements: [],
+    visibleCount: PAGE_SIZE,
+    byteCount: 0,
+    scannedCount: 0,
+    unsearchedCount: 0,
+    startCursor,
+    nextCursor: startCursor,
+  };
 }
 
-/** The unfiltered listing that holds only the first page. */
+/** A scan can return an element twice. */
+function removeRepeats<Element extends CollectionElement>(elements: Element[]) {
+  return [...new Map(elements.map((item) => [item.id, item])).values()];
+}
+
+function appendPage<Element extends CollectionElement>(
+  collection: Collection<Element>,
+  previous: ElementListing<Element>,
+  page: ElementPage<Element>,
+): ElementListing<Element> {
+  const { query, visibleCount } = previous;
+  const listing = page.isRestarted
+    ? { ...createEmptyListing<Element>(query), visibleCount }
+    : previous;
+  const { indexShift } = page;
+  const earlier = indexShift
+    ? listing.elements.flatMap(
+        (element) => collection.shiftElement?.(element, indexShift) ?? [],
+      )
+    : listing.elements;
+  const result = filterElements(collection, page.elements, query.filter);
+  // A list element keeps its neighbors in memory, whether they match or not.
+  const retained = result.matches.length > 0 ? page.elements : [];
+  return {
+    ...listing,
+    elements: removeRepeats([...earlier, ...result.matches]),
+    byteCount:
+      listing.byteCount + countBytes(retained.flatMap(collection.listContents)),
+    scannedCount: listing.scannedCount + page.scannedCount,
+    unsearchedCount: listing.unsearchedCount + result.unsearchedCount,
+    nextCursor: page.nextCursor,
+    largeReadByteCount: page.largeReadByteCount,
+  };
+}
+
+/** The unfiltered listing that holds only the first part. */
 export function createListing<Element extends CollectionElement>(
   collection: Collection<Element>,
-  { elements, nextCursor }: ElementPage<Element>,
+  page: ElementPage<Element>,
 ): ElementListing<Element> {
-  const byteCount = countElementBytes(collection, elements);
-  const averageByteCount = (byteCount + 1) / (elements.length + 1);
-  return {
-    query: DEFAULT_QUERY,
-    elements,
-    visibleCount: PAGE_SIZE,
-    byteCount,
-    batchSize: Math.min(
-      MAX_BATCH_SIZE,
-      Math.ceil(BATCH_BYTE_TARGET / averageByteCount),
-    ),
-    nextCursor,
-  };
+  return appendPage(collection, createEmptyListing(DEFAULT_QUERY), page);
+}
+
+/** Shows a write at once, without waiting for the reload. Undefined `after` removes the element. */
+export function replaceElement<Element extends CollectionElement>(
+  listing: ElementListing<Element>,
+  id: CollectionElement['id'],
+  after: Element | undefined,
+): ElementListing<Element> {
+  const elements = listing.elements.flatMap((element) =>
+    element.id === id ? (after ?? []) : element,
+  );
+  return { ...listing, elements: removeRepeats(elements) };
 }
 
 export function hasMoreElements(listing: ElementListing<unknown>): boolean {
@@ -98,116 +142,94 @@ export function isListingFull(listing: ElementListing<unknown>): boolean {
   );
 }
 
-/** Loads the first page of another query. */
+/** True if further parts can be read, without asking, to fill the visible pages. */
+export function canFillListing(listing: ElementListing<unknown>): boolean {
+  return (
+    listing.nextCursor !== null &&
+    listing.elements.length < listing.visibleCount &&
+    listing.byteCount < MAX_LISTING_BYTE_COUNT &&
+    listing.largeReadByteCount === undefined
+  );
+}
+
+async function appendPart<Element extends CollectionElement>(
+  source: ElementSource<Element>,
+  listing: ElementListing<Element>,
+): Promise<ElementListing<Element>> {
+  const { collection } = source;
+  const { query, visibleCount, elements } = listing;
+  const missingCount = Math.max(1, visibleCount - elements.length);
+  const page = await collection.fetchPage(source, {
+    ...query,
+    cursor: listing.nextCursor ?? undefined,
+    count: query.filter === '' ? missingCount : MAX_PART_ROW_COUNT,
+    isLargeReadAllowed: listing.largeReadByteCount !== undefined,
+  });
+  return appendPage(collection, listing, page);
+}
+
+/** Reads parts until the visible pages are full, or else for a few seconds and at least up to `minScannedCount`. */
+export async function fillListing<Element extends CollectionElement>(
+  source: ElementSource<Element>,
+  initial: ElementListing<Element>,
+  minScannedCount = 0,
+): Promise<ElementListing<Element>> {
+  const deadline = Date.now() + LOAD_DURATION_MS;
+  let listing = initial;
+  let readCount = 0;
+  while (
+    canFillListing(listing) &&
+    (Date.now() < deadline || readCount < minScannedCount)
+  ) {
+    const previous = listing;
+    listing = await appendPart(source, previous);
+    // A list that keeps restarting must not extend the load forever.
+    readCount += Math.max(1, Math.abs(listing.scannedCount - previous.scannedCount));
+    if (listing.elements.length > previous.elements.length) {
+      source.onProgress?.(listing);
+    }
+  }
+  return listing;
+}
+
+/** Loads the first page of `query`. */
 export function queryListing<Element extends CollectionElement>(
   source: ElementSource<Element>,
-  listing: ElementListing<Element>,
   query: ElementQuery,
 ): Promise<ElementListing<Element>> {
-  return reloadListing(source, {
-    ...listing,
-    query,
-    visibleCount: PAGE_SIZE,
-    startCursor: undefined,
-  });
+  return fillListing(source, createEmptyListing(query));
 }
 
-/** Loads as many elements as are visible again, so that the scroll position holds. */
+/** Loads again as far as `listing` reached, so that the results and the scroll position hold. */
 export function reloadListing<Element extends CollectionElement>(
   source: ElementSource<Element>,
-  listing: ElementListing<Element>,
+  { query, startCursor, visibleCount, scannedCount }: ElementListing<Element>,
 ): Promise<ElementListing<Element>> {
-  return fillListing(source, {
-    ...listing,
-    elements: [],
-    byteCount: 0,
-    nextCursor: listing.startCursor,
-  });
+  return fillListing(
+    { ...source, onProgress: undefined },
+    { ...createEmptyListing<Element>(query, startCursor), visibleCount },
+    scannedCount,
+  );
 }
 
-/** Shows one more page. */
-export function extendListing<Element extends CollectionElement>(
+/** Shows one more page, or the one large part that the user has asked for. */
+export async function extendListing<Element extends CollectionElement>(
   source: ElementSource<Element>,
   listing: ElementListing<Element>,
 ): Promise<ElementListing<Element>> {
-  const { elements, visibleCount, nextCursor } = listing;
-  if (nextCursor && isListingFull(listing)) {
-    return reloadListing(source, {
-      ...listing,
-      startCursor: nextCursor,
-      visibleCount: PAGE_SIZE,
-    });
-  }
-  return fillListing(source, {
-    ...listing,
-    visibleCount: Math.min(visibleCount, elements.length) + PAGE_SIZE,
-  });
-}
-
-async function fillListing<Element extends CollectionElement>(
-  { executor, key, collection }: ElementSource<Element>,
-  listing: ElementListing<Element>,
-): Promise<ElementListing<Element>> {
-  const { query, visibleCount, batchSize } = listing;
-  const isFiltered = query.filter !== '';
-  const deadline = Date.now() + SEARCH_DURATION_MS;
-  // A scan can return an element twice.
-  const elementsById = new Map(listing.elements.map((item) => [item.id, item]));
-  let { nextCursor, byteCount } = listing;
-
-  while (
-    nextCursor !== null &&
-    elementsById.size < visibleCount &&
-    byteCount < MAX_LISTING_BYTE_COUNT &&
-    Date.now() < deadline
-  ) {
-    const missingCount = Math.max(PAGE_SIZE, visibleCount - elementsById.size);
-    const request: PageRequest = {
-      ...query,
-      cursor: nextCursor,
-      count: isFiltered ? batchSize : Math.min(batchSize, missingCount),
-    };
-    const page = collection.parsePage(
-      await executor
-        .forKey(key)
-        .runBatch(collection.listPageCommands(key, request)),
-      request,
-    );
-    const matches = filterElements(collection, page.elements, query.filter);
-    for (const element of matches) elementsById.set(element.id, element);
-    // A list element keeps its neighbors in memory, whether they match or not.
-    if (matches.length > 0) {
-      byteCount += countElementBytes(collection, page.elements);
-    }
-    nextCursor = page.nextCursor;
-  }
-
-  const elements = [...elementsById.values()];
-  if (isFiltered && collection.compareElements) {
-    elements.sort(collection.compareElements);
-    if (query.isReversed) elements.reverse();
-  }
-  return { ...listing, elements, byteCount, nextCursor };
-}
-
-function filterElements<Element extends CollectionElement>(
-  collection: Collection<Element>,
-  elements: Element[],
-  filter: ByteString,
-): Element[] {
-  if (filter === '' || collection.isFilteredByServer) return elements;
-  const expression = createFilterExpression(filter);
-  return elements.filter((element) =>
-    collection.listContents(element).some((bytes) => expression.test(bytes)),
+  const { query, elements, nextCursor, largeReadByteCount } = listing;
+  const extended =
+    nextCursor && isListingFull(listing)
+      ? { ...createEmptyListing<Element>(query, nextCursor), largeReadByteCount }
+      : {
+          ...listing,
+          visibleCount:
+            Math.min(listing.visibleCount, elements.length) + PAGE_SIZE,
+        };
+  return fillListing(
+    source,
+    largeReadByteCount === undefined
+      ? extended
+      : await appendPart(source, extended),
   );
-}
-
-/** Ignores ASCII case only: `toLowerCase` and the `i` flag would also fold bytes of UTF-8. */
-function createFilterExpression(filter: ByteString): RegExp {
-  const classes = Array.from(filter, (byte) =>
-    /[a-zA-Z]/.test(byte)
-      ? `[${byte.toLowerCase()}${byte.toUpperCase()}]`
-      : `\\x${formatHex(byte.charCodeAt(0))}`,
-  );
-  return new RegExp(classes.join(''));
 }

@@ -1,4 +1,7 @@
-import type { ByteString } from '../bytes/byteString';
+import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
+import { createScriptCommand } from '../connection/ScriptAccess';
+import type { TtlSeconds } from '../keys/ttl';
+import { runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectNumber,
@@ -9,139 +12,151 @@ import type {
   Collection,
   CollectionElement,
   EditPlan,
-  ElementDraft,
+  EditTarget,
 } from './Collection';
-import {
-  createScanCommand,
-  parseScanPage,
-  toFieldPairs,
-} from './collectionCommands';
+import { toEditTarget } from './elementEdits';
 import {
   createElementChangedError,
   createElementExistsError,
   createElementMissingError,
 } from './elementErrors';
 import {
-  canHoldFieldTtls,
-  createFieldTtlCommand,
-  parseFieldTime,
+  type FieldTtl,
+  listFieldTtlReads,
+  listFieldTtlWrites,
+  parseFieldTtl,
 } from './hashFieldTtl';
+import { createPageFetcher } from './rowPages';
+import { getByteCount, isSameContent, MAX_READ_BYTE_COUNT } from './rows/Row';
 
 export interface HashField extends CollectionElement {
   value: ByteString;
+  /** The TTL that a write gives the field. Undefined keeps the current one. */
+  ttlSeconds?: TtlSeconds;
 }
 
-function checkUnchanged(
-  expectedElement: HashField,
+/** Returns the value, or only its size if it is large. */
+const FIELD_SCRIPT = `
+local size = redis.call('HSTRLEN', KEYS[1], ARGV[1])
+if size > ${MAX_READ_BYTE_COUNT} then return size end
+return redis.call('HGET', KEYS[1], ARGV[1])`;
+
+/** Pass the reply to `parseField`. Without scripts, it relies on the size that `field` had. */
+function createFieldRead(
+  { key, scriptCommandName }: EditTarget,
+  field: HashField,
+): Command {
+  if (scriptCommandName) {
+    return createScriptCommand(scriptCommandName, FIELD_SCRIPT, key, [field.id]);
+  }
+  const isLarge = getByteCount(field) > MAX_READ_BYTE_COUNT;
+  return [isLarge ? 'HSTRLEN' : 'HGET', key, field.id];
+}
+
+/** Returns undefined if the field does not exist. */
+function parseField(
+  id: ByteString,
   reply: RespReply | undefined,
-): void {
+): HashField | undefined {
+  if (reply === 0) return undefined;
+  if (typeof reply === 'number') {
+    return { id, value: EMPTY_BYTES, excerpt: { byteCount: reply } };
+  }
   const value = expectOptionalBytes(reply);
-  if (value === null) throw createElementMissingError();
-  if (value === expectedElement.value) return;
-  const current: HashField = { id: expectedElement.id, value };
-  throw createElementChangedError(current);
+  return value === null ? undefined : { id, value };
 }
 
-function checkAbsent(existsReply: RespReply | undefined): void {
-  if (expectNumber(existsReply) === 1) throw createElementExistsError('field');
-}
-
-function planNewField(
+function listFieldWrites(
   key: ByteString,
-  field: ByteString,
-  writes: Command[],
-): EditPlan {
+  { id, value, ttlSeconds }: HashField,
+  currentTtl: FieldTtl,
+): Command[] {
+  const ttl = ttlSeconds === undefined ? currentTtl : { seconds: ttlSeconds };
+  return [['HSET', key, id, value], ...listFieldTtlWrites(key, id, ttl)];
+}
+
+function planInsert(target: EditTarget, field: HashField): EditPlan<HashField> {
   return {
-    reads: [['HEXISTS', key, field]],
-    planWrites: ([existsReply]) => {
-      checkAbsent(existsReply);
-      return writes;
+    // Without a script, the size of a field that has this name is unknown.
+    reads: [
+      target.scriptCommandName
+        ? createFieldRead(target, field)
+        : ['HEXISTS', target.key, field.id],
+    ],
+    planWrites([reply]) {
+      const current = parseField(field.id, reply);
+      if (current) throw createElementExistsError('field', current);
+      return listFieldWrites(target.key, field, { seconds: null });
     },
   };
 }
 
-function listDraftWrites(
-  key: ByteString,
-  { field, value, ttlSeconds }: ElementDraft,
-): Command[] {
-  const writes: Command[] = [['HSET', key, field, value]];
-  if (ttlSeconds) {
-    writes.push(createFieldTtlCommand('HEXPIRE', key, field, ttlSeconds));
-  }
-  return writes;
+function planReplacement(
+  target: EditTarget,
+  before: HashField,
+  after: HashField | undefined,
+): EditPlan<HashField> {
+  const { key } = target;
+  let ttl: FieldTtl = { seconds: null };
+  return {
+    reads: [
+      createFieldRead(target, before),
+      ['HEXISTS', key, (after ?? before).id],
+      ...listFieldTtlReads(key, before.id),
+    ],
+    planWrites([valueReply, existsReply, ...ttlReplies]) {
+      const current = parseField(before.id, valueReply);
+      if (!current) throw createElementMissingError();
+      if (!isSameContent(before, current)) {
+        throw createElementChangedError(current);
+      }
+      const isKept = after?.id === before.id;
+      if (after && !isKept && expectNumber(existsReply) === 1) {
+        throw createElementExistsError('field');
+      }
+      ttl = parseFieldTtl(ttlReplies);
+      return [
+        ...(after ? listFieldWrites(key, after, ttl) : []),
+        // Last, because removing the only field would delete the key and its TTL.
+        ...(isKept ? [] : [['HDEL', key, before.id]]),
+      ];
+    },
+    getChange() {
+      const isTtlKept = after !== undefined && after.ttlSeconds === undefined;
+      const ttlSeconds = isTtlKept ? undefined : ttl.seconds;
+      return { before: { ...before, ttlSeconds }, after };
+    },
+  };
 }
 
 export const HASH: Collection<HashField> = {
   type: 'hash',
-  isFilteredByServer: true,
   listContents: ({ id, value }) => [id, value],
-
-  listPageCommands: (key, request) => [
-    ['HLEN', key],
-    ['OBJECT', 'ENCODING', key],
-    createScanCommand('HSCAN', key, request),
-  ],
-
-  parsePage: ([countReply, encodingReply, scanReply]) => {
-    const { values, nextCursor } = parseScanPage(scanReply);
-    return {
-      elements: toFieldPairs(values).map(({ field, value }) => ({
-        id: field,
-        value,
-      })),
-      nextCursor,
-      totalCount: expectNumber(countReply),
-      mayHaveExpiries: canHoldFieldTtls(encodingReply),
-    };
-  },
-
-  planInsert: (key, draft) =>
-    planNewField(key, draft.field, listDraftWrites(key, draft)),
-
-  planUpdate: (key, expectedElement, draft) => ({
-    reads: [
-      ['HGET', key, expectedElement.id],
-      ['HEXISTS', key, draft.field],
-      createFieldTtlCommand('HPEXPIRETIME', key, expectedElement.id),
-    ],
-    planWrites: ([valueReply, existsReply, expiryReply]) => {
-      checkUnchanged(expectedElement, valueReply);
-      const isRenamed = draft.field !== expectedElement.id;
-      if (isRenamed) checkAbsent(existsReply);
-
-      const writes = listDraftWrites(key, draft);
-      // HSET clears the field's TTL.
-      const expiryTime =
-        draft.ttlSeconds === undefined ? parseFieldTime(expiryReply) : null;
-      if (expiryTime !== null) {
-        writes.push(
-          createFieldTtlCommand('HPEXPIREAT', key, draft.field, expiryTime),
-        );
-      }
-      // Last, because removing the only field would delete the key and its TTL.
-      if (isRenamed) writes.push(['HDEL', key, expectedElement.id]);
-      return writes;
-    },
+  describeElement: ({ id, value }) => ({ name: id, value }),
+  createElement: ({ field, value, ttlSeconds }) => ({
+    id: field,
+    value,
+    ttlSeconds,
   }),
 
-  planRemove: (key, expectedElement) => {
-    const readTtl = createFieldTtlCommand('HPTTL', key, expectedElement.id);
-    const remove = ['HDEL', key, expectedElement.id];
-    return {
-      reads: [['HGET', key, expectedElement.id], readTtl],
-      planWrites: ([valueReply, ttlReply]) => {
-        checkUnchanged(expectedElement, valueReply);
-        return parseFieldTime(ttlReply) === null ? [remove] : [readTtl, remove];
-      },
-    };
+  fetchPage: createPageFetcher('hash', ({ values, excerpt }) => {
+    const [id = EMPTY_BYTES, value = EMPTY_BYTES] = values;
+    return { id, value, excerpt };
+  }),
+
+  async fetchWhole(source, field) {
+    const { executor, key } = source;
+    const command =
+      getByteCount(field) > MAX_READ_BYTE_COUNT
+        ? ['HGET', key, field.id]
+        : createFieldRead(toEditTarget(source), field);
+    const reply = await runCommand(executor.forKey(key), command);
+    const current = parseField(field.id, reply);
+    if (!current) throw createElementMissingError();
+    if (current.excerpt) throw createElementChangedError(current);
+    return current;
   },
 
-  planRestore: (key, { id, value }, [firstReply]) => {
-    const writes: Command[] = [['HSET', key, id, value]];
-    const ttlMs = Array.isArray(firstReply) ? parseFieldTime(firstReply) : null;
-    if (ttlMs !== null) {
-      writes.push(createFieldTtlCommand('HPEXPIRE', key, id, ttlMs));
-    }
-    return planNewField(key, id, writes);
-  },
+  planChange: (target, { before, after }) =>
+    before ? planReplacement(target, before, after) : planInsert(target, after),
 };

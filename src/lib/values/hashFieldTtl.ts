@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import { toExpiryTime } from '../keys/ttl';
+import { toExpiryTime, type TtlSeconds } from '../keys/ttl';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
@@ -9,36 +9,60 @@ import {
   ServerError,
 } from '../resp/reply';
 
-type FieldTtlCommandName =
-  'HPTTL' | 'HPEXPIRETIME' | 'HEXPIRE' | 'HPEXPIRE' | 'HPEXPIREAT';
+export interface FieldTtl {
+  seconds: TtlSeconds;
+  /** The exact time, if the server can set one. */
+  expiryTimeMs?: number;
+}
 
-export function createFieldTtlCommand(
-  name: FieldTtlCommandName,
+function isUnsupported(reply: RespReply | undefined): boolean {
+  return (
+    reply instanceof ServerError && reply.code === 'connection.unsupported'
+  );
+}
+
+/** Pass the replies to `parseFieldTtl`. */
+export function listFieldTtlReads(
   key: ByteString,
   field: ByteString,
-  time?: number,
-): Command {
-  return [name, key, ...(time === undefined ? [] : [time]), 'FIELDS', 1, field];
+): Command[] {
+  return ['HTTL', 'HPTTL', 'HPEXPIRETIME'].map((name) => [
+    name,
+    key,
+    'FIELDS',
+    1,
+    field,
+  ]);
 }
 
-/**
- * Reads the HPTTL or HPEXPIRETIME reply for one field: null if the field has no
- * TTL or the server has no field TTLs. A denial throws, since writing the field
- * would then clear a TTL unnoticed.
- */
-export function parseFieldTime(reply: RespReply | undefined): number | null {
-  if (reply instanceof ServerError && reply.code === 'connection.unsupported') {
-    return null;
-  }
-  const time = expectNumber(expectArray(reply)[0]);
-  return time < 0 ? null : time;
+/** A denial of HTTL throws, since writing the field would then clear a TTL unnoticed. */
+export function parseFieldTtl([
+  secondsReply,
+  millisecondsReply,
+  timeReply,
+]: RespReply[]): FieldTtl {
+  if (isUnsupported(secondsReply)) return { seconds: null };
+  const seconds = expectNumber(expectArray(secondsReply)[0]);
+  if (seconds < 0) return { seconds: null };
+  // Dragonfly has HPEXPIRETIME, but neither HPTTL nor HPEXPIREAT.
+  const isExact = Array.isArray(millisecondsReply) && Array.isArray(timeReply);
+  return {
+    // HEXPIRE with 0 would delete the field.
+    seconds: Math.max(1, seconds),
+    expiryTimeMs: isExact ? expectNumber(timeReply[0]) : undefined,
+  };
 }
 
-/** A hash leaves the `listpack` and `ziplist` encodings when a field gets a TTL. */
-export function canHoldFieldTtls(
-  encodingReply: RespReply | undefined,
-): boolean {
-  return encodingReply !== 'listpack' && encodingReply !== 'ziplist';
+/** HSET clears a field's TTL, so these follow it. */
+export function listFieldTtlWrites(
+  key: ByteString,
+  field: ByteString,
+  { seconds, expiryTimeMs }: FieldTtl,
+): Command[] {
+  if (seconds === null) return [];
+  return expiryTimeMs === undefined
+    ? [['HEXPIRE', key, seconds, 'FIELDS', 1, field]]
+    : [['HPEXPIREAT', key, expiryTimeMs, 'FIELDS', 1, field]];
 }
 
 /** Returns the expiry time of each of `fields` that has one. */
@@ -48,17 +72,11 @@ export async function fetchFieldExpiries(
   fields: readonly ByteString[],
 ): Promise<Map<ByteString, number>> {
   const replies = expectArray(
-    await runCommand(runner, [
-      'HPTTL',
-      key,
-      'FIELDS',
-      fields.length,
-      ...fields,
-    ]),
+    await runCommand(runner, ['HTTL', key, 'FIELDS', fields.length, ...fields]),
   );
   const expiries = new Map<ByteString, number>();
   fields.forEach((field, index) => {
-    const expiresAt = toExpiryTime(expectNumber(replies[index]));
+    const expiresAt = toExpiryTime(expectNumber(replies[index]) * 1000);
     if (expiresAt !== null) expiries.set(field, expiresAt);
   });
   return expiries;

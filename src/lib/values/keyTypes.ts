@@ -5,7 +5,7 @@ import type { Command } from '../resp/encodeCommands';
 import { createFirstPageReader } from './elementListing';
 import { HASH } from './hash';
 import { JSON_READER } from './jsonValue';
-import { LIST } from './list';
+import { LIST } from './list/list';
 import { SET } from './set';
 import { SORTED_SET } from './sortedSet';
 import { STREAM_READER } from './streamGroups';
@@ -83,9 +83,10 @@ export const KEY_TYPES = {
 export type KnownKeyType = keyof typeof KEY_TYPES;
 
 /** What the reader of `Type` returns. */
-export type KeyValue<Type extends KnownKeyType> = ReturnType<
-  (typeof KEY_TYPES)[Type]['reader']['parseReplies']
->;
+export type KeyValue<Type extends KnownKeyType> =
+  (typeof KEY_TYPES)[Type]['reader'] extends ValueReader<infer Value>
+    ? Value
+    : never;
 
 export const KEY_TYPE_NAMES = Object.keys(KEY_TYPES) as KnownKeyType[];
 

@@ -1,74 +1,43 @@
-import type { ByteString } from '../bytes/byteString';
-import { expectNumber, type RespReply } from '../resp/reply';
-import type { Collection, CollectionElement, EditPlan } from './Collection';
-import { createScanCommand, parseScanPage } from './collectionCommands';
+import type { Command } from '../resp/encodeCommands';
+import { expectNumber } from '../resp/reply';
+import type { Collection } from './Collection';
 import {
   createElementExistsError,
   createElementMissingError,
 } from './elementErrors';
+import {
+  createPageFetcher,
+  fetchWholeMember,
+  type Member,
+  toMember,
+} from './rowPages';
 
-function checkPresent(reply: RespReply | undefined): void {
-  if (expectNumber(reply) === 0) throw createElementMissingError();
-}
-
-function checkAbsent(reply: RespReply | undefined): void {
-  if (expectNumber(reply) === 1) throw createElementExistsError('member');
-}
-
-function planNewMember(key: ByteString, member: ByteString): EditPlan {
-  return {
-    reads: [['SISMEMBER', key, member]],
-    planWrites: ([reply]) => {
-      checkAbsent(reply);
-      return [['SADD', key, member]];
-    },
-  };
-}
-
-export const SET: Collection<CollectionElement> = {
+export const SET: Collection<Member> = {
   type: 'set',
-  isFilteredByServer: true,
+  isRemovedByValue: true,
   listContents: ({ id }) => [id],
-
-  listPageCommands: (key, request) => [
-    ['SCARD', key],
-    createScanCommand('SSCAN', key, request),
-  ],
-
-  parsePage: ([countReply, scanReply]) => {
-    const { values, nextCursor } = parseScanPage(scanReply);
-    return {
-      elements: values.map((id) => ({ id })),
-      nextCursor,
-      totalCount: expectNumber(countReply),
-    };
-  },
-
-  planInsert: (key, { value }) => planNewMember(key, value),
-
-  planUpdate: (key, expectedElement, { value }) => ({
-    reads: [
-      ['SISMEMBER', key, expectedElement.id],
-      ['SISMEMBER', key, value],
-    ],
-    planWrites: ([seenReply, newReply]) => {
-      checkPresent(seenReply);
-      checkAbsent(newReply);
-      // Removing the only member first would delete the key and its TTL.
-      return [
-        ['SADD', key, value],
-        ['SREM', key, expectedElement.id],
-      ];
-    },
+  describeElement: ({ id }) => ({ value: id }),
+  createElement: ({ value }) => ({ id: value }),
+  fetchPage: createPageFetcher('set', toMember),
+  fetchWhole: async (source, member) => ({
+    id: await fetchWholeMember(source, member),
   }),
 
-  planRemove: (key, expectedElement) => ({
-    reads: [['SISMEMBER', key, expectedElement.id]],
-    planWrites: ([reply]) => {
-      checkPresent(reply);
-      return [['SREM', key, expectedElement.id]];
+  planChange: ({ key }, { before, after }) => ({
+    reads: [before, after].flatMap((member) =>
+      member ? [['SISMEMBER', key, member.id]] : [],
+    ),
+    planWrites(replies) {
+      if (before && expectNumber(replies[0]) === 0) {
+        throw createElementMissingError();
+      }
+      if (after && expectNumber(replies.at(-1)) === 1) {
+        throw createElementExistsError('member');
+      }
+      const writes: Command[] = after ? [['SADD', key, after.id]] : [];
+      // Last, because removing the only member would delete the key and its TTL.
+      if (before) writes.push(['SREM', key, before.id]);
+      return writes;
     },
   }),
-
-  planRestore: (key, { id }) => planNewMember(key, id),
 };

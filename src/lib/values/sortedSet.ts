@@ -1,124 +1,75 @@
-import type { ByteString } from '../bytes/byteString';
+import { asBytes } from '../bytes/byteString';
 import type { Command } from '../resp/encodeCommands';
-import {
-  expectBytesArray,
-  expectNumber,
-  expectOptionalBytes,
-  type RespReply,
-} from '../resp/reply';
-import type { Collection, CollectionElement, EditPlan } from './Collection';
-import {
-  createScanCommand,
-  getIndexRange,
-  getNextIndexCursor,
-  parseScanPage,
-  toFieldPairs,
-} from './collectionCommands';
+import { expectOptionalBytes, type RespReply } from '../resp/reply';
+import type { Collection } from './Collection';
 import {
   createElementChangedError,
   createElementExistsError,
   createElementMissingError,
 } from './elementErrors';
+import {
+  createPageFetcher,
+  fetchWholeMember,
+  type Member,
+  toMember,
+} from './rowPages';
 import { toScoreNumber } from './sortedSetScore';
 
-export interface ScoredMember extends CollectionElement {
+export interface ScoredMember extends Member {
   /** As the server spells it. */
   score: string;
 }
 
+function parseMember(
+  { id }: ScoredMember,
+  scoreReply: RespReply | undefined,
+): ScoredMember | undefined {
+  const score = expectOptionalBytes(scoreReply);
+  return score === null ? undefined : { id, score };
+}
+
 function checkUnchanged(
-  expectedElement: ScoredMember,
+  expected: ScoredMember,
   scoreReply: RespReply | undefined,
 ): void {
-  const score = expectOptionalBytes(scoreReply);
-  if (score === null) throw createElementMissingError();
-  if (toScoreNumber(score) === toScoreNumber(expectedElement.score)) return;
-  const current: ScoredMember = { id: expectedElement.id, score };
-  throw createElementChangedError(current);
-}
-
-function checkAbsent(scoreReply: RespReply | undefined): void {
-  if (expectOptionalBytes(scoreReply) !== null) {
-    throw createElementExistsError('member');
+  const current = parseMember(expected, scoreReply);
+  if (!current) throw createElementMissingError();
+  if (toScoreNumber(current.score) !== toScoreNumber(expected.score)) {
+    throw createElementChangedError(current);
   }
-}
-
-function planNewMember(key: ByteString, { id, score }: ScoredMember): EditPlan {
-  return {
-    reads: [['ZSCORE', key, id]],
-    planWrites: ([scoreReply]) => {
-      checkAbsent(scoreReply);
-      return [['ZADD', key, score, id]];
-    },
-  };
-}
-
-/** The server's order: by score, then by the member's bytes. */
-function compareMembers(first: ScoredMember, second: ScoredMember): number {
-  const firstScore = toScoreNumber(first.score);
-  const secondScore = toScoreNumber(second.score);
-  if (firstScore !== secondScore) return firstScore < secondScore ? -1 : 1;
-  return first.id < second.id ? -1 : 1;
 }
 
 export const SORTED_SET: Collection<ScoredMember> = {
   type: 'zset',
-  isFilteredByServer: true,
+  isRemovedByValue: true,
   listContents: ({ id }) => [id],
-  compareElements: compareMembers,
-
-  listPageCommands: (key, request) => {
-    const { start, stop } = getIndexRange(request);
-    const rangeName = request.isReversed ? 'ZREVRANGE' : 'ZRANGE';
-    return [
-      ['ZCARD', key],
-      request.filter === ''
-        ? [rangeName, key, start, stop, 'WITHSCORES']
-        : createScanCommand('ZSCAN', key, request),
-    ];
-  },
-
-  parsePage: ([countReply, pageReply], request) => {
-    const totalCount = expectNumber(countReply);
-    const { values, nextCursor } =
-      request.filter === ''
-        ? {
-            values: expectBytesArray(pageReply),
-            nextCursor: getNextIndexCursor(request, totalCount),
-          }
-        : parseScanPage(pageReply);
-    const elements = toFieldPairs(values).map(({ field, value }) => ({
-      id: field,
-      score: value,
-    }));
-    return { elements, nextCursor, totalCount };
-  },
-
-  planInsert: (key, { value, score }) =>
-    planNewMember(key, { id: value, score }),
-
-  planUpdate: (key, expectedElement, { value: member, score }) => ({
-    reads: [
-      ['ZSCORE', key, expectedElement.id],
-      ['ZSCORE', key, member],
-    ],
-    planWrites: ([seenReply, newReply]) => {
-      checkUnchanged(expectedElement, seenReply);
-      const add: Command = ['ZADD', key, score, member];
-      if (member === expectedElement.id) return [add];
-      checkAbsent(newReply);
-      // Removing the only member first would delete the key and its TTL.
-      return [add, ['ZREM', key, expectedElement.id]];
-    },
+  describeElement: ({ id, score }) => ({ name: id, value: asBytes(score) }),
+  createElement: ({ value, score }) => ({ id: value, score }),
+  fetchPage: createPageFetcher('zset', (row, request) => ({
+    ...toMember(row, request),
+    score: row.values[0] ?? '',
+  })),
+  fetchWhole: async (source, member) => ({
+    id: await fetchWholeMember(source, member),
+    score: member.score,
   }),
 
-  planRemove: (key, expectedElement) => ({
-    reads: [['ZSCORE', key, expectedElement.id]],
-    planWrites: ([scoreReply]) => {
-      checkUnchanged(expectedElement, scoreReply);
-      return [['ZREM', key, expectedElement.id]];
+  planChange: ({ key }, { before, after }) => ({
+    reads: [before, after].flatMap((member) =>
+      member ? [['ZSCORE', key, member.id]] : [],
+    ),
+    planWrites(replies) {
+      if (before) checkUnchanged(before, replies[0]);
+      const isKept = before?.id === after?.id;
+      const existing = after && !isKept && parseMember(after, replies.at(-1));
+      if (existing) {
+        throw createElementExistsError('member', before ? undefined : existing);
+      }
+      const writes: Command[] = [];
+      if (after) writes.push(['ZADD', key, after.score, after.id]);
+      // Last, because removing the only member would delete the key and its TTL.
+      if (before && !isKept) writes.push(['ZREM', key, before.id]);
+      return writes;
     },
   }),
-
-  planRestore: planNewMember,
 };

@@ -1,14 +1,16 @@
-import type { ByteString } from '../bytes/byteString';
-import {
-  expectArray,
-  expectBytes,
-  expectBytesArray,
-  expectNumber,
-  type RespReply,
-} from '../resp/reply';
-import type { Collection, CollectionElement, FieldPair } from './Collection';
-import { toFieldPairs } from './collectionCommands';
+import { asBytes, type ByteString, EMPTY_BYTES } from '../bytes/byteString';
+import { runCommand } from '../resp/CommandRunner';
+import { expectArray, expectBytes } from '../resp/reply';
+import type {
+  Collection,
+  CollectionElement,
+  EditPlan,
+  FieldPair,
+} from './Collection';
 import { createElementMissingError } from './elementErrors';
+import { createPageFetcher } from './rowPages';
+import { parseStreamEntry, splitPairs } from './rows/plainRead';
+import { countBytes, type Row, WHOLE_ROW_BYTE_LIMIT } from './rows/Row';
 
 export interface StreamEntry extends CollectionElement {
   pairs: FieldPair[];
@@ -23,52 +25,79 @@ export function getEntryTime(id: ByteString): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
-function parseEntry(reply: RespReply): StreamEntry {
-  const [id, fields] = expectArray(reply);
-  return { id: expectBytes(id), pairs: toFieldPairs(expectBytesArray(fields)) };
+function toEntry({ values, excerpt }: Row): StreamEntry {
+  const [id = EMPTY_BYTES, ...fields] = values;
+  const pairs = splitPairs(fields).map(([field, value]) => ({ field, value }));
+  return { id, pairs, excerpt };
 }
 
-/** Entries are immutable and IDs only grow, so there is no update and no restore. */
+function flattenPairs({ pairs }: StreamEntry): ByteString[] {
+  return pairs.flatMap(({ field, value }) => [field, value]);
+}
+
+function planAppend(key: ByteString, entry: StreamEntry): EditPlan<StreamEntry> {
+  return {
+    reads: [],
+    planWrites: () => [['XADD', key, '*', ...flattenPairs(entry)]],
+    getChange: (replies) => ({
+      after: replies && { ...entry, id: expectBytes(replies[0]) },
+    }),
+  };
+}
+
+/** An ID is never reused, so XDEL is safe without a check. A large entry gets none, since that would read it. */
+function planRemoval(key: ByteString, entry: StreamEntry): EditPlan<StreamEntry> {
+  const isLarge =
+    entry.excerpt !== undefined ||
+    countBytes(flattenPairs(entry)) > WHOLE_ROW_BYTE_LIMIT;
+  return {
+    reads: isLarge ? [] : [['XRANGE', key, entry.id, entry.id]],
+    planWrites([reply]) {
+      if (!isLarge && expectArray(reply).length === 0) {
+        throw createElementMissingError();
+      }
+      return [['XDEL', key, entry.id]];
+    },
+  };
+}
+
+const fetchEntries = createPageFetcher('stream', toEntry);
+
+/** A cursor's `position` is any start that XREVRANGE accepts, or XRANGE if the query is reversed. */
 export const STREAM: Collection<StreamEntry> = {
   type: 'stream',
-  isFilteredByServer: false,
-  listContents: ({ id, pairs }) => [
-    id,
-    ...pairs.flatMap(({ field, value }) => [field, value]),
-  ],
+  isImmutable: true,
+  listContents: (entry) => [entry.id, ...flattenPairs(entry)],
+  describeElement: ({ id, pairs }) => ({
+    name: id,
+    value: asBytes(
+      pairs.map(({ field, value }) => `${field}: ${value}`).join('\n'),
+    ),
+  }),
+  createElement: ({ pairs }) => ({ id: asBytes('*'), pairs }),
 
-  // The entry after the page is the next cursor.
-  listPageCommands: (key, { cursor = '+', count }) => [
-    ['XLEN', key],
-    ['XREVRANGE', key, cursor, '-', 'COUNT', count + 1],
-  ],
-
-  parsePage: ([countReply, rangeReply], { count }) => {
-    const entries = expectArray(rangeReply).map(parseEntry);
+  async fetchPage(source, request) {
+    if (request.filter !== '') return fetchEntries(source, request);
+    // One more entry shows whether the page is the last.
+    const { count } = request;
+    const page = await fetchEntries(source, { ...request, count: count + 1 });
+    const lastEntry = page.elements[count - 1];
+    if (!lastEntry || page.elements.length <= count) return page;
     return {
-      elements: entries.slice(0, count),
-      nextCursor: entries[count]?.id ?? null,
-      totalCount: expectNumber(countReply),
+      ...page,
+      elements: page.elements.slice(0, count),
+      nextCursor: { ...page.nextCursor, position: `(${lastEntry.id}` },
     };
   },
 
-  planInsert: (key, { pairs }) => ({
-    reads: [],
-    planWrites: () => [
-      [
-        'XADD',
-        key,
-        '*',
-        ...pairs.flatMap(({ field, value }) => [field, value]),
-      ],
-    ],
-  }),
+  async fetchWhole({ executor, key }, { id }) {
+    const [entry] = expectArray(
+      await runCommand(executor.forKey(key), ['XRANGE', key, id, id]),
+    );
+    if (!entry) throw createElementMissingError();
+    return toEntry({ values: parseStreamEntry(entry) });
+  },
 
-  planRemove: (key, { id }) => ({
-    reads: [['XRANGE', key, id, id]],
-    planWrites: ([reply]) => {
-      if (expectArray(reply).length === 0) throw createElementMissingError();
-      return [['XDEL', key, id]];
-    },
-  }),
+  planChange: ({ key }, { before, after }) =>
+    before ? planRemoval(key, before) : planAppend(key, after),
 };

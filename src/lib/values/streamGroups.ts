@@ -1,6 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ErrorInfo } from '../errors';
-import type { ValueReader } from '../keys/ValueReader';
+import type { AdaptiveReader } from '../keys/ValueReader';
 import {
   expectArray,
   expectBytes,
@@ -41,13 +41,13 @@ function parseGroup(reply: RespReply): ConsumerGroup {
 const pageReader = createFirstPageReader(STREAM);
 
 /** Reads the newest entries together with the consumer groups. */
-export const STREAM_READER: ValueReader<StreamValue> = {
-  listCommands: (key) => [
-    ['XINFO', 'GROUPS', key],
-    ...pageReader.listCommands(key),
-  ],
-  parseReplies: ([groupsReply, ...pageReplies]) => {
-    const page = pageReader.parseReplies(pageReplies);
+export const STREAM_READER: AdaptiveReader<StreamValue> = {
+  async fetchValue(request) {
+    const { executor, key } = request;
+    const [[groupsReply], page] = await Promise.all([
+      executor.forKey(key).runBatch([['XINFO', 'GROUPS', key]]),
+      pageReader.fetchValue(request),
+    ]);
     return groupsReply instanceof ServerError
       ? { page, groups: [], groupsError: groupsReply.info }
       : { page, groups: expectArray(groupsReply).map(parseGroup) };

@@ -1,5 +1,6 @@
 import type { ByteString } from '../../lib/bytes/byteString';
 import { fetchKeySnapshot } from '../../lib/keys/keySnapshot';
+import { createKeySource } from '../../lib/keys/ValueReader';
 import { fetchFieldExpiries } from '../../lib/values/hashFieldTtl';
 import { findKeyType } from '../../lib/values/keyTypes';
 import { defineQuery } from './defineQuery';
@@ -11,20 +12,17 @@ interface KeySnapshotParams {
 }
 
 export const keySnapshotQuery = defineQuery('keySnapshot', {
-  fetch: ({ session }, { key, type }: KeySnapshotParams, signal) =>
+  fetch: ({ session, keyBrowser }, { key, type }: KeySnapshotParams, signal) =>
     fetchKeySnapshot<unknown>(
-      session.createReader(signal),
-      key,
+      createKeySource(session, key, session.createReader(signal)),
       type,
       findKeyType(type)?.reader,
+      keyBrowser.summaries.get(key)?.byteCount,
     ),
   // Without its value, the key can still be deleted or renamed.
   fetchFallback: async ({ session }, { key }, signal, valueError) => ({
     ...(await fetchKeySnapshot(
-      session.createReader(signal),
-      key,
-      undefined,
-      undefined,
+      createKeySource(session, key, session.createReader(signal)),
     )),
     valueError,
   }),

@@ -117,15 +117,13 @@ test('a production connection asks before an element is saved', async () => {
   expect(await server.run('HGET', 'k', 'b')).toBe('2');
 });
 
-test('a list element that moved is saved at its new index on request', async () => {
+test('a list element that moved is saved at its new index', async () => {
   await server.run('RPUSH', 'k', 'a', 'b', 'c');
   await openKeyDetail('k', { server });
   await pressButton('1, b');
   await typeText('Value', 'local');
   await server.run('LPUSH', 'k', 'x');
 
-  await pressButton('Save');
-  await screen.findByText(/now at index 2/);
   await pressButton('Save');
 
   await screen.findByText('Element saved');
@@ -135,6 +133,92 @@ test('a list element that moved is saved at its new index on request', async () 
     'local',
     'c',
   ]);
+});
+
+test('a list that can no longer identify an element shows what its index holds, and offers no forced deletion', async () => {
+  await server.run('RPUSH', 'k', 'ok', 'ok', 'ok');
+  await openKeyDetail('k', { server });
+  await pressButton('0, ok');
+  await server.runAll([
+    ['LPUSH', 'k', 'FAILED'],
+    ['LTRIM', 'k', 0, 2],
+  ]);
+
+  await pressButton('Delete');
+
+  await screen.findByText(/can’t be told apart/);
+  expect(screen.getByText('FAILED')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete anyway')).toBeNull();
+});
+
+test('Undo after Use theirs brings the draft back', async () => {
+  await editField();
+  await server.run('HSET', 'k', 'b', 'remote');
+  await pressButton('Save');
+  await pressButton('Use theirs');
+  await screen.findByDisplayValue('remote');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('local');
+});
+
+test('the rows are current after Use theirs', async () => {
+  await editField();
+  await server.run('HSET', 'k', 'b', 'remote', 'c', '3');
+  await pressButton('Save');
+
+  await pressButton('Use theirs');
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'c, 3' })).toBeOnTheScreen();
+});
+
+test('closing the sheet after the key expired shows that it is gone', async () => {
+  await editField();
+  await server.run('DEL', 'k');
+  await pressButton('Save');
+  await screen.findByText(/expired or was deleted, so nothing was saved/);
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('This key is gone')).toBeOnTheScreen();
+});
+
+test('a saved match of a filter has its new value before the search has run again', async () => {
+  await server.run('HSET', 'k', 'a', '1', 'b', '2');
+  const { recorder } = await openKeyDetail('k', { server });
+  await typeText('Filter fields', 'b');
+  await screen.findByText('1 match');
+  await pressButton('b, 2');
+  await typeText('Value', 'local');
+  recorder.holdReplies('MEMORY');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'b, local' })).toBeOnTheScreen();
+});
+
+test('Undo in the toast reverts an edit', async () => {
+  await editField();
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: 'b, 2' })).toBeOnTheScreen();
+});
+
+test('loaded pages stay and follow the server after a reconnect', async () => {
+  await server.seedKeys(250, (index) => ['RPUSH', 'k', index]);
+  const { recorder } = await openKeyDetail('k', { server });
+  await pressButton('Load more');
+  await screen.findByText('200 of 250 elements');
+  await server.run('RPUSH', 'k', 'new');
+
+  recorder.dropSockets();
+
+  expect(await screen.findByText('200 of 251 elements')).toBeOnTheScreen();
 });
 
 test('an element is pushed to the left', async () => {
@@ -246,7 +330,8 @@ test('a value too large to edit opens in the full-screen view', async () => {
   await server.run('HSET', 'k', 'f', 'x'.repeat(1_100_000));
   await openKeyDetail('k', { server });
 
-  await pressButton(/^f, x/);
+  await pressButton(/^f, /);
+  await pressButton('Load full');
   await screen.findByText(/too large to edit/);
   await pressButton('Full screen');
 
@@ -258,6 +343,7 @@ test('a field of 1 MB can be edited', async () => {
   await openKeyDetail('k', { server });
 
   await pressButton(/^f, x/);
+  await screen.findByLabelText('Value');
   await typeText('Value', 'y'.repeat(2 ** 20));
   await pressButton('Save');
 
@@ -270,6 +356,7 @@ test('Copy says that a value is too large for the clipboard', async () => {
   const { clipboard } = await openKeyDetail('k', { server });
 
   await pressButton(/^f, x/);
+  await screen.findByLabelText('Value');
   await pressButton('Copy');
 
   await screen.findByText(/^Not copied/);

@@ -3,7 +3,7 @@ import type {
   CollectionElement,
 } from '../../../src/lib/values/Collection';
 import { HASH } from '../../../src/lib/values/hash';
-import { LIST } from '../../../src/lib/values/list';
+import { LIST } from '../../../src/lib/values/list/list';
 import { SET } from '../../../src/lib/values/set';
 import { SORTED_SET } from '../../../src/lib/values/sortedSet';
 import { STREAM } from '../../../src/lib/values/stream';
@@ -103,3 +103,56 @@ describe.each(RESTORABLE_CASES)(
     });
   },
 );
+
+describe.each(CASES)('an element added to a $collection.type', (testCase) => {
+  test('is recorded with no value before it', async () => {
+    const change = await (await openCase(testCase)).insert(DRAFT);
+
+    expect(change).toMatchObject({ before: undefined, after: expect.any(String) });
+  });
+
+  test('is removed by its revert', async () => {
+    const { insert, page, fetchPage } = await openCase(testCase);
+
+    await (await insert(DRAFT)).runUndo();
+
+    expect((await fetchPage()).elements).toEqual(page.elements);
+  });
+});
+
+test.each(RESTORABLE_CASES)(
+  'an edit of a $collection.type is reverted',
+  async (testCase) => {
+    const { update, page, fetchPage } = await openCase(testCase);
+
+    await (await update(page.elements[0].id, DRAFT)).runUndo();
+
+    expect((await fetchPage()).elements).toEqual(page.elements);
+  },
+);
+
+describe.each([
+  { ...CASES[0], write: ['HSET', 'k', 'new', '9'] },
+  { ...CASES[1], write: ['LSET', 'k', 0, '9'] },
+  { ...CASES[3], write: ['ZADD', 'k', '9', 'new'] },
+])('the revert of a $collection.type edit that was changed since', (testCase) => {
+  async function meetConflict() {
+    const key = await openCase(testCase);
+    const edit = await key.update(key.page.elements[0].id, DRAFT);
+    await server.run(...testCase.write);
+    const { conflict } = await edit.runUndo().catch((error) => error);
+    return { ...key, edit, conflict };
+  }
+
+  test('reports the current value', async () => {
+    expect((await meetConflict()).conflict.current).toBe('9');
+  });
+
+  test('overwrites it on request', async () => {
+    const { edit, conflict, page, fetchPage } = await meetConflict();
+
+    await edit.runUndo(conflict.overwrite);
+
+    expect((await fetchPage()).elements).toEqual(page.elements);
+  });
+});

@@ -1,6 +1,7 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
+import { createKeySource } from '../../../src/lib/keys/ValueReader';
 import { JSON_TYPE } from '../../../src/lib/keys/keyType';
 import { createJsonEdit, JSON_READER } from '../../../src/lib/values/jsonValue';
 import { applyWrite } from '../../support/applyWrite';
@@ -16,8 +17,7 @@ async function openDocument() {
   const { session, recorder } = await openTestSession(server);
   recorder.reset();
   const { value } = await fetchKeySnapshot(
-    session.main,
-    KEY,
+    createKeySource(session, KEY),
     JSON_TYPE,
     JSON_READER,
   );

@@ -66,6 +66,16 @@ test('filtered members of a large set are sorted by score', async () => {
   expect(listIds(await sortedSet.query('x'))).toEqual(['x2', 'x3', 'x1']);
 });
 
+test('a filter over 20,000 members starts at the true top, with the scores as they are listed', async () => {
+  await server.seedKeys(20_000, (index) => ['ZADD', 'k', `${index}.1`, `m${index}`]);
+  const sortedSet = await openCollection(server, SORTED_SET);
+
+  const filtered = await sortedSet.query('m', true);
+
+  const unfiltered = await sortedSet.query('', true);
+  expect(filtered.elements.slice(0, 100)).toEqual(unfiltered.elements);
+});
+
 test('a filtered member with a fractional score can be removed', async () => {
   const sortedSet = await openSortedSet('0.1', 'a', 1, 'b');
 

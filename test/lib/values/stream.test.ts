@@ -1,4 +1,5 @@
 import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
+import { createKeySource } from '../../../src/lib/keys/ValueReader';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { STREAM } from '../../../src/lib/values/stream';
 import { STREAM_READER } from '../../../src/lib/values/streamGroups';
@@ -23,7 +24,7 @@ async function openStream(entryCount: number) {
 async function fetchStream(credentials = {}) {
   const { session } = await openTestSession(server, credentials);
   const key = asBytes('k');
-  return fetchKeySnapshot(session.main, key, 'stream', STREAM_READER);
+  return fetchKeySnapshot(createKeySource(session, key), 'stream', STREAM_READER);
 }
 
 test('pages list every entry once, newest first', async () => {
@@ -49,7 +50,7 @@ test('a new entry keeps its fields in order', async () => {
 test('removing the last entry keeps the key and offers no undo', async () => {
   const removal = await (await openStream(1)).remove('1-0');
 
-  expect(removal).toMatchObject({ isKeyDeleted: false, undo: undefined });
+  expect(removal).toMatchObject({ isKeyDeleted: false, revert: undefined });
   expect(await server.run('XLEN', 'k')).toBe(0);
 });
 

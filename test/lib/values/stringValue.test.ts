@@ -2,6 +2,7 @@ import { asBytes, encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import type { Session } from '../../../src/lib/connection/Session';
 import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
+import { createKeySource } from '../../../src/lib/keys/ValueReader';
 import { isEditableValue } from '../../../src/lib/values/DocumentValue';
 import { PREVIEW_BYTE_COUNT } from '../../../src/lib/values/stringLimits';
 import {
@@ -17,8 +18,7 @@ const KEY = asBytes('k');
 
 async function readValue(session: Session) {
   const snapshot = await fetchKeySnapshot(
-    session.main,
-    KEY,
+    createKeySource(session, KEY),
     'string',
     STRING_READER,
   );

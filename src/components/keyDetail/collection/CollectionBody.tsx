@@ -3,7 +3,6 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useSession } from '../../../hooks/useSession';
 import { hasCommand } from '../../../lib/connection/serverProfile';
 import type {
   CollectionElement,
@@ -45,20 +44,15 @@ export function CollectionBody<Element extends CollectionElement>({
   onEditingChange,
 }: CollectionBodyProps<Element>) {
   const { t } = useTranslation('collections');
-  const session = useSession();
   const showSheet = useSheet();
   const contentStyle = useListContentStyle();
   const hasFieldTtl = useAppSelector((state) =>
-    hasCommand(state.session.profile, 'HPTTL'),
+    hasCommand(state.session.profile, 'HTTL'),
   );
   const { collection } = view;
-  const source = useMemo(
-    () => ({ executor: session.main, key: keyName, collection }),
-    [session, keyName, collection],
-  );
   const { query, filterText, setFilterText, toggleOrder } = useElementQuery();
-  const { listing, isPending, error, reload, loadMore, restart } =
-    useElementListing(source, firstPage, query);
+  const { listing, isPending, error, reload, loadMore, restart, showWrite } =
+    useElementListing(collection, keyName, firstPage, query);
   const elements = useMemo(
     () => listing?.elements.slice(0, listing.visibleCount) ?? [],
     [listing],
@@ -66,7 +60,7 @@ export function CollectionBody<Element extends CollectionElement>({
   const { expiresAtById, error: expiryError } = useElementExpiries(
     keyName,
     elements,
-    hasFieldTtl && firstPage.mayHaveExpiries === true,
+    hasFieldTtl && collection.type === 'hash',
   );
 
   const openElement = useCallback(
@@ -79,12 +73,13 @@ export function CollectionBody<Element extends CollectionElement>({
           element={element}
           expiresAt={element && expiresAtById?.get(element.id)}
           hasFieldTtl={hasFieldTtl}
+          onReplaced={(after) => element && showWrite(element.id, after)}
           onClose={() => close()}
         />
       ));
       onEditingChange(false);
     },
-    [view, keyName, expiresAtById, hasFieldTtl, showSheet, onEditingChange],
+    [view, keyName, expiresAtById, hasFieldTtl, showSheet, showWrite, onEditingChange],
   );
 
   // FlashList renders every row again when `renderItem` changes.
@@ -95,6 +90,7 @@ export function CollectionBody<Element extends CollectionElement>({
         <ElementRow
           {...view.summarize(item)}
           type={collection.type}
+          wholeByteCount={item.excerpt?.byteCount}
           expiresAt={expiresAtById?.get(item.id)}
           onPress={() => openElement(item)}
         />
@@ -148,7 +144,7 @@ export function CollectionBody<Element extends CollectionElement>({
   return (
     <VirtualList
       // Elements that replace the earlier ones start at the top.
-      key={listing?.startCursor}
+      key={listing?.startCursor && elements[0]?.id}
       data={elements}
       keyExtractor={({ id }) => id}
       renderItem={renderElement}

@@ -32,4 +32,6 @@ export interface CollectionView<Element extends CollectionElement> {
 export interface ElementContext<Element extends CollectionElement> {
   view: CollectionView<Element>;
   keyName: ByteString;
+  /** Receives what the listed element has become after a write; undefined if it was removed. */
+  onReplaced: (after: Element | undefined) => void;
 }

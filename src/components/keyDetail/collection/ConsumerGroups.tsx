@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import type { ErrorInfo } from '../../../lib/errors';
 import { formatCount } from '../../../lib/format';
 import type { ConsumerGroup } from '../../../lib/values/streamGroups';
@@ -52,7 +52,7 @@ export function ConsumerGroups({ groups, error }: ConsumerGroupsProps) {
             key={group.name}
             title={
               <Text variant="data" numberOfLines={1}>
-                {toPreviewText(group.name)}
+                {formatName(group.name)}
               </Text>
             }
             subtitle={t('groups.consumers', { count: group.consumerCount })}

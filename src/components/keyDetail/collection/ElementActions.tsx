@@ -5,12 +5,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCopy } from '../../useCopy';
-import { useShare } from '../../useShare';
+import { useShareBytes } from '../../value/useShareBytes';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toDisplayText, toPreviewText } from '../../../lib/bytes/escapedText';
-import type { ErrorCode } from '../../../lib/errors';
+import { toExportText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import type { CollectionElement } from '../../../lib/values/Collection';
+import { type ElementConflictError, getChangedElement } from '../../../lib/values/elementErrors';
 import {
   type ColorName,
   createStyles,
@@ -23,20 +24,20 @@ import {
   Icon,
   type IconComponent,
   Notice,
+  showErrorToast,
   Text,
   Touchable,
 } from '../../ui';
 import type { ElementContext } from './CollectionView';
+import { CurrentElement } from './CurrentElement';
 import { useElementRemoval } from './useElementRemoval';
 
 const MIN_TILE_WIDTH = 60;
 
-const CONFLICT_CODES: ErrorCode[] = [
-  'collections.elementChanged',
-  'collections.elementMissing',
-  'collections.elementMoved',
-  'collections.listChanged',
-];
+function getConflictName({ code }: ElementConflictError) {
+  if (code === 'collections.listChanged') return 'unidentified';
+  return code === 'collections.elementMissing' ? 'missing' : 'changed';
+}
 
 interface ActionTileProps {
   icon: IconComponent;
@@ -88,20 +89,20 @@ export function ElementActions<Element extends CollectionElement>({
   ...context
 }: ElementActionsProps<Element>) {
   const { t } = useTranslation(['collections', 'common']);
+  const { view, keyName } = context;
   const styles = useStyles();
   const copy = useCopy();
-  const share = useShare();
+  const shareBytes = useShareBytes();
   const canWrite = useCanWrite();
-  const { removeElement, isPending, error } = useElementRemoval(context);
-  const getContent = () => context.view.getContent(element);
-  const getText = () => toDisplayText(getContent(), { isMultiline: true });
-  const runRemoval = async (options: { isForced: boolean }) => {
-    if (await removeElement(element, options)) onRemoved();
+  const { removeElement, isPending, error, conflict } =
+    useElementRemoval(context);
+  const getContent = () => view.getContent(element);
+  const runRemoval = async (expected: Element, isForced: boolean) => {
+    if (await removeElement(expected, { isForced })) onRemoved();
   };
-  const forceAction = {
-    label: t('removeAnyway'),
-    onPress: () => runRemoval({ isForced: true }),
-  };
+  const changed = getChangedElement<Element>(conflict);
+  const isExcerpt = element.excerpt !== undefined;
+  const needsWhole = isExcerpt && view.collection.isRemovedByValue;
 
   return (
     <>
@@ -109,42 +110,47 @@ export function ElementActions<Element extends CollectionElement>({
         <ActionTile
           icon={Maximize}
           label={t('actions.view')}
+          isDisabled={isExcerpt}
           onPress={() => onView(getContent())}
         />
         <ActionTile
           icon={Copy}
           label={t('common:copy')}
-          onPress={() => copy(getText())}
+          isDisabled={isExcerpt}
+          onPress={() => copy(toExportText(getContent()))}
         />
         <ActionTile
           icon={Share}
           label={t('common:share')}
+          isDisabled={isExcerpt}
           onPress={() =>
-            share({ title: toPreviewText(context.keyName), text: getText() })
+            shareBytes(formatName(keyName), getContent()).catch(showErrorToast)
           }
         />
         <ActionTile
           icon={Trash}
           label={t('common:delete')}
           color="dangerText"
-          isDisabled={!canWrite || isPending}
-          onPress={() => runRemoval({ isForced: false })}
+          isDisabled={!canWrite || isPending || needsWhole}
+          onPress={() => runRemoval(element, false)}
         />
       </View>
-      {error &&
-        (CONFLICT_CODES.includes(error.code) ? (
+      {error && !conflict && <ErrorNotice error={error} />}
+      {conflict && (
+        <>
           <Notice
             tone="danger"
-            message={t('removeConflict')}
+            message={t(`removeConflict.${getConflictName(conflict)}`)}
             action={
-              error.code === 'collections.elementChanged'
-                ? forceAction
-                : undefined
+              changed && {
+                label: t('removeAnyway'),
+                onPress: () => runRemoval(changed, true),
+              }
             }
           />
-        ) : (
-          <ErrorNotice error={error} />
-        ))}
+          <CurrentElement view={view} element={conflict.current} />
+        </>
+      )}
     </>
   );
 }

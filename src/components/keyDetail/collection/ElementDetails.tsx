@@ -12,7 +12,7 @@ import { ElementRow } from './ElementRow';
 /** A sheet is not virtualized. The full-screen view shows every pair. */
 const MAX_LISTED_PAIR_COUNT = 50;
 
-interface ElementDetailsProps<
+export interface ElementDetailsProps<
   Element extends CollectionElement,
 > extends ElementContext<Element> {
   element: Element;

@@ -10,8 +10,9 @@ import type { CollectionElement } from '../../../lib/values/Collection';
 import { EMPTY_DRAFT } from '../../../lib/values/elementEdits';
 import { Button, Notice, SheetLayout } from '../../ui';
 import type { ElementContext } from './CollectionView';
+import { CurrentElement } from './CurrentElement';
 import { ElementActions } from './ElementActions';
-import { isSameDraft, parseFormValues, toFormValues } from './elementForm';
+import { type ElementFormValues, isSameDraft, parseFormValues, toFormValues } from './elementForm';
 import { ElementInputs } from './ElementInputs';
 import { useElementSave } from './useElementSave';
 
@@ -39,17 +40,19 @@ export function ElementEditor<Element extends CollectionElement>({
   const { type } = view.collection;
   const canWrite = useCanWrite();
   const confirmDiscard = useConfirmDiscard();
-  const { target, saveDraft, detachDraft, isPending, error } = useElementSave(
-    context,
-    element,
-  );
+  const { target, occupant, saveDraft, detachDraft, isPending, error } =
+    useElementSave(context, element);
 
-  const [initial] = useState(() => {
-    const draft = { ...EMPTY_DRAFT, ...(element && view.toDraft(element)) };
-    const ttlSeconds = expiresAt && getRemainingSeconds(expiresAt, Date.now());
+  const [ttlSeconds] = useState(
+    () => expiresAt && getRemainingSeconds(expiresAt, Date.now()),
+  );
+  const createForm = (stored: Element | undefined) => {
+    const draft = { ...EMPTY_DRAFT, ...(stored && view.toDraft(stored)) };
     return { draft, values: toFormValues(draft, ttlSeconds) };
-  });
+  };
+  const [initial, setInitial] = useState(() => createForm(element));
   const [values, setValues] = useState(initial.values);
+  const [discardedValues, setDiscardedValues] = useState<ElementFormValues>();
   const draft = useMemo(
     () =>
       parseFormValues(view.inputs, values, target ? initial.values.ttl : ''),
@@ -67,7 +70,14 @@ export function ElementEditor<Element extends CollectionElement>({
 
   const canSave = canWrite && !!draft && (!target || isDirty);
   const submitDraft = async () => {
-    if (canSave && (await saveDraft(draft))) onClose();
+    if (!canSave) return;
+    const outcome = await saveDraft(draft);
+    if (outcome.status === 'applied') onClose();
+    if (outcome.status !== 'discarded') return;
+    const form = createForm(outcome.remoteValue);
+    setInitial(form);
+    setValues(form.values);
+    setDiscardedValues(values);
   };
 
   return (
@@ -112,6 +122,15 @@ export function ElementEditor<Element extends CollectionElement>({
         }
         onSubmit={isPending ? undefined : submitDraft}
       />
+      {discardedValues && !isDirty && (
+        <Notice
+          message={t('draftReplaced')}
+          action={{
+            label: t('common:undo'),
+            onPress: () => setValues(discardedValues),
+          }}
+        />
+      )}
       {error && (
         <Notice
           tone="danger"
@@ -119,6 +138,7 @@ export function ElementEditor<Element extends CollectionElement>({
           action={detachDraft && { label: t('addAsNew'), onPress: detachDraft }}
         />
       )}
+      <CurrentElement view={view} element={occupant} />
     </SheetLayout>
   );
 }

@@ -2,7 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
-import { formatDuration } from '../../../lib/format';
+import { formatDuration, formatSize } from '../../../lib/format';
 import { getRemainingSeconds } from '../../../lib/keys/ttl';
 import type { CollectionType } from '../../../lib/values/Collection';
 import { spacing } from '../../../theme';
@@ -24,8 +24,10 @@ function Countdown({ expiresAt }: { expiresAt: number }) {
 
 interface ElementRowProps extends ElementSummary {
   type: CollectionType;
+  /** Defined if `text` comes from an excerpt. */
+  wholeByteCount?: number;
   expiresAt?: number;
-  onPress: () => void | Promise<void>;
+  onPress?: () => void | Promise<void>;
 }
 
 export function ElementRow({
@@ -34,12 +36,13 @@ export function ElementRow({
   index,
   text,
   detail,
+  wholeByteCount,
   expiresAt,
   onPress,
 }: ElementRowProps) {
   const { t } = useTranslation('collections');
-  const displayedText = text || t('row.empty');
-  const displayedLabel = label === '' ? t('row.empty') : label;
+  const size = wholeByteCount ? formatSize(wholeByteCount) : undefined;
+  const displayedText = text || t(size ? 'row.notLoaded' : 'row.empty');
   const hasLabel = label !== undefined;
 
   const labelLine = hasLabel && (
@@ -50,7 +53,7 @@ export function ElementRow({
         numberOfLines={1}
         style={styles.label}
       >
-        {displayedLabel}
+        {label}
       </Text>
       {expiresAt !== undefined && <Countdown expiresAt={expiresAt} />}
       {detail !== undefined && (
@@ -63,7 +66,7 @@ export function ElementRow({
 
   return (
     <ListRow
-      aria-label={[index, displayedLabel, displayedText, detail]
+      aria-label={[index, label, displayedText, size, detail]
         .filter((part) => part !== undefined)
         .join(', ')}
       leading={
@@ -84,14 +87,20 @@ export function ElementRow({
         </Text>
       }
       trailing={
-        !hasLabel &&
-        detail !== undefined && (
-          <Text variant="data" color={type} align="right" style={styles.score}>
-            {detail}
-          </Text>
-        )
+        <>
+          {size !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {size}
+            </Text>
+          )}
+          {!hasLabel && detail !== undefined && (
+            <Text variant="data" color={type} align="right" style={styles.score}>
+              {detail}
+            </Text>
+          )}
+        </>
       }
-      hasChevron
+      hasChevron={onPress !== undefined}
       onPress={onPress}
     />
   );

@@ -40,12 +40,15 @@ export function ListingFooter({
   const hasMore = hasMoreElements(listing);
   const isComplete = !hasMore && listing.startCursor === undefined;
 
+  const { unsearchedCount, largeReadByteCount } = listing;
+  const unsearchedNote = unsearchedCount > 0 ? t('footer.unsearched', { count: unsearchedCount }) : undefined;
+
   if (isComplete && count === 0) {
     return isFiltered ? (
       <EmptyState
         icon={SearchX}
         title={t('footer.noMatchesTitle')}
-        message={t('footer.noMatchesMessage')}
+        message={unsearchedNote ?? t('footer.noMatchesMessage')}
         isInline
       >
         <Button
@@ -71,20 +74,26 @@ export function ListingFooter({
     return t(hasMore ? 'footer.matchesSoFar' : 'footer.matches', { count });
   };
   const getButtonLabel = () => {
+    if (largeReadByteCount) {
+      return t('footer.loadLarge', { size: formatSize(largeReadByteCount) });
+    }
     if (isFull) return t('footer.showNext');
     return isFiltered ? t('footer.keepSearching') : t('common:loadMore');
   };
+  const notes = [
+    getStatus(),
+    unsearchedNote,
+    largeReadByteCount && t('footer.large'),
+    isFull && t('footer.full', { size: formatSize(MAX_LISTING_BYTE_COUNT) }),
+  ].filter((note) => typeof note === 'string');
 
   return (
     <View style={styles.footer}>
-      <Text variant="caption" color="secondaryText" align="center">
-        {getStatus()}
-      </Text>
-      {isFull && (
-        <Text variant="caption" color="secondaryText" align="center">
-          {t('footer.full', { size: formatSize(MAX_LISTING_BYTE_COUNT) })}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="secondaryText" align="center">
+          {note}
         </Text>
-      )}
+      ))}
       {hasMore && (
         <Button
           label={getButtonLabel()}

@@ -1,9 +1,10 @@
-import { asBytes } from '../../../lib/bytes/byteString';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { formatDateTime } from '../../../lib/format';
-import type { CollectionElement } from '../../../lib/values/Collection';
 import { HASH, type HashField } from '../../../lib/values/hash';
-import { LIST, type ListElement } from '../../../lib/values/list';
+import { LIST } from '../../../lib/values/list/list';
+import type { ListElement } from '../../../lib/values/list/ListElement';
+import type { Member } from '../../../lib/values/rowPages';
 import { SET } from '../../../lib/values/set';
 import { type ScoredMember, SORTED_SET } from '../../../lib/values/sortedSet';
 import {
@@ -20,7 +21,7 @@ export const HASH_VIEW: CollectionView<HashField> = {
   collection: HASH,
   inputs: ['field', 'value', 'ttl'],
   summarize: ({ id, value }) => ({
-    label: toPreviewText(id),
+    label: formatName(id),
     text: toPreviewText(value),
   }),
   getContent: ({ value }) => value,
@@ -35,7 +36,7 @@ export const LIST_VIEW: CollectionView<ListElement> = {
   toDraft: ({ value }) => ({ value }),
 };
 
-export const SET_VIEW: CollectionView<CollectionElement> = {
+export const SET_VIEW: CollectionView<Member> = {
   collection: SET,
   inputs: ['value'],
   summarize: ({ id }) => ({ text: toPreviewText(id) }),
@@ -70,7 +71,6 @@ export const STREAM_VIEW: CollectionView<StreamEntry> = {
       detail: time === undefined ? undefined : formatDateTime(time),
     };
   },
-  getContent: ({ pairs }) =>
-    asBytes(pairs.map(({ field, value }) => `${field}: ${value}`).join('\n')),
+  getContent: (entry) => STREAM.describeElement(entry).value,
   toDraft: ({ pairs }) => ({ pairs }),
 };

@@ -1,4 +1,3 @@
-import { asBytes, type ByteString } from '../../../lib/bytes/byteString';
 import {
   type EditableText,
   parseEditableText,
@@ -80,9 +79,4 @@ export function isSameDraft(first: ElementDraft, second: ElementDraft) {
     first.ttlSeconds === second.ttlSeconds &&
     first.pairs.length === second.pairs.length
   );
-}
-
-/** The part of a draft that another client can change without changing the element's identity. */
-export function getMutableBytes({ score, value }: ElementDraft): ByteString {
-  return score === '' ? value : asBytes(score);
 }

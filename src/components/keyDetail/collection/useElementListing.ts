@@ -6,24 +6,32 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useSession } from '../../../hooks/useSession';
+import type { ByteString } from '../../../lib/bytes/byteString';
 import { type ErrorInfo, toErrorInfo } from '../../../lib/errors';
-import type {
-  CollectionElement,
-  ElementPage,
-  ElementQuery,
+import { createKeySource } from '../../../lib/keys/ValueReader';
+import {
+  type Collection,
+  type CollectionElement,
+  type ElementPage,
+  type ElementQuery,
+  PAGE_SIZE,
 } from '../../../lib/values/Collection';
 import {
+  canFillListing,
   createListing,
   DEFAULT_QUERY,
   type ElementListing,
   type ElementSource,
   extendListing,
+  fillListing,
   queryListing,
   reloadListing,
+  replaceElement,
 } from '../../../lib/values/elementListing';
 
 interface ListingState<Element> {
-  /** Undefined while the first page is all there is to show. */
+  /** Undefined while the first part is all there is to show. */
   loaded?: ElementListing<Element>;
   isPending?: boolean;
   error?: ErrorInfo;
@@ -34,65 +42,96 @@ interface ListingState<Element> {
  * that the key was refreshed, so whatever else is loaded loads again.
  */
 export function useElementListing<Element extends CollectionElement>(
-  source: ElementSource<Element>,
+  collection: Collection<Element>,
+  key: ByteString,
   firstPage: ElementPage<Element>,
   query: ElementQuery,
 ) {
+  const session = useSession();
   const firstListing = useMemo(
-    () => createListing(source.collection, firstPage),
-    [source.collection, firstPage],
+    () => createListing(collection, firstPage),
+    [collection, firstPage],
   );
   const [state, setState] = useState<ListingState<Element>>({});
-  const latestRequest = useRef<Promise<ElementListing<Element>>>(undefined);
+  const loaded = state.loaded?.query === query ? state.loaded : undefined;
+  const listing = loaded ?? (query === DEFAULT_QUERY ? firstListing : undefined);
+  const controller = useRef<AbortController>(undefined);
 
-  const trackRequest = useCallback(
-    async (request: Promise<ElementListing<Element>>) => {
-      latestRequest.current = request;
-      setState(({ loaded }) => ({ loaded, isPending: true }));
-      const result = await request.then(
-        (loaded) => ({ loaded }),
-        (error: unknown) => ({ error: toErrorInfo(error) }),
-      );
-      if (latestRequest.current !== request) return;
-      setState(({ loaded }) => ({ loaded, ...result }));
-    },
-    [],
-  );
+  const load = async (
+    fetchListing: (
+      source: ElementSource<Element>,
+    ) => Promise<ElementListing<Element>>,
+  ) => {
+    controller.current?.abort();
+    const { signal } = (controller.current = new AbortController());
+    const update = (changes: ListingState<Element>) => {
+      if (signal.aborted) return;
+      setState((current) => ({ loaded: current.loaded, ...changes }));
+    };
+    update({ isPending: true });
+    await fetchListing({
+      ...createKeySource(session, key, session.createReader(signal)),
+      collection,
+      onProgress: (result) => update({ loaded: result, isPending: true }),
+    }).then(
+      (result) => update({ loaded: result }),
+      (error: unknown) => update({ error: toErrorInfo(error) }),
+    );
+  };
+  const restart = () => load((source) => queryListing(source, query));
 
   const reload = async () => {
-    if (state.loaded?.query === query) {
-      await trackRequest(reloadListing(source, state.loaded));
-    } else if (query !== DEFAULT_QUERY) {
-      await trackRequest(queryListing(source, firstListing, query));
-    } else {
-      latestRequest.current = undefined;
+    const isFirstPage =
+      query === DEFAULT_QUERY &&
+      listing?.visibleCount === PAGE_SIZE &&
+      !listing.startCursor;
+    if (isFirstPage && !canFillListing(firstListing)) {
+      controller.current?.abort();
       setState({});
+    } else if (loaded) {
+      await load((source) => reloadListing(source, loaded));
+    } else if (isFirstPage) {
+      await load((source) => fillListing(source, firstListing));
+    } else {
+      await restart();
     }
   };
 
   const isPending = state.isPending ?? false;
-  const requested = useRef({ firstListing, query });
+  const requested = useRef<{ firstListing: unknown; query: unknown }>(undefined);
   const reloadIfOutdated = useEffectEvent(() => {
     // A refresh waits for a pending search, which auto-refresh would otherwise cancel forever.
     const isOutdated =
-      requested.current.query !== query ||
+      requested.current?.query !== query ||
       (requested.current.firstListing !== firstListing && !isPending);
     if (!isOutdated) return;
     requested.current = { firstListing, query };
     void reload();
   });
   useEffect(() => reloadIfOutdated(), [firstListing, query, isPending]);
+  useEffect(() => () => controller.current?.abort(), []);
 
-  const listing = [state.loaded, firstListing].find(
-    (candidate) => candidate?.query === query,
+  const showWrite = useCallback(
+    (id: ByteString, after: Element | undefined) => {
+      // A load that started before the write would bring the old element back.
+      controller.current?.abort();
+      setState((current) => {
+        const base = current.loaded ?? firstListing;
+        return { loaded: replaceElement(base, id, after) };
+      });
+    },
+    [firstListing],
   );
+
   return {
     /** Undefined until the first elements for `query` arrive. */
     listing,
     isPending,
     error: state.error,
     reload,
-    restart: () => trackRequest(queryListing(source, firstListing, query)),
-    loadMore: () => listing && trackRequest(extendListing(source, listing)),
+    restart,
+    loadMore: () => listing && load((source) => extendListing(source, listing)),
+    /** Shows the app's own write until the refresh that follows it has ended. */
+    showWrite,
   };
 }

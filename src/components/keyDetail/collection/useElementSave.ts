@@ -1,79 +1,75 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
 import type {
   CollectionElement,
   ElementDraft,
 } from '../../../lib/values/Collection';
-import {
-  createElementSave,
-  EMPTY_DRAFT,
-} from '../../../lib/values/elementEdits';
-import {
-  ElementConflictError,
-  getChangedElement,
-} from '../../../lib/values/elementErrors';
-import { markCode, showToast } from '../../ui';
+import { getChangedElement } from '../../../lib/values/elementErrors';
+import { useChangeToast } from '../../write/useChangeToast';
 import { useCheckedSave } from '../../write/useCheckedSave';
 import type { ElementContext } from './CollectionView';
-import { getMutableBytes } from './elementForm';
+import { useElementEdits } from './useElementEdits';
 
 /** Saves a draft over `element`, or as a new element, and resolves conflicts with the user. */
 export function useElementSave<Element extends CollectionElement>(
-  { view, keyName }: ElementContext<Element>,
+  context: ElementContext<Element>,
   element: Element | undefined,
 ) {
   const { t } = useTranslation(['collections', 'common']);
   const { runSave, isPending, error, clearError } = useCheckedSave();
+  const { startWrite, confirmMessage, conflict, keepConflict } =
+    useElementEdits(context);
+  const showChangeToast = useChangeToast();
   const [target, setTarget] = useState(element);
-  const { type } = view.collection;
+  const { collection } = context.view;
+  const { type } = collection;
 
-  const saveDraft = async (draft: ElementDraft): Promise<boolean> => {
+  const saveDraft = async (draft: ElementDraft) => {
+    const after = collection.createElement(draft);
+    const write = startWrite();
     const outcome = await runSave<Element | undefined>({
       request: {
+        changeTitle: t(target ? `${type}.saveChange` : `${type}.addChange`),
         title: t(target ? `${type}.confirmSave` : `${type}.confirmAdd`),
-        message: t('confirmMessage', {
-          name: markCode(toPreviewText(keyName)),
-        }),
+        message: confirmMessage,
         confirmLabel: t('common:save'),
       },
       expectedValue: target,
-      createEdit: (expectedElement) =>
-        createElementSave(view.collection, keyName, expectedElement, draft),
+      createEdit: (before) =>
+        write.createEdit(before ? { before, after } : { after }),
       getRemoteValue: getChangedElement<Element>,
-      localBytes: getMutableBytes(draft),
-      getRemoteBytes: (remoteElement) =>
-        getMutableBytes({
-          ...EMPTY_DRAFT,
-          ...(remoteElement && view.toDraft(remoteElement)),
-        }),
+      localBytes: collection.describeElement(after).value,
+      getRemoteBytes: (remote) =>
+        remote && collection.describeElement(remote).value,
     });
+    keepConflict(outcome.error);
+    if (outcome.status === 'discarded') setTarget(outcome.remoteValue);
     if (outcome.status === 'applied') {
-      showToast({ message: t(target ? `${type}.saved` : `${type}.added`) });
+      if (target) context.onReplaced(write.getChange()?.after);
+      showChangeToast(outcome.change, {
+        message: t(target ? `${type}.saved` : `${type}.added`),
+      });
     }
-    if (outcome.error instanceof ElementConflictError) {
-      // The element has moved, or else it is gone.
-      const { current } = outcome.error as ElementConflictError<Element>;
-      if (current) setTarget(current);
-    }
-    return outcome.status === 'applied' || outcome.status === 'discarded';
+    return outcome;
   };
 
+  const isUnidentified = conflict?.code === 'collections.listChanged';
   const isTargetLost =
-    error?.code === 'collections.elementMissing' ||
-    error?.code === 'collections.listChanged';
+    isUnidentified || conflict?.code === 'collections.elementMissing';
 
   return {
     /** The element that the draft replaces; undefined if it is added. */
     target,
+    /** What a list holds at the target's index, if the target cannot be found. */
+    occupant: isUnidentified ? conflict.current : undefined,
     isPending,
     error,
-    /** Resolves to true if the draft is no longer needed. */
     saveDraft,
     /** Defined if the target no longer exists. Turns the draft into a new element. */
     detachDraft: isTargetLost
       ? () => {
           setTarget(undefined);
+          keepConflict(undefined);
           clearError();
         }
       : undefined,

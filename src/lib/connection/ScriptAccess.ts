@@ -1,0 +1,37 @@
+import type { Command } from '../resp/encodeCommands';
+import type { Session } from './Session';
+
+export type ScriptCommandName = 'EVAL_RO' | 'EVAL';
+
+/** Which command runs a script that only reads, as learned from the server's refusals. */
+export class ScriptAccess {
+  /** EVAL_RO also runs during a write pause, but servers before Redis 7 lack it. */
+  private readonly candidates: ScriptCommandName[] = ['EVAL_RO', 'EVAL'];
+
+  /** Undefined once both commands have failed. */
+  get commandName(): ScriptCommandName | undefined {
+    return this.candidates[0];
+  }
+
+  /** Stops using `commandName`, so that an ACL log gets one entry and not one per read. */
+  exclude(commandName: ScriptCommandName): void {
+    if (this.commandName === commandName) this.candidates.shift();
+  }
+}
+
+const accessBySession = new WeakMap<Session, ScriptAccess>();
+
+export function getScriptAccess(session: Session): ScriptAccess {
+  const access = accessBySession.get(session) ?? new ScriptAccess();
+  accessBySession.set(session, access);
+  return access;
+}
+
+export function createScriptCommand(
+  commandName: ScriptCommandName,
+  script: string,
+  key: string,
+  args: Command,
+): Command {
+  return [commandName, script, 1, key, ...args];
+}
