@@ -27,10 +27,9 @@ export function useKeyEdit() {
       changeTitle: request.changeTitle ?? request.confirmLabel,
       icon: ShieldAlert,
       title: t('unchecked.title'),
-      message: [
-        t(`unchecked.${fallback.reason}`),
-        t('unchecked.risk'),
-      ].join(' '),
+      message: [t(`unchecked.${fallback.reason}`), t('unchecked.risk')].join(
+        ' ',
+      ),
       confirmLabel: t('unchecked.confirm'),
       alwaysConfirm: true,
     };

@@ -51,6 +51,8 @@ export interface ElementPage<Element> {
   totalCount: number;
   /** The number of elements that were examined, matching or not. */
   scannedCount: number;
+  /** True if none of the elements is a field with a TTL. */
+  hasNoExpiries?: boolean;
   /** Defined if nothing was read, because the smallest possible read is about this large. */
   largeReadByteCount?: number;
   /** How far the indexes of a list have moved since the previous page. */
@@ -76,8 +78,7 @@ export interface ElementDraft extends FieldPair {
 
 /** An insert has no `before`, and a removal no `after`. */
 export type ElementChange<Element> =
-  | { before: Element; after?: Element }
-  | { before?: undefined; after: Element };
+  { before: Element; after?: Element } | { before?: undefined; after: Element };
 
 export interface EditTarget {
   key: ByteString;
@@ -122,7 +123,10 @@ export interface Collection<Element extends CollectionElement> {
   /** Applies a page's `indexShift` to an earlier element. Undefined if it was popped. */
   shiftElement?: (element: Element, indexShift: number) => Element | undefined;
   /** What Changes shows: the element's name, if it has one, and its value. */
-  describeElement: (element: Element) => { name?: ByteString; value: ByteString };
+  describeElement: (element: Element) => {
+    name?: ByteString;
+    value: ByteString;
+  };
   /** The element that `draft` stands for. */
   createElement: (draft: ElementDraft) => Element;
   /** Writes only if `before` is still on the server as it was displayed. */

@@ -112,7 +112,10 @@ export function createElementEdit<Element extends CollectionElement>(
     expectedType: deletedKey ? MISSING_TYPE : type,
     reads: [['PTTL', key], [COUNT_COMMAND_NAMES[type], key], ...plan.reads],
     planWrites([ttlReply, countReply, ...replies]) {
-      keyState = { ttlMs: toNumber(ttlReply), totalCount: toNumber(countReply) };
+      keyState = {
+        ttlMs: toNumber(ttlReply),
+        totalCount: toNumber(countReply),
+      };
       const writes = plan.planWrites(replies);
       return deletedKey && deletedKey.ttlMs >= 0
         ? [...writes, ['PEXPIRE', key, Math.max(1, deletedKey.ttlMs)]]

@@ -21,8 +21,9 @@ export const DEFAULT_QUERY: ElementQuery = {
   isReversed: false,
 };
 
-export interface ElementSource<Element extends CollectionElement>
-  extends KeySource {
+export interface ElementSource<
+  Element extends CollectionElement,
+> extends KeySource {
   collection: Collection<Element>;
   /** Receives the listing after each part of a load that adds to it. */
   onProgress?: (listing: ElementListing<Element>) => void;
@@ -39,6 +40,7 @@ export interface ElementListing<Element> {
   scannedCount: number;
   /** How many elements were too large for the filter to search whole. */
   unsearchedCount: number;
+  mayHaveExpiries: boolean;
   /** Defined if earlier elements were dropped to bound memory. */
   startCursor?: PageCursor;
   /** Undefined before the first page, and null after the last. */
@@ -67,6 +69,7 @@ function createEmptyListing<Element>(
     byteCount: 0,
     scannedCount: 0,
     unsearchedCount: 0,
+    mayHaveExpiries: false,
     startCursor,
     nextCursor: startCursor,
   };
@@ -102,6 +105,7 @@ function appendPage<Element extends CollectionElement>(
       listing.byteCount + countBytes(retained.flatMap(collection.listContents)),
     scannedCount: listing.scannedCount + page.scannedCount,
     unsearchedCount: listing.unsearchedCount + result.unsearchedCount,
+    mayHaveExpiries: listing.mayHaveExpiries || !page.hasNoExpiries,
     nextCursor: page.nextCursor,
     largeReadByteCount: page.largeReadByteCount,
   };
@@ -184,7 +188,10 @@ export async function fillListing<Element extends CollectionElement>(
     const previous = listing;
     listing = await appendPart(source, previous);
     // A list that keeps restarting must not extend the load forever.
-    readCount += Math.max(1, Math.abs(listing.scannedCount - previous.scannedCount));
+    readCount += Math.max(
+      1,
+      Math.abs(listing.scannedCount - previous.scannedCount),
+    );
     if (listing.elements.length > previous.elements.length) {
       source.onProgress?.(listing);
     }
@@ -220,7 +227,10 @@ export async function extendListing<Element extends CollectionElement>(
   const { query, elements, nextCursor, largeReadByteCount } = listing;
   const extended =
     nextCursor && isListingFull(listing)
-      ? { ...createEmptyListing<Element>(query, nextCursor), largeReadByteCount }
+      ? {
+          ...createEmptyListing<Element>(query, nextCursor),
+          largeReadByteCount,
+        }
       : {
           ...listing,
           visibleCount:

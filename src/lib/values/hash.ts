@@ -47,7 +47,9 @@ function createFieldRead(
   field: HashField,
 ): Command {
   if (scriptCommandName) {
-    return createScriptCommand(scriptCommandName, FIELD_SCRIPT, key, [field.id]);
+    return createScriptCommand(scriptCommandName, FIELD_SCRIPT, key, [
+      field.id,
+    ]);
   }
   const isLarge = getByteCount(field) > MAX_READ_BYTE_COUNT;
   return [isLarge ? 'HSTRLEN' : 'HGET', key, field.id];

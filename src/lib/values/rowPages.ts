@@ -3,7 +3,12 @@ import type { KeySource } from '../keys/ValueReader';
 import type { CollectionElement, ElementPage, PageRequest } from './Collection';
 import { createElementMovedError } from './elementErrors';
 import { fetchRows } from './rows/fetchRows';
-import { isSameContent, type Row, type RowRequest, type RowType } from './rows/Row';
+import {
+  isSameContent,
+  type Row,
+  type RowRequest,
+  type RowType,
+} from './rows/Row';
 
 /** Returns the `fetchPage` of a type whose elements are its rows. */
 export function createPageFetcher<Element>(
@@ -27,7 +32,10 @@ export interface Member extends CollectionElement {
 }
 
 /** The digest keeps the IDs of excerpts apart. It starts beyond what a row displays. */
-export function toMember({ values, excerpt }: Row, request: RowRequest): Member {
+export function toMember(
+  { values, excerpt }: Row,
+  request: RowRequest,
+): Member {
   const member = values.at(-1) ?? EMPTY_BYTES;
   return excerpt
     ? { id: asBytes(`${member}${excerpt.digest}`), excerpt, request }
@@ -40,8 +48,11 @@ export async function fetchWholeMember(
   { id, excerpt, request }: Member,
 ): Promise<ByteString> {
   if (!request) return id;
-  const wholeDigest = excerpt?.digest;
-  const { rows } = await fetchRows(source, { ...request, wholeDigest });
+  const { rows } = await fetchRows(source, {
+    ...request,
+    wholeDigest: excerpt?.digest,
+    isLargeReadAllowed: true,
+  });
   const member = rows
     .flatMap((row) => (row.excerpt ? [] : row.values.slice(-1)))
     .find((value) => isSameContent({ value }, { value: id, excerpt }));

@@ -35,7 +35,10 @@ function flattenPairs({ pairs }: StreamEntry): ByteString[] {
   return pairs.flatMap(({ field, value }) => [field, value]);
 }
 
-function planAppend(key: ByteString, entry: StreamEntry): EditPlan<StreamEntry> {
+function planAppend(
+  key: ByteString,
+  entry: StreamEntry,
+): EditPlan<StreamEntry> {
   return {
     reads: [],
     planWrites: () => [['XADD', key, '*', ...flattenPairs(entry)]],
@@ -46,7 +49,10 @@ function planAppend(key: ByteString, entry: StreamEntry): EditPlan<StreamEntry> 
 }
 
 /** An ID is never reused, so XDEL is safe without a check. A large entry gets none, since that would read it. */
-function planRemoval(key: ByteString, entry: StreamEntry): EditPlan<StreamEntry> {
+function planRemoval(
+  key: ByteString,
+  entry: StreamEntry,
+): EditPlan<StreamEntry> {
   const isLarge =
     entry.excerpt !== undefined ||
     countBytes(flattenPairs(entry)) > WHOLE_ROW_BYTE_LIMIT;

@@ -197,7 +197,9 @@ test('a saved match of a filter has its new value before the search has run agai
 
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'b, local' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'b, local' }),
+  ).toBeOnTheScreen();
 });
 
 test('Undo in the toast reverts an edit', async () => {

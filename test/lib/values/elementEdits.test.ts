@@ -108,7 +108,10 @@ describe.each(CASES)('an element added to a $collection.type', (testCase) => {
   test('is recorded with no value before it', async () => {
     const change = await (await openCase(testCase)).insert(DRAFT);
 
-    expect(change).toMatchObject({ before: undefined, after: expect.any(String) });
+    expect(change).toMatchObject({
+      before: undefined,
+      after: expect.any(String),
+    });
   });
 
   test('is removed by its revert', async () => {
@@ -135,24 +138,27 @@ describe.each([
   { ...CASES[0], write: ['HSET', 'k', 'new', '9'] },
   { ...CASES[1], write: ['LSET', 'k', 0, '9'] },
   { ...CASES[3], write: ['ZADD', 'k', '9', 'new'] },
-])('the revert of a $collection.type edit that was changed since', (testCase) => {
-  async function meetConflict() {
-    const key = await openCase(testCase);
-    const edit = await key.update(key.page.elements[0].id, DRAFT);
-    await server.run(...testCase.write);
-    const { conflict } = await edit.runUndo().catch((error) => error);
-    return { ...key, edit, conflict };
-  }
+])(
+  'the revert of a $collection.type edit that was changed since',
+  (testCase) => {
+    async function meetConflict() {
+      const key = await openCase(testCase);
+      const edit = await key.update(key.page.elements[0].id, DRAFT);
+      await server.run(...testCase.write);
+      const { conflict } = await edit.runUndo().catch((error) => error);
+      return { ...key, edit, conflict };
+    }
 
-  test('reports the current value', async () => {
-    expect((await meetConflict()).conflict.current).toBe('9');
-  });
+    test('reports the current value', async () => {
+      expect((await meetConflict()).conflict.current).toBe('9');
+    });
 
-  test('overwrites it on request', async () => {
-    const { edit, conflict, page, fetchPage } = await meetConflict();
+    test('overwrites it on request', async () => {
+      const { edit, conflict, page, fetchPage } = await meetConflict();
 
-    await edit.runUndo(conflict.overwrite);
+      await edit.runUndo(conflict.overwrite);
 
-    expect((await fetchPage()).elements).toEqual(page.elements);
-  });
-});
+      expect((await fetchPage()).elements).toEqual(page.elements);
+    });
+  },
+);

@@ -97,7 +97,13 @@ describe('on a server with HTTL and HEXPIRE, but no HPTTL', () => {
   const unsupported = new ServerError("ERR unknown command 'HPTTL'");
   const field = { id: asBytes('f'), value: asBytes('v') };
   const target = { key: asBytes('k'), scriptCommandName: undefined };
-  const replies = ['v', 1, [600], unsupported, [1_800_000_000_000]] as RespReply[];
+  const replies = [
+    'v',
+    1,
+    [600],
+    unsupported,
+    [1_800_000_000_000],
+  ] as RespReply[];
   const keepTtl = ['HEXPIRE', 'k', 600, 'FIELDS', 1, 'f'];
 
   test('an edit keeps the TTL', () => {
@@ -110,7 +116,9 @@ describe('on a server with HTTL and HEXPIRE, but no HPTTL', () => {
     const removal = HASH.planChange(target, { before: field });
     removal.planWrites(replies);
 
-    const undo = HASH.planChange(target, { after: removal.getChange!().before! });
+    const undo = HASH.planChange(target, {
+      after: removal.getChange!().before!,
+    });
 
     expect(undo.planWrites([0])).toContainEqual(keepTtl);
   });
@@ -128,6 +136,16 @@ const hasFieldTtl = /^(Valkey.* v=(9|\d\d)|Redis.* v=(7\.4|[89]|\d\d))/.test(
   beforeEach(async () => {
     await server.run('HSET', 'k', 'f', 'v', 'g', 'w');
     await server.run('HEXPIRE', 'k', 600, 'FIELDS', 1, 'f');
+  });
+
+  test('the listing says that fields may expire', async () => {
+    expect((await openHash()).listing.mayHaveExpiries).toBe(true);
+  });
+
+  test('a hash whose fields have none needs no request for them', async () => {
+    await server.run('HPERSIST', 'k', 'FIELDS', 1, 'f');
+
+    expect((await openHash()).listing.mayHaveExpiries).toBe(false);
   });
 
   test('only fields with a TTL get an expiry time', async () => {
@@ -173,7 +191,11 @@ const hasFieldTtl = /^(Valkey.* v=(9|\d\d)|Redis.* v=(7\.4|[89]|\d\d))/.test(
 
   test('the revert of an edit restores the TTL that it removed', async () => {
     const hash = await openHash();
-    const edit = await hash.update('f', { field: 'f', value: 'v', ttlSeconds: null });
+    const edit = await hash.update('f', {
+      field: 'f',
+      value: 'v',
+      ttlSeconds: null,
+    });
 
     await edit.runUndo();
 

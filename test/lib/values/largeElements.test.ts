@@ -23,7 +23,13 @@ const ADD_ARGUMENTS = {
   zset: `'ZADD', 'k', index, value`,
   stream: `'XADD', 'k', '*', 'f', value`,
 };
-const COLLECTIONS = [HASH, LIST, SET, SORTED_SET, STREAM] as Collection<CollectionElement>[];
+const COLLECTIONS = [
+  HASH,
+  LIST,
+  SET,
+  SORTED_SET,
+  STREAM,
+] as Collection<CollectionElement>[];
 
 /** Adds values that differ only at their end, such as `xxx…x-end7`. */
 function seedValues(type: string, count: number, byteCount: number) {
@@ -50,7 +56,12 @@ async function openAs<Element extends CollectionElement>(
   collection: Collection<Element>,
   aclRules = '~* +@all',
 ) {
-  return openCollection(server, collection, 'k', await server.createUser(aclRules));
+  return openCollection(
+    server,
+    collection,
+    'k',
+    await server.createUser(aclRules),
+  );
 }
 
 describe.each([
@@ -60,14 +71,20 @@ describe.each([
   test.each([
     { collection: LIST, count: 100, byteCount: 500 * KB },
     { collection: HASH, count: 300, byteCount: 100 * KB },
-    ...COLLECTIONS.map((collection) => ({ collection, count: 4, byteCount: 5 * MB })),
+    ...COLLECTIONS.map((collection) => ({
+      collection,
+      count: 4,
+      byteCount: 5 * MB,
+    })),
   ])(
     'opening a $collection.type of $count × $byteCount bytes evicts nothing',
     async ({ collection, count, byteCount }) => {
       await seedValues(collection.type, count, byteCount);
 
       const evictedCount = await countEvictions(async () =>
-        (await openAs(collection as Collection<CollectionElement>, aclRules)).fill(),
+        (
+          await openAs(collection as Collection<CollectionElement>, aclRules)
+        ).fill(),
       );
 
       expect(evictedCount).toBe(0);
@@ -79,7 +96,9 @@ describe.each([
     await seedValues('list', 20, 500 * KB);
     const list = await openAs(LIST, aclRules);
 
-    expect(await countEvictions(() => list.update('0', { value: 'x' }))).toBe(0);
+    expect(await countEvictions(() => list.update('0', { value: 'x' }))).toBe(
+      0,
+    );
   });
 });
 
@@ -117,9 +136,9 @@ test('a list of 5 MB elements is listed by their starts and sizes', async () => 
 
   const { elements } = await (await openAs(LIST)).fill();
 
-  expect(elements.map(({ value, excerpt }) => [value, excerpt?.byteCount])).toEqual(
-    Array(3).fill(['x'.repeat(256), 5 * MB + 5]),
-  );
+  expect(
+    elements.map(({ value, excerpt }) => [value, excerpt?.byteCount]),
+  ).toEqual(Array(3).fill(['x'.repeat(256), 5 * MB + 5]));
 });
 
 describe.each(COLLECTIONS)('a large element of a $type', (collection) => {
@@ -136,7 +155,12 @@ describe.each(COLLECTIONS)('a large element of a $type', (collection) => {
       elements.map((element) => collection.fetchWhole(source, element)),
     );
 
-    const ends = loaded.map((whole) => collection.listContents(whole).at(-1)!.slice(100 * KB));
+    const ends = loaded.map((whole) =>
+      collection
+        .listContents(whole)
+        .at(-1)!
+        .slice(100 * KB),
+    );
     expect(ends.sort()).toEqual(['-end1', '-end2', '-end3']);
   });
 
@@ -204,6 +228,15 @@ describe('without scripts, a list of 2 MB elements', () => {
 
     expect(listIds(listing)).toEqual(['0', '1']);
   });
+});
+
+test('a script does not copy an element of 20 MB before the user asks', async () => {
+  await seedValues('list', 1, 20 * MB);
+  const list = await openAs(LIST);
+
+  const requested = await list.loadMore();
+
+  expect([list.listing, requested].map(listIds)).toEqual([[], ['0']]);
 });
 
 test('a denied script is not sent again', async () => {

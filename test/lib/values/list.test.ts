@@ -105,19 +105,28 @@ describe('when a push precedes every write', () => {
 
   async function openBusyList(aclRules = '~* +@all') {
     await server.run('RPUSH', 'k', ...VALUES);
-    const push = () => server.run('LPUSH', 'k', 'new');
+    const push = jest.fn();
     const link = await startBusyLink(
       await startBusyLink(server, push, 'EXEC'),
       push,
       'EVAL',
     );
-    return openCollection(link, LIST, 'k', await server.createUser(aclRules));
+    const user = await server.createUser(aclRules);
+    const list = await openCollection(link, LIST, 'k', user);
+    push.mockImplementation(() => server.run('LPUSH', 'k', 'new'));
+    return list;
   }
 
   test('an edit changes the tapped duplicate', async () => {
     await (await openBusyList()).update('2', { value: 'local' });
 
-    expect(await readSeeded()).toEqual(['email', 'sms', 'local', 'push', 'email']);
+    expect(await readSeeded()).toEqual([
+      'email',
+      'sms',
+      'local',
+      'push',
+      'email',
+    ]);
   });
 
   test('a removal takes the tapped duplicate', async () => {

@@ -15,8 +15,15 @@ interface Item {
 }
 
 const valueArbitrary = fc.constantFrom('a', 'a', 'b', 'c');
-const listArbitrary = fc.array(valueArbitrary, { minLength: 1, maxLength: 40, size: 'max' });
-const pushArbitrary = fc.tuple(fc.constantFrom('LPUSH', 'RPUSH'), valueArbitrary);
+const listArbitrary = fc.array(valueArbitrary, {
+  minLength: 1,
+  maxLength: 40,
+  size: 'max',
+});
+const pushArbitrary = fc.tuple(
+  fc.constantFrom('LPUSH', 'RPUSH'),
+  valueArbitrary,
+);
 const operationArbitrary = fc.oneof(
   pushArbitrary,
   fc.tuple(fc.constantFrom('LPOP', 'RPOP')),
@@ -45,8 +52,15 @@ async function runEdit(values, index, earlyOperations, racingOperations) {
   };
   const pending = [];
   const race = () => Promise.all(pending.splice(0, 1).map(runOperation));
-  const link = await startBusyLink(await startBusyLink(server, race, 'EXEC'), race, 'EVAL');
-  await server.runAll([['DEL', 'k'], ['RPUSH', 'k', ...values]]);
+  const link = await startBusyLink(
+    await startBusyLink(server, race, 'EXEC'),
+    race,
+    'EVAL',
+  );
+  await server.runAll([
+    ['DEL', 'k'],
+    ['RPUSH', 'k', ...values],
+  ]);
   const list = await openCollection(link, LIST);
 
   for (const operation of earlyOperations) await runOperation(operation);
@@ -66,7 +80,10 @@ function listDifferences({ seen, items, editedIndex, edited }, index) {
     (_, position) => position - NEIGHBOR_COUNT,
   );
   return offsets.filter((offset) => {
-    const [expected, actual] = [seen[index + offset], items[editedIndex + offset]];
+    const [expected, actual] = [
+      seen[index + offset],
+      items[editedIndex + offset],
+    ];
     const isOther = edited !== undefined && edited !== seen[index];
     return isOther && expected && actual && expected.value !== actual.value;
   });
@@ -75,13 +92,19 @@ function listDifferences({ seen, items, editedIndex, edited }, index) {
 test('an edit never changes an element that can be told from the tapped one', async () => {
   const operations = fc.array(operationArbitrary, { maxLength: 5 });
   await fc.assert(
-    fc.asyncProperty(listArbitrary, fc.nat(), operations, operations, async (values, choice, early, racing) => {
-      const index = choice % values.length;
+    fc.asyncProperty(
+      listArbitrary,
+      fc.nat(),
+      operations,
+      operations,
+      async (values, choice, early, racing) => {
+        const index = choice % values.length;
 
-      const result = await runEdit(values, index, early, racing);
+        const result = await runEdit(values, index, early, racing);
 
-      expect(listDifferences(result, index)).toEqual([]);
-    }),
+        expect(listDifferences(result, index)).toEqual([]);
+      },
+    ),
     OPTIONS,
   );
 });
@@ -89,13 +112,19 @@ test('an edit never changes an element that can be told from the tapped one', as
 test('under pushes alone, an edit changes the tapped element or none', async () => {
   const pushes = fc.array(pushArbitrary, { maxLength: 5 });
   await fc.assert(
-    fc.asyncProperty(listArbitrary, fc.nat(), pushes, pushes, async (values, choice, early, racing) => {
-      const index = choice % values.length;
+    fc.asyncProperty(
+      listArbitrary,
+      fc.nat(),
+      pushes,
+      pushes,
+      async (values, choice, early, racing) => {
+        const index = choice % values.length;
 
-      const { seen, edited } = await runEdit(values, index, early, racing);
+        const { seen, edited } = await runEdit(values, index, early, racing);
 
-      expect([seen[index], undefined]).toContain(edited);
-    }),
+        expect([seen[index], undefined]).toContain(edited);
+      },
+    ),
     OPTIONS,
   );
 });
@@ -107,14 +136,20 @@ test('with a steady LPUSH producer and a distinct neighbor, an edit succeeds', a
     size: 'max',
   });
   await fc.assert(
-    fc.asyncProperty(listArbitrary, fc.nat(), pushes, pushes, async (duplicates, choice, early, racing) => {
-      const index = choice % duplicates.length;
-      const values = duplicates.toSpliced(index + 1, 0, 'distinct');
+    fc.asyncProperty(
+      listArbitrary,
+      fc.nat(),
+      pushes,
+      pushes,
+      async (duplicates, choice, early, racing) => {
+        const index = choice % duplicates.length;
+        const values = duplicates.toSpliced(index + 1, 0, 'distinct');
 
-      const { seen, edited } = await runEdit(values, index, early, racing);
+        const { seen, edited } = await runEdit(values, index, early, racing);
 
-      expect(edited).toBe(seen[index]);
-    }),
+        expect(edited).toBe(seen[index]);
+      },
+    ),
     { ...OPTIONS, numRuns: 40 },
   );
 });

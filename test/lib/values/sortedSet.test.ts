@@ -67,7 +67,12 @@ test('filtered members of a large set are sorted by score', async () => {
 });
 
 test('a filter over 20,000 members starts at the true top, with the scores as they are listed', async () => {
-  await server.seedKeys(20_000, (index) => ['ZADD', 'k', `${index}.1`, `m${index}`]);
+  await server.seedKeys(20_000, (index) => [
+    'ZADD',
+    'k',
+    `${index}.1`,
+    `m${index}`,
+  ]);
   const sortedSet = await openCollection(server, SORTED_SET);
 
   const filtered = await sortedSet.query('m', true);

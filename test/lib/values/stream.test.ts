@@ -24,7 +24,11 @@ async function openStream(entryCount: number) {
 async function fetchStream(credentials = {}) {
   const { session } = await openTestSession(server, credentials);
   const key = asBytes('k');
-  return fetchKeySnapshot(createKeySource(session, key), 'stream', STREAM_READER);
+  return fetchKeySnapshot(
+    createKeySource(session, key),
+    'stream',
+    STREAM_READER,
+  );
 }
 
 test('pages list every entry once, newest first', async () => {

@@ -60,7 +60,9 @@ export function CollectionBody<Element extends CollectionElement>({
   const { expiresAtById, error: expiryError } = useElementExpiries(
     keyName,
     elements,
-    hasFieldTtl && collection.type === 'hash',
+    hasFieldTtl &&
+      collection.type === 'hash' &&
+      listing?.mayHaveExpiries === true,
   );
 
   const openElement = useCallback(
@@ -79,7 +81,15 @@ export function CollectionBody<Element extends CollectionElement>({
       ));
       onEditingChange(false);
     },
-    [view, keyName, expiresAtById, hasFieldTtl, showSheet, showWrite, onEditingChange],
+    [
+      view,
+      keyName,
+      expiresAtById,
+      hasFieldTtl,
+      showSheet,
+      showWrite,
+      onEditingChange,
+    ],
   );
 
   // FlashList renders every row again when `renderItem` changes.

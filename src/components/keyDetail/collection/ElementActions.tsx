@@ -11,7 +11,10 @@ import type { ByteString } from '../../../lib/bytes/byteString';
 import { toExportText } from '../../../lib/bytes/escapedText';
 import { formatName } from '../../../lib/bytes/nameText';
 import type { CollectionElement } from '../../../lib/values/Collection';
-import { type ElementConflictError, getChangedElement } from '../../../lib/values/elementErrors';
+import {
+  type ElementConflictError,
+  getChangedElement,
+} from '../../../lib/values/elementErrors';
 import {
   type ColorName,
   createStyles,

@@ -12,7 +12,12 @@ import { Button, Notice, SheetLayout } from '../../ui';
 import type { ElementContext } from './CollectionView';
 import { CurrentElement } from './CurrentElement';
 import { ElementActions } from './ElementActions';
-import { type ElementFormValues, isSameDraft, parseFormValues, toFormValues } from './elementForm';
+import {
+  type ElementFormValues,
+  isSameDraft,
+  parseFormValues,
+  toFormValues,
+} from './elementForm';
 import { ElementInputs } from './ElementInputs';
 import { useElementSave } from './useElementSave';
 

@@ -12,8 +12,9 @@ import { ElementActions } from './ElementActions';
 import type { ElementDetailsProps } from './ElementDetails';
 import { ElementRow } from './ElementRow';
 
-interface ElementExcerptProps<Element extends CollectionElement>
-  extends ElementDetailsProps<Element> {
+interface ElementExcerptProps<
+  Element extends CollectionElement,
+> extends ElementDetailsProps<Element> {
   byteCount: number;
   onLoaded: (element: Element) => void;
 }
@@ -44,7 +45,9 @@ export function ElementExcerpt<Element extends CollectionElement>({
   }, [isLarge, loadWhole]);
 
   const hint = canLoad
-    ? t(`excerpt.${collection.isRemovedByValue ? 'loadableMember' : 'loadable'}`)
+    ? t(
+        `excerpt.${collection.isRemovedByValue ? 'loadableMember' : 'loadable'}`,
+      )
     : t('excerpt.tooLarge', { size: formatSize(MAX_LOADED_BYTE_COUNT) });
 
   return (

@@ -94,7 +94,12 @@ export function ElementRow({
             </Text>
           )}
           {!hasLabel && detail !== undefined && (
-            <Text variant="data" color={type} align="right" style={styles.score}>
+            <Text
+              variant="data"
+              color={type}
+              align="right"
+              style={styles.score}
+            >
               {detail}
             </Text>
           )}

@@ -41,7 +41,10 @@ export function ListingFooter({
   const isComplete = !hasMore && listing.startCursor === undefined;
 
   const { unsearchedCount, largeReadByteCount } = listing;
-  const unsearchedNote = unsearchedCount > 0 ? t('footer.unsearched', { count: unsearchedCount }) : undefined;
+  const unsearchedNote =
+    unsearchedCount > 0
+      ? t('footer.unsearched', { count: unsearchedCount })
+      : undefined;
 
   if (isComplete && count === 0) {
     return isFiltered ? (

@@ -47,7 +47,9 @@ export function useElementEdits<Element extends CollectionElement>({
     conflict,
     keepConflict(error: unknown) {
       const isConflict = error instanceof ElementConflictError;
-      setConflict(isConflict ? (error as ElementConflictError<Element>) : undefined);
+      setConflict(
+        isConflict ? (error as ElementConflictError<Element>) : undefined,
+      );
     },
   };
 }

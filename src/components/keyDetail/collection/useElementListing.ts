@@ -54,7 +54,8 @@ export function useElementListing<Element extends CollectionElement>(
   );
   const [state, setState] = useState<ListingState<Element>>({});
   const loaded = state.loaded?.query === query ? state.loaded : undefined;
-  const listing = loaded ?? (query === DEFAULT_QUERY ? firstListing : undefined);
+  const listing =
+    loaded ?? (query === DEFAULT_QUERY ? firstListing : undefined);
   const controller = useRef<AbortController>(undefined);
 
   const load = async (
@@ -98,7 +99,9 @@ export function useElementListing<Element extends CollectionElement>(
   };
 
   const isPending = state.isPending ?? false;
-  const requested = useRef<{ firstListing: unknown; query: unknown }>(undefined);
+  const requested = useRef<{ firstListing: unknown; query: unknown }>(
+    undefined,
+  );
   const reloadIfOutdated = useEffectEvent(() => {
     // A refresh waits for a pending search, which auto-refresh would otherwise cancel forever.
     const isOutdated =

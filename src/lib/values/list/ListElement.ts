@@ -14,6 +14,7 @@ export interface ListElement extends CollectionElement {
 
 export function toListElement(position: ListWindow): ListElement {
   const index = getIndex(position);
-  const { value = EMPTY_BYTES, excerpt } = position.items[position.offset] ?? {};
+  const { value = EMPTY_BYTES, excerpt } =
+    position.items[position.offset] ?? {};
   return { id: asBytes(String(index)), index, value, excerpt, position };
 }

@@ -12,7 +12,12 @@ export const LIST: Collection<ListElement> = {
     value,
   }),
   createElement: ({ value, listEnd }) => ({
-    ...toListElement({ start: 0, items: [{ value }], listLength: 1, offset: 0 }),
+    ...toListElement({
+      start: 0,
+      items: [{ value }],
+      listLength: 1,
+      offset: 0,
+    }),
     listEnd,
   }),
   fetchPage: fetchListPage,

@@ -180,7 +180,9 @@ export function planPositionedChange(
       },
       after:
         after &&
-        toListElement(spliceWindow(window, before ? 1 : 0, { value: after.value })),
+        toListElement(
+          spliceWindow(window, before ? 1 : 0, { value: after.value }),
+        ),
       totalCount: window.listLength,
     }),
   };
@@ -207,7 +209,9 @@ export function planPush(
         typeof memoryReply === 'number'
           ? (NEIGHBOR_BYTE_LIMIT * expectNumber(lengthReply)) / memoryReply
           : 1;
-      read = createEndRead(1 + Math.min(NEIGHBOR_COUNT, Math.floor(fittingCount)));
+      read = createEndRead(
+        1 + Math.min(NEIGHBOR_COUNT, Math.floor(fittingCount)),
+      );
       const name = isLeft ? 'LPUSHX' : 'RPUSHX';
       return [[name, key, element.value], ...read.commands];
     },
@@ -218,7 +222,9 @@ export function planPush(
     const offset = isLeft ? 0 : range.listLength - 1 - range.start;
     const isFound = range.listLength === lengthReply && range.items[offset];
     if (!isFound) return undefined;
-    const window = spliceWindow({ ...range, offset }, 1, { value: element.value });
+    const window = spliceWindow({ ...range, offset }, 1, {
+      value: element.value,
+    });
     return toListElement(window);
   };
 

@@ -134,6 +134,7 @@ export async function fetchWholeListElement(
       position: String(index),
       count: 1,
       wholeDigest: element.excerpt?.digest,
+      isLargeReadAllowed: true,
     });
     const [item] = toRange(part, index).items;
     if (item && !item.excerpt && isSameContent(item, element)) {

@@ -89,7 +89,12 @@ async function fetchSurroundings(
   const firstIndex = start < 0 ? start - margin : Math.max(0, start - margin);
   const count = window.items.length + 2 * margin;
   const byteLimit = countItemBytes(window.items) + MAX_READ_BYTE_COUNT;
-  const request = { type: 'list', knownCount: window.items.length } as const;
+  // The window's own elements have a known size, so they need no consent.
+  const request = {
+    type: 'list',
+    knownCount: window.items.length,
+    isLargeReadAllowed: true,
+  } as const;
 
   const position = String(firstIndex);
   let part = await fetchRows(source, { ...request, position, count });
@@ -163,7 +168,8 @@ export async function locateWindow(
   if (isReplaced(window, fromHead)) {
     return { current, isReplaced: fits.length === 0 };
   }
-  const start = fits.length === 0 ? await searchStart(source, window) : undefined;
+  const start =
+    fits.length === 0 ? await searchStart(source, window) : undefined;
   if (start !== undefined) {
     fits = listFits(window, [await fetchSurroundings(source, window, start)]);
   }

@@ -2,11 +2,7 @@ import type { ByteString } from '../../bytes/byteString';
 import { createScriptCommand } from '../../connection/ScriptAccess';
 import { createId } from '../../createId';
 import type { Command } from '../../resp/encodeCommands';
-import {
-  getByteCount,
-  getDigest,
-  MAX_READ_BYTE_COUNT,
-} from '../rows/Row';
+import { getByteCount, getDigest, MAX_READ_BYTE_COUNT } from '../rows/Row';
 import { DIGEST_FUNCTION, GARBAGE_BYTE_LIMIT } from '../rows/rowScript';
 import {
   countItemBytes,

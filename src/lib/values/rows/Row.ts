@@ -17,6 +17,8 @@ export const EXCERPT_BYTE_COUNT = 256;
 export const DIGEST_END_BYTE_COUNT = 256 * KB;
 /** A script reads this many small elements in 2 to 4 ms. */
 export const MAX_PART_ROW_COUNT = 1000;
+/** A scan returns whole buckets, which hold about this many elements. */
+export const BUCKET_SIZE = 8;
 
 export const COUNT_COMMAND_NAMES = {
   hash: 'HLEN',
@@ -27,6 +29,10 @@ export const COUNT_COMMAND_NAMES = {
 } as const;
 
 export type RowType = keyof typeof COUNT_COMMAND_NAMES;
+
+export function isScanned(type: RowType): boolean {
+  return type === 'hash' || type === 'set';
+}
 
 /** Stands for the part of an element that was left on the server. */
 export interface Excerpt {
@@ -73,6 +79,8 @@ export interface RowPart {
   nextCursor: RowCursor | null;
   totalCount: number;
   scannedCount: number;
+  /** True if none of the rows is a field with a TTL. */
+  hasNoExpiries?: boolean;
   /** Defined if nothing was read, because the smallest possible read is about this large. */
   largeReadByteCount?: number;
 }

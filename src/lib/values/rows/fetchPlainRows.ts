@@ -8,8 +8,10 @@ import {
 } from '../../resp/reply';
 import { createPlainRead } from './plainRead';
 import {
+  BUCKET_SIZE,
   COUNT_COMMAND_NAMES,
   countBytes,
+  isScanned,
   MAX_READ_BYTE_COUNT,
   PART_BYTE_LIMIT,
   type Row,
@@ -22,8 +24,6 @@ import {
 const SAMPLE_COUNT = 10_000;
 /** The first read's size if MEMORY USAGE is denied too. */
 const UNMEASURED_COUNT = 8;
-/** A scan returns whole buckets, which hold about this many elements. */
-const BUCKET_SIZE = 8;
 const COMPACT_ENCODING = /^(listpack|ziplist|intset)/;
 
 interface KeySize {
@@ -52,7 +52,7 @@ async function fetchKeySize(
   return {
     totalCount,
     byteCount: typeof memoryReply === 'number' ? memoryReply : undefined,
-    minCount: type === 'hash' || type === 'set' ? scanCount : 1,
+    minCount: isScanned(type) ? scanCount : 1,
   };
 }
 
@@ -148,7 +148,13 @@ export async function fetchPlainRows(
   const largeReadByteCount = Math.round(elementByteCount * minCount);
   if (largeReadByteCount > MAX_READ_BYTE_COUNT && !isLargeReadAllowed) {
     const nextCursor = { position };
-    return { rows: [], nextCursor, totalCount, scannedCount: 0, largeReadByteCount };
+    return {
+      rows: [],
+      nextCursor,
+      totalCount,
+      scannedCount: 0,
+      largeReadByteCount,
+    };
   }
   const count = Math.max(1, Math.floor(PART_BYTE_LIMIT / elementByteCount));
   return fetchCountedRows(runner, key, request, count);

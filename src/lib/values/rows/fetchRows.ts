@@ -48,6 +48,9 @@ export function createRowRead(
   request: RowRequest,
 ): RowRead {
   return scriptCommandName
-    ? createScriptRead(scriptCommandName, key, request)
+    ? createScriptRead(scriptCommandName, key, {
+        ...request,
+        isLargeReadAllowed: true,
+      })
     : createPlainRead(key, request);
 }

@@ -5,16 +5,18 @@ import {
 } from '../../connection/ScriptAccess';
 import {
   expectArray,
-  expectBytes,
   expectBytesArray,
   expectNumber,
   expectOptionalBytes,
   type RespReply,
 } from '../../resp/reply';
 import {
+  BUCKET_SIZE,
   COUNT_COMMAND_NAMES,
   DIGEST_END_BYTE_COUNT,
   EXCERPT_BYTE_COUNT,
+  isScanned,
+  MAX_PART_ROW_COUNT,
   MAX_READ_BYTE_COUNT,
   PART_BYTE_LIMIT,
   type Row,
@@ -25,6 +27,8 @@ import {
 
 /** An excerpt of a stream entry keeps its ID and this many fields. */
 const EXCERPT_PAIR_COUNT = 6;
+/** A script copies an element to shorten it, at 1 to 2 ms for each MB. It asks before a larger step. */
+const MAX_STEP_BYTE_COUNT = 8 * 1024 * 1024;
 /** Below this, the server's incremental collection is soon enough. */
 export const GARBAGE_BYTE_LIMIT = 128 * 1024;
 
@@ -68,12 +72,10 @@ end`;
 const STEP_FUNCTIONS: Record<RowRequest['type'], string> = {
   // NOVALUES and HSTRLEN leave a large value unread, and also bound a compact hash, which ignores COUNT.
   hash: `
-local hasNoValues = true
 local function readStep(cursor)
   local step = readBytes < scanned * 1024 and 10 or 1
-  local reply = hasNoValues and redis.pcall('HSCAN', key, cursor or 0, 'COUNT', step, 'NOVALUES')
-  hasNoValues = reply and not reply.err
-  if not hasNoValues then reply = redis.call('HSCAN', key, cursor or 0, 'COUNT', 1) end
+  local reply = hasNoValues and redis.call('HSCAN', key, cursor or 0, 'COUNT', step, 'NOVALUES')
+    or redis.call('HSCAN', key, cursor or 0, 'COUNT', 1)
   for i = 1, #reply[2], hasNoValues and 1 or 2 do
     local field = reply[2][i]
     local size = hasNoValues and redis.call('HSTRLEN', key, field)
@@ -123,6 +125,17 @@ local function readStep(id)
 end`,
 };
 
+/** Most hashes have no field with a TTL, and knowing so saves the round trip that reads them. */
+const EXPIRY_CHECK = `
+local mayExpire, fields = 1, {}
+for i, row in ipairs(rows) do fields[i] = type(row[1]) == 'number' and row[4][1] or row[1] end
+if #fields == 0 then
+  mayExpire = 0
+elseif hasNoValues and #fields <= ${2 * MAX_PART_ROW_COUNT} then
+  local ttls = redis.pcall('HTTL', key, 'FIELDS', #fields, unpack(fields))
+  if not ttls.err and math.max(unpack(ttls)) < 0 then mayExpire = 0 end
+end`;
+
 /** Redis 8 counts a script's garbage toward maxmemory, so the script frees it before the next command. */
 function createScript(type: RowRequest['type']): string {
   return `
@@ -131,13 +144,20 @@ local position, count = ARGV[1] ~= '' and ARGV[1], tonumber(ARGV[2])
 local isReversed, filter = ARGV[3] == '1', ARGV[4]:lower()
 local wholeLimit, wholeDigest = tonumber(ARGV[5]), ARGV[6]
 local total = redis.call('${COUNT_COMMAND_NAMES[type]}', key)
+local hasNoValues = keyType == 'hash' and not redis.pcall('HSCAN', key, 0, 'COUNT', 1, 'NOVALUES').err
+if ARGV[7] ~= '1' and total > 0 and not hasNoValues then
+  local usage = redis.pcall('MEMORY', 'USAGE', key)
+  local stepBytes = type(usage) == 'number' and usage / total * math.min(total, ${isScanned(type) ? BUCKET_SIZE : 1})
+  if stepBytes and stepBytes > ${MAX_STEP_BYTE_COUNT} then return {total, 0, position, {}, 0, stepBytes} end
+end
 ${DIGEST_FUNCTION}${ADD_ROW_FUNCTION}${STEP_FUNCTIONS[type]}
 local stepCount = 0
 repeat
   position, stepCount = readStep(position), stepCount + 1
 until not position or math.max(scanned, stepCount) >= count or readBytes >= ${PART_BYTE_LIMIT}
 if readBytes > ${GARBAGE_BYTE_LIMIT} then collectgarbage() end
-return {total, scanned, position, rows}`.replace(/\n +/g, '\n');
+${type === 'hash' ? EXPIRY_CHECK : 'local mayExpire = 0'}
+return {total, scanned, position, rows, mayExpire}`.replace(/\n +/g, '\n');
 }
 
 function parseRow(reply: RespReply): Row {
@@ -170,18 +190,23 @@ export function createScriptRead(
       request.filter ?? EMPTY_BYTES,
       request.wholeByteLimit ?? WHOLE_ROW_BYTE_LIMIT,
       request.wholeDigest ?? '',
+      request.isLargeReadAllowed ? 1 : 0,
     ],
   );
   return {
     commands: [command],
     parseReplies([reply]) {
-      const [totalCount, scannedCount, position, rows] = expectArray(reply);
+      const [totalCount, scannedCount, next, rows, mayExpire, largeRead] =
+        expectArray(reply);
+      const position = expectOptionalBytes(next) ?? undefined;
+      const isLarge = typeof largeRead === 'number';
       return {
         rows: expectArray(rows).map(parseRow),
-        nextCursor:
-          position === null ? null : { position: expectBytes(position) },
+        nextCursor: position !== undefined || isLarge ? { position } : null,
         totalCount: expectNumber(totalCount),
         scannedCount: expectNumber(scannedCount),
+        hasNoExpiries: mayExpire === 0,
+        largeReadByteCount: isLarge ? largeRead : undefined,
       };
     },
   };
