@@ -3,6 +3,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeFailoverWait } from '../components/session/describeFailoverWait';
 import { SessionLabel } from '../components/SessionLabel';
 import {
   Button,
@@ -69,6 +70,7 @@ function PendingSessionState() {
         illustration: <Spinner size="large" color="accentStroke" />,
         title: t('session.connecting'),
         message: t('session.connectingMessage', { name }),
+        ...describeFailoverWait(error),
       }
     : {
         icon: WifiOff,

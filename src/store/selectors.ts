@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { type Connection, MAX_DB_INDEX } from '../lib/connection/Connection';
 import { groupConnections } from '../lib/connection/groupConnections';
+import { hasCommand } from '../lib/connection/serverProfile';
 import { evaluateWritePolicy } from '../lib/connection/writePolicy';
 import { JSON_TYPE } from '../lib/keys/keyType';
 import { KEY_TYPE_NAMES } from '../lib/values/keyTypes';
@@ -26,7 +27,7 @@ export function selectActiveConnectionName(state: RootState): string {
 
 /** The types that the server supports: JSON needs a module. */
 export const selectKeyTypes = createSelector(
-  (state: RootState) => state.session.profile?.hasJson,
+  (state: RootState) => hasCommand(state.session.profile, 'JSON.GET'),
   (hasJson) => KEY_TYPE_NAMES.filter((type) => hasJson || type !== JSON_TYPE),
 );
 

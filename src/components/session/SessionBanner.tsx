@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { isAwaitingFailover } from '../../lib/cluster/sentinel';
 import { describeError } from '../../lib/describeError';
 import type { ErrorCode, ErrorInfo } from '../../lib/errors';
 import { selectIsOffline } from '../../store/selectors';
@@ -10,6 +9,7 @@ import { reconnectSession } from '../../store/sessionThunks';
 import { bannerStyle, OfflineBanner } from '../OfflineBanner';
 import { Notice } from '../ui';
 import { ConditionBanner } from './ConditionBanner';
+import { describeFailoverWait } from './describeFailoverWait';
 
 /** Reconnecting would send the same rejected secret again. */
 const CREDENTIAL_FAILURES: readonly ErrorCode[] = [
@@ -20,15 +20,8 @@ const CREDENTIAL_FAILURES: readonly ErrorCode[] = [
 ];
 
 function ReconnectingBanner({ error }: { error?: ErrorInfo }) {
-  const { t } = useTranslation(['shell', 'connection']);
-  const texts = isAwaitingFailover(error)
-    ? {
-        title: t('connection:failover.title'),
-        message: t('connection:failover.message', {
-          cause: describeError(error).message,
-        }),
-      }
-    : { title: t('session.reconnecting') };
+  const { t } = useTranslation('shell');
+  const texts = describeFailoverWait(error) ?? { title: t('session.reconnecting') };
   return (
     <Notice tone="warning" icon={RefreshCw} {...texts} style={bannerStyle} />
   );

@@ -199,6 +199,17 @@ describe('a write pause', () => {
     expect(value).toBe('in 0');
   });
 
+  test('that outlasts the write’s timeout costs the write, not the session', async () => {
+    const { session, write } = await startPausedWrite();
+    let errorCode;
+    write.catch((error) => (errorCode = error.code));
+
+    await advanceUntil(() => errorCode);
+
+    expect(errorCode).toBe('connection.replyTimeout');
+    expect(session.state).toMatchObject({ status: 'connected', connectCount: 1 });
+  });
+
   test('is named while the write waits, which is applied once afterwards', async () => {
     const { session, write } = await startPausedWrite();
     await advanceUntil(() => session.condition?.kind === 'writePause');
