@@ -21,7 +21,9 @@ const CREDENTIAL_FAILURES: readonly ErrorCode[] = [
 
 function ReconnectingBanner({ error }: { error?: ErrorInfo }) {
   const { t } = useTranslation('shell');
-  const texts = describeFailoverWait(error) ?? { title: t('session.reconnecting') };
+  const texts = describeFailoverWait(error) ?? {
+    title: t('session.reconnecting'),
+  };
   return (
     <Notice tone="warning" icon={RefreshCw} {...texts} style={bannerStyle} />
   );

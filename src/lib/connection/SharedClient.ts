@@ -84,7 +84,7 @@ export class SharedClient implements LockableRunner {
     run: (client: RespClient) => Promise<Result>,
     signal?: AbortSignal,
   ): Promise<Result> {
-    return new Promise((resolve, reject: (error: unknown) => void) => {
+    return new Promise((resolve, reject) => {
       const settle = () => {
         request.isSettled = true;
         signal?.removeEventListener('abort', abandon);
@@ -92,7 +92,7 @@ export class SharedClient implements LockableRunner {
       const request: Request = {
         run: (client) => run(client).then(resolve).then(settle),
         reject: (error) => {
-          reject(error);
+          reject(error as Error);
           settle();
         },
         isRead: signal !== undefined,

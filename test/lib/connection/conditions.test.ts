@@ -207,7 +207,10 @@ describe('a write pause', () => {
     await advanceUntil(() => errorCode);
 
     expect(errorCode).toBe('connection.replyTimeout');
-    expect(session.state).toMatchObject({ status: 'connected', connectCount: 1 });
+    expect(session.state).toMatchObject({
+      status: 'connected',
+      connectCount: 1,
+    });
   });
 
   test('is named while the write waits, which is applied once afterwards', async () => {
