@@ -11,7 +11,7 @@ import {
   runKeyJob,
 } from '../lib/bulk/runKeyJob';
 import type { ByteString } from '../lib/bytes/byteString';
-import type { CommandCatalog } from '../lib/cli/commandCatalog';
+import type { MaskContext } from '../lib/cli/cliEntry';
 import { AppError } from '../lib/errors';
 import type { Writer } from '../lib/write/Writer';
 import type { AppThunk } from './AppThunk';
@@ -56,7 +56,7 @@ function trackJob<Report extends JobReport>(
     }
     const { session, bulkJob } = workspace;
     const target = {
-      sessionId: session.id,
+      connectionId: session.connectionId,
       connectionName: session.connection.name,
       dbIndex: session.dbIndex,
     };
@@ -83,6 +83,7 @@ export function startKeyJob(
 ): AppThunk<Promise<BulkJob>> {
   return async (dispatch, getState, { workspaces }) => {
     const workspace = workspaces.get(writer.session.id);
+    writer.record({ subject: patternText?.trim() });
     const isPatternDeletion =
       action.kind === 'delete' && patternText !== undefined;
     const job = await dispatch(
@@ -118,7 +119,7 @@ export function startKeyJob(
 export function startCommandJob(
   workspace: Workspace,
   lines: readonly BatchLine[],
-  catalog: CommandCatalog,
+  context: MaskContext,
   writer?: Writer,
 ): AppThunk<Promise<BulkJob>> {
   return trackJob<BatchReport>(workspace, {
@@ -129,7 +130,7 @@ export function startCommandJob(
     },
     createJob: (target, report) => ({ kind: 'batch', target, report }),
     run: (options) =>
-      runCommandBatch(workspace.session, lines, catalog, {
+      runCommandBatch(workspace.session, lines, context, {
         ...options,
         writer,
       }),

@@ -8,7 +8,7 @@ import { sessionClosed, sessionOpened } from './sessionSlice';
 
 /** Where a job runs. The job's report outlives its session. */
 export interface JobTarget {
-  sessionId: string;
+  connectionId: string;
   connectionName: string;
   dbIndex: number;
 }

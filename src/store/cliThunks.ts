@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import type { ByteString } from '../lib/bytes/byteString';
 import {
+  type CliEntry,
   createNoticeFields,
   formatLiveCommand,
   type ParsedLine,
@@ -10,10 +11,10 @@ import {
 import { boundHistory, getHistoryFormat } from '../lib/cli/cliHistory';
 import type { CliRunner } from '../lib/cli/CliRunner';
 import type { CommandCatalog } from '../lib/cli/commandCatalog';
-import { isErrorOutcome } from '../lib/cli/commandOutcome';
+import { describeCommand } from '../lib/cli/CommandLog';
+import { getOutcomeNode, isErrorOutcome } from '../lib/cli/commandOutcome';
 import { findSecrets } from '../lib/cli/maskSecrets';
 import { splitReply } from '../lib/cli/replyBlocks';
-import { formatEndpoint } from '../lib/connection/Connector';
 import { getFirstPrimary } from '../lib/connection/getFirstPrimary';
 import type { Session } from '../lib/connection/Session';
 import { createId } from '../lib/createId';
@@ -29,6 +30,7 @@ import {
   transcriptChanged,
   type TranscriptItem,
 } from './cliSlice';
+import { selectConnection } from './selectors';
 import type { Workspace } from './Workspace';
 
 interface CommandContext {
@@ -64,7 +66,7 @@ export function openCli(workspace: Workspace): AppThunk {
   return (dispatch, getState, context) => {
     if (getState().cli.prompt !== undefined) return;
     const { session, cli } = workspace;
-    cli.runner.stateLost.subscribe(() => {
+    cli.lossAdded.subscribe(() => {
       if (getState().cli.runningCommand === undefined) {
         dispatch(appendItems(workspace, []));
       }
@@ -105,9 +107,25 @@ export function saveTranscript(
   };
 }
 
+/** Adds to the history of `connectionId`, for a session that has closed. */
+function appendToHistory(connectionId: string, entries: CliEntry[]): AppThunk {
+  return (dispatch, getState, { workspaces, documents }) => {
+    const state = getState();
+    const { active } = workspaces;
+    if (active?.session.connectionId === connectionId && state.cli.prompt) {
+      const items = entries.map((entry) => ({ entry }));
+      dispatch(saveTranscript(active, [...state.cli.items, ...items]));
+    } else if (entries.length > 0 && selectConnection(state, connectionId)) {
+      const format = getHistoryFormat(connectionId);
+      const history = [...(documents.load(format) ?? []), ...entries];
+      const { cliHistorySize } = state.settings;
+      documents.save(format, boundHistory(history, cliHistorySize));
+    }
+  };
+}
+
 function appendItems(workspace: Workspace, items: TranscriptItem[]): AppThunk {
   return (dispatch, getState, context) => {
-    if (context.workspaces.active !== workspace) return;
     const { runner, pendingLosses } = workspace.cli;
     const notices = pendingLosses.splice(0).map((loss) => ({
       entry: {
@@ -115,15 +133,15 @@ function appendItems(workspace: Workspace, items: TranscriptItem[]): AppThunk {
         ...createNoticeFields(t(`cli:lost.${loss}`)),
       },
     }));
+    const newItems = [...items, ...notices];
+    if (context.workspaces.active !== workspace) {
+      const entries = newItems.map((item) => item.entry);
+      dispatch(appendToHistory(workspace.session.connectionId, entries));
+      return;
+    }
     dispatch(commandFinished());
     dispatch(reportPrompt(runner));
-    dispatch(
-      saveTranscript(workspace, [
-        ...getState().cli.items,
-        ...items,
-        ...notices,
-      ]),
-    );
+    dispatch(saveTranscript(workspace, [...getState().cli.items, ...newItems]));
   };
 }
 
@@ -131,32 +149,30 @@ function appendItems(workspace: Workspace, items: TranscriptItem[]): AppThunk {
 export function runCliCommand(
   workspace: Workspace,
   parsedLine: ParsedLine,
-  { catalog, knownSecrets, writer }: CommandContext,
+  { writer, ...maskContext }: CommandContext,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { args } = parsedLine;
+    const { catalog, knownSecrets } = maskContext;
     const { runner, typedLines } = workspace.cli;
+    const { queuedCommands = [] } = runner.state;
     const identity = createEntryIdentity(workspace);
     const liveCommand = formatLiveCommand(parsedLine);
     dispatch(commandStarted(liveCommand));
 
     const { keylessEndpoint } = getState().cli;
-    const [outcome] = await runner.runBatch([args], {
+    const outcome = await runner.runCommand(args, {
       catalog,
       keylessEndpoint,
       writer,
     });
-    if (outcome === undefined) throw new Error('runBatch returned no outcome');
     if (!isErrorOutcome(outcome)) knownSecrets.push(...findSecrets(args));
+    writer?.record(describeCommand(args, outcome, queuedCommands, maskContext));
 
-    const isCluster = workspace.session.state.profile?.mode === 'cluster';
     const entry = {
       ...identity,
-      ...summarizeOutcome(parsedLine, outcome, { catalog, knownSecrets }),
-      node:
-        isCluster && outcome.endpoint
-          ? formatEndpoint(outcome.endpoint)
-          : undefined,
+      ...summarizeOutcome(parsedLine, outcome, maskContext),
+      node: getOutcomeNode(outcome, workspace.session),
     };
     const liveReply =
       outcome.kind === 'reply'

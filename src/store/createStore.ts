@@ -8,6 +8,7 @@ import { onlineChanged, storageFailed } from './deviceSlice';
 import { invalidateOnChanges, serverApi } from './queries/serverApi';
 import { closeSession } from './sessionThunks';
 import { removeOrphanedSecrets } from './storageThunks';
+import { watchBulkCount } from './watchBulkCount';
 import { WorkspaceRegistry } from './WorkspaceRegistry';
 
 export function createStore(services: DeviceServices) {
@@ -33,9 +34,10 @@ export function createStore(services: DeviceServices) {
   documents.failures.subscribe((failure) =>
     store.dispatch(storageFailed(failure)),
   );
-  workspaces.opened.subscribe(({ session }) =>
-    invalidateOnChanges(session, store.dispatch),
-  );
+  workspaces.opened.subscribe((workspace) => {
+    invalidateOnChanges(workspace.session, store.dispatch);
+    store.dispatch(watchBulkCount(workspace));
+  });
   store.subscribe(() => workspaces.forwardDeviceState());
   const stopNetworkMonitor = services.networkMonitor.subscribe((isOnline) =>
     store.dispatch(onlineChanged(isOnline)),

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../dev/waitUntil';
 import { MAX_STORED_RESPONSE_LENGTH } from '../../src/lib/cli/cliEntry';
 import {
   FULL_RESPONSES_LENGTH,
@@ -7,6 +8,7 @@ import {
 import { EMPTY_CATALOG } from '../../src/lib/cli/commandCatalog';
 import { parseCommandLine } from '../../src/lib/cli/parseCommandLine';
 import { openCli, runCliCommand } from '../../src/store/cliThunks';
+import { switchDatabase } from '../../src/store/sessionThunks';
 import { applyWrite } from '../support/applyWrite';
 import { openTestStore } from '../support/openTestStore';
 import { setUpServer } from '../support/setUpServer';
@@ -124,4 +126,89 @@ test('reads history only when the CLI opens, and never overwrites one that is un
     { key: HISTORY_KEY },
   ]);
   expect(storage.get(HISTORY_KEY)).toBe('{broken');
+});
+
+test('keeps the start of a reply with too many elements', async () => {
+  const { runLines, getItems } = await openCliStore();
+
+  await runLines('EVAL "local t={} for i=1,300000 do t[i]=1 end return t" 0');
+
+  const [{ entry, liveReply }] = getItems();
+  expect(liveReply.lineCount).toBeLessThan(202_000);
+  expect(entry.fullReplyByteCount).toBeGreaterThan(1_200_000);
+});
+
+test('a write whose reply exceeds the protocol limit has a result', async () => {
+  await server.run('SETRANGE', 'big', 135_000_000, 'x');
+  const { workspace, context } = await openCliStore();
+  const { cli, session } = workspace;
+
+  const outcome = await applyWrite(session, (writer) =>
+    cli.runner.runCommand(parseCommandLine('GETDEL big'), {
+      catalog: EMPTY_CATALOG,
+      writer,
+    }),
+  );
+
+  expect(outcome.fullReplyByteCount).toBeGreaterThan(135_000_000);
+  expect(outcome.reply.length).toBeLessThan(5_000_000);
+  expect(context.workspaces.changeLog.list()[0].status).toBe('applied');
+});
+
+test('stores the outcome of a command that a switch interrupts', async () => {
+  const { runLines, recorder, reopenSession, readStoredEntries } =
+    await openCliStore();
+  recorder.holdReplies('INCR');
+  const running = runLines('INCR n');
+  await waitUntil(async () => (await server.run('GET', 'n')) === '1');
+
+  await reopenSession();
+  await running;
+
+  expect(await readStoredEntries()).toMatchObject([
+    { kind: 'failure', response: expect.stringMatching(/may or may not/) },
+  ]);
+});
+
+test('says that a switch of database ended an AUTH', async () => {
+  const { username, password } = await server.createUser('~* +@all');
+  const { store, context, runLines, getItems } = await openCliStore();
+  await runLines(`AUTH ${username} ${password}`);
+
+  await store.dispatch(switchDatabase(1));
+  store.dispatch(openCli(context.workspaces.active));
+
+  expect(getItems().at(-1).entry.response).toMatch(/ended your AUTH/);
+});
+
+test('hands the CLI’s user and database to a batch, without the password', async () => {
+  const { username, password } = await server.createUser('~* +@all');
+  const { workspace, runLines } = await openCliStore();
+
+  await runLines(`AUTH ${username} ${password}`, 'SELECT 3');
+
+  expect(workspace.cli.prependState('DEL a')).toBe(
+    `AUTH ${username} ••••••\nSELECT 3\nDEL a`,
+  );
+});
+
+test.each([
+  [['SET a 1'], { status: 'applied', subject: 'SET', commands: ['SET a 1'] }],
+  [['SET a'], { status: 'notApplied' }],
+  [['SELECT 2', 'SET a 1'], { dbIndex: 2 }],
+  [
+    ['MULTI', 'SET a x', 'INCR a', 'EXEC'],
+    { status: 'partial', commands: ['SET a x', 'INCR a'] },
+  ],
+  [[`EVAL "redis.call('SET','a',1) error('x')" 0`], { status: 'unknown' }],
+  [
+    ['CONFIG SET masterauth hunter2'],
+    { commands: ['CONFIG SET masterauth ••••••'] },
+  ],
+])('lists %j in Changes as %j', async (lines, change) => {
+  const { runLines, context } = await openCliStore();
+
+  await runLines(...lines);
+
+  expect(context.workspaces.changeLog.list()).toMatchObject([change]);
 });

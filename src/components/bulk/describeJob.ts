@@ -5,6 +5,7 @@ import {
   type OutcomeCounts,
 } from '../../lib/bulk/JobReport';
 import type { TtlOptions } from '../../lib/bulk/TtlWriter';
+import type { Session } from '../../lib/connection/Session';
 import { formatCount, formatDuration } from '../../lib/format';
 import type { BulkJob } from '../../store/bulkSlice';
 import { markBold, markCode } from '../ui';
@@ -34,6 +35,17 @@ export function getJobTitle(job: BulkJob): string {
     : t(`bulk:job.ended.${status}`, { name: t(`bulk:job.name.${operation}`) });
 }
 
+/** True if the job ran in another connection or database than `session`. */
+export function isForeignJob(
+  { target }: BulkJob,
+  session?: Pick<Session, 'connectionId' | 'dbIndex'>,
+): boolean {
+  return (
+    target.connectionId !== session?.connectionId ||
+    target.dbIndex !== session.dbIndex
+  );
+}
+
 export function describeProgress({ report }: BulkJob) {
   const done = getProcessedCount(report.counts);
   const total = report.totalCount;
@@ -46,6 +58,9 @@ export function describeProgress({ report }: BulkJob) {
 function getOutcomeLabel(job: BulkJob, name: OutcomeName): string {
   const operation = getOperation(job);
   if (name === 'succeeded') return t(`bulk:job.outcome.succeeded.${operation}`);
+  if (name === 'unsent' && job.kind === 'batch') {
+    return t('bulk:job.outcome.notRun');
+  }
   if (name !== 'unchanged') return t(`bulk:job.outcome.${name}`);
   const ttlOperation = operation === 'persist' ? 'persist' : 'expire';
   return t(`bulk:job.outcome.unchanged.${ttlOperation}`);
@@ -62,9 +77,9 @@ export function listOutcomes(job: BulkJob): OutcomeDescription[] {
     job.kind === 'batch'
       ? ['succeeded', 'failed']
       : ['succeeded', 'missing', 'failed'];
-  const occasionalNames = (['unchanged', 'unknown', 'unsent'] as const).filter(
-    (name) => counts[name] > 0,
-  );
+  const occasionalNames = (
+    ['unchanged', 'discarded', 'unknown', 'unsent'] as const
+  ).filter((name) => counts[name] > 0);
   return [...regularNames, ...occasionalNames].map((name) => ({
     name,
     count: counts[name],

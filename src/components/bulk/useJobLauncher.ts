@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatOutcomes, getJobTitle } from './describeJob';
+import { formatOutcomes, getJobTitle, isForeignJob } from './describeJob';
 import { showErrorToast, showToast } from '../ui';
 import { isSuccessful } from '../../lib/bulk/JobReport';
 import type { AppThunk } from '../../store/AppThunk';
 import { bulkDraftChanged, type BulkJob } from '../../store/bulkSlice';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppStore } from '../../hooks/useAppStore';
 import { useOpenSection } from '../../hooks/useOpenSection';
 
 export type LaunchJob = ReturnType<typeof useJobLauncher>;
@@ -20,6 +20,7 @@ export function useJobLauncher({ showsResult = false } = {}) {
   const { t } = useTranslation('bulk');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const openSection = useOpenSection();
   const isMounted = useRef(false);
   useEffect(() => {
@@ -42,6 +43,10 @@ export function useJobLauncher({ showsResult = false } = {}) {
       message: t('job.summary', {
         title: getJobTitle(job),
         counts: formatOutcomes(job),
+        target: t('job.target', { ...job.target }),
+        context: isForeignJob(job, store.getState().session.active)
+          ? 'foreign'
+          : undefined,
       }),
       action: canOpenResult
         ? { label: t('job.details'), onPress: openResult }

@@ -2,7 +2,7 @@ import type { ErrorInfo } from '../errors';
 
 export type JobStatus = 'running' | 'cancelled' | 'finished' | 'failed';
 
-/** How many keys or commands had each outcome. The rest were not sent. */
+/** How many keys or commands had each outcome. The rest were not sent, or never left their transaction's queue. */
 export interface OutcomeCounts {
   succeeded: number;
   /** The key exists, and the job's options exclude it or it needs no change. */
@@ -12,6 +12,8 @@ export interface OutcomeCounts {
   failed: number;
   /** The command was sent, and the socket closed before its reply. */
   unknown: number;
+  /** The command was queued in a transaction that DISCARD ended. */
+  discarded: number;
 }
 
 export interface JobReport {
@@ -36,11 +38,12 @@ export const ZERO_COUNTS: OutcomeCounts = {
   missing: 0,
   failed: 0,
   unknown: 0,
+  discarded: 0,
 };
 
 export function getProcessedCount(counts: OutcomeCounts): number {
-  const { succeeded, unchanged, missing, failed, unknown } = counts;
-  return succeeded + unchanged + missing + failed + unknown;
+  const { succeeded, unchanged, missing, failed, unknown, discarded } = counts;
+  return succeeded + unchanged + missing + failed + unknown + discarded;
 }
 
 export function getUnsentCount({ totalCount, counts }: JobReport): number {

@@ -42,13 +42,9 @@ export class KeyOutcomeCounter {
     }
   }
 
+  /** Keys whose node failed before their write was sent get no outcome. */
   addWriteError(keys: readonly ByteString[], error: ServerError): void {
     this.countIfUnknown(keys, error);
-    this.addReadError(keys, error);
-  }
-
-  /** Keys whose node failed before their write was sent get no outcome. */
-  addReadError(keys: readonly ByteString[], error: ServerError): void {
     if (error instanceof NodeFailure) {
       this.nodeFailures.set(formatEndpoint(error.endpoint), error.info);
       return;

@@ -1,10 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import {
-  createTtlCommand,
-  TTL_OF_MISSING_KEY,
-  TTL_OF_PERSISTENT_KEY,
-  type TtlSeconds,
-} from '../keys/ttl';
+import { createTtlCommand, type TtlSeconds } from '../keys/ttl';
 import type { Command } from '../resp/encodeCommands';
 import { type RespReply, ServerError } from '../resp/reply';
 import type { Writer } from '../write/Writer';
@@ -15,6 +10,10 @@ export interface TtlOptions {
   /** Leaves keys that have a TTL as they are. It has no effect on PERSIST. */
   isOnlyWithoutTtl: boolean;
 }
+
+/** Reads and sets the TTL atomically. It runs once per key, so that an ACL fails only the keys that it forbids. */
+const EXPIRE_NX_SCRIPT =
+  "return redis.call('TTL',KEYS[1])==-1 and redis.call('EXPIRE',KEYS[1],ARGV[1]) or 0";
 
 /** The reply to `EXPIRE key seconds NX` on Redis 6.2 and KeyDB. */
 function isArityError(reply: RespReply | undefined): boolean {
@@ -38,27 +37,33 @@ export class TtlWriter {
     const { ttlSeconds, isOnlyWithoutTtl } = this.options;
     const createCommand = (key: ByteString) =>
       createTtlCommand(key, ttlSeconds);
-    const expireKeys = (targetKeys: readonly ByteString[]) =>
-      this.sendCommands(targetKeys, (key) => [createCommand(key)]);
-
     // After PERSIST or NX, a reply of 0 does not say whether the key exists.
-    if (ttlSeconds === null) {
-      await this.sendCommands(keys, (key) => [
-        createCommand(key),
+    const sendAndCheck = (
+      targetKeys: readonly ByteString[],
+      getCommand: (key: ByteString) => Command,
+    ) =>
+      this.sendCommands(targetKeys, (key) => [
+        getCommand(key),
         ['EXISTS', key],
       ]);
+
+    if (ttlSeconds === null) {
+      await sendAndCheck(keys, createCommand);
     } else if (isOnlyWithoutTtl) {
       const remainingKeys = this.hasNxOption
-        ? await this.sendCommands(keys, (key) => [
-            [...createCommand(key), 'NX'],
-            ['EXISTS', key],
-          ])
+        ? await sendAndCheck(keys, (key) => [...createCommand(key), 'NX'])
         : keys;
       if (remainingKeys.length === 0) return;
       this.hasNxOption = false;
-      await expireKeys(await this.filterPersistentKeys(remainingKeys));
+      await sendAndCheck(remainingKeys, (key) => [
+        'EVAL',
+        EXPIRE_NX_SCRIPT,
+        1,
+        key,
+        ttlSeconds,
+      ]);
     } else {
-      await expireKeys(keys);
+      await this.sendCommands(keys, (key) => [createCommand(key)]);
     }
   }
 
@@ -84,24 +89,5 @@ export class TtlWriter {
       else counter.counts.unchanged++;
     });
     return refusedKeys;
-  }
-
-  /** Returns the keys without a TTL, and records the outcomes of the others. */
-  private async filterPersistentKeys(
-    keys: readonly ByteString[],
-  ): Promise<ByteString[]> {
-    const { counter } = this;
-    const repliesByKey = await this.writer.session.jobs.runForKeys(
-      keys.map((key) => ({ key, commands: [['TTL', key]] })),
-    );
-    const persistentKeys: ByteString[] = [];
-    keys.forEach((key, index) => {
-      const reply = repliesByKey[index]?.[0];
-      if (reply === TTL_OF_PERSISTENT_KEY) persistentKeys.push(key);
-      else if (reply === TTL_OF_MISSING_KEY) counter.counts.missing++;
-      else if (reply instanceof ServerError) counter.addReadError([key], reply);
-      else counter.counts.unchanged++;
-    });
-    return persistentKeys;
   }
 }

@@ -1,8 +1,5 @@
-import {
-  isPunctuationError,
-  normalizePunctuation,
-  parseCommandLine,
-} from '../cli/parseCommandLine';
+import { normalizePunctuation } from '../cli/normalizePunctuation';
+import { isPunctuationError, parseCommandLine } from '../cli/parseCommandLine';
 import { toErrorInfo } from '../errors';
 import type { Task } from '../task';
 import { MAX_BATCH_LINE_COUNT, splitLines } from './parseBatch';

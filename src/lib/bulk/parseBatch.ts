@@ -23,7 +23,8 @@ export const MAX_LISTED_LINE_ERROR_COUNT = 5;
 const LINE_BREAK = /\r\n|\r|\n/;
 const BYTE_ORDER_MARK = /^\ufeff/;
 const BLANK_OR_COMMENT = /^\s*(#|$)/;
-const COMMENT_MARKER = /^(#|\/\/)$/;
+const COMMENT_START = /^(#|\/\/)/;
+const MARKED_WORD = /^(#|\/\/)./;
 const TRANSACTION_END = /^(EXEC|DISCARD|RESET)$/;
 
 export interface BatchLine extends ParsedLine {
@@ -73,15 +74,28 @@ function splitBoundedText(text: string): string[] {
   );
 }
 
-/** Without this, `DEL a # old session` would also delete the keys `old` and `session`. */
+/** `GET #` is an option of SORT, and `#` with a hash is a rule of ACL SETUSER. */
+function isMarkerSyntax(args: CommandArguments, index: number): boolean {
+  const name = getCommandName(args);
+  if (name === 'ACL') return /^#[\da-f]{64}$/.test(args[index] ?? '');
+  return name.startsWith('SORT') && getKeyword(args, index - 1) === 'GET';
+}
+
+/**
+ * Without this, `DEL a #old session` would also delete the key `session`. Words
+ * such as `#sale` at the end of a line bring no other word along, so they are data.
+ */
 function assertNoTrailingComment({ line, args }: ParsedLine): void {
-  if (!args.some((argument) => COMMENT_MARKER.test(argument))) return;
+  if (!args.some((argument) => COMMENT_START.test(argument))) return;
+  const lastPlainIndex = args.findLastIndex(
+    (argument) => !MARKED_WORD.test(argument),
+  );
   const marker = tokenizeCommandLine(line).find(
     ({ bytes, isQuoted }, index) =>
+      index <= lastPlainIndex &&
       !isQuoted &&
-      COMMENT_MARKER.test(bytes) &&
-      // `GET #` is an option of SORT.
-      getKeyword(args, index - 1) !== 'GET',
+      COMMENT_START.test(bytes) &&
+      !isMarkerSyntax(args, index),
   );
   if (marker === undefined) return;
   throw new AppError(

@@ -1,6 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
+import type { Job } from '../connection/JobRunner';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { type ErrorInfo, toErrorInfo } from '../errors';
 import { runTaskInSlices, type Task } from '../task';
@@ -82,8 +83,10 @@ export async function runKeyJob(
   const runOnNode = async (
     address: string,
     nodeKeys: readonly ByteString[],
+    job: Job,
   ) => {
     for (let offset = 0; offset < nodeKeys.length; offset += KEY_BATCH_SIZE) {
+      await job.waitUntilReady();
       if (stopCause || counter.nodeFailures.has(address)) return;
       if (signal?.aborted) return;
       const batch = nodeKeys.slice(offset, offset + KEY_BATCH_SIZE);
@@ -95,9 +98,11 @@ export async function runKeyJob(
 
   try {
     const keysByAddress = await runTaskInSlices(groupByNode(executor, keys));
-    await Promise.all(
-      [...keysByAddress].map(([address, nodeKeys]) =>
-        runOnNode(address, nodeKeys).catch(stopJob),
+    await writer.session.runJob(signal, (job) =>
+      Promise.all(
+        [...keysByAddress].map(([address, nodeKeys]) =>
+          runOnNode(address, nodeKeys, job).catch(stopJob),
+        ),
       ),
     );
   } catch (error) {
@@ -106,8 +111,13 @@ export async function runKeyJob(
   throttle.cancel();
 
   const error = stopCause ?? [...counter.nodeFailures.values()][0];
-  const isComplete = getProcessedCount(counter.counts) === keys.length;
+  const { succeeded, unchanged, missing, failed, unknown } = counter.counts;
+  const notRun = keys.length - getProcessedCount(counter.counts);
+  const skipped = unchanged + missing;
+  writer.record({
+    counts: { applied: succeeded, skipped, failed, unknown, notRun },
+  });
   return error
     ? { ...createReport('failed'), error }
-    : createReport(isComplete ? 'finished' : 'cancelled');
+    : createReport(notRun === 0 ? 'finished' : 'cancelled');
 }

@@ -36,7 +36,7 @@ export function* summarizeBatch(
     if (name === 'SELECT' && args[1]) summary.selectedDatabases.add(args[1]);
     if (name === 'RESET') summary.selectedDatabases.add('0');
     // EXEC changes nothing beyond the queued writes, which are counted.
-    if (name !== 'EXEC' && isWriteCommand(args, catalog)) {
+    if (isWriteCommand(args, catalog, [])) {
       summary.writeCounts.set(name, (summary.writeCounts.get(name) ?? 0) + 1);
       summary.hasKeylessWrite ||= findRoutingKey(args, catalog) === undefined;
     }

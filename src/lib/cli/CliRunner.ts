@@ -9,7 +9,7 @@ import { toWriteFailure } from '../write/WriteOutcome';
 import type { Writer } from '../write/Writer';
 import { CliSockets } from './CliSockets';
 import { type CommandCatalog, findRoutingKey } from './commandCatalog';
-import { getCommandName } from './commandNames';
+import { getCommandName, isExec } from './commandNames';
 import {
   type CommandOutcome,
   explainFailure,
@@ -24,16 +24,23 @@ const MAX_PIPELINE_LENGTH = 500;
 
 const PRECONDITION_COMMAND = /^(AUTH|HELLO|MULTI|SELECT|WATCH)$/;
 
-export interface BatchOptions {
+export interface CommandOptions {
   catalog: CommandCatalog;
   /** The cluster node for commands without a key. Defaults to the first primary. */
   keylessEndpoint?: Endpoint;
   /** Required if a command writes. */
   writer?: Writer;
+  /** Lowers how much is kept of each reply but that to EXEC, which answers many commands. */
+  maxReplyByteCount?: number;
+}
+
+export interface BatchOptions extends CommandOptions {
   /** Ends the batch after the pipeline that is in flight. */
   signal?: AbortSignal;
-  /** Called after each pipeline with its outcomes. */
-  onProgress?: (outcomes: CommandOutcome[]) => void;
+  /** Awaited between pipelines, except while a transaction or watch depends on the socket. */
+  waitUntilReady?: () => Promise<void>;
+  /** Called in the order of the commands. */
+  onOutcome: (outcome: CommandOutcome) => void;
 }
 
 /** Returns the commands from `start` that may share a round trip. A state command goes alone. */
@@ -72,35 +79,43 @@ export class CliRunner {
     });
   }
 
+  /** Runs one command that has passed `assertCommandAllowed`. */
+  async runCommand(
+    args: CommandArguments,
+    options: CommandOptions,
+  ): Promise<CommandOutcome> {
+    this.wasClosed = this.hasLostState = false;
+    const [outcome] = await this.runPipeline([args], options);
+    if (outcome === undefined) throw new RangeError('args has no outcome');
+    return outcome;
+  }
+
   /**
-   * Pipelines `commands`, which have passed `assertCommandAllowed`, and returns
-   * their outcomes in order. The batch ends early, with fewer
-   * outcomes than commands, after a failure or a refused AUTH, HELLO, MULTI,
-   * SELECT or WATCH, also a SELECT in a transaction. One batch runs at a time.
+   * Pipelines `commands`, which have passed `assertCommandAllowed`. The batch
+   * ends early after a failure or a refused AUTH, HELLO, MULTI, SELECT or WATCH,
+   * also a SELECT in a transaction. One batch or command runs at a time.
    */
   async runBatch(
     commands: readonly CommandArguments[],
     options: BatchOptions,
-  ): Promise<CommandOutcome[]> {
-    this.wasClosed = false;
-    this.hasLostState = false;
-    const outcomes: CommandOutcome[] = [];
-    let canContinue = true;
-    while (canContinue && outcomes.length < commands.length) {
-      const pipeline = takePipeline(commands, outcomes.length);
-      const { targetDbIndex } = this.state;
-      const results = await this.runPipeline(pipeline, options);
-      canContinue = !pipeline.some((args, index) =>
-        isFatal(args, results[index]),
-      );
-      outcomes.push(...results);
+  ): Promise<void> {
+    this.wasClosed = this.hasLostState = false;
+    const { state } = this;
+    let offset = 0;
+    while (offset < commands.length) {
+      const pipeline = takePipeline(commands, offset);
+      offset += pipeline.length;
+      const { targetDbIndex } = state;
+      const outcomes = await this.runPipeline(pipeline, options);
+      for (const outcome of outcomes) options.onOutcome(outcome);
+      if (pipeline.some((args, index) => isFatal(args, outcomes[index]))) break;
       // After a failed EXEC, the SELECT that it held has not run.
-      const isExec = pipeline.some((args) => getCommandName(args) === 'EXEC');
-      if (isExec && this.state.dbIndex !== targetDbIndex) canContinue = false;
-      options.onProgress?.(results);
+      if (pipeline.some(isExec) && state.dbIndex !== targetDbIndex) break;
+      if (offset < commands.length && state.pinnedEndpoint === undefined) {
+        await options.waitUntilReady?.();
+      }
       if (options.signal?.aborted || this.wasClosed || this.hasLostState) break;
     }
-    return outcomes;
   }
 
   /** Closes the sockets, which cancels the running commands. The next batch opens new ones. */
@@ -110,9 +125,18 @@ export class CliRunner {
     this.loseState();
   }
 
+  /** A write in a transaction takes effect only with its EXEC. */
+  private canChangeData(args: CommandArguments, catalog: CommandCatalog) {
+    const { queuedCommands = [] } = this.state;
+    return (
+      !this.state.willQueue(args) &&
+      isWriteCommand(args, catalog, queuedCommands)
+    );
+  }
+
   private async runPipeline(
     pipeline: readonly CommandArguments[],
-    options: BatchOptions,
+    options: CommandOptions,
   ): Promise<CommandOutcome[]> {
     const { catalog, writer } = options;
     const runCommands = () => {
@@ -121,15 +145,16 @@ export class CliRunner {
         pipeline.map((args) => this.runOne(args, preparation, options)),
       );
     };
-    if (!pipeline.some((args) => isWriteCommand(args, catalog))) {
+    if (!pipeline.some((args) => this.canChangeData(args, catalog))) {
       return runCommands();
     }
     if (!writer) throw new TypeError('A write command needs options.writer');
+    writer.record({ dbIndex: this.state.targetDbIndex });
     return writer.send('any', runCommands).catch((cause: unknown) => {
       const error = toErrorInfo(cause);
-      const wasSent = toWriteFailure(cause).status === 'unknown';
+      const mayHaveRun = toWriteFailure(cause).status === 'unknown';
       return pipeline.map(
-        () => ({ kind: 'failure', error, wasSent, durationMs: 0 }) as const,
+        () => ({ kind: 'failure', error, mayHaveRun, durationMs: 0 }) as const,
       );
     });
   }
@@ -137,28 +162,30 @@ export class CliRunner {
   private async runOne(
     args: CommandArguments,
     preparation: Promise<void>,
-    options: BatchOptions,
+    { catalog, keylessEndpoint, maxReplyByteCount }: CommandOptions,
   ): Promise<CommandOutcome> {
     const delivery: Delivery = { durationMs: 0 };
+    // A failure ends the transaction, so these cannot be read after it.
+    const isWrite = this.canChangeData(args, catalog);
+    const willQueue = this.state.willQueue(args);
     try {
       await preparation;
       if (this.wasClosed || this.hasLostState) throw createNotConnectedError();
       const reply = await sendCommand(args, delivery, {
         executor: this.session.main,
         sockets: this.sockets,
-        routingKey: findRoutingKey(args, options.catalog),
+        routingKey: findRoutingKey(args, catalog),
         pinnedEndpoint: this.state.pinnedEndpoint,
-        keylessEndpoint: options.keylessEndpoint,
+        keylessEndpoint,
+        maxReplyByteCount: isExec(args) ? undefined : maxReplyByteCount,
       });
       if (delivery.endpoint) this.applyReply(args, reply, delivery.endpoint);
       return { kind: 'reply', reply, ...delivery };
     } catch (cause) {
-      const error = explainFailure(cause, {
-        isWrite: isWriteCommand(args, options.catalog),
-        isCancelled: this.wasClosed,
-      });
-      const wasSent = isUnanswered(cause);
-      return { kind: 'failure', error, wasSent, ...delivery };
+      const isCancelled = this.wasClosed;
+      const error = explainFailure(cause, { isWrite, isCancelled });
+      const mayHaveRun = isUnanswered(cause) && !willQueue;
+      return { kind: 'failure', error, mayHaveRun, ...delivery };
     }
   }
 

@@ -6,6 +6,8 @@ import type { CommandArguments } from './parseCommandLine';
 const STATE_COMMAND =
   /^(AUTH|DISCARD|EXEC|HELLO|MULTI|QUIT|RESET|SELECT|UNWATCH|WATCH)$/;
 
+const UNQUEUED_COMMAND = /^(DISCARD|EXEC|MULTI|QUIT|RESET|WATCH)$/;
+
 /** True for a command that changes how its socket treats later commands. */
 export function isStateCommand(args: CommandArguments): boolean {
   return STATE_COMMAND.test(getCommandName(args));
@@ -40,6 +42,10 @@ export class SocketState {
     );
     const dbIndex = Number(selection?.[1]);
     return Number.isInteger(dbIndex) ? dbIndex : this.dbIndex;
+  }
+
+  willQueue(args: CommandArguments): boolean {
+    return this.isInTransaction && !UNQUEUED_COMMAND.test(getCommandName(args));
   }
 
   applyReply(

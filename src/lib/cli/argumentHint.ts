@@ -12,16 +12,27 @@ import type { CommandCatalog } from './commandCatalog';
 import { getCommandName, getKeyword } from './commandNames';
 import type { CommandArguments } from './parseCommandLine';
 
-/** One top-level argument of a command, as COMMAND DOCS describes it. */
+/** One argument of a command, as COMMAND DOCS describes it. */
 export interface ArgumentDoc {
   /** Such as `[LIMIT offset count]`. */
   syntax: string;
-  /** How many words each keyword that can start it takes, itself included. */
-  wordCountsByKeyword: Map<string, number>;
-  /** How many words it takes if it can start without a keyword, or else 0. */
-  positionalWordCount: number;
+  /** `count` is a value that says how often the next argument repeats. */
+  kind: 'keyword' | 'value' | 'count' | 'sequence' | 'choice';
+  /** The keyword that precedes its value or parts. */
+  keyword?: string;
+  /** The keywords that can start it. */
+  leadingKeywords: string[];
+  /** True if it can start without a keyword. */
+  isPositional: boolean;
   isRepeated: boolean;
+  parts: ArgumentDoc[];
 }
+
+const KIND_BY_TYPE = new Map<string | undefined, ArgumentDoc['kind']>([
+  ['pure-token', 'keyword'],
+  ['block', 'sequence'],
+  ['oneof', 'choice'],
+]);
 
 function parseArgumentDoc(reply: RespReply): ArgumentDoc {
   const fields = expectMap(reply);
@@ -40,31 +51,21 @@ function parseArgumentDoc(reply: RespReply): ArgumentDoc {
   const body = [keyword, value, isRepeated && '…'].filter(Boolean).join(' ');
   const syntax = flags.includes('optional') ? `[${body}]` : body;
 
-  const countWords = (part: ArgumentDoc) =>
-    Math.max(part.positionalWordCount, ...part.wordCountsByKeyword.values());
-  const valueWordCount =
-    type === 'block'
-      ? parts.reduce((sum, part) => sum + countWords(part), 0)
-      : Math.max(name ? 1 : 0, ...parts.map(countWords));
-  if (keyword !== undefined) {
-    const wordCounts = new Map([[keyword.toUpperCase(), valueWordCount + 1]]);
-    return {
-      syntax,
-      wordCountsByKeyword: wordCounts,
-      positionalWordCount: 0,
-      isRepeated,
-    };
-  }
-  const leadingParts = type === 'block' ? parts.slice(0, 1) : parts;
-  const isPositional =
-    parts.length === 0 || leadingParts.some((part) => part.positionalWordCount);
+  const kind =
+    KIND_BY_TYPE.get(type) ?? (name === 'numkeys' ? 'count' : 'value');
+  const leadingParts = kind === 'sequence' ? parts.slice(0, 1) : parts;
+  const canStartWithValue =
+    parts.length === 0 || leadingParts.some((part) => part.isPositional);
   return {
     syntax,
-    wordCountsByKeyword: new Map(
-      leadingParts.flatMap((part) => [...part.wordCountsByKeyword]),
-    ),
-    positionalWordCount: isPositional ? valueWordCount : 0,
+    kind,
+    keyword,
+    leadingKeywords: keyword
+      ? [keyword.toUpperCase()]
+      : leadingParts.flatMap((part) => part.leadingKeywords),
+    isPositional: !keyword && canStartWithValue,
     isRepeated,
+    parts,
   };
 }
 
@@ -98,40 +99,4 @@ export async function fetchArgumentDocs(
     ['COMMAND', 'DOCS', docName],
   ]);
   return parseArgumentDocs(Array.isArray(reply) ? reply[1] : undefined);
-}
-
-/**
- * Returns the index in `docs` of the argument that the last of `words` belongs
- * to, or -1 if that is open. `words` follow the command path.
- */
-export function findActiveArgument(
-  docs: readonly ArgumentDoc[],
-  words: readonly string[],
-): number {
-  let nextPositional = 0;
-  let activeIndex = -1;
-  let wordIndex = 0;
-  while (wordIndex < words.length) {
-    const keyword = getKeyword(words, wordIndex);
-    const positionalIndex = docs.findIndex(
-      (doc, index) => index >= nextPositional && doc.positionalWordCount > 0,
-    );
-    // A keyword counts only once the positional arguments before it are given.
-    const keywordIndex = docs.findIndex(
-      (doc, index) =>
-        doc.wordCountsByKeyword.has(keyword) &&
-        (positionalIndex === -1 || index <= positionalIndex),
-    );
-    const repeatedIndex = docs[activeIndex]?.isRepeated ? activeIndex : -1;
-    activeIndex =
-      [keywordIndex, repeatedIndex, positionalIndex].find(
-        (index) => index !== -1,
-      ) ?? -1;
-    const doc = docs[activeIndex];
-    if (doc === undefined) return -1;
-    if (doc.positionalWordCount > 0) nextPositional = activeIndex + 1;
-    wordIndex +=
-      doc.wordCountsByKeyword.get(keyword) ?? (doc.positionalWordCount || 1);
-  }
-  return activeIndex;
 }

@@ -1,13 +1,16 @@
 import * as v from 'valibot';
 import type { ByteString } from '../bytes/byteString';
+import { truncateBytes } from '../bytes/escapedText';
 import { describeError } from '../describeError';
+import type { RespReply } from '../resp/reply';
 import type { CommandCatalog } from './commandCatalog';
 import { getCommandName } from './commandNames';
 import { type CommandOutcome, isErrorOutcome } from './commandOutcome';
 import { formatReply, truncateText } from './formatReply';
 import { createReplyMask, maskArguments } from './maskSecrets';
 import type { CommandArguments } from './parseCommandLine';
-import { quoteArgument } from './quoteArgument';
+import { formatCommandLine, quoteArgument } from './quoteArgument';
+import { isQueuedReply } from './SocketState';
 import { tokenizeCommandLine } from './tokenizeCommandLine';
 
 const MAX_STORED_COMMAND_LENGTH = 4000;
@@ -28,13 +31,15 @@ export const cliEntrySchema = v.object({
   isCommandTruncated: v.boolean(),
   response: v.string(),
   isResponseTruncated: v.boolean(),
+  /** The size of the whole reply, if it exceeded what the CLI keeps. */
+  fullReplyByteCount: v.optional(v.number()),
   isError: v.boolean(),
   durationMs: v.number(),
 });
 
 export type CliEntry = v.InferOutput<typeof cliEntrySchema>;
 
-interface MaskContext {
+export interface MaskContext {
   catalog: CommandCatalog;
   knownSecrets: readonly ByteString[];
 }
@@ -54,7 +59,7 @@ export function rewriteLine(
       const argument = newArgs[index] ?? bytes;
       return argument === args[index]
         ? line.slice(start, end)
-        : quoteArgument(argument);
+        : quoteArgument(argument, index);
     })
     .join(' ');
 }
@@ -63,6 +68,29 @@ export function rewriteLine(
 export function formatLiveCommand(parsedLine: ParsedLine): string {
   const line = rewriteLine(parsedLine, maskArguments(parsedLine.args));
   return truncateText(line, MAX_STORED_COMMAND_LENGTH).text;
+}
+
+/** Masks `args` for storage. `reply` is undefined if the command got none. */
+export function maskCommand(
+  args: CommandArguments,
+  reply: RespReply | undefined,
+  { catalog, knownSecrets }: MaskContext,
+): CommandArguments {
+  return maskArguments(args, {
+    knownSecrets,
+    reply,
+    isUnverified: reply === undefined || isQueuedReply(reply),
+    isUnrecognized: reply === undefined && !catalog.has(getCommandName(args)),
+  });
+}
+
+/** A line of bounded length, which ends with an ellipsis if it was cut. */
+export function formatStoredCommand(args: CommandArguments): string {
+  const line = formatCommandLine(
+    args.map((bytes) => truncateBytes(bytes, MAX_STORED_COMMAND_LENGTH + 1)),
+  );
+  const { text, isTruncated } = truncateText(line, MAX_STORED_COMMAND_LENGTH);
+  return isTruncated ? `${text}…` : text;
 }
 
 function formatFailure(error: unknown) {
@@ -74,22 +102,20 @@ function formatFailure(error: unknown) {
 export function summarizeOutcome(
   parsedLine: ParsedLine,
   outcome: CommandOutcome,
-  { catalog, knownSecrets }: MaskContext,
+  context: MaskContext,
 ) {
   const { args } = parsedLine;
+  const { knownSecrets } = context;
   const reply = outcome.kind === 'reply' ? outcome.reply : undefined;
-  const isUnrecognized =
-    reply === undefined && !catalog.has(getCommandName(args));
-  const maskOptions = { knownSecrets, reply, isUnrecognized };
   const command = truncateText(
-    rewriteLine(parsedLine, maskArguments(args, maskOptions)),
+    rewriteLine(parsedLine, maskCommand(args, reply, context)),
     MAX_STORED_COMMAND_LENGTH,
   );
   const response =
     outcome.kind === 'reply'
       ? formatReply(outcome.reply, args, {
           maxLength: MAX_STORED_RESPONSE_LENGTH,
-          filter: createReplyMask(args, maskOptions),
+          filter: createReplyMask(args, { knownSecrets, reply }),
         })
       : formatFailure(outcome.error);
   return {
@@ -98,6 +124,7 @@ export function summarizeOutcome(
     isCommandTruncated: command.isTruncated,
     response: response.text,
     isResponseTruncated: response.isTruncated,
+    fullReplyByteCount: outcome.fullReplyByteCount,
     isError: isErrorOutcome(outcome),
     durationMs: outcome.durationMs,
   } satisfies Partial<CliEntry>;

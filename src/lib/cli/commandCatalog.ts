@@ -5,6 +5,7 @@ import {
   expectBytes,
   expectBytesArray,
   expectNumber,
+  isStateError,
   type RespReply,
 } from '../resp/reply';
 import { getCommandName, getKeyword } from './commandNames';
@@ -63,6 +64,8 @@ export async function fetchCommandCatalog(
   const client = await session.openClient();
   try {
     const [reply] = await client.runBatch([['COMMAND']]);
+    // A state such as BUSY passes, so it must not be cached as an empty catalog.
+    if (isStateError(reply)) throw reply;
     return Array.isArray(reply) ? parseCommandCatalog(reply) : EMPTY_CATALOG;
   } finally {
     client.close();

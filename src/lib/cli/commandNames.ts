@@ -21,3 +21,7 @@ export function isListedCommand(
 ): boolean {
   return names.has(getCommandName(args)) || names.has(getSubcommandName(args));
 }
+
+export function isExec(args: readonly string[]): boolean {
+  return getCommandName(args) === 'EXEC';
+}

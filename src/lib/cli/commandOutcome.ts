@@ -1,4 +1,5 @@
-import type { Endpoint } from '../connection/Connector';
+import { formatEndpoint } from '../connection/Connector';
+import type { Session } from '../connection/Session';
 import {
   type ErrorInfo,
   hasErrorCode,
@@ -8,16 +9,14 @@ import {
 import { REPLY_TIMEOUT_MS } from '../resp/RespClient';
 import { type RespReply, ServerError } from '../resp/reply';
 import { toWriteFailure } from '../write/WriteOutcome';
+import type { Delivery } from './sendCommand';
 
-export type CommandOutcome = {
-  /** The node that answered or failed. */
-  endpoint?: Endpoint;
-  durationMs: number;
-} & (
-  | { kind: 'reply'; reply: RespReply }
-  /** There is no reply. If `wasSent`, the server may have run the command. */
-  | { kind: 'failure'; error: ErrorInfo; wasSent: boolean }
-);
+export type CommandOutcome = Delivery &
+  (
+    | { kind: 'reply'; reply: RespReply }
+    /** There is no reply. */
+    | { kind: 'failure'; error: ErrorInfo; mayHaveRun: boolean }
+  );
 
 interface FailureContext {
   isWrite: boolean;
@@ -27,6 +26,15 @@ interface FailureContext {
 /** True for an error reply or a failure. */
 export function isErrorOutcome(outcome: CommandOutcome): boolean {
   return outcome.kind === 'failure' || outcome.reply instanceof ServerError;
+}
+
+/** The address of the node that answered or failed, in a cluster. */
+export function getOutcomeNode(
+  { endpoint }: CommandOutcome,
+  session: Session,
+): string | undefined {
+  const isCluster = session.state.profile?.mode === 'cluster';
+  return isCluster && endpoint ? formatEndpoint(endpoint) : undefined;
 }
 
 /** Says why a command has no reply, and whether it may have changed anything. */

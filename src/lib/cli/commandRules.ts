@@ -8,6 +8,7 @@ import {
   getCommandName,
   getKeyword,
   getSubcommandName,
+  isExec,
   isListedCommand,
 } from './commandNames';
 import type { CommandArguments } from './parseCommandLine';
@@ -32,8 +33,14 @@ const REFUSALS = new Map<string, ErrorCode>([
   ['HELLO 3', 'cli.resp3Refused'],
 ]);
 
-const LAST_ARGUMENT_IN_SECONDS =
-  /^(B[LR]POP|BRPOPLPUSH|BLMOVE|BZPOP(MIN|MAX))$/;
+/** Where each blocking command has its timeout. A negative index counts from the end. */
+const TIMEOUT_ARGUMENTS = [
+  { names: /^(B[LR]POP|BRPOPLPUSH|BZPOP(MIN|MAX))$/, index: -1, unitMs: 1000 },
+  { names: /^B[LZ]MPOP$/, index: 1, unitMs: 1000 },
+  { names: /^BZMOVE$/, index: 4, unitMs: 1000 },
+  { names: /^BLMOVEM?$/, index: 5, unitMs: 1000 },
+  { names: /^WAIT(AOF)?$/, index: -1, unitMs: 1 },
+];
 
 const listSubcommands = (name: string, subcommands: string) =>
   subcommands.split(' ').map((subcommand) => `${name} ${subcommand}`);
@@ -44,20 +51,32 @@ const READ_ONLY_COMMANDS = new Set([
     ' ',
   ),
   ...listSubcommands('ACL', 'CAT DRYRUN GENPASS GETUSER LIST USERS WHOAMI'),
-  ...listSubcommands('CLIENT', 'GETNAME ID INFO LIST SETNAME TRACKINGINFO'),
+  ...listSubcommands(
+    'CLIENT',
+    'GETNAME GETREDIR ID INFO LIST SETNAME TRACKINGINFO',
+  ),
   ...listSubcommands(
     'CLUSTER',
-    'COUNTKEYSINSLOT GETKEYSINSLOT INFO KEYSLOT LINKS MYID MYSHARDID NODES REPLICAS SHARDS SLAVES SLOTS',
+    'COUNT-FAILURE-REPORTS COUNTKEYSINSLOT GETKEYSINSLOT GETSLOTMIGRATIONS INFO KEYSLOT LINKS MYID MYSHARDID NODES REPLICAS SHARDS SLAVES SLOT-STATS SLOTS',
   ),
   ...listSubcommands('COMMANDLOG', 'GET LEN'),
   ...listSubcommands('CONFIG', 'GET'),
+  ...'_LIST AGGREGATE CURSOR DICTDUMP EXPLAIN EXPLAINCLI GET HYBRID INFO MGET PROFILE SEARCH SPELLCHECK SUGGET SUGLEN SYNDUMP TAGVALS'
+    .split(' ')
+    .map((name) => `FT.${name}`),
+  ...listSubcommands('FT.CONFIG', 'GET HELP'),
   ...listSubcommands('FUNCTION', 'DUMP LIST STATS'),
+  ...listSubcommands('HOTKEYS', 'GET'),
+  ...listSubcommands('JSON.DEBUG', 'DEPTH FIELDS HELP MEMORY'),
   ...listSubcommands('LATENCY', 'DOCTOR GRAPH HISTOGRAM HISTORY LATEST'),
   ...listSubcommands('MEMORY', 'DOCTOR MALLOC-STATS STATS USAGE'),
   ...listSubcommands('MODULE', 'LIST'),
-  ...listSubcommands('SCRIPT', 'EXISTS'),
+  ...listSubcommands('SCRIPT', 'EXISTS SHOW'),
   ...listSubcommands('SLOWLOG', 'GET LEN'),
 ]);
+
+/** Their servers flag writes as `readonly`: RediSearch, KeyDB, and Redis 6.2, which has one flag for all of MEMORY. */
+const MISFLAGGED_COMMAND = /^(_?FT\.|SEARCH\.|KEYDB\.NHSET |MEMORY PURGE$)/;
 
 /** Keeps a read-only connection usable on a server that denies COMMAND. */
 const COMMON_READ_COMMANDS = new Set(
@@ -89,19 +108,17 @@ function readStreamTimeout(args: CommandArguments): number | undefined {
 
 function readTimeout(args: CommandArguments): number | undefined {
   const name = getCommandName(args);
-  const lastNumber = () => Number(args[args.length - 1]);
-  if (LAST_ARGUMENT_IN_SECONDS.test(name)) return lastNumber() * 1000;
-  if (name === 'BLMPOP' || name === 'BZMPOP') return Number(args[1]) * 1000;
-  if (name === 'WAIT' || name === 'WAITAOF') return lastNumber();
   if (name === 'XREAD' || name === 'XREADGROUP') return readStreamTimeout(args);
-  return undefined;
+  const rule = TIMEOUT_ARGUMENTS.find(({ names }) => names.test(name));
+  return rule && Number(args.at(rule.index)) * rule.unitMs;
 }
 
 /** How long the command may block: Infinity for a timeout of 0, and 0 if it does not block or its timeout is invalid. */
 export function getBlockingTimeoutMs(args: CommandArguments): number {
-  const timeoutMs = readTimeout(args);
-  if (timeoutMs === 0) return Infinity;
-  return timeoutMs !== undefined && timeoutMs > 0 ? timeoutMs : 0;
+  const timeoutMs = readTimeout(args) ?? NaN;
+  // Redis 6.2 rounds a timeout below 1 ms to 0.
+  if (Math.abs(timeoutMs) < 1) return Infinity;
+  return timeoutMs > 0 ? timeoutMs : 0;
 }
 
 /** Throws an AppError with the reason if the command must not be sent. */
@@ -127,18 +144,30 @@ export function assertCommandAllowed(args: CommandArguments): void {
   );
 }
 
-/** Flags do not mark every write (EVAL, PUBLISH, EXEC), so whatever is not known to be harmless counts as one. */
+function isHelpCommand(args: CommandArguments, catalog: CommandCatalog) {
+  const hasSubcommands = catalog.get(getCommandName(args))?.subcommands.size;
+  return !!hasSubcommands && getKeyword(args, 1) === 'HELP';
+}
+
+/**
+ * Flags do not mark every write (EVAL, PUBLISH), so whatever is not known to be
+ * harmless counts as one. EXEC is a read only if all of `queuedCommands` are.
+ */
 export function isWriteCommand(
   args: CommandArguments,
   catalog: CommandCatalog,
+  queuedCommands?: readonly CommandArguments[],
 ): boolean {
-  if (isListedCommand(READ_ONLY_COMMANDS, args)) return false;
-  const name = getCommandName(args);
-  if (catalog.get(name)?.subcommands.size && getKeyword(args, 1) === 'HELP') {
-    return false;
+  if (isExec(args) && queuedCommands) {
+    return queuedCommands.some((queued) => isWriteCommand(queued, catalog));
   }
+  const subcommandName = getSubcommandName(args);
+  if (subcommandName === 'ACL LOG') return getKeyword(args, 2) === 'RESET';
+  if (isListedCommand(READ_ONLY_COMMANDS, args)) return false;
+  if (MISFLAGGED_COMMAND.test(subcommandName)) return true;
+  if (isHelpCommand(args, catalog)) return false;
   const spec = findCommandSpec(args, catalog);
-  return !(spec ? spec.isReadOnly : COMMON_READ_COMMANDS.has(name));
+  return !(spec?.isReadOnly ?? COMMON_READ_COMMANDS.has(getCommandName(args)));
 }
 
 /** Returns the command's name if it needs a confirmation on every connection. */

@@ -144,7 +144,7 @@ export function formatReply(
 ): BoundedText {
   let text = '';
   for (const fragment of iterateReplyText(reply, args, filter)) {
-    text += fragment;
+    text += fragment.slice(0, maxLength + 2 - text.length);
     if (text.length > maxLength + 1) break;
   }
   return truncateText(text.replace(/\n$/, ''), maxLength);

@@ -10,11 +10,18 @@ export const SECRET_MASK = '••••••';
 
 const MASK_BYTES = encodeUtf8(SECRET_MASK);
 const SECRET_CONFIG_NAME =
-  /^(requirepass|masterauth|primaryauth|auth-pass|sentinel-pass|tls-(client-)?key-file-pass)$/i;
+  /^(requirepass|masterauth|primaryauth|[\w.-]+-pass(word)?)$/i;
 /** An ACL rule that adds or removes a password or its hash. */
 const PASSWORD_RULE = /^[><#!]/;
 const PASSWORD_HASH = /\b[\da-f]{64}\b/g;
 const ECHOED_ARGUMENTS = /(with args beginning with: )[^]+/;
+/** How the errors of ACL SETUSER and CONFIG SET repeat an argument, also inside the reply to EXEC. */
+const ECHOED_SETTING =
+  /((?:SETUSER modifier|Invalid argument) ')[^]*(?=':|' for)/;
+/** Such a secret also occurs in other text by chance, where a mask would reveal it. */
+const PLAIN_SECRET = /^([^]{1,5}|[a-z]{1,15}|\d{1,15})$/i;
+/** What surrounds a whole value inside other text: quotes, or the password's position in a URL. */
+const VALUE_DELIMITERS = ["''", '""', '``', ':@'];
 const ECHOED_COMMAND = /(unknown command )[^]+/;
 /** Any other first word of an unknown command may be a pasted password or URL. */
 const PLAUSIBLE_COMMAND_NAME = /^[a-z._-]{1,24}$/i;
@@ -22,10 +29,12 @@ const PLAUSIBLE_COMMAND_NAME = /^[a-z._-]{1,24}$/i;
 const REVEALING_COMMAND = /^(ACL|CONFIG|SENTINEL|EXEC|SLOWLOG|COMMANDLOG)$/;
 
 export interface MaskOptions {
-  /** Values to mask wherever they appear. */
+  /** Values to mask in any argument or reply. */
   knownSecrets?: readonly ByteString[];
   /** The command's reply. An error widens the masking, since a typo can hide which argument is the secret. */
   reply?: RespReply;
+  /** Widens the masking like an error, for a command that the server has not checked. */
+  isUnverified?: boolean;
   /** Masks every argument, for a command that has no reply and may be a misspelled AUTH. */
   isUnrecognized?: boolean;
 }
@@ -53,6 +62,7 @@ function isSecretByPosition(args: CommandArguments, index: number): boolean {
     case 'AUTH':
       return args.length !== 3 || index === 2;
     case 'HELLO':
+    case 'CLUSTER':
       return follows('AUTH', 2) || (follows('AUTH', 1) && !args[index + 1]);
     case 'MIGRATE':
       return follows('AUTH', 1) || follows('AUTH2', 2);
@@ -76,8 +86,10 @@ function isUnknownCommandError(reply: RespReply | undefined): boolean {
 }
 
 function isSecretAfterError(args: CommandArguments, index: number): boolean {
-  // A misspelled AUTH option.
-  if (getCommandName(args) === 'HELLO') return index > 2;
+  // A misspelled or missing AUTH option.
+  if (getCommandName(args) === 'HELLO') {
+    return index > (/^\d$/.test(args[1] ?? '') ? 2 : 0);
+  }
   if (getCommandName(args) === 'MIGRATE') return index > 6;
   const name = getSubcommandName(args);
   // A misspelled parameter name, or a password without its ACL prefix.
@@ -93,6 +105,15 @@ export function findSecrets(args: CommandArguments): ByteString[] {
     .filter(Boolean);
 }
 
+function replaceSecret(text: string, secret: ByteString): string {
+  if (text === secret) return MASK_BYTES;
+  if (!PLAIN_SECRET.test(secret)) return text.split(secret).join(MASK_BYTES);
+  return VALUE_DELIMITERS.reduce((masked, delimiters) => {
+    const enclose = (value: string) => [...delimiters].join(value);
+    return masked.split(enclose(secret)).join(enclose(MASK_BYTES));
+  }, text);
+}
+
 function replaceSecrets(
   bytes: ByteString,
   secrets: readonly ByteString[],
@@ -101,29 +122,30 @@ function replaceSecrets(
   const found = secrets
     .filter((secret) => bytes.includes(secret))
     .sort((first, second) => second.length - first.length);
-  return found.reduce(
-    (masked, secret) => asBytes(masked.split(secret).join(MASK_BYTES)),
-    bytes,
-  );
+  return asBytes(found.reduce<string>(replaceSecret, bytes));
 }
 
-/** Returns `args` with each secret replaced by the mask. */
+/** Returns `args` with each secret replaced by the mask. An ACL rule keeps its operator. */
 export function maskArguments(
   args: CommandArguments,
-  { knownSecrets = [], reply, isUnrecognized = false }: MaskOptions = {},
+  { knownSecrets = [], reply, ...options }: MaskOptions = {},
 ): ByteString[] {
-  const isUnknown = isUnrecognized || isUnknownCommandError(reply);
+  const isUnknown = options.isUnrecognized || isUnknownCommandError(reply);
+  const mayHaveTypo = options.isUnverified || reply instanceof ServerError;
+  const isAcl = getCommandName(args) === 'ACL';
   const isSecret = (argument: ByteString, index: number) =>
     index === 0
       ? isUnknown && !PLAUSIBLE_COMMAND_NAME.test(argument)
       : isUnknown ||
         isSecretByPosition(args, index) ||
-        (reply instanceof ServerError && isSecretAfterError(args, index));
-  return args.map((argument, index) =>
-    argument !== '' && isSecret(argument, index)
-      ? MASK_BYTES
-      : replaceSecrets(argument, knownSecrets),
-  );
+        (mayHaveTypo && isSecretAfterError(args, index));
+  return args.map((argument, index) => {
+    if (argument === '' || !isSecret(argument, index)) {
+      return replaceSecrets(argument, knownSecrets);
+    }
+    const operator = isAcl ? (PASSWORD_RULE.exec(argument)?.[0] ?? '') : '';
+    return asBytes(operator + MASK_BYTES);
+  });
 }
 
 /** Returns the `formatReply` filter that masks the secrets in the reply to `args`. */
@@ -151,7 +173,9 @@ export function createReplyMask(
     const isSecretValue =
       typeof previous === 'string' && isSecretConfigName(previous);
     if (isSecretValue && bytes !== '') return MASK_BYTES;
-    const withoutHashes = asBytes(bytes.replace(PASSWORD_HASH, MASK_BYTES));
-    return replaceSecrets(withoutHashes, knownSecrets);
+    const masked = bytes
+      .replace(PASSWORD_HASH, MASK_BYTES)
+      .replace(ECHOED_SETTING, `$1${MASK_BYTES}`);
+    return replaceSecrets(asBytes(masked), knownSecrets);
   };
 }

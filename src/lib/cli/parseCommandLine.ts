@@ -7,15 +7,11 @@ export const MAX_COMMAND_LINE_LENGTH = 1_000_000;
 /** A command's name followed by its arguments. */
 export type CommandArguments = readonly ByteString[];
 
-const LEADING_CURLY_QUOTE = /^[“”„‘’]|^[{[]+[“”]/;
-const LEADING_TYPOGRAPHIC_DASH = /^[–—−](\d|inf$|$)/;
+export const LEADING_CURLY_QUOTE = /^[“”„‘’]|^[{[]+[“”]/;
+export const LEADING_TYPOGRAPHIC_DASH = /^[–—−](\d|inf$|$)/;
 const INVISIBLE_CHARACTER = /[\u00a0\u200b\u202f\ufeff]/;
 const SHELL_COMMAND = /^(redis|valkey|keydb)-cli$/i;
 const LINE_BREAK = /[\r\n]/;
-const JSON_START = /^[{[]+[“”]/;
-/** An argument in straight quotes, an argument with a curly quote at either end, or a word or a space. */
-const LINE_PART =
-  /("[^"\\]*(?:\\.[^"\\]*)*"|'[^']*(?:\\'[^']*)*')(?=\s|$)|(["“”„].*?["“”]|['‘’].*?['‘’])(?=\s|$)|\S+|\s/g;
 
 function findFault(token: Token, text: string): ErrorCode | undefined {
   if (token.fault === 'unterminatedQuote') {
@@ -70,42 +66,5 @@ export function isPunctuationError({ code }: ErrorInfo): boolean {
     code === 'cli.curlyQuote' ||
     code === 'cli.typographicDash' ||
     code === 'cli.invisibleCharacter'
-  );
-}
-
-function straightenQuotes(text: string): string {
-  return text.replace(/[“”„]/g, '"').replace(/[‘’]/g, "'");
-}
-
-/** The content is data, so it keeps its punctuation, except for the quotes that JSON needs. */
-function normalizeQuotedArgument(text: string): string {
-  const quote = straightenQuotes(text.charAt(0));
-  const content = text.slice(1, -1);
-  const newContent = JSON_START.test(content)
-    ? content.replace(/[“”]/g, '"')
-    : content;
-  return quote + newContent + quote;
-}
-
-function normalizeUnquotedText(text: string): string {
-  const visibleText = text
-    .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(LEADING_TYPOGRAPHIC_DASH, '-$1');
-  return LEADING_CURLY_QUOTE.test(visibleText)
-    ? straightenQuotes(visibleText)
-    : visibleText;
-}
-
-/** Undoes the smart punctuation that `parseCommandLine` rejects, and keeps the rest as data. */
-export function normalizePunctuation(line: string): string {
-  return line.replace(
-    LINE_PART,
-    (text, straightQuoted?: string, curlyQuoted?: string) => {
-      if (straightQuoted) return text;
-      return curlyQuoted
-        ? normalizeQuotedArgument(text)
-        : normalizeUnquotedText(text);
-    },
   );
 }

@@ -8,7 +8,9 @@ const REPLACEMENTS = new Map([
   ['\\x07', '\\a'],
   ['\\x08', '\\b'],
 ]);
-const NEEDS_QUOTES = /^$|[\s"'“”„‘’–—−>›$]/;
+const NEEDS_QUOTES = /^$|[\s"'“”„‘’–—−]/;
+/** In the first two arguments, these could be read as a pasted prompt. */
+const PROMPT_CHARACTER = /[>›$]/;
 
 /** Escapes `bytes` for use between double quotes as valkey-cli does, except that readable UTF-8 stays readable. */
 export function escapeForQuotes(bytes: ByteString): string {
@@ -19,10 +21,12 @@ export function escapeForQuotes(bytes: ByteString): string {
   );
 }
 
-/** Returns text that `parseCommandLine` reads back as exactly `bytes`. */
-export function quoteArgument(bytes: ByteString): string {
+/** Returns text that `parseCommandLine` reads back as exactly `bytes`, as the argument at `index`. */
+export function quoteArgument(bytes: ByteString, index = 0): string {
   const text = decodeUtf8(bytes);
-  return isPlainText(bytes) && !NEEDS_QUOTES.test(text)
+  const needsQuotes =
+    NEEDS_QUOTES.test(text) || (index < 2 && PROMPT_CHARACTER.test(text));
+  return isPlainText(bytes) && !needsQuotes
     ? text
     : `"${escapeForQuotes(bytes)}"`;
 }

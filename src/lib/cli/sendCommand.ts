@@ -4,19 +4,23 @@ import type { CommandExecutor } from '../connection/CommandExecutor';
 import type { Endpoint } from '../connection/Connector';
 import { getFirstPrimary } from '../connection/getFirstPrimary';
 import type { RespReply } from '../resp/reply';
-import { REPLY_TIMEOUT_MS } from '../resp/RespClient';
+import { REPLY_TIMEOUT_MS, type RequestOptions } from '../resp/RespClient';
 import type { CliSockets } from './CliSockets';
 import { getBlockingTimeoutMs } from './commandRules';
 import type { CommandArguments } from './parseCommandLine';
 
 /** The time that the reply to a blocking command has to arrive after its timeout. */
 const BLOCKING_GRACE_MS = 3000;
+const MAX_KEPT_BYTE_COUNT = 4 * 1024 * 1024;
+const MAX_KEPT_ELEMENT_COUNT = 200_000;
 
 /** `sendCommand` updates this, so it is also valid after a rejection. */
 export interface Delivery {
   /** The node that answered or failed. */
   endpoint?: Endpoint;
   durationMs: number;
+  /** The size of the whole reply, if only its start was kept. */
+  fullReplyByteCount?: number;
 }
 
 interface Destination {
@@ -26,6 +30,7 @@ interface Destination {
   /** Takes every command, with no redirection, while a transaction lives there. */
   pinnedEndpoint?: Endpoint;
   keylessEndpoint?: Endpoint;
+  maxReplyByteCount?: number;
 }
 
 /** Sends one command on the CLI's socket to the node that `executor` routes it to. */
@@ -38,12 +43,20 @@ export function sendCommand(
     routingKey,
     pinnedEndpoint,
     keylessEndpoint,
+    maxReplyByteCount = MAX_KEPT_BYTE_COUNT,
   }: Destination,
 ): Promise<RespReply> {
-  const timeoutMs = Math.max(
-    REPLY_TIMEOUT_MS,
-    getBlockingTimeoutMs(args) + BLOCKING_GRACE_MS,
-  );
+  const options: RequestOptions = {
+    timeoutMs: Math.max(
+      REPLY_TIMEOUT_MS,
+      getBlockingTimeoutMs(args) + BLOCKING_GRACE_MS,
+    ),
+    replyLimit: {
+      byteCount: maxReplyByteCount,
+      elementCount: MAX_KEPT_ELEMENT_COUNT,
+      onExceeded: (byteCount) => (delivery.fullReplyByteCount = byteCount),
+    },
+  };
   return executor.routeTask({
     target:
       pinnedEndpoint ??
@@ -59,7 +72,7 @@ export function sendCommand(
       const runner = isAsking ? createAskingRunner(client) : client;
       const startedAt = Date.now();
       try {
-        const [reply = null] = await runner.runBatch([args], { timeoutMs });
+        const [reply = null] = await runner.runBatch([args], options);
         return reply;
       } finally {
         delivery.durationMs += Date.now() - startedAt;

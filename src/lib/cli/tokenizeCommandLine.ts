@@ -28,12 +28,17 @@ const BYTE_BY_ESCAPE_LETTER = new Map([
 ]);
 
 /** Returns the offset of the next match at or after `offset`, or the length of `line`. */
-function findNext(pattern: RegExp, line: string, offset: number): number {
+export function findNext(
+  pattern: RegExp,
+  line: string,
+  offset: number,
+): number {
   pattern.lastIndex = offset;
   return pattern.exec(line)?.index ?? line.length;
 }
 
-function findClosingQuote(line: string, start: number): number {
+/** Returns the offset of the quote that closes the one at `start`, or the length of `line`. */
+export function findClosingQuote(line: string, start: number): number {
   const pattern =
     line[start] === '"' ? DOUBLE_QUOTE_OR_ESCAPE : SINGLE_QUOTE_OR_ESCAPE;
   let index = findNext(pattern, line, start + 1);

@@ -9,7 +9,7 @@ import type {
 } from './CommandRunner';
 import { type Command, encodeCommands } from './encodeCommands';
 import { isStateError, type RespReply, ServerError } from './reply';
-import { RespDecoder } from './RespDecoder';
+import { type ReplyLimit, RespDecoder } from './RespDecoder';
 import type { RespTransport } from './RespTransport';
 import { type CancelTimer, startReplyTimer } from './startReplyTimer';
 
@@ -19,12 +19,18 @@ const MIN_UPLOAD_BYTES_PER_MS = 16;
 /** How long a reply may take to start before `silences` fires. */
 export const SILENCE_MS = 1500;
 
+export interface RequestOptions extends RunOptions {
+  /** Applies to each reply of the request. */
+  replyLimit?: ReplyLimit;
+}
+
 interface Request {
   bytes: ByteString;
   commandCount: number;
   endsWithScan: boolean;
   timeoutMs: number;
   uploadMs: number;
+  replyLimit?: ReplyLimit;
   replies: RespReply[];
   stateError?: ServerError;
   hasReportedSilence?: boolean;
@@ -71,8 +77,9 @@ export class RespClient implements LockableRunner {
   /** Receives each reply first, and returns true to consume it as a Pub/Sub message. */
   pushHandler?: (reply: RespReply) => boolean;
 
-  private readonly decoder = new RespDecoder((reply) =>
-    this.handleReply(reply),
+  private readonly decoder = new RespDecoder(
+    (reply) => this.handleReply(reply),
+    () => this.sentRequests.peek()?.replyLimit,
   );
   private readonly unsentRequests = new Queue<Request>();
   private readonly sentRequests = new Queue<Request>();
@@ -117,7 +124,7 @@ export class RespClient implements LockableRunner {
 
   runBatch(
     commands: readonly Command[],
-    options?: RunOptions,
+    options?: RequestOptions,
   ): Promise<RespReply[]> {
     return this.runWhenUnlocked(() => this.enqueue(commands, options));
   }
@@ -160,7 +167,7 @@ export class RespClient implements LockableRunner {
 
   private enqueue(
     commands: readonly Command[],
-    { timeoutMs = REPLY_TIMEOUT_MS }: RunOptions = {},
+    { timeoutMs = REPLY_TIMEOUT_MS, replyLimit }: RequestOptions = {},
     { shouldFlush = true } = {},
   ): Promise<RespReply[]> {
     return new Promise((resolve, reject) => {
@@ -174,6 +181,7 @@ export class RespClient implements LockableRunner {
         endsWithScan: String(lastCommand[0]).toUpperCase() === 'SCAN',
         timeoutMs,
         uploadMs: bytes.length / MIN_UPLOAD_BYTES_PER_MS,
+        replyLimit,
         replies: [],
         resolve,
         reject,

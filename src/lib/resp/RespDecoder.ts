@@ -1,5 +1,6 @@
 import { type ByteString, decodeUtf8 } from '../bytes/byteString';
 import { AppError } from '../errors';
+import { ElementSkipper } from './ElementSkipper';
 import { createProtocolError } from './protocolErrors';
 import { type RespReply, ServerError, StatusReply } from './reply';
 
@@ -15,6 +16,8 @@ const MAX_DIGIT_COUNT = 20;
 /** Up to this many digits always fit a `number`. */
 const SAFE_DIGIT_COUNT = 15;
 const MAX_CACHED_STATUS_COUNT = 32;
+/** A `ReplyLimit` is checked after each part of this size. */
+const LIMIT_CHECK_BYTES = 4096;
 
 // Type markers.
 const BULK = '$';
@@ -29,6 +32,14 @@ const ZERO = 0x30;
 const NINE = 0x39;
 const CR = 0x0d;
 
+/** Only the start of a larger reply is kept. It replaces `MAX_REPLY_BYTES`. */
+export interface ReplyLimit {
+  byteCount: number;
+  elementCount: number;
+  /** Called with the size of the whole reply, before its start is delivered. */
+  onExceeded: (totalByteCount: number) => void;
+}
+
 interface OpenArray {
   elements: RespReply[];
   expectedLength: number;
@@ -42,6 +53,19 @@ function createSizeError(): AppError {
     `Reply exceeds ${MAX_REPLY_BYTES} bytes`,
     { params: { limitMb: MAX_REPLY_BYTES / 1024 / 1024 } },
   );
+}
+
+/** Returns what has arrived of a reply, and how many elements it lacks, the incomplete one included. */
+function closeArrays(innermostArray?: OpenArray, bulkStart?: ByteString) {
+  let reply: RespReply | undefined = bulkStart;
+  let missingCount = 1;
+  for (let array = innermostArray; array; array = array.parent) {
+    const { elements, expectedLength } = array;
+    missingCount += expectedLength - elements.length - 1;
+    if (reply !== undefined) elements.push(reply);
+    reply = elements.length > 0 ? elements : undefined;
+  }
+  return { reply: reply ?? [], missingCount };
 }
 
 function parseLargeInteger(digits: string): number | bigint {
@@ -62,24 +86,80 @@ export class RespDecoder {
   private requiredLength = 0;
   /** Decoded bytes of the reply that is still incomplete. */
   private partialReplyLength = 0;
+  private partialElementCount = 0;
   private openArray?: OpenArray;
+  /** Set while the rest of a reply that exceeds its limit is skipped. */
+  private truncation?: { skipper: ElementSkipper; deliverReply: () => void };
   /** A pipeline repeats a few statuses, such as OK and the type names. */
   private readonly statusReplies = new Map<ByteString, StatusReply>();
 
-  constructor(private readonly onReply: (reply: RespReply) => void) {}
+  /** `getLimit` returns the limit of the next reply. */
+  constructor(
+    private readonly onReply: (reply: RespReply) => void,
+    private readonly getLimit?: () => ReplyLimit | undefined,
+  ) {}
 
   push(chunk: ByteString): void {
-    this.chunks.push(chunk);
-    this.bufferedLength += chunk.length;
-    if (this.bufferedLength < this.requiredLength) return;
+    const step = this.getLimit?.() ? LIMIT_CHECK_BYTES : chunk.length;
+    for (let offset = 0; offset < chunk.length; offset += step) {
+      this.pushPart(chunk.slice(offset, offset + step));
+    }
+  }
 
-    const input = this.chunks.join('');
-    const remainder = input.slice(this.decodeElements(input));
-    this.chunks = remainder === '' ? [] : [remainder];
-    this.bufferedLength = remainder.length;
+  private pushPart(part: string): void {
+    if (this.truncation) {
+      const { skipper, deliverReply } = this.truncation;
+      const laterInput = skipper.push(part);
+      if (laterInput === undefined) return;
+      this.truncation = undefined;
+      deliverReply();
+      return this.pushPart(laterInput);
+    }
+
+    this.chunks.push(part);
+    this.bufferedLength += part.length;
+    if (this.bufferedLength >= this.requiredLength) {
+      const input = this.chunks.join('');
+      const remainder = input.slice(this.decodeElements(input));
+      this.chunks = remainder === '' ? [] : [remainder];
+      this.bufferedLength = remainder.length;
+    }
+
+    const limit = this.getLimit?.();
+    if (limit) return this.applyLimit(limit);
     if (this.partialReplyLength + this.requiredLength > MAX_REPLY_BYTES) {
       throw createSizeError();
     }
+  }
+
+  /** Ends the incomplete reply if it exceeds `limit`, and starts to skip its rest. */
+  private applyLimit(limit: ReplyLimit): void {
+    const { partialReplyLength, requiredLength, openArray } = this;
+    const isExceeded =
+      partialReplyLength + this.bufferedLength > limit.byteCount ||
+      this.partialElementCount > limit.elementCount;
+    const isInBulk = requiredLength > 0;
+    // A status or error line has a limit of its own.
+    if (!isExceeded || (!isInBulk && openArray === undefined)) return;
+
+    const input = this.chunks.join('');
+    const bulkStart = isInBulk
+      ? (input.slice(input.indexOf('\n') + 1, requiredLength - 2) as ByteString)
+      : undefined;
+    const { reply, missingCount } = closeArrays(openArray, bulkStart);
+    const skipper = new ElementSkipper(missingCount);
+    skipper.push(input);
+    this.truncation = {
+      skipper,
+      deliverReply: () => {
+        limit.onExceeded(partialReplyLength + skipper.byteCount);
+        this.onReply(reply);
+      },
+    };
+    this.chunks = [];
+    this.openArray = undefined;
+    this.bufferedLength = this.requiredLength = 0;
+    this.partialReplyLength = this.partialElementCount = 0;
   }
 
   /**
@@ -90,6 +170,7 @@ export class RespDecoder {
     const inputLength = input.length;
     let offset = 0;
     let replyOffset = -this.partialReplyLength;
+    let elementCount = this.partialElementCount;
     this.requiredLength = 0;
 
     while (offset < inputLength) {
@@ -158,10 +239,12 @@ export class RespDecoder {
       }
 
       offset = end;
+      elementCount++;
       while (element !== undefined) {
         const array = this.openArray;
         if (array === undefined) {
           replyOffset = offset;
+          elementCount = 0;
           this.onReply(element);
           break;
         }
@@ -171,6 +254,7 @@ export class RespDecoder {
       }
     }
     this.partialReplyLength = offset - replyOffset;
+    this.partialElementCount = elementCount;
     return offset;
   }
 
@@ -185,7 +269,9 @@ export class RespDecoder {
   /** Returns the array if it is empty, and so already complete. */
   private startArray(length: number): RespReply | undefined {
     if (length === 0) return [];
-    if (length * MIN_ELEMENT_BYTES > MAX_REPLY_BYTES) throw createSizeError();
+    if (length * MIN_ELEMENT_BYTES > MAX_REPLY_BYTES && !this.getLimit?.()) {
+      throw createSizeError();
+    }
     const parent = this.openArray;
     const depth = (parent?.depth ?? 0) + 1;
     if (depth > MAX_REPLY_DEPTH) {

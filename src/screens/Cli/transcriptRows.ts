@@ -12,9 +12,11 @@ export function getReplyText({ entry, liveReply }: TranscriptItem): ReplyText {
   return liveReply ?? runTask(splitResponse(entry.response));
 }
 
-/** True if only the stored start of the reply remains. */
+/** True if only the start of the reply remains. */
 export function isReplyPartial({ entry, liveReply }: TranscriptItem): boolean {
-  return liveReply === undefined && entry.isResponseTruncated;
+  return liveReply === undefined
+    ? entry.isResponseTruncated
+    : entry.fullReplyByteCount !== undefined;
 }
 
 function listExpansionRows(item: TranscriptItem): TranscriptRow[] {

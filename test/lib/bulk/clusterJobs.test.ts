@@ -1,7 +1,9 @@
 import { analyzeKeyspace } from '../../../src/lib/analysis/analyzeKeyspace';
 import { getUnsentCount } from '../../../src/lib/bulk/JobReport';
+import { runCommandBatch } from '../../../src/lib/bulk/runCommandBatch';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { EMPTY_CATALOG } from '../../../src/lib/cli/commandCatalog';
 import { MATCH_ALL } from '../../../src/lib/scan/pattern';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
@@ -38,6 +40,19 @@ describe('on a healthy cluster', () => {
 
     expect(counts).toMatchObject({ succeeded: 1200, missing: 0, failed: 0 });
     expect(await listKeys(cluster)).toEqual(['keep']);
+  });
+
+  test('a batch names the node that answered a command without a key', async () => {
+    const { session } = await openTestSession(cluster);
+    const lines = [{ lineNumber: 1, line: 'DBSIZE', args: ['DBSIZE'] }];
+
+    const { results } = await runCommandBatch(session, lines, {
+      catalog: EMPTY_CATALOG,
+      knownSecrets: [],
+    });
+
+    const { host, port } = session.main.listPrimaries()[0].endpoint;
+    expect(results[0].node).toBe(`${host}:${port}`);
   });
 
   test('sends a batch to every primary at once', async () => {

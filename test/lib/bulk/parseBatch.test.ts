@@ -37,6 +37,7 @@ test.each([
   ['BLPOP queue 0', 'cli.blocksForever'],
   ['MULTI', 'bulk.openTransaction'],
   ['DEL tmp:1 # keep session', 'bulk.trailingComment'],
+  ['DEL a #old session', 'bulk.trailingComment'],
   ['DEL tmp:1 // keep session', 'bulk.trailingComment'],
 ])('the line %s makes the whole batch invalid', (line, code) => {
   expect(parseText(`SET a 1\n${line}\nSET b 2`)).toMatchObject({

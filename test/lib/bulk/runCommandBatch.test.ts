@@ -1,9 +1,9 @@
 import { waitUntil } from '../../../dev/waitUntil';
+import { MAX_REPLY_LENGTH } from '../../../src/lib/bulk/BatchResults';
 import type { JobOptions } from '../../../src/lib/bulk/JobReport';
 import { parseBatch } from '../../../src/lib/bulk/parseBatch';
 import {
   type BatchReport,
-  MAX_REPLY_LENGTH,
   runCommandBatch,
 } from '../../../src/lib/bulk/runCommandBatch';
 import { summarizeBatch } from '../../../src/lib/bulk/summarizeBatch';
@@ -11,6 +11,7 @@ import { fetchCommandCatalog } from '../../../src/lib/cli/commandCatalog';
 import { runTask } from '../../../src/lib/task';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
+import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -23,16 +24,22 @@ async function prepareBatch(text: string) {
   recorder.reset();
   return {
     recorder,
+    changeLog: recordChanges(session).log,
     summary: runTask(summarizeBatch(batch.lines, catalog)),
     runBatch: (options?: JobOptions<BatchReport>) =>
       applyWrite(session, (writer) =>
-        runCommandBatch(session, batch.lines, catalog, { ...options, writer }),
+        runCommandBatch(
+          session,
+          batch.lines,
+          { catalog, knownSecrets: [] },
+          { ...options, writer },
+        ),
       ),
   };
 }
 
-const listOutcomes = ({ results }: BatchReport) =>
-  results.map(({ outcome }) => outcome);
+const listStatuses = ({ results }: BatchReport) =>
+  results.map(({ status }) => status);
 
 test('gives one result per line, and goes on after an error reply', async () => {
   const { runBatch } = await prepareBatch('SET a x\n# note\nINCR a\nGET a');
@@ -41,9 +48,9 @@ test('gives one result per line, and goes on after an error reply', async () => 
 
   expect(report.status).toBe('finished');
   expect(report.results).toMatchObject([
-    { line: { lineNumber: 1 }, outcome: 'succeeded', reply: { text: 'OK' } },
-    { line: { lineNumber: 3 }, outcome: 'failed' },
-    { line: { lineNumber: 4 }, outcome: 'succeeded', reply: { text: '"x"' } },
+    { line: { lineNumber: 1 }, status: 'succeeded', reply: { text: 'OK' } },
+    { line: { lineNumber: 3 }, status: 'failed' },
+    { line: { lineNumber: 4 }, status: 'succeeded', reply: { text: '"x"' } },
   ]);
 });
 
@@ -56,13 +63,13 @@ test('runs 10,000 lines in order, 500 per round trip', async () => {
   expect(recorder.roundTripCount).toBe(20);
 });
 
-test('cancelling marks the later lines as unsent', async () => {
+test('cancelling marks the later lines as not run', async () => {
   const { runBatch } = await prepareBatch('INCR n\n'.repeat(600));
 
   const report = await runBatch({ signal: AbortSignal.abort() });
 
   expect(report.status).toBe('cancelled');
-  expect(listOutcomes(report).slice(499, 501)).toEqual(['succeeded', 'unsent']);
+  expect(listStatuses(report).slice(499, 501)).toEqual(['succeeded', 'notRun']);
   expect(await server.run('GET', 'n')).toBe('500');
 });
 
@@ -81,7 +88,93 @@ test('a refused SELECT keeps the later lines from running', async () => {
 test('an error inside a transaction marks its EXEC as failed', async () => {
   const { runBatch } = await prepareBatch('MULTI\nSET a x\nINCR a\nEXEC');
 
-  expect(listOutcomes(await runBatch()).at(-1)).toBe('failed');
+  expect(listStatuses(await runBatch()).at(-1)).toBe('failed');
+});
+
+test('gives each queued command its result from EXEC', async () => {
+  const { runBatch } = await prepareBatch('MULTI\nSET a x\nINCR a\nEXEC');
+
+  expect((await runBatch()).results.slice(1, 3)).toMatchObject([
+    { status: 'succeeded', reply: { text: 'OK' } },
+    { status: 'failed', reply: { text: expect.stringMatching(/integer/) } },
+  ]);
+});
+
+test('counts the commands before a DISCARD as discarded', async () => {
+  const { runBatch } = await prepareBatch('MULTI\nSET a 1\nDISCARD');
+
+  const report = await runBatch();
+
+  expect(listStatuses(report)[1]).toBe('discarded');
+  expect(report.counts).toMatchObject({ succeeded: 2, discarded: 1 });
+});
+
+/** Starts a transaction of 600 writes, and resolves once the first 500 are sent and unanswered. */
+async function holdTransaction(options?: JobOptions<BatchReport>) {
+  const batch = await prepareBatch(`MULTI\n${'INCR n\n'.repeat(600)}EXEC`);
+  batch.recorder.holdReplies('INCR');
+  const job = batch.runBatch(options);
+  await waitUntil(() => batch.recorder.commandNames.includes('INCR'));
+  return { ...batch, job };
+}
+
+test('counts the queued commands of a cancelled transaction as not run', async () => {
+  const controller = new AbortController();
+  const { job, recorder } = await holdTransaction({
+    signal: controller.signal,
+  });
+
+  controller.abort();
+  recorder.releaseReplies();
+
+  const report = await job;
+  expect(report.counts.succeeded).toBe(1);
+  expect(new Set(listStatuses(report).slice(1))).toEqual(new Set(['notRun']));
+});
+
+test('a drop before EXEC leaves no queued command unknown', async () => {
+  const { job, recorder } = await holdTransaction();
+
+  recorder.dropSockets();
+
+  expect((await job).counts).toMatchObject({ succeeded: 1, unknown: 0 });
+});
+
+test('an unanswered EXEC leaves its queued commands unknown', async () => {
+  const { runBatch, recorder } = await prepareBatch('MULTI\nINCR n\nEXEC');
+  recorder.holdReplies('EXEC');
+  const job = runBatch();
+  await waitUntil(async () => (await server.run('GET', 'n')) === '1');
+
+  recorder.dropSockets();
+
+  expect(listStatuses(await job).slice(1)).toEqual(['unknown', 'unknown']);
+});
+
+test('lists only the writes in Changes, with their database and outcomes', async () => {
+  const { runBatch, changeLog } = await prepareBatch(
+    'SELECT 3\nGET a\nSET a x\nINCR a',
+  );
+
+  await runBatch();
+
+  expect(changeLog.list()).toMatchObject([
+    {
+      status: 'partial',
+      dbIndex: 3,
+      subject: 'SET, INCR',
+      counts: { applied: 1, failed: 1 },
+      commands: ['SET a x', 'INCR a'],
+    },
+  ]);
+});
+
+test('lists no change for a discarded transaction', async () => {
+  const { runBatch, changeLog } = await prepareBatch('MULTI\nSET a 1\nDISCARD');
+
+  await runBatch();
+
+  expect(changeLog.list()).toEqual([]);
 });
 
 test('counts the queued commands of a refused transaction as failed', async () => {
@@ -89,7 +182,7 @@ test('counts the queued commands of a refused transaction as failed', async () =
 
   const report = await runBatch();
 
-  expect(listOutcomes(report)[1]).toBe('failed');
+  expect(listStatuses(report)[1]).toBe('failed');
   expect(report.counts).toMatchObject({ succeeded: 1, failed: 3 });
 });
 
@@ -98,7 +191,7 @@ test('counts a transaction that WATCH aborted as failed', async () => {
     'WATCH a\nSET a 1\nMULTI\nSET a 2\nEXEC',
   );
 
-  expect(listOutcomes(await runBatch()).slice(3)).toEqual(['failed', 'failed']);
+  expect(listStatuses(await runBatch()).slice(3)).toEqual(['failed', 'failed']);
 });
 
 test('stops if the SELECT of a transaction did not run', async () => {
@@ -130,7 +223,7 @@ test('a drop leaves the unanswered commands unknown', async () => {
 
   expect(report.status).toBe('failed');
   expect(report.counts).toMatchObject({ succeeded: 0, unknown: 500 });
-  expect(listOutcomes(report).slice(499, 501)).toEqual(['unknown', 'unsent']);
+  expect(listStatuses(report).slice(499, 501)).toEqual(['unknown', 'notRun']);
 });
 
 test('keeps a bounded part of a long reply', async () => {

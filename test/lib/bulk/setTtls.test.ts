@@ -1,7 +1,9 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
+import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
 import { createTtlAction, listNames } from './support';
 
@@ -70,6 +72,29 @@ test('"only keys without a TTL" reaches the keys of every batch', async () => {
 
   expect(counts.succeeded).toBe(1200);
   expect(await server.run('TTL', 'k:1199')).toBeGreaterThan(7000);
+});
+
+test('"only keys without a TTL" keeps a TTL that is set during the job', async () => {
+  const { session, recorder } = await openTestSession(server);
+  recorder.holdReplies('EXISTS');
+  const job = applyWrite(session, runKeyJob, createTtlAction(7200, true), KEYS);
+  await waitUntil(() => recorder.commandNames.includes('EXISTS'));
+
+  await server.run('EXPIRE', 'persistent', 60);
+  recorder.releaseReplies();
+  await job;
+
+  expect(recorder.commandNames).not.toContain('TTL');
+  expect(await server.run('TTL', 'persistent')).toBeLessThanOrEqual(60);
+});
+
+test('lists the counts of a job in Changes', async () => {
+  const { session } = await openTestSession(server);
+  const { write } = recordChanges(session);
+
+  const { change } = await write(runKeyJob, createTtlAction(null), KEYS);
+
+  expect(change.counts).toMatchObject({ applied: 1, skipped: 2, notRun: 0 });
 });
 
 test('sets 500 TTLs per round trip', async () => {

@@ -109,7 +109,7 @@ describe('in a changing cluster', () => {
     const outcomes = await runBatch([`SET ${findKeyOn(cluster, 2)} v`]);
 
     expect(outcomes).toMatchObject([
-      { kind: 'failure', wasSent: false, endpoint: { port } },
+      { kind: 'failure', mayHaveRun: false, endpoint: { port } },
     ]);
   });
 });

@@ -1,6 +1,7 @@
 import {
   EMPTY_CATALOG,
   findRoutingKey,
+  parseCommandCatalog,
 } from '../../../src/lib/cli/commandCatalog';
 import {
   assertCommandAllowed,
@@ -32,6 +33,10 @@ test.each([
   ['BLPOP a 0', 'cli.blocksForever'],
   ['BRPOP a 0.0', 'cli.blocksForever'],
   ['XREAD BLOCK 0 STREAMS s $', 'cli.blocksForever'],
+  ['BLMOVEM a b LEFT LEFT 0', 'cli.blocksForever'],
+  ['BLMOVEM a b LEFT LEFT 0 COUNT 2 BULK', 'cli.blocksForever'],
+  ['BZMOVE a b MIN 0', 'cli.blocksForever'],
+  ['BLPOP a 0.0001', 'cli.blocksForever'],
   ['WAIT 1 0', 'cli.blocksForever'],
   ['blpop a 30.5', 'cli.blocksTooLong'],
   ['WAITAOF 0 1 30001', 'cli.blocksTooLong'],
@@ -87,6 +92,12 @@ test.each([
   ['CLIENT KILL ID 1', true],
   ['ACL LOG RESET', true],
   ['UNKNOWN.COMMAND a', true],
+  ['MEMORY PURGE', true],
+  ['ACL LOG', false],
+  ['ACL LOG 5', false],
+  ['HOTKEYS GET', false],
+  ['CLUSTER SLOT-STATS SLOTSRANGE 0 1', false],
+  ['JSON.DEBUG MEMORY a', false],
   ['geopos a b', false],
   ['OBJECT ENCODING a', false],
   ['config get *', false],
@@ -96,6 +107,30 @@ test.each([
   const { catalog } = await openTestCli(server);
 
   expect(isWriteCommand(parse(line), catalog)).toBe(isWrite);
+});
+
+test.each([
+  ['KEYDB.NHSET a b', true],
+  ['FT.CONFIG SET TIMEOUT 1', true],
+  ['FT.ALIASADD a b', true],
+  ['FT.DICTADD a b', true],
+  ['FT.DROPINDEX a', true],
+  ['FT.CONFIG GET *', false],
+  ['FT.SEARCH a *', false],
+])('classifies %s, flagged readonly, as a write: %s', (line, isWrite) => {
+  const args = parse(line);
+  const catalog = parseCommandCatalog([[args[0], -1, ['readonly'], 0, 0, 0]]);
+
+  expect(isWriteCommand(args, catalog)).toBe(isWrite);
+});
+
+test.each([
+  ['GET a', false],
+  ['DEL a', true],
+])('classifies the EXEC of %s as a write: %s', (line, isWrite) => {
+  expect(isWriteCommand(parse('EXEC'), EMPTY_CATALOG, [parse(line)])).toBe(
+    isWrite,
+  );
 });
 
 test('recognizes common reads on a server that denies COMMAND', async () => {

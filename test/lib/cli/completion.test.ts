@@ -1,6 +1,5 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import {
-  findActiveArgument,
   fetchArgumentDocs,
   parseArgumentDocs,
 } from '../../../src/lib/cli/argumentHint';
@@ -11,6 +10,7 @@ import {
   listCompletions,
 } from '../../../src/lib/cli/completion';
 import { highlightCommand } from '../../../src/lib/cli/highlight';
+import { matchArguments } from '../../../src/lib/cli/matchArguments';
 import type { RespReply } from '../../../src/lib/resp/reply';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -80,6 +80,10 @@ const docs = parseArgumentDocs([
 
 const keyNames = ['user:1', 'user 2', 'cart:1'].map(asBytes);
 
+const findActiveSyntax = (argumentDocs, text) =>
+  argumentDocs[matchArguments(argumentDocs, text.split(' ')).activeIndex]
+    .syntax;
+
 function completeLine(line: string, cursor = line.length) {
   return listCompletions(
     getCursorContext({ line, cursor }).args,
@@ -139,7 +143,66 @@ test.each([
   ['k EX 5 ', 'score member …'],
   ['k 1 a 2 nx', 'score member …'],
 ])('after %j marks %s as the active argument', (text, syntax) => {
-  expect(docs[findActiveArgument(docs, text.split(' '))].syntax).toBe(syntax);
+  expect(findActiveSyntax(docs, text)).toBe(syntax);
+});
+
+test('lists the options that can still precede the active argument', () => {
+  expect(matchArguments(docs, ['k', '']).firstPossibleIndex).toBe(1);
+});
+
+const REPEATED = ['flags', ['optional', 'multiple']];
+const xaddDocs = parseArgumentDocs([
+  'arguments',
+  [
+    createValueDoc('key'),
+    [
+      'type',
+      'block',
+      ...OPTIONAL,
+      'arguments',
+      [
+        createKeywordDoc('MAXLEN'),
+        [
+          'type',
+          'oneof',
+          ...OPTIONAL,
+          'arguments',
+          [createKeywordDoc('='), createKeywordDoc('~')],
+        ],
+        createValueDoc('threshold'),
+        createValueDoc('count', 'token', 'LIMIT', ...OPTIONAL),
+      ],
+    ],
+    createValueDoc('id'),
+    createValueDoc('field', ...REPEATED),
+  ],
+] as RespReply);
+const evalDocs = parseArgumentDocs([
+  'arguments',
+  [
+    createValueDoc('script'),
+    createValueDoc('numkeys'),
+    createValueDoc('key', ...REPEATED),
+    createValueDoc('arg', ...REPEATED),
+  ],
+] as RespReply);
+
+test.each([
+  's ',
+  's MAXLEN 100 ',
+  's MAXLEN ~ 100 ',
+  's MAXLEN ~ 100 LIMIT 5 ',
+])('after XADD %j marks the ID', (text) => {
+  expect(findActiveSyntax(xaddDocs, text)).toBe('id');
+});
+
+test.each([
+  ['x 0 ', '[arg …]'],
+  ['x 2 a ', '[key …]'],
+  ['x 2 a b ', '[arg …]'],
+  ['x 1 a b c ', '[arg …]'],
+])('after EVAL %j marks %s', (text, syntax) => {
+  expect(findActiveSyntax(evalDocs, text)).toBe(syntax);
 });
 
 test('gives no hint if the server denies COMMAND DOCS', async () => {

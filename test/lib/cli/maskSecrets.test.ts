@@ -34,7 +34,7 @@ test.each([
   ['MIGRATE h 1 k 0 9 AUTH2 ops hunter2', 'MIGRATE h 1 k 0 9 AUTH2 ops ••••••'],
   [
     'ACL SETUSER ops on >hunter2 <old #ab ~*',
-    'ACL SETUSER ops on •••••• •••••• •••••• ~*',
+    'ACL SETUSER ops on >•••••• <•••••• #•••••• ~*',
   ],
   ['CONFIG SET hz 9 RequirePass hunter2', 'CONFIG SET hz 9 RequirePass ••••••'],
   [
@@ -45,6 +45,14 @@ test.each([
   [
     'SENTINEL CONFIG SET sentinel-pass x',
     'SENTINEL CONFIG SET sentinel-pass ••••••',
+  ],
+  [
+    'CONFIG SET tls-alt-key-file-pass x',
+    'CONFIG SET tls-alt-key-file-pass ••••••',
+  ],
+  [
+    'CLUSTER MIGRATESLOTS SLOTSRANGE 0 1 NODE n AUTH bob hunter2',
+    'CLUSTER MIGRATESLOTS SLOTSRANGE 0 1 NODE n AUTH bob ••••••',
   ],
   ['CONFIG GET requirepass hz', 'CONFIG GET requirepass hz'],
   ['SET auth token', 'SET auth token'],
@@ -65,6 +73,10 @@ test.each([
   [['HELLO 2 AUHT ops hunter2']],
   [['MIGRATE 127.0.0.1 1 k 0 9 AUHT hunter2']],
   [['hunter2']],
+  [['HELLO ops hunter2']],
+  [['MULTI', 'ACL SETUSER ops on hunter2']],
+  [['MULTI', 'ACL SETUSER ops on hunter2', 'EXEC']],
+  [['MULTI', 'CONFIG SET requirpass hunter2']],
   [['"AUTH hunter2"']],
   [['redis://ops:hunter2@cache.example.com:6379']],
 ])('stores no password after %j', async (lines) => {
@@ -98,6 +110,14 @@ test('masks a known secret inside an argument and inside a reply, although both 
   });
 });
 
+test.each([
+  [`EVAL "return redis.call('PING')" 0`, `EVAL "return redis.call('PING')" 0`],
+  ['ECHO redis', 'ECHO ••••••'],
+  ['ECHO redis://ops:redis@host', 'ECHO redis://ops:••••••@host'],
+])('with the password redis, stores %s as %s', async (line, expected) => {
+  expect((await summarizeLines([line], ['redis'])).command).toBe(expected);
+});
+
 test('leaves no part of a known secret where the stored reply is cut', async () => {
   await server.run(
     'SET',
@@ -118,9 +138,9 @@ test('stores no argument of an unknown command that got no reply', async () => {
   const { session, catalog, runner } = await openTestCli(server);
   const line = 'AUHT hunter2';
 
-  const [outcome] = await applyWrite(session, (writer) => {
+  const outcome = await applyWrite(session, (writer) => {
     session.close();
-    return runner.runBatch([parseCommandLine(line)], { catalog, writer });
+    return runner.runCommand(parseCommandLine(line), { catalog, writer });
   });
   const entry = summarizeOutcome(
     { line, args: parseCommandLine(line) },

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { asBytes, encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import { EMPTY_CATALOG } from '../../../src/lib/cli/commandCatalog';
 import { highlightCommand } from '../../../src/lib/cli/highlight';
+import { normalizePunctuation } from '../../../src/lib/cli/normalizePunctuation';
 import {
   MAX_COMMAND_LINE_LENGTH,
-  normalizePunctuation,
   parseCommandLine,
 } from '../../../src/lib/cli/parseCommandLine';
 import { formatCommandLine } from '../../../src/lib/cli/quoteArgument';
@@ -135,8 +135,19 @@ test.each([
   ['LSET l –1 "a – b\u00a0“c”"', 'LSET l -1 "a – b\u00a0“c”"'],
   ['LINDEX 2024–2025 –1', 'LINDEX 2024–2025 -1'],
   ['SET k "two words”', 'SET k "two words"'],
-  ['SET k {“a”:1}', 'SET k {"a":1}'],
+  ['SET k {“a”:1}', `SET k '{"a":1}'`],
+  ['SET k { “a”: [“b }”] } EX 5', `SET k '{ "a": ["b }"] }' EX 5`],
+  ['SET k “{“a”:1}”', `SET k '{"a":1}'`],
+  ['SET k “5"x”', 'SET k "5\\"x"'],
   ['SET k ‘{“a”:“b c”}’', 'SET k \'{"a":"b c"}\''],
 ])('normalizes %s without changing its data', (line, expected) => {
   expect(normalizePunctuation(line)).toBe(expected);
+});
+
+test('normalizes a line of the maximum length whose quotes never close', () => {
+  const wordCount = Math.floor(MAX_COMMAND_LINE_LENGTH / 3);
+
+  expect(normalizePunctuation('“a '.repeat(wordCount))).toBe(
+    '"a '.repeat(wordCount),
+  );
 });

@@ -140,3 +140,59 @@ test('any input gives replies or an AppError, whatever the chunking', async () =
     FUZZ_OPTIONS,
   );
 });
+
+describe('with a reply limit', () => {
+  function decodeWithLimit(input, chunkSize, limit) {
+    const replies = [];
+    const onExceeded = jest.fn();
+    const decoder = new RespDecoder(
+      (reply) => replies.push(reply),
+      () => ({
+        byteCount: Infinity,
+        elementCount: Infinity,
+        onExceeded,
+        ...limit,
+      }),
+    );
+    for (const chunk of splitIntoChunks(input, chunkSize))
+      decoder.push(asBytes(chunk));
+    return { replies, onExceeded };
+  }
+
+  test('keeps the start of a long string and reports the whole size', () => {
+    const { replies, onExceeded } = decodeWithLimit(
+      '$10\r\n0123456789\r\n:1\r\n',
+      1,
+      { byteCount: 8 },
+    );
+
+    expect(replies).toEqual(['0123', 1]);
+    expect(onExceeded.mock.calls).toEqual([[17]]);
+  });
+
+  test('keeps the first elements of nested arrays', () => {
+    const input = '*3\r\n:1\r\n*2\r\n:2\r\n:3\r\n:4\r\n';
+
+    expect(decodeWithLimit(input, 1, { elementCount: 3 }).replies).toEqual([
+      [1, [2]],
+    ]);
+  });
+
+  test('pairs the next reply wherever the limit and the chunks end', () => {
+    const reply =
+      '*5\r\n$4\r\n\r\n*1\r\n*2\r\n$-1\r\n*0\r\n-ERR x\r\n*-1\r\n$0\r\n\r\n';
+    fc.assert(
+      fc.property(
+        fc.nat(60),
+        fc.integer({ min: 1, max: 20 }),
+        (byteCount, chunkSize) => {
+          const { replies } = decodeWithLimit(`${reply}:7\r\n`, chunkSize, {
+            byteCount,
+          });
+          expect(replies).toEqual([expect.any(Array), 7]);
+        },
+      ),
+      FUZZ_OPTIONS,
+    );
+  });
+});

@@ -1,4 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import {
+  renderCli,
+  runCommandLine,
+  submitCommand,
+} from '../../support/cliActions';
 import { renderApp } from '../../support/renderApp';
 import {
   openSection,
@@ -101,4 +106,31 @@ test('lines pasted in the CLI open as a batch', async () => {
   expect(await screen.findByLabelText(EDITOR_LABEL)).toHaveDisplayValue(
     'GET a\nGET b',
   );
+});
+
+test('lines pasted after a SELECT run in the CLI’s database', async () => {
+  await renderCli({ server });
+  await runCommandLine('SELECT 3', 'OK');
+  await submitCommand('GET a\nGET b');
+
+  await pressButton('Open Bulk');
+
+  expect(await screen.findByLabelText(EDITOR_LABEL)).toHaveDisplayValue(
+    'SELECT 3\nGET a\nGET b',
+  );
+});
+
+test('a result names its own database after a switch', async () => {
+  await submitCommands('GET a');
+  await screen.findByText('(nil)');
+
+  await pressButton('Open menu');
+  await pressButton(/change database/);
+  await pressButton('db 3');
+  await screen.findByLabelText('Test server · db 3');
+  await openSection('Bulk');
+
+  expect(
+    await screen.findByText(/result is from Test server · db 0/),
+  ).toBeOnTheScreen();
 });

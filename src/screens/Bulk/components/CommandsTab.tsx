@@ -17,12 +17,13 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useCommandCatalog } from '../../../hooks/useCommandCatalog';
 import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import { fixPunctuation } from '../../../lib/bulk/fixPunctuation';
-import type { LineResult } from '../../../lib/bulk/runCommandBatch';
+import type { LineResult } from '../../../lib/bulk/BatchResults';
 import { runTaskInSlices } from '../../../lib/task';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { useBatchSubmit } from '../hooks/useBatchSubmit';
+import { useResultScroll } from '../hooks/useResultScroll';
 import { useVisibleJob } from '../hooks/useVisibleJob';
 import { CancelJobBar } from './CancelJobBar';
 import { CommandsEditor } from './CommandsEditor';
@@ -46,6 +47,10 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
   );
   const catalog = useCommandCatalog();
 
+  const { listRef, onListLayout, onEditorLayout } = useResultScroll(
+    error ?? invalidBatch ?? job?.report.status,
+  );
+
   const [isFilterOn, setIsFilterOn] = useState(false);
   const results = job?.kind === 'batch' ? job.report.results : NO_RESULTS;
   const hasProblems = results.length > (job?.report.counts.succeeded ?? 0);
@@ -53,7 +58,7 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
   const rows = useMemo(
     () =>
       isFiltered
-        ? results.filter(({ outcome }) => outcome !== 'succeeded')
+        ? results.filter(({ status }) => status !== 'succeeded')
         : results,
     [isFiltered, results],
   );
@@ -65,7 +70,9 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
 
   const header = (
     <View style={styles.header}>
-      <CommandsEditor text={text} />
+      <View onLayout={onEditorLayout}>
+        <CommandsEditor text={text} />
+      </View>
       {error && <ErrorNotice title={t('batch.nothingRun')} error={error} />}
       {invalidBatch && (
         <LineErrors batch={invalidBatch} onFixPunctuation={fixText} />
@@ -91,8 +98,9 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
 
   return (
     <>
-      <View style={styles.list}>
+      <View style={styles.list} onLayout={onListLayout}>
         <VirtualList
+          ref={listRef}
           data={rows}
           // The header holds the editor.
           keyboardDismissMode="none"

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   describeProgress,
   getJobTitle,
+  isForeignJob,
   listOutcomes,
   type OutcomeName,
 } from '../../../components/bulk/describeJob';
@@ -14,7 +15,9 @@ import {
   Card,
   Icon,
   IconButton,
+  markBold,
   markCode,
+  Notice,
   ProgressBar,
   RichText,
   Spinner,
@@ -23,6 +26,7 @@ import {
   useAnnouncement,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useSession } from '../../../hooks/useSession';
 import { isSuccessful, type JobReport } from '../../../lib/bulk/JobReport';
 import { formatCount } from '../../../lib/format';
 import { type BulkJob, jobDismissed } from '../../../store/bulkSlice';
@@ -50,6 +54,7 @@ function StatusIcon({ report }: { report: JobReport }) {
 export function JobCard({ job }: { job: BulkJob }) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
+  const session = useSession();
   const { fontScale } = useLayout();
   const title = getJobTitle(job);
   useAnnouncement(title);
@@ -61,10 +66,14 @@ export function JobCard({ job }: { job: BulkJob }) {
     const { patternText } = job;
     return [patternText ? markCode(patternText.trim()) : t('job.selection')];
   };
-  const subtitle = [...getSubject(), t('job.target', { ...job.target })];
+  const target = t('job.target', { ...job.target });
+  const subtitle = [...getSubject(), target];
 
   return (
     <>
+      {isForeignJob(job, session) && (
+        <Notice message={t('job.foreign', { target: markBold(target) })} />
+      )}
       <Card>
         <View style={styles.header}>
           <StatusIcon report={job.report} />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NodeLabel } from '../../../components/NodeLabel';
 import { SyntaxText } from '../../../components/SyntaxText';
 import {
   Button,
@@ -11,15 +12,21 @@ import {
   useSheet,
 } from '../../../components/ui';
 import { useCopy } from '../../../components/useCopy';
-import type { LineResult } from '../../../lib/bulk/runCommandBatch';
+import type { LineResult } from '../../../lib/bulk/BatchResults';
 import { formatLiveCommand } from '../../../lib/cli/cliEntry';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
+import type { CommandStatus } from '../../../lib/cli/commandStatus';
 import { truncateText } from '../../../lib/cli/formatReply';
 import { highlightCommand, highlightReply } from '../../../lib/cli/highlight';
-import { spacing } from '../../../theme';
+import { type ColorName, spacing } from '../../../theme';
 
 const MAX_ROW_LINE_COUNT = 4;
 const MAX_ROW_TEXT_LENGTH = 300;
+
+const COLOR_BY_STATUS: Partial<Record<CommandStatus, ColorName>> = {
+  failed: 'dangerText',
+  unknown: 'accentText',
+};
 
 interface ResultProps {
   result: LineResult;
@@ -28,7 +35,7 @@ interface ResultProps {
 
 /** The command above its reply. A row shows only the start of each. */
 function ResultText({
-  result: { line, outcome, reply },
+  result: { line, status, reply, node },
   catalog,
   isRow = false,
 }: ResultProps & { isRow?: boolean }) {
@@ -45,17 +52,18 @@ function ResultText({
         {...textProps}
         spans={highlightCommand(shortenText(formatLiveCommand(line)), catalog)}
       />
-      {reply ? (
+      {node !== undefined && <NodeLabel address={node} />}
+      {reply || status === 'succeeded' || status === 'queued' ? (
         <SyntaxText
           {...textProps}
-          spans={highlightReply(shortenText(reply.text), false)}
+          spans={highlightReply(shortenText(reply?.text ?? ''), false)}
         />
       ) : (
         <Text
           variant="caption"
-          color={outcome === 'unknown' ? 'accentText' : 'secondaryText'}
+          color={COLOR_BY_STATUS[status] ?? 'secondaryText'}
         >
-          {t(outcome === 'unknown' ? 'batch.unknown' : 'batch.unsent')}
+          {t(`batch.noReply.${status}`)}
         </Text>
       )}
     </View>
@@ -96,7 +104,7 @@ function ResultSheet({
 
 export const ResultRow = memo(function ResultRow(props: ResultProps) {
   const showSheet = useSheet();
-  const { line, outcome } = props.result;
+  const { line, status } = props.result;
   const showResult = () =>
     showSheet<void>((close) => (
       <ResultSheet {...props} onClose={() => close()} />
@@ -106,7 +114,7 @@ export const ResultRow = memo(function ResultRow(props: ResultProps) {
     <Touchable style={styles.row} onPress={showResult}>
       <Text
         variant="dataSmall"
-        color={outcome === 'failed' ? 'dangerText' : 'secondaryText'}
+        color={status === 'failed' ? 'dangerText' : 'secondaryText'}
         style={styles.lineNumber}
       >
         {line.lineNumber}

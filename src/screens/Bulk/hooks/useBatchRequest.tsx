@@ -40,6 +40,7 @@ export function useBatchRequest() {
       alwaysConfirm: writeCount > 0 || riskyNames.size > 0,
       title: t('batch.confirm.title', { count: commandCount }),
       confirmLabel: t('batch.confirm.button'),
+      changeTitle: t('batch.changeTitle'),
       content: (
         <>
           {writeCount > 0 && <WriteCounts countByName={writeCounts} />}

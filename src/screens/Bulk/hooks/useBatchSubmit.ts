@@ -30,9 +30,12 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
 
     const { lines } = batch;
     const catalog = await dispatch(loadCommandCatalog(workspace.session));
+    const knownSecrets = await workspace.cli.loadKnownSecrets();
     const summary = await runTaskInSlices(summarizeBatch(lines, catalog));
     await submitBatch(createRequest(lines.length, summary), (writer) =>
-      launchJob(startCommandJob(workspace, lines, catalog, writer)),
+      launchJob(
+        startCommandJob(workspace, lines, { catalog, knownSecrets }, writer),
+      ),
     );
   });
 

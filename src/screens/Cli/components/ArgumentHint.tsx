@@ -1,14 +1,12 @@
 import { Span, Text } from '../../../components/ui';
 import { useServerQuery } from '../../../hooks/useServerQuery';
-import {
-  findActiveArgument,
-  getCommandPath,
-} from '../../../lib/cli/argumentHint';
+import { getCommandPath } from '../../../lib/cli/argumentHint';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
+import { matchArguments } from '../../../lib/cli/matchArguments';
 import type { CommandArguments } from '../../../lib/cli/parseCommandLine';
 import { argumentDocsQuery } from '../../../store/queries/commandQueries';
 
-/** Earlier arguments give way, so that the active one fits on the line. */
+/** Arguments that are already given are cut to this many, so that the active one fits. */
 const MAX_PRECEDING_COUNT = 2;
 
 interface ArgumentHintProps {
@@ -26,10 +24,16 @@ export function ArgumentHint({ args, catalog }: ArgumentHintProps) {
   );
   if (docs.length === 0) return null;
 
-  const activeIndex = findActiveArgument(docs, args.slice(path.length));
-  const firstIndex = Math.max(0, activeIndex - MAX_PRECEDING_COUNT);
+  const { activeIndex, firstPossibleIndex } = matchArguments(
+    docs,
+    args.slice(path.length),
+  );
+  const firstIndex = Math.max(
+    0,
+    Math.min(firstPossibleIndex, activeIndex - MAX_PRECEDING_COUNT),
+  );
   return (
-    <Text variant="dataSmall" color="secondaryText" numberOfLines={2}>
+    <Text variant="dataSmall" color="secondaryText" numberOfLines={3}>
       {path.join(' ')}
       {firstIndex > 0 && ' …'}
       {docs.slice(firstIndex).map(({ syntax }, offset) => {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
 import { useOpenSection } from '../../../hooks/useOpenSection';
-import {
-  isPunctuationError,
-  normalizePunctuation,
-} from '../../../lib/cli/parseCommandLine';
+import { useWorkspace } from '../../../hooks/useSession';
+import { normalizePunctuation } from '../../../lib/cli/normalizePunctuation';
+import { isPunctuationError } from '../../../lib/cli/parseCommandLine';
 import { describeError } from '../../../lib/describeError';
 import type { ErrorInfo } from '../../../lib/errors';
 import type { CommandEditor } from '../hooks/useCommandEditor';
@@ -18,6 +17,7 @@ interface CommandErrorProps {
 export function CommandError({ error, editor }: CommandErrorProps) {
   const { t } = useTranslation('cli');
   const openSection = useOpenSection();
+  const { cli } = useWorkspace();
 
   const getAction = () => {
     if (isPunctuationError(error)) {
@@ -36,7 +36,8 @@ export function CommandError({ error, editor }: CommandErrorProps) {
       case 'cli.multipleLines':
         return {
           label: t('fix.openBulk'),
-          onPress: () => openSection('Bulk', { commands: editor.line }),
+          onPress: () =>
+            openSection('Bulk', { commands: cli.prependState(editor.line) }),
         };
       default:
         return undefined;

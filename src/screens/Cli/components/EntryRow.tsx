@@ -1,12 +1,12 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import Server from 'lucide-react-native/icons/server';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Text, Touchable } from '../../../components/ui';
+import { NodeLabel } from '../../../components/NodeLabel';
+import { Button, Text, Touchable } from '../../../components/ui';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { highlightReply } from '../../../lib/cli/highlight';
-import { formatMilliseconds } from '../../../lib/format';
+import { formatMilliseconds, formatSize } from '../../../lib/format';
 import type { TranscriptItem } from '../../../store/cliSlice';
 import { spacing } from '../../../theme';
 import { getReplyText, isReplyPartial } from '../transcriptRows';
@@ -57,13 +57,13 @@ export const EntryRow = memo(function EntryRow({
           }
         />
         <View style={styles.reply}>
-          {entry.node !== undefined && (
-            <View style={styles.node}>
-              <Icon icon={Server} size={12} color="secondaryText" />
-              <Text variant="caption" color="secondaryText">
-                {entry.node}
-              </Text>
-            </View>
+          {entry.node !== undefined && <NodeLabel address={entry.node} />}
+          {entry.fullReplyByteCount !== undefined && (
+            <Text variant="caption" color="accentText">
+              {t('entry.tooLarge', {
+                size: formatSize(entry.fullReplyByteCount),
+              })}
+            </Text>
           )}
           {entry.kind === 'failure' ? (
             <Text variant="label" weight="regular" color="dangerText">
@@ -126,7 +126,6 @@ const styles = StyleSheet.create({
   entry: { ...entryStyles.padding, gap: spacing.xs },
   continuedEntry: { paddingBottom: 0 },
   reply: { gap: 2, paddingLeft: PROMPT_WIDTH },
-  node: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   expandButton: {
     alignSelf: 'flex-start',
     marginLeft: spacing.md + PROMPT_WIDTH,

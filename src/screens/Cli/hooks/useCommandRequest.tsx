@@ -26,7 +26,11 @@ export function useCommandRequest(catalog: CommandCatalog) {
   return (parsedLine: ParsedLine, socketState: SocketState): CommandRequest => {
     const { targetDbIndex: dbIndex, pinnedEndpoint } = socketState;
     const { args } = parsedLine;
-    const isWrite = isWriteCommand(args, catalog);
+    const isWrite = isWriteCommand(
+      args,
+      catalog,
+      socketState.queuedCommands ?? [],
+    );
     const riskyName = findRiskyCommandName(args);
 
     const { keylessEndpoint } = store.getState().cli;
@@ -41,6 +45,7 @@ export function useCommandRequest(catalog: CommandCatalog) {
       title: t(`confirm.${topic}.title`, { dbIndex, context }),
       message: t(`confirm.${topic}.message`, { dbIndex, context }),
       confirmLabel: t(`confirm.${topic}.button`, { context }),
+      changeTitle: t('changeTitle'),
       isDestructive: isWrite && riskyName !== undefined,
       content: (
         <>
