@@ -5,17 +5,29 @@ import type {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ByteString } from './lib/bytes/byteString';
+import type { PatternRules } from './lib/patterns/PatternRules';
 import type { ServerLocation } from './lib/server/ServerLocation';
+
+/** The keys that a screen opens on. */
+export interface KeySourceParams {
+  /** As it would be typed. */
+  pattern: string;
+  /** Narrows the pattern to a row of an analysis: see `ScanFilter`. */
+  rules?: PatternRules;
+}
 
 // React Navigation needs type aliases here: an interface has no index signature.
 
 /** What the drawer and the section bar open, through `useOpenSection`. */
 export type SectionParams = {
   Connections: undefined;
-  Keys: { pattern?: string } | undefined;
+  Keys: Partial<KeySourceParams> | undefined;
   Cli: undefined;
   PubSub: undefined;
-  Bulk: { pattern?: string; commands?: string } | undefined;
+  /** With a `tab`, the pattern is counted at once. */
+  Bulk:
+    | (Partial<KeySourceParams> & { tab?: 'delete' | 'ttl'; commands?: string })
+    | undefined;
   Analysis: undefined;
   Server: ServerLocation | undefined;
   Settings: undefined;

@@ -1,5 +1,14 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { AnalysisSnapshot } from '../lib/analysis/analysisHistory';
 import type { AnalysisReport } from '../lib/analysis/analyzeKeyspace';
+import { compareSnapshots } from '../lib/analysis/compareSnapshots';
+import { compareUsage } from '../lib/analysis/usage';
+import type { ByteString } from '../lib/bytes/byteString';
 import { getScannedFraction } from '../lib/scan/NodeCursor';
 import { MATCH_ALL, parsePattern } from '../lib/scan/pattern';
 import { sessionClosed, sessionOpened } from './sessionSlice';
@@ -12,12 +21,21 @@ export interface AnalysisQuery {
   keyLimit: number;
 }
 
+export interface AnalysisHistory {
+  snapshot: AnalysisSnapshot;
+  /** The earlier analyses of the same scope, newest first. */
+  baselines: AnalysisSnapshot[];
+  baselineIndex: number;
+}
+
 export interface AnalysisRun {
   /** The query as it was when the run started. */
   query: AnalysisQuery;
   /** Milliseconds since the epoch. */
   startedAt: number;
   report: AnalysisReport;
+  /** Absent unless the run has ended with totals that can be compared. */
+  history?: AnalysisHistory;
 }
 
 interface AnalysisState {
@@ -52,7 +70,20 @@ export const analysisSlice = createSlice({
       Object.assign(state.query, action.payload);
     },
     analysisRunChanged(state, action: PayloadAction<AnalysisRun>) {
-      state.run = action.payload;
+      // Immer's Draft type rejects the report's read-only arrays.
+      Object.assign(state, { run: action.payload });
+    },
+    baselineChosen({ run }, action: PayloadAction<number>) {
+      if (run?.history) run.history.baselineIndex = action.payload;
+    },
+    keyMeasured(
+      { run },
+      { payload }: PayloadAction<{ key: ByteString; byteCount: number }>,
+    ) {
+      const largestKeys = run?.report.largestKeys;
+      const usage = largestKeys?.find(({ key }) => key === payload.key);
+      if (usage) Object.assign(usage, payload, { isExact: true });
+      largestKeys?.sort(compareUsage);
     },
   },
   extraReducers: (builder) =>
@@ -60,6 +91,13 @@ export const analysisSlice = createSlice({
       state.run = undefined;
     }),
   selectors: {
+    selectComparison: createSelector(
+      [({ run }: AnalysisState) => run?.history],
+      (history) => {
+        const baseline = history?.baselines[history.baselineIndex];
+        return baseline && compareSnapshots(history.snapshot, baseline);
+      },
+    ),
     /** True if the form has changed since the run started. */
     selectIsAnalysisStale: ({ query, run }) =>
       run !== undefined &&
@@ -68,7 +106,12 @@ export const analysisSlice = createSlice({
   },
 });
 
-export const { analysisQueryChanged, analysisRunChanged } =
-  analysisSlice.actions;
+export const {
+  analysisQueryChanged,
+  analysisRunChanged,
+  baselineChosen,
+  keyMeasured,
+} = analysisSlice.actions;
 
-export const { selectIsAnalysisStale } = analysisSlice.selectors;
+export const { selectComparison, selectIsAnalysisStale } =
+  analysisSlice.selectors;

@@ -1,34 +1,47 @@
+import { createSnapshot, saveSnapshot } from '../lib/analysis/analysisHistory';
 import {
   type AnalysisReport,
   analyzeKeyspace,
 } from '../lib/analysis/analyzeKeyspace';
 import { parsePattern } from '../lib/scan/pattern';
-import { analysisRunChanged, normalizeQuery } from './analysisSlice';
+import { getSeparatorBytes } from '../lib/scan/separators';
+import {
+  type AnalysisHistory,
+  analysisRunChanged,
+  normalizeQuery,
+} from './analysisSlice';
 import type { AppThunk } from './AppThunk';
 import type { Workspace } from './Workspace';
 
 /** Analyzes the form's query, replacing any earlier run. An aborted run keeps its totals. */
 export function startAnalysis(workspace: Workspace): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { workspaces }) => {
+  return async (dispatch, getState, { workspaces, documents }) => {
     const { session, analysisJob } = workspace;
     const signal = analysisJob.start();
     const query = normalizeQuery(getState().analysis.query);
     const startedAt = Date.now();
-    const setReport = (report: AnalysisReport) => {
+    const pattern = parsePattern(query.patternText);
+    const setRun = (report: AnalysisReport, history?: AnalysisHistory) => {
       const isCurrent =
         analysisJob.isLatest(signal) && workspaces.active === workspace;
-      if (isCurrent) dispatch(analysisRunChanged({ query, startedAt, report }));
+      if (!isCurrent) return;
+      dispatch(analysisRunChanged({ query, startedAt, report, history }));
     };
 
-    setReport(
-      await session.runJob(signal, ({ reader }) =>
-        analyzeKeyspace(reader, {
-          pattern: parsePattern(query.patternText),
-          keyLimit: query.keyLimit,
-          signal,
-          onProgress: setReport,
-        }),
-      ),
+    const report = await session.runJob(signal, ({ reader }) =>
+      analyzeKeyspace(reader, {
+        pattern,
+        separators: getSeparatorBytes(session.connection),
+        ownLookups: session.ownLookups,
+        keyLimit: query.keyLimit,
+        signal,
+        onProgress: setRun,
+      }),
     );
+    const { connectionId, dbIndex } = session;
+    const snapshot = createSnapshot(report, { startedAt, dbIndex, pattern });
+    if (snapshot === undefined) return setRun(report);
+    const baselines = saveSnapshot(documents, connectionId, snapshot);
+    setRun(report, { snapshot, baselines, baselineIndex: 0 });
   };
 }

@@ -1,5 +1,6 @@
 import { countKeys } from '../lib/bulk/countKeys';
 import { toErrorInfo } from '../lib/errors';
+import type { PatternRules } from '../lib/patterns/PatternRules';
 import { parsePattern } from '../lib/scan/pattern';
 import type { AppThunk } from './AppThunk';
 import { bulkPatternChanged, countChanged, type CountState } from './bulkSlice';
@@ -13,11 +14,16 @@ export function discardCount(): AppThunk {
   };
 }
 
-export function changeBulkPattern(patternText: string): AppThunk {
+/** `rules` narrow the pattern to a row of an analysis, until the pattern is changed again. */
+export function changeBulkPattern(
+  patternText: string,
+  rules?: PatternRules,
+): AppThunk {
   return (dispatch, getState) => {
-    if (patternText === getState().bulk.patternText) return;
+    const { bulk } = getState();
+    if (patternText === bulk.patternText && rules === bulk.rules) return;
     dispatch(discardCount());
-    dispatch(bulkPatternChanged(patternText));
+    dispatch(bulkPatternChanged({ patternText, rules }));
   };
 }
 
@@ -30,11 +36,14 @@ export function startCount(workspace: Workspace): AppThunk<Promise<void>> {
       dispatch(countChanged(count));
     };
 
+    const { patternText, rules } = getState().bulk;
     setCount({ status: 'running' });
     try {
       const count = await workspace.session.runJob(signal, ({ reader }) =>
         countKeys(reader, {
-          pattern: parsePattern(getState().bulk.patternText),
+          pattern: parsePattern(patternText),
+          rules,
+          ownLookups: workspace.session.ownLookups,
           signal,
           onProgress: (progress) => setCount({ status: 'running', progress }),
         }),

@@ -3,6 +3,7 @@ import type { KeyCount } from '../lib/bulk/countKeys';
 import type { BatchReport } from '../lib/bulk/runCommandBatch';
 import type { KeyAction, KeyJobReport } from '../lib/bulk/runKeyJob';
 import type { ErrorInfo } from '../lib/errors';
+import type { PatternRules } from '../lib/patterns/PatternRules';
 import type { ScanProgress } from '../lib/scan/scanKeyspace';
 import { sessionClosed, sessionOpened } from './sessionSlice';
 
@@ -45,6 +46,8 @@ export interface BulkDraft {
 
 interface BulkState extends BulkDraft {
   patternText: string;
+  /** Set if the pattern is a row of an analysis, whose keys alone are counted. */
+  rules?: PatternRules;
   /** Always of `patternText` in the active session. */
   count?: CountState;
   /** The running job, or else the latest. */
@@ -69,8 +72,11 @@ export const bulkSlice = createSlice({
     bulkDraftChanged(state, action: PayloadAction<Partial<BulkDraft>>) {
       Object.assign(state, action.payload);
     },
-    bulkPatternChanged(state, action: PayloadAction<string>) {
-      state.patternText = action.payload;
+    bulkPatternChanged(
+      state,
+      action: PayloadAction<Pick<BulkState, 'patternText' | 'rules'>>,
+    ) {
+      Object.assign(state, { rules: undefined }, action.payload);
     },
     countChanged(state, action: PayloadAction<CountState | undefined>) {
       Object.assign(state, { count: action.payload });

@@ -7,7 +7,10 @@ import { createTestSession } from './openTestSession';
 type ScanPages = Record<string, [string, string[]]>;
 
 /** Returns a session on a server whose SCAN replies are `pages`, and whose keys are all strings. */
-export async function openScriptedScanSession(pages: ScanPages) {
+export async function openScriptedScanSession(
+  pages: ScanPages,
+  otherReplies: (name: string) => string | undefined = () => undefined,
+) {
   const constantReplies: Record<string, string> = {
     PING: '+PONG\r\n',
     TYPE: '+string\r\n',
@@ -17,7 +20,9 @@ export async function openScriptedScanSession(pages: ScanPages) {
     replies: ([name, cursor]) =>
       name === 'SCAN'
         ? encodeReply(pages[cursor])
-        : (constantReplies[name] ?? '-ERR unknown command\r\n'),
+        : (otherReplies(name) ??
+          constantReplies[name] ??
+          '-ERR unknown command\r\n'),
   });
   const { session, recorder } = createTestSession(
     { host: '127.0.0.1', port: 1 },

@@ -21,11 +21,29 @@ async function analyzeKeys(page: Page, pattern = '*') {
   await pressButton(page, 'Analyze');
 }
 
-async function showPrefixes(page: Page) {
+async function showResults(page: Page, tab = 'Patterns') {
   await analyzeKeys(page);
   await waitForText(page, 'Covers all');
-  await pressTab(page, 'Prefixes');
-  await page.getByText('Sizes are the server’s').scrollIntoViewIfNeeded();
+  // A wide window shows every section at once.
+  if (await page.getByRole('tab', { name: tab }).isVisible()) {
+    await pressTab(page, tab);
+  }
+}
+
+/** Names with the ID in their middle, one that only resembles them, and one of another type. */
+const seedRecommendations: NonNullable<Scenario['prepare']> = async ({
+  server,
+}) => {
+  const value = 'x'.repeat(900);
+  await server.seedKeys(4000, (id) => ['SET', `user:${id}:recs:v2`, value]);
+  await server.run('SET', 'user:defaults:recs:v2', value);
+  await server.run('SADD', 'user:90210:recs:v2', 'sku-1');
+};
+
+async function showPatternMenu(page: Page) {
+  await showResults(page);
+  await pressButton(page, /^user:\*:recs:v2, /);
+  await waitForText(page, 'typically idle');
 }
 
 const seedSessions: Scenario['prepare'] = ({ server }) =>
@@ -69,36 +87,36 @@ const states: Omit<Scenario, 'screen'>[] = [
       await waitForText(context.page, 'stopped early');
     },
   },
+  { state: 'results', run: ({ page }) => showResults(page) },
   {
-    state: 'results',
-    run: async ({ page }) => {
-      await analyzeKeys(page);
-      await waitForText(page, 'Covers all');
+    state: 'growth',
+    run: async ({ page, ...environment }) => {
+      await showResults(page);
+      await seedRecommendations(environment);
+      await pressButton(page, 'Analyze again');
+      await waitForText(page, 'Since just now');
     },
   },
+  ...['Largest keys', 'Types', 'Expiry'].map(
+    (tab): Omit<Scenario, 'screen'> => ({
+      state: tab.toLowerCase().replace(' ', '-'),
+      devices: ['phone', 'small'],
+      run: ({ page }) => showResults(page, tab),
+    }),
+  ),
   {
-    state: 'largest-keys',
-    run: async ({ page }) => {
-      await analyzeKeys(page);
-      await waitForText(page, 'Covers all');
-      await page
-        .getByRole('button', { name: /, (string|hash), / })
-        .nth(5)
-        .scrollIntoViewIfNeeded();
-    },
+    state: 'pattern-menu',
+    prepare: seedRecommendations,
+    run: ({ page }) => showPatternMenu(page),
   },
   {
-    state: 'prefixes',
+    state: 'pattern-delete',
     devices: ['phone', 'small'],
-    run: ({ page }) => showPrefixes(page),
-  },
-  {
-    state: 'prefix-menu',
-    devices: ['phone'],
+    prepare: seedRecommendations,
     run: async ({ page }) => {
-      await showPrefixes(page);
-      await pressButton(page, /^cache:, /);
-      await waitForText(page, 'Open in Bulk');
+      await showPatternMenu(page);
+      await pressButton(page, 'Delete');
+      await waitForText(page, 'is left out');
     },
   },
   {

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import { longPressElement } from '../../browser/gestures';
 import {
   openConnection,
@@ -54,8 +55,32 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     run: async ({ page }) => {
       await openTree(page);
       await pressButton(page, 'cache:');
-      await pressButton(page, 'cache:catalog:');
       await waitForText(page, 'export');
+    },
+  },
+  {
+    state: 'sorted',
+    run: async ({ page }) => {
+      await openList(page);
+      await pressButton(page, 'List options');
+      await pressButton(page, 'Sort loaded keys');
+      await pressButton(page, 'Size, largest first');
+      await waitForText(page, 'by size');
+    },
+  },
+  {
+    state: 'similar-names',
+    prepare: async ({ server }) => {
+      const names = [
+        ...['x:שלום:7', 'x:7:שלום', 'x:trail', 'x:trail '],
+        ...[871, 872].map((id) => `x:storefront:eu:${id}:recommendations:v2`),
+      ];
+      await server.runAll(names.map((name) => ['SET', encodeUtf8(name), 1]));
+    },
+    run: async ({ page }) => {
+      await openList(page);
+      await searchKeys(page, 'x:*');
+      await waitForText(page, '6 matches');
     },
   },
   {
@@ -118,7 +143,8 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
       for (const pattern of ['user:10??', 'lock:*', 'cache:*']) {
         await searchKeys(page, pattern);
       }
-      await pressButton(page, 'Recent patterns');
+      await pressButton(page, 'Pinned and recent');
+      await pressButton(page, 'Pin lock:*');
       await waitForText(page, 'Clear recent patterns');
     },
   },
@@ -126,8 +152,8 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'no-recent-patterns',
     run: async ({ page }) => {
       await openList(page);
-      await pressButton(page, 'Recent patterns');
-      await waitForText(page, 'No recent patterns');
+      await pressButton(page, 'Pinned and recent');
+      await waitForText(page, 'Nothing pinned or recent');
     },
   },
   {

@@ -2,16 +2,21 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import { useTranslation } from 'react-i18next';
+import { useAppContext } from '../../contexts/AppContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCanWrite } from '../../hooks/useCanWrite';
+import { useSession } from '../../hooks/useSession';
+import { includesPin, loadPins, togglePin } from '../../lib/browser/pins';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toExportText } from '../../lib/bytes/escapedText';
 import { selectIsConnected } from '../../store/selectors';
 import { SessionHeader } from '../SessionHeader';
-import { Header, IconButton, useMenu, useSheet } from '../ui';
+import { Header, IconButton, showToast, useMenu, useSheet } from '../ui';
 import { useCopy } from '../useCopy';
 import { KeyNameSheet } from './KeyNameSheet';
 import { KeyTitle } from './KeyTitle';
@@ -42,6 +47,8 @@ export function KeyHeaderBar({
   const showMenu = useMenu();
   const showSheet = useSheet();
   const copy = useCopy();
+  const { documents } = useAppContext();
+  const { connectionId } = useSession();
   const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
   const selectedInterval = refreshIntervalSeconds ?? 0;
@@ -62,9 +69,16 @@ export function KeyHeaderBar({
   };
 
   const showActions = async () => {
+    const pin = { kind: 'key', value: keyName } as const;
+    const isPinned = includesPin(loadPins(documents, connectionId), pin);
     const action = await showMenu({
       options: [
         { value: 'copyName', label: t('actions.copyName'), icon: Copy },
+        {
+          value: 'pin',
+          label: t(isPinned ? 'actions.unpin' : 'actions.pin'),
+          icon: isPinned ? PinOff : Pin,
+        },
         {
           value: 'duplicate',
           label: t('duplicate.title'),
@@ -80,6 +94,12 @@ export function KeyHeaderBar({
       ],
     });
     if (action === 'copyName') copy(toExportText(keyName));
+    if (
+      action === 'pin' &&
+      includesPin(togglePin(documents, connectionId, pin), pin)
+    ) {
+      showToast({ message: t('actions.pinned') });
+    }
     if (action === 'autoRefresh') await chooseInterval();
     if (action !== 'duplicate') return;
     await showSheet<void>((close) => (

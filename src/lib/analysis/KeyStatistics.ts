@@ -1,16 +1,9 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ErrorInfo } from '../errors';
-import { MISSING_TYPE } from '../keys/keyType';
-import { TTL_OF_MISSING_KEY, TTL_OF_PERSISTENT_KEY } from '../keys/ttl';
-import type { Command } from '../resp/encodeCommands';
-import {
-  expectBytes,
-  isUnavailable,
-  type RespReply,
-  ServerError,
-} from '../resp/reply';
-import type { ScannedKey } from '../scan/scanKeyspace';
-import { type PrefixReport, PrefixTable } from './PrefixTable';
+import { TTL_OF_PERSISTENT_KEY } from '../keys/ttl';
+import { type PatternReport, PatternTable } from '../patterns/PatternTable';
+import { ServerError } from '../resp/reply';
+import type { ScannedKey } from '../scan/KeyMetadataReader';
 import {
   addUsage,
   compareUsage,
@@ -37,6 +30,8 @@ export interface TypeUsage extends Usage {
 
 export interface KeyUsage extends TypeUsage {
   key: ByteString;
+  /** True if every element has been measured since the analysis. */
+  isExact?: boolean;
 }
 
 export interface ExpiryUsage extends Usage {
@@ -59,7 +54,7 @@ export interface StatisticsReport {
   /** Soonest first. */
   expiring: ExpiryUsage[];
   persistent: Usage;
-  prefixes: PrefixReport;
+  patterns: PatternReport;
   /** A key whose TYPE was refused is in no total. */
   refusals: Partial<Record<'type' | 'ttl' | 'size', Refusal>>;
 }
@@ -74,54 +69,43 @@ export class KeyStatistics {
     ...createUsage(),
   }));
   private readonly persistent = createUsage();
-  private readonly prefixes: PrefixTable;
+  private readonly patterns: PatternTable;
   private readonly refusals: StatisticsReport['refusals'] = {};
-  /** Set once MEMORY USAGE has proved to be denied or missing, after which it is not sent. */
-  private sizeDenial?: ServerError;
 
-  constructor(pattern: ByteString) {
-    this.prefixes = new PrefixTable(pattern);
+  constructor(separators: readonly ByteString[]) {
+    this.patterns = new PatternTable(separators);
   }
 
-  /** The commands whose replies `addKey` expects. */
-  listCommands(key: ByteString): Command[] {
-    const commands = [
-      ['TYPE', key],
-      ['TTL', key],
-    ];
-    if (!this.sizeDenial) commands.push(['MEMORY', 'USAGE', key]);
-    return commands;
-  }
+  addKey({ key, type, ttlSeconds, byteCount: size }: ScannedKey): void {
+    if (type instanceof ServerError) return this.addRefusal('type', type);
 
-  addKey({ key, replies }: ScannedKey): void {
-    const typeReply = replies[0];
-    const ttlReply = replies[1];
-    const sizeReply = replies.length > 2 ? replies[2] : this.sizeDenial;
-    if (typeReply instanceof ServerError) {
-      this.addRefusal('type', typeReply);
-      return;
-    }
-    const type = expectBytes(typeReply);
-    const isMissing =
-      type === MISSING_TYPE ||
-      ttlReply === TTL_OF_MISSING_KEY ||
-      sizeReply === null;
-    if (isMissing) return;
-
-    const byteCount = typeof sizeReply === 'number' ? sizeReply : 0;
-    if (sizeReply instanceof ServerError) {
-      this.addRefusal('size', sizeReply);
-      if (isUnavailable(sizeReply) && this.largestKeys.length === 0) {
-        this.sizeDenial = sizeReply;
-      }
+    const byteCount = size instanceof ServerError ? 0 : size;
+    if (size instanceof ServerError) {
+      this.addRefusal('size', size);
     } else {
       const keyUsage = { key, type, byteCount, keyCount: 1 };
       insertRanked(this.largestKeys, keyUsage, LARGEST_KEY_COUNT);
     }
     addUsage(this.total, byteCount);
     addUsage(this.getTypeUsage(type), byteCount);
-    this.addExpiry(ttlReply, byteCount);
-    this.prefixes.addKey(key, byteCount);
+
+    let hasTtl: boolean | undefined;
+    if (ttlSeconds instanceof ServerError) {
+      this.addRefusal('ttl', ttlSeconds);
+    } else {
+      hasTtl = ttlSeconds !== TTL_OF_PERSISTENT_KEY;
+      const usage = hasTtl
+        ? this.expiring.find(({ maxSeconds }) => ttlSeconds <= maxSeconds)
+        : this.persistent;
+      if (usage) addUsage(usage, byteCount);
+    }
+    this.patterns.addKey({ key, type, byteCount, hasTtl });
+  }
+
+  /** Call it after the last key. */
+  createFinalReport(): StatisticsReport {
+    this.patterns.mergeVariableSegments();
+    return this.createReport();
   }
 
   /** The report shares no mutable object with the running totals. */
@@ -138,7 +122,7 @@ export class KeyStatistics {
         byteCount,
       })),
       persistent: { ...this.persistent },
-      prefixes: this.prefixes.createReport(),
+      patterns: this.patterns.createReport(),
       refusals: { ...this.refusals },
     };
   }
@@ -150,19 +134,6 @@ export class KeyStatistics {
       this.usageByType.set(type, usage);
     }
     return usage;
-  }
-
-  private addExpiry(ttlReply: RespReply | undefined, byteCount: number): void {
-    if (ttlReply instanceof ServerError) {
-      this.addRefusal('ttl', ttlReply);
-      return;
-    }
-    const ttlSeconds = Number(ttlReply);
-    const usage =
-      ttlSeconds === TTL_OF_PERSISTENT_KEY
-        ? this.persistent
-        : this.expiring.find(({ maxSeconds }) => ttlSeconds <= maxSeconds);
-    if (usage) addUsage(usage, byteCount);
   }
 
   private addRefusal(

@@ -2,8 +2,11 @@ import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { type ErrorInfo, toErrorInfo } from '../errors';
+import { KeyMetadataReader, type ScannedKey } from '../scan/KeyMetadataReader';
 import type { ScanCoverage } from '../scan/NodeCursor';
+import type { OwnLookups } from '../scan/OwnLookups';
 import { scanKeyspace, type ScanResult } from '../scan/scanKeyspace';
+import { runTaskInSlices, type Task } from '../task';
 import { KeyStatistics, type StatisticsReport } from './KeyStatistics';
 
 export interface AnalysisReport extends StatisticsReport {
@@ -16,6 +19,8 @@ export interface AnalysisReport extends StatisticsReport {
 
 interface AnalysisOptions {
   pattern: ByteString;
+  separators: readonly ByteString[];
+  ownLookups?: OwnLookups;
   /** Undefined analyzes every match. */
   keyLimit?: number;
   signal?: AbortSignal;
@@ -23,19 +28,29 @@ interface AnalysisOptions {
   onProgress?: (report: AnalysisReport) => void;
 }
 
+function* addKeys(statistics: KeyStatistics, keys: ScannedKey[]): Task<void> {
+  let addedCount = 0;
+  for (const key of keys) {
+    statistics.addKey(key);
+    if (++addedCount % 100 === 0) yield;
+  }
+}
+
 /** Never rejects: after a failure, the report holds the totals up to it. */
 export async function analyzeKeyspace(
   executor: CommandExecutor,
-  { pattern, keyLimit, signal, onProgress }: AnalysisOptions,
+  options: AnalysisOptions,
 ): Promise<AnalysisReport> {
-  const statistics = new KeyStatistics(pattern);
+  const { pattern, separators, ownLookups, keyLimit, signal } = options;
+  const statistics = new KeyStatistics(separators);
+  const reader = new KeyMetadataReader(executor, ownLookups);
   let coverage: ScanCoverage = { scannedKeyCount: 0, unreachableNodes: [] };
-  const createReport = (status: AnalysisReport['status']) => ({
-    ...statistics.createReport(),
-    status,
-    coverage,
-  });
-  const reportProgress = () => onProgress?.(createReport('running'));
+  const reportProgress = () =>
+    options.onProgress?.({
+      ...statistics.createReport(),
+      status: 'running',
+      coverage,
+    });
   const throttle = createThrottle(reportProgress, PROGRESS_INTERVAL_MS);
 
   reportProgress();
@@ -43,18 +58,20 @@ export async function analyzeKeyspace(
     const result = await scanKeyspace(executor, {
       pattern,
       keyLimit,
+      isSample: true,
       signal,
-      getKeyCommands: (key) => statistics.listCommands(key),
-      onBatch: (scannedKeys, progress) => {
-        for (const scannedKey of scannedKeys) statistics.addKey(scannedKey);
+      onBatch: async (keys, node) =>
+        runTaskInSlices(addKeys(statistics, await reader.read(keys, node))),
+      onProgress: (progress) => {
         coverage = progress;
         throttle.schedule();
       },
     });
-    coverage = result;
-    return createReport(result.outcome);
-  } catch (error) {
-    return { ...createReport('failed'), error: toErrorInfo(error) };
+    const status = result.outcome;
+    return { ...statistics.createFinalReport(), status, coverage: result };
+  } catch (cause) {
+    const report = statistics.createFinalReport();
+    return { ...report, status: 'failed', coverage, error: toErrorInfo(cause) };
   } finally {
     throttle.cancel();
   }

@@ -2,13 +2,17 @@ import type { ByteString } from '../bytes/byteString';
 import type { Session } from '../connection/Session';
 import { PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { Emitter } from '../Emitter';
-import { type ErrorInfo, toErrorInfo } from '../errors';
+import { type ErrorInfo, isUnanswered, toErrorInfo } from '../errors';
+import { isSocketDroppedByRequest } from '../resp/protocolErrors';
 import type { ScanCoverage } from '../scan/NodeCursor';
 import type { KeyList } from './KeyList';
 import { KeyListing, type ListingExtent } from './KeyListing';
 import type { KeyQuery } from './KeyQuery';
 import { KeySummaryCache } from './KeySummaryCache';
 import { PendingChanges } from './PendingChanges';
+
+/** One lost reply may be the network's fault. After a second, or a request that drops the socket, only the user retries. */
+const MAX_FAILURE_COUNT = 2;
 
 export type BrowserActivity =
   'idle' | 'loading' | 'refreshing' | 'loadingMore' | 'searching';
@@ -21,6 +25,8 @@ export interface BrowserState {
   activity: BrowserActivity;
   extent: ListingExtent;
   coverage: ScanCoverage;
+  /** True if keys may have been created since the search of all keys. */
+  isOutdated: boolean;
   /** Why the latest activity failed. The rows found before it remain. */
   error?: ErrorInfo;
   /** Incremented when a written key is inserted at the top. */
@@ -39,13 +45,15 @@ export class KeyBrowser {
   private progressTimer?: ReturnType<typeof setTimeout>;
   private publishedAt = 0;
   private isActive = true;
+  /** The activities in a row that have lost a reply. */
+  private failureCount = 0;
 
   constructor(
     private readonly session: Session,
     query: KeyQuery,
     private readonly getPageSize: () => number,
   ) {
-    this.summaries = new KeySummaryCache(session.main);
+    this.summaries = new KeySummaryCache(session);
     this.summaries.loaded.subscribe((loaded) =>
       this.listing.removeUnlistable(loaded),
     );
@@ -66,9 +74,11 @@ export class KeyBrowser {
       this.publishProgress();
       void this.applyPendingChanges();
     });
+    let lastConnectCount = this.session.state.connectCount;
     const stopStateChanges = this.session.stateChanges.subscribe(
-      ({ status }) => {
-        if (status === 'connected') this.resumeAfterReconnect();
+      ({ connectCount }) => {
+        if (connectCount !== lastConnectCount) this.resumeAfterReconnect();
+        lastConnectCount = connectCount;
         this.setActive(this.isActive);
       },
     );
@@ -122,6 +132,7 @@ export class KeyBrowser {
   stopSearch(): void {
     this.activityController?.abort();
     this.publish({ activity: 'idle' });
+    void this.applyPendingChanges();
   }
 
   private get canSendRequests(): boolean {
@@ -139,19 +150,31 @@ export class KeyBrowser {
     });
   }
 
-  /** A cursor does not survive a restart or a failover, so an unfinished page scan starts again. */
+  /** The rows and the scroll position stay. */
+  private revalidate(): Promise<void> {
+    const { listing } = this;
+    this.pendingChanges.needsRevalidation = false;
+    return this.runActivity('refreshing', async (signal) => {
+      if (await listing.revalidate(this.getPageSize(), signal)) return;
+      if (!signal.aborted) void this.open(listing.query);
+    });
+  }
+
   private resumeAfterReconnect(): void {
     this.summaries.invalidate();
-    if (hasNextPage(this.listing.extent) || this.state.error) {
-      this.pendingChanges.needsReload = true;
-    }
+    this.pendingChanges.recordReconnect(this.listing);
   }
 
   private async applyPendingChanges(): Promise<void> {
     const { listing, pendingChanges } = this;
+    const { activity } = this.state;
     if (!this.canSendRequests) return;
-    if (pendingChanges.needsReload) return this.reloadFirstPage();
-    if (this.state.activity === 'refreshing' || pendingChanges.isEmpty) return;
+    const canRepeat =
+      activity === 'idle' && this.failureCount < MAX_FAILURE_COUNT;
+    if (pendingChanges.needsRevalidation && canRepeat) {
+      return this.revalidate();
+    }
+    if (activity === 'refreshing' || pendingChanges.isEmpty) return;
     const hasInserted = await pendingChanges.apply(listing, this.session.main);
     if (!hasInserted) return this.publishProgress();
     this.publish({ insertionCount: this.state.insertionCount + 1 });
@@ -164,13 +187,18 @@ export class KeyBrowser {
     this.activityController?.abort();
     const controller = (this.activityController = new AbortController());
     this.publish({ activity, error: undefined });
-    const error = await run(controller.signal).then(
+    const failure = await run(controller.signal).then(
       () => undefined,
-      toErrorInfo,
+      (cause: unknown) => ({ cause }),
     );
     if (controller.signal.aborted) return;
     // If one node has failed, this ends the requests to the others.
     controller.abort();
+    if (failure === undefined) this.failureCount = 0;
+    else if (isSocketDroppedByRequest(failure.cause))
+      this.failureCount = MAX_FAILURE_COUNT;
+    else if (isUnanswered(failure.cause)) this.failureCount++;
+    const error = failure && toErrorInfo(failure.cause);
     this.publish({ activity: 'idle', error });
     await this.applyPendingChanges();
   }
@@ -182,8 +210,9 @@ export class KeyBrowser {
   }
 
   private readListing() {
-    const { query, list, extent, coverage } = this.listing;
-    return { query, list, names: list.getNames(), extent, coverage };
+    const { query, list, extent, coverage, isOutdated } = this.listing;
+    const names = list.getNames();
+    return { query, list, names, extent, coverage, isOutdated };
   }
 
   /** The first rows appear at once; later progress is throttled. */

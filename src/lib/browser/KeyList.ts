@@ -1,9 +1,9 @@
 import type { ByteString } from '../bytes/byteString';
-import { KeyTree } from './KeyTree';
 
 /** Distinct key names in the order that they were found. */
 export class KeyList {
-  readonly tree = new KeyTree();
+  /** The total length of the names held. */
+  byteCount = 0;
 
   /** Includes removed names, so that a restored key returns to its position. */
   private orderedNames: ByteString[] = [];
@@ -59,11 +59,10 @@ export class KeyList {
   /** Returns true if anything changed. */
   private setListed(name: ByteString, isListed: boolean): boolean {
     if (this.has(name) === isListed) return false;
+    if (!this.isListedByName.has(name)) this.byteCount += name.length;
     this.isListedByName.set(name, isListed);
     this.listedCount += isListed ? 1 : -1;
     this.snapshot = undefined;
-    if (isListed) this.tree.add(name);
-    else this.tree.remove(name);
     return true;
   }
 }

@@ -1,7 +1,8 @@
 import type { ByteString } from '../bytes/byteString';
 import type { Session } from '../connection/Session';
 import { AppError } from '../errors';
-import type { ScanCoverage } from '../scan/NodeCursor';
+import { type ScanCoverage, TARGET_REPLY_BYTE_COUNT } from '../scan/NodeCursor';
+import { UNMEASURED_SCAN_COUNT } from '../scan/scanCount';
 import { scanKeyspace } from '../scan/scanKeyspace';
 import { KeyList } from './KeyList';
 import type { KeyQuery } from './KeyQuery';
@@ -10,6 +11,9 @@ import type { KeySummaryCache } from './KeySummaryCache';
 import { PageScan } from './PageScan';
 
 export const MAX_LISTED_KEY_COUNT = 200_000;
+export const MAX_LISTED_BYTE_COUNT = 32 * 1024 * 1024;
+/** How many rows `revalidate` looks up if it cannot scan the whole database. */
+const CHECKED_KEY_COUNT = 500;
 
 /** Why a listing holds no further keys at the moment. */
 export type ListingExtent =
@@ -27,6 +31,8 @@ export class KeyListing {
   readonly list = new KeyList();
   extent: ListingExtent = 'sparsePage';
   hasSearchedAll = false;
+  /** True if keys may have been created since the search of all keys. */
+  isOutdated = false;
 
   private scanCoverage: ScanCoverage = {
     scannedKeyCount: 0,
@@ -72,39 +78,91 @@ export class KeyListing {
       pageSize,
       signal,
       onKeys: (keys) => {
-        void this.summaries
-          .load(this.list.append(keys))
-          .then((summaries) => this.removeUnlistable(summaries));
+        const newNames = this.list.append(keys);
+        void this.summaries.load(newNames);
         this.scanCoverage = scan.coverage;
         this.onProgress();
+        return newNames.length;
       },
     });
-    if (signal.aborted) return;
-    if (!scan.hasMore) this.extent = 'complete';
-    else if (this.list.size >= MAX_LISTED_KEY_COUNT)
-      this.extent = 'limitReached';
-    else this.extent = isFull ? 'fullPage' : 'sparsePage';
+    if (!signal.aborted) this.setPageExtent(scan, isFull);
   }
 
   /** Lists names only; the rows that become visible fetch their own summaries. */
   async searchAll(signal: AbortSignal): Promise<void> {
+    const { pattern, type, rules } = this.query;
     this.hasSearchedAll = true;
+    this.isOutdated = false;
     this.updatedTotal = undefined;
     this.extent = 'searchStopped';
-    const { outcome, ...coverage } = await scanKeyspace(this.session.jobs, {
-      pattern: this.query.pattern,
-      type: this.query.type,
-      keyLimit: MAX_LISTED_KEY_COUNT,
+    const { outcome, ...coverage } = await this.session.runJob(
       signal,
-      onBatch: (keys, progress) => {
-        this.summaries.invalidate(this.list.append(keys.map(({ key }) => key)));
-        this.scanCoverage = progress;
-        this.onProgress();
-      },
-    });
+      ({ reader }) =>
+        scanKeyspace(reader, {
+          pattern,
+          type,
+          rules,
+          keyLimit: MAX_LISTED_KEY_COUNT,
+          byteLimit: MAX_LISTED_BYTE_COUNT,
+          signal,
+          onBatch: (keys) => this.summaries.invalidate(this.list.append(keys)),
+          onProgress: (progress) => {
+            this.scanCoverage = progress;
+            this.onProgress();
+          },
+        }),
+    );
     if (outcome === 'cancelled') return;
     this.scanCoverage = coverage;
     this.extent = outcome === 'finished' ? 'complete' : 'limitReached';
+  }
+
+  /**
+   * Updates the rows, and keeps their order, after any key may have changed.
+   * Resolves with false if most of them are gone, so that a new listing is better.
+   */
+  async revalidate(pageSize: number, signal: AbortSignal): Promise<boolean> {
+    const { list, query } = this;
+    const lookup = this.lookUpNames();
+    if (query.exactName !== undefined) {
+      await lookup;
+      this.extent = 'complete';
+      return true;
+    }
+
+    const unconfirmedNames = new Set(list.getNames());
+    // A cursor does not survive a restart or a failover, so the scan starts again.
+    const scan = new PageScan(this.session.main, query);
+    const isFull = await scan
+      .loadPage({
+        pageSize: Math.max(pageSize, this.getRescanCount(pageSize)),
+        signal,
+        onKeys: (keys) => {
+          for (const key of keys) unconfirmedNames.delete(key);
+          list.append(keys);
+          return keys.length;
+        },
+      })
+      .finally(() => lookup);
+    if (signal.aborted) return true;
+
+    const { coverage } = scan;
+    this.updatedTotal = coverage.totalKeyCount;
+    this.isOutdated = this.hasSearchedAll && scan.hasMore;
+    if (!this.isOutdated) {
+      this.pageScan = scan;
+      this.scanCoverage = coverage;
+      this.setPageExtent(scan, isFull);
+    }
+    for (const name of query.lookupNames) unconfirmedNames.delete(name);
+    if (!scan.hasMore && coverage.unreachableNodes.length === 0) {
+      list.remove([...unconfirmedNames]);
+      return true;
+    }
+    const checkedNames = [...unconfirmedNames].slice(0, CHECKED_KEY_COUNT);
+    await this.summaries.load(checkedNames);
+    const goneCount = checkedNames.filter((name) => !list.has(name)).length;
+    return goneCount <= CHECKED_KEY_COUNT / 2;
   }
 
   /** Lists those of `names` that exist with the query's type. Returns true if one is new at the top. */
@@ -131,6 +189,25 @@ export class KeyListing {
     if (names.length === 0) return;
     this.list.remove(names);
     this.onProgress();
+  }
+
+  private setPageExtent(scan: PageScan, isPageFull: boolean): void {
+    const { size, byteCount } = this.list;
+    if (!scan.hasMore) this.extent = 'complete';
+    else if (size >= MAX_LISTED_KEY_COUNT || byteCount >= MAX_LISTED_BYTE_COUNT)
+      this.extent = 'limitReached';
+    else this.extent = isPageFull ? 'fullPage' : 'sparsePage';
+  }
+
+  /** The COUNT that covers the scanned keys again, as far as one harmless call can. */
+  private getRescanCount(pageSize: number): number {
+    const { size, byteCount } = this.list;
+    const margin = this.extent === 'complete' ? pageSize : 0;
+    return Math.min(
+      this.scanCoverage.scannedKeyCount + margin,
+      UNMEASURED_SCAN_COUNT,
+      Math.floor((TARGET_REPLY_BYTE_COUNT * size) / Math.max(1, byteCount)),
+    );
   }
 
   /** Rejects if the exact name cannot be looked up, since that does not show it to be absent. */

@@ -1,9 +1,14 @@
 import type { ByteString } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
+import type { KeyRequest } from '../connection/CommandExecutor';
+import type { Session } from '../connection/Session';
 import { type ErrorInfo, toErrorInfo } from '../errors';
 import { MISSING_TYPE, parseKeyType } from '../keys/keyType';
 import { toExpiryTime, TTL_OF_MISSING_KEY } from '../keys/ttl';
 import { type RespReply, ServerError } from '../resp/reply';
+import { LOOKUPS_PER_KEY } from '../scan/OwnLookups';
+
+/** Each command repeats the name, so a longer one is not sent unless the user opens its key. */
+const MAX_NAME_BYTE_COUNT = 64 * 1024;
 
 /** What a row shows beside the name. */
 export interface KeySummary {
@@ -40,22 +45,32 @@ function parseSummary([
 
 /** Takes one round trip. A key that an ACL denies has its own `error`. */
 export async function fetchKeySummaries(
-  executor: CommandExecutor,
+  { main, ownLookups }: Session,
   names: readonly ByteString[],
 ): Promise<KeySummaries> {
-  const replies = await executor.runForKeys(
-    names.map((key) => ({
-      key,
-      commands: [
-        ['TYPE', key],
-        ['PTTL', key],
-        ['MEMORY', 'USAGE', key],
-      ],
-    })),
-  );
-  return new Map(
-    names.map((name, index) => [name, parseSummary(replies[index] ?? [])]),
-  );
+  const summaries: KeySummaries = new Map();
+  const requests: KeyRequest[] = [];
+  for (const key of names) {
+    if (key.length > MAX_NAME_BYTE_COUNT) {
+      summaries.set(key, createFailedSummary({ code: 'browser.nameTooLong' }));
+      continue;
+    }
+    const commands = [
+      ['TYPE', key],
+      ['PTTL', key],
+      ['MEMORY', 'USAGE', key],
+    ];
+    requests.push({ key, commands });
+  }
+  const replies = await main.runForKeys(requests);
+  requests.forEach(({ key }, index) => {
+    const summary = parseSummary(replies[index] ?? []);
+    summaries.set(key, summary);
+    if (summary.error) return;
+    const outcome = summary.type === MISSING_TYPE ? 'missCount' : 'hitCount';
+    ownLookups.add(main.locateKey(key), { [outcome]: LOOKUPS_PER_KEY });
+  });
+  return summaries;
 }
 
 /** False only if `summary` shows that the key is gone or is not of `expectedType`. */

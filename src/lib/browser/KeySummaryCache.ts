@@ -1,5 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
+import type { Session } from '../connection/Session';
 import { Emitter, type Unsubscribe } from '../Emitter';
 import {
   createFailedSummary,
@@ -8,8 +8,10 @@ import {
   type KeySummary,
 } from './KeySummary';
 
+const BATCH_KEY_COUNT = 500;
+
 /**
- * Types and TTLs by key name. A key that a mounted row observes is fetched when
+ * Types, TTLs and sizes by key name. A key that a mounted row observes is fetched when
  * its summary is missing or stale, so a long list costs only its visible rows.
  */
 export class KeySummaryCache {
@@ -22,7 +24,7 @@ export class KeySummaryCache {
   private isPaused = false;
   private isLoadScheduled = false;
 
-  constructor(private readonly executor: CommandExecutor) {}
+  constructor(private readonly session: Session) {}
 
   get(name: ByteString): KeySummary | undefined {
     return this.summaries.get(name);
@@ -59,13 +61,21 @@ export class KeySummaryCache {
   async load(names: readonly ByteString[]): Promise<KeySummaries> {
     if (names.length === 0) return new Map();
     for (const name of names) this.requestedNames.add(name);
-    const summaries = await fetchKeySummaries(this.executor, names).catch(
+    const summaries = await fetchKeySummaries(this.session, names).catch(
       (error: unknown): KeySummaries =>
         new Map(names.map((name) => [name, createFailedSummary(error)])),
     );
     for (const [name, summary] of summaries) this.summaries.set(name, summary);
     this.loaded.emit(summaries);
     return summaries;
+  }
+
+  /** Fetches those of `names` that are missing or stale, a batch at a time. */
+  async loadStale(names: readonly ByteString[], signal: AbortSignal) {
+    const staleNames = names.filter((name) => !this.requestedNames.has(name));
+    while (staleNames.length > 0 && !signal.aborted && !this.isPaused) {
+      await this.load(staleNames.splice(0, BATCH_KEY_COUNT));
+    }
   }
 
   private listStaleObservedNames(): ByteString[] {

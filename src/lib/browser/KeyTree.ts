@@ -1,121 +1,142 @@
-import { asBytes, type ByteString, EMPTY_BYTES } from '../bytes/byteString';
+import { asBytes, type ByteString } from '../bytes/byteString';
+import { createSeparatorSource } from '../scan/separators';
+import type { Task } from '../task';
+import { MAX_SORTED_KEY_COUNT, sortByName } from './sortNames';
 
-const SEPARATOR = ':';
-/** Further separators stay part of the last segment. */
-export const MAX_TREE_DEPTH = 12;
-/** A larger level stays in scan order, since sorting it would block the UI. */
-const MAX_SORTED_ROW_COUNT = 10_000;
+/** A separator further into a name starts no group. */
+const MAX_PREFIX_LENGTH = 1024;
 
-/** The listed keys that start with `prefix`, which ends with the separator. */
-export interface KeyGroup {
-  readonly prefix: ByteString;
-  keyCount: number;
-  subgroups?: Map<ByteString, KeyGroup>;
-  /** The keys that belong to no subgroup. */
-  names?: Set<ByteString>;
-  /** Cached by `getChildRows`, and reset when the group changes. */
-  childRows?: TreeRow[];
+/** Two or more names that share their first `prefixLength` bytes, which end with a separator. */
+interface KeyGroup {
+  prefixLength: number;
+  names: readonly ByteString[];
+  /** Computed when the group first becomes visible. */
+  children?: { groups: KeyGroup[]; names: readonly ByteString[] };
 }
 
-/** A group, or the name of a key. */
-export type TreeRow = KeyGroup | ByteString;
-
-/** Returns the prefixes of the groups that contain `name`, outermost first. */
-function listPrefixes(name: ByteString): ByteString[] {
-  const prefixes: ByteString[] = [];
-  let endIndex = name.indexOf(SEPARATOR) + 1;
-  while (endIndex > 0 && prefixes.length < MAX_TREE_DEPTH) {
-    prefixes.push(asBytes(name.slice(0, endIndex)));
-    endIndex = name.indexOf(SEPARATOR, endIndex) + 1;
-  }
-  return prefixes;
-}
-
-/** Returns the nesting depth of `row`, and the part of its name that its parent does not show. */
-export function getTreePosition(row: TreeRow): {
+export interface ListedRow {
+  /** The name of a key, or the prefix of a group. */
+  name: ByteString;
   depth: number;
-  segment: ByteString;
-} {
-  const name = typeof row === 'string' ? row : row.prefix;
-  const parentPrefixes = listPrefixes(name);
-  if (typeof row !== 'string') parentPrefixes.pop();
-  const depth = parentPrefixes.length;
-  const segment = name.slice(parentPrefixes[depth - 1]?.length ?? 0);
-  return { depth, segment: asBytes(segment || name) };
+  /** The length of the part of `name` that the rows above show. */
+  offset: number;
+  group?: { keyCount: number; isExpanded: boolean };
 }
 
-function getChildRows(group: KeyGroup): TreeRow[] {
-  if (group.childRows) return group.childRows;
-  const subgroups = Array.from(group.subgroups?.values() ?? []);
-  const names = Array.from(group.names ?? []);
-  if (subgroups.length + names.length <= MAX_SORTED_ROW_COUNT) {
-    subgroups.sort((first, second) => (first.prefix < second.prefix ? -1 : 1));
-    names.sort();
-  }
-  group.childRows = ([] as TreeRow[]).concat(subgroups, names);
-  return group.childRows;
+function getPrefix({ names, prefixLength }: KeyGroup): ByteString {
+  return asBytes(names[0]?.slice(0, prefixLength) ?? '');
 }
 
-/** Key names grouped by prefix. Adding or removing a key costs only its depth. */
+/** Names grouped by prefix. Only the visible levels are computed. */
 export class KeyTree {
-  private readonly root: KeyGroup = { prefix: EMPTY_BYTES, keyCount: 0 };
+  private readonly root: KeyGroup;
+  private readonly separator: RegExp;
 
-  /** `name` must not be present. */
-  add(name: ByteString): void {
-    let group = this.root;
-    group.keyCount++;
-    for (const prefix of listPrefixes(name)) {
-      group.subgroups ??= new Map();
-      let subgroup = group.subgroups.get(prefix);
-      if (subgroup === undefined) {
-        subgroup = { prefix, keyCount: 0 };
-        group.subgroups.set(prefix, subgroup);
-        group.childRows = undefined;
-      }
-      group = subgroup;
-      group.keyCount++;
-    }
-    group.names ??= new Set();
-    group.names.add(name);
-    group.childRows = undefined;
+  /** Unless `isSorted`, the keys of each level are put in the order of their names. */
+  constructor(
+    names: readonly ByteString[],
+    separators: readonly ByteString[],
+    private readonly isSorted = false,
+  ) {
+    this.root = { prefixLength: 0, names };
+    this.separator = new RegExp(createSeparatorSource(separators), 'g');
   }
 
-  /** `name` must be present. */
-  remove(name: ByteString): void {
-    let group = this.root;
-    group.keyCount--;
-    for (const prefix of listPrefixes(name)) {
-      const subgroup = group.subgroups?.get(prefix);
-      if (subgroup === undefined || --subgroup.keyCount === 0) {
-        group.subgroups?.delete(prefix);
-        break;
-      }
-      group = subgroup;
-    }
-    group.names?.delete(name);
-    group.childRows = undefined;
-  }
-
-  /** Unless the user has chosen otherwise, a group is expanded if it holds every key. */
-  isExpanded(
-    group: KeyGroup,
+  /**
+   * Returns the first `rowLimit` visible rows: at each level groups first, then
+   * keys. `choices` holds the prefixes that the user has expanded or collapsed;
+   * otherwise a group is expanded if it holds every key.
+   */
+  *listRows(
     choices: ReadonlyMap<ByteString, boolean>,
-  ): boolean {
-    return choices.get(group.prefix) ?? group.keyCount === this.root.keyCount;
+    rowLimit: number,
+  ): Task<ListedRow[]> {
+    const rows: ListedRow[] = [];
+    yield* this.appendRows(this.root, 0, { rows, choices, rowLimit });
+    return rows.slice(0, rowLimit);
   }
 
-  /** Returns the visible rows from top to bottom: at each level groups first, then keys. */
-  listRows(choices: ReadonlyMap<ByteString, boolean>): TreeRow[] {
-    const rows: TreeRow[] = [];
-    const appendChildRows = (group: KeyGroup) => {
-      for (const row of getChildRows(group)) {
-        rows.push(row);
-        if (typeof row !== 'string' && this.isExpanded(row, choices)) {
-          appendChildRows(row);
-        }
+  private *appendRows(
+    parent: KeyGroup,
+    depth: number,
+    output: {
+      rows: ListedRow[];
+      choices: ReadonlyMap<ByteString, boolean>;
+      rowLimit: number;
+    },
+  ): Task<void> {
+    const { rows, choices, rowLimit } = output;
+    const offset = parent.prefixLength;
+    const { groups, names } = yield* this.getChildren(parent);
+    for (const child of groups) {
+      if (rows.length >= rowLimit) return;
+      const group = yield* this.followChain(child);
+      const name = getPrefix(group);
+      const keyCount = group.names.length;
+      const isExpanded =
+        choices.get(name) ?? keyCount === this.root.names.length;
+      rows.push({ name, depth, offset, group: { keyCount, isExpanded } });
+      if (isExpanded) yield* this.appendRows(group, depth + 1, output);
+    }
+    for (const name of names.slice(0, Math.max(0, rowLimit - rows.length))) {
+      // A key that is named like its group would be a blank row.
+      rows.push({ name, depth, offset: name.length > offset ? offset : 0 });
+    }
+  }
+
+  /** A chain of single children is one row: that of its last group. */
+  private *followChain(firstGroup: KeyGroup): Task<KeyGroup> {
+    for (let group = firstGroup; ;) {
+      const [child] = (yield* this.getChildren(group)).groups;
+      if (child?.names.length !== group.names.length) return group;
+      group = child;
+    }
+  }
+
+  private *getChildren(group: KeyGroup): Task<Required<KeyGroup>['children']> {
+    if (group.children) return group.children;
+    const { prefixLength } = group;
+    const segments: string[] = [];
+    const namesBySegment = new Map<string, ByteString[]>();
+    for (const name of group.names) {
+      const segment = this.readSegment(name, prefixLength);
+      const segmentNames = namesBySegment.get(segment);
+      if (segmentNames) segmentNames.push(name);
+      else namesBySegment.set(segment, [name]);
+      if (segments.push(segment) % 500 === 0) yield;
+    }
+
+    const groups: KeyGroup[] = [];
+    const names: ByteString[] = [];
+    for (const [index, name] of group.names.entries()) {
+      const segment = segments[index] ?? '';
+      const segmentNames = namesBySegment.get(segment) ?? [];
+      if (segment === '' || segmentNames.length === 1) {
+        names.push(name);
+      } else if (segmentNames[0] === name) {
+        groups.push({
+          prefixLength: prefixLength + segment.length,
+          names: segmentNames,
+        });
       }
+      if (index % 500 === 0) yield;
+    }
+
+    const canSort = groups.length + names.length <= MAX_SORTED_KEY_COUNT;
+    group.children = {
+      groups: canSort ? sortByName(groups, getPrefix) : groups,
+      names:
+        canSort && !this.isSorted ? sortByName(names, (name) => name) : names,
     };
-    appendChildRows(this.root);
-    return rows;
+    return group.children;
+  }
+
+  /** Returns the bytes from `offset` through the next separator, or none if there is no separator. */
+  private readSegment(name: ByteString, offset: number): string {
+    const { separator } = this;
+    separator.lastIndex = offset;
+    return separator.test(name.slice(0, MAX_PREFIX_LENGTH))
+      ? name.slice(offset, separator.lastIndex)
+      : '';
   }
 }

@@ -6,7 +6,7 @@ import { expectNumber } from '../resp/reply';
 import type { KeyListing } from './KeyListing';
 import { matchesQueryName } from './KeyQuery';
 
-/** With more new keys than this, the list reloads instead of inserting them. */
+/** With more new keys than this, the list is revalidated to find the others. */
 const MAX_INSERTED_KEY_COUNT = 1_000;
 
 /** Returns undefined if any primary fails or denies DBSIZE. */
@@ -28,20 +28,28 @@ async function fetchKeyCount(
 
 /** The effects of key changes on a listing that need the server, held until the browser is visible. */
 export class PendingChanges {
-  needsReload = false;
+  needsRevalidation = false;
 
   private needsRecount = false;
   /** Written keys that match the pattern and may be missing from the list. */
   private readonly writtenNames = new Set<ByteString>();
+  /** Written keys whose lookup may have been lost with the connection. */
+  private unconfirmedNames: ByteString[] = [];
 
   get isEmpty(): boolean {
     return !this.needsRecount && this.writtenNames.size === 0;
   }
 
   clear(): void {
-    this.needsReload = false;
+    this.needsRevalidation = false;
     this.needsRecount = false;
     this.writtenNames.clear();
+    this.unconfirmedNames = [];
+  }
+
+  recordReconnect(listing: KeyListing): void {
+    this.recordWrites(this.unconfirmedNames.splice(0), listing);
+    this.needsRevalidation = true;
   }
 
   /**
@@ -55,7 +63,7 @@ export class PendingChanges {
     const { list, query } = listing;
     switch (change.kind) {
       case 'unknown':
-        this.needsReload = true;
+        this.needsRevalidation = true;
         return undefined;
       case 'written':
         this.recordWrites(change.keys, listing);
@@ -82,12 +90,14 @@ export class PendingChanges {
     executor: CommandExecutor,
   ): Promise<boolean> {
     const names = [...this.writtenNames];
-    this.clear();
+    this.writtenNames.clear();
+    this.needsRecount = false;
     const [hasInserted, totalKeyCount] = await Promise.all([
       listing.insertExisting(names),
       fetchKeyCount(executor),
     ]);
     if (totalKeyCount !== undefined) listing.updateTotal(totalKeyCount);
+    else this.unconfirmedNames.push(...names);
     return hasInserted;
   }
 
@@ -96,11 +106,13 @@ export class PendingChanges {
     { list, query }: KeyListing,
   ): void {
     for (const name of names) {
-      if (this.needsReload) return;
       if (list.has(name)) continue;
       this.needsRecount = true;
+      if (this.writtenNames.size >= MAX_INSERTED_KEY_COUNT) {
+        this.needsRevalidation = true;
+        return;
+      }
       if (matchesQueryName(query, name)) this.writtenNames.add(name);
-      this.needsReload = this.writtenNames.size > MAX_INSERTED_KEY_COUNT;
     }
   }
 }

@@ -7,6 +7,7 @@ import { AppError, hasErrorCode, toErrorInfo } from '../errors';
 import type { KeyChange } from '../keys/KeyChange';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
 import { createClientNamePrefix } from './clientIdentification';
+import { OwnLookups } from '../scan/OwnLookups';
 import { type ClientPool, createClientPool } from './ClientPool';
 import type { CommandExecutor } from './CommandExecutor';
 import type { Connection } from './Connection';
@@ -69,6 +70,7 @@ export class Session {
   /** Apart from `stateChanges`, since a condition ends no socket. */
   readonly conditionChanges = new Emitter<ServerCondition | undefined>();
   readonly keyChanges = new Emitter<KeyChange>();
+  readonly ownLookups = new OwnLookups();
   /** Fires when a write sends its first request, and again with its outcome. */
   readonly writes = new Emitter<Change>();
 

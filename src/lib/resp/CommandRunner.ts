@@ -13,7 +13,7 @@ export interface CommandRunner {
   /**
    * Returns one reply per command, with error replies in position. Rejects only
    * if the connection fails; `isUnanswered` then says whether the commands were
-   * sent. A SCAN must be the last command.
+   * sent. On KeyDB, a SCAN must be the last command.
    */
   runBatch(
     commands: readonly Command[],

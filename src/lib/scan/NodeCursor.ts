@@ -2,16 +2,16 @@ import type { ByteString } from '../bytes/byteString';
 import { NodeFailure } from '../cluster/NodeFailure';
 import type { ServerNode } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
+import type { RunOptions } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import { expectScanReply, type RespReply } from '../resp/reply';
 import { MATCH_ALL } from './pattern';
-import { runPipeline } from './runPipeline';
+import type { ScanFilter } from './ScanFilter';
 
-export interface ScanFilter {
-  pattern: ByteString;
-  /** A type name as TYPE returns it. */
-  type?: string;
-}
+/** The size that a reply aims at, which leaves room for chance below 1 MB. */
+export const TARGET_REPLY_BYTE_COUNT = 768 * 1024;
+/** What RESP adds to each name. */
+const NAME_OVERHEAD_BYTE_COUNT = 8;
 
 export interface ScanCoverage {
   /** The keys examined, matching or not. An estimate until the scan ends, since SCAN does not report it. */
@@ -20,16 +20,22 @@ export interface ScanCoverage {
   totalKeyCount?: number;
   /** `host:port` of each primary that failed. If there is one, every total is partial. */
   unreachableNodes: string[];
+  /** True if slots moved between primaries meanwhile, so that a key may have been missed or seen twice. */
+  isInexact?: boolean;
 }
 
 export interface ScanStep {
   keys: ByteString[];
-  /** The replies to the commands that preceded the SCAN. */
-  replies: RespReply[];
+  /** The COUNT that was sent. */
+  count: number;
+  /** How much this step adds to `scannedKeyCount`. */
+  scannedKeyCount: number;
+  /** How long the call held the server, if that was measured. */
+  durationUs?: number;
 }
 
-export function isUnfiltered({ pattern, type }: ScanFilter): boolean {
-  return pattern === MATCH_ALL && type === undefined;
+function parseTimeUs(reply: RespReply | undefined): number {
+  return Array.isArray(reply) ? Number(reply[0]) * 1e6 + Number(reply[1]) : NaN;
 }
 
 /** The position of one scan on one primary. */
@@ -41,6 +47,8 @@ export class NodeCursor {
 
   private cursor = '0';
   private examinedKeyCount = 0;
+  /** The COUNT at which a reply like the last one would have `TARGET_REPLY_BYTE_COUNT`. */
+  private maxCount = Infinity;
 
   constructor(
     readonly node: ServerNode,
@@ -58,51 +66,63 @@ export class NodeCursor {
   }
 
   /**
-   * Sends `commands` and the next SCAN in one round trip, with DBSIZE the first
-   * time. Returns undefined if this node of a cluster fails.
+   * Sends the next SCAN, with DBSIZE the first time, and with a lower COUNT than
+   * `requestedCount` if the names are long. `isTimed` puts it between two TIME
+   * commands, which KeyDB does not allow. Returns undefined if this node of a
+   * cluster fails.
    */
   async advance(
-    count: number,
-    commands: readonly Command[] = [],
+    requestedCount: number,
+    { isTimed, signal }: { isTimed?: boolean; signal?: AbortSignal } = {},
   ): Promise<ScanStep | undefined> {
     const { pattern, type } = this.filter;
+    const count = Math.min(requestedCount, this.maxCount);
     const isFirstStep = this.cursor === '0';
-    const typeArguments = type === undefined ? [] : ['TYPE', type];
+    const scan: Command = [
+      ...['SCAN', this.cursor, 'MATCH', pattern, 'COUNT', count],
+      ...(type === undefined ? [] : ['TYPE', type]),
+    ];
     const replies = await this.runBatch(
-      commands.concat(isFirstStep ? [['DBSIZE']] : [], [
-        [
-          'SCAN',
-          this.cursor,
-          'MATCH',
-          pattern,
-          'COUNT',
-          count,
-          ...typeArguments,
-        ],
-      ]),
+      [
+        ...(isFirstStep ? [['DBSIZE']] : []),
+        ...(isTimed ? [['TIME'], scan, ['TIME']] : [scan]),
+      ],
+      { signal },
     );
     if (replies === undefined) return undefined;
 
-    const scanReply = replies.pop();
-    if (isFirstStep) {
-      const sizeReply = replies.pop();
-      if (typeof sizeReply === 'number') this.totalKeyCount = sizeReply;
-    }
-    const { cursor, elements: keys } = expectScanReply(scanReply);
+    const sizeReply = isFirstStep ? replies.shift() : undefined;
+    if (typeof sizeReply === 'number') this.totalKeyCount = sizeReply;
+    const durationUs = isTimed
+      ? parseTimeUs(replies.pop()) - parseTimeUs(replies.shift())
+      : NaN;
+    const { cursor, elements: keys } = expectScanReply(replies[0]);
+
+    const previousKeyCount = this.scannedKeyCount;
     this.cursor = cursor;
     this.isAtEnd = cursor === '0';
-    this.examinedKeyCount += isUnfiltered(this.filter)
-      ? keys.length
-      : Math.max(count, keys.length);
-    return { keys, replies };
+    this.examinedKeyCount +=
+      pattern === MATCH_ALL && type === undefined
+        ? keys.length
+        : Math.max(count, keys.length);
+    let byteCount = 0;
+    for (const key of keys) byteCount += key.length + NAME_OVERHEAD_BYTE_COUNT;
+    this.maxCount = Math.ceil((count * TARGET_REPLY_BYTE_COUNT) / byteCount);
+    return {
+      keys,
+      count,
+      scannedKeyCount: this.scannedKeyCount - previousKeyCount,
+      durationUs: Number.isNaN(durationUs) ? undefined : durationUs,
+    };
   }
 
   /** Returns undefined if this node of a cluster fails. Any other failure rejects. */
   async runBatch(
     commands: readonly Command[],
+    options?: RunOptions,
   ): Promise<RespReply[] | undefined> {
     try {
-      return await runPipeline(this.node, commands);
+      return await this.node.runBatch(commands, options);
     } catch (error) {
       if (!(error instanceof NodeFailure)) throw error;
       this.isUnreachable = true;

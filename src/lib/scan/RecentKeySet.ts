@@ -1,30 +1,31 @@
 import type { ByteString } from '../bytes/byteString';
 
 export const RECENT_KEY_CAPACITY = 50_000;
+/** A longer name takes the room of several. */
+const NAME_BYTE_COUNT = 128;
 
 /**
- * Remembers at least the last `capacity` keys, and at most twice as many. SCAN
- * repeats keys when the hash table shrinks, and then only those of the buckets
- * that it has just visited, so this detects repeats in constant memory.
+ * Remembers about the last `capacity` keys, and at most twice as many. SCAN
+ * repeats keys when the hash table shrinks, and then those of the buckets that
+ * it has just visited, so this detects repeats in constant memory.
  */
 export class RecentKeySet {
   private currentKeys = new Set<ByteString>();
   private previousKeys = new Set<ByteString>();
+  private usedCapacity = 0;
 
   constructor(private readonly capacity = RECENT_KEY_CAPACITY) {}
 
-  has(key: ByteString): boolean {
-    return this.currentKeys.has(key) || this.previousKeys.has(key);
-  }
-
   /** Returns false if `key` is already present. */
   add(key: ByteString): boolean {
-    if (this.has(key)) return false;
-    if (this.currentKeys.size >= this.capacity) {
+    if (this.currentKeys.has(key) || this.previousKeys.has(key)) return false;
+    if (this.usedCapacity >= this.capacity) {
       this.previousKeys = this.currentKeys;
       this.currentKeys = new Set();
+      this.usedCapacity = 0;
     }
     this.currentKeys.add(key);
+    this.usedCapacity += Math.max(1, key.length / NAME_BYTE_COUNT);
     return true;
   }
 }

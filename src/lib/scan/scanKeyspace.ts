@@ -1,37 +1,17 @@
-import type { ByteString } from '../bytes/byteString';
-import { NodeFailure } from '../cluster/NodeFailure';
-import { parseRedirection } from '../cluster/redirection';
-import type {
-  CommandExecutor,
-  KeyRequest,
-} from '../connection/CommandExecutor';
-import { formatEndpoint } from '../connection/Connector';
-import type { Command } from '../resp/encodeCommands';
-import type { RespReply } from '../resp/reply';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import { fetchOwnSlots, isMigrating } from './fetchOwnSlots';
+import { type ScanCoverage, sumCoverage } from './NodeCursor';
 import {
-  NodeCursor,
-  type ScanCoverage,
-  type ScanFilter,
-  sumCoverage,
-} from './NodeCursor';
-import { RecentKeySet } from './RecentKeySet';
-import { getNextScanCount, INITIAL_SCAN_COUNT } from './scanCount';
-
-/** The most keys that one task prepares or hands to `onBatch`. */
-export const SLICE_KEY_COUNT = 2_500;
-
-/** How many of each node's latest names are remembered, however many other nodes list meanwhile. */
-const NODE_TAIL_KEY_COUNT = 1_000;
-
-export interface ScannedKey {
-  key: ByteString;
-  /** One per command of `getKeyCommands`, with errors in position. */
-  replies: RespReply[];
-}
+  isSpent,
+  NodeScan,
+  type NodeScanOptions,
+  type ScanBudget,
+  type ScanContext,
+} from './NodeScan';
+import { RECENT_KEY_CAPACITY } from './RecentKeySet';
 
 export interface ScanProgress extends ScanCoverage {
-  /** The keys handed to `onBatch` so far. */
+  /** The keys that `onBatch` has handled so far. */
   matchCount: number;
 }
 
@@ -40,184 +20,112 @@ export interface ScanResult extends ScanProgress {
   outcome: 'finished' | 'limitReached' | 'cancelled';
 }
 
-export interface ScanOptions extends ScanFilter {
-  /** Read commands to run for each match. They share a round trip with the next SCAN. */
-  getKeyCommands?: (key: ByteString) => readonly Command[];
+export interface ScanOptions extends NodeScanOptions {
   /** The scan stops after this many matches. */
   keyLimit?: number;
+  /** Unless `isSample` is set, the scan stops once the names of its matches total this many bytes. */
+  byteLimit?: number;
+  /** Divides `keyLimit` among the primaries in proportion to their sizes. */
+  isSample?: boolean;
   signal?: AbortSignal;
-  /** Called at least once per reply, so `keys` may be empty. Never called after the scan settles. */
-  onBatch: (keys: ScannedKey[], progress: ScanProgress) => void;
+  /** Called at least once per reply, and never after the scan settles. */
+  onProgress?: (progress: ScanProgress) => void;
 }
 
-/** The matches of one SCAN reply. */
-interface Batch {
-  requests: KeyRequest[];
-  commands: Command[];
-  /** The node's coverage before and after this batch. */
-  startKeyCount: number;
-  endKeyCount: number;
-}
-
-class KeyspaceScan {
+class KeyspaceScan implements ScanContext {
   isStopped = false;
+  readonly failedNodes = new Set<string>();
 
-  private readonly cursors: NodeCursor[];
-  private readonly recentKeys = new RecentKeySet();
-  /** Per node, the coverage of the batches that `onBatch` has received. */
-  private readonly deliveredCoverage = new Map<NodeCursor, number>();
-  private readonly failedRedirectionTargets = new Set<string>();
-  private remainingKeyCount: number;
+  private readonly nodeScans: NodeScan[];
+  private readonly budget: ScanBudget;
   private matchCount = 0;
-  private hasExcessKeys = false;
+  private scannedKeyCount = 0;
+  private isInexact?: boolean;
+  private readonly initialSlots = new Map<NodeScan, string | undefined>();
 
   constructor(
-    private readonly executor: CommandExecutor,
-    private readonly options: ScanOptions,
+    executor: CommandExecutor,
+    readonly options: ScanOptions,
+    readonly fail: (error: unknown) => void,
   ) {
-    this.remainingKeyCount = options.keyLimit ?? Infinity;
-    this.cursors = executor
-      .listPrimaries()
-      .map((node) => new NodeCursor(node, options));
+    const { keyLimit = Infinity, byteLimit = Infinity } = options;
+    this.budget = { keyCount: keyLimit, byteCount: byteLimit };
+    const primaries = executor.listPrimaries();
+    this.nodeScans = primaries.map(
+      (node) =>
+        new NodeScan(node, this, RECENT_KEY_CAPACITY / primaries.length),
+    );
+  }
+
+  addProgress(matchCount: number, scannedKeyCount: number): void {
+    if (this.isStopped) return;
+    this.matchCount += matchCount;
+    this.scannedKeyCount += scannedKeyCount;
+    this.options.onProgress?.(this.getProgress());
   }
 
   getProgress(): ScanProgress {
-    const { totalKeyCount, unreachableNodes } = sumCoverage(this.cursors);
-    const counts = [...this.deliveredCoverage.values()];
+    const { totalKeyCount, unreachableNodes } = sumCoverage(
+      this.nodeScans.map(({ cursor }) => cursor),
+    );
     return {
       matchCount: this.matchCount,
-      scannedKeyCount: Math.round(counts.reduce((a, b) => a + b, 0)),
+      scannedKeyCount: Math.round(this.scannedKeyCount),
       totalKeyCount,
       unreachableNodes: [
-        ...new Set([...unreachableNodes, ...this.failedRedirectionTargets]),
+        ...new Set([...unreachableNodes, ...this.failedNodes]),
       ],
+      isInexact: this.isInexact,
     };
   }
 
   async run(): Promise<ScanResult['outcome']> {
-    await Promise.all(this.cursors.map((cursor) => this.scanNode(cursor)));
-    const hasMore =
-      this.hasExcessKeys || this.cursors.some((cursor) => cursor.hasMore);
-    return hasMore ? 'limitReached' : 'finished';
-  }
-
-  private async scanNode(cursor: NodeCursor): Promise<void> {
-    let count = INITIAL_SCAN_COUNT;
-    /** The batch whose commands have not been sent yet. */
-    let pendingBatch: Batch | undefined;
-    const tailKeys = new RecentKeySet(NODE_TAIL_KEY_COUNT);
-
-    while (cursor.hasMore && this.remainingKeyCount > 0 && !this.isStopped) {
-      const startKeyCount = cursor.scannedKeyCount;
-      const sentAt = Date.now();
-      const step = await cursor.advance(count, pendingBatch?.commands);
-      if (step === undefined) return;
-      count = getNextScanCount(count, Date.now() - sentAt);
-
-      if (pendingBatch) await this.deliver(cursor, pendingBatch, step.replies);
-      const batch = await this.createBatch(
-        cursor,
-        step.keys,
-        tailKeys,
-        startKeyCount,
-      );
-      for (const key of step.keys.slice(-NODE_TAIL_KEY_COUNT))
-        tailKeys.add(key);
-      pendingBatch = batch.commands.length > 0 ? batch : undefined;
-      if (!pendingBatch) await this.deliver(cursor, batch, []);
-    }
-
-    if (pendingBatch === undefined || this.isStopped) return;
-    const replies = await cursor.runBatch(pendingBatch.commands);
-    if (replies) await this.deliver(cursor, pendingBatch, replies);
-  }
-
-  /** Drops repeats and keys beyond the limit, and builds the commands for the rest. */
-  private async createBatch(
-    cursor: NodeCursor,
-    keys: readonly ByteString[],
-    tailKeys: RecentKeySet,
-    startKeyCount: number,
-  ): Promise<Batch> {
-    const requests: KeyRequest[] = [];
-    const commands: Command[] = [];
-    let visitedCount = 0;
-    for (const key of keys) {
-      if (!tailKeys.has(key) && this.recentKeys.add(key)) {
-        if (this.remainingKeyCount <= 0) {
-          this.hasExcessKeys = true;
-          break;
-        }
-        this.remainingKeyCount--;
-        const keyCommands = this.options.getKeyCommands?.(key) ?? [];
-        requests.push({ key, commands: keyCommands });
-        commands.push(...keyCommands);
-      }
-      if (++visitedCount % SLICE_KEY_COUNT === 0) await yieldToEventLoop();
-    }
-    const visitedFraction = keys.length === 0 ? 1 : visitedCount / keys.length;
-    const endKeyCount =
-      startKeyCount +
-      (cursor.scannedKeyCount - startKeyCount) * visitedFraction;
-    return { requests, commands, startKeyCount, endKeyCount };
-  }
-
-  private async deliver(
-    cursor: NodeCursor,
-    { requests, startKeyCount, endKeyCount }: Batch,
-    replies: RespReply[],
-  ): Promise<void> {
-    const sliceCount = Math.max(
-      1,
-      Math.ceil(requests.length / SLICE_KEY_COUNT),
+    const { nodeScans, budget } = this;
+    const isSample = this.options.isSample && budget.keyCount < Infinity;
+    await Promise.all(
+      nodeScans.map(async (scan) => {
+        await Promise.all([this.checkSlots(scan), scan.start()]);
+        if (!isSample) await scan.run(budget);
+      }),
     );
-    let offset = 0;
-    for (let sliceIndex = 0; sliceIndex < sliceCount; sliceIndex++) {
-      const startIndex = sliceIndex * SLICE_KEY_COUNT;
-      const slice = requests
-        .slice(startIndex, startIndex + SLICE_KEY_COUNT)
-        .map(({ key, commands }) => ({
-          key,
-          replies: replies.slice(offset, (offset += commands.length)),
-        }));
-      await this.followRedirections(cursor, slice);
-      if (this.isStopped) return;
+    if (isSample) await this.runSample();
+    if (!this.isStopped) {
+      await Promise.all(nodeScans.map((scan) => this.checkSlots(scan)));
+    }
+    return nodeScans.some((scan) => scan.hasMore) ? 'limitReached' : 'finished';
+  }
 
-      const fraction = (sliceIndex + 1) / sliceCount;
-      this.deliveredCoverage.set(
-        cursor,
-        startKeyCount + (endKeyCount - startKeyCount) * fraction,
-      );
-      this.matchCount += slice.length;
-      this.options.onBatch(slice, this.getProgress());
-      await yieldToEventLoop();
+  /** The quota that a primary leaves unused is divided again among the others. */
+  private async runSample(): Promise<void> {
+    const { budget } = this;
+    const getWeight = ({ cursor }: NodeScan) =>
+      Math.max(1, cursor.totalKeyCount ?? 1);
+    let scans = this.nodeScans.filter((scan) => scan.hasMore);
+    while (scans.length > 0 && !isSpent(budget) && !this.isStopped) {
+      let weight = scans.reduce((sum, scan) => sum + getWeight(scan), 0);
+      const runs = scans.map(async (scan) => {
+        const keyCount = Math.round(
+          (budget.keyCount * getWeight(scan)) / weight,
+        );
+        weight -= getWeight(scan);
+        budget.keyCount -= keyCount;
+        const quota = { keyCount, byteCount: Infinity };
+        await scan.run(quota);
+        budget.keyCount += quota.keyCount;
+      });
+      await Promise.all(runs);
+      scans = scans.filter((scan) => scan.hasMore);
     }
   }
 
-  /** Replaces the replies of keys that moved to another node after SCAN listed them. */
-  private async followRedirections(
-    { node }: NodeCursor,
-    scannedKeys: ScannedKey[],
-  ): Promise<void> {
-    const movedKeys = scannedKeys.filter(({ replies }) =>
-      replies.some((reply) => parseRedirection(reply, node.endpoint)),
-    );
-    if (movedKeys.length === 0 || this.isStopped) return;
-    const repliesByKey = await this.executor.runForKeys(
-      movedKeys.map(({ key }) => ({
-        key,
-        commands: this.options.getKeyCommands?.(key) ?? [],
-      })),
-    );
-    movedKeys.forEach((movedKey, index) => {
-      movedKey.replies = repliesByKey[index] ?? [];
-      const failure = movedKey.replies.find(
-        (reply) => reply instanceof NodeFailure,
-      );
-      if (failure) {
-        this.failedRedirectionTargets.add(formatEndpoint(failure.endpoint));
-      }
-    });
+  /** Runs before and after the scan of a cluster, to notice slots that move meanwhile. */
+  private async checkSlots(scan: NodeScan): Promise<void> {
+    if (this.nodeScans.length === 1) return;
+    const slots = await fetchOwnSlots(scan.cursor);
+    if (slots === undefined) return;
+    const hasChanged = slots !== (this.initialSlots.get(scan) ?? slots);
+    if (hasChanged || isMigrating(slots)) this.isInexact = true;
+    this.initialSlots.set(scan, slots);
   }
 }
 
@@ -226,28 +134,29 @@ class KeyspaceScan {
  * `signal` aborts. A cluster node that fails is named in the result; any other
  * failure, such as a drop or a denied SCAN, rejects.
  */
-export async function scanKeyspace(
+export function scanKeyspace(
   executor: CommandExecutor,
   options: ScanOptions,
 ): Promise<ScanResult> {
   const { signal } = options;
-  const scan = new KeyspaceScan(executor, options);
-  const outcome = await new Promise<ScanResult['outcome']>(
-    (resolve, reject) => {
-      const cancel = () => {
-        scan.isStopped = true;
-        resolve('cancelled');
-      };
-      if (signal?.aborted) return cancel();
-      signal?.addEventListener('abort', cancel);
-      void scan
-        .run()
-        .then(resolve, reject)
-        .finally(() => {
-          scan.isStopped = true;
-          signal?.removeEventListener('abort', cancel);
-        });
-    },
-  );
-  return { ...scan.getProgress(), outcome };
+  return new Promise((resolve, reject: (error: unknown) => void) => {
+    const stop = () => {
+      scan.isStopped = true;
+      signal?.removeEventListener('abort', cancel);
+    };
+    const finish = (outcome: ScanResult['outcome']) => {
+      stop();
+      resolve({ ...scan.getProgress(), outcome });
+    };
+    const fail = (error: unknown) => {
+      stop();
+      reject(error);
+    };
+    const cancel = () => finish('cancelled');
+    const scan = new KeyspaceScan(executor, options, fail);
+
+    if (signal?.aborted) return cancel();
+    signal?.addEventListener('abort', cancel);
+    scan.run().then(finish, fail);
+  });
 }

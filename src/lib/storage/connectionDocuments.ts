@@ -4,6 +4,8 @@ const DOCUMENT_KINDS = [
   'cliHistory',
   'subscriptions',
   'recentPatterns',
+  'pins',
+  'analyses',
 ] as const;
 
 /** Returns the storage key of a document that belongs to one connection. */

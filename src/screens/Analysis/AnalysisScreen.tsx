@@ -6,6 +6,7 @@ import { IconButton, Screen } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useSession } from '../../hooks/useSession';
 import { useShare } from '../../components/useShare';
+import { selectComparison } from '../../store/analysisSlice';
 import { selectActiveConnectionName } from '../../store/selectors';
 import { AnalysisContent } from './components/AnalysisContent';
 import { QueryRow } from './components/QueryRow';
@@ -18,6 +19,7 @@ export function AnalysisScreen() {
   const share = useShare();
   const { canAnalyze, analyze } = useAnalyze();
   const run = useAppSelector((state) => state.analysis.run);
+  const comparison = useAppSelector(selectComparison);
   const name = useAppSelector(selectActiveConnectionName);
   const isRunning = run?.report.status === 'running';
 
@@ -27,7 +29,9 @@ export function AnalysisScreen() {
         icon={Share}
         label={t('common:share')}
         isDisabled={isRunning || run.report.total.keyCount === 0}
-        onPress={() => share(formatAnalysisText(run, { name, dbIndex }))}
+        onPress={() =>
+          share(formatAnalysisText(run, comparison, { name, dbIndex }))
+        }
       />
       <IconButton
         icon={RefreshCw}

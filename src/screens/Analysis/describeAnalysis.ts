@@ -5,6 +5,8 @@ import type { Usage } from '../../lib/analysis/usage';
 import { describeError } from '../../lib/describeError';
 import { formatCount, formatPercent, formatSize } from '../../lib/format';
 import { getScannedFraction } from '../../lib/scan/NodeCursor';
+import { MATCH_ALL, parsePattern } from '../../lib/scan/pattern';
+import type { AnalysisRun } from '../../store/analysisSlice';
 
 const MIN_SHOWN_FRACTION = 0.01;
 const MAX_PARTIAL_FRACTION = 0.99;
@@ -31,8 +33,7 @@ export function formatKeyCount({ keyCount }: Usage): string {
   return t('analysis:keyCount', { count: keyCount });
 }
 
-/** States the share of the keyspace that the totals describe. */
-export function describeCoverage(
+function describeScannedShare(
   { status, coverage }: AnalysisReport,
   dbIndex: number,
 ): string {
@@ -58,6 +59,22 @@ export function describeCoverage(
     total: coverage.totalKeyCount,
     dbIndex,
   });
+}
+
+/** States the share of the keyspace that the totals describe, and the pattern if there is one. */
+export function describeCoverage(
+  { query, report }: AnalysisRun,
+  dbIndex: number,
+): string {
+  const coverage = describeScannedShare(report, dbIndex);
+  if (parsePattern(query.patternText) === MATCH_ALL) return coverage;
+  const pattern = query.patternText.trim();
+  const isComplete =
+    report.status === 'finished' &&
+    report.coverage.unreachableNodes.length === 0;
+  return isComplete
+    ? t('analysis:coverage.completePattern', { pattern, dbIndex })
+    : t('analysis:coverage.withPattern', { coverage, pattern });
 }
 
 /** The headline figures, each marked as partial if a node is missing. */
@@ -94,14 +111,6 @@ export function listRefusals(report: AnalysisReport) {
         : t(`analysis:refusal.${command}`, { count: refusal.keyCount });
     return [{ message, detail: describeError(refusal.error).detail }];
   });
-}
-
-/** The groups of keys that the prefix ranking leaves out. */
-export function listRemainders({ prefixes }: AnalysisReport) {
-  return [
-    { label: t('analysis:prefixes.other'), usage: prefixes.other },
-    { label: t('analysis:prefixes.none'), usage: prefixes.unprefixed },
-  ].filter(({ usage }) => usage.keyCount > 0);
 }
 
 /** The non-empty ranges of time to expiry, soonest first. */

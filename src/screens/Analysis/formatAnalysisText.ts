@@ -1,9 +1,11 @@
 import { t } from 'i18next';
+import type { Comparison } from '../../lib/analysis/compareSnapshots';
 import { hasSizes } from '../../lib/analysis/KeyStatistics';
 import type { Usage } from '../../lib/analysis/usage';
-import { toPreviewText } from '../../lib/bytes/escapedText';
+import { formatName } from '../../lib/bytes/nameText';
 import { describeError } from '../../lib/describeError';
 import { formatDateTime, formatSize } from '../../lib/format';
+import { formatPattern } from '../../lib/scan/pattern';
 import type { AnalysisRun } from '../../store/analysisSlice';
 import {
   describeCoverage,
@@ -13,8 +15,8 @@ import {
   listExpiryRanges,
   listFigures,
   listRefusals,
-  listRemainders,
 } from './describeAnalysis';
+import { describeGrowth, describeTtls } from './describePatterns';
 
 const MAX_NAME_BYTE_COUNT = 1000;
 
@@ -24,9 +26,13 @@ function formatSection(title: string, rows: string[]): string[] {
 
 /** The whole report as plain text, with everything that qualifies its totals. */
 export function formatAnalysisText(
-  { query, startedAt, report }: AnalysisRun,
+  run: AnalysisRun,
+  comparison: Comparison | undefined,
   target: { name: string; dbIndex: number },
 ): { title: string; text: string } {
+  const { query, startedAt, report, history } = run;
+  const { largest, other, hasUntrackedKeys } = report.patterns;
+  const baseline = history?.baselines[history.baselineIndex];
   const title = t('analysis:export.title', target);
   const formatUsage = (label: string, usage: Usage) =>
     [
@@ -41,20 +47,28 @@ export function formatAnalysisText(
   if (addresses) notes.push(t('bulk:unreachable.message', { addresses }));
   if (report.error) notes.push(describeError(report.error).message);
   if (hasSizes(report)) notes.push(t('analysis:summary.estimate'));
-  if (report.prefixes.hasUntrackedPrefixes) {
-    notes.push(t('analysis:prefixes.untracked'));
+  if (hasUntrackedKeys) notes.push(t('analysis:patterns.untracked'));
+  if (report.coverage.isInexact) notes.push(t('analysis:inexact.message'));
+  if (comparison && baseline) {
+    notes.push(
+      t('analysis:export.growth', {
+        time: formatDateTime(baseline.startedAt),
+        change: describeGrowth(comparison.total),
+      }),
+    );
   }
+  if (comparison?.total.isEstimate) notes.push(t('analysis:growth.estimate'));
 
   const lines = [
     title,
     formatDateTime(startedAt),
     t('analysis:export.pattern', { pattern: query.patternText }),
-    describeCoverage(report, target.dbIndex),
+    describeCoverage(run, target.dbIndex),
     ...notes,
     '',
     ...listFigures(report).map(({ label, value }) => `${label}: ${value}`),
     ...formatSection(
-      t('analysis:export.types'),
+      t('analysis:tabs.types'),
       report.types.map((usage) => formatUsage(usage.type, usage)),
     ),
     ...formatSection(
@@ -64,22 +78,29 @@ export function formatAnalysisText(
       ),
     ),
     ...formatSection(
-      t('analysis:largestKeys'),
+      t('analysis:tabs.largestKeys'),
       report.largestKeys.map(({ key, type, byteCount }) =>
         [
-          toPreviewText(key, MAX_NAME_BYTE_COUNT),
+          formatName(key, MAX_NAME_BYTE_COUNT),
           type,
           formatSize(byteCount),
         ].join(' · '),
       ),
     ),
-    ...formatSection(t('analysis:prefixes.title'), [
-      ...report.prefixes.largest.map((usage) =>
-        formatUsage(toPreviewText(usage.prefix, MAX_NAME_BYTE_COUNT), usage),
-      ),
-      ...listRemainders(report).map(({ label, usage }) =>
-        formatUsage(label, usage),
-      ),
+    ...formatSection(t('analysis:tabs.patterns'), [
+      ...largest.map((usage) => {
+        const growth = comparison?.patterns.get(usage.glob);
+        return [
+          formatUsage(formatPattern(usage.glob), usage),
+          describeTtls(usage),
+          growth && describeGrowth(growth),
+        ]
+          .filter(Boolean)
+          .join(' · ');
+      }),
+      ...(other.keyCount > 0
+        ? [formatUsage(t('analysis:patterns.other'), other)]
+        : []),
     ]),
   ];
   return { title, text: lines.join('\n') };

@@ -19,7 +19,7 @@ export function KeysScreen({ route, navigation }: ScreenProps<'Keys'>) {
 
   // Clearing the parameter lets the same pattern be requested again.
   const finishPatternRequest = () => {
-    navigation.setParams({ pattern: undefined });
+    navigation.setParams({ pattern: undefined, rules: undefined });
     if (!isListCovered) return;
     void confirmLeave().then((canLeave) => canLeave && closeKey());
   };
@@ -33,6 +33,7 @@ export function KeysScreen({ route, navigation }: ScreenProps<'Keys'>) {
         >
           <BrowserPane
             requestedPattern={route.params?.pattern}
+            requestedRules={route.params?.rules}
             onRequestHandled={finishPatternRequest}
             openName={openKey?.name}
             onOpenKey={showKey}

@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { BrowserState } from '../../lib/browser/KeyBrowser';
 import { formatPercent } from '../../lib/format';
-import { getScannedFraction, isUnfiltered } from '../../lib/scan/NodeCursor';
+import { getScannedFraction } from '../../lib/scan/NodeCursor';
+import { isUnfiltered } from '../../lib/scan/ScanFilter';
 
 type CoverageState = Pick<
   BrowserState,
-  'query' | 'names' | 'extent' | 'coverage'
+  'query' | 'names' | 'extent' | 'coverage' | 'isOutdated'
 >;
 
 /** Rounds down, so that an unfinished scan never reads 100%. */
@@ -51,8 +52,15 @@ export function describeCoverage(
   t: TFunction<'browser'>,
 ): string {
   if (state.query.exactName !== undefined) return t('coverage.exactName');
-  const coverage = describeCounts(state, t);
-  return state.coverage.unreachableNodes.length > 0
-    ? t('coverage.partial', { coverage })
-    : coverage;
+  const caveats = [
+    state.query.rules && 'withRules',
+    state.coverage.unreachableNodes.length > 0 && 'partial',
+    state.coverage.isInexact && 'inexact',
+    state.isOutdated && 'outdated',
+  ] as const;
+  return caveats.reduce<string>(
+    (coverage, caveat) =>
+      caveat ? t(`coverage.${caveat}`, { coverage }) : coverage,
+    describeCounts(state, t),
+  );
 }

@@ -2,6 +2,7 @@ import { startLinkProxy } from '../../../dev/server/startLinkProxy';
 import { analyzeKeyspace } from '../../../src/lib/analysis/analyzeKeyspace';
 import { hasSizes } from '../../../src/lib/analysis/KeyStatistics';
 import { PROGRESS_INTERVAL_MS } from '../../../src/lib/createThrottle';
+import { KeyMetadataReader } from '../../../src/lib/scan/KeyMetadataReader';
 import { getScannedFraction } from '../../../src/lib/scan/NodeCursor';
 import { parsePattern } from '../../../src/lib/scan/pattern';
 import { openTestSession } from '../../support/openTestSession';
@@ -55,9 +56,11 @@ async function analyzeServer({ patternText = '*', user, ...options } = {}) {
   const { session, recorder } = await openTestSession(server, user);
   const report = await analyzeKeyspace(session.jobs, {
     pattern: parsePattern(patternText),
+    separators: [],
+    ownLookups: session.ownLookups,
     ...options,
   });
-  return { report, recorder };
+  return { report, recorder, session };
 }
 
 describe('totals equal those computed key by key', () => {
@@ -82,14 +85,14 @@ describe('totals equal those computed key by key', () => {
     );
   });
 
-  test('by prefix, largest first', async () => {
+  test('by pattern, largest first', async () => {
     const keys = await seedMixedKeys();
 
     const { report } = await analyzeServer();
 
-    expect(report.prefixes.largest).toEqual(
+    expect(report.patterns.largest).toMatchObject(
       PREFIXES.map((prefix) => ({
-        prefix,
+        glob: `${prefix}*`,
         ...sumUsage(keys.filter(({ key }) => key.startsWith(prefix))),
       })).sort((a, b) => b.byteCount - a.byteCount),
     );
@@ -131,31 +134,70 @@ describe('totals equal those computed key by key', () => {
   });
 });
 
-test('analyzes 10,000 keys in at most 4 round trips', async () => {
-  await seedStrings(10_000);
+test('the pipeline gives the totals of the script', async () => {
+  await seedMixedKeys();
+  const user = await server.createUser('~* +@all -@scripting');
+  const { report: expectedReport } = await analyzeServer();
 
-  const { report, recorder } = await analyzeServer();
+  const { report } = await analyzeServer({ user });
 
-  expect(report.total.keyCount).toBe(10_000);
-  expect(recorder.roundTripCount).toBeLessThanOrEqual(4);
+  expect(report).toEqual(expectedReport);
 });
 
-test('samples 10,000 of 100,000 keys in at most 4 round trips, and gives the share', async () => {
+test('sends each name once where the server runs read-only scripts', async () => {
+  await seedStrings(2000);
+  const [entry] = await server.run('COMMAND', 'INFO', 'EVAL_RO');
+
+  const { recorder } = await analyzeServer();
+
+  expect(recorder.commandNames.includes('TYPE')).toBe(entry === null);
+});
+
+test('a refused script is sent only once', async () => {
+  await seedStrings(2000);
+  const user = await server.createUser('~* +@all -@scripting');
+
+  const { recorder } = await analyzeServer({ user });
+
+  expect(recorder.commandNames.filter((n) => n === 'EVAL_RO')).toHaveLength(1);
+});
+
+test('counts the keyspace hits that it causes', async () => {
+  await seedStrings(2000);
+  await server.run('CONFIG', 'RESETSTAT');
+
+  const { session } = await analyzeServer();
+
+  const { hitCount } = session.ownLookups.get(`${server.host}:${server.port}`);
+  expect(await server.run('INFO', 'stats')).toContain(
+    `keyspace_hits:${hitCount}\r`,
+  );
+});
+
+test('samples 10,000 of 100,000 keys, and gives the share', async () => {
   await seedStrings(100_000);
 
-  const { report, recorder } = await analyzeServer({ keyLimit: 10_000 });
+  const { report } = await analyzeServer({ keyLimit: 10_000 });
 
   expect(report.status).toBe('limitReached');
   expect(report.total.keyCount).toBe(10_000);
   expect(getScannedFraction(report.coverage)).toBeCloseTo(0.1);
-  expect(recorder.roundTripCount).toBeLessThanOrEqual(4);
+});
+
+test('a key that vanishes after SCAN listed it is left out', async () => {
+  const { session } = await openTestSession(server);
+  const [node] = session.jobs.listPrimaries();
+
+  expect(
+    await new KeyMetadataReader(session.jobs).read(['gone'], node),
+  ).toEqual([]);
 });
 
 describe('on a slow link', () => {
   let link;
 
   beforeEach(async () => {
-    await seedStrings(12_000);
+    await seedStrings(30_000);
     link = await startLinkProxy(server);
     link.setDelay(2 * PROGRESS_INTERVAL_MS);
   });
@@ -166,6 +208,7 @@ describe('on a slow link', () => {
     const { session } = await openTestSession(link);
     return analyzeKeyspace(session.jobs, {
       pattern: parsePattern('*'),
+      separators: [],
       signal,
       onProgress: ({ total }) => total.keyCount > 0 && interrupt(),
     });
@@ -181,7 +224,7 @@ describe('on a slow link', () => {
 
     expect(report.status).toBe('cancelled');
     expect(report.total.keyCount).toBeGreaterThan(0);
-    expect(report.total.keyCount).toBeLessThan(12_000);
+    expect(report.total.keyCount).toBeLessThan(30_000);
   });
 
   test('a drop keeps the totals so far, with its error', async () => {

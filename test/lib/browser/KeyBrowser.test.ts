@@ -58,6 +58,15 @@ describe('the first page', () => {
     );
   });
 
+  test('does not send a name of 1 MB back to the server', async () => {
+    await server.run('SET', 'x'.repeat(1_000_000), 1);
+    const { session, recorder } = await openTestSession(server);
+
+    await openBrowser(session);
+
+    expect(recorder.commandNames).toEqual(['DBSIZE', 'SCAN']);
+  });
+
   test('uses the page size as COUNT', async () => {
     const { session, recorder } = await openTestSession(server);
 

@@ -1,68 +1,72 @@
-import {
-  getTreePosition,
-  KeyTree,
-  MAX_TREE_DEPTH,
-} from '../../../src/lib/browser/KeyTree';
+import { KeyTree } from '../../../src/lib/browser/KeyTree';
 import { asBytes } from '../../../src/lib/bytes/byteString';
-
-function createTree(...names: string[]): KeyTree {
-  const tree = new KeyTree();
-  for (const name of names) tree.add(asBytes(name));
-  return tree;
-}
+import { runTask } from '../../../src/lib/task';
 
 /** One line per visible row, indented by its depth. */
-function formatRows(tree: KeyTree, choices: Record<string, boolean> = {}) {
-  const entries = Object.entries(choices).map(
-    ([prefix, isExpanded]) => [asBytes(prefix), isExpanded] as const,
+function formatRows(
+  names: string[],
+  { choices = {}, separators = [':', '::'], rowLimit = 100 } = {},
+) {
+  const tree = new KeyTree(names.map(asBytes), separators.map(asBytes));
+  const rows = runTask(
+    tree.listRows(new Map(Object.entries(choices)), rowLimit),
   );
-  return tree.listRows(new Map(entries)).map((row) => {
-    const { depth, segment } = getTreePosition(row);
-    const count = typeof row === 'string' ? '' : ` (${row.keyCount})`;
-    return `${'  '.repeat(depth)}${segment}${count}`;
+  return rows.map(({ name, depth, offset, group }) => {
+    const count = group ? ` (${group.keyCount})` : '';
+    return `${'  '.repeat(depth)}${name.slice(offset)}${count}`;
   });
 }
 
 test('groups come first, sorted and with their counts', () => {
-  const tree = createTree('z', 'user:1', 'cart:a:1', 'user:2', 'a');
-
-  expect(formatRows(tree)).toEqual(['cart: (1)', 'user: (2)', 'a', 'z']);
+  expect(
+    formatRows(['z', 'user:1', 'cart:1', 'cart:2', 'user:2', 'a']),
+  ).toEqual(['cart: (2)', 'user: (2)', 'a', 'z']);
 });
 
 test('an expanded group shows its subgroups and keys', () => {
-  const tree = createTree('user:1', 'user:1:cart', 'other');
+  const names = ['user:1', 'user:1:cart', 'user:1:tags', 'other'];
 
-  expect(formatRows(tree, { 'user:': true })).toEqual([
-    'user: (2)',
-    '  1: (1)',
+  expect(formatRows(names, { choices: { 'user:': true } })).toEqual([
+    'user: (3)',
+    '  1: (2)',
     '  1',
     'other',
   ]);
 });
 
-test('a group that holds every key starts expanded', () => {
-  expect(formatRows(createTree('a:1', 'a:2'))).toEqual([
-    'a: (2)',
+test('a group that holds every key starts expanded, with numbers in order', () => {
+  expect(formatRows(['a:10', 'a:2'])).toEqual(['a: (2)', '  2', '  10']);
+});
+
+test('a chain of single children is one row, with no empty level', () => {
+  expect(formatRows(['Shop::Cart::1', 'Shop::Cart::2'])).toEqual([
+    'Shop::Cart:: (2)',
     '  1',
     '  2',
   ]);
 });
 
+test('a chain that ends in one key is the row of that key', () => {
+  expect(formatRows(['a:b:c', 'z'])).toEqual(['a:b:c', 'z']);
+});
+
+test('the separators of the connection form the groups', () => {
+  expect(
+    formatRows(['app.eu.a', 'app.eu.b', 'x:1', 'x:2'], { separators: ['.'] }),
+  ).toEqual(['app.eu. (2)', 'x:1', 'x:2']);
+});
+
+test('without separators there is no group', () => {
+  expect(formatRows(['a:1', 'a:2'], { separators: [] })).toEqual([
+    'a:1',
+    'a:2',
+  ]);
+});
+
 test('a key that ends with the separator shows its whole name', () => {
-  expect(formatRows(createTree('a:'))).toEqual(['a: (1)', '  a:']);
+  expect(formatRows(['a:', 'a:1'])).toEqual(['a: (2)', '  a:', '  1']);
 });
 
-test('removing the last key of a group removes the group', () => {
-  const tree = createTree('a:b:1', 'a:2', 'a:3');
-  formatRows(tree);
-
-  tree.remove(asBytes('a:b:1'));
-
-  expect(formatRows(tree)).toEqual(['a: (2)', '  2', '  3']);
-});
-
-test('nesting stops at the depth limit', () => {
-  expect(formatRows(createTree(':'.repeat(1000)))).toHaveLength(
-    MAX_TREE_DEPTH + 1,
-  );
+test('the rows end at the row limit', () => {
+  expect(formatRows(['a:1', 'a:2', 'a:3'], { rowLimit: 2 })).toHaveLength(2);
 });

@@ -32,3 +32,11 @@ test('an unreachable primary is named while the others are listed', async () => 
     NAMES.filter((name) => cluster.getOwner(name) !== stoppedNode),
   );
 });
+
+test('the primaries share the first page', async () => {
+  const { session } = await openTestSession(cluster);
+
+  const { state } = await openBrowser(session, { pageSize: 300 });
+
+  expect(state.names.length).toBeLessThan(400);
+});

@@ -102,7 +102,10 @@ describe('on a healthy cluster', () => {
     );
     const { session } = await openTestSession(cluster);
 
-    const report = await analyzeKeyspace(session.jobs, { pattern: MATCH_ALL });
+    const report = await analyzeKeyspace(session.jobs, {
+      pattern: MATCH_ALL,
+      separators: [],
+    });
 
     expect(report.total).toEqual({
       keyCount: 1200,
@@ -153,7 +156,10 @@ describe('on a changing cluster', () => {
     const { session, address, reachableCount } =
       await openWithoutThirdPrimary();
 
-    const report = await analyzeKeyspace(session.jobs, { pattern: MATCH_ALL });
+    const report = await analyzeKeyspace(session.jobs, {
+      pattern: MATCH_ALL,
+      separators: [],
+    });
 
     expect(report.coverage.unreachableNodes).toEqual([address]);
     expect(report.total.keyCount).toBe(reachableCount);

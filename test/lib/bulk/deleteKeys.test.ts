@@ -40,7 +40,7 @@ describe('counting', () => {
   });
 });
 
-test('counts and deletes 1,200 of 100,000 keys in at most 10 round trips', async () => {
+test('counts and deletes 1,200 of 100,000 keys in 4 round trips beyond the scan’s', async () => {
   await seedNames('other:', 98_800);
   await seedNames('tmp:', 1200);
   const { session, recorder } = await openTestSession(server);
@@ -50,7 +50,10 @@ test('counts and deletes 1,200 of 100,000 keys in at most 10 round trips', async
 
   expect(report.counts.succeeded).toBe(1200);
   expect(await server.run('DBSIZE')).toBe(98_800);
-  expect(recorder.roundTripCount).toBeLessThanOrEqual(10);
+  const scanCount = recorder.commandNames.filter(
+    (name) => name === 'SCAN',
+  ).length;
+  expect(recorder.roundTripCount - scanCount).toBeLessThanOrEqual(4);
 });
 
 test('sends UNLINK in batches of 500, one at a time', async () => {

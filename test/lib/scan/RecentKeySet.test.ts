@@ -14,3 +14,11 @@ test('recognizes a key within its capacity', () => {
 test('forgets a key beyond twice its capacity', () => {
   expect(createFilledSet(2, 'abcde').add(asBytes('a'))).toBe(true);
 });
+
+test('holds fewer long names', () => {
+  const set = new RecentKeySet(100);
+  const [first, ...others] = [...'abc'].map((c) => asBytes(c.repeat(20_000)));
+  for (const name of [first, ...others]) set.add(name);
+
+  expect(set.add(first)).toBe(true);
+});

@@ -1,7 +1,7 @@
+import type { ByteString } from '../../../src/lib/bytes/byteString';
 import type { Session } from '../../../src/lib/connection/Session';
 import { MATCH_ALL } from '../../../src/lib/scan/pattern';
 import {
-  type ScannedKey,
   scanKeyspace,
   type ScanOptions,
   type ScanProgress,
@@ -12,18 +12,16 @@ export async function collectScan(
   session: Session,
   options: Partial<ScanOptions> = {},
 ) {
-  const batches: ScannedKey[][] = [];
+  const batches: ByteString[][] = [];
   const progressReports: ScanProgress[] = [];
   const result = await scanKeyspace(session.jobs, {
     pattern: MATCH_ALL,
     ...options,
-    onBatch(keys, progress) {
+    onBatch(keys, node) {
       batches.push(keys);
-      progressReports.push(progress);
-      options.onBatch?.(keys, progress);
+      return options.onBatch?.(keys, node);
     },
+    onProgress: (progress) => progressReports.push(progress),
   });
-  const keys = batches.flat();
-  const names = keys.map(({ key }) => key);
-  return { result, batches, keys, names, progressReports };
+  return { result, batches, names: batches.flat(), progressReports };
 }

@@ -1,15 +1,17 @@
 import {
   getNextScanCount,
+  INITIAL_SCAN_COUNT,
   MAX_SCAN_COUNT,
-  MIN_SCAN_COUNT,
-  SLOW_REPLY_MS,
+  UNMEASURED_SCAN_COUNT,
 } from '../../../src/lib/scan/scanCount';
 
 test.each([
-  ['doubles after a prompt reply', 5000, 50, 10_000],
+  ['doubles after a call of 2 ms', 5000, 2000, 10_000],
+  ['halves after a call of 8 ms', 10_000, 8000, 5000],
+  ['grows at most fourfold', 1000, 0, 4000],
   ['stays at the maximum', MAX_SCAN_COUNT, 50, MAX_SCAN_COUNT],
-  ['halves after a slow reply', 20_000, SLOW_REPLY_MS + 1, 10_000],
-  ['stays at the minimum', MIN_SCAN_COUNT, SLOW_REPLY_MS + 1, MIN_SCAN_COUNT],
-])('COUNT %s', (_fact, count, elapsedMs, expectedCount) => {
-  expect(getNextScanCount(count, elapsedMs)).toBe(expectedCount);
+  ['stays at the minimum', 1000, 500_000, INITIAL_SCAN_COUNT],
+  ['is moderate without a measurement', 500, undefined, UNMEASURED_SCAN_COUNT],
+])('COUNT %s', (_fact, count, durationUs, expectedCount) => {
+  expect(getNextScanCount(count, durationUs)).toBe(expectedCount);
 });

@@ -32,6 +32,7 @@ test('shows the totals, and the keys with and without a TTL', async () => {
   await analyzeSmallDatabase();
 
   expect(await findStat('2', 'Keys scanned')).toBeOnTheScreen();
+  await pressTab('Expiry');
   expect(screen.getByText('1 with a TTL')).toBeOnTheScreen();
   expect(screen.getByText('1 never expires')).toBeOnTheScreen();
 });
@@ -39,22 +40,55 @@ test('shows the totals, and the keys with and without a TTL', async () => {
 test('a largest key opens in Key Detail', async () => {
   await analyzeSmallDatabase();
 
+  await pressTab('Largest keys');
   await pressButton(/^a1:y, hash/);
 
   expect(await screen.findByText('value')).toBeOnTheScreen();
 });
 
-test('deleting the prefix a[1] through Bulk deletes only its keys', async () => {
+test('deleting a pattern leaves the other keys that its glob matches', async () => {
+  await server.run('MSET', 's[x]:1', 1, 's[x]:2', 1, 's[x]:config', 1);
   await analyzeSmallDatabase();
-  await pressTab('Prefixes');
-  await pressButton(/^a\[1\]:, /);
-  await fireEvent.press(await screen.findByText('Open in Bulk'));
-  await pressButton('Count');
+  await pressButton(/^s\\\[x\\\]:\*, 2 strings/);
+  await pressButton('Delete');
+  await screen.findByText('1 key of another pattern is left out');
 
-  await deleteMatches('a\\[1\\]:*');
+  await deleteMatches('s\\[x\\]:*');
 
-  expect(await screen.findByText('Delete finished')).toBeOnTheScreen();
-  expect(await server.run('KEYS', '*')).toEqual(['a1:y']);
+  await screen.findByText('Delete finished');
+  expect(await server.run('KEYS', 's*')).toEqual(['s[x]:config']);
+});
+
+test('a second analysis shows the pattern that is new', async () => {
+  await analyzeSmallDatabase();
+  await server.run('MSET', 'user:1:recs', 1, 'user:2:recs', 1);
+
+  await pressButton('Analyze again');
+
+  expect(
+    await screen.findByRole('button', { name: /^user:\*:recs, .*, new$/ }),
+  ).toBeOnTheScreen();
+});
+
+test('measuring a key removes the mark of an estimate', async () => {
+  await analyzeSmallDatabase();
+  await pressTab('Largest keys');
+
+  await pressButton('Measure a1:y exactly');
+
+  await waitFor(() => expect(screen.queryByText(/^≈/)).toBeNull());
+});
+
+test('the result of a pattern names it', async () => {
+  await server.run('MSET', 'cache:1', 1, 'other', 1);
+  await openAnalysis();
+  await fireEvent.changeText(screen.getByLabelText('Pattern'), 'cache:*');
+
+  await pressButton('Analyze');
+
+  expect(
+    await screen.findByText('Covers the keys that match cache:* in db 0'),
+  ).toBeOnTheScreen();
 });
 
 test('shares the report as text', async () => {

@@ -124,15 +124,15 @@ test('without SCAN, a key opens by its exact name', async () => {
   expect(await screen.findByDisplayValue('Ada')).toBeOnTheScreen();
 });
 
-test('opening the prefix a[1] from the tree lists only its key', async () => {
-  await server.run('MSET', 'a[1]:x', 1, 'a1:y', 2);
+test('opening the prefix a[1] from the tree lists only its keys', async () => {
+  await server.run('MSET', 'a[1]:x', 1, 'a[1]:z', 1, 'a1:y', 2);
   await renderApp({ server });
   await pressButton('Show as tree');
 
   await pressButton('Actions for a[1]:');
   await pressButton('Show only these keys');
 
-  expect(await screen.findByText('1 match in 2 keys')).toBeOnTheScreen();
+  expect(await screen.findByText('2 matches in 3 keys')).toBeOnTheScreen();
   expect(await findRow('a[1]:x')).toBeOnTheScreen();
 });
 
@@ -143,10 +143,52 @@ test('a recent pattern is offered again after a restart', async () => {
   await app.restart();
   await openSection('Test server');
 
-  await pressButton('Recent patterns');
+  await pressButton('Pinned and recent');
   await pressButton('a:*');
 
   expect(await screen.findByText('1 match in 2 keys')).toBeOnTheScreen();
+});
+
+test('a group that was collapsed does not hide the results of a later search', async () => {
+  await server.run('MSET', 'a:1', 1, 'a:2', 1);
+  await renderApp({ server });
+  await pressButton('Show as tree');
+  await pressButton('a:');
+
+  await searchKeys('a:?');
+
+  expect(await findRow('a:1')).toBeOnTheScreen();
+});
+
+test('a pinned key opens from the recent patterns after a restart', async () => {
+  await server.run('SET', 'flags', 'dark-mode');
+  const app = await renderApp({ server });
+  await pressButton('flags');
+  await pressButton('Key actions');
+  await pressButton('Pin key');
+  await screen.findByText(/^Pinned/);
+  await app.restart();
+  await openSection('Test server');
+  await searchKeys('other:*');
+
+  await pressButton('Pinned and recent');
+  await pressButton('flags');
+
+  expect(await screen.findByDisplayValue('dark-mode')).toBeOnTheScreen();
+});
+
+test('sorting by size fetches the sizes of the rows that are off screen', async () => {
+  await server.seedKeys(1000, (id) => ['SET', `k:${id}`, 'x'.repeat(id)]);
+  await server.run('SET', 'largest', 'x'.repeat(9000));
+  await renderApp({ server });
+  await pressButton('Search all keys');
+  await screen.findByText('1,001 keys');
+
+  await pressButton('List options');
+  await pressButton('Sort loaded keys');
+  await pressButton('Size, largest first');
+
+  expect(await findRow('largest')).toBeOnTheScreen();
 });
 
 test('the JSON chip is hidden without the module', async () => {

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setUpBackButton } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
-import {
-  openSection,
-  pressButton,
-  pressTab,
-} from '../../support/screenActions';
+import { openSection, pressButton } from '../../support/screenActions';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -13,16 +9,19 @@ const pressBack = setUpBackButton();
 
 beforeEach(() => server.run('MSET', 'a:1', 'first', 'b:1', 'second'));
 
-test('a prefix chosen in Analysis becomes the pattern', async () => {
+test('a pattern chosen in Analysis lists only its own keys', async () => {
+  await server.run('SET', 'a:1:lock', 'x');
   await renderApp({ server });
   await openSection('Analysis');
   await pressButton('Analyze');
-  await pressTab('Prefixes');
+  await screen.findByText('Covers all of db 0');
 
-  await pressButton(/^a:, /);
+  await pressButton(/^a:\*, /);
   await pressButton('Show keys');
 
-  expect(await screen.findByText('1 match in 2 keys')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 match in 3 keys · other patterns left out'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Pattern')).toHaveDisplayValue('a:*');
 });
 

@@ -9,8 +9,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useWorkspace } from '../../../hooks/useSession';
-import { useSession } from '../../../hooks/useSession';
+import { useSession, useWorkspace } from '../../../hooks/useSession';
 import {
   type AnalysisRun,
   getAnalysisProgress,
@@ -34,7 +33,7 @@ export function AnalysisBar({ run }: { run: AnalysisRun }) {
         <View style={styles.row}>
           <View style={styles.status}>
             <Text variant="caption" color="secondaryText">
-              {describeCoverage(run.report, dbIndex)}
+              {describeCoverage(run, dbIndex)}
             </Text>
             <ProgressBar
               label={t('running')}

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
+import { InexactScanNotice } from '../../../components/InexactScanNotice';
 import {
   Button,
   EmptyState,
@@ -22,7 +23,8 @@ import { useAnalyze } from '../hooks/useAnalyze';
 import { AnalysisBar } from './AnalysisBar';
 import { ReportCards } from './ReportCards';
 
-function NoKeys({ run: { query, report } }: { run: AnalysisRun }) {
+function NoKeys({ run }: { run: AnalysisRun }) {
+  const { query, report } = run;
   const { t } = useTranslation('analysis');
   const { dbIndex } = useSession();
   const { canAnalyze, analyze } = useAnalyze();
@@ -40,7 +42,7 @@ function NoKeys({ run: { query, report } }: { run: AnalysisRun }) {
       message={
         isConclusive
           ? t('empty.message', { dbIndex, pattern })
-          : describeCoverage(report, dbIndex)
+          : describeCoverage(run, dbIndex)
       }
     >
       {isConclusive && query.patternText !== MATCH_ALL && (
@@ -107,6 +109,7 @@ export const AnalysisContent = memo(function AnalysisContent({
           />
         )}
         <UnreachableNodesNotice addresses={coverage.unreachableNodes} />
+        {coverage.isInexact && <InexactScanNotice />}
         {listRefusals(run.report).map((refusal, index) => (
           <Notice key={index} tone="warning" {...refusal} />
         ))}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
@@ -7,8 +8,14 @@ import type { AnalysisRun } from '../../../store/analysisSlice';
 import { createStyles, spacing } from '../../../theme';
 import { describeCoverage } from '../describeAnalysis';
 
+interface CoverageNoteProps {
+  run: AnalysisRun;
+  isGrowthEstimated?: boolean;
+}
+
 /** How much of the keyspace the totals describe, and how old they are. */
-export function CoverageNote({ run }: { run: AnalysisRun }) {
+export function CoverageNote({ run, isGrowthEstimated }: CoverageNoteProps) {
+  const { t } = useTranslation('analysis');
   const styles = useStyles();
   const { dbIndex } = useSession();
   const now = useNow();
@@ -20,7 +27,8 @@ export function CoverageNote({ run }: { run: AnalysisRun }) {
         color={report.status === 'finished' ? 'secondaryText' : 'accentText'}
         style={styles.coverage}
       >
-        {describeCoverage(report, dbIndex)}
+        {describeCoverage(run, dbIndex)}
+        {isGrowthEstimated && `\n${t('growth.estimate')}`}
       </Text>
       <Text variant="caption" color="secondaryText">
         {formatRelativeTime(startedAt, now)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   markBold,
+  Notice,
   ProgressBar,
   RichText,
   Text,
@@ -20,10 +21,10 @@ export function ExpiryCard({ report }: { report: AnalysisReport }) {
   const expiringCount = getExpiringKeyCount(report);
   const persistentCount = report.persistent.keyCount;
   const knownCount = expiringCount + persistentCount;
-  if (knownCount === 0) return null;
+  if (knownCount === 0) return <Notice message={t('expiry.unknown')} />;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.counts}>
         <RichText color="secondaryText">
           {t('expiry.withTtl', {
@@ -60,13 +61,12 @@ export function ExpiryCard({ report }: { report: AnalysisReport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  rows: { flexGrow: 1, justifyContent: 'space-around', gap: 10, paddingTop: 2 },
+  rows: { gap: 10, paddingTop: 2 },
   range: { flexGrow: 1 },
 });

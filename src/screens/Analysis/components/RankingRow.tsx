@@ -8,8 +8,11 @@ interface RankingRowProps {
   label: string;
   name: ReactNode;
   leading?: ReactNode;
+  value?: string;
+  /** Below the name. */
   detail?: string;
-  value: string;
+  /** Below the value. */
+  change?: { text: string; color: ColorName };
   /** The length of the bar, from 0 to 1. */
   fraction: number;
   color: ColorName;
@@ -20,47 +23,59 @@ export function RankingRow({
   label,
   name,
   leading,
-  detail,
   value,
+  detail,
+  change,
   fraction,
   color,
   onPress,
 }: RankingRowProps) {
   return (
     <ListRow
-      aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      aria-label={[label, detail, value, change?.text]
+        .filter(Boolean)
+        .join(', ')}
       leading={leading}
       onPress={onPress}
       title={
         <View style={styles.line}>
           <View style={styles.name}>{name}</View>
-          {detail !== undefined && (
-            <Text variant="caption" color="secondaryText">
-              {detail}
-            </Text>
-          )}
-          <Text
-            variant="label"
-            weight="semibold"
-            align="right"
-            style={detail !== undefined && styles.valueColumn}
-          >
+          <Text variant="label" weight="semibold" align="right">
             {value}
           </Text>
         </View>
       }
       subtitle={
-        <View aria-hidden style={styles.bar}>
-          <ProgressBar isThin label={label} progress={fraction} color={color} />
-        </View>
+        <>
+          {detail !== undefined && (
+            <View style={[styles.line, styles.details]}>
+              <Text variant="caption" color="secondaryText">
+                {detail}
+              </Text>
+              {change && (
+                <Text variant="caption" weight="semibold" color={change.color}>
+                  {change.text}
+                </Text>
+              )}
+            </View>
+          )}
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar
+              isThin={detail === undefined}
+              label={label}
+              progress={fraction}
+              color={color}
+            />
+          </View>
+        </>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  details: { flexWrap: 'wrap', justifyContent: 'space-between' },
   name: { flex: 1 },
-  valueColumn: { minWidth: 64 },
   bar: { paddingTop: spacing.xs },
 });

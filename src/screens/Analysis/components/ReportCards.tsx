@@ -12,68 +12,73 @@ import type { AnalysisRun } from '../../../store/analysisSlice';
 import { spacing, useLayout } from '../../../theme';
 import { ExpiryCard } from './ExpiryCard';
 import { LargestKeys } from './LargestKeys';
-import { Prefixes } from './Prefixes';
+import { Patterns } from './Patterns';
 import { SummaryCard } from './SummaryCard';
+import { TypesCard } from './TypesCard';
 
-/** A phone shows one ranking at a time, and a wide window shows both. */
+const SECTIONS = {
+  patterns: Patterns,
+  largestKeys: LargestKeys,
+  types: TypesCard,
+  expiry: ExpiryCard,
+};
+
+type SectionName = keyof typeof SECTIONS;
+
+/** A phone shows one section at a time, and a wide window shows all. */
 export function ReportCards({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation('analysis');
   const { isWide } = useLayout();
-  const [ranking, setRanking] = useState<'keys' | 'prefixes'>('keys');
+  const [tab, setTab] = useState<SectionName>('patterns');
   const { report } = run;
-  const hasBothRankings = hasSizes(report);
+  const names = (Object.keys(SECTIONS) as SectionName[]).filter(
+    (name) => name !== 'largestKeys' || hasSizes(report),
+  );
+  const selectedName = names.includes(tab) ? tab : 'patterns';
 
-  const prefixSection = (
-    <>
-      <SectionLabel title={t('prefixes.title')} />
-      <Prefixes report={report} />
-    </>
-  );
-  const rankingTabs = (
-    <>
-      <SegmentedControl
-        options={[
-          { value: 'keys', label: t('largestKeys') },
-          { value: 'prefixes', label: t('prefixes.title') },
-        ]}
-        value={ranking}
-        onChange={setRanking}
-      />
-      {ranking === 'keys' ? (
-        <LargestKeys report={report} />
-      ) : (
-        <Prefixes report={report} />
-      )}
-    </>
-  );
-  const rankingColumns = (
-    <CardColumns>
-      <View style={styles.section}>
-        <SectionLabel title={t('largestKeys')} />
-        <LargestKeys report={report} />
-      </View>
-      <View style={styles.section}>{prefixSection}</View>
-    </CardColumns>
-  );
+  const renderSection = (name: SectionName) => {
+    const Section = SECTIONS[name];
+    if (!names.includes(name)) return null;
+    return (
+      <>
+        {isWide && <SectionLabel title={t(`tabs.${name}`)} />}
+        <Section report={report} />
+      </>
+    );
+  };
 
   return (
     <>
-      <CardColumns>
-        <SummaryCard run={run} />
-        <ExpiryCard report={report} />
-      </CardColumns>
-      {hasBothRankings ? (
-        <>
-          {isWide ? rankingColumns : rankingTabs}
-          <Text variant="caption" color="secondaryText" align="center">
-            {t('summary.estimate')}
-          </Text>
-        </>
+      <SummaryCard run={run} />
+      {isWide ? (
+        <CardColumns>
+          <View style={styles.column}>{renderSection('patterns')}</View>
+          <View style={styles.column}>
+            {renderSection('types')}
+            {renderSection('expiry')}
+            {renderSection('largestKeys')}
+          </View>
+        </CardColumns>
       ) : (
-        prefixSection
+        <>
+          <SegmentedControl
+            options={names.map((value) => ({
+              value,
+              label: t(`tabs.${value}`),
+            }))}
+            value={selectedName}
+            onChange={setTab}
+          />
+          {renderSection(selectedName)}
+        </>
+      )}
+      {hasSizes(report) && (
+        <Text variant="caption" color="secondaryText" align="center">
+          {t('summary.estimate')}
+        </Text>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.md } });
+const styles = StyleSheet.create({ column: { gap: spacing.md } });

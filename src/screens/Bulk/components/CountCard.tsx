@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNodesNotice';
+import { describeTypeCounts } from '../../../components/describeTypeCounts';
+import { InexactScanNotice } from '../../../components/InexactScanNotice';
 import {
   Badge,
   Card,
@@ -14,13 +16,14 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useWorkspace } from '../../../hooks/useSession';
-import { MAX_BULK_KEY_COUNT } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
-import { formatCount } from '../../../lib/format';
+import { formatCount, formatSize } from '../../../lib/format';
 import { getScannedFraction } from '../../../lib/scan/NodeCursor';
 import type { ScanProgress } from '../../../lib/scan/scanKeyspace';
 import { startCount } from '../../../store/bulkCountThunks';
 import type { CountState } from '../../../store/bulkSlice';
+import { spacing } from '../../../theme';
+import { MatchNotices } from './MatchNotices';
 
 function RunningCount({ progress }: { progress?: ScanProgress }) {
   const { t } = useTranslation('bulk');
@@ -64,7 +67,7 @@ function MatchCount({ count, dbIndex }: { count: number; dbIndex: number }) {
 }
 
 export function CountCard({ count, kind }: CountCardProps) {
-  const { t } = useTranslation('bulk');
+  const { t } = useTranslation(['bulk', 'analysis']);
   const dispatch = useAppDispatch();
   const workspace = useWorkspace();
 
@@ -83,20 +86,39 @@ export function CountCard({ count, kind }: CountCardProps) {
     );
   }
 
-  const { keys, hasMore, unreachableNodes } = count;
+  const { keys, hasMore, unreachableNodes, isInexact, summary } = count;
   return (
     <>
-      <Card style={styles.row}>
-        <MatchCount count={keys.length} dbIndex={workspace.session.dbIndex} />
-        {(hasMore || unreachableNodes.length > 0) && (
-          <Badge label={t('partial')} color="accentText" />
+      <Card>
+        <View style={styles.row}>
+          <MatchCount count={keys.length} dbIndex={workspace.session.dbIndex} />
+          {summary.byteCount !== undefined && (
+            <Stat
+              value={`≈ ${formatSize(summary.byteCount)}`}
+              label={t(
+                kind === 'delete'
+                  ? 'analysis:matches.freed'
+                  : 'analysis:matches.size',
+              )}
+            />
+          )}
+          {(hasMore || unreachableNodes.length > 0) && (
+            <Badge label={t('partial')} color="accentText" />
+          )}
+        </View>
+        {summary.types.length > 0 && (
+          <Text variant="label" weight="regular" color="secondaryText">
+            {describeTypeCounts(summary.types)}
+          </Text>
         )}
       </Card>
+      <MatchNotices summary={summary} />
+      {isInexact && <InexactScanNotice />}
       {hasMore && (
         <Notice
           tone="warning"
           title={t('count.hasMoreTitle')}
-          message={t(`count.hasMore.${kind}`, { limit: MAX_BULK_KEY_COUNT })}
+          message={t(`count.hasMore.${kind}`, { limit: keys.length })}
         />
       )}
       <UnreachableNodesNotice addresses={unreachableNodes} />
@@ -110,5 +132,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.sm,
   },
 });

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
+import { useWorkspace } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../routes';
-import { changeBulkPattern } from '../../../store/bulkCountThunks';
+import { changeBulkPattern, startCount } from '../../../store/bulkCountThunks';
 import { bulkDraftChanged } from '../../../store/bulkSlice';
 import { useReplaceCommands } from './useReplaceCommands';
 
@@ -9,13 +10,17 @@ import { useReplaceCommands } from './useReplaceCommands';
 export function usePrefill({ route, navigation }: ScreenProps<'Bulk'>): void {
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const workspace = useWorkspace();
   const replaceCommands = useReplaceCommands();
-  const { pattern, commands } = route.params ?? {};
+  const { pattern, rules, tab, commands } = route.params ?? {};
 
   useEffect(() => {
     if (pattern !== undefined) {
-      dispatch(changeBulkPattern(pattern));
-      if (store.getState().bulk.tab === 'batch') {
+      dispatch(changeBulkPattern(pattern, rules));
+      if (tab) {
+        dispatch(bulkDraftChanged({ tab }));
+        void dispatch(startCount(workspace));
+      } else if (store.getState().bulk.tab === 'batch') {
         dispatch(bulkDraftChanged({ tab: 'delete' }));
       }
     } else if (commands !== undefined) {
@@ -24,6 +29,21 @@ export function usePrefill({ route, navigation }: ScreenProps<'Bulk'>): void {
     } else {
       return;
     }
-    navigation.setParams({ pattern: undefined, commands: undefined });
-  }, [commands, dispatch, navigation, pattern, replaceCommands, store]);
+    navigation.setParams({
+      pattern: undefined,
+      rules: undefined,
+      tab: undefined,
+      commands: undefined,
+    });
+  }, [
+    commands,
+    dispatch,
+    navigation,
+    pattern,
+    replaceCommands,
+    rules,
+    store,
+    tab,
+    workspace,
+  ]);
 }

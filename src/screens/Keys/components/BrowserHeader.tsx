@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
@@ -15,6 +16,11 @@ import { useOpenSection } from '../../../hooks/useOpenSection';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { KeyQuery } from '../../../lib/browser/KeyQuery';
+import {
+  MAX_SORTED_KEY_COUNT,
+  SORT_ORDERS,
+  type SortOrder,
+} from '../../../lib/browser/sortNames';
 import { selectIsConnected } from '../../../store/selectors';
 import { useLayout } from '../../../theme';
 
@@ -22,6 +28,9 @@ interface BrowserHeaderProps {
   browser: KeyBrowser;
   query: KeyQuery;
   hasKeys: boolean;
+  canSort: boolean;
+  order: SortOrder;
+  onOrderChange: (order: SortOrder) => void;
   isTree: boolean;
   onTreeChange: (isTree: boolean) => void;
   onStartSelection: () => void;
@@ -31,6 +40,9 @@ export const BrowserHeader = memo(function BrowserHeader({
   browser,
   query,
   hasKeys,
+  canSort,
+  order,
+  onOrderChange,
   isTree,
   onTreeChange,
   onStartSelection,
@@ -43,6 +55,18 @@ export const BrowserHeader = memo(function BrowserHeader({
   const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
 
+  const chooseOrder = async () => {
+    const choice = await showMenu({
+      title: t('options.sort'),
+      options: SORT_ORDERS.map((value) => ({
+        value,
+        label: t(`sort.${value}`),
+      })),
+      selectedValue: order,
+    });
+    if (choice) onOrderChange(choice);
+  };
+
   const showOptions = async () => {
     const action = await showMenu({
       options: [
@@ -51,6 +75,15 @@ export const BrowserHeader = memo(function BrowserHeader({
           label: t('common:refresh'),
           icon: RefreshCw,
           isDisabled: !isConnected,
+        },
+        {
+          value: 'sort',
+          label: t('options.sort'),
+          description: canSort
+            ? t(`sort.${order}`)
+            : t('sort.tooMany', { limit: MAX_SORTED_KEY_COUNT }),
+          icon: ArrowDownWideNarrow,
+          isDisabled: !canSort,
         },
         {
           value: 'select',
@@ -69,8 +102,10 @@ export const BrowserHeader = memo(function BrowserHeader({
       ],
     });
     if (action === 'refresh') await browser.refresh();
+    if (action === 'sort') await chooseOrder();
     if (action === 'select') onStartSelection();
-    if (action === 'bulk') openSection('Bulk', { pattern: query.text });
+    if (action === 'bulk')
+      openSection('Bulk', { pattern: query.text, rules: query.rules });
   };
 
   return (

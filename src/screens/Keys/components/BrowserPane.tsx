@@ -9,6 +9,11 @@ import { useCanWrite } from '../../../hooks/useCanWrite';
 import { createKeyQuery } from '../../../lib/browser/KeyQuery';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { saveRecentPattern } from '../../../lib/browser/recentPatterns';
+import {
+  MAX_SORTED_KEY_COUNT,
+  type SortOrder,
+} from '../../../lib/browser/sortNames';
+import type { PatternRules } from '../../../lib/patterns/PatternRules';
 import { useLayout } from '../../../theme';
 import { useKeyBrowser } from '../hooks/useKeyBrowser';
 import { useKeySelection } from '../hooks/useKeySelection';
@@ -23,6 +28,7 @@ import { TypeChips } from './TypeChips';
 interface BrowserPaneProps {
   /** A pattern that another screen asks to show. */
   requestedPattern?: string;
+  requestedRules?: PatternRules;
   onRequestHandled: () => void;
   openName?: ByteString;
   onOpenKey: (name: ByteString, type?: string) => unknown;
@@ -30,6 +36,7 @@ interface BrowserPaneProps {
 
 export function BrowserPane({
   requestedPattern,
+  requestedRules,
   onRequestHandled,
   openName,
   onOpenKey,
@@ -45,11 +52,14 @@ export function BrowserPane({
   const { selectedNames, selectNames, endSelection } = selection;
   const [patternText, setPatternText] = useState(state.query.text);
   const [isTree, setIsTree] = useState(false);
+  const [chosenOrder, setOrder] = useState<SortOrder>('scan');
+  const canSort = state.names.length <= MAX_SORTED_KEY_COUNT;
+  const order = canSort ? chosenOrder : 'scan';
   const hasFab = !isWide && selectedNames === undefined;
 
   const searchKeys = useCallback(
-    (text: string, type?: string) => {
-      const query = createKeyQuery(text, type);
+    (text: string, type?: string, rules?: PatternRules) => {
+      const query = createKeyQuery(text, type, rules);
       setPatternText(query.text);
       endSelection();
       saveRecentPattern(documents, connectionId, text);
@@ -64,13 +74,16 @@ export function BrowserPane({
     [searchKeys, state.query.type],
   );
   const searchType = useCallback(
-    (type?: string) => searchKeys(patternText, type),
-    [searchKeys, patternText],
+    (type?: string) => {
+      const { text, rules } = state.query;
+      searchKeys(patternText, type, patternText === text ? rules : undefined);
+    },
+    [searchKeys, patternText, state.query],
   );
   const startSelection = useCallback(() => selectNames([]), [selectNames]);
 
   const showRequestedPattern = useEffectEvent((text: string) => {
-    searchKeys(text);
+    searchKeys(text, undefined, requestedRules);
     onRequestHandled();
   });
   useEffect(() => {
@@ -93,6 +106,9 @@ export function BrowserPane({
           browser={browser}
           query={state.query}
           hasKeys={state.names.length > 0}
+          canSort={canSort}
+          order={order}
+          onOrderChange={setOrder}
           isTree={isTree}
           onTreeChange={setIsTree}
           onStartSelection={startSelection}
@@ -102,15 +118,17 @@ export function BrowserPane({
         text={patternText}
         onChangeText={setPatternText}
         onSearch={searchPattern}
+        onOpenKey={onOpenKey}
       />
       <TypeChips selectedType={state.query.type} onSelect={searchType} />
-      <CoverageBar browser={browser} state={state} />
+      <CoverageBar browser={browser} state={state} order={order} />
       <CoverageNotices browser={browser} state={state} />
       <KeyRowList
         browser={browser}
         state={state}
         selection={selection}
         isTree={isTree}
+        order={order}
         hasFab={hasFab}
         openName={openName}
         onOpenKey={onOpenKey}

@@ -11,6 +11,7 @@ import {
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
+import type { SortOrder } from '../../../lib/browser/sortNames';
 import { getScannedFraction } from '../../../lib/scan/NodeCursor';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing, TOUCH_TARGET } from '../../../theme';
@@ -22,10 +23,14 @@ interface CoverageBarProps {
 }
 
 /** How much of the database the list covers, with the way to cover the rest. */
-export function CoverageBar({ browser, state }: CoverageBarProps) {
+export function CoverageBar({
+  browser,
+  state,
+  order,
+}: CoverageBarProps & { order: SortOrder }) {
   const { t } = useTranslation('browser');
   const isConnected = useAppSelector(selectIsConnected);
-  const { activity, coverage, extent, names, error, query } = state;
+  const { activity, coverage, extent, names, error, query, isOutdated } = state;
   const isIdle = activity === 'idle';
   const isSearching = activity === 'searching';
   const isEmpty = names.length === 0;
@@ -38,11 +43,14 @@ export function CoverageBar({ browser, state }: CoverageBarProps) {
     extent !== 'complete' &&
     extent !== 'limitReached' &&
     !(isEmpty && isIdle);
+  const counts = describeCoverage(state, t);
+  const label =
+    order === 'scan' ? counts : t(`sort.label.${order}`, { coverage: counts });
 
   return (
     <View style={styles.bar}>
       <Text variant="caption" color="secondaryText" style={styles.label}>
-        {isWaiting ? t('coverage.loading') : describeCoverage(state, t)}
+        {isWaiting ? t('coverage.loading') : label}
       </Text>
       {activity === 'refreshing' && <Spinner />}
       {isSearching && (
@@ -52,10 +60,10 @@ export function CoverageBar({ browser, state }: CoverageBarProps) {
           onPress={() => browser.stopSearch()}
         />
       )}
-      {canSearch && !isSearching && (
+      {(canSearch || isOutdated) && !isSearching && (
         <Button
           variant="link"
-          label={t('searchAll')}
+          label={t(isOutdated ? 'searchAgain' : 'searchAll')}
           isDisabled={!isConnected}
           onPress={() => browser.searchAll()}
         />

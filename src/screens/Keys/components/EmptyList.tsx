@@ -20,7 +20,7 @@ import {
 } from '../../../lib/browser/KeyBrowser';
 import { isDenial } from '../../../lib/errors';
 import { isKnownKeyType } from '../../../lib/values/keyTypes';
-import { isUnfiltered } from '../../../lib/scan/NodeCursor';
+import { isUnfiltered } from '../../../lib/scan/ScanFilter';
 import { formatPrefixPattern, MATCH_ALL } from '../../../lib/scan/pattern';
 import { selectIsConnected } from '../../../store/selectors';
 

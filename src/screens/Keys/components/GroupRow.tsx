@@ -7,16 +7,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../../components/ui';
-import { getTreePosition, type KeyGroup } from '../../../lib/browser/KeyTree';
-import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { asBytes, type ByteString } from '../../../lib/bytes/byteString';
+import { formatName } from '../../../lib/bytes/nameText';
 import { formatCount } from '../../../lib/format';
 import { spacing } from '../../../theme';
 import { getIndentStyle, rowStyle } from './rowLayout';
 
 interface GroupRowProps {
-  group: KeyGroup;
-  /** A separate prop, since `group` is mutated. */
+  prefix: ByteString;
+  depth: number;
+  /** The length of the part of `prefix` that the rows above show. */
+  offset: number;
   keyCount: number;
   /** True if the database may hold further keys with this prefix. */
   isPartial: boolean;
@@ -26,7 +27,9 @@ interface GroupRowProps {
 }
 
 export const GroupRow = memo(function GroupRow({
-  group,
+  prefix,
+  depth,
+  offset,
   keyCount: count,
   isPartial,
   isExpanded,
@@ -34,17 +37,16 @@ export const GroupRow = memo(function GroupRow({
   onShowActions,
 }: GroupRowProps) {
   const { t } = useTranslation('browser');
-  const { depth, segment } = getTreePosition(group);
-  const prefix = toPreviewText(group.prefix);
+  const label = formatName(prefix);
   const found = t('coverage.keys', { count });
 
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={prefix}
+        aria-label={label}
         aria-expanded={isExpanded}
         accessibilityHint={isPartial ? t('coverage.soFar', { found }) : found}
-        onPress={() => onExpandedChange(group.prefix, !isExpanded)}
+        onPress={() => onExpandedChange(prefix, !isExpanded)}
         style={[styles.row, getIndentStyle(depth)]}
       >
         <Icon
@@ -57,9 +59,10 @@ export const GroupRow = memo(function GroupRow({
           variant="data"
           weight="bold"
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.name}
         >
-          {toPreviewText(segment)}
+          {formatName(asBytes(prefix.slice(offset)))}
         </Text>
         <Text variant="caption" color="secondaryText">
           {isPartial ? t('group.partialCount', { count }) : formatCount(count)}
@@ -67,10 +70,10 @@ export const GroupRow = memo(function GroupRow({
       </Touchable>
       <IconButton
         icon={Ellipsis}
-        label={t('group.actions', { prefix })}
+        label={t('group.actions', { prefix: label })}
         size={18}
         color="secondaryText"
-        onPress={() => onShowActions(group.prefix)}
+        onPress={() => onShowActions(prefix)}
       />
     </View>
   );

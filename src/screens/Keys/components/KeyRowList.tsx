@@ -9,14 +9,15 @@ import {
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
-import type { TreeRow } from '../../../lib/browser/KeyTree';
-import type { ByteString } from '../../../lib/bytes/byteString';
+import type { ListedRow } from '../../../lib/browser/KeyTree';
+import type { SortOrder } from '../../../lib/browser/sortNames';
+import { asBytes, type ByteString } from '../../../lib/bytes/byteString';
 import { selectIsConnected } from '../../../store/selectors';
 import { useTheme } from '../../../theme';
 import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
-import { useRowWindow } from '../hooks/useRowWindow';
-import { useTreeRows } from '../hooks/useTreeRows';
+import { useListedRows } from '../hooks/useListedRows';
+import { useSortedNames } from '../hooks/useSortedNames';
 import { EmptyList } from './EmptyList';
 import { GroupRow } from './GroupRow';
 import { KeyRow } from './KeyRow';
@@ -27,22 +28,35 @@ interface KeyRowListProps {
   state: BrowserState;
   selection: KeySelection;
   isTree: boolean;
+  order: SortOrder;
   hasFab: boolean;
   openName?: ByteString;
   onOpenKey: (name: ByteString, type?: string) => unknown;
   onSearch: (patternText: string, type?: string) => void;
 }
 
-const getRowType = (row: TreeRow) =>
-  typeof row === 'string' ? 'key' : 'group';
-const getRowId = (row: TreeRow) =>
-  typeof row === 'string' ? `key ${row}` : `group ${row.prefix}`;
+/** How many rows on each side a name is compared with. */
+const NEIGHBOR_DISTANCE = 5;
+
+const getRowType = (row: ListedRow) => (row.group ? 'group' : 'key');
+const getRowId = (row: ListedRow) => `${getRowType(row)} ${row.name}`;
+
+function listNeighbors(rows: readonly ListedRow[], index: number) {
+  return rows
+    .slice(
+      Math.max(0, index - NEIGHBOR_DISTANCE),
+      index + NEIGHBOR_DISTANCE + 1,
+    )
+    .filter((row) => row !== rows[index] && row.group === undefined)
+    .map(({ name, offset }) => asBytes(name.slice(offset)));
+}
 
 export const KeyRowList = memo(function KeyRowList({
   browser,
   state,
   selection: { selectedNames, toggleName },
   isTree,
+  order,
   hasFab,
   openName,
   onOpenKey,
@@ -51,7 +65,7 @@ export const KeyRowList = memo(function KeyRowList({
   const { colors } = useTheme();
   const isConnected = useAppSelector(selectIsConnected);
   const [isPulled, setIsPulled] = useState(false);
-  const { rows, isExpanded, setExpanded } = useTreeRows(state, isTree);
+  const [listWidth, setListWidth] = useState<number>();
   const { list, query, extent, coverage, insertionCount } = state;
   const showGroupMenu = useGroupMenu(
     useCallback((text) => onSearch(text, query.type), [onSearch, query.type]),
@@ -59,44 +73,59 @@ export const KeyRowList = memo(function KeyRowList({
 
   // A change of any of these returns the list to its top.
   const resetKey = useMemo(
-    () => [list, isTree, insertionCount],
-    [list, isTree, insertionCount],
+    () => [list, isTree, order, insertionCount],
+    [list, isTree, order, insertionCount],
   );
-  const { windowRows, hasRowsBeyondWindow, extendWindow } = useRowWindow(
-    rows,
-    resetKey,
-  );
-  const listRef = useScrollReset<TreeRow>(resetKey);
+  const isSorted = order !== 'scan';
+  const { rows, hasRowsBeyondWindow, extendWindow, setExpanded } =
+    useListedRows(useSortedNames(state.names, order, browser.summaries), {
+      query,
+      isTree,
+      isSorted,
+      resetKey,
+    });
+  const listRef = useScrollReset<ListedRow>(resetKey);
 
   const refresh = () => {
     setIsPulled(true);
     void browser.refresh().then(() => setIsPulled(false));
   };
 
-  // A page adds few rows to a tree, whose end would then load the whole database.
+  // A page adds few rows to the end of a tree or a sorted list, which would then load the whole database.
   const loadsOnScroll =
-    !isTree && extent === 'fullPage' && isConnected && !state.error;
+    !isTree &&
+    !isSorted &&
+    extent === 'fullPage' &&
+    isConnected &&
+    !state.error;
 
-  const renderRow: ListRenderItem<TreeRow> = ({ item: row, index }) => (
+  const renderRow: ListRenderItem<ListedRow> = ({
+    item: { name, depth, offset, group },
+    index,
+  }) => (
     <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-      {typeof row === 'string' ? (
+      {group === undefined ? (
         <KeyRow
-          name={row}
+          name={name}
+          depth={depth}
+          offset={offset}
+          neighbors={listNeighbors(rows, index)}
+          listWidth={listWidth}
           summaries={browser.summaries}
-          isInTree={isTree}
-          isOpen={row === openName}
-          isChecked={selectedNames?.has(row)}
+          isOpen={name === openName}
+          isChecked={selectedNames?.has(name)}
           onOpen={onOpenKey}
           onToggle={toggleName}
         />
       ) : (
         <GroupRow
-          group={row}
-          keyCount={row.keyCount}
+          prefix={name}
+          depth={depth}
+          offset={offset}
+          {...group}
           isPartial={
             extent !== 'complete' || coverage.unreachableNodes.length > 0
           }
-          isExpanded={isExpanded(row)}
           onExpandedChange={setExpanded}
           onShowActions={showGroupMenu}
         />
@@ -108,7 +137,8 @@ export const KeyRowList = memo(function KeyRowList({
     <VirtualList
       ref={listRef}
       testID="key-list"
-      data={windowRows}
+      data={rows}
+      onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}

@@ -7,7 +7,11 @@ import {
   hasNextPage,
   type KeyBrowser,
 } from '../../../lib/browser/KeyBrowser';
-import { MAX_LISTED_KEY_COUNT } from '../../../lib/browser/KeyListing';
+import {
+  MAX_LISTED_BYTE_COUNT,
+  MAX_LISTED_KEY_COUNT,
+} from '../../../lib/browser/KeyListing';
+import { formatSize } from '../../../lib/format';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
@@ -39,7 +43,10 @@ export function ListFooter({ browser, state }: ListFooterProps) {
       )}
       {isIdle && extent !== 'fullPage' && (
         <Text variant="caption" color="secondaryText" align="center">
-          {t(`footer.${extent}`, { limit: MAX_LISTED_KEY_COUNT })}
+          {t(`footer.${extent}`, {
+            limit: MAX_LISTED_KEY_COUNT,
+            size: formatSize(MAX_LISTED_BYTE_COUNT),
+          })}
         </Text>
       )}
     </View>

@@ -1,64 +1,37 @@
 import History from 'lucide-react-native/icons/history';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  EmptyState,
-  IconButton,
-  markCode,
-  type MenuOption,
-  SearchField,
-  useMenu,
-  useSheet,
-} from '../../../components/ui';
-import { useAppContext } from '../../../contexts/AppContext';
-import { useSession } from '../../../hooks/useSession';
+import { IconButton, SearchField, useSheet } from '../../../components/ui';
+import type { Pin } from '../../../lib/browser/pins';
+import { asBytes, type ByteString } from '../../../lib/bytes/byteString';
 import { MATCH_ALL } from '../../../lib/scan/pattern';
-import {
-  clearRecentPatterns,
-  loadRecentPatterns,
-} from '../../../lib/browser/recentPatterns';
 import { spacing } from '../../../theme';
+import { SavedSearchesSheet } from './SavedSearchesSheet';
 
 interface PatternFieldProps {
   text: string;
   onChangeText: (text: string) => void;
   onSearch: (text: string) => void;
+  onOpenKey: (name: ByteString) => unknown;
 }
 
 export const PatternField = memo(function PatternField({
   text,
   onChangeText,
   onSearch,
+  onOpenKey,
 }: PatternFieldProps) {
   const { t } = useTranslation('browser');
-  const { connectionId } = useSession();
-  const { documents } = useAppContext();
-  const showMenu = useMenu();
   const showSheet = useSheet();
 
-  const showRecentPatterns = async () => {
-    const patterns = loadRecentPatterns(documents, connectionId);
-    if (patterns.length === 0) return showSheet(() => <NoRecentPatterns />);
-    const options: MenuOption<string | null>[] = [
-      ...patterns.map((value) => ({
-        value,
-        label: value,
-        icon: History,
-        isData: true,
-      })),
-      {
-        value: null,
-        label: t('pattern.clearRecent'),
-        icon: Trash2,
-        isDestructive: true,
-      },
-    ];
-    const choice = await showMenu({ title: t('pattern.recent'), options });
-    if (choice === null) clearRecentPatterns(documents, connectionId);
-    else if (choice !== undefined) onSearch(choice);
+  const showSavedSearches = async () => {
+    const choice = await showSheet<Pin | undefined>((close) => (
+      <SavedSearchesSheet onChoose={close} />
+    ));
+    if (choice?.kind === 'key') onOpenKey(asBytes(choice.value));
+    else if (choice) onSearch(choice.value);
   };
 
   return (
@@ -87,28 +60,13 @@ export const PatternField = memo(function PatternField({
             label={t('pattern.recent')}
             size={18}
             color="secondaryText"
-            onPress={showRecentPatterns}
+            onPress={showSavedSearches}
           />
         </>
       }
     />
   );
 });
-
-function NoRecentPatterns() {
-  const { t } = useTranslation('browser');
-  return (
-    <EmptyState
-      isInline
-      icon={History}
-      title={t('pattern.noRecentTitle')}
-      message={t('pattern.noRecentMessage', {
-        any: markCode('*'),
-        one: markCode('?'),
-      })}
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },

@@ -1,0 +1,65 @@
+import type { ByteString } from '../bytes/byteString';
+import type { CommandExecutor } from '../connection/CommandExecutor';
+import { runCommand } from '../resp/CommandRunner';
+import { expectNumber } from '../resp/reply';
+
+/** Up to this many elements, an exact size holds the server for about 5 ms at most. */
+export const MAX_HARMLESS_ELEMENT_COUNT = 25_000;
+
+/** The types whose size MEMORY USAGE extrapolates from five elements. */
+const LENGTH_COMMANDS = new Map([
+  ['hash', 'HLEN'],
+  ['list', 'LLEN'],
+  ['set', 'SCARD'],
+  ['zset', 'ZCARD'],
+  ['stream', 'XLEN'],
+]);
+
+export interface IdleTimes {
+  keyCount: number;
+  minSeconds: number;
+  medianSeconds: number;
+}
+
+export function hasSampledSize(type: string): boolean {
+  return LENGTH_COMMANDS.has(type);
+}
+
+/**
+ * Measures every element, which takes the server time in proportion to their
+ * number, so a large key needs `confirm`. Resolves with null if the key is gone,
+ * and with undefined if `confirm` declines.
+ */
+export async function fetchExactSize(
+  executor: CommandExecutor,
+  { key, type }: { key: ByteString; type: string },
+  confirm: (elementCount: number) => Promise<boolean>,
+): Promise<number | null | undefined> {
+  const runner = executor.forKey(key);
+  const lengthCommand = LENGTH_COMMANDS.get(type);
+  const elementCount = lengthCommand
+    ? expectNumber(await runCommand(runner, [lengthCommand, key]))
+    : 1;
+  const isHarmless = elementCount <= MAX_HARMLESS_ELEMENT_COUNT;
+  if (!isHarmless && !(await confirm(elementCount))) return undefined;
+  const size = await runCommand(runner, ['MEMORY', 'USAGE', key, 'SAMPLES', 0]);
+  return size === null ? null : expectNumber(size);
+}
+
+/** Resolves with null if the server cannot tell, as under an LFU eviction policy. It touches no key. */
+export async function fetchIdleTimes(
+  executor: CommandExecutor,
+  keys: readonly ByteString[],
+): Promise<IdleTimes | null> {
+  const replies = await executor.runForKeys(
+    keys.map((key) => ({ key, commands: [['OBJECT', 'IDLETIME', key]] })),
+  );
+  const seconds = replies
+    .flat()
+    .filter((reply) => typeof reply === 'number')
+    .sort((first, second) => first - second);
+  const [minSeconds] = seconds;
+  if (minSeconds === undefined) return null;
+  const medianSeconds = seconds[seconds.length >> 1] ?? minSeconds;
+  return { keyCount: seconds.length, minSeconds, medianSeconds };
+}
