@@ -1,4 +1,6 @@
 import { startLinkProxy } from '../../dev/server/startLinkProxy';
+import { startSentinelGroup } from '../../dev/server/startSentinelGroup';
+import { startSshServer } from '../../dev/server/startSshServer';
 import { waitUntil } from '../../dev/waitUntil';
 import { connectionsSaved } from '../../src/store/connectionsSlice';
 import { checkAllConnections } from '../../src/store/healthThunks';
@@ -6,14 +8,19 @@ import { selectConnection } from '../../src/store/selectors';
 import { openSession } from '../../src/store/sessionThunks';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { openTestStore } from '../support/openTestStore';
+import { setUpCluster } from '../support/setUpCluster';
 import { setUpServer } from '../support/setUpServer';
+import { setUpCleanup } from '../support/transport/setUpCleanup';
 import { startTestNode } from '../support/watchServer';
 
 const activeServer = setUpServer({ config: ['slowlog-log-slower-than -1'] });
 
+const cleanUp = setUpCleanup();
+
 /** Saves a connection named `Other` beside the active one. */
-async function openStore(endpoint, overrides = {}) {
+async function openStore(endpoint, overrides = {}, secrets = {}) {
   const app = await openTestStore(activeServer, {
+    secrets,
     connections: [
       createConnectionSeed(endpoint, { name: 'Other', ...overrides }),
     ],
@@ -115,6 +122,66 @@ test('a missing secret is a status', async () => {
   expect(getCheck()).toMatchObject({
     state: 'unknown',
     error: { code: 'connection.secretMissing' },
+  });
+});
+
+describe('through SSH', () => {
+  async function checkThroughSsh(isHostKeyTrusted) {
+    const { options } = cleanUp(await startSshServer());
+    const connection = {
+      sshEnabled: true,
+      sshHost: options.host,
+      sshPort: options.port,
+      sshUser: options.username,
+      sshSecretRef: 'ssh',
+      ...(isHostKeyTrusted && {
+        sshHostKeyFingerprint: options.hostKeyFingerprint,
+      }),
+    };
+    const app = await openStore(activeServer, connection, {
+      ssh: options.password,
+    });
+    await app.checkAll();
+    return app.getCheck();
+  }
+
+  test('a server is checked', async () => {
+    expect(await checkThroughSsh(true)).toMatchObject({ state: 'healthy' });
+  });
+
+  test('an unknown host key is a status', async () => {
+    expect(await checkThroughSsh(false)).toMatchObject({
+      state: 'unknown',
+      error: { code: 'transport.unknownHostKey' },
+    });
+  });
+});
+
+test('the primary of a Sentinel group is checked', async () => {
+  const { primaryName, sentinels } = cleanUp(await startSentinelGroup());
+  const { checkAll, getCheck } = await openStore(sentinels[0], {
+    sentinelEnabled: true,
+    sentinelPrimaryName: primaryName,
+    sentinelAddresses: sentinels.map(({ host, port }) => ({ host, port })),
+  });
+
+  await checkAll();
+
+  expect(getCheck().metrics.usedMemoryBytes).toBeGreaterThan(0);
+});
+
+describe('in a cluster', () => {
+  const cluster = setUpCluster({
+    hasReplicas: true,
+    config: ['slowlog-log-slower-than -1'],
+  });
+
+  test('every node is checked', async () => {
+    const { checkAll, getCheck } = await openStore(cluster);
+
+    await checkAll();
+
+    expect(getCheck()).toMatchObject({ state: 'healthy', nodeCount: 6 });
   });
 });
 

@@ -27,7 +27,7 @@ async function seedFleet(environment: ScenarioEnvironment) {
 
 async function checkAll(page: Page) {
   await pressButton(page, 'Check all');
-  await waitForText(page, 'Last check');
+  await waitForText(page, 'Checked just now');
 }
 
 function waitForLag(page: Page) {

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { formatDuration, formatPercent } from '../format';
+import { POLL_INTERVAL_MS } from '../server/metricHistory';
 import type { NodeSample } from '../server/NodeSample';
 import {
   getApplyRate,
@@ -100,9 +101,17 @@ export function assessPrimaryLink({
     : { state: 'connected' };
 }
 
-/** `26s`, `about 26s` or `at least 2s`. Undefined until the duration is known. */
-export function formatLagDuration({ seconds, precision }: ReplicaLag) {
+/** `26s`, `under 2s`, `about 26s` or `at least 2s`. Undefined until the duration is known. */
+export function formatLagDuration({
+  byteCount,
+  seconds,
+  precision,
+}: ReplicaLag) {
   if (seconds === undefined) return undefined;
+  if (seconds === 0 && byteCount > 0) {
+    const duration = formatDuration(POLL_INTERVAL_MS / 1000);
+    return t('findings:replica.maximum', { duration });
+  }
   const duration = formatDuration(seconds);
   return precision
     ? t(`findings:replica.${precision}`, { duration })

@@ -95,17 +95,10 @@ export function describeHealth(check: HealthCheck | null): HealthDescription {
 
   const { findings, metrics, nodeCount } = check;
   const figures = listFigures(metrics);
-  const problems = findings.filter(needsAttention);
-  const [problem] = problems;
+  const problem = findings.find(needsAttention);
   if (problem === undefined) {
     const text = describeHealthy(findings, metrics, nodeCount);
     return { icon: CircleCheck, color: 'successText', text, figures };
   }
-  const { title, severity } = problem;
-  const count = new Set(problems.map(({ kind }) => kind)).size - 1;
-  return {
-    ...SEVERITY_STYLES[severity],
-    text: count > 0 ? t('health:row.moreFindings', { title, count }) : title,
-    figures,
-  };
+  return { ...SEVERITY_STYLES[problem.severity], text: problem.title, figures };
 }

@@ -41,7 +41,7 @@ export function ConnectionRow({
   isOpen,
   onOpenChange,
 }: ConnectionRowProps) {
-  const { t } = useTranslation('connections');
+  const { t } = useTranslation(['connections', 'health']);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const status = useAppSelector(({ session }) =>
     session.active?.connectionId === connection.id ? session.status : 'idle',
@@ -83,6 +83,8 @@ export function ConnectionRow({
   const statusLabel = health
     ? [health.text, ...health.figures].join(', ')
     : usageLabel;
+  const hasFindings = check?.state === 'unhealthy';
+  const openRow = hasFindings ? actions.openFindings : actions.openKeys;
 
   return (
     <Swipeable
@@ -110,9 +112,11 @@ export function ConnectionRow({
           isCondensed={isOpen}
           summary={health && !isOpen ? <HealthLine {...health} /> : undefined}
           status={health ? <HealthFigures {...health} /> : usage}
-          onPress={() => isSwiped() || actions.openConnection(connection.id)}
+          onPress={() => isSwiped() || openRow(connection.id)}
           onLongPress={() => isSwiped() || actions.showActionMenu(connection)}
-          accessibilityHint={t('list.rowHint')}
+          accessibilityHint={t(
+            hasFindings ? 'health:row.findingHint' : 'list.rowHint',
+          )}
           accessibilityActions={actions.options.map(({ value, label }) => ({
             name: value,
             label,

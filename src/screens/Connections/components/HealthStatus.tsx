@@ -10,8 +10,8 @@ export function HealthLine({ icon, color, text }: HealthDescription) {
         <Icon icon={icon} size={14} color={color} />
       </View>
       <Text
-        variant="label"
-        weight="regular"
+        variant="caption"
+        weight="medium"
         color={color}
         numberOfLines={3}
         style={styles.text}
@@ -37,7 +37,7 @@ export function HealthFigures({ figures }: HealthDescription) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 5 },
-  icon: { paddingTop: 2 },
+  icon: { paddingTop: 1 },
   text: { flexShrink: 1 },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   figureColumn: { alignItems: 'flex-end', gap: 2 },

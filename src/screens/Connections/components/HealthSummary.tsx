@@ -22,7 +22,9 @@ interface CheckTimeProps {
 
 function CheckTime({ atMs, unknownCount }: CheckTimeProps) {
   const { t } = useTranslation('health');
-  const time = formatRelativeTime(atMs, useNow());
+  const time = formatRelativeTime(atMs, useNow()).replace(/^./, (letter) =>
+    letter.toLowerCase(),
+  );
   return unknownCount > 0
     ? t('summary.checkedWithUnknown', { time, count: unknownCount })
     : t('summary.checked', { time });
@@ -119,6 +121,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 6,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.sm,
   },
 });

@@ -12,7 +12,8 @@ import {
   useMenu,
 } from '../../../components/ui';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
-import { useOpenConnection } from '../../../components/connections/useOpenConnection';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+import { useSwitchSession } from '../../../components/session/useSwitchSession';
 import { useConfirmSessionEnd } from '../../../components/connections/useConfirmSessionEnd';
 import type { Connection } from '../../../lib/connection/Connection';
 import { formatConnectionAddress } from '../../../lib/connectionList/address';
@@ -33,7 +34,8 @@ export function useConnectionActions() {
   const confirm = useConfirm();
   const confirmSessionEnd = useConfirmSessionEnd();
   const showMenu = useMenu();
-  const openConnection = useOpenConnection();
+  const { openConnection } = useSwitchSession();
+  const openSection = useOpenSection();
 
   const options = [
     { value: 'edit', label: t('actions.edit'), icon: Pencil },
@@ -90,5 +92,14 @@ export function useConnectionActions() {
     if (name) await runAction(name, connection);
   };
 
-  return { options, openConnection, runAction, showActionMenu };
+  const openKeys = (id: string) => openConnection(id, 'Keys');
+
+  const openFindings = async (id: string) => {
+    // The active connection keeps its screens, where another tab may be open.
+    if (await openConnection(id, 'Server')) {
+      openSection('Server', { tab: 'overview' });
+    }
+  };
+
+  return { options, openKeys, openFindings, runAction, showActionMenu };
 }

@@ -69,19 +69,14 @@ export function StatusContent({ node, children, footer }: StatusContentProps) {
   );
 
   const renderStaleNotice = ({ atMs }: PollResult) => {
-    const title = t('stale.title', { time: formatDateTime(atMs) });
-    if (!isConnected) return <Notice message={title} />;
-    if (error) {
+    const title = t('stale', { time: formatDateTime(atMs) });
+    if (isConnected && error) {
       return <ErrorNotice title={title} error={error} onRetry={reload} />;
     }
+    // The session's banner gives the cause.
     return (
-      isStale && (
-        <Notice
-          tone="warning"
-          icon={ClockAlert}
-          title={title}
-          message={t('stale.message')}
-        />
+      (isStale || !isConnected) && (
+        <Notice tone="warning" icon={ClockAlert} message={title} />
       )
     );
   };

@@ -24,6 +24,8 @@ interface MetricCardProps {
   formatValue: (value: number) => string;
   color: ColorName;
   chartHeight: number;
+  /** Labels the chart's upper guide line. */
+  showsPeak?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -69,6 +71,7 @@ export function MetricCard({
   formatValue,
   color,
   chartHeight,
+  showsPeak = false,
   style,
 }: MetricCardProps) {
   const { t } = useTranslation('server');
@@ -100,6 +103,11 @@ export function MetricCard({
       </View>
       {children}
       <View style={styles.chart}>
+        {showsPeak && (
+          <Text variant="caption" color="secondaryText" style={styles.peak}>
+            {t('metrics.peak', { value: formatFigure(peak, formatValue) })}
+          </Text>
+        )}
         <MetricChart
           points={points}
           peak={peak ?? 0}
@@ -123,6 +131,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   figure: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
   chart: { marginTop: 'auto', gap: spacing.xs },
+  peak: { marginBottom: -spacing.sm },
   axis: { flexDirection: 'row' },
   axisLabel: { flex: 1 },
 });

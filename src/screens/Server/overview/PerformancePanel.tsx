@@ -82,6 +82,7 @@ export function PerformancePanel({ status, summary }: PerformancePanelProps) {
         points={listChartPoints(samples, 'opsPerSecond', address)}
         formatValue={formatCount}
         color="accentStroke"
+        showsPeak
         chartHeight={LARGE_CHART_HEIGHT}
         style={columnStyle}
       />
