@@ -12,6 +12,7 @@ const SESSION_ROUTE_NAMES: RouteName[] = [
   'Keys',
   'KeyDetail',
   'Value',
+  'Watch',
   'NewKey',
   'Cli',
   'PubSub',

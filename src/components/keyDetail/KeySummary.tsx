@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -35,8 +37,9 @@ export function KeySummary({
   stat,
   onDeleted,
 }: KeySummaryProps) {
-  const { t } = useTranslation(['keyDetail', 'common']);
+  const { t } = useTranslation(['keyDetail', 'common', 'shell']);
   const { isCompact } = useLayout();
+  const navigation = useNavigation();
   const showSheet = useSheet();
   const drafts = useDraftRegistry();
   const draftScope = useContext(DraftScopeContext);
@@ -78,6 +81,11 @@ export function KeySummary({
           color="dangerText"
           isDisabled={isDisabled || deletion.isPending}
           onPress={deletion.run}
+        />
+        <Chip
+          label={t('shell:routes.Watch')}
+          icon={isCompact ? undefined : Eye}
+          onPress={() => navigation.navigate('Watch', { keyName, keyType: type })}
         />
       </View>
     </View>

@@ -21,6 +21,7 @@ import { markCode, showErrorToast, showToast, useConfirm } from '../ui';
 import { UndoCopySwitch } from './UndoCopySwitch';
 import { useChangeToast } from './useChangeToast';
 import { useWrite } from './useWrite';
+import { WriteTarget } from './WriteTarget';
 
 type Keys = readonly [ByteString, ...ByteString[]];
 
@@ -82,6 +83,7 @@ export function useDeleteKeys() {
     confirm({
       title: t('delete.busy.title'),
       message: t('delete.busy.message', { name: markCode(formatName(key)) }),
+      content: <WriteTarget />,
       confirmLabel: t('delete.busy.confirm'),
       isDestructive: true,
     });

@@ -241,6 +241,18 @@ test('a key that is created again returns to the list with its new type', async 
   expect(await within(row).findByText('hash')).toBeOnTheScreen();
 });
 
+test('Watch shows the write of another client as a difference', async () => {
+  await server.run('HSET', 'k', 'state', 'queued');
+  await openKeyDetail('k', { server, connection: { isReadOnly: true } });
+  await pressButton('Watch');
+  await screen.findByText('Watching for changes');
+
+  await server.run('HSET', 'k', 'state', 'failed');
+
+  await screen.findByText('1 change so far');
+  expect(await screen.findByText('failed')).toBeOnTheScreen();
+});
+
 test('a key that changed type is shown as its new type, with a notice', async () => {
   await server.run('SADD', 'k', 'a');
   await openKeyDetail('k', { server });

@@ -45,7 +45,7 @@ export function ChangeRow({ change, onPress }: ChangeRowProps) {
             </Text>
           )}
           <Text variant="caption" color="secondaryText">
-            {notes.join(' · ')}
+            {notes.join('\n')}
           </Text>
         </>
       }

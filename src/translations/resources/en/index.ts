@@ -23,3 +23,4 @@ export { default as shell } from './shell.json';
 export { default as storage } from './storage.json';
 export { default as transport } from './transport.json';
 export { default as value } from './value.json';
+export { default as watch } from './watch.json';
