@@ -42,6 +42,7 @@ type StackParams = {
   ImportConnections: undefined;
   KeyDetail: { keyName: ByteString; keyType?: string };
   Value: { title: string; bytes: ByteString; totalByteCount?: number };
+  Watch: { keyName: ByteString; keyType?: string };
   NewKey: undefined;
   Changes: undefined;
   Licenses: undefined;

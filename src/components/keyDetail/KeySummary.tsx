@@ -85,7 +85,9 @@ export function KeySummary({
         <Chip
           label={t('shell:routes.Watch')}
           icon={isCompact ? undefined : Eye}
-          onPress={() => navigation.navigate('Watch', { keyName, keyType: type })}
+          onPress={() =>
+            navigation.navigate('Watch', { keyName, keyType: type })
+          }
         />
       </View>
     </View>

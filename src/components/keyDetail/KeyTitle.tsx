@@ -77,6 +77,7 @@ export function KeyTitle({ keyName }: { keyName: ByteString }) {
 const styles = StyleSheet.create({
   // The touch target extends upwards, since the connection is below.
   target: {
+    zIndex: 1,
     paddingTop: TOUCH_TARGET - LINE_HEIGHT,
     marginTop: LINE_HEIGHT - TOUCH_TARGET,
   },

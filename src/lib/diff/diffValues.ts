@@ -68,7 +68,10 @@ function* listDifferences(
   // Equal trees still differ in whitespace, order or spelling.
   if (differences.length === 0) {
     const isText = before.isText && after.isText;
-    differences = yield* diffText(before.content, after.content, isText);
+    const location = toPathLocation(path);
+    differences = (yield* diffText(before.content, after.content, isText)).map(
+      (difference) => (location ? { ...difference, location } : difference),
+    );
   }
   differences.unshift(...diffFormats(before, after));
   return differences.length > 0

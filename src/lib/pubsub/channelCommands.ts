@@ -1,4 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
+import { formatName } from '../bytes/nameText';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { runCommand } from '../resp/CommandRunner';
 import { expectBytesArray, expectNumber } from '../resp/reply';
@@ -16,6 +17,7 @@ export async function publishMessage(
     getRoutingKey({ kind, name: channel }),
   );
   const command = [isSharded ? 'SPUBLISH' : 'PUBLISH', channel, payload];
+  writer.record({ subject: formatName(channel), after: payload });
   return expectNumber(await writer.send([], () => runCommand(runner, command)));
 }
 

@@ -1,5 +1,9 @@
 import type { ByteString } from '../bytes/byteString';
-import type { Collection, CollectionElement, PageCursor } from '../values/Collection';
+import type {
+  Collection,
+  CollectionElement,
+  PageCursor,
+} from '../values/Collection';
 import { JSON_TYPE, MISSING_TYPE } from '../keys/keyType';
 import { fetchKeySnapshot, type KeySnapshot } from '../keys/keySnapshot';
 import {
@@ -59,9 +63,7 @@ export function countSampleBytes(elements: readonly SampledElement[]): number {
 /** Undefined for a JSON key that is too large to read unasked. */
 type Sampler = AdaptiveReader<SampledValue | undefined>;
 
-function createDocumentSampler(
-  reader: ValueReader<DocumentValue>,
-): Sampler {
+function createDocumentSampler(reader: ValueReader<DocumentValue>): Sampler {
   return {
     async fetchValue(request) {
       const document = await fetchValue(reader, request);

@@ -48,7 +48,9 @@ export function addSample(
   let byteCount = 0;
   const keptEvents = [event, ...events]
     .slice(0, MAX_WATCH_EVENT_COUNT)
-    .filter((item) => (byteCount += countEventBytes(item)) <= MAX_WATCH_BYTE_COUNT);
+    .filter(
+      (item) => (byteCount += countEventBytes(item)) <= MAX_WATCH_BYTE_COUNT,
+    );
   return { sample, events: keptEvents };
 }
 

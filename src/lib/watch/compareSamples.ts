@@ -80,7 +80,9 @@ function pairByValue(before: SampledValue, after: SampledValue): ElementPair[] {
     run !== undefined && !run.added && !run.removed;
   // Beyond the last common element, a partial sample only shows where it was cut.
   const isPartial = !before.isComplete || !after.isComplete;
-  const endIndex = isPartial ? runs?.map(isCommon).lastIndexOf(true) : undefined;
+  const endIndex = isPartial
+    ? runs?.map(isCommon).lastIndexOf(true)
+    : undefined;
   const knownRuns = runs?.slice(0, endIndex && Math.max(0, endIndex)) ?? [];
 
   return knownRuns.flatMap((run, index): ElementPair[] => {
@@ -89,7 +91,9 @@ function pairByValue(before: SampledValue, after: SampledValue): ElementPair[] {
       knownRuns[removedIndex + 1]?.added === true &&
       knownRuns[removedIndex].count === knownRuns[removedIndex + 1]?.count;
     if (isCommon(run) || isReplacement(index - 1)) return [];
-    const replacements = isReplacement(index) ? knownRuns[index + 1] : undefined;
+    const replacements = isReplacement(index)
+      ? knownRuns[index + 1]
+      : undefined;
     return run.value.map((element, offset) =>
       run.added ? [undefined, element] : [element, replacements?.value[offset]],
     );
@@ -104,18 +108,18 @@ function compareValues(
   const isDocument = isDocumentType(type);
   const isPartial = !before.isComplete || !after.isComplete;
   const pairs =
-    type === 'list' ? pairByValue(before, after) : pairById(before, after, type);
-  const differences = pairs.map(
-    ([first, second]): KeyDifference => ({
-      kind: 'element',
-      name: (second ?? first)?.name,
-      before: first?.value,
-      after: second?.value,
-      isShortened:
-        (first?.digest ?? second?.digest) !== undefined ||
-        (isDocument && isPartial),
-    }),
-  );
+    type === 'list'
+      ? pairByValue(before, after)
+      : pairById(before, after, type);
+  const differences = pairs.map(([first, second]): KeyDifference => ({
+    kind: 'element',
+    name: (second ?? first)?.name,
+    before: first?.value,
+    after: second?.value,
+    isShortened:
+      (first?.digest ?? second?.digest) !== undefined ||
+      (isDocument && isPartial),
+  }));
   if (before.length === after.length || (isDocument && !isPartial)) {
     return differences;
   }
@@ -124,7 +128,8 @@ function compareValues(
 }
 
 function compareExpiries(before: KeySample, after: KeySample): KeyDifference[] {
-  if (before.expiresAt === undefined || after.expiresAt === undefined) return [];
+  if (before.expiresAt === undefined || after.expiresAt === undefined)
+    return [];
   const toleranceMs =
     EXPIRY_TOLERANCE_MS + Math.max(before.durationMs, after.durationMs);
   const isSame =

@@ -22,6 +22,12 @@ function listDifferences(before, after) {
   );
 }
 
+it('names the path of a plain text that changed', () => {
+  const { differences } = runTask(diffValues('EUR', 'USD', { path: ['unit'] }));
+
+  expect(differences).toMatchObject([{ location: { path: 'unit' } }]);
+});
+
 it('lists every changed path of a long document', () => {
   const createDocument = (title: string, stock: number) =>
     JSON.stringify({ title, text: 'x'.repeat(5000), items: [{ stock }] });

@@ -8,8 +8,18 @@ import {
 import { deleteKeys } from '../../../src/lib/keys/deleteKeys';
 import { measureKeys } from '../../../src/lib/keys/keyDump';
 import { planUndo } from '../../../src/lib/keys/planUndo';
+import {
+  createElementEdit,
+  toEditTarget,
+} from '../../../src/lib/values/elementEdits';
+import { HASH } from '../../../src/lib/values/hash';
+import { COUNT_COMMAND_NAMES } from '../../../src/lib/values/rows/Row';
+import { SET } from '../../../src/lib/values/set';
+import { SORTED_SET } from '../../../src/lib/values/sortedSet';
+import { STREAM } from '../../../src/lib/values/stream';
 import { dropReply } from '../../support/dropReply';
 import { exhaustMemory, limitMemory } from '../../support/limitMemory';
+import { openCollection } from '../../support/openCollection';
 import { openTestSession } from '../../support/openTestSession';
 import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
@@ -267,17 +277,23 @@ describe('over maxmemory', () => {
   });
 
   test.each([
-    [['HSET', 'k', 'a', 'v'], ['HDEL', 'k', 'a'], 'HLEN'],
-    [['SADD', 'k', 'a'], ['SREM', 'k', 'a'], 'SCARD'],
-    [['ZADD', 'k', 1, 'a'], ['ZREM', 'k', 'a'], 'ZCARD'],
-    [['XADD', 'k', '1-1', 'f', 'v'], ['XDEL', 'k', '1-1'], 'XLEN'],
+    { collection: HASH, seed: ['HSET', 'k', 'a', 'v'] },
+    { collection: SET, seed: ['SADD', 'k', 'a'] },
+    { collection: SORTED_SET, seed: ['ZADD', 'k', 1, 'a'] },
+    { collection: STREAM, seed: ['XADD', 'k', '1-1', 'f', 'v'] },
   ])(
-    'the element of %j is removed, without a transaction if need be',
-    async (seed, removal, lengthCommand) => {
+    'an element of a $collection.type is removed, without a transaction if need be',
+    async ({ collection, seed }) => {
       await server.run(...seed);
-      const { write } = await openDeletion(['k']);
+      const { session, source, page } = await openCollection(
+        server,
+        collection,
+      );
+      const { write } = recordChanges(session);
+      const edit = createElementEdit(collection, toEditTarget(source), {
+        before: page.elements[0],
+      });
       await exhaustMemory(server);
-      const edit = { key: 'k', reads: [], planWrites: () => [removal] };
 
       const { error } = await write(runCheckAndSet, edit);
       await write(
@@ -286,7 +302,9 @@ describe('over maxmemory', () => {
         findUncheckedFallback(error)?.isolation,
       );
 
-      expect(await server.run(lengthCommand, 'k')).toBe(0);
+      expect(await server.run(COUNT_COMMAND_NAMES[collection.type], 'k')).toBe(
+        0,
+      );
     },
   );
 });

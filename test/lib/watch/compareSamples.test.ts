@@ -61,13 +61,24 @@ test.each([
   [['SET', 'k', 'a'], ['EXPIRE', 'k', 600], [{ kind: 'ttl', beforeMs: null }]],
   [['SET', 'k', 'a', 'EX', 600], ['GET', 'k'], []],
   [['SET', 'k', 'a'], ['DEL', 'k'], [{ kind: 'removed' }]],
-  [['DEL', 'k'], ['SET', 'k', 'a'], [{ kind: 'created' }, { after: 'a' }]],
-  [['SADD', 'k', 'a'], ['SET', 'k', 'b'], [{ kind: 'replaced' }, {}]],
-])('after %j, %j is reported as its differences', async (seed, write, expected) => {
-  await server.run(...seed);
+  [
+    ['DEL', 'k'],
+    ['SET', 'k', 'a'],
+    [{ kind: 'created' }, { after: 'a' }],
+  ],
+  [
+    ['SADD', 'k', 'a'],
+    ['SET', 'k', 'b'],
+    [{ kind: 'replaced' }, {}],
+  ],
+])(
+  'after %j, %j is reported as its differences',
+  async (seed, write, expected) => {
+    await server.run(...seed);
 
-  expect(await watchWrites([write])).toMatchObject(expected);
-});
+    expect(await watchWrites([write])).toMatchObject(expected);
+  },
+);
 
 describe('a JSON key', () => {
   const jsonServer = setUpJsonServer();
@@ -133,5 +144,8 @@ test('the history keeps the latest changes and counts all', () => {
 
   const { events } = samples.reduce(addSample, { events: [] });
 
-  expect([events.length, events[0].number]).toEqual([MAX_WATCH_EVENT_COUNT, 300]);
+  expect([events.length, events[0].number]).toEqual([
+    MAX_WATCH_EVENT_COUNT,
+    300,
+  ]);
 });

@@ -44,7 +44,12 @@ function describeDifference(
   }
 }
 
-function ElementChange({ name, before, after, isShortened }: ElementDifference) {
+function ElementChange({
+  name,
+  before,
+  after,
+  isShortened,
+}: ElementDifference) {
   const path = useMemo(() => (name === undefined ? undefined : [name]), [name]);
   return (
     <>
