@@ -6,6 +6,11 @@ import {
   typeText,
   waitForText,
 } from '../../browser/pageActions';
+import {
+  createProduct,
+  encodeJson,
+  mapRange,
+} from '../../sample-data/sampleValues';
 import type { Scenario } from '../Scenario';
 import { openKey } from '../steps/keys';
 
@@ -117,6 +122,19 @@ const stringScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'java',
     run: ({ page }) => openString(page, 'legacy:spring:session'),
   },
+  {
+    state: 'element-tree',
+    prepare: async ({ server }) => {
+      const cart = 'a:2:{s:3:"sku";s:3:"A-1";s:3:"qty";i:2;}';
+      await server.run('HSET', 'legacy:carts', '48213', cart);
+    },
+    async run({ page }) {
+      await openConnection(page);
+      await openKey(page, 'legacy:carts');
+      await pressButton(page, /^48213, /);
+      await waitForText(page, '2 fields');
+    },
+  },
   { state: 'scalar', run: ({ page }) => changeQuantity(page) },
   {
     state: 'change',
@@ -181,6 +199,34 @@ const jsonScenarios: Omit<Scenario, 'screen'>[] = [
       await pressButton(page, 'Actions for root');
       await pressButton(page, 'Add property');
       await typeText(page, 'Name', 'currency');
+    },
+  },
+  {
+    state: 'by-path',
+    prepare: async ({ jsonServer }) => {
+      const products = mapRange(12_000, (index) => [createProduct(index)]);
+      const catalog = { revision: 218, locale: 'de-CH', products };
+      await jsonServer.run(
+        'JSON.SET',
+        'config:catalog',
+        '$',
+        encodeJson(catalog),
+      );
+    },
+    async run({ page }) {
+      await openConnection(page, 'JSON documents');
+      await openKey(page, 'config:catalog');
+      await pressButton(page, /^products/);
+      await waitForText(page, 'of 12,000');
+    },
+  },
+  {
+    state: 'share-key',
+    async run({ page }) {
+      await openDocument(page);
+      await pressButton(page, 'Key actions');
+      await pressButton(page, 'Share as text');
+      await waitForText(page, 'This reads all of');
     },
   },
   {

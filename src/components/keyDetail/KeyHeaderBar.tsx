@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '../../contexts/AppContext';
@@ -14,12 +15,14 @@ import { useSession } from '../../hooks/useSession';
 import { includesPin, loadPins, togglePin } from '../../lib/browser/pins';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { toExportText } from '../../lib/bytes/escapedText';
+import type { KeyMetadata } from '../../lib/keys/keySnapshot';
 import { selectIsConnected } from '../../store/selectors';
 import { SessionHeader } from '../SessionHeader';
 import { Header, IconButton, showToast, useMenu, useSheet } from '../ui';
 import { useCopy } from '../useCopy';
 import { KeyNameSheet } from './KeyNameSheet';
 import { KeyTitle } from './KeyTitle';
+import { ShareKeySheet } from './ShareKeySheet';
 
 /** In seconds; 0 stands for off. */
 const REFRESH_INTERVALS = [0, 2, 5, 15, 60];
@@ -27,7 +30,8 @@ const REFRESH_INTERVALS = [0, 2, 5, 15, 60];
 interface KeyHeaderBarProps {
   keyName: ByteString;
   isSplitView: boolean;
-  isKeyPresent: boolean;
+  /** Undefined until the key has loaded, and if it is gone. */
+  metadata?: KeyMetadata;
   refreshIntervalSeconds: number | null;
   onRefreshIntervalChange: (seconds: number | null) => void;
   onRefresh: () => Promise<void>;
@@ -37,13 +41,13 @@ interface KeyHeaderBarProps {
 export function KeyHeaderBar({
   keyName,
   isSplitView,
-  isKeyPresent,
+  metadata,
   refreshIntervalSeconds,
   onRefreshIntervalChange,
   onRefresh,
   onBack,
 }: KeyHeaderBarProps) {
-  const { t } = useTranslation(['keyDetail', 'common']);
+  const { t } = useTranslation(['keyDetail', 'common', 'value']);
   const showMenu = useMenu();
   const showSheet = useSheet();
   const copy = useCopy();
@@ -80,10 +84,16 @@ export function KeyHeaderBar({
           icon: isPinned ? PinOff : Pin,
         },
         {
+          value: 'share',
+          label: t('value:shareKey.title'),
+          icon: Share,
+          isDisabled: !isConnected || !metadata,
+        },
+        {
           value: 'duplicate',
           label: t('duplicate.title'),
           icon: CopyPlus,
-          isDisabled: !canWrite || !isKeyPresent,
+          isDisabled: !canWrite || !metadata,
         },
         {
           value: 'autoRefresh',
@@ -99,6 +109,15 @@ export function KeyHeaderBar({
       includesPin(togglePin(documents, connectionId, pin), pin)
     ) {
       showToast({ message: t('actions.pinned') });
+    }
+    if (action === 'share' && metadata) {
+      await showSheet<void>((close) => (
+        <ShareKeySheet
+          keyName={keyName}
+          metadata={metadata}
+          onClose={() => close()}
+        />
+      ));
     }
     if (action === 'autoRefresh') await chooseInterval();
     if (action !== 'duplicate') return;

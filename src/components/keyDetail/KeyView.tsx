@@ -124,7 +124,7 @@ export function KeyView<Value>({
       <KeyHeaderBar
         {...headerBarProps}
         keyName={keyName}
-        isKeyPresent={metadata !== undefined}
+        metadata={metadata}
         onRefresh={reload}
       />
       {renderContent()}

@@ -55,7 +55,7 @@ interface ScalarFormProps {
   node?: ValueNode;
   /** Throws if the format cannot hold `input`. */
   validate: (input: ScalarInput) => unknown;
-  isPending: boolean;
+  isPending?: boolean;
   error?: ErrorInfo;
   onSave: (input: ScalarInput, name: ByteString) => unknown;
   onCancel: () => void;

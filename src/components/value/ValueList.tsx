@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type RefreshControlProps, View } from 'react-native';
 import { EMPTY_BYTES } from '../../lib/bytes/byteString';
 import { formatSize } from '../../lib/format';
+import type { HexBlock } from '../../lib/viewer/hexDump';
+import type { TextBlock } from '../../lib/viewer/textBlocks';
+import type { TreeRow } from '../../lib/viewer/treeRows';
 import { createStyles, radius, spacing } from '../../theme';
 import {
   Card,
@@ -14,12 +17,15 @@ import {
   VirtualList,
 } from '../ui';
 import { CODE_PADDING } from './CodeLine';
+import { useTreeRows } from './useTreeRows';
 import type { ValueDisplay } from './useValueDisplay';
-import { useValueItems, type ValueItem } from './useValueItems';
+import { useValueViewer } from './useValueViewer';
 import { HexBlockLines, TextBlockLines } from './ValueBlocks';
 import { type TreeActions, ValueTreeRow } from './ValueTreeRow';
 
 const MAX_RECYCLED_ITEM_COUNT = 4;
+
+type ValueItem = TextBlock | HexBlock | TreeRow;
 
 const getItemType = (item: ValueItem) => item.kind;
 
@@ -44,7 +50,10 @@ export function ValueList({
   const contentStyle = useListContentStyle();
   const prepared = display.prepared.result;
   const bytes = prepared?.bytes ?? EMPTY_BYTES;
-  const { items, toggleRow } = useValueItems(prepared);
+  const viewValue = useValueViewer();
+  const { rows, toggleRow } = useTreeRows(prepared?.tree);
+  const items: ValueItem[] =
+    prepared?.bytes && !prepared.tree ? prepared.blocks : rows;
 
   function renderContent(item: ValueItem) {
     switch (item.kind) {
@@ -60,7 +69,12 @@ export function ValueList({
         return <HexBlockLines bytes={bytes} block={item} />;
       default:
         return (
-          <ValueTreeRow row={item} actions={treeActions} onToggle={toggleRow} />
+          <ValueTreeRow
+            row={item}
+            actions={treeActions}
+            onToggle={toggleRow}
+            onView={viewValue}
+          />
         );
     }
   }

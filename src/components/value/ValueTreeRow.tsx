@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ByteString } from '../../lib/bytes/byteString';
 import {
   getChildLabel,
   previewLabel,
@@ -10,7 +11,6 @@ import { IconButton } from '../ui';
 import { NodeSummary, Remark, SummaryText } from './NodeSummary';
 import { canEditInSheet } from './ScalarForm';
 import { TreeRowLayout } from './TreeRowLayout';
-import { useValueViewer } from './useValueViewer';
 
 /** What the user can change in a tree. */
 export interface TreeActions {
@@ -23,6 +23,7 @@ interface ValueTreeRowProps {
   row: TreeRow;
   actions?: TreeActions;
   onToggle: (row: TreeRow) => void;
+  onView: (scalar: { title: string; bytes: ByteString }) => unknown;
 }
 
 /** A press expands a container or a range, and edits a scalar or opens it full-screen. */
@@ -30,9 +31,9 @@ export const ValueTreeRow = memo(function ValueTreeRow({
   row,
   actions,
   onToggle,
+  onView,
 }: ValueTreeRowProps) {
   const { t } = useTranslation('value');
-  const viewValue = useValueViewer();
   const { depth, isExpanded } = row;
   if (row.kind === 'range') {
     const { firstIndex: first, lastIndex: last } = row;
@@ -55,7 +56,7 @@ export const ValueTreeRow = memo(function ValueTreeRow({
   const pressRow = () => {
     if (node.children) return onToggle(row);
     if (actions && canEditInSheet(node)) return actions.editScalar(row);
-    viewValue({ title, bytes: node.text });
+    onView({ title, bytes: node.text });
   };
 
   return (

@@ -7,9 +7,8 @@ import { MAX_EDITABLE_BYTE_COUNT, PREVIEW_BYTE_COUNT } from './stringLimits';
 export interface DocumentValue {
   /** Only the start of the value, if shorter than `totalByteCount`. */
   bytes: ByteString;
+  /** For a JSON key that was not read: its memory usage, or Infinity if that is denied. */
   totalByteCount: number;
-  /** All of a partial value, if the server cannot send just its start. */
-  fullBytes?: ByteString;
 }
 
 /** A save found another value than the user saw. */
@@ -52,7 +51,6 @@ export function checkUnchanged(
 ): void {
   const isUnchanged =
     current.totalByteCount === expected.totalByteCount &&
-    current.bytes === expected.bytes &&
-    current.fullBytes === expected.fullBytes;
+    current.bytes === expected.bytes;
   if (!isUnchanged) throw new DocumentConflictError(current);
 }

@@ -1,9 +1,9 @@
-import type { ByteString } from '../bytes/byteString';
+import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
 import { readJson } from '../decoders/serialization/json';
 import { findJsonError } from '../json/validateJson';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import { JSON_TYPE } from '../keys/keyType';
-import type { ValueReader } from '../keys/ValueReader';
+import type { AdaptiveReader } from '../keys/ValueReader';
 import type { Command } from '../resp/encodeCommands';
 import { expectBytes, expectNumber } from '../resp/reply';
 import { runTask } from '../task';
@@ -13,18 +13,23 @@ import {
   createPartialValue,
   type DocumentValue,
 } from './DocumentValue';
-import { PREVIEW_BYTE_COUNT } from './stringLimits';
+import { fetchFullDocument } from './fetchFullDocument';
 
 const MAX_COUNTED_BYTE_COUNT = 32 * 1024;
 
-/** The JSON modules have no ranged read, so a large document arrives whole. */
-export const JSON_READER: ValueReader<DocumentValue> = {
-  listCommands: (key) => [['JSON.GET', key]],
-  parseReplies([reply]) {
-    const bytes = expectBytes(reply);
-    return bytes.length <= PREVIEW_BYTE_COUNT
-      ? createCompleteValue(bytes)
-      : { ...createPartialValue(bytes, bytes.length), fullBytes: bytes };
+/** A module serializes about 1 MB in 10 ms, and a document's text can be longer than its memory usage. */
+const MAX_UNASKED_MEMORY_BYTES = 512 * 1024;
+
+/** Reads a document only if it is known to be small, since the modules have no ranged read. */
+export const JSON_READER: AdaptiveReader<DocumentValue> = {
+  async fetchValue({ executor, key, sizeHint = Infinity, memoryBytes }) {
+    const byteCount =
+      sizeHint <= MAX_UNASKED_MEMORY_BYTES
+        ? sizeHint
+        : ((await memoryBytes) ?? Infinity);
+    return byteCount <= MAX_UNASKED_MEMORY_BYTES
+      ? createCompleteValue(await fetchFullDocument(executor, key, true))
+      : createPartialValue(EMPTY_BYTES, byteCount);
   },
 };
 

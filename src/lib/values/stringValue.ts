@@ -1,9 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
-import type { CommandExecutor } from '../connection/CommandExecutor';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import type { ValueReader } from '../keys/ValueReader';
-import { runCommand } from '../resp/CommandRunner';
-import { expectBytes, expectNumber, expectOptionalBytes } from '../resp/reply';
+import { expectBytes, expectNumber } from '../resp/reply';
 import { createDocumentEdit, type DocumentType } from './documentEdit';
 import {
   createCompleteValue,
@@ -26,16 +24,6 @@ export const STRING_READER: ValueReader<DocumentValue> = {
     return createPartialValue(bytes, totalByteCount);
   },
 };
-
-/** Returns null if `key` no longer exists. */
-export async function fetchFullString(
-  executor: CommandExecutor,
-  key: ByteString,
-): Promise<ByteString | null> {
-  return expectOptionalBytes(
-    await runCommand(executor.forKey(key), ['GET', key]),
-  );
-}
 
 const STRING_DOCUMENT: DocumentType = {
   type: 'string',

@@ -11,7 +11,9 @@ export const jsonLevelQuery = defineQuery('jsonLevel', {
   fetch: (
     { session },
     { key, path, offset }: { key: ByteString; path: JsonPath; offset: number },
-  ) => fetchJsonLevel(session.main.forKey(key), key, path, offset),
+    signal,
+  ) =>
+    fetchJsonLevel(session.createReader(signal).forKey(key), key, path, offset),
   dependsOn: ({ key }) => [key],
 });
 
@@ -19,6 +21,8 @@ export const moduleSummaryQuery = defineQuery('moduleSummary', {
   fetch: (
     { session },
     { key, command }: { key: ByteString; command: ModuleType['command'] },
-  ) => fetchModuleSummary(session.main.forKey(key), key, command),
+    signal,
+  ) =>
+    fetchModuleSummary(session.createReader(signal).forKey(key), key, command),
   dependsOn: ({ key }) => [key],
 });

@@ -34,6 +34,21 @@ test('a saved field appears in its row beside a binary one', async () => {
   expect(await server.run('HGET', 'k', 'f')).toBe('\xff\xfe');
 });
 
+test('a PHP field is changed in its tree', async () => {
+  await server.run('HSET', 'k', 'cart', 'a:1:{s:3:"sku";s:1:"A";}');
+  await openKeyDetail('k', { server });
+  await pressButton(/^cart, /);
+  await pressButton(/^sku/);
+  await typeText('Value', 'A-12');
+
+  await pressButton('Save');
+
+  await screen.findByText('Field saved');
+  expect(await server.run('HGET', 'k', 'cart')).toBe(
+    'a:1:{s:3:"sku";s:4:"A-12";}',
+  );
+});
+
 test('an unchanged element cannot be saved', async () => {
   await editField();
 

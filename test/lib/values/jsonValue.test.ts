@@ -13,13 +13,14 @@ const KEY = asBytes('j');
 
 beforeEach(() => server.run('JSON.SET', KEY, '$', '{"a":1}'));
 
-async function openDocument() {
+async function openDocument(sizeHint?: number) {
   const { session, recorder } = await openTestSession(server);
   recorder.reset();
   const { value } = await fetchKeySnapshot(
     createKeySource(session, KEY),
     JSON_TYPE,
     JSON_READER,
+    sizeHint,
   );
   const save = (json: string) =>
     applyWrite(
@@ -27,14 +28,32 @@ async function openDocument() {
       runCheckAndSet,
       createJsonEdit(KEY, value!, asBytes(json)),
     );
-  return { save, recorder };
+  return { save, recorder, value };
 }
 
-it('opens a document in one round trip', async () => {
-  const { recorder } = await openDocument();
+it('opens a document that the list knows to be small in one round trip', async () => {
+  const { recorder } = await openDocument(100);
 
   expect(recorder.roundTripCount).toBe(1);
 });
+
+it('reads a small document that is not listed', async () => {
+  const { value } = await openDocument();
+
+  expect(value.bytes).toBe('{"a":1}');
+});
+
+it.each([undefined, 2_000_000])(
+  'gives only the size of a large document, with the hint %s',
+  async (sizeHint) => {
+    await server.run('JSON.SET', KEY, '$', `["${'x'.repeat(2_000_000)}"]`);
+
+    const { value, recorder } = await openDocument(sizeHint);
+
+    expect(recorder.commandNames).not.toContain('JSON.GET');
+    expect(value.totalByteCount).toBeGreaterThan(2_000_000);
+  },
+);
 
 it('saves a document in two round trips', async () => {
   const { save, recorder } = await openDocument();

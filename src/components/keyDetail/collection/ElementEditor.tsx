@@ -4,9 +4,13 @@ import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { useConfirmDiscard } from '../../ui/sheets/useConfirmDiscard';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { ByteString } from '../../../lib/bytes/byteString';
+import { toEditableText } from '../../../lib/bytes/escapedText';
 import { describeError } from '../../../lib/describeError';
 import { getRemainingSeconds } from '../../../lib/keys/ttl';
-import type { CollectionElement } from '../../../lib/values/Collection';
+import type {
+  CollectionElement,
+  ElementDraft,
+} from '../../../lib/values/Collection';
 import { EMPTY_DRAFT } from '../../../lib/values/elementEdits';
 import { Button, Notice, SheetLayout } from '../../ui';
 import type { ElementContext } from './CollectionView';
@@ -74,15 +78,28 @@ export function ElementEditor<Element extends CollectionElement>({
   });
 
   const canSave = canWrite && !!draft && (!target || isDirty);
-  const submitDraft = async () => {
-    if (!canSave) return;
-    const outcome = await saveDraft(draft);
+  const saveValues = async (
+    savedDraft: ElementDraft,
+    savedValues: ElementFormValues,
+  ) => {
+    const outcome = await saveDraft(savedDraft);
     if (outcome.status === 'applied') onClose();
     if (outcome.status !== 'discarded') return;
     const form = createForm(outcome.remoteValue);
     setInitial(form);
     setValues(form.values);
-    setDiscardedValues(values);
+    setDiscardedValues(savedValues);
+  };
+  const submitDraft = async () => {
+    if (canSave) await saveValues(draft, values);
+  };
+  const saveTreeEdit = async (value: ByteString) => {
+    const edited = {
+      ...values,
+      value: toEditableText(value, { isMultiline: true }),
+    };
+    setValues(edited);
+    if (draft) await saveValues({ ...draft, value }, edited);
   };
 
   return (
@@ -126,6 +143,12 @@ export function ElementEditor<Element extends CollectionElement>({
           setValues((current) => ({ ...current, ...changes }))
         }
         onSubmit={isPending ? undefined : submitDraft}
+        tree={
+          element && {
+            onView,
+            onSave: canWrite && !isPending ? saveTreeEdit : undefined,
+          }
+        }
       />
       {discardedValues && !isDirty && (
         <Notice

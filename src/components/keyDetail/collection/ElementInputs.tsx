@@ -2,10 +2,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { tryParseEditableText } from '../../../lib/bytes/escapedText';
 import type { CollectionType } from '../../../lib/values/Collection';
 import { hasMembers } from '../../../lib/values/keyTypes';
 import { Button, SegmentedControl, TextField } from '../../ui';
 import { BytesField } from '../../value/BytesField';
+import { DecodedField, type DecodedFieldProps } from '../../value/DecodedField';
 import { TtlField, validateTtl } from '../TtlField';
 import { validateScore } from '../validateScore';
 import type { ElementInputName } from './CollectionView';
@@ -19,6 +21,8 @@ interface ElementInputsProps {
   onChange: (changes: Partial<ElementFormValues>) => void;
   /** Runs on Enter in the score and the TTL. In a value, Enter is a line break. */
   onSubmit?: () => unknown;
+  /** Defined for a stored element, whose value may have a tree. */
+  tree?: Pick<DecodedFieldProps, 'onSave' | 'onView'>;
 }
 
 export function ElementInputs({
@@ -27,10 +31,20 @@ export function ElementInputs({
   values,
   onChange,
   onSubmit,
+  tree,
 }: ElementInputsProps) {
   const { t } = useTranslation('collections');
   const [isTtlExpanded, setIsTtlExpanded] = useState(values.ttl !== '');
   const isMember = hasMembers(type);
+  const valueField = (
+    <BytesField
+      label={t(isMember ? 'inputs.member' : 'inputs.value')}
+      value={values.value}
+      onChange={(value) => onChange({ value })}
+      multiline
+      inputStyle={styles.value}
+    />
+  );
 
   return (
     <>
@@ -41,15 +55,14 @@ export function ElementInputs({
           onChange={(field) => onChange({ field })}
         />
       )}
-      {inputs.includes('value') && (
-        <BytesField
-          label={t(isMember ? 'inputs.member' : 'inputs.value')}
-          value={values.value}
-          onChange={(value) => onChange({ value })}
-          multiline
-          inputStyle={styles.value}
-        />
-      )}
+      {inputs.includes('value') &&
+        (tree ? (
+          <DecodedField {...tree} bytes={tryParseEditableText(values.value)}>
+            {valueField}
+          </DecodedField>
+        ) : (
+          valueField
+        ))}
       {inputs.includes('score') && (
         <TextField
           label={t('inputs.score')}

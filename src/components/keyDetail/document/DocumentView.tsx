@@ -34,6 +34,7 @@ import { ValueList } from '../../value/ValueList';
 import { ValueToolbar } from '../../value/ValueToolbar';
 import type { KeyBodyProps } from '../KeyBody';
 import { DocumentEditor } from './DocumentEditor';
+import { JsonBrowser } from './JsonBrowser';
 import { SaveBar } from './SaveBar';
 import { useDocumentDraft } from './useDocumentDraft';
 import { useDocumentSave } from './useDocumentSave';
@@ -50,15 +51,8 @@ interface DocumentViewProps extends KeyBodyProps<DocumentValue> {
  * The body of a string or JSON key. Short text opens in the editor. A decoded
  * value, longer text and hex open in a virtualized list.
  */
-export function DocumentView({
-  keyName,
-  value,
-  header,
-  refreshControl,
-  onEditingChange,
-  reload,
-  isJsonKey,
-}: DocumentViewProps) {
+export function DocumentView({ isJsonKey, ...props }: DocumentViewProps) {
+  const { keyName, value, header, refreshControl, onEditingChange } = props;
   const { t } = useTranslation(['value', 'common']);
   const canWrite = useCanWrite();
   const [isEditRequested, setIsEditRequested] = useState(false);
@@ -71,7 +65,7 @@ export function DocumentView({
     fetchFullBytes,
     fullLoad,
     isFullyLoaded,
-  } = useLatestValue(keyName, value, reload);
+  } = useLatestValue(keyName, value, isJsonKey);
   const draftState = useDocumentDraft(latestValue, isJsonKey);
   const { base, draft, isFormatted, prefersEscapes } = draftState;
   const isPartial = isPartialValue(base);
@@ -121,6 +115,10 @@ export function DocumentView({
     onEditingChange(isEditing);
     return () => onEditingChange(false);
   }, [isEditing, onEditingChange]);
+
+  if (isJsonKey && isPartial) {
+    return <JsonBrowser {...props} fullLoad={fullLoad} />;
+  }
 
   function getExportSource(): ExportSource | undefined {
     const byteCount = base.totalByteCount;

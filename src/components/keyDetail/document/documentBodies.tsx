@@ -1,6 +1,9 @@
 import { t } from 'i18next';
 import { formatCount, formatSize } from '../../../lib/format';
-import type { DocumentValue } from '../../../lib/values/DocumentValue';
+import {
+  type DocumentValue,
+  isPartialValue,
+} from '../../../lib/values/DocumentValue';
 import { countRootChildren } from '../../../lib/values/jsonValue';
 import type { KeyBody, KeyStat } from '../KeyBody';
 import { DocumentView } from './DocumentView';
@@ -9,7 +12,8 @@ function getLengthStat({ totalByteCount }: DocumentValue): KeyStat {
   return { value: formatSize(totalByteCount), label: t('value:stats.length') };
 }
 
-function getJsonStat(value: DocumentValue): KeyStat {
+function getJsonStat(value: DocumentValue): KeyStat | undefined {
+  if (isPartialValue(value)) return undefined;
   const root = countRootChildren(value);
   if (!root) return getLengthStat(value);
   return {

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { AppError } from '../../../lib/errors';
 import {
   createCompleteValue,
   type DocumentValue,
   isPartialValue,
 } from '../../../lib/values/DocumentValue';
-import { fetchFullString } from '../../../lib/values/stringValue';
+import { fetchFullDocument } from '../../../lib/values/fetchFullDocument';
+
+export type FullLoad = ReturnType<typeof useLatestValue>['fullLoad'];
 
 /**
  * The loaded `value`, or one learned since from a save, a conflict or "Load
@@ -17,7 +18,7 @@ import { fetchFullString } from '../../../lib/values/stringValue';
 export function useLatestValue(
   keyName: ByteString,
   value: DocumentValue,
-  reload: () => Promise<void>,
+  isJsonKey: boolean,
 ) {
   const session = useSession();
   const [newer, setNewer] = useState<{
@@ -27,13 +28,9 @@ export function useLatestValue(
   const setLatestValue = (latestValue: DocumentValue) =>
     setNewer({ replaces: value, value: latestValue });
 
-  async function fetchFullBytes(): Promise<ByteString> {
-    const bytes =
-      value.fullBytes ?? (await fetchFullString(session.main, keyName));
-    if (bytes !== null) return bytes;
-    await reload();
-    throw new AppError('value.keyGone', 'The key no longer exists');
-  }
+  // On the jobs' socket, where a long download delays nothing else.
+  const fetchFullBytes = () =>
+    fetchFullDocument(session.jobs, keyName, isJsonKey);
   const fullLoad = useAsyncAction(async () =>
     setLatestValue(createCompleteValue(await fetchFullBytes())),
   );

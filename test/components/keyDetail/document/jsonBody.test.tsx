@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../support/renderApp';
 import {
   pressButton,
   pressTab,
+  submitField,
   typeText,
 } from '../../../support/screenActions';
 import { setUpJsonServer } from '../../../support/setUpServer';
@@ -132,18 +134,40 @@ it('removes a property after a confirmation', async () => {
   expect(await server.run('JSON.GET', 'j')).toBe('{"b":2}');
 });
 
-it('mounts only the first lines of a 5 MB document', async () => {
-  const items = Array.from({ length: 100_000 }, (_, id) => ({
-    id,
-    name: 'x'.repeat(30),
-  }));
-  await openTree(JSON.stringify(items));
+describe('a document of 1 MB', () => {
+  beforeEach(async () => {
+    const items = Array.from({ length: 20_000 }, (_, id) => ({
+      id,
+      name: 'x'.repeat(30),
+    }));
+    await server.run('JSON.SET', 'j', '$', JSON.stringify({ items }));
+    await renderApp({ server });
+    await pressButton('j');
+  });
 
-  await pressButton('Load full');
-  await pressTab('Text');
+  it('is browsed and changed by path', async () => {
+    await pressButton(/^items/);
+    await typeText('Go to index', '19999');
+    await submitField('Go to index');
+    await pressButton(/^19999/);
+    await pressButton(/^name/);
+    await typeText('Value', 'last');
 
-  await screen.findByText('"id": 0,');
-  expect(screen.getAllByText(/^\s*"id": \d+,$/).length).toBeLessThan(100);
+    await pressButton('Save');
+
+    await screen.findByText('"last"');
+    expect(await server.run('JSON.GET', 'j', '$.items[19999].name')).toBe(
+      '["last"]',
+    );
+  });
+
+  it('mounts only its first lines after "Load full"', async () => {
+    await pressButton('Load full');
+    await pressTab('Text');
+
+    await screen.findByText('"id": 0,');
+    expect(screen.getAllByText(/^\s*"id": \d+,$/).length).toBeLessThan(100);
+  });
 });
 
 describe('a document too long to validate on each keystroke', () => {

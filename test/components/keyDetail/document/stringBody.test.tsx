@@ -248,6 +248,18 @@ it('copies the stored text, without escapes', async () => {
   expect(await app.services.clipboard.getText()).toBe(text);
 });
 
+it('shares the whole key under its name', async () => {
+  await server.run('SET', 'k', 'on');
+  const app = await openDocument('k', { server });
+  await pressButton('Key actions');
+  await pressButton('Share as text');
+
+  await pressButton('Share');
+
+  await waitUntil(() => app.shares.length > 0);
+  expect(app.shares[0].text).toMatch(/^Key: k\n[^]*\n\non\n$/);
+});
+
 it('counts a HyperLogLog only on request', async () => {
   await server.run('PFADD', 'k', 'a', 'b', 'c');
   await openDocument('k', { server });
