@@ -8,21 +8,25 @@ export class ScriptAccess {
   /** EVAL_RO also runs during a write pause, but servers before Redis 7 lack it. */
   private readonly candidates: ScriptCommandName[] = ['EVAL_RO', 'EVAL'];
 
-  /** Undefined once both commands have failed. */
+  constructor(private readonly session: Session) {}
+
+  /** Undefined once both commands have failed, and while EVAL would block. */
   get commandName(): ScriptCommandName | undefined {
-    return this.candidates[0];
+    const [name] = this.candidates;
+    const isPaused = this.session.condition?.kind === 'writePause';
+    return name === 'EVAL' && isPaused ? undefined : name;
   }
 
   /** Stops using `commandName`, so that an ACL log gets one entry and not one per read. */
   exclude(commandName: ScriptCommandName): void {
-    if (this.commandName === commandName) this.candidates.shift();
+    if (this.candidates[0] === commandName) this.candidates.shift();
   }
 }
 
 const accessBySession = new WeakMap<Session, ScriptAccess>();
 
 export function getScriptAccess(session: Session): ScriptAccess {
-  const access = accessBySession.get(session) ?? new ScriptAccess();
+  const access = accessBySession.get(session) ?? new ScriptAccess(session);
   accessBySession.set(session, access);
   return access;
 }

@@ -104,6 +104,7 @@ export function createElementEdit<Element extends CollectionElement>(
       revert: canRevert
         ? createRevert(collection, target, inverse, keyToRestore)
         : undefined,
+      verify: createVerify(collection, target, toChange(before, after), inverse),
     };
   };
 
@@ -160,4 +161,29 @@ function createRevert<Element extends CollectionElement>(
     createElementEdit(collection, target, inverse, deletedKey),
     findConflict,
   );
+}
+
+/** After a lost reply: `change` was applied if the check of only its `inverse` passes, and the reverse. */
+function createVerify<Element extends CollectionElement>(
+  collection: Collection<Element>,
+  target: EditTarget,
+  change: ElementChange<Element> | undefined,
+  inverse: ElementChange<Element> | undefined,
+): ChangeDetails['verify'] {
+  if (!change || !inverse) return undefined;
+  return async (executor) => {
+    const passesCheck = async (candidate: ElementChange<Element>) => {
+      const { reads, planWrites } = collection.planChange(target, candidate);
+      const replies = await executor.forKey(target.key).runBatch(reads);
+      try {
+        planWrites(replies);
+        return true;
+      } catch {
+        return false;
+      }
+    };
+    const canApply = await passesCheck(change);
+    const canRevert = await passesCheck(inverse);
+    return canApply === canRevert ? undefined : canRevert;
+  };
 }

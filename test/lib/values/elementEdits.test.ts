@@ -7,7 +7,9 @@ import { LIST } from '../../../src/lib/values/list/list';
 import { SET } from '../../../src/lib/values/set';
 import { SORTED_SET } from '../../../src/lib/values/sortedSet';
 import { STREAM } from '../../../src/lib/values/stream';
+import { dropReply } from '../../support/dropReply';
 import { openCollection } from '../../support/openCollection';
+import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -160,5 +162,23 @@ describe.each([
 
       expect((await fetchPage()).elements).toEqual(page.elements);
     });
+  },
+);
+
+test.each(RESTORABLE_CASES)(
+  'an undo in a $collection.type whose reply is lost is settled by a read',
+  async (testCase) => {
+    const { session, recorder, removeElement, page } = await openCase(testCase);
+    const { waitUntilSettled } = recordChanges(session);
+    const removal = await removeElement(page.elements[0]);
+
+    await dropReply(
+      recorder,
+      'EXEC',
+      () => removal.runUndo().catch(() => undefined),
+      () => server.run('EXISTS', 'k'),
+    );
+
+    expect((await waitUntilSettled()).status).toBe('applied');
   },
 );

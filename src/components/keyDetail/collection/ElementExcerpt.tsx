@@ -12,6 +12,8 @@ import { ElementActions } from './ElementActions';
 import type { ElementDetailsProps } from './ElementDetails';
 import { ElementRow } from './ElementRow';
 
+const EXCERPT_LINE_COUNT = 5;
+
 interface ElementExcerptProps<
   Element extends CollectionElement,
 > extends ElementDetailsProps<Element> {
@@ -75,6 +77,7 @@ export function ElementExcerpt<Element extends CollectionElement>({
           {...view.summarize(element)}
           type={collection.type}
           wholeByteCount={byteCount}
+          maxLineCount={EXCERPT_LINE_COUNT}
         />
       </RowGroup>
       {isLarge && (

@@ -26,6 +26,7 @@ interface ElementRowProps extends ElementSummary {
   type: CollectionType;
   /** Defined if `text` comes from an excerpt. */
   wholeByteCount?: number;
+  maxLineCount?: number;
   expiresAt?: number;
   onPress?: () => void | Promise<void>;
 }
@@ -37,6 +38,7 @@ export function ElementRow({
   text,
   detail,
   wholeByteCount,
+  maxLineCount = 1,
   expiresAt,
   onPress,
 }: ElementRowProps) {
@@ -81,7 +83,7 @@ export function ElementRow({
         <Text
           variant="data"
           color={text === '' ? 'secondaryText' : 'text'}
-          numberOfLines={1}
+          numberOfLines={maxLineCount}
         >
           {displayedText}
         </Text>

@@ -15,7 +15,7 @@ export const WHOLE_ROW_BYTE_LIMIT = 32 * KB;
 export const EXCERPT_BYTE_COUNT = 256;
 /** A digest covers this many bytes at each end of a value, which bounds its time. */
 export const DIGEST_END_BYTE_COUNT = 256 * KB;
-/** A script reads this many small elements in 2 to 4 ms. */
+/** The most elements that one read asks for. */
 export const MAX_PART_ROW_COUNT = 1000;
 /** A scan returns whole buckets, which hold about this many elements. */
 export const BUCKET_SIZE = 8;

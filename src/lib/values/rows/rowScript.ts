@@ -27,6 +27,14 @@ import {
 
 /** An excerpt of a stream entry keeps its ID and this many fields. */
 const EXCERPT_PAIR_COUNT = 6;
+/** As many small elements as a script reads and searches in 2 to 3 ms. */
+const MAX_SCRIPT_ROW_COUNTS = {
+  hash: 500,
+  list: 500,
+  set: 1000,
+  zset: 750,
+  stream: 250,
+};
 /** A script copies an element to shorten it, at 1 to 2 ms for each MB. It asks before a larger step. */
 const MAX_STEP_BYTE_COUNT = 8 * 1024 * 1024;
 /** Below this, the server's incremental collection is soon enough. */
@@ -185,7 +193,7 @@ export function createScriptRead(
     key,
     [
       request.position ?? '',
-      request.count,
+      Math.min(request.count, MAX_SCRIPT_ROW_COUNTS[request.type]),
       request.isReversed ? 1 : 0,
       request.filter ?? EMPTY_BYTES,
       request.wholeByteLimit ?? WHOLE_ROW_BYTE_LIMIT,
