@@ -104,7 +104,12 @@ export function createElementEdit<Element extends CollectionElement>(
       revert: canRevert
         ? createRevert(collection, target, inverse, keyToRestore)
         : undefined,
-      verify: createVerify(collection, target, toChange(before, after), inverse),
+      verify: createVerify(
+        collection,
+        target,
+        toChange(before, after),
+        inverse,
+      ),
     };
   };
 
