@@ -12,6 +12,8 @@ export interface SessionIdentity {
 export interface SessionSliceState extends SessionState {
   active?: SessionIdentity;
   condition?: ServerCondition;
+  /** The condition whose banner the user has folded. */
+  collapsedConditionKind?: ServerCondition['kind'];
 }
 
 const initialState: SessionSliceState = { status: 'idle', connectCount: 0 };
@@ -28,6 +30,7 @@ export const sessionSlice = createSlice({
       ...action.payload,
       active: state.active,
       condition: state.condition,
+      collapsedConditionKind: state.collapsedConditionKind,
     }),
     conditionChanged(
       state,
@@ -35,11 +38,17 @@ export const sessionSlice = createSlice({
     ) {
       state.condition = action.payload;
     },
+    conditionBannerToggled(state) {
+      const kind = state.condition?.kind;
+      const isCollapsed = state.collapsedConditionKind === kind;
+      state.collapsedConditionKind = isCollapsed ? undefined : kind;
+    },
     sessionClosed: () => initialState,
   },
 });
 
 export const {
+  conditionBannerToggled,
   conditionChanged,
   sessionOpened,
   sessionStateChanged,

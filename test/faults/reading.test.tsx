@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../dev/waitUntil';
 import { setUpAppState } from '../support/deviceEvents';
@@ -117,4 +118,24 @@ test('the banner of a password that has changed opens the editor', async () => {
   await pressButton('Edit connection');
 
   expect(await screen.findByLabelText('Host')).toBeOnTheScreen();
+});
+
+test('a key over the output buffer limit fails once, and can still be deleted', async () => {
+  const setLimit = (limit: string) =>
+    server.run('CONFIG', 'SET', 'client-output-buffer-limit', limit);
+  await server.run('SET', 'k', randomBytes(400_000).toString('hex'));
+  await renderKeyList();
+  await setLimit('normal 32kb 0 0');
+  await pressButton('k');
+  await screen.findByText(/closed the connection instead of sending this/);
+
+  await pressButton('Delete');
+  await screen.findByText(/You can undo this/);
+  await pressButton('Delete');
+  await screen.findByText(/instead of sending a copy/);
+  await pressButton('Delete');
+
+  await screen.findByText('Key deleted');
+  await setLimit('normal 0 0 0');
+  expect(await server.run('EXISTS', 'k')).toBe(0);
 });

@@ -110,6 +110,15 @@ export const scenarios: Scenario[] = [
   createRefusalScenario('write-pause', 'PAUSE', 'Writes are paused'),
   {
     screen: 'condition',
+    state: 'collapsed',
+    prepare: prepareRefusal('OOM'),
+    run: async ({ page }) => {
+      await openSection(page, NAME);
+      await pressButton(page, /^The server is out of memory/);
+    },
+  },
+  {
+    screen: 'condition',
     state: 'stop-script',
     prepare: prepareRefusal('BUSY'),
     run: async ({ page }) => {

@@ -1,3 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -6,8 +8,10 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ServerCrash from 'lucide-react-native/icons/server-crash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsCluster } from '../../hooks/useIsCluster';
 import type { ServerCondition } from '../../lib/connection/serverCondition';
+import { conditionBannerToggled } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
 import { bannerStyle } from '../OfflineBanner';
 import {
@@ -16,6 +20,7 @@ import {
   ProgressBar,
   Text,
   type Tone,
+  Touchable,
 } from '../ui';
 import { describeCondition } from './describeCondition';
 import { useStopScriptAction } from './useStopScriptAction';
@@ -35,28 +40,52 @@ const APPEARANCE_BY_KIND: Record<
   clusterDown: { tone: 'danger', icon: ServerCrash },
 };
 
+/** A condition can last for the whole visit, so a tap folds its banner to the title on every screen. */
 export function ConditionBanner({ condition }: { condition: ServerCondition }) {
-  const { caption, ...texts } = describeCondition(condition, useIsCluster());
+  const dispatch = useAppDispatch();
+  const isCollapsed = useAppSelector(
+    (state) => state.session.collapsedConditionKind === condition.kind,
+  );
+  const { title, message, caption } = describeCondition(
+    condition,
+    useIsCluster(),
+  );
   const action = useStopScriptAction(condition);
   const progress =
     condition.kind === 'loading' ? condition.progress : undefined;
+  const notice = { ...APPEARANCE_BY_KIND[condition.kind], title };
+
+  const figures = caption !== '' && (
+    <View style={{ gap: spacing.xs, marginTop: spacing.xs }}>
+      {progress !== undefined && (
+        <ProgressBar label={title} progress={progress} />
+      )}
+      <Text variant="caption" color="secondaryText">
+        {caption}
+      </Text>
+    </View>
+  );
+  if (action) {
+    return (
+      <Notice {...notice} message={message} action={action} style={bannerStyle}>
+        {figures}
+      </Notice>
+    );
+  }
   return (
-    <Notice
-      {...APPEARANCE_BY_KIND[condition.kind]}
-      {...texts}
-      action={action}
+    <Touchable
+      aria-expanded={!isCollapsed}
+      feedback="opacity"
+      onPress={() => dispatch(conditionBannerToggled())}
       style={bannerStyle}
     >
-      {caption !== '' && (
-        <View style={{ gap: spacing.xs, marginTop: spacing.xs }}>
-          {progress !== undefined && (
-            <ProgressBar label={texts.title} progress={progress} />
-          )}
-          <Text variant="caption" color="secondaryText">
-            {caption}
-          </Text>
-        </View>
+      {isCollapsed ? (
+        <Notice {...notice} trailingIcon={ChevronDown} />
+      ) : (
+        <Notice {...notice} message={message} trailingIcon={ChevronUp}>
+          {figures}
+        </Notice>
       )}
-    </Notice>
+    </Touchable>
   );
 }

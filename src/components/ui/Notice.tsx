@@ -49,6 +49,8 @@ interface NoticeProps {
   /** Verbatim text from the server or the platform. */
   detail?: string;
   icon?: IconComponent;
+  /** For a notice that is itself a control. */
+  trailingIcon?: IconComponent;
   action?: Action;
   /** Shown before `action`. */
   secondaryAction?: Action;
@@ -63,6 +65,7 @@ export function Notice({
   message,
   detail,
   icon = TONES[tone].icon,
+  trailingIcon,
   action,
   secondaryAction,
   children,
@@ -114,6 +117,7 @@ export function Notice({
           )}
           {children}
         </View>
+        {trailingIcon && <Icon icon={trailingIcon} color="secondaryText" />}
       </View>
       {action && (
         <View style={[styles.actions, isStacked && styles.below]}>

@@ -8,6 +8,7 @@ import type { ByteString } from '../../lib/bytes/byteString';
 import { formatName } from '../../lib/bytes/nameText';
 import type { Change, ChangeCounts } from '../../lib/changes/Change';
 import { describeError } from '../../lib/describeError';
+import { isUnanswered } from '../../lib/errors';
 import { formatCount, formatSize } from '../../lib/format';
 import { deleteKeys } from '../../lib/keys/deleteKeys';
 import {
@@ -150,6 +151,14 @@ export function useDeleteKeys() {
 
     const { result } = outcome;
     if ('status' in result) return confirmAndDelete(keys, result, hasDraft);
+    const hasCopyDroppedSocket =
+      plan.sizes !== undefined &&
+      isUnanswered(result.error) &&
+      result.counts.applied + result.counts.unknown === 0 &&
+      session.state.status === 'connected';
+    if (hasCopyDroppedSocket) {
+      return confirmAndDelete(keys, { status: 'copyFailed' }, hasDraft);
+    }
     reportDeletion(outcome.change, result.counts, result.error);
     return result.counts.applied + result.counts.skipped === count;
   };

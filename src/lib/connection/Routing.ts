@@ -31,6 +31,7 @@ export interface SeedServer {
   roundTripMs: number;
   pool: ClientPool;
   openClient: (options?: ClientOptions) => Promise<RespClient>;
+  runInForeground: (task: () => void) => void;
   /** Ends the link. */
   onLost: (cause: unknown) => void;
 }
@@ -49,9 +50,10 @@ export interface Routing {
   cluster?: { outage?: ClusterOutage; changes: Emitter };
 }
 
-/** The options of a `SharedClient` that judge how fast `endpoint` answers. */
+/** The options of a `SharedClient` that depend on timing. */
 export function getTimingOptions(seed: SeedServer, endpoint: Endpoint) {
   return {
+    runInForeground: seed.runInForeground,
     slowRequestMs: Math.max(
       MIN_SLOW_REQUEST_MS,
       SLOW_REQUEST_ROUND_TRIP_COUNT * seed.roundTripMs,

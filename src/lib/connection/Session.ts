@@ -16,7 +16,7 @@ import {
   listMissingSecrets,
   readSecrets,
 } from './connectionSecrets';
-import type { Connector, ConnectorOptions, Endpoint } from './Connector';
+import type { Endpoint } from './Connector';
 import { createReadExecutor } from './createReadExecutor';
 import { createSessionExecutor } from './createSessionExecutor';
 import { getConnectorOptions } from './getConnectorOptions';
@@ -26,28 +26,14 @@ import { type Job, JobRunner } from './JobRunner';
 import { type Link, openLink } from './openLink';
 import { PERMANENT_FAILURES } from './permanentFailures';
 import type { ClientOptions } from './Routing';
-import type { SecretStore } from './SecretStore';
 import type { ServerCondition } from './serverCondition';
+import type { SessionOptions } from './SessionOptions';
 import type { SessionState } from './SessionState';
 import type { WriteContext } from './writePolicy';
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];
 export const FAILOVER_RETRY_DELAY_MS = 2000;
 export const HEARTBEAT_INTERVAL_MS = 15_000;
-
-export interface SessionOptions {
-  /** Read before each attempt, so that a newly trusted host key takes effect. */
-  getConnection: () => Connection;
-  /** The setting that makes each write to production ask first. */
-  getReadOnlyConfirm: () => boolean;
-  dbIndex: number;
-  createConnector: (options: ConnectorOptions) => Connector;
-  secretStore: SecretStore;
-  /** Keeps the screen on until the returned function is called. */
-  keepAwake?: () => () => void;
-  /** Asks the user whether to write although no sentinel confirms the primary. */
-  confirmUnverifiedPrimary?: () => Promise<boolean>;
-}
 
 /**
  * The use of one database of one connection, across drops and reconnects.
@@ -89,6 +75,7 @@ export class Session {
   /** The system also reports offline on the phone's own hotspot, where a connect can succeed. */
   private wasReachedOffline = false;
   private isForeground = true;
+  private readonly foregroundTasks: (() => void)[] = [];
   private isClosed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private heartbeatTimer?: ReturnType<typeof setInterval>;
@@ -177,6 +164,7 @@ export class Session {
     if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
     if (!isForeground) return this.jobRunner.pause();
+    for (const task of this.foregroundTasks.splice(0)) task();
     const linkCheck = this.checkLink();
     // The retries may have run out while the system had suspended the network.
     const { status, connectCount } = this.state;
@@ -259,7 +247,16 @@ export class Session {
     );
     this.pool = pool;
     const { dbIndex, peers } = this;
-    return openLink({ pool, connection, secrets, dbIndex, peers });
+    const runInForeground = (task: () => void) =>
+      this.isForeground ? task() : void this.foregroundTasks.push(task);
+    return openLink({
+      pool,
+      connection,
+      secrets,
+      dbIndex,
+      peers,
+      runInForeground,
+    });
   }
 
   private adoptLink(link: Link): void {

@@ -44,6 +44,8 @@ export interface SharedClientOptions {
   slowRequestMs: number;
   /** True if a socket should stay open while idle, so that a failure is noticed. */
   shouldStayOpen: () => boolean;
+  /** Calls `task` now, or when the app returns to the foreground. */
+  runInForeground: (task: () => void) => void;
   /** True if the server is answering on another socket. */
   isServerAnswering: () => boolean;
   /** Called when the link or the server has failed, rather than one socket. */
@@ -206,12 +208,12 @@ export class SharedClient implements LockableRunner {
   private addSocket(client: RespClient, verifiedAt?: number): void {
     const socket: Socket = { client, requests: [], isSlow: false, verifiedAt };
     this.sockets.push(socket);
-    client.closed.subscribe((cause) => void this.handleClose(socket, cause));
+    client.closed.subscribe((cause) => this.handleClose(socket, cause));
     this.dispatchRequests();
   }
 
-  private async handleClose(socket: Socket, cause?: AppError): Promise<void> {
-    const { shouldStayOpen, onLost } = this.options;
+  private handleClose(socket: Socket, cause?: AppError): void {
+    const { shouldStayOpen, runInForeground, onLost } = this.options;
     socket.cancelTimer?.();
     this.sockets = this.sockets.filter((other) => other !== socket);
     if (cause && !this.isReplaceable(socket, cause)) {
@@ -220,14 +222,20 @@ export class SharedClient implements LockableRunner {
     }
     const hasRefusedRequest =
       socket.client.wasClosedByPeer && socket.requests.length > 0;
-    const isLastNeeded = this.sockets.length === 0 && shouldStayOpen();
-    if (!hasRefusedRequest && !isLastNeeded) return this.dispatchRequests();
+    if (hasRefusedRequest) {
+      void this.replaceSocket(cause);
+    } else if (this.sockets.length === 0 && shouldStayOpen()) {
+      // In the background, the server would close one replacement after another.
+      runInForeground(() => void this.replaceSocket(cause));
+    }
+    this.dispatchRequests();
+  }
 
+  private async replaceSocket(cause?: AppError): Promise<void> {
     const error = await this.openSocket(true);
     if (error === undefined || this.sockets.length > 0) return;
-    onLost(
-      hasErrorCode(error, ...PERMANENT_FAILURES) ? error : (cause ?? error),
-    );
+    const isPermanent = hasErrorCode(error, ...PERMANENT_FAILURES);
+    this.options.onLost(isPermanent ? error : (cause ?? error));
   }
 
   /** False if `cause` points to the link, whose other sockets have then failed as well. */

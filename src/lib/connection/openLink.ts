@@ -58,7 +58,7 @@ async function createRouting(
 
 /** The caller closes `options.pool`, which holds every socket of the link. */
 export async function openLink(options: SeedOptions): Promise<Link> {
-  const { pool, dbIndex } = options;
+  const { pool, dbIndex, runInForeground = (task) => task() } = options;
   const opened = await openSeed(options);
   const { endpoint, client, identity, roundTripMs, resolution } = opened;
   const dropped = new Emitter<unknown>();
@@ -78,7 +78,15 @@ export async function openLink(options: SeedOptions): Promise<Link> {
     return result.client;
   };
 
-  const seed = { endpoint, client, roundTripMs, pool, openClient, onLost };
+  const seed = {
+    endpoint,
+    client,
+    roundTripMs,
+    pool,
+    openClient,
+    runInForeground,
+    onLost,
+  };
   const { routing, refusal } = await createRouting(seed, opened);
   if (client.failure) throw client.failure;
 

@@ -30,6 +30,8 @@ export interface SeedOptions {
   dbIndex: number;
   /** From the previous link: cluster nodes to try if the saved address fails, or the sentinel to ask first. */
   peers?: Endpoint[];
+  /** Calls `task` now, or when the app returns to the foreground. */
+  runInForeground?: (task: () => void) => void;
   onStage?: (stage: ConnectStage) => void;
 }
 

@@ -20,7 +20,6 @@ export interface ServerIdentity {
   product?: ServerProduct;
   mode: 'standalone' | 'cluster' | 'sentinel';
   isReplica: boolean;
-  hasJson: boolean;
   /** Changes with each start of the server. Absent if INFO is refused. */
   runId?: string;
   /** Read it with `hasCommand`. */
@@ -86,7 +85,6 @@ function parseIdentity(
     product: identifyProduct(info) ?? identifyProductByHello(hello),
     mode: mode === 'cluster' || mode === 'sentinel' ? mode : 'standalone',
     isReplica: role === 'slave' || role === 'replica',
-    hasJson: Array.isArray(commandEntries[0]),
     runId: server?.get('run_id'),
     commandNames: OPTIONAL_COMMANDS.filter((_name, index) =>
       Array.isArray(commandEntries[index]),

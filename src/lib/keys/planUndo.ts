@@ -32,7 +32,8 @@ export type UndoPlan =
         | 'sizeUnknown'
         | 'denied'
         | 'outOfMemory'
-        | 'noRoom';
+        | 'noRoom'
+        | 'copyFailed';
       sizes?: undefined;
       needsConsent?: undefined;
     };

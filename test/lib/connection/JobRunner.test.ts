@@ -1,9 +1,13 @@
 import { waitUntil } from '../../../dev/waitUntil';
 import { countKeys } from '../../../src/lib/bulk/countKeys';
+import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { getFirstPrimary } from '../../../src/lib/connection/getFirstPrimary';
+import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
 import { openTestStore } from '../../support/openTestStore';
 import { setUpServer } from '../../support/setUpServer';
+import { DELETE, listNames } from '../bulk/support';
 
 const server = setUpServer();
 const KEY_COUNT = 12_000;
@@ -11,70 +15,100 @@ const KEY_COUNT = 12_000;
 beforeEach(() =>
   server.run(
     'EVAL',
-    "for i = 1, ARGV[1] do redis.call('SET', 'k' .. i, 1) end",
+    "for i = 0, ARGV[1] - 1 do redis.call('SET', 'k' .. i, 1) end",
     0,
     KEY_COUNT,
   ),
 );
 
-const countScans = (recorder) =>
-  recorder.commandNames.filter((name) => name === 'SCAN').length;
+const countCommands = (recorder, commandName) =>
+  recorder.commandNames.filter((name) => name === commandName).length;
 
-/** Leaves the foreground while the count's first SCAN is unanswered. */
-async function leaveDuringCount() {
+/** Leaves the foreground while the job's first `commandName` is unanswered. */
+async function leaveDuringJob(commandName, startJob) {
   const { session, recorder } = await openTestSession(server);
-  recorder.holdReplies('SCAN');
-  const progress = [];
-  const count = session.runJob(undefined, ({ reader }) =>
-    countKeys(reader, {
-      pattern: asBytes('*'),
-      onProgress: (current) => progress.push(current),
-    }),
-  );
-  await waitUntil(() => countScans(recorder) === 1);
+  recorder.holdReplies(commandName);
+  const result = startJob(session);
+  // A test that leaves the job paused ends it by closing the session.
+  result.catch(String);
+  await waitUntil(() => countCommands(recorder, commandName) === 1);
   session.setForeground(false);
   const finishBatch = async () => {
     recorder.releaseReplies();
-    await waitUntil(() => progress.some(({ matchCount }) => matchCount > 0));
+    // The second PING is answered after anything that the batch's reply led to.
+    await getFirstPrimary(session.jobs).runBatch([['PING']]);
+    await getFirstPrimary(session.jobs).runBatch([['PING']]);
   };
-  return { session, recorder, count, finishBatch };
+  return { session, recorder, result, finishBatch };
 }
 
-test('a count sends no further batch in the background', async () => {
-  const { recorder, count, finishBatch } = await leaveDuringCount();
-  count.catch(String);
+const leaveDuringCount = () =>
+  leaveDuringJob('SCAN', (session) =>
+    session.runJob(undefined, ({ reader }) =>
+      countKeys(reader, { pattern: asBytes('*') }),
+    ),
+  );
 
+const leaveDuringDeletion = () =>
+  leaveDuringJob('UNLINK', (session) =>
+    applyWrite(session, runKeyJob, DELETE, listNames('k', KEY_COUNT)),
+  );
+
+test.each([
+  ['count', leaveDuringCount, 'SCAN'],
+  ['deletion', leaveDuringDeletion, 'UNLINK'],
+])(
+  'a %s sends no further batch in the background',
+  async (_name, leave, commandName) => {
+    const { recorder, finishBatch } = await leave();
+
+    await finishBatch();
+
+    expect(countCommands(recorder, commandName)).toBe(1);
+  },
+);
+
+test('a deletion finishes with true counts after the system closed its sockets', async () => {
+  const { session, recorder, result, finishBatch } =
+    await leaveDuringDeletion();
   await finishBatch();
-
-  expect(countScans(recorder)).toBe(1);
-});
-
-test('a count finishes with the true total after the return', async () => {
-  const { session, count, finishBatch } = await leaveDuringCount();
-  await finishBatch();
-
-  session.setForeground(true);
-
-  expect((await count).keys).toHaveLength(KEY_COUNT);
-});
-
-test('a count survives sockets that the system closed during a batch', async () => {
-  const { session, recorder, count } = await leaveDuringCount();
   recorder.dropSockets();
 
   session.setForeground(true);
 
-  expect((await count).keys).toHaveLength(KEY_COUNT);
+  expect(await result).toMatchObject({
+    status: 'finished',
+    counts: { succeeded: KEY_COUNT },
+  });
+  expect(await server.run('DBSIZE')).toBe(0);
+});
+
+test('a count finishes with the true total after the return', async () => {
+  const { session, result, finishBatch } = await leaveDuringCount();
+  await finishBatch();
+
+  session.setForeground(true);
+
+  expect((await result).keys).toHaveLength(KEY_COUNT);
+});
+
+test('a count survives sockets that the system closed during a batch', async () => {
+  const { session, recorder, result } = await leaveDuringCount();
+  recorder.dropSockets();
+
+  session.setForeground(true);
+
+  expect((await result).keys).toHaveLength(KEY_COUNT);
 });
 
 test('a count does not take its cursor to a server that restarted meanwhile', async () => {
-  const { session, count, finishBatch } = await leaveDuringCount();
+  const { session, result, finishBatch } = await leaveDuringCount();
   await finishBatch();
   await server.process.restart();
 
   session.setForeground(true);
 
-  await expect(count).rejects.toMatchObject({
+  await expect(result).rejects.toMatchObject({
     code: 'connection.serverChanged',
   });
 });

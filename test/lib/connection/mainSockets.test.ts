@@ -205,6 +205,18 @@ test('an idle socket that the server closes is reopened without a change of stat
   expect(states).toEqual([]);
 });
 
+test('a socket that closes in the background is reopened only on return', async () => {
+  const { session, recorder } = await openTestSession(server);
+  session.setForeground(false);
+  await server.run('CLIENT', 'KILL', 'TYPE', 'normal');
+  await waitUntil(() => recorder.openSocketCount === 0);
+
+  session.setForeground(true);
+
+  await waitUntil(async () => (await listOwnClients(session)).length === 1);
+  expect(session.state.connectCount).toBe(1);
+});
+
 test('a server that comes back as a replica is not taken for an idle close', async () => {
   const { session } = await openTestSession(server);
 
