@@ -186,6 +186,9 @@ async function runWithoutTransaction(
     const [reply] = await writer.send([edit.key], () =>
       runner.runBatch([write]),
     );
+    if (reply instanceof ServerError && values.length > 0) {
+      writer.record({ counts: { applied: values.length, failed: 1 } });
+    }
     values.push(expectValue(reply));
   }
   return values;

@@ -217,8 +217,9 @@ export async function deleteKeys(
   for (const batch of splitIntoBatches(sizes)) {
     const isComplete = await deletion.runStep(batch, () => {
       if (copySizes === undefined) return deletion.unlink(batch);
-      return batch.length === 1
-        ? deletion.unlinkIfUnchanged(batch[0], options)
+      const [size] = batch;
+      return size && batch.length === 1
+        ? deletion.unlinkIfUnchanged(size, options)
         : deletion.copyAndUnlink(batch);
     });
     if (!isComplete) break;

@@ -6,11 +6,11 @@ import type {
 import { formatEndpoint } from '../connection/Connector';
 import { groupBy } from '../groupBy';
 import { parseInfo, parseInfoAttributes } from '../server/parseInfo';
+import { splitIntoChunks } from '../splitIntoChunks';
 
 /** A cache at its limit evicts for every write, so one up to this size is no reason to ask. */
 const MAX_ORDINARY_BYTE_COUNT = 64 * 1024;
-const MAX_BATCH_KEY_COUNT = 500;
-const MAX_BATCH_BYTE_COUNT = 512 * 1024;
+const BATCH_LIMITS = { count: 500, byteCount: 512 * 1024 };
 
 export interface KeySize {
   key: ByteString;
@@ -108,27 +108,11 @@ export async function checkServerRoom(
 /** Splits `sizes` into requests that are bounded in keys and bytes. A large key is alone in its batch. */
 export function splitIntoBatches<Size extends KeySize>(
   sizes: readonly Size[],
-): [Size, ...Size[]][] {
-  const batches: [Size, ...Size[]][] = [];
-  let openBatch: [Size, ...Size[]] | undefined;
-  let byteCount = 0;
-  for (const size of sizes) {
-    if (isLargeWrite([size])) {
-      batches.push([size]);
-      continue;
-    }
-    byteCount += size.byteCount;
-    if (
-      openBatch === undefined ||
-      openBatch.length === MAX_BATCH_KEY_COUNT ||
-      byteCount > MAX_BATCH_BYTE_COUNT
-    ) {
-      openBatch = [size];
-      byteCount = size.byteCount;
-      batches.push(openBatch);
-    } else {
-      openBatch.push(size);
-    }
-  }
-  return batches;
+): Size[][] {
+  const smallSizes = sizes.filter((size) => !isLargeWrite([size]));
+  const largeSizes = sizes.filter((size) => isLargeWrite([size]));
+  return [
+    ...splitIntoChunks(smallSizes, BATCH_LIMITS, ({ byteCount }) => byteCount),
+    ...largeSizes.map((size) => [size]),
+  ];
 }

@@ -23,7 +23,9 @@ import { SORTED_SET } from '../values/sortedSet';
 import { STREAM } from '../values/stream';
 import { STRING_READER } from '../values/stringValue';
 
-export const MAX_SAMPLED_ELEMENT_COUNT = 1000;
+const MAX_SAMPLED_ELEMENT_COUNT = 1000;
+/** A sample is read again and again, so each part stays far below the slow log's threshold. */
+const PART_ELEMENT_COUNT = 250;
 /** No further part is read once a sample has this size. */
 const MAX_SAMPLE_BYTE_COUNT = 256 * 1024;
 /** Bounds the round trips of a sample, whose parts can be small or empty. */
@@ -89,20 +91,21 @@ function createCollectionSampler<Element extends CollectionElement>(
   });
   return {
     async fetchValue(source) {
-      const fetchPart = (count: number, cursor?: PageCursor) =>
-        collection.fetchPage(source, { ...DEFAULT_QUERY, cursor, count });
-      let part = await fetchPart(MAX_SAMPLED_ELEMENT_COUNT);
-      const elements = part.elements.map(toSampledElement);
       // A list can shift between two parts, so its sample is one part.
-      const maxPartCount = collection.shiftElement ? 1 : MAX_PART_COUNT;
-      for (let partCount = 1; partCount < maxPartCount; partCount++) {
-        const freeCount = MAX_SAMPLED_ELEMENT_COUNT - elements.length;
+      const isList = collection.type === 'list';
+      const count = isList ? MAX_SAMPLED_ELEMENT_COUNT : PART_ELEMENT_COUNT;
+      const fetchPart = (cursor?: PageCursor) =>
+        collection.fetchPage(source, { ...DEFAULT_QUERY, cursor, count });
+      let part = await fetchPart();
+      const elements = part.elements.map(toSampledElement);
+      for (let partCount = 1; partCount < MAX_PART_COUNT; partCount++) {
         const isFull =
-          freeCount <= 0 ||
+          isList ||
+          elements.length >= MAX_SAMPLED_ELEMENT_COUNT ||
           countSampleBytes(elements) >= MAX_SAMPLE_BYTE_COUNT ||
           part.largeReadByteCount !== undefined;
         if (isFull || part.nextCursor === null) break;
-        part = await fetchPart(freeCount, part.nextCursor);
+        part = await fetchPart(part.nextCursor);
         elements.push(...part.elements.map(toSampledElement));
       }
       // An element that moved between two parts can be missing, and would pass for removed.

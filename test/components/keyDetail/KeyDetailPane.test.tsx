@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { toggleSwitch } from '../../support/connectionActions';
+import { setUpBackButton } from '../../support/deviceEvents';
 import { openKeyDetail } from '../../support/openKeyDetail';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/screenActions';
@@ -9,6 +10,7 @@ import { findKeyOn, setUpCluster } from '../../support/setUpCluster';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
+const pressBack = setUpBackButton();
 
 /** No package ships a module, so this reports every set as a Bloom filter. */
 const createModuleTypeConnector: typeof createNodeConnector = (options) => {
@@ -219,10 +221,10 @@ test('a rename cannot be cancelled once it is sent', async () => {
   recorder.holdReplies();
 
   await pressButton('Rename');
+  await screen.findByRole('button', { name: 'Cancel', disabled: true });
+  await pressBack();
 
-  expect(
-    await screen.findByRole('button', { name: 'Cancel', disabled: true }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Rename key' })).toBeOnTheScreen();
 });
 
 test('a key that is created again returns to the list with its new type', async () => {

@@ -1,6 +1,7 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { canRevert } from '../../../src/lib/changes/Change';
 import { formatChangeReport } from '../../../src/lib/changes/formatChangeReport';
+import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { setKeyTtl } from '../../../src/lib/keys/setKeyTtl';
 import { renameKey } from '../../../src/lib/keys/transferKey';
 import '../../../src/translations';
@@ -84,6 +85,16 @@ describe('the entry of a write', () => {
     const { change } = await write(sendCommands, [SET], { counts });
 
     expect(change.status).toBe(expectedStatus);
+  });
+
+  test('is partial if an edit without a transaction fails halfway', async () => {
+    const { write } = await openLog();
+    const planWrites = () => [SET, INVALID_SET];
+    const edit = { key: KEY, expectedType: 'none', reads: [], planWrites };
+
+    const { change } = await write(runCheckAndSet, edit, 'none');
+
+    expect(change.status).toBe('partial');
   });
 
   test('is unknown if the task swallows a lost reply', async () => {

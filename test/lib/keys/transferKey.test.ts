@@ -1,7 +1,10 @@
+import { TrafficRecorder } from '../../../dev/server/TrafficRecorder';
+import { createNodeConnector } from '../../../dev/transport/createNodeConnector';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
+import { encodeCommands } from '../../../src/lib/resp/encodeCommands';
 import { applyWrite } from '../../support/applyWrite';
-import { openTestSession } from '../../support/openTestSession';
+import { createTestSession, openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -66,4 +69,30 @@ describe.each([
       code: 'keyDetail.sameName',
     });
   });
+});
+
+test('a rename is copied if a server without a cluster answers CROSSSLOT', async () => {
+  await server.run('SET', 'a', '1');
+  const refusal = encodeCommands([
+    ['EVAL', "return { err = 'CROSSSLOT Keys are in different slots' }", 0],
+  ]);
+  const recorder = new TrafficRecorder((options) => {
+    const connector = createNodeConnector(options);
+    return {
+      close: () => connector.close(),
+      createTransport(endpoint) {
+        const transport = connector.createTransport(endpoint);
+        const send = transport.send.bind(transport);
+        transport.send = (data) =>
+          send(data.includes('RENAMENX') ? refusal : data);
+        return transport;
+      },
+    };
+  });
+  const { session } = createTestSession(server, {}, recorder);
+  await session.connect();
+
+  await applyWrite(session, renameKey, { source: 'a', target: 'b' });
+
+  expect(await server.run('MGET', 'a', 'b')).toEqual([null, '1']);
 });
