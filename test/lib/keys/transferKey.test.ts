@@ -4,7 +4,10 @@ import { asBytes } from '../../../src/lib/bytes/byteString';
 import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
 import { encodeCommands } from '../../../src/lib/resp/encodeCommands';
 import { applyWrite } from '../../support/applyWrite';
-import { createTestSession, openTestSession } from '../../support/openTestSession';
+import {
+  createTestSession,
+  openTestSession,
+} from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
