@@ -13,6 +13,16 @@ export class Queue<Item> {
     this.items.push(item);
   }
 
+  /** Oldest first. */
+  toArray(): Item[] {
+    return this.items.slice(this.headIndex) as Item[];
+  }
+
+  clear(): void {
+    this.items = [];
+    this.headIndex = 0;
+  }
+
   peek(): Item | undefined {
     return this.items[this.headIndex];
   }

@@ -70,6 +70,15 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'pubsub',
+    state: 'notifications-off',
+    run: async ({ page }) => {
+      await openPubSub(page);
+      await addSubscription(page, '__keyspace@0__:cart:*');
+      await waitForText(page, 'notifications are off');
+    },
+  },
+  {
+    screen: 'pubsub',
     state: 'add',
     run: async ({ page, server }) => {
       await server.run('SUBSCRIBE', 'cache:invalidate');

@@ -1,25 +1,20 @@
+import { decodeUtf8 } from '../bytes/byteString';
 import { truncateBytes } from '../bytes/escapedText';
 import { Emitter } from '../Emitter';
-import { Queue } from '../Queue';
+import {
+  collectMatches,
+  type FeedMessage,
+  MessageBuffer,
+} from './MessageBuffer';
 import type { Publication } from './parsePush';
 
 export const FEED_UPDATE_INTERVAL_MS = 125;
-/** Applies to the visible messages, and again to those that wait during a pause. */
-export const MAX_FEED_BYTES = 8 * 1024 * 1024;
 export const MAX_PAYLOAD_BYTES = 1024 * 1024;
 
+const MAX_GAP_COUNT = 20;
 const RATE_WINDOW_MS = 1000;
 
-export interface FeedMessage extends Publication {
-  kind: 'message';
-  id: number;
-  /** Milliseconds since the epoch. */
-  receivedAt: number;
-  /** The payload's size before it was cut to MAX_PAYLOAD_BYTES. */
-  payloadByteCount: number;
-}
-
-/** Marks where subscribing resumed after an interruption. */
+/** Marks where subscribing resumed after an interruption. No message displaces it. */
 export interface FeedGap {
   kind: 'gap';
   id: number;
@@ -28,6 +23,7 @@ export interface FeedGap {
 
 export type FeedItem = FeedMessage | FeedGap;
 
+/** While a filter is set, the items and counts are those of its matches. */
 export interface FeedSnapshot {
   /** Newest first. */
   items: readonly FeedItem[];
@@ -36,6 +32,7 @@ export interface FeedSnapshot {
   droppedCount: number;
   messagesPerSecond: number;
   isPaused: boolean;
+  latestGap?: FeedGap;
 }
 
 export const EMPTY_FEED: FeedSnapshot = {
@@ -46,26 +43,28 @@ export const EMPTY_FEED: FeedSnapshot = {
   isPaused: false,
 };
 
-function getByteCount(item: FeedItem): number {
-  if (item.kind === 'gap') return 0;
-  return (
-    item.channel.length + (item.pattern?.length ?? 0) + item.payload.length
-  );
-}
-
 export function countMessages(items: readonly FeedItem[]): number {
   return items.filter((item) => item.kind === 'message').length;
+}
+
+/** `searchText` is in lower case. */
+function containsText({ channel, payload }: FeedMessage, searchText: string) {
+  return [channel, payload].some((bytes) =>
+    decodeUtf8(bytes).toLowerCase().includes(searchText),
+  );
 }
 
 /** Collects messages at any rate, within bounds, and reports them at a fixed interval. */
 export class MessageFeed {
   readonly updates = new Emitter<FeedSnapshot>();
 
-  private snapshot = EMPTY_FEED;
-  private waitingItems = new Queue<FeedItem>();
-  private waitingByteCount = 0;
-  private waitingCount = 0;
-  private droppedCount = 0;
+  private buffer: MessageBuffer;
+  /** Matches have a buffer of their own, so that other messages do not displace them. */
+  private filter?: { searchText: string; buffer: MessageBuffer };
+  private gaps: readonly FeedGap[] = [];
+  private visibleGaps = this.gaps;
+  private items = EMPTY_FEED.items;
+  private hasWaitingItems = false;
   private isPaused = false;
   private isHeld = false;
   private nextId = 0;
@@ -73,13 +72,13 @@ export class MessageFeed {
   private rateSamples: { at: number; count: number }[] = [];
   private timer?: ReturnType<typeof setTimeout>;
 
-  /** `getMaxItemCount` is read on each use, so a changed setting applies at once. */
-  constructor(private readonly getMaxItemCount: () => number) {}
+  /** `getMaxCount` is read on each use, so a changed setting applies at once. */
+  constructor(private readonly getMaxCount: () => number) {
+    this.buffer = new MessageBuffer(getMaxCount);
+  }
 
   addMessage({ channel, pattern, isSharded, payload }: Publication): void {
-    this.unsampledCount++;
-    this.waitingCount++;
-    this.enqueue({
+    const message: FeedMessage = {
       kind: 'message',
       id: this.nextId++,
       receivedAt: Date.now(),
@@ -88,11 +87,34 @@ export class MessageFeed {
       isSharded,
       payload: truncateBytes(payload, MAX_PAYLOAD_BYTES),
       payloadByteCount: payload.length,
-    });
+    };
+    const { filter } = this;
+    this.buffer.add(message);
+    if (filter && containsText(message, filter.searchText)) {
+      filter.buffer.add(message);
+    }
+    this.unsampledCount++;
+    this.hasWaitingItems = true;
+    this.scheduleUpdate();
   }
 
   addGap(): void {
-    this.enqueue({ kind: 'gap', id: this.nextId++, receivedAt: Date.now() });
+    const gap: FeedGap = { kind: 'gap', id: this.nextId++, receivedAt: Date.now() };
+    this.gaps = [...this.gaps, gap].slice(-MAX_GAP_COUNT);
+    this.hasWaitingItems = true;
+    this.scheduleUpdate();
+  }
+
+  /** Shows only the messages whose channel or payload contains `query`, ignoring case. A blank one shows all. */
+  setFilter(query: string): void {
+    const searchText = query.trim().toLowerCase();
+    if (searchText === (this.filter?.searchText ?? '')) return;
+    const isMatch = (message: FeedMessage) => containsText(message, searchText);
+    this.filter = searchText
+      ? { searchText, buffer: collectMatches(this.listBuffers(), isMatch, this.getMaxCount) }
+      : undefined;
+    this.updateItems();
+    this.publishSnapshot();
   }
 
   setPaused(isPaused: boolean): void {
@@ -107,10 +129,12 @@ export class MessageFeed {
   }
 
   clear(): void {
-    this.takeWaitingItems();
-    this.droppedCount = 0;
+    this.buffer = new MessageBuffer(this.getMaxCount);
+    if (this.filter) this.filter.buffer = new MessageBuffer(this.getMaxCount);
+    this.gaps = this.visibleGaps = [];
     this.isHeld = false;
-    this.publishSnapshot([]);
+    this.updateItems();
+    this.publishSnapshot();
   }
 
   /** Reports the present state at once, for a new listener. */
@@ -125,21 +149,12 @@ export class MessageFeed {
     this.timer = undefined;
   }
 
-  private enqueue(item: FeedItem): void {
-    const maxItemCount = this.getMaxItemCount();
-    this.waitingItems.add(item);
-    this.waitingByteCount += getByteCount(item);
-    while (
-      this.waitingItems.size > maxItemCount ||
-      this.waitingByteCount > MAX_FEED_BYTES
-    ) {
-      const oldest = this.waitingItems.remove();
-      if (oldest?.kind !== 'message') continue;
-      this.waitingByteCount -= getByteCount(oldest);
-      this.waitingCount--;
-      this.droppedCount++;
-    }
-    this.scheduleUpdate();
+  private get shownBuffer(): MessageBuffer {
+    return this.filter?.buffer ?? this.buffer;
+  }
+
+  private listBuffers(): MessageBuffer[] {
+    return this.filter ? [this.buffer, this.filter.buffer] : [this.buffer];
   }
 
   private scheduleUpdate(): void {
@@ -161,46 +176,34 @@ export class MessageFeed {
     this.unsampledCount = 0;
   }
 
-  /** Returns them newest first. */
-  private takeWaitingItems(): FeedItem[] {
-    const items: FeedItem[] = [];
-    for (let item; (item = this.waitingItems.remove());) items.push(item);
-    this.waitingByteCount = 0;
-    this.waitingCount = 0;
-    return items.reverse();
-  }
-
-  private mergeWaitingItems(visibleItems: readonly FeedItem[]) {
-    const items = this.takeWaitingItems().concat(visibleItems);
-    const maxItemCount = this.getMaxItemCount();
-    let byteCount = 0;
-    const overflowIndex = items.findIndex((item, index) => {
-      byteCount += getByteCount(item);
-      return index >= maxItemCount || byteCount > MAX_FEED_BYTES;
-    });
-    if (overflowIndex !== -1) {
-      this.droppedCount += countMessages(items.splice(overflowIndex));
+  private updateItems(): void {
+    const items: FeedItem[] = this.shownBuffer.visibleMessages.slice();
+    for (const gap of this.visibleGaps) {
+      const index = items.findIndex(({ id }) => id < gap.id);
+      items.splice(index < 0 ? items.length : index, 0, gap);
     }
-    return items;
+    // Immer does not walk an array that is already frozen.
+    this.items = Object.freeze(items);
   }
 
-  private publishSnapshot(visibleItems = this.snapshot.items): void {
-    const canAdvance =
-      !this.isPaused && !this.isHeld && this.waitingItems.size > 0;
-    const items = canAdvance
-      ? this.mergeWaitingItems(visibleItems)
-      : visibleItems;
-    this.snapshot = {
-      // Immer does not walk an array that is already frozen.
-      items: Object.freeze(items),
-      waitingCount: this.waitingCount,
-      droppedCount: this.droppedCount,
+  private publishSnapshot(): void {
+    if (this.hasWaitingItems && !this.isPaused && !this.isHeld) {
+      for (const buffer of this.listBuffers()) buffer.showWaitingMessages();
+      this.visibleGaps = this.gaps;
+      this.hasWaitingItems = false;
+      this.updateItems();
+    }
+    const { waitingMessages, droppedCount } = this.shownBuffer;
+    this.updates.emit({
+      items: this.items,
+      waitingCount: waitingMessages.size,
+      droppedCount,
       messagesPerSecond: this.rateSamples.reduce(
         (sum, { count }) => sum + count,
         0,
       ),
       isPaused: this.isPaused,
-    };
-    this.updates.emit(this.snapshot);
+      latestGap: this.gaps.at(-1),
+    });
   }
 }

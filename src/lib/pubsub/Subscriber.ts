@@ -6,6 +6,7 @@ import { type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
 import { runCommand } from '../resp/CommandRunner';
 import type { RespReply } from '../resp/reply';
 import {
+  isSubscribeReply,
   parsePublication,
   parseShardUnsubscribe,
   type Publication,
@@ -123,8 +124,6 @@ export class Subscriber {
       this.suspendEntry(entry, { status, error: toErrorInfo(error) });
       return;
     }
-    if (this.wasInterrupted) this.resumed.emit();
-    this.wasInterrupted = false;
     this.updateEntry(entry, { status: 'active', error: undefined });
   }
 
@@ -152,6 +151,11 @@ export class Subscriber {
     if (publication) {
       this.publications.emit(publication);
       return true;
+    }
+    // Once the command's promise resolves, later messages of the same chunk have been emitted.
+    if (this.wasInterrupted && isSubscribeReply(reply)) {
+      this.wasInterrupted = false;
+      this.resumed.emit();
     }
     const name = parseShardUnsubscribe(reply);
     return (

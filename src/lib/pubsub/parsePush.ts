@@ -30,3 +30,9 @@ export function parseShardUnsubscribe(
     ? channel
     : undefined;
 }
+
+/** True for the server's confirmation of a subscription, which precedes that subscription's messages. */
+export function isSubscribeReply(reply: RespReply): boolean {
+  const [type] = Array.isArray(reply) ? reply : [];
+  return type === 'subscribe' || type === 'psubscribe' || type === 'ssubscribe';
+}

@@ -31,10 +31,10 @@ export function isSameTarget(
   return first.kind === second.kind && first.name === second.name;
 }
 
-/**
- * The key whose cluster node serves `target`. Ordinary channels reach every
- * node, but PUBLISH counts one node's subscribers, so they all use the same one.
- */
+/** Ordinary channels reach every node, but PUBLISH counts one node's subscribers, so they all use the same one. */
+export const CHANNEL_ROUTING_KEY = EMPTY_BYTES;
+
+/** The key whose cluster node serves `target`. */
 export function getRoutingKey({ kind, name }: SubscriptionTarget): ByteString {
-  return kind === 'shard' ? name : EMPTY_BYTES;
+  return kind === 'shard' ? name : CHANNEL_ROUTING_KEY;
 }

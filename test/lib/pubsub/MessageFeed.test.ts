@@ -1,10 +1,9 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
-import { createFeedFilter, formatFeed } from '../../../src/lib/pubsub/feedText';
+import { formatFeed } from '../../../src/lib/pubsub/feedText';
+import { type FeedMessage, MAX_FEED_BYTES } from '../../../src/lib/pubsub/MessageBuffer';
 import {
   EMPTY_FEED,
   FEED_UPDATE_INTERVAL_MS,
-  type FeedMessage,
-  MAX_FEED_BYTES,
   MAX_PAYLOAD_BYTES,
   MessageFeed,
 } from '../../../src/lib/pubsub/MessageFeed';
@@ -141,12 +140,54 @@ test.each([
   ['NEWS', 2],
   ['refund', 0],
 ])('filters by %j in the channel or payload', (query, matchCount) => {
-  const { observed, receive } = createFeed(10);
+  const { feed, observed, receive } = createFeed(10);
   receive('Paid', 'shipped');
 
-  expect(observed.snapshot.items.filter(createFeedFilter(query))).toHaveLength(
-    matchCount,
-  );
+  feed.setFilter(query);
+
+  expect(observed.snapshot.items).toHaveLength(matchCount);
+});
+
+test('keeps the matches of a filter during a flood, also when it is narrowed', () => {
+  const { feed, add, receive, getPayloads } = createFeed(10);
+  feed.setFilter('paid');
+  receive('paid 1', 'paid 2');
+  receiveBurst(add, 500);
+
+  feed.setFilter('paid 2');
+
+  expect(getPayloads()).toEqual(['paid 2']);
+});
+
+test('shows the other messages again once the filter is blank', () => {
+  const { feed, receive, getPayloads } = createFeed(10);
+  feed.setFilter('paid');
+  receive('paid', 'shipped');
+
+  feed.setFilter('');
+
+  expect(getPayloads()).toEqual(['shipped', 'paid']);
+});
+
+test('a filter set during a pause leaves the waiting matches waiting', () => {
+  const { feed, observed, receive } = createFeed(10);
+  feed.setPaused(true);
+  receive('paid', 'shipped');
+
+  feed.setFilter('paid');
+
+  expect(observed.snapshot).toMatchObject({ items: [], waitingCount: 1 });
+});
+
+test('keeps a gap during a flood, below the messages that followed it', () => {
+  const { feed, observed, add } = createFeed(2);
+  feed.addGap();
+
+  receiveBurst(add, 500);
+
+  const { items, latestGap } = observed.snapshot;
+  expect(items.map(({ kind }) => kind)).toEqual(['message', 'message', 'gap']);
+  expect(latestGap).toBe(items[2]);
 });
 
 test('exports one line per item, oldest first, with control bytes escaped', () => {

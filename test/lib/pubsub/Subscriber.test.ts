@@ -19,6 +19,7 @@ import {
   setUpDisposableCluster,
   startMigration,
 } from '../../support/setUpCluster';
+import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
 
 const hasShardedChannels = !/v=6\./.test(
@@ -115,6 +116,31 @@ describe('on one server', () => {
     await waitForResume();
 
     expect(await publish('a')).toBe(1);
+  });
+
+  test('reports a gap before a message that arrives together with the confirmation', async () => {
+    const { add, subscriber, recorder, received, waitForResume } = await openSubscriber(server);
+    await add('channel', 'a');
+    let countAtGap;
+    subscriber.resumed.subscribe(() => (countAtGap = received.length));
+    recorder.holdReplies('SUBSCRIBE');
+    await server.run('CLIENT', 'KILL', 'TYPE', 'pubsub');
+    await waitUntil(async () => (await server.run('PUBLISH', 'a', 'x')) === 1);
+    await server.run('PING');
+
+    recorder.releaseReplies();
+    await waitForResume();
+
+    expect(countAtGap).toBe(0);
+  });
+
+  test('lists a publication in Changes, with its payload only as a value', async () => {
+    const { session } = await openSubscriber(server);
+    const message = { channel: 'news', payload: 'a b', isSharded: false };
+
+    const { change } = await recordChanges(session).write(publishMessage, message);
+
+    expect(change).toMatchObject({ status: 'applied', subject: 'news', after: 'a b' });
   });
 
   test('keeps pairing replies after a heartbeat', async () => {

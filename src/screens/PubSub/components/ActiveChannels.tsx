@@ -5,7 +5,7 @@ import { Chip, Spinner, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { type ByteString, encodeUtf8 } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { describeError } from '../../../lib/describeError';
 import {
   isSameTarget,
@@ -67,9 +67,9 @@ export function ActiveChannels({ kind, query, onSelect }: ActiveChannelsProps) {
             isData
             icon={Plus}
             color={COLOR_BY_KIND[kind]}
-            label={toPreviewText(name)}
+            label={formatName(name)}
             accessibilityLabel={t('add.subscribeTo', {
-              name: toPreviewText(name),
+              name: formatName(name),
             })}
             onPress={() => onSelect({ kind, name })}
           />

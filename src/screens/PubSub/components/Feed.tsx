@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,8 +14,7 @@ import {
   useSheet,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { createFeedFilter } from '../../../lib/pubsub/feedText';
-import { countMessages } from '../../../lib/pubsub/MessageFeed';
+import { useWorkspace } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 import { AddSubscriptionSheet } from './AddSubscriptionSheet';
 import { FeedList } from './FeedList';
@@ -26,8 +25,8 @@ const EXAMPLE_PATTERN = 'news.*';
 
 function EmptyFeed({ query }: { query: string }) {
   const { t } = useTranslation('pubsub');
-  const { isPaused, items } = useAppSelector((state) => state.pubSub.feed);
-  if (items.length > 0) {
+  const isPaused = useAppSelector((state) => state.pubSub.feed.isPaused);
+  if (query.trim() !== '') {
     return (
       <EmptyState
         icon={SearchX}
@@ -49,14 +48,14 @@ function EmptyFeed({ query }: { query: string }) {
 export function Feed() {
   const { t } = useTranslation('pubsub');
   const showSheet = useSheet();
+  const workspace = useWorkspace();
   const items = useAppSelector((state) => state.pubSub.feed.items);
   const hasSubscriptions = useAppSelector(
     (state) => state.pubSub.subscriptions.length > 0,
   );
   // Undefined while the filter field is closed.
   const [query, setQuery] = useState<string>();
-  const filter = useMemo(() => createFeedFilter(query ?? ''), [query]);
-  const matches = useMemo(() => items.filter(filter), [items, filter]);
+  useLayoutEffect(() => workspace.feed?.setFilter(query ?? ''), [workspace, query]);
   const showAddSheet = useCallback(
     () =>
       showSheet((close) => (
@@ -65,7 +64,7 @@ export function Feed() {
     [showSheet],
   );
 
-  if (!hasSubscriptions && items.length === 0) {
+  if (!hasSubscriptions && items.length === 0 && query === undefined) {
     return (
       <EmptyState
         icon={RadioTower}
@@ -80,7 +79,7 @@ export function Feed() {
     <>
       <SubscriptionChips onAdd={showAddSheet} />
       <FeedStatus
-        matchCount={query ? countMessages(matches) : undefined}
+        isFiltered={!!query?.trim()}
         isFilterOpen={query !== undefined}
         onToggleFilter={() => setQuery(query === undefined ? '' : undefined)}
       />
@@ -93,8 +92,8 @@ export function Feed() {
           containerStyle={styles.filter}
         />
       )}
-      {matches.length > 0 ? (
-        <FeedList key={query} items={matches} />
+      {items.length > 0 ? (
+        <FeedList key={query} items={items} />
       ) : (
         <EmptyFeed query={query ?? ''} />
       )}

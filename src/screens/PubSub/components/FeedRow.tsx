@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { CARD_PADDING, Icon, Text, Touchable } from '../../../components/ui';
 import { useValueViewer } from '../../../components/value/useValueViewer';
 import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { formatClockTime } from '../../../lib/format';
-import type { FeedGap, FeedMessage } from '../../../lib/pubsub/MessageFeed';
+import type { FeedMessage } from '../../../lib/pubsub/MessageBuffer';
+import type { FeedGap } from '../../../lib/pubsub/MessageFeed';
 import { createStyles, spacing, withAlpha, useLayout } from '../../../theme';
 import { getMessageColor } from '../subscriptionColors';
 
@@ -20,9 +22,9 @@ export const MessageRow = memo(function MessageRow({
   const viewValue = useValueViewer();
   const { isLargeText } = useLayout();
   const { pattern, payload, payloadByteCount } = message;
-  const channel = toPreviewText(message.channel);
+  const channel = formatName(message.channel);
   const shardNote = message.isSharded ? t('sharded') : undefined;
-  const note = pattern === undefined ? shardNote : toPreviewText(pattern);
+  const note = pattern === undefined ? shardNote : formatName(pattern);
   return (
     <Touchable
       onPress={() =>
@@ -40,6 +42,7 @@ export const MessageRow = memo(function MessageRow({
             variant="data"
             color={getMessageColor(message)}
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.channel}
           >
             {channel}
@@ -49,6 +52,7 @@ export const MessageRow = memo(function MessageRow({
               variant="dataSmall"
               color="secondaryText"
               numberOfLines={1}
+              ellipsizeMode="middle"
               style={styles.note}
             >
               {note}

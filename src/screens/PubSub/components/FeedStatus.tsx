@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, StatusDot, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { formatClockTime } from '../../../lib/format';
 import { countMessages } from '../../../lib/pubsub/MessageFeed';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
 interface FeedStatusProps {
-  /** The number of messages that pass the filter, if one is set. */
-  matchCount?: number;
+  isFiltered: boolean;
   isFilterOpen: boolean;
   onToggleFilter: () => void;
 }
@@ -43,25 +43,29 @@ function useListeningStatus() {
 }
 
 export function FeedStatus({
-  matchCount,
+  isFiltered,
   isFilterOpen,
   onToggleFilter,
 }: FeedStatusProps) {
   const { t } = useTranslation('pubsub');
-  const { items, droppedCount } = useAppSelector((state) => state.pubSub.feed);
+  const { items, droppedCount, latestGap } = useAppSelector((state) => state.pubSub.feed);
   const { dot, label } = useListeningStatus();
-  const total = countMessages(items);
   return (
     <View style={styles.row}>
       <StatusDot status={dot} />
-      <Text variant="caption" color="secondaryText" style={styles.status}>
-        {label}
-      </Text>
+      <View style={styles.status}>
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+        {latestGap && (
+          <Text variant="caption" color="accentText">
+            {t('status.gap', { time: formatClockTime(latestGap.receivedAt) })}
+          </Text>
+        )}
+      </View>
       <View style={styles.counts}>
         <Text variant="caption" color="secondaryText" align="right">
-          {matchCount === undefined
-            ? t('messageCount', { count: total })
-            : t('matchCount', { count: matchCount, total })}
+          {t(isFiltered ? 'matchCount' : 'messageCount', { count: countMessages(items) })}
         </Text>
         {droppedCount > 0 && (
           <Text variant="caption" color="accentText" align="right">

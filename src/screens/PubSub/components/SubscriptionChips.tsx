@@ -7,12 +7,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, ErrorNotice } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useWorkspace } from '../../../hooks/useSession';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import type { SubscriptionState } from '../../../lib/pubsub/Subscriber';
 import { removeSubscription } from '../../../store/pubSubThunks';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { COLOR_BY_KIND } from '../subscriptionColors';
+import { KeyspaceNotice } from './KeyspaceNotice';
 
 /** The subscriptions, and the reason if one of them is not working. */
 export const SubscriptionChips = memo(function SubscriptionChips({
@@ -40,7 +41,7 @@ export const SubscriptionChips = memo(function SubscriptionChips({
         >
           {states.map((state) => {
             const { id, kind, name } = state.subscription;
-            const label = toPreviewText(name);
+            const label = formatName(name);
             const kindIcon = kind === 'shard' ? Boxes : undefined;
             return (
               <Chip
@@ -60,13 +61,14 @@ export const SubscriptionChips = memo(function SubscriptionChips({
       {failure && (
         <ErrorNotice
           title={t('subscriptionFailed', {
-            name: toPreviewText(failure.subscription.name),
+            name: formatName(failure.subscription.name),
           })}
           error={failure.error}
           onRetry={() => workspace.subscriber.retry()}
           style={styles.notice}
         />
       )}
+      <KeyspaceNotice style={styles.notice} />
     </>
   );
 });

@@ -4,7 +4,7 @@ import { markCode } from '../../../components/ui';
 import { useWrite } from '../../../components/write/useWrite';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { encodeUtf8 } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { publishMessage } from '../../../lib/pubsub/channelCommands';
 import { parseChannelName } from '../../../lib/pubsub/parseChannelName';
 
@@ -32,7 +32,7 @@ export function usePublish(onPublished: (draft: PublishDraft) => void) {
     const request = {
       title: t('publish.confirmTitle'),
       message: t('publish.confirmMessage', {
-        channel: markCode(toPreviewText(channel)),
+        channel: markCode(formatName(channel)),
       }),
       confirmLabel: t('publish.confirmButton'),
     };
