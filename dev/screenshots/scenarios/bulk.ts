@@ -222,6 +222,14 @@ const states: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'commands-transaction',
+    run: async ({ page }) => {
+      await submitBatch(page, 'MULTI\nDEL user:1001\nDISCARD');
+      await pressButton(page, 'Run');
+      await waitForText(page, 'Batch finished');
+    },
+  },
+  {
     state: 'commands-reply',
     devices: ['phone', 'tablet'],
     run: async ({ page }) => {

@@ -30,6 +30,23 @@ async function runLines(page: Page, ...lines: string[]) {
   }
 }
 
+async function openSnippets(page: Page) {
+  await openCli(page);
+  for (const [name, command] of [
+    ['User profile', 'HGETALL user:{{id}}'],
+    ['Slowest commands', 'SLOWLOG GET 10'],
+    ['Rotate a password', 'ACL SETUSER {{user}} resetpass >change-me'],
+  ] as const) {
+    await pressButton(page, 'Snippets');
+    await pressButton(page, 'New snippet');
+    await typeText(page, 'Name', name);
+    await typeText(page, 'Snippet command', command);
+    await pressButton(page, 'Save');
+  }
+  await pressButton(page, 'Snippets');
+  await waitForText(page, 'Slowest commands');
+}
+
 export const scenarios: Scenario[] = [
   { screen: 'cli', state: 'empty', run: ({ page }) => openCli(page) },
   {
@@ -127,6 +144,49 @@ export const scenarios: Scenario[] = [
       await runLines(page, 'HGETALL user:1001');
       await pressButton(page, /^HGETALL/);
       await waitForText(page, 'Run again');
+    },
+  },
+  { screen: 'cli', state: 'snippets', run: ({ page }) => openSnippets(page) },
+  {
+    screen: 'cli',
+    state: 'snippets-empty',
+    run: async ({ page }) => {
+      await openCli(page);
+      await pressButton(page, 'Snippets');
+      await waitForText(page, 'New snippet');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'snippets-editor',
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'HGETALL user:1001');
+      await pressButton(page, /^HGETALL/);
+      await pressButton(page, 'Save as snippet');
+      await typeText(page, 'Name', 'User profile');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'snippets-placeholders',
+    run: async ({ page }) => {
+      await openSnippets(page);
+      await pressButton(page, 'Rotate a password');
+      await typeText(page, 'user', 'reports');
+    },
+  },
+  {
+    screen: 'cli',
+    state: 'large-reply',
+    prepare: async ({ server }) => {
+      await server.run('SET', 'export:orders', 'id,total;'.repeat(700_000));
+    },
+    run: async ({ page }) => {
+      await openCli(page);
+      await runLines(page, 'GET export:orders');
+      await typeText(page, 'Command', 'XADD events:orders MAXLEN 100 ');
+      await waitForText(page, 'field value');
     },
   },
   {

@@ -13,7 +13,7 @@ import { formatCommandLine, quoteArgument } from './quoteArgument';
 import { isQueuedReply } from './SocketState';
 import { tokenizeCommandLine } from './tokenizeCommandLine';
 
-const MAX_STORED_COMMAND_LENGTH = 4000;
+export const MAX_STORED_COMMAND_LENGTH = 4000;
 export const MAX_STORED_RESPONSE_LENGTH = 12_000;
 
 /** One item of the transcript, as stored and exported: bounded in size, with secrets masked. */

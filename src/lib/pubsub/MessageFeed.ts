@@ -99,7 +99,11 @@ export class MessageFeed {
   }
 
   addGap(): void {
-    const gap: FeedGap = { kind: 'gap', id: this.nextId++, receivedAt: Date.now() };
+    const gap: FeedGap = {
+      kind: 'gap',
+      id: this.nextId++,
+      receivedAt: Date.now(),
+    };
     this.gaps = [...this.gaps, gap].slice(-MAX_GAP_COUNT);
     this.hasWaitingItems = true;
     this.scheduleUpdate();
@@ -111,7 +115,10 @@ export class MessageFeed {
     if (searchText === (this.filter?.searchText ?? '')) return;
     const isMatch = (message: FeedMessage) => containsText(message, searchText);
     this.filter = searchText
-      ? { searchText, buffer: collectMatches(this.listBuffers(), isMatch, this.getMaxCount) }
+      ? {
+          searchText,
+          buffer: collectMatches(this.listBuffers(), isMatch, this.getMaxCount),
+        }
       : undefined;
     this.updateItems();
     this.publishSnapshot();

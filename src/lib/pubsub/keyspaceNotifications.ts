@@ -15,9 +15,13 @@ const CHANNEL_KINDS = [
 const EVENT_CLASS_FLAG = /[^KE]/;
 
 /** The flags of which `target` needs one. Empty unless it subscribes to keyspace notifications. */
-export function listNotificationFlags({ kind, name }: SubscriptionTarget): string[] {
+export function listNotificationFlags({
+  kind,
+  name,
+}: SubscriptionTarget): string[] {
   if (kind === 'shard' || !name.startsWith('__key')) return [];
-  const literalStart = kind === 'pattern' ? name.replace(/[*?[][^]*/, '') : name;
+  const literalStart =
+    kind === 'pattern' ? name.replace(/[*?[][^]*/, '') : name;
   return CHANNEL_KINDS.filter(
     ({ prefix }) =>
       name.startsWith(prefix) ||
@@ -26,7 +30,10 @@ export function listNotificationFlags({ kind, name }: SubscriptionTarget): strin
 }
 
 /** True if `target` subscribes to keyspace notifications that `setting` does not send. */
-export function isSilenced(target: SubscriptionTarget, setting: string): boolean {
+export function isSilenced(
+  target: SubscriptionTarget,
+  setting: string,
+): boolean {
   const flags = listNotificationFlags(target);
   if (flags.length === 0) return false;
   const hasChannel = flags.some((flag) => setting.includes(flag));

@@ -14,6 +14,7 @@ import { Transcript } from './components/Transcript';
 import { useCommandEditor } from './hooks/useCommandEditor';
 import { useCommandSubmit } from './hooks/useCommandSubmit';
 import { useEntryMenu } from './hooks/useEntryMenu';
+import { useSnippets } from './snippets/useSnippets';
 
 function CliBody() {
   const catalog = useCommandCatalog();
@@ -22,7 +23,12 @@ function CliBody() {
   );
   const editor = useCommandEditor();
   const { submit, error } = useCommandSubmit(editor, catalog);
-  const showEntryMenu = useEntryMenu(submit, editor.setLine);
+  const snippets = useSnippets(editor, catalog);
+  const showEntryMenu = useEntryMenu(
+    submit,
+    editor.setLine,
+    snippets.showEditor,
+  );
 
   return (
     <>
@@ -35,6 +41,7 @@ function CliBody() {
         editor={editor}
         catalog={catalog}
         error={error}
+        onShowSnippets={snippets.showList}
         onSubmit={() => void submit(editor.line)}
       />
     </>

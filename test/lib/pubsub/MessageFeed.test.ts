@@ -1,6 +1,9 @@
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { formatFeed } from '../../../src/lib/pubsub/feedText';
-import { type FeedMessage, MAX_FEED_BYTES } from '../../../src/lib/pubsub/MessageBuffer';
+import {
+  type FeedMessage,
+  MAX_FEED_BYTES,
+} from '../../../src/lib/pubsub/MessageBuffer';
 import {
   EMPTY_FEED,
   FEED_UPDATE_INTERVAL_MS,

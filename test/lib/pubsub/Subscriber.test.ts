@@ -119,7 +119,8 @@ describe('on one server', () => {
   });
 
   test('reports a gap before a message that arrives together with the confirmation', async () => {
-    const { add, subscriber, recorder, received, waitForResume } = await openSubscriber(server);
+    const { add, subscriber, recorder, received, waitForResume } =
+      await openSubscriber(server);
     await add('channel', 'a');
     let countAtGap;
     subscriber.resumed.subscribe(() => (countAtGap = received.length));
@@ -138,9 +139,16 @@ describe('on one server', () => {
     const { session } = await openSubscriber(server);
     const message = { channel: 'news', payload: 'a b', isSharded: false };
 
-    const { change } = await recordChanges(session).write(publishMessage, message);
+    const { change } = await recordChanges(session).write(
+      publishMessage,
+      message,
+    );
 
-    expect(change).toMatchObject({ status: 'applied', subject: 'news', after: 'a b' });
+    expect(change).toMatchObject({
+      status: 'applied',
+      subject: 'news',
+      after: 'a b',
+    });
   });
 
   test('keeps pairing replies after a heartbeat', async () => {

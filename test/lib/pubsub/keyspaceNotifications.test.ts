@@ -11,6 +11,9 @@ test.each([
   ['pattern', '__key*__:*', 'AE', false],
   ['pattern', '*', '', false],
   ['channel', '__key', '', false],
-])('the %s %s is silenced by the setting %j: %s', (kind, name, setting, expected) => {
-  expect(isSilenced({ kind, name }, setting)).toBe(expected);
-});
+])(
+  'the %s %s is silenced by the setting %j: %s',
+  (kind, name, setting, expected) => {
+    expect(isSilenced({ kind, name }, setting)).toBe(expected);
+  },
+);

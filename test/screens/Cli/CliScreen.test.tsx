@@ -205,3 +205,55 @@ test('an entry cannot be run again while a command is running', async () => {
     await screen.findByRole('button', { name: 'Run again' }),
   ).toBeDisabled();
 });
+
+async function saveSnippet(name: string, command: string) {
+  await pressButton('Snippets');
+  await pressButton('New snippet');
+  await typeText('Name', name);
+  await typeText('Snippet command', command);
+  await pressButton('Save');
+  await screen.findByText('Snippet saved');
+}
+
+test('a snippet asks for its placeholders and fills the command line', async () => {
+  await renderCli({ server });
+  await saveSnippet('User', 'HGETALL user:{{id}}');
+
+  await pressButton('Snippets');
+  await pressButton('User');
+  await typeText('id', '7');
+  await pressButton('Insert');
+
+  await waitFor(() => expect(getInput()).toHaveDisplayValue('HGETALL user:7'));
+});
+
+test('a snippet is stored without its password', async () => {
+  const { storage } = await renderCli({ server });
+
+  await saveSnippet('Sign in', 'AUTH ops hunter2');
+
+  expect(storage.get('cliSnippets')).toContain('AUTH ops {{password}}');
+});
+
+test('Undo restores a deleted snippet', async () => {
+  const { storage } = await renderCli({ server });
+  await saveSnippet('Ping', 'PING');
+  await pressButton('Snippets');
+  await pressButton('Actions for Ping');
+  await pressButton('Delete snippet');
+  await screen.findByText('Snippet deleted');
+
+  await pressButton('Undo');
+
+  expect(storage.get('cliSnippets')).toContain('PING');
+});
+
+test('a read-only connection runs a transaction of reads', async () => {
+  await renderCli({ server, connection: { isReadOnly: true } });
+  await runCommandLine('MULTI', 'OK');
+  await runCommandLine('STRLEN a', 'QUEUED');
+
+  await submitCommand('EXEC');
+
+  expect(await screen.findByText('1) (integer) 0')).toBeOnTheScreen();
+});

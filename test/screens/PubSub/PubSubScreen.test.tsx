@@ -108,7 +108,9 @@ test('the filter hides the messages that do not match', async () => {
 test('a keyspace subscription says that notifications are off', async () => {
   await renderSubscribed('__keyspace@0__:*', { server });
 
-  expect(await screen.findByText('Keyspace notifications are off')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Keyspace notifications are off'),
+  ).toBeOnTheScreen();
 });
 
 test('a long channel name shows its end', async () => {

@@ -35,6 +35,7 @@ interface CommandBarProps {
   editor: CommandEditor;
   catalog: CommandCatalog;
   error?: ErrorInfo;
+  onShowSnippets: () => unknown;
   onSubmit: () => void;
 }
 
@@ -42,6 +43,7 @@ export function CommandBar({
   editor,
   catalog,
   error,
+  onShowSnippets,
   onSubmit,
 }: CommandBarProps) {
   const { t } = useTranslation('cli');
@@ -92,7 +94,7 @@ export function CommandBar({
         </Text>
       )}
       <ArgumentHint args={args} catalog={catalog} />
-      <SymbolKeys editor={editor} />
+      <SymbolKeys editor={editor} onShowSnippets={onShowSnippets} />
       <View style={styles.inputRow}>
         <CommandInput
           editor={editor}

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -13,7 +14,8 @@ const KEY_MARGIN = 3;
 interface KeyProps {
   label: string;
   isDisabled?: boolean;
-  onPress: () => void;
+  isRepeatable?: boolean;
+  onPress: () => unknown;
   children: ReactNode;
 }
 
@@ -59,8 +61,13 @@ const SymbolRow = memo(function SymbolRow({
   );
 });
 
-/** History keys, and the symbols that a phone's keyboard hides on its second page. */
-export function SymbolKeys({ editor }: { editor: CommandEditor }) {
+interface SymbolKeysProps {
+  editor: CommandEditor;
+  onShowSnippets: () => unknown;
+}
+
+/** History and snippet keys, and the symbols that a phone's keyboard hides on its second page. */
+export function SymbolKeys({ editor, onShowSnippets }: SymbolKeysProps) {
   const { t } = useTranslation('cli');
   const styles = useStyles();
   return (
@@ -78,6 +85,13 @@ export function SymbolKeys({ editor }: { editor: CommandEditor }) {
         onPress={editor.showNext}
       >
         <Icon icon={ArrowDown} size={16} color="text" />
+      </Key>
+      <Key
+        label={t('snippets.title')}
+        isRepeatable={false}
+        onPress={onShowSnippets}
+      >
+        <Icon icon={Bookmark} size={16} color="text" />
       </Key>
       <SymbolRow onInsert={editor.insertText} />
     </View>

@@ -1,3 +1,4 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -13,10 +14,11 @@ import { MAX_COPIED_BYTE_COUNT } from '../../../lib/values/stringLimits';
 import type { TranscriptItem } from '../../../store/cliSlice';
 import { getReplyText } from '../transcriptRows';
 
-/** The returned function offers to rerun, edit or copy an entry. */
+/** The returned function offers to rerun, edit, save or copy an entry. */
 export function useEntryMenu(
   onRun: (line: string) => unknown,
   onEdit: (line: string) => void,
+  onSave: (line: string) => unknown,
 ) {
   const { t } = useTranslation('cli');
   const store = useAppStore();
@@ -52,6 +54,12 @@ export function useEntryMenu(
           },
           { value: 'edit', label: t('entry.edit'), icon: Pencil, isDisabled },
           {
+            value: 'save',
+            label: t('entry.saveSnippet'),
+            icon: BookmarkPlus,
+            isDisabled: entry.isCommandTruncated,
+          },
+          {
             value: 'copyCommand',
             label: t('entry.copyCommand'),
             icon: Copy,
@@ -68,10 +76,11 @@ export function useEntryMenu(
       });
       if (choice === 'run' && line) onRun(line);
       if (choice === 'edit' && line) onEdit(line);
+      if (choice === 'save') onSave(entry.command);
       if (choice === 'copyCommand') copy(liveCommand);
       if (choice === 'copyReply')
         copy(reply.blocks.join('').replace(/\n$/, ''));
     },
-    [copy, onEdit, onRun, workspace, showMenu, store, t],
+    [copy, onEdit, onRun, onSave, workspace, showMenu, store, t],
   );
 }

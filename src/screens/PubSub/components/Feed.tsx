@@ -55,7 +55,10 @@ export function Feed() {
   );
   // Undefined while the filter field is closed.
   const [query, setQuery] = useState<string>();
-  useLayoutEffect(() => workspace.feed?.setFilter(query ?? ''), [workspace, query]);
+  useLayoutEffect(
+    () => workspace.feed?.setFilter(query ?? ''),
+    [workspace, query],
+  );
   const showAddSheet = useCallback(
     () =>
       showSheet((close) => (

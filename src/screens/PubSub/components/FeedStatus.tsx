@@ -48,7 +48,9 @@ export function FeedStatus({
   onToggleFilter,
 }: FeedStatusProps) {
   const { t } = useTranslation('pubsub');
-  const { items, droppedCount, latestGap } = useAppSelector((state) => state.pubSub.feed);
+  const { items, droppedCount, latestGap } = useAppSelector(
+    (state) => state.pubSub.feed,
+  );
   const { dot, label } = useListeningStatus();
   return (
     <View style={styles.row}>
@@ -65,7 +67,9 @@ export function FeedStatus({
       </View>
       <View style={styles.counts}>
         <Text variant="caption" color="secondaryText" align="right">
-          {t(isFiltered ? 'matchCount' : 'messageCount', { count: countMessages(items) })}
+          {t(isFiltered ? 'matchCount' : 'messageCount', {
+            count: countMessages(items),
+          })}
         </Text>
         {droppedCount > 0 && (
           <Text variant="caption" color="accentText" align="right">

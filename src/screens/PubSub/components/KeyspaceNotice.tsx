@@ -51,7 +51,10 @@ export function KeyspaceNotice({ style }: { style: StyleProp<ViewStyle> }) {
       action={{
         label: t('notifications.openConfig'),
         onPress: () =>
-          openSection('Server', { tab: 'config', parameter: NOTIFICATION_PARAMETER }),
+          openSection('Server', {
+            tab: 'config',
+            parameter: NOTIFICATION_PARAMETER,
+          }),
       }}
       style={style}
     />
