@@ -156,12 +156,16 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/lib/**'],
-    ignores: ['src/lib/tunnel/**'],
+    files: ['src/**'],
+    ignores: ['src/lib/tunnel/**', 'src/services/native/**'],
     rules: {
       'no-restricted-globals': [
         'error',
         { name: 'Buffer', message: bufferPackage.message },
+        ...['WebAssembly', 'crypto', 'document', 'localStorage', 'process', 'window'].map((name) => ({
+          name,
+          message: 'The type checker knows it from Node or the DOM, but a phone has no equivalent.',
+        })),
       ],
     },
   },

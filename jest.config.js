@@ -19,6 +19,10 @@ const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   testEnvironment: '<rootDir>/test/support/TestEnvironment.js',
+  setupFiles: [
+    '<rootDir>/dev/installIdleCallback.ts',
+    '<rootDir>/test/support/removeNonHermesGlobals.js',
+  ],
   transform: {
     '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/babelTransformer.js',
   },
@@ -38,7 +42,6 @@ module.exports = {
       id: 'keyloupe-node',
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
-      setupFiles: ['<rootDir>/dev/installIdleCallback.ts'],
     },
     {
       ...sharedOptions,
@@ -51,7 +54,7 @@ module.exports = {
       },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
-        '<rootDir>/dev/installIdleCallback.ts',
+        ...sharedOptions.setupFiles,
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
       ],

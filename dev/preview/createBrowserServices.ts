@@ -8,6 +8,7 @@ import type {
 import { createProxyServices } from '../transport/proxyServices';
 import { browserFiles, downloadFile } from './browserFiles';
 import { CssBlurView } from './CssBlurView';
+import { OverlayTextInput } from './OverlayTextInput';
 
 function createStorage(webStorage: Storage, prefix: string): KeyValueStorage {
   return {
@@ -69,5 +70,6 @@ export function createBrowserServices(
     authenticateUser: (prompt) =>
       Promise.resolve(window.confirm(prompt) ? 'success' : 'failure'),
     BlurView: CssBlurView,
+    StyledTextInput: OverlayTextInput,
   };
 }

@@ -51,7 +51,7 @@ textarea {
   outline: none;
 }
 
-/* A phone colors the caret apart from the text, which the code editor hides. */
+/* A phone colors the caret apart from the text, which OverlayTextInput hides. */
 textarea {
   caret-color: #d97706;
 }

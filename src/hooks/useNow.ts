@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { useContext, useSyncExternalStore } from 'react';
+import { IsSectionHiddenContext } from '../contexts/SectionContext';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -20,6 +21,8 @@ function subscribeToClock(listener: () => void) {
   };
 }
 
+const skipSubscription = () => () => {};
+
 function getTime() {
   // The time goes stale while the timer is stopped or the app is suspended.
   if (Date.now() - nowMs > TICK_INTERVAL_MS) nowMs = Date.now();
@@ -31,5 +34,6 @@ function getTime() {
  * caller, so that all countdowns change in the same render.
  */
 export function useNow(): number {
-  return useSyncExternalStore(subscribeToClock, getTime);
+  const isHidden = useContext(IsSectionHiddenContext);
+  return useSyncExternalStore(isHidden ? skipSubscription : subscribeToClock, getTime);
 }

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
+import { IsSectionHiddenContext } from '../contexts/SectionContext';
 import type { ErrorInfo } from '../lib/errors';
 import type { ServerQuery } from '../store/queries/defineQuery';
 import { useSession } from './useSession';
@@ -13,9 +14,22 @@ export type GetPollDelay<Data> = (
   hasFailed: boolean,
 ) => number | null;
 
+/** Returns `data`, or while it is undefined, the last data of the same `params`. */
+function useRetainedData<Data>(data: Data | undefined, params: unknown) {
+  const paramsKey = JSON.stringify(params);
+  const retained = useRef({ paramsKey, data });
+  const isRetained = data === undefined && retained.current.paramsKey === paramsKey;
+  const result = isRetained ? retained.current.data : data;
+  useEffect(() => {
+    retained.current = { paramsKey, data: result };
+  });
+  return result;
+}
+
 /**
  * The one read path: reads `query` from the screen's session, and again when a
  * write or a reconnect outdates it. A reload keeps the data, also if it fails.
+ * A hidden section keeps its data and reads nothing until it is shown again.
  * Undefined `params` turn the query off. `getPollDelayMs` must be memoized, and
  * passed only while `useCanPoll` is true.
  */
@@ -25,6 +39,7 @@ export function useServerQuery<Params, Data>(
   getPollDelayMs?: GetPollDelay<Data>,
 ) {
   const session = useSession();
+  const isPaused = useContext(IsSectionHiddenContext) && !isConstant;
   const pollingInterval = useCallback(
     (entry: { data?: Data; status: string }) => {
       const delayMs = getPollDelayMs?.(entry.data, entry.status === 'rejected');
@@ -35,7 +50,7 @@ export function useServerQuery<Params, Data>(
     [getPollDelayMs],
   );
   const {
-    data,
+    data: latestData,
     currentData,
     error,
     isFetching,
@@ -43,12 +58,13 @@ export function useServerQuery<Params, Data>(
     originalArgs,
     refetch,
   } = endpoint.useQuery(
-    params === undefined ? skipToken : { sessionId: session.id, params },
+    params === undefined || isPaused ? skipToken : { sessionId: session.id, params },
     {
       pollingInterval: getPollDelayMs && pollingInterval,
       refetchOnMountOrArgChange: !isConstant,
     },
   );
+  const data = useRetainedData(currentData, params);
   const reload = useCallback(async () => {
     if (isUninitialized) return;
     droppedReads.forget(originalArgs);
@@ -56,13 +72,13 @@ export function useServerQuery<Params, Data>(
   }, [droppedReads, isUninitialized, originalArgs, refetch]);
 
   return {
-    data: currentData,
+    data,
     /** While new `params` load, the data of the earlier ones. */
-    latestData: data,
+    latestData: data ?? latestData,
     // `defineQuery` turns every failure into an ErrorInfo.
     error: isFetching ? undefined : (error as ErrorInfo | undefined),
-    isLoading: isFetching && currentData === undefined,
-    isRefreshing: isFetching && currentData !== undefined,
+    isLoading: isFetching && data === undefined,
+    isRefreshing: isFetching && data !== undefined,
     /** Never rejects. Joins a read that is under way, and repeats one that dropped the socket. */
     reload,
   };

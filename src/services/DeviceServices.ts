@@ -1,5 +1,5 @@
-import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ComponentType, Ref } from 'react';
+import type { StyleProp, TextInputInstance, TextInputProps, ViewStyle } from 'react-native';
 import type {
   Connector,
   ConnectorOptions,
@@ -30,6 +30,12 @@ export interface BlurViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** `children`, if given, are `value` as nested `Text` elements. */
+export interface StyledTextInputProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
+  value: string;
+}
+
 /** Everything that differs by device. Each entry point passes its own to `<App>`. */
 export interface DeviceServices {
   createConnector: (options: ConnectorOptions) => Connector;
@@ -48,4 +54,5 @@ export interface DeviceServices {
   authenticateUser: (prompt: string) => Promise<AuthenticationResult>;
   /** Blurs whatever lies behind it. */
   BlurView: ComponentType<BlurViewProps>;
+  StyledTextInput: ComponentType<StyledTextInputProps>;
 }

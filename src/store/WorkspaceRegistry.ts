@@ -5,6 +5,7 @@ import { Emitter } from '../lib/Emitter';
 import { AppError } from '../lib/errors';
 import { createNotConnectedError } from '../lib/resp/RespClient';
 import type { DeviceServices } from '../services/DeviceServices';
+import { confirmWithHaptics } from './confirmWithHaptics';
 import type { RootState } from './createRootReducer';
 import { selectConnection } from './selectors';
 import { StatusHistories } from './StatusHistories';
@@ -53,6 +54,7 @@ export class WorkspaceRegistry {
         this.confirmUnverifiedPrimary?.(session) ?? false,
     });
     this.changeLog.observe(session);
+    confirmWithHaptics(session, this.services.triggerHaptic);
     const workspace = new Workspace(
       session,
       getSettings,

@@ -6,6 +6,8 @@ export const radius = { badge: 6, control: 8, card: 12, sheet: 20, pill: 999 };
 
 export const TOUCH_TARGET = 44;
 
+export const SECTION_BAR_HEIGHT = 50;
+
 export const ANIMATION_DURATION_MS = 200;
 
 /** Each weight is its own family, named after its file in assets/fonts. */

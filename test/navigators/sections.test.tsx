@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { waitUntil } from '../../dev/waitUntil';
-import { renderCli, submitCommand } from '../support/cliActions';
+import { renderCli, runCommandLine, submitCommand } from '../support/cliActions';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { openKeyDetail } from '../support/openKeyDetail';
 import { renderSubscribed } from '../support/pubSubActions';
@@ -39,6 +39,25 @@ describe('the section bar', () => {
     await pressTab('CLI');
 
     expect(await screen.findByDisplayValue('GET unfinished')).toBeOnTheScreen();
+  });
+
+  test('leaves a hidden section unread until it is shown again', async () => {
+    const { recorder } = await renderApp({ server });
+    await pressTab('Server');
+    await pressTab('Clients');
+    await waitUntil(() => recorder.commandNames.includes('CLIENT'));
+    await pressTab('CLI');
+    await runCommandLine('ECHO ready', '"ready"');
+    const countClientLists = async () =>
+      /client\|list:calls=(\d+)/.exec(String(await server.run('INFO', 'commandstats')))?.[1];
+    const expectedCount = await countClientLists();
+
+    await runCommandLine('INCR a', '(integer) 1');
+    await runCommandLine('INCR a', '(integer) 2');
+
+    expect(await countClientLists()).toBe(expectedCount);
+    await pressTab('Server');
+    await waitUntil(async () => (await countClientLists()) !== expectedCount);
   });
 
   test('hides on a pushed screen', async () => {

@@ -3,6 +3,7 @@ import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useLayout } from '../../theme';
@@ -64,9 +65,12 @@ export function ScreenScrollView({
   ...props
 }: ScreenScrollViewProps) {
   const listContentStyle = useListContentStyle();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_INPUT_OFFSET}
+      // `Screen` has already made room for the keyboard, so this only scrolls to the caret.
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       {...props}

@@ -24,6 +24,7 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { createOutline, getSelectionProps } from './inputStyles';
 import { RichText } from './RichText';
+import { useSheetDragLock } from './sheets/useSheetDragLock';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 /** Keeps the keyboard from altering what is typed. */
@@ -75,6 +76,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useSheetDragLock(inputProps.multiline ?? false);
 
   return (
     <View style={[styles.container, containerStyle]}>

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -7,7 +8,9 @@ import {
   ANIMATION_DURATION_MS,
   createStyles,
   radius,
+  SECTION_BAR_HEIGHT,
   spacing,
+  useLayout,
 } from '../../theme';
 import { announceMessage } from './announcement';
 import { Button } from './Button';
@@ -116,13 +119,22 @@ const toastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const barHeight = useLayout().hasPermanentDrawer ? 0 : SECTION_BAR_HEIGHT;
+  // The library avoids the keyboard only on iOS.
   return (
-    <Toast
-      config={toastConfig}
-      animationConfig={{ type: 'timing', duration }}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom + barHeight }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={toastConfig}
+        animationConfig={{ type: 'timing', duration }}
+        position="bottom"
+        bottomOffset={insets.bottom + barHeight + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }
 

@@ -6,15 +6,18 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type TextInputInstance, View } from 'react-native';
+import { StyleSheet, type TextInputInstance, View } from 'react-native';
 import { highlightJson } from '../../lib/json/highlightJson';
 import { findTextOffset, type TextPosition } from '../../lib/json/validateJson';
 import { createStyles, radius } from '../../theme';
 import { HighlightedInput } from '../HighlightedInput';
+import { Span } from '../ui';
+import { useSheetDragLock } from '../ui/sheets/useSheetDragLock';
 import {
   CODE_PADDING,
   CodeLine,
   codeTextStyle,
+  SyntaxSpans,
   useGutterWidth,
 } from './CodeLine';
 
@@ -48,8 +51,8 @@ interface CodeEditorProps {
 }
 
 /**
- * A native text input under a layer of numbered, highlighted lines that wrap as
- * it does. Long text is edited without that layer, in a field that scrolls.
+ * A native text input with colors and line numbers. Long text is edited without
+ * them, in a field that scrolls.
  */
 export function CodeEditor({
   ref,
@@ -67,6 +70,8 @@ export function CodeEditor({
   const isDecorated = canDecorateText(text);
   const lines = isDecorated ? text.split('\n') : [];
   const gutterWidth = useGutterWidth(lines.length);
+
+  useSheetDragLock(!isDecorated);
 
   const inputRef = useRef<TextInputInstance>(null);
   // Controlled only until the input reports a selection of its own.
@@ -94,12 +99,16 @@ export function CodeEditor({
         isFocused && styles.focusedCard,
       ]}
     >
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.lines]}>
+        {lines.map((line, index) => (
+          <GutterLine key={index} line={line} number={index + 1} gutterWidth={gutterWidth} hasError={index + 1 === errorLineNumber} />
+        ))}
+      </View>
       <HighlightedInput
         ref={inputRef}
         aria-label={label}
         selection={selection}
         onSelectionChange={() => setSelection(undefined)}
-        isTextVisible={!isJson || !isDecorated}
         editable={!isReadOnly}
         scrollEnabled={!isDecorated}
         placeholder={placeholder}
@@ -109,43 +118,37 @@ export function CodeEditor({
         onBlur={() => changeFocus(false)}
         style={[styles.input, { paddingLeft: gutterWidth }]}
       >
-        <View style={styles.lines}>
-          {lines.map((line, index) => (
-            <EditorLine
-              key={index}
-              line={line}
-              number={index + 1}
-              gutterWidth={gutterWidth}
-              isJson={isJson}
-              hasError={index + 1 === errorLineNumber}
-            />
-          ))}
-        </View>
+        {isJson && isDecorated && text !== '' && (
+          <Span>
+            {lines.map((line, index) => (
+              <HighlightedLine key={index} line={line} isLast={index === lines.length - 1} />
+            ))}
+          </Span>
+        )}
       </HighlightedInput>
     </View>
   );
 }
 
-interface EditorLineProps {
+const HighlightedLine = memo(function HighlightedLine({ line, isLast }: { line: string; isLast: boolean }) {
+  return (
+    <>
+      <SyntaxSpans spans={highlightJson(line)} />
+      {!isLast && '\n'}
+    </>
+  );
+});
+
+interface GutterLineProps {
   line: string;
   number: number;
   gutterWidth: number;
-  isJson: boolean;
   hasError: boolean;
 }
 
-const EditorLine = memo(function EditorLine({
-  line,
-  isJson,
-  ...lineProps
-}: EditorLineProps) {
-  return (
-    <CodeLine
-      {...lineProps}
-      spans={isJson ? highlightJson(line) : [{ role: 'plain', text: line }]}
-      isTextHidden={!isJson}
-    />
-  );
+/** Its hidden text wraps as the input's does, which aligns the number. */
+const GutterLine = memo(function GutterLine({ line, ...lineProps }: GutterLineProps) {
+  return <CodeLine {...lineProps} spans={[{ role: 'plain', text: line }]} isTextHidden />;
 });
 
 const useStyles = createStyles(({ colors }) => ({
@@ -162,6 +165,8 @@ const useStyles = createStyles(({ colors }) => ({
   lines: { paddingVertical: CODE_PADDING },
   input: {
     ...codeTextStyle,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingTop: CODE_PADDING,
     paddingBottom: CODE_PADDING,
     paddingRight: CODE_PADDING,

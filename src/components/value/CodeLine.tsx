@@ -39,6 +39,13 @@ export function useGutterWidth(lineCount: number): number {
   return Math.ceil(digitCount * DIGIT_WIDTH * fontScale) + 2 * CODE_PADDING;
 }
 
+/** The colored parts of a line, for inside a `Text` or an input. */
+export function SyntaxSpans({ spans }: { spans: readonly SyntaxSpan[] }) {
+  return spans.map(({ role, text }, index) =>
+    role === 'plain' ? text : <Span key={index} color={COLOR_BY_SYNTAX_ROLE[role]}>{text}</Span>,
+  );
+}
+
 interface CodeLineProps {
   number?: number;
   spans: readonly SyntaxSpan[];
@@ -77,15 +84,7 @@ export const CodeLine = memo(function CodeLine({
         style={[styles.text, isTextHidden && styles.hidden]}
       >
         {isEmpty && ' '}
-        {spans.map(({ role, text }, index) =>
-          role === 'plain' ? (
-            text
-          ) : (
-            <Span key={index} color={COLOR_BY_SYNTAX_ROLE[role]}>
-              {text}
-            </Span>
-          ),
-        )}
+        <SyntaxSpans spans={spans} />
       </Text>
     </View>
   );

@@ -12,6 +12,7 @@ import { nativeSockets } from './nativeSockets';
 import { createNetworkMonitor } from './networkMonitor';
 import { runWithNetworkAccess } from './runWithNetworkAccess';
 import { shareText } from './shareText';
+import { StyledTextInput } from './StyledTextInput';
 
 /** ssh2, quick-crypto and readable-stream are evaluated on the first call. */
 const loadCryptography = () => import('./nativeCryptography');
@@ -39,5 +40,6 @@ export function createNativeServices(): DeviceServices {
     keepAwake,
     authenticateUser,
     BlurView,
+    StyledTextInput,
   };
 }

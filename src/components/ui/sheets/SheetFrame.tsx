@@ -4,6 +4,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,6 +25,7 @@ import { Touchable } from '../Touchable';
 import { SHEET_PADDING } from './SheetLayout';
 import { SheetScrollView } from './SheetScrollView';
 import { useExitAnimation } from './useExitAnimation';
+import { SheetDragLockContext } from './useSheetDragLock';
 
 /** CloseRequestType.BACK_PRESS, which the library does not export. */
 const BACK_PRESS_REQUEST = 1;
@@ -70,6 +72,13 @@ export function SheetFrame({
     hideSheet,
   );
 
+  const [dragLockCount, setDragLockCount] = useState(0);
+  const lockDrag = useCallback(() => {
+    setDragLockCount((count) => count + 1);
+    return () => setDragLockCount((count) => count - 1);
+  }, []);
+  const isDraggable = !isWide && dragLockCount === 0;
+
   useBackHandler(isTop, onDismissRequest);
 
   // ActionSheet keeps the first `onRequestClose` that it receives.
@@ -93,7 +102,7 @@ export function SheetFrame({
         isModal={false}
         animated={isOpen}
         closable={isOpen}
-        gestureEnabled={!isWide}
+        gestureEnabled={isDraggable}
         overdrawEnabled={false}
         disableElevation
         useBottomSafeAreaPadding={false}
@@ -128,12 +137,12 @@ export function SheetFrame({
           ]}
         >
           <OverlayBackground />
-          {!isWide && <View style={styles.handle} />}
+          {isDraggable && <View style={styles.handle} />}
           <SheetScrollView
-            paddingTop={isWide ? SHEET_PADDING : spacing.xs}
+            paddingTop={isDraggable ? spacing.xs : SHEET_PADDING}
             paddingBottom={isWide ? SHEET_PADDING : insets.bottom + spacing.lg}
           >
-            {children}
+            <SheetDragLockContext value={lockDrag}>{children}</SheetDragLockContext>
           </SheetScrollView>
         </Animated.View>
       </ActionSheet>

@@ -69,7 +69,6 @@ export function CommandInput({
     >
       <Prompt {...prompt} />
       <ScrollView keyboardShouldPersistTaps="always" style={styles.scrollView}>
-        <View>
           <HighlightedInput
             ref={editor.inputRef}
             {...editor.inputProps}
@@ -80,16 +79,10 @@ export function CommandInput({
             onSubmitEditing={onSubmit}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.text, styles.input]}
+            style={styles.text}
           >
-            <SyntaxText
-              // The space gives an empty last line its height.
-              spans={[...spans, { text: ' ', kind: 'plain' }]}
-              textBreakStrategy="simple"
-              style={styles.text}
-            />
+            {editor.line !== '' && <SyntaxText spans={spans} />}
           </HighlightedInput>
-        </View>
       </ScrollView>
     </View>
   );
@@ -120,5 +113,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  input: { overflow: 'hidden' },
 }));
