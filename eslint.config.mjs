@@ -162,9 +162,17 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         { name: 'Buffer', message: bufferPackage.message },
-        ...['WebAssembly', 'crypto', 'document', 'localStorage', 'process', 'window'].map((name) => ({
+        ...[
+          'WebAssembly',
+          'crypto',
+          'document',
+          'localStorage',
+          'process',
+          'window',
+        ].map((name) => ({
           name,
-          message: 'The type checker knows it from Node or the DOM, but a phone has no equivalent.',
+          message:
+            'The type checker knows it from Node or the DOM, but a phone has no equivalent.',
         })),
       ],
     },

@@ -19,7 +19,10 @@ export function OverlayTextInput({
         ]}
       />
       {!props.scrollEnabled && (
-        <Text aria-hidden style={[style, styles.copy, !children && styles.transparent]}>
+        <Text
+          aria-hidden
+          style={[style, styles.copy, !children && styles.transparent]}
+        >
           {children || props.value}
           {/* Gives an empty last line its height. */}{' '}
         </Text>

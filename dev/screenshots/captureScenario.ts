@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import { getErrorMessage } from '../../src/lib/errors';
 import { auditControls } from '../browser/auditControls';
+import { auditWordBreaks } from '../browser/auditWordBreaks';
 import type { DeviceName } from '../browser/devices';
 import { openPreviewPage, type PreviewPage } from '../browser/openPreviewPage';
 import type { PreviewBuild } from '../preview/buildPreview';
@@ -108,7 +109,11 @@ export async function captureScenario(
     );
     return {
       imagePaths,
-      problems: [...errors, ...(await auditControls(page))],
+      problems: [
+        ...errors,
+        ...(await auditControls(page)),
+        ...(await auditWordBreaks(page)),
+      ],
     };
   } catch (error) {
     const problems = [getErrorMessage(error), ...(preview?.problems ?? [])];

@@ -35,5 +35,8 @@ function getTime() {
  */
 export function useNow(): number {
   const isHidden = useContext(IsSectionHiddenContext);
-  return useSyncExternalStore(isHidden ? skipSubscription : subscribeToClock, getTime);
+  return useSyncExternalStore(
+    isHidden ? skipSubscription : subscribeToClock,
+    getTime,
+  );
 }

@@ -18,7 +18,8 @@ export type GetPollDelay<Data> = (
 function useRetainedData<Data>(data: Data | undefined, params: unknown) {
   const paramsKey = JSON.stringify(params);
   const retained = useRef({ paramsKey, data });
-  const isRetained = data === undefined && retained.current.paramsKey === paramsKey;
+  const isRetained =
+    data === undefined && retained.current.paramsKey === paramsKey;
   const result = isRetained ? retained.current.data : data;
   useEffect(() => {
     retained.current = { paramsKey, data: result };
@@ -58,7 +59,9 @@ export function useServerQuery<Params, Data>(
     originalArgs,
     refetch,
   } = endpoint.useQuery(
-    params === undefined || isPaused ? skipToken : { sessionId: session.id, params },
+    params === undefined || isPaused
+      ? skipToken
+      : { sessionId: session.id, params },
     {
       pollingInterval: getPollDelayMs && pollingInterval,
       refetchOnMountOrArgChange: !isConstant,

@@ -1,5 +1,10 @@
 import type { ComponentType, Ref } from 'react';
-import type { StyleProp, TextInputInstance, TextInputProps, ViewStyle } from 'react-native';
+import type {
+  StyleProp,
+  TextInputInstance,
+  TextInputProps,
+  ViewStyle,
+} from 'react-native';
 import type {
   Connector,
   ConnectorOptions,

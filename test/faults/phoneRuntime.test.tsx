@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { waitUntil } from '../../dev/waitUntil';
-import { countMatches, deleteMatches, findStat } from '../screens/Bulk/bulkActions';
+import {
+  countMatches,
+  deleteMatches,
+  findStat,
+} from '../screens/Bulk/bulkActions';
 import { setUpAppState } from '../support/deviceEvents';
 import { installPhoneTimers } from '../support/installPhoneTimers';
 import { renderApp } from '../support/renderApp';
@@ -19,7 +23,11 @@ async function openBulk(keyCount: number) {
 }
 
 test('the tests lack what Hermes lacks', () => {
-  expect([[].toSorted, Intl.PluralRules, globalThis.crypto]).toEqual([undefined, undefined, undefined]);
+  expect([[].toSorted, Intl.PluralRules, globalThis.crypto]).toEqual([
+    undefined,
+    undefined,
+    undefined,
+  ]);
 });
 
 test('a scan waits for no timer, each of which would cost a frame', async () => {
@@ -29,7 +37,9 @@ test('a scan waits for no timer, each of which would cost a frame', async () => 
 
   await pressButton('Count');
 
-  await waitUntil(() => screen.queryByRole('button', { name: 'Delete 20,000 keys' }));
+  await waitUntil(() =>
+    screen.queryByRole('button', { name: 'Delete 20,000 keys' }),
+  );
   timers.resume();
   expect(await screen.findByText(/match in db/)).toBeOnTheScreen();
 });
@@ -44,7 +54,7 @@ test('a job that Android paused with its timers resumes with true counts', async
   await setAppState('background');
   timers.pause();
   recorder.releaseReplies();
-  await waitUntil(() => screen.queryByText(/paused/i, { includeHiddenElements: true }));
+  await waitUntil(async () => (await server.run('DBSIZE')) !== 1200);
   timers.resume();
   await setAppState('active');
 

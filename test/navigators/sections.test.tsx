@@ -1,7 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { waitUntil } from '../../dev/waitUntil';
-import { renderCli, runCommandLine, submitCommand } from '../support/cliActions';
+import {
+  renderCli,
+  runCommandLine,
+  submitCommand,
+} from '../support/cliActions';
 import { createConnectionSeed } from '../support/createConnectionSeed';
 import { openKeyDetail } from '../support/openKeyDetail';
 import { renderSubscribed } from '../support/pubSubActions';
@@ -49,7 +53,9 @@ describe('the section bar', () => {
     await pressTab('CLI');
     await runCommandLine('ECHO ready', '"ready"');
     const countClientLists = async () =>
-      /client\|list:calls=(\d+)/.exec(String(await server.run('INFO', 'commandstats')))?.[1];
+      /client\|list:calls=(\d+)/.exec(
+        String(await server.run('INFO', 'commandstats')),
+      )?.[1];
     const expectedCount = await countClientLists();
 
     await runCommandLine('INCR a', '(integer) 1');

@@ -16,7 +16,9 @@ test.each([
     session,
     async () => true,
     (writer) =>
-      writer.send([key], () => session.main.run(['INCRBY', key, increment], key)),
+      writer.send([key], () =>
+        session.main.forKey(key).runBatch([['INCRBY', key, increment]]),
+      ),
   );
 
   expect(haptics).toEqual([expectedHaptic]);

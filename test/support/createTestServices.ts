@@ -8,7 +8,6 @@ import { FakeFileService } from '../fakes/FakeFileService';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { MemorySecretStore } from '../fakes/MemorySecretStore';
 import { MemoryStorage } from '../fakes/MemoryStorage';
-import { PlainTextInput } from '../fakes/PlainTextInput';
 
 /** Returns DeviceServices on real sockets and in-memory fakes, and a handle to each fake. */
 export function createTestServices(overrides: Partial<DeviceServices> = {}) {
@@ -41,7 +40,7 @@ export function createTestServices(overrides: Partial<DeviceServices> = {}) {
     },
     authenticateUser: async () => 'success',
     BlurView: () => null,
-    StyledTextInput: PlainTextInput,
+    StyledTextInput: () => null,
     ...overrides,
     createConnector: recorder.createConnector,
   };

@@ -1,28 +1,37 @@
 const FRAME_DURATION_MS = 16;
 
-afterEach(() => jest.restoreAllMocks());
+const nodeTimers = { setTimeout, clearTimeout };
+
+// Not spies, which Testing Library would take for Jest's fake timers.
+afterEach(() => void Object.assign(globalThis, nodeTimers));
 
 /**
  * Makes `setTimeout` behave as React Native's until the test ends: a timer waits
  * for the next frame, and none fires while an Android activity is paused.
  */
 export function installPhoneTimers() {
-  const { setTimeout: setNodeTimeout, clearTimeout: clearNodeTimeout } = globalThis;
   const overdueCallbacks = new Map<unknown, () => void>();
   let isPaused = false;
 
-  const setPhoneTimeout = (callback: (...args: unknown[]) => void, delayMs = 0, ...args: unknown[]) => {
+  const setPhoneTimeout = (
+    callback: (...args: unknown[]) => void,
+    delayMs = 0,
+    ...args: unknown[]
+  ) => {
     const fire = () => callback(...args);
-    const timer = setNodeTimeout(
+    const timer = nodeTimers.setTimeout(
       () => (isPaused ? overdueCallbacks.set(timer, fire) : fire()),
       Math.max(delayMs, FRAME_DURATION_MS),
     );
     return timer;
   };
-  jest.spyOn(globalThis, 'setTimeout').mockImplementation(setPhoneTimeout as never);
-  jest.spyOn(globalThis, 'clearTimeout').mockImplementation((timer) => {
+  const clearPhoneTimeout = (timer: NodeJS.Timeout) => {
     overdueCallbacks.delete(timer);
-    clearNodeTimeout(timer);
+    nodeTimers.clearTimeout(timer);
+  };
+  Object.assign(globalThis, {
+    setTimeout: setPhoneTimeout,
+    clearTimeout: clearPhoneTimeout,
   });
 
   return {

@@ -7,6 +7,7 @@ import {
 import { App } from '../../src/App';
 import type { Endpoint } from '../../src/lib/connection/Connector';
 import type { DeviceServices } from '../../src/services/DeviceServices';
+import { PlainTextInput } from '../fakes/PlainTextInput';
 import { createConnectionSeed } from './createConnectionSeed';
 import { createTestServices } from './createTestServices';
 import { openConnection } from './screenActions';
@@ -29,7 +30,10 @@ export async function renderApp({
   services,
   ...seed
 }: RenderAppOptions = {}) {
-  const device = createTestServices(services);
+  const device = createTestServices({
+    StyledTextInput: PlainTextInput,
+    ...services,
+  });
   const primary = server && createConnectionSeed(server, connection);
   const connections = [
     ...(primary ? [primary] : []),

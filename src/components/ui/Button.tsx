@@ -12,6 +12,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
+import { useLongestWordWidth } from './useLongestWordWidth';
 
 const CONTENT_COLOR_BY_VARIANT = {
   primary: 'onAccent',
@@ -54,6 +55,9 @@ export function Button({
   const color = CONTENT_COLOR_BY_VARIANT[variant];
   const isSmall = size === 'small' || variant === 'link';
   const iconSize = isSmall ? 16 : 18;
+  const textVariant = isSmall ? 'label' : 'heading';
+  const wordWidth = useLongestWordWidth(label, textVariant);
+  const iconWidth = (icon ?? trailingIcon) ? iconSize + spacing.sm : 0;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -67,6 +71,12 @@ export function Button({
         styles[variant],
         isInRow && styles.cell,
         isInRow && !icon && isSmall && styles.narrowCell,
+        isInRow && {
+          minWidth: Math.max(
+            wordWidth + iconWidth + 2 * spacing.sm,
+            TOUCH_TARGET,
+          ),
+        },
         isLoading && styles.loading,
         style,
       ]}
@@ -77,7 +87,7 @@ export function Button({
         icon && <Icon icon={icon} size={iconSize} color={color} />
       )}
       <Text
-        variant={isSmall ? 'label' : 'heading'}
+        variant={textVariant}
         weight="semibold"
         color={color}
         align="center"

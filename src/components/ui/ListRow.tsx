@@ -15,7 +15,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
   /** Texts at the end of the row. Under large text they move below the titles. */
   figures?: ReactNode;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the row, or like `figures` below the titles. */
   value?: string;
   hasChevron?: boolean;
   isSelected?: boolean;
@@ -60,6 +60,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isLargeText && value !== undefined && (
+          <Text color="secondaryText">{value}</Text>
+        )}
         {isLargeText && !!figures && (
           <View style={styles.figuresBelow}>{figures}</View>
         )}
@@ -67,7 +70,7 @@ export function ListRow({
       {!isLargeText && !!figures && (
         <View style={styles.figures}>{figures}</View>
       )}
-      {value !== undefined && (
+      {!isLargeText && value !== undefined && (
         <Text color="secondaryText" align="right" style={styles.value}>
           {value}
         </Text>

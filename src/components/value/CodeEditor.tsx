@@ -101,7 +101,13 @@ export function CodeEditor({
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.lines]}>
         {lines.map((line, index) => (
-          <GutterLine key={index} line={line} number={index + 1} gutterWidth={gutterWidth} hasError={index + 1 === errorLineNumber} />
+          <GutterLine
+            key={index}
+            line={line}
+            number={index + 1}
+            gutterWidth={gutterWidth}
+            hasError={index + 1 === errorLineNumber}
+          />
         ))}
       </View>
       <HighlightedInput
@@ -121,7 +127,11 @@ export function CodeEditor({
         {isJson && isDecorated && text !== '' && (
           <Span>
             {lines.map((line, index) => (
-              <HighlightedLine key={index} line={line} isLast={index === lines.length - 1} />
+              <HighlightedLine
+                key={index}
+                line={line}
+                isLast={index === lines.length - 1}
+              />
             ))}
           </Span>
         )}
@@ -130,7 +140,13 @@ export function CodeEditor({
   );
 }
 
-const HighlightedLine = memo(function HighlightedLine({ line, isLast }: { line: string; isLast: boolean }) {
+const HighlightedLine = memo(function HighlightedLine({
+  line,
+  isLast,
+}: {
+  line: string;
+  isLast: boolean;
+}) {
   return (
     <>
       <SyntaxSpans spans={highlightJson(line)} />
@@ -147,8 +163,17 @@ interface GutterLineProps {
 }
 
 /** Its hidden text wraps as the input's does, which aligns the number. */
-const GutterLine = memo(function GutterLine({ line, ...lineProps }: GutterLineProps) {
-  return <CodeLine {...lineProps} spans={[{ role: 'plain', text: line }]} isTextHidden />;
+const GutterLine = memo(function GutterLine({
+  line,
+  ...lineProps
+}: GutterLineProps) {
+  return (
+    <CodeLine
+      {...lineProps}
+      spans={[{ role: 'plain', text: line }]}
+      isTextHidden
+    />
+  );
 });
 
 const useStyles = createStyles(({ colors }) => ({

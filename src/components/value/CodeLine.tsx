@@ -42,7 +42,13 @@ export function useGutterWidth(lineCount: number): number {
 /** The colored parts of a line, for inside a `Text` or an input. */
 export function SyntaxSpans({ spans }: { spans: readonly SyntaxSpan[] }) {
   return spans.map(({ role, text }, index) =>
-    role === 'plain' ? text : <Span key={index} color={COLOR_BY_SYNTAX_ROLE[role]}>{text}</Span>,
+    role === 'plain' ? (
+      text
+    ) : (
+      <Span key={index} color={COLOR_BY_SYNTAX_ROLE[role]}>
+        {text}
+      </Span>
+    ),
   );
 }
 

@@ -5,7 +5,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useOpenSection } from '../../hooks/useOpenSection';
-import { createStyles, SECTION_BAR_HEIGHT, TOUCH_TARGET, useLayout } from '../../theme';
+import {
+  createStyles,
+  SECTION_BAR_HEIGHT,
+  TOUCH_TARGET,
+  useLayout,
+} from '../../theme';
 import { SECTION_ICONS } from './sectionIcons';
 
 const SECTION_NAMES = ['Keys', 'Server', 'Analysis', 'Cli', 'PubSub'] as const;

@@ -7,7 +7,8 @@ import {
 } from '../../support/transport/installDeviceModules';
 import { tcpModule } from '../../support/transport/installTcpSocketsModule';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, Text } from 'react-native';
 import { createNativeServices } from '../../../src/services/native/createNativeServices';
 import { MAX_INTENT_TEXT_LENGTH } from '../../../src/services/native/shareText';
 
@@ -159,4 +160,18 @@ describe('clipboard', () => {
 
     expect(clipboardModule.setString).toHaveBeenCalledWith('copied');
   });
+});
+
+test('a styled input gets its text once, since Android refuses both a value and children', async () => {
+  const { StyledTextInput } = createNativeServices();
+
+  await render(
+    <StyledTextInput aria-label="Command" value="GET">
+      <Text>GET</Text>
+    </StyledTextInput>,
+  );
+
+  const input = screen.getByLabelText('Command');
+  expect(input).toHaveTextContent('GET');
+  expect(input.props.value).toBeUndefined();
 });

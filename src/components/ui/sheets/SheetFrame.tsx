@@ -142,7 +142,9 @@ export function SheetFrame({
             paddingTop={isDraggable ? spacing.xs : SHEET_PADDING}
             paddingBottom={isWide ? SHEET_PADDING : insets.bottom + spacing.lg}
           >
-            <SheetDragLockContext value={lockDrag}>{children}</SheetDragLockContext>
+            <SheetDragLockContext value={lockDrag}>
+              {children}
+            </SheetDragLockContext>
           </SheetScrollView>
         </Animated.View>
       </ActionSheet>

@@ -42,7 +42,10 @@ export function SheetScrollView({
     focusedFieldRef.current?.measureLayout(
       contentRef.current,
       (_x, top, _width, fieldHeight) => {
-        const y = Math.min(top - FIELD_MARGIN, top + fieldHeight + FIELD_MARGIN - height);
+        const y = Math.min(
+          top - FIELD_MARGIN,
+          top + fieldHeight + FIELD_MARGIN - height,
+        );
         if (y > 0) scrollProps.ref.current?.scrollTo({ y });
       },
     );

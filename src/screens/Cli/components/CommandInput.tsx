@@ -69,20 +69,20 @@ export function CommandInput({
     >
       <Prompt {...prompt} />
       <ScrollView keyboardShouldPersistTaps="always" style={styles.scrollView}>
-          <HighlightedInput
-            ref={editor.inputRef}
-            {...editor.inputProps}
-            aria-label={t('command')}
-            placeholder={t(isLargeText ? 'command' : 'placeholder')}
-            returnKeyType="go"
-            submitBehavior="submit"
-            onSubmitEditing={onSubmit}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={styles.text}
-          >
-            {editor.line !== '' && <SyntaxText spans={spans} />}
-          </HighlightedInput>
+        <HighlightedInput
+          ref={editor.inputRef}
+          {...editor.inputProps}
+          aria-label={t('command')}
+          placeholder={t(isLargeText ? 'command' : 'placeholder')}
+          returnKeyType="go"
+          submitBehavior="submit"
+          onSubmitEditing={onSubmit}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.text}
+        >
+          {editor.line !== '' && <SyntaxText spans={spans} />}
+        </HighlightedInput>
       </ScrollView>
     </View>
   );
