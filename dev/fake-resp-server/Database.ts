@@ -1,7 +1,7 @@
 import { CommandError } from './replies';
 
 export interface Entry {
-  type: 'string' | 'ReJSON-RL';
+  type: 'string' | 'ReJSON-RL' | 'MBbloom--';
   value: string;
   /** Milliseconds since the epoch. */
   expiresAt?: number;

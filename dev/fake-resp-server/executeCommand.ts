@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../../src/lib/errors';
+import { bloomCommands } from './bloomCommands';
 import type { Client, CommandTable } from './Client';
 import { jsonCommands } from './jsonCommands';
 import { keyCommands } from './keyCommands';
@@ -12,6 +13,7 @@ const commands: CommandTable = {
   ...keyCommands,
   ...valueCommands,
   ...jsonCommands,
+  ...bloomCommands,
   ...pubSubCommands,
   ...serverCommands,
   ...transactionCommands,

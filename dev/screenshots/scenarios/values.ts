@@ -230,6 +230,17 @@ const jsonScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'long-parse-error',
+    async run({ page }) {
+      const lines = mapRange(400, (index) => [`  ${index},`]);
+      lines[200] = '  200 201,';
+      await openDocument(page);
+      await pressTab(page, 'Text');
+      await typeText(page, 'Value', `[\n${lines.join('\n')}\n  400\n]`);
+      await pressButton(page, 'Go to it');
+    },
+  },
+  {
     state: 'parse-error',
     async run({ page }) {
       await openDocument(page);
@@ -271,6 +282,18 @@ export const scenarios: Scenario[] = [
   ...stringScenarios.map((scenario) => ({ screen: 'string', ...scenario })),
   ...jsonScenarios.map((scenario) => ({ screen: 'json', ...scenario })),
   ...newKeyScenarios.map((scenario) => ({ screen: 'new-key', ...scenario })),
+  {
+    screen: 'module',
+    state: 'summary',
+    prepare: async ({ jsonServer }) => {
+      await jsonServer.run('BF.RESERVE', 'seen:emails', '0.001', 250_000);
+    },
+    async run({ page }) {
+      await openConnection(page, 'JSON documents');
+      await openKey(page, 'seen:emails');
+      await waitForText(page, 'Capacity');
+    },
+  },
   {
     screen: 'value',
     state: 'full-screen',

@@ -22,6 +22,8 @@ const CONTEXT_BYTE_COUNT = 24;
 const MAX_RANGES_PER_DIFFERENCE = 8;
 const BLOCK_BYTE_COUNT = 1024;
 const ELLIPSIS = '…';
+/** The word joiner keeps it from standing alone on a line. */
+const LEADING_ELLIPSIS = '…\u2060';
 
 /** Splitting cannot yield, so a range of more than `byteLimit` stays whole. */
 interface Tokenizer {
@@ -152,7 +154,7 @@ function excerptRanges(
   const lineStart = bytes.slice(leadStart, firstOffset).lastIndexOf('\n') + 1;
   const spans: ByteSpan[] = [];
   if (leadStart > 0 && lineStart === 0 && bytes[leadStart - 1] !== '\n') {
-    spans.push({ bytes: '', isChanged: false, suffix: ELLIPSIS });
+    spans.push({ bytes: '', isChanged: false, suffix: LEADING_ELLIPSIS });
   }
   let offset = leadStart + lineStart;
   for (const [start, end] of ranges) {

@@ -96,7 +96,7 @@ it('shows both ends of a change that is too long to compare by word', () => {
     `${shared}x${middle}y${shared}`,
   );
 
-  expect(after).toMatch(/^…s+<x-+> …194\.3 KB… <-+y>s+…$/);
+  expect(after).toMatch(/^…\u2060s+<x-+> …194\.3 KB… <-+y>s+…$/);
 });
 
 it('says when it lists only the first differences', () => {

@@ -125,7 +125,13 @@ export function JsonBrowser({
       {header}
       <Notice
         title={size ? t('browser.title', { size }) : t('browser.unknownSize')}
-        message={t(fullLoad.isPending ? 'browser.loading' : 'browser.message')}
+        message={
+          canLoad
+            ? t(fullLoad.isPending ? 'browser.loading' : 'browser.message')
+            : t('partial.tooLarge', {
+                limit: formatSize(MAX_LOADED_BYTE_COUNT),
+              })
+        }
         action={
           canLoad && !fullLoad.isPending
             ? { label: t('partial.loadFull'), onPress: fullLoad.run }

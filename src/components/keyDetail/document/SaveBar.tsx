@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ErrorInfo } from '../../../lib/errors';
 import type { JsonError } from '../../../lib/json/validateJson';
 import type { DocumentDraft } from '../../../lib/values/documentDraft';
-import { spacing } from '../../../theme';
 import {
   BottomBar,
   Button,
@@ -11,8 +9,8 @@ import {
   ErrorNotice,
   FieldError,
 } from '../../ui';
-import { describeJsonError } from '../../value/describeJsonError';
 import { validateEscapes } from '../../value/EscapeToggle';
+import { JsonErrorRow } from '../../value/JsonErrorRow';
 
 interface SaveBarProps {
   draft: DocumentDraft | undefined;
@@ -35,28 +33,15 @@ export function SaveBar({
   onSave,
   onShowError,
 }: SaveBarProps) {
-  const { t } = useTranslation(['common', 'value']);
+  const { t } = useTranslation();
   const jsonError = draft?.jsonError;
-  const draftError = jsonError
-    ? describeJsonError(jsonError)
-    : draft && validateEscapes(draft.text);
+  const escapeError = draft && validateEscapes(draft.text);
+  const isValid = !jsonError && !escapeError;
   return (
     <BottomBar>
       {saveError && <ErrorNotice error={saveError} />}
-      {draftError && (
-        <View style={styles.errorRow}>
-          <View style={styles.error}>
-            <FieldError message={draftError} />
-          </View>
-          {jsonError && onShowError && (
-            <Button
-              variant="link"
-              label={t('value:json.goToError')}
-              onPress={() => onShowError(jsonError)}
-            />
-          )}
-        </View>
-      )}
+      {jsonError && <JsonErrorRow error={jsonError} onShow={onShowError} />}
+      {escapeError && <FieldError message={escapeError} />}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -66,7 +51,7 @@ export function SaveBar({
         />
         <Button
           label={t('save')}
-          isDisabled={!draft?.isChanged || !!draftError || !canWrite}
+          isDisabled={!draft?.isChanged || !isValid || !canWrite}
           isLoading={isSaving}
           onPress={onSave}
         />
@@ -74,8 +59,3 @@ export function SaveBar({
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  errorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  error: { flex: 1 },
-});

@@ -1,15 +1,13 @@
 import Braces from 'lucide-react-native/icons/braces';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button, SectionLabel, showErrorToast } from '../../../components/ui';
 import {
-  Button,
-  FieldError,
-  SectionLabel,
-  showErrorToast,
-} from '../../../components/ui';
-import { CodeEditor } from '../../../components/value/CodeEditor';
-import { describeJsonError } from '../../../components/value/describeJsonError';
+  CodeEditor,
+  type CodeEditorHandle,
+} from '../../../components/value/CodeEditor';
+import { JsonErrorRow } from '../../../components/value/JsonErrorRow';
 import { formatJson } from '../../../lib/json/formatJson';
 import { findJsonError } from '../../../lib/json/validateJson';
 import { runTask } from '../../../lib/task';
@@ -26,6 +24,7 @@ interface JsonFieldProps {
 
 export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
   const { t } = useTranslation('value');
+  const editorRef = useRef<CodeEditorHandle>(null);
   const jsonError = useMemo(() => findJsonError(text), [text]);
   const shownError = text !== '' || isSubmitted ? jsonError : undefined;
 
@@ -54,6 +53,7 @@ export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
       />
       <View style={styles.editor}>
         <CodeEditor
+          ref={editorRef}
           isJson
           label={t('label')}
           placeholder={PLACEHOLDER}
@@ -61,7 +61,12 @@ export function JsonField({ text, onChangeText, isSubmitted }: JsonFieldProps) {
           onChangeText={onChangeText}
           errorLineNumber={shownError?.line}
         />
-        {shownError && <FieldError message={describeJsonError(shownError)} />}
+        {shownError && (
+          <JsonErrorRow
+            error={shownError}
+            onShow={(error) => editorRef.current?.moveCaret(error)}
+          />
+        )}
       </View>
     </View>
   );
