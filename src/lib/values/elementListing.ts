@@ -9,12 +9,18 @@ import {
   type PageCursor,
 } from './Collection';
 import { filterElements } from './elementFilter';
-import { countBytes, MAX_PART_ROW_COUNT } from './rows/Row';
+import {
+  countBytes,
+  MAX_PART_ROW_COUNT,
+  MAX_READ_BYTE_COUNT,
+} from './rows/Row';
 
 /** Beyond this, the next page replaces the loaded elements instead of joining them. */
 export const MAX_LISTING_BYTE_COUNT = 32 * 1024 * 1024;
 /** How long one load keeps reading parts to fill a page. */
 const LOAD_DURATION_MS = 3000;
+/** How much of very large elements one load makes the server copy, to list their starts. */
+const LOAD_COPY_BYTE_LIMIT = 16 * 1024 * 1024;
 
 export const DEFAULT_QUERY: ElementQuery = {
   filter: EMPTY_BYTES,
@@ -172,22 +178,33 @@ async function appendPart<Element extends CollectionElement>(
   return appendPage(collection, listing, page);
 }
 
-/** Reads parts until the visible pages are full, or else for a few seconds and at least up to `minScannedCount`. */
+function countCopiedBytes({ elements }: ElementListing<CollectionElement>) {
+  return elements
+    .map(({ excerpt }) => (excerpt?.digest ? excerpt.byteCount : 0))
+    .filter((byteCount) => byteCount > MAX_READ_BYTE_COUNT)
+    .reduce((sum, byteCount) => sum + byteCount, 0);
+}
+
+/** Reads parts until the visible pages are full or a limit of one load is reached, but at least `minScannedCount` elements. */
 export async function fillListing<Element extends CollectionElement>(
   source: ElementSource<Element>,
   initial: ElementListing<Element>,
   minScannedCount = 0,
 ): Promise<ElementListing<Element>> {
   const deadline = Date.now() + LOAD_DURATION_MS;
+  const copyByteLimit = countCopiedBytes(initial) + LOAD_COPY_BYTE_LIMIT;
   let listing = initial;
+  // Unlike `scannedCount`, this keeps growing when a list restarts.
   let readCount = 0;
+  const isWithinLimits = () =>
+    Date.now() < deadline && countCopiedBytes(listing) < copyByteLimit;
+
   while (
     canFillListing(listing) &&
-    (Date.now() < deadline || readCount < minScannedCount)
+    (readCount < minScannedCount || isWithinLimits())
   ) {
     const previous = listing;
     listing = await appendPart(source, previous);
-    // A list that keeps restarting must not extend the load forever.
     readCount += Math.max(
       1,
       Math.abs(listing.scannedCount - previous.scannedCount),

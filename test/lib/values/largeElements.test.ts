@@ -131,14 +131,14 @@ test('the check of a field that has become large does not read it', async () => 
   });
 });
 
-test('a list of 5 MB elements is listed by their starts and sizes', async () => {
-  await seedValues('list', 3, 5 * MB);
+test('a list of 5 MB elements is listed a few at a time, by their starts and sizes', async () => {
+  await seedValues('list', 27, 5 * MB);
 
   const { elements } = await (await openAs(LIST)).fill();
 
   expect(
     elements.map(({ value, excerpt }) => [value, excerpt?.byteCount]),
-  ).toEqual(Array(3).fill(['x'.repeat(256), 5 * MB + 5]));
+  ).toEqual(Array(5).fill(['x'.repeat(256), 5 * MB + 5]));
 });
 
 describe.each(COLLECTIONS)('a large element of a $type', (collection) => {

@@ -45,7 +45,7 @@ export function useElementEdits<Element extends CollectionElement>({
     }),
     /** Why the latest write failed, if another client is the cause. */
     conflict,
-    keepConflict(error: unknown) {
+    keepConflict: (error: unknown) => {
       const isConflict = error instanceof ElementConflictError;
       setConflict(
         isConflict ? (error as ElementConflictError<Element>) : undefined,
