@@ -43,6 +43,7 @@ type StackParams = {
   KeyDetail: { keyName: ByteString; keyType?: string };
   Value: { title: string; bytes: ByteString; totalByteCount?: number };
   Watch: { keyName: ByteString; keyType?: string };
+  ValueSearch: KeySourceParams;
   NewKey: undefined;
   Changes: undefined;
   Licenses: undefined;

@@ -11,6 +11,7 @@ import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
+import { ValueSearchScreen } from '../screens/ValueSearch/ValueSearchScreen';
 import { DrawerLayout } from './drawer/DrawerLayout';
 import { ScreenLayout } from './ScreenLayout';
 import { INITIAL_SECTION, SectionsScreen } from './sections/SectionsScreen';
@@ -64,6 +65,7 @@ export function AppNavigator() {
         <Stack.Screen name="KeyDetail" component={KeyDetailScreen} />
         <Stack.Screen name="Value" component={ValueScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />
+        <Stack.Screen name="ValueSearch" component={ValueSearchScreen} />
         <Stack.Screen name="NewKey" component={NewKeyScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

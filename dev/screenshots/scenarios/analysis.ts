@@ -43,7 +43,7 @@ const seedRecommendations: NonNullable<Scenario['prepare']> = async ({
 async function showPatternMenu(page: Page) {
   await showResults(page);
   await pressButton(page, /^user:\*:recs:v2, /);
-  await waitForText(page, 'typically idle');
+  await waitForText(page, 'Typically idle');
 }
 
 const seedSessions: Scenario['prepare'] = ({ server }) =>

@@ -51,7 +51,13 @@ export const KeyName = memo(function KeyName({
       <Span isMono color="secondaryText">
         {prefix}
       </Span>
-      {distinct}
+      {neighbors.length > 0 && prefix + suffix !== '' ? (
+        <Span isMono weight="bold">
+          {distinct}
+        </Span>
+      ) : (
+        distinct
+      )}
       {suffix !== '' && (
         <Span isMono color="secondaryText">
           {suffix}

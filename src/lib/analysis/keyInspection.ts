@@ -2,18 +2,10 @@ import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { runCommand } from '../resp/CommandRunner';
 import { expectNumber } from '../resp/reply';
+import { COUNT_COMMAND_NAMES, type RowType } from '../values/rows/Row';
 
 /** Up to this many elements, an exact size holds the server for about 5 ms at most. */
 export const MAX_HARMLESS_ELEMENT_COUNT = 25_000;
-
-/** The types whose size MEMORY USAGE extrapolates from five elements. */
-const LENGTH_COMMANDS = new Map([
-  ['hash', 'HLEN'],
-  ['list', 'LLEN'],
-  ['set', 'SCARD'],
-  ['zset', 'ZCARD'],
-  ['stream', 'XLEN'],
-]);
 
 export interface IdleTimes {
   keyCount: number;
@@ -21,8 +13,9 @@ export interface IdleTimes {
   medianSeconds: number;
 }
 
-export function hasSampledSize(type: string): boolean {
-  return LENGTH_COMMANDS.has(type);
+/** MEMORY USAGE extrapolates a collection's size from five elements. */
+export function hasSampledSize(type: string): type is RowType {
+  return type in COUNT_COMMAND_NAMES;
 }
 
 /**
@@ -36,9 +29,8 @@ export async function fetchExactSize(
   confirm: (elementCount: number) => Promise<boolean>,
 ): Promise<number | null | undefined> {
   const runner = executor.forKey(key);
-  const lengthCommand = LENGTH_COMMANDS.get(type);
-  const elementCount = lengthCommand
-    ? expectNumber(await runCommand(runner, [lengthCommand, key]))
+  const elementCount = hasSampledSize(type)
+    ? expectNumber(await runCommand(runner, [COUNT_COMMAND_NAMES[type], key]))
     : 1;
   const isHarmless = elementCount <= MAX_HARMLESS_ELEMENT_COUNT;
   if (!isHarmless && !(await confirm(elementCount))) return undefined;

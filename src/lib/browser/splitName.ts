@@ -29,6 +29,10 @@ function compareTokens(tokens: string[], otherTokens: string[]): NameParts {
   ) {
     end--;
   }
+  // Names of different kinds often end in the same ID.
+  if (start === 0 && /^\d+$/.test(tokens.at(-1) ?? '')) {
+    end = tokens.length;
+  }
   return {
     prefix: tokens.slice(0, start).join(''),
     distinct: tokens.slice(start, end).join(''),

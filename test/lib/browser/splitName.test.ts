@@ -15,6 +15,10 @@ test('a name unlike its neighbors is distinct as a whole', () => {
   expect(markDistinctPart('config:app', ['user:1'], 80)).toBe('<config:app>');
 });
 
+test('an ID that a name of another kind shares stays distinct', () => {
+  expect(markDistinctPart('cart:12', ['user:12'], 80)).toBe('<cart:12>');
+});
+
 test('a name that begins its neighbor has a distinct last word', () => {
   expect(markDistinctPart('user:1', ['user:1:cart'], 80)).toBe('user:<1>');
 });

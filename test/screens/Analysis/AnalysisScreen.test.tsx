@@ -41,7 +41,7 @@ test('a largest key opens in Key Detail', async () => {
   await analyzeSmallDatabase();
 
   await pressTab('Largest keys');
-  await pressButton(/^a1:y, hash/);
+  await pressButton(/^a1:y, Hash/);
 
   expect(await screen.findByText('value')).toBeOnTheScreen();
 });

@@ -25,6 +25,22 @@ test('a pattern chosen in Analysis lists only its own keys', async () => {
   expect(screen.getByLabelText('Pattern')).toHaveDisplayValue('a:*');
 });
 
+test('a match of Search in values opens its key', async () => {
+  await renderApp({ server });
+  await pressButton('List options');
+  await pressButton('Search in values');
+  await fireEvent.changeText(
+    await screen.findByLabelText('Text to find'),
+    ' SEC ',
+  );
+  await pressButton('Search');
+  await screen.findByText('sec');
+
+  await pressButton('b:1');
+
+  expect(await screen.findByDisplayValue('second')).toBeOnTheScreen();
+});
+
 test('the Back button of Android returns from a key to the list', async () => {
   await renderApp({ server });
   await pressButton('a:1');

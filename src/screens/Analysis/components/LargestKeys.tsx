@@ -3,20 +3,16 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  IconButton,
-  KeyName,
-  RowGroup,
-  TypeBadge,
-} from '../../../components/ui';
+import { IconButton, KeyName, RowGroup } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { AnalysisReport } from '../../../lib/analysis/analyzeKeyspace';
 import { hasSampledSize } from '../../../lib/analysis/keyInspection';
 import type { KeyUsage } from '../../../lib/analysis/KeyStatistics';
 import { formatName } from '../../../lib/bytes/nameText';
 import { formatSize } from '../../../lib/format';
+import { isKnownKeyType } from '../../../lib/values/keyTypes';
 import { selectIsConnected } from '../../../store/selectors';
-import { getTypeColorName, TOUCH_TARGET, useLayout } from '../../../theme';
+import { getTypeColorName, TOUCH_TARGET } from '../../../theme';
 import { useMeasureKey } from '../hooks/useMeasureKey';
 import { RankingRow } from './RankingRow';
 
@@ -31,11 +27,10 @@ const KeyRow = memo(function KeyRow({
   maxByteCount,
   isRunning,
 }: KeyRowProps) {
-  const { t } = useTranslation('analysis');
+  const { t } = useTranslation(['analysis', 'common']);
   const navigation = useNavigation();
   const measureKey = useMeasureKey();
   const isConnected = useAppSelector(selectIsConnected);
-  const { isCompact } = useLayout();
   const { key, type, byteCount, isExact } = usage;
   const name = formatName(key);
   const isSampled = hasSampledSize(type) && !isExact;
@@ -43,9 +38,9 @@ const KeyRow = memo(function KeyRow({
     <View style={styles.row}>
       <View style={styles.key}>
         <RankingRow
-          label={`${name}, ${type}`}
-          leading={!isCompact && <TypeBadge type={type} />}
-          name={<KeyName name={key} numberOfLines={2} />}
+          label={name}
+          name={<KeyName name={key} />}
+          detail={isKnownKeyType(type) ? t(`common:keyTypes.${type}`) : type}
           value={`${isSampled ? '≈ ' : ''}${formatSize(byteCount)}`}
           fraction={byteCount / maxByteCount}
           color={getTypeColorName(type)}

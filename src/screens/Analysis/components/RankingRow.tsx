@@ -7,10 +7,9 @@ interface RankingRowProps {
   /** The accessibility label of `name`. */
   label: string;
   name: ReactNode;
-  leading?: ReactNode;
-  value?: string;
+  value: string;
   /** Below the name. */
-  detail?: string;
+  detail: string;
   /** Below the value. */
   change?: { text: string; color: ColorName };
   /** The length of the bar, from 0 to 1. */
@@ -22,7 +21,6 @@ interface RankingRowProps {
 export function RankingRow({
   label,
   name,
-  leading,
   value,
   detail,
   change,
@@ -35,7 +33,6 @@ export function RankingRow({
       aria-label={[label, detail, value, change?.text]
         .filter(Boolean)
         .join(', ')}
-      leading={leading}
       onPress={onPress}
       title={
         <View style={styles.line}>
@@ -47,25 +44,18 @@ export function RankingRow({
       }
       subtitle={
         <>
-          {detail !== undefined && (
-            <View style={[styles.line, styles.details]}>
-              <Text variant="caption" color="secondaryText">
-                {detail}
+          <View style={[styles.line, styles.details]}>
+            <Text variant="caption" color="secondaryText">
+              {detail}
+            </Text>
+            {change && (
+              <Text variant="caption" weight="semibold" color={change.color}>
+                {change.text}
               </Text>
-              {change && (
-                <Text variant="caption" weight="semibold" color={change.color}>
-                  {change.text}
-                </Text>
-              )}
-            </View>
-          )}
+            )}
+          </View>
           <View aria-hidden style={styles.bar}>
-            <ProgressBar
-              isThin={detail === undefined}
-              label={label}
-              progress={fraction}
-              color={color}
-            />
+            <ProgressBar label={label} progress={fraction} color={color} />
           </View>
         </>
       }

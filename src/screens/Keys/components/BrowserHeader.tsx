@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionHeader } from '../../../components/SessionHeader';
@@ -47,7 +48,7 @@ export const BrowserHeader = memo(function BrowserHeader({
   onTreeChange,
   onStartSelection,
 }: BrowserHeaderProps) {
-  const { t } = useTranslation(['browser', 'common']);
+  const { t } = useTranslation(['browser', 'common', 'valueSearch']);
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const showMenu = useMenu();
@@ -76,6 +77,7 @@ export const BrowserHeader = memo(function BrowserHeader({
           icon: RefreshCw,
           isDisabled: !isConnected,
         },
+        { value: 'values', label: t('valueSearch:title'), icon: TextSearch },
         {
           value: 'sort',
           label: t('options.sort'),
@@ -104,8 +106,9 @@ export const BrowserHeader = memo(function BrowserHeader({
     if (action === 'refresh') await browser.refresh();
     if (action === 'sort') await chooseOrder();
     if (action === 'select') onStartSelection();
-    if (action === 'bulk')
-      openSection('Bulk', { pattern: query.text, rules: query.rules });
+    const source = { pattern: query.text, rules: query.rules };
+    if (action === 'values') navigation.navigate('ValueSearch', source);
+    if (action === 'bulk') openSection('Bulk', source);
   };
 
   return (

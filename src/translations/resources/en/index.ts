@@ -24,3 +24,4 @@ export { default as storage } from './storage.json';
 export { default as transport } from './transport.json';
 export { default as value } from './value.json';
 export { default as watch } from './watch.json';
+export { default as valueSearch } from './valueSearch.json';

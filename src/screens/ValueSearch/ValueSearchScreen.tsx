@@ -1,0 +1,106 @@
+import TextSearch from 'lucide-react-native/icons/text-search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SessionHeader } from '../../components/SessionHeader';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  SearchField,
+  Text,
+  TextField,
+} from '../../components/ui';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { formatSize } from '../../lib/format';
+import { MATCH_ALL, parsePattern } from '../../lib/scan/pattern';
+import { BUDGET_STEP_BYTE_COUNT } from '../../lib/valueSearch/ValueSearch';
+import type { ScreenProps } from '../../routes';
+import { selectIsConnected } from '../../store/selectors';
+import { spacing } from '../../theme';
+import { MatchList } from './components/MatchList';
+import { SearchBar } from './components/SearchBar';
+import { useValueSearch } from './hooks/useValueSearch';
+
+export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
+  const { t } = useTranslation('valueSearch');
+  const isConnected = useAppSelector(selectIsConnected);
+  const [text, setText] = useState('');
+  const [patternText, setPatternText] = useState(route.params.pattern);
+  const { search, state, startSearch } = useValueSearch();
+  const canSearch = isConnected && text.trim() !== '';
+
+  const submit = () => {
+    if (!canSearch) return;
+    Keyboard.dismiss();
+    const { pattern, rules } = route.params;
+    startSearch({
+      text: text.trim(),
+      pattern: parsePattern(patternText) || MATCH_ALL,
+      rules: patternText === pattern ? rules : undefined,
+    });
+  };
+
+  return (
+    <Screen>
+      <SessionHeader title={t('title')} />
+      <View style={styles.form}>
+        <SearchField
+          isData
+          autoFocus
+          label={t('text')}
+          value={text}
+          onChangeText={setText}
+          onSubmit={submit}
+        />
+        <TextField
+          isData
+          isLabelHidden
+          label={t('pattern')}
+          placeholder={MATCH_ALL}
+          leading={
+            <Text variant="label" color="secondaryText">
+              {t('inKeys')}
+            </Text>
+          }
+          returnKeyType="search"
+          value={patternText}
+          onChangeText={setPatternText}
+          onSubmit={submit}
+        />
+      </View>
+      {search && state ? (
+        <>
+          <MatchList
+            text={search.query.text}
+            state={state}
+            onRetry={canSearch ? submit : undefined}
+          />
+          <SearchBar search={search} state={state} />
+        </>
+      ) : (
+        <EmptyState
+          icon={TextSearch}
+          title={t('intro.title')}
+          message={t('intro.message', {
+            budget: formatSize(BUDGET_STEP_BYTE_COUNT),
+          })}
+        >
+          <Button
+            label={t('search')}
+            isDisabled={!canSearch}
+            onPress={submit}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

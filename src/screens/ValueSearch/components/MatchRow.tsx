@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  KeyName,
+  ListRow,
+  Span,
+  Text,
+  TypeBadge,
+} from '../../../components/ui';
+import { formatName } from '../../../lib/bytes/nameText';
+import type { ValueMatch } from '../../../lib/valueSearch/SearchResults';
+import { spacing } from '../../../theme';
+
+const MAX_ELEMENT_NAME_BYTE_COUNT = 24;
+
+export const MatchRow = memo(function MatchRow({
+  match: { key, type, elementName, before, match, after, isDecoded },
+}: {
+  match: ValueMatch;
+}) {
+  const { t } = useTranslation('valueSearch');
+  const navigation = useNavigation();
+  const location =
+    elementName === undefined
+      ? ''
+      : `${formatName(elementName, MAX_ELEMENT_NAME_BYTE_COUNT)} → `;
+  return (
+    <ListRow
+      aria-label={formatName(key)}
+      accessibilityHint={location + before + match + after}
+      hasChevron
+      onPress={() =>
+        navigation.navigate('KeyDetail', { keyName: key, keyType: type })
+      }
+      title={
+        <View style={styles.title}>
+          <TypeBadge type={type} />
+          <KeyName name={key} />
+          {isDecoded && <Badge label={t('decoded')} />}
+        </View>
+      }
+      subtitle={
+        <Text variant="dataSmall" color="secondaryText" numberOfLines={3}>
+          {location}
+          {before}
+          <Span isMono weight="bold" color="accentText">
+            {match}
+          </Span>
+          {after}
+        </Text>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+});
