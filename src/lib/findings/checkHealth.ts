@@ -7,7 +7,7 @@ import { summarizeNodes } from '../server/summarizeNodes';
 import { type Finding, needsAttention } from './Finding';
 
 /** Long enough for a rate, and for every replica to acknowledge once. */
-export const SECOND_READING_DELAY_MS = 1500;
+const SECOND_READING_DELAY_MS = 1500;
 /** Longer than the wait for one node of a cluster. */
 const READING_TIMEOUT_MS = 8000;
 

@@ -13,7 +13,7 @@ const TARGET_BY_NAME = {
   appendOnly: { tab: 'config', parameter: 'append' },
 } satisfies Record<string, FindingLink['target']>;
 
-export type LinkName = keyof typeof TARGET_BY_NAME;
+type LinkName = keyof typeof TARGET_BY_NAME;
 
 export function createLink(name: LinkName): FindingLink {
   return { label: t(`findings:links.${name}`), target: TARGET_BY_NAME[name] };

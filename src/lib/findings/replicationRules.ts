@@ -2,7 +2,11 @@ import { t } from 'i18next';
 import { formatDuration, formatSize } from '../format';
 import type { ServerEvent } from '../server/events';
 import type { Replication } from '../server/replication';
-import { assessPrimaryLink, assessReplica } from './assessReplica';
+import {
+  assessPrimaryLink,
+  assessReplica,
+  formatLagDuration,
+} from './assessReplica';
 import type { Finding, NodeFacts } from './Finding';
 import { createLink } from './links';
 
@@ -24,14 +28,13 @@ export function findReplicaLag(facts: NodeFacts): Finding | undefined {
   const { address, state, lag, cause = '' } = replica;
   const { byteCount = 0, seconds = 0, precision } = lag ?? {};
   const size = formatSize(byteCount);
-  const amount = precision === 'minimum' ? size : formatDuration(seconds);
+  const amount = lag && precision !== 'minimum' ? formatLagDuration(lag) : size;
   const isBehind = state === 'behind';
-  const prefix = precision === 'estimate' ? '~' : '';
   return {
     kind: 'replicaLag',
     severity: seconds >= CRITICAL_LAG_SECONDS ? 'critical' : 'warning',
     title: isBehind
-      ? t('findings:replicaLag.title', { amount: prefix + amount })
+      ? t('findings:replicaLag.title', { amount })
       : t('findings:replicaLag.silentTitle'),
     evidence: t(`findings:replicaLag.${isBehind ? 'evidence' : 'silent'}`, {
       address,

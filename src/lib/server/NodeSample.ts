@@ -1,3 +1,4 @@
+import type { LookupCounts } from '../scan/OwnLookups';
 import { type Metrics, sumMetrics } from './metrics';
 import {
   getField,
@@ -23,6 +24,9 @@ const FIELD_BY_COUNTER = {
 
 export type CounterName = keyof typeof FIELD_BY_COUNTER;
 
+/** The lookups that one session of the app has caused on a node so far. */
+export type SessionLookups = LookupCounts & { sessionId: string };
+
 /** The part of one node's INFO that later readings are compared with. */
 export interface NodeSample {
   atMs: number;
@@ -35,6 +39,7 @@ export interface NodeSample {
   /** Lifetime counts by the first word of the error. */
   errorCounts: Map<string, number>;
   replication?: Replication;
+  ownLookups?: SessionLookups;
 }
 
 export function getClockMs(info: InfoSections, fallbackMs: number): number {
@@ -51,7 +56,11 @@ export function parseErrorCounts(info: InfoSections): Map<string, number> {
   );
 }
 
-export function createNodeSample(info: InfoSections, atMs: number): NodeSample {
+export function createNodeSample(
+  info: InfoSections,
+  atMs: number,
+  ownLookups?: SessionLookups,
+): NodeSample {
   return {
     atMs,
     clockMs: getClockMs(info, atMs),
@@ -65,5 +74,6 @@ export function createNodeSample(info: InfoSections, atMs: number): NodeSample {
     ),
     errorCounts: parseErrorCounts(info),
     replication: parseReplication(info),
+    ownLookups,
   };
 }

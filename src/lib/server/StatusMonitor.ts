@@ -58,7 +58,11 @@ export class StatusMonitor {
       isCluster,
     );
     try {
-      const nodes = await this.reader.read();
+      const { id: sessionId, ownLookups } = this.session;
+      const nodes = (await this.reader.read()).map((node) => ({
+        ...node,
+        ownLookups: { sessionId, ...ownLookups.get(node.address) },
+      }));
       const hasAnswer = nodes.some((node) => node.info);
       const error = hasAnswer ? undefined : nodes[0]?.error;
       return { atMs: Date.now(), isCluster, nodes, error };

@@ -4,6 +4,7 @@ import { type ErrorInfo, toErrorInfo } from '../errors';
 import { resolveWithin } from '../resolveWithin';
 import { fetchMembers, listPrimaryMembers, type Member } from './fetchMembers';
 import { NodeProbe, type NodeReading } from './NodeProbe';
+import type { SessionLookups } from './NodeSample';
 
 /** How long one cluster node may hold up the figures of the others. */
 const NODE_TIMEOUT_MS = 5000;
@@ -16,6 +17,7 @@ interface NodeResult extends Partial<NodeReading> {
 
 export interface NodeStatus extends Member, NodeResult {
   address: string;
+  ownLookups?: SessionLookups;
 }
 
 export interface PollResult {

@@ -40,8 +40,10 @@ export function appendSample(
     totals: metrics,
     failedNodeCount: failedNodes.length,
     nodeSamples: new Map(
-      nodes.flatMap(({ address, info }) =>
-        info ? [[address, createNodeSample(info, atMs)] as const] : [],
+      nodes.flatMap(({ address, info, ownLookups }) =>
+        info
+          ? [[address, createNodeSample(info, atMs, ownLookups)] as const]
+          : [],
       ),
     ),
   };

@@ -1,3 +1,4 @@
+import type { LookupCounts } from '../scan/OwnLookups';
 import { sumKnown } from './metrics';
 import type { CounterName, NodeSample } from './NodeSample';
 
@@ -72,18 +73,60 @@ export interface HitRate {
   seconds: number;
 }
 
-/** Returns the hit rate of up to the last minute, given one history for each node. Undefined without a lookup. */
+/** Returns the lookups of other clients in the last minute of `samples`, which one session took. */
+function countForeignLookups(samples: readonly NodeSample[]) {
+  const interval = findInterval(samples, HIT_RATE_WINDOW_MS);
+  const hitCount = getIncrease(interval, 'hits');
+  const missCount = getIncrease(interval, 'misses');
+  if (!interval || hitCount === undefined || missCount === undefined) {
+    return undefined;
+  }
+  const getOwnIncrease = (name: keyof LookupCounts) =>
+    (interval.last.ownLookups?.[name] ?? 0) -
+    (interval.first.ownLookups?.[name] ?? 0);
+  const ownHitCount = getOwnIncrease('hitCount');
+  const ownMissCount = getOwnIncrease('missCount');
+  // A scan's lookups are counted once answered, so those in flight would drown the few of others.
+  if (ownHitCount + ownMissCount > (hitCount + missCount) / 2) return undefined;
+  return {
+    hitCount: Math.max(0, hitCount - ownHitCount),
+    missCount: Math.max(0, missCount - ownMissCount),
+    seconds: interval.seconds,
+  };
+}
+
+/** Falls back to the samples since the app's latest lookups, if those dominate the last minute. */
+function countNodeLookups(history: readonly NodeSample[]) {
+  const latest = history.at(-1)?.ownLookups;
+  const samples = history.filter(
+    ({ ownLookups }) => ownLookups?.sessionId === latest?.sessionId,
+  );
+  const laterSamples = samples.filter(
+    ({ ownLookups }) =>
+      ownLookups?.hitCount === latest?.hitCount &&
+      ownLookups?.missCount === latest?.missCount,
+  );
+  return countForeignLookups(samples) ?? countForeignLookups(laterSamples);
+}
+
+/**
+ * Returns the hit rate of other clients over up to the last minute, given one
+ * history for each node. Undefined without a lookup.
+ */
 export function getHitRate(
   histories: readonly (readonly NodeSample[])[],
 ): HitRate | undefined {
-  const intervals = histories.map((history) =>
-    findInterval(history, HIT_RATE_WINDOW_MS),
-  );
-  const hitRate = sumRates(intervals, 'hits');
-  const lookupRate = sumKnown([hitRate, sumRates(intervals, 'misses')]);
-  if (hitRate === undefined || !lookupRate) return undefined;
+  const counts = histories.map(countNodeLookups);
+  const sumCountRates = (name: keyof LookupCounts) =>
+    sumKnown(counts.map((count) => count && count[name] / count.seconds));
+  const hitsPerSecond = sumCountRates('hitCount');
+  const lookupsPerSecond = sumKnown([
+    hitsPerSecond,
+    sumCountRates('missCount'),
+  ]);
+  if (hitsPerSecond === undefined || !lookupsPerSecond) return undefined;
   return {
-    fraction: hitRate / lookupRate,
-    seconds: Math.max(...intervals.map((interval) => interval?.seconds ?? 0)),
+    fraction: hitsPerSecond / lookupsPerSecond,
+    seconds: Math.max(...counts.map((count) => count?.seconds ?? 0)),
   };
 }
