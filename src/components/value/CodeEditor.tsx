@@ -33,7 +33,7 @@ export function canDecorateText(text: string): boolean {
 }
 
 export interface CodeEditorHandle {
-  /** Focuses the input and selects the character at `position`, which scrolls it into view. */
+  /** Focuses the input with its caret at `position`, which scrolls it into view. */
   moveCaret: (position: TextPosition) => void;
 }
 
@@ -79,7 +79,7 @@ export function CodeEditor({
   useImperativeHandle(ref, () => ({
     moveCaret(position) {
       const start = findTextOffset(text, position);
-      setSelection({ start, end: Math.min(start + 1, text.length) });
+      setSelection({ start, end: start });
     },
   }));
   useEffect(() => {

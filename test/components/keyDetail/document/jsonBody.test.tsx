@@ -77,7 +77,7 @@ it('shows every difference that Save mine would overwrite', async () => {
   expect(screen.getByText('77')).toBeOnTheScreen();
 });
 
-it('selects the character of an error', async () => {
+it('moves the caret to an error', async () => {
   await openJson('{"a":1}');
   await typeText('Value', '[\n"😀" 2]');
 
@@ -85,7 +85,7 @@ it('selects the character of an error', async () => {
 
   expect(screen.getByLabelText('Value')).toHaveProp('selection', {
     start: 7,
-    end: 8,
+    end: 7,
   });
 });
 
