@@ -132,7 +132,7 @@ test('a key over the output buffer limit fails once, and can still be deleted', 
   await pressButton('Delete');
   await screen.findByText(/You can undo this/);
   await pressButton('Delete');
-  await screen.findByText(/instead of sending a copy/);
+  await screen.findByText(/before the copy had arrived/);
   await pressButton('Delete');
 
   await screen.findByText('Key deleted');

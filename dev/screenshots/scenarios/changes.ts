@@ -50,7 +50,11 @@ async function openChanges(page: Page) {
   await typeText(page, 'New name', `${CART}:old`);
   await page.keyboard.press('Enter');
   await waitForText(page, 'Renamed to');
-  await pressButton(page, 'Changes');
+  // The drawer of a tablet has a button of the same name.
+  await page
+    .getByRole('button', { name: 'Changes', exact: true })
+    .last()
+    .click();
   await waitForText(page, 'Since the app started');
 }
 
@@ -99,7 +103,7 @@ export const scenarios: Scenario[] = [
     await page.getByRole('switch', { name: 'Keep a copy for Undo' }).click();
     link.cutAfter('reply', 100_000);
     await pressButton(page, 'Delete');
-    await waitForText(page, 'The key wasn’t deleted');
+    await waitForText(page, 'nothing has been deleted yet');
   }),
   createScenario('busy-deletion', async ({ page, server, link }) => {
     await openKey(page, LIMIT);
