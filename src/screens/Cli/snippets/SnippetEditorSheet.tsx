@@ -19,7 +19,7 @@ import {
 import { describeError } from '../../../lib/describeError';
 import { replaceSnippet } from '../../../store/cliSnippetThunks';
 
-const EXAMPLE_COMMAND = 'HGETALL user:{{id}}';
+const EXAMPLE_ARGUMENT = 'user:{{id}}';
 
 interface SnippetEditorSheetProps {
   /** Absent for a new snippet. */
@@ -80,7 +80,9 @@ export function SnippetEditorSheet({
         multiline
         label={t('snippets.command')}
         value={line}
-        hint={t('snippets.commandHint', { example: markCode(EXAMPLE_COMMAND) })}
+        hint={t('snippets.commandHint', {
+          example: markCode(EXAMPLE_ARGUMENT),
+        })}
         error={isNameError ? undefined : message}
         onChangeText={setLine}
       />

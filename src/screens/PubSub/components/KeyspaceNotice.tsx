@@ -4,7 +4,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { markCode, Notice } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useIsCluster } from '../../../hooks/useIsCluster';
-import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { formatName } from '../../../lib/bytes/nameText';
@@ -20,14 +19,13 @@ export function KeyspaceNotice({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('pubsub');
   const openSection = useOpenSection();
   const isCluster = useIsCluster();
-  const isVisible = useIsVisible();
   const targets = useAppSelector((state) => state.pubSub.subscriptions)
     .map((state) => state.subscription)
     .filter((target) => listNotificationFlags(target).length > 0);
   const hasTargets = targets.length > 0;
   const { data: setting } = useServerQuery(
     notificationSettingQuery,
-    hasTargets && isVisible ? null : undefined,
+    hasTargets ? null : undefined,
   );
   const silencedTarget = targets.find(
     (target) => setting !== undefined && isSilenced(target, setting),
