@@ -33,7 +33,15 @@ test.each([
   ['sshPassphrase', 'wrongPassphrase', { ...SSH, sshPassphrase: 'wrong' }],
   ['sshPrivateKey', 'publicKeyGiven', { ...SSH, sshPrivateKey: publicKey }],
   ['tlsCa', 'privateKeyGiven', { tls: true, tlsCa: privateKey }],
-  ['tlsClientKey', 'unsupportedClientKey', IDENTITY],
+  [
+    'tlsClientKey',
+    'unsupportedClientKey',
+    {
+      ...IDENTITY,
+      tlsClientKey: encryptedKey,
+      tlsClientKeyPassphrase: 'right',
+    },
+  ],
   [
     'tlsClientKeyPassphrase',
     'passphraseRequired',
