@@ -3,7 +3,10 @@ import { Dimensions } from 'react-native';
 /** The part of a React fiber that leads to the props of an element's components. */
 interface Fiber {
   return: Fiber | null;
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: {
+    maxFontSizeMultiplier?: number;
+    allowFontScaling?: boolean;
+  } | null;
 }
 
 /** react-native-web drops `maxFontSizeMultiplier`, so the DOM does not show it. */
@@ -15,7 +18,8 @@ function findMaxFontScale(element: Element): number | undefined {
   while (fiber && fiber.memoizedProps?.maxFontSizeMultiplier === undefined) {
     fiber = fiber.return;
   }
-  return fiber?.memoizedProps?.maxFontSizeMultiplier;
+  const props = fiber?.memoizedProps;
+  return props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
 }
 
 function scaleTexts(fontScale: number): void {

@@ -30,7 +30,7 @@ export function SessionSummary() {
     <View accessible accessibilityHint={statusText} style={styles.summary}>
       <ConnectionAvatar connection={connection} />
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2} ellipsizeMode="middle">
+        <Text variant="heading" numberOfLines={2}>
           {connection.name}
         </Text>
         <View style={styles.details}>

@@ -22,7 +22,7 @@ export interface TouchableProps extends Omit<
   isDisabled?: boolean;
   /** Acts on both taps of a double tap, as a key of a keyboard does. */
   isRepeatable?: boolean;
-  /** A tap gives the selection haptic. Defaults to true for tabs and switches. */
+  /** A tap gives the selection haptic. Defaults to true for tabs, switches and radio buttons. */
   isSelection?: boolean;
   /** `highlight` suits rows and bare icons, `opacity` filled controls, and `none` backdrops. */
   feedback?: 'highlight' | 'opacity' | 'none';
@@ -36,7 +36,7 @@ export function Touchable({
   onLongPress,
   isDisabled = false,
   isRepeatable = false,
-  isSelection = role === 'tab' || role === 'switch',
+  isSelection = ['tab', 'switch', 'radio'].includes(role),
   feedback = 'highlight',
   style,
   ...props
