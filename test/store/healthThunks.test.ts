@@ -185,6 +185,17 @@ describe('in a cluster', () => {
   });
 });
 
+test('leaving the active connection during its check keeps its result', async () => {
+  const { store, checkAll, getCheck } = await openStore(activeServer);
+  const checking = checkAll();
+  await waitUntil(() => getCheck('Test server'));
+
+  await store.dispatch(openSession('Other'));
+  await checking;
+
+  expect(getCheck('Test server').state).toBe('healthy');
+});
+
 test('an edit discards the connection’s result', async () => {
   const { store, checkAll, getCheck } = await openStore(activeServer);
   await checkAll();

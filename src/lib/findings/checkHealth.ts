@@ -29,6 +29,11 @@ export type HealthCheck =
       nodeCount: number;
     };
 
+const INTERRUPTED_CHECK: HealthCheck = {
+  state: 'unknown',
+  error: { code: 'transport.cancelled' },
+};
+
 export function isInTrouble(check?: HealthCheck | null): boolean {
   return check?.state === 'failed' || check?.state === 'unhealthy';
 }
@@ -70,10 +75,12 @@ export async function checkHealth(
   onResult: (check: HealthCheck) => void,
 ): Promise<void> {
   const first = await takeReading(monitor);
-  onResult(first);
+  // The check may use the active session, which the user can leave meanwhile.
+  onResult(monitor.isClosed ? INTERRUPTED_CHECK : first);
   if ('error' in first) return;
   await new Promise<void>((resolve) => {
     setTimeout(resolve, SECOND_READING_DELAY_MS);
   });
-  onResult(await takeReading(monitor));
+  const second = await takeReading(monitor);
+  if (!monitor.isClosed) onResult(second);
 }

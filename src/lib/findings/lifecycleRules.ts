@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { formatDuration } from '../format';
 import type { ServerEvent } from '../server/events';
-import { getField } from '../server/parseInfo';
+import { getField, getNumberField } from '../server/parseInfo';
 import type { Finding, NodeFacts } from './Finding';
 import { createLink } from './links';
 
@@ -26,6 +26,21 @@ export function findLoading({ info }: NodeFacts): Finding | undefined {
     severity: 'critical',
     title: t('findings:loading.title'),
     evidence: t('findings:loading.evidence'),
+  };
+}
+
+/** Only Valkey reports a pause. */
+export function findWritePause({ info }: NodeFacts): Finding | undefined {
+  if (getField(info, 'paused_actions') !== 'write') return undefined;
+  const remainingMs = getNumberField(info, 'paused_timeout_milliseconds') ?? 0;
+  return {
+    kind: 'writePause',
+    severity: 'critical',
+    title: t('findings:writePause.title'),
+    evidence: t('findings:writePause.evidence', {
+      duration: formatDuration(remainingMs / 1000),
+    }),
+    link: createLink('clients'),
   };
 }
 

@@ -15,6 +15,7 @@ import {
   findFailover,
   findLoading,
   findRestart,
+  findWritePause,
   listRecentEvents,
 } from './lifecycleRules';
 import { findFragmentation, findMemoryPressure } from './memoryRules';
@@ -34,6 +35,7 @@ import {
 /** Among findings of equal severity, a cause comes before its symptoms. */
 const NODE_RULES: NodeRule[] = [
   findLoading,
+  findWritePause,
   findFailedSnapshot,
   findFailedAppend,
   findMemoryPressure,

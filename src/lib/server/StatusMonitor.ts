@@ -39,12 +39,16 @@ export class StatusMonitor {
     return this.history.status;
   }
 
+  /** The end of the session aborts its read, which says nothing about the server. */
+  get isClosed(): boolean {
+    return this.session.state.status === 'idle';
+  }
+
   /** Never rejects. */
   async poll(): Promise<PolledStatus> {
     const pollStartedAtMs = Date.now();
     const result = await this.readNodes();
-    // The end of the session aborts its read, which says nothing about the server.
-    if (this.session.state.status !== 'idle') {
+    if (!this.isClosed) {
       this.history.status = advanceStatus(this.status, result);
     }
     return { ...this.status, error: result.error, pollStartedAtMs };

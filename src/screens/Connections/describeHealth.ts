@@ -31,6 +31,8 @@ const REASON_BY_CODE: Partial<Record<ErrorCode, keyof typeof health.reasons>> =
     'connection.wrongPassword': 'wrongPassword',
     'connection.passwordRequired': 'passwordRequired',
     'connection.busy': 'busy',
+    'connection.tooManyClients': 'tooManyClients',
+    'transport.cancelled': 'interrupted',
     'transport.unreachable': 'unreachable',
     'transport.localNetworkUnreachable': 'unreachable',
     'transport.sshForwardingFailed': 'unreachable',

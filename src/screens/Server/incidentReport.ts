@@ -99,7 +99,12 @@ export function formatIncidentReport(
   );
   const figures = [
     ...Object.values(describeFigures(summary, samples)),
-    ...(memoryUsage ? listMemoryParts(memoryUsage) : []),
+    ...(memoryUsage ? listMemoryParts(memoryUsage) : []).map(
+      ({ label, value }) => ({
+        label: joinParts(t('server:sections.memory'), label),
+        value,
+      }),
+    ),
     ...listRateFigures(summary, samples),
   ].map(({ label, value }) => `${label}: ${value}`);
   const replication = listShards(status, reading, address)

@@ -6,6 +6,7 @@ import {
   listRefusalConfig,
   startRefusal,
 } from '../../../dev/server/refusals';
+import { findServerBinary } from '../../../dev/server/startServer';
 import { needsAttention } from '../../../src/lib/findings/Finding';
 import { listNodeHistory } from '../../../src/lib/server/metricHistory';
 import { findInterval } from '../../../src/lib/server/rates';
@@ -322,6 +323,19 @@ describe('commands', () => {
 });
 
 describe('lifecycle', () => {
+  (findServerBinary().includes('valkey') ? test : test.skip)(
+    'a write pause is reported',
+    async () => {
+      const node = await startTestNode();
+      const { waitForFinding } = await watchServer(node);
+
+      await node.client.run('CLIENT', 'PAUSE', 100_000, 'WRITE');
+
+      const finding = await waitForFinding(/^Writes are paused$/);
+      expect(finding.evidence).toMatch(/for up to 1m \d+s more/);
+    },
+  );
+
   test('a recent start is only a notice', async () => {
     const { monitor } = await watchServer(await startTestNode());
 

@@ -27,7 +27,7 @@ describe('Overview', () => {
   test('a healthy server says so', async () => {
     await renderServer(await startTestNode());
 
-    expect(screen.getByText('No problems found')).toBeOnTheScreen();
+    expect(await screen.findByText('No problems found')).toBeOnTheScreen();
   });
 
   test('a finding leads to its tab', async () => {
@@ -43,6 +43,7 @@ describe('Overview', () => {
   test('the figures of a stopped server are marked stale, and no longer healthy', async () => {
     const node = await startTestNode();
     await renderServer(node);
+    await screen.findByText('No problems found');
 
     node.sendSignal('SIGSTOP');
 

@@ -8,6 +8,7 @@ import {
   Icon,
   ListRow,
   RowGroup,
+  Spinner,
   Text,
   Touchable,
 } from '../../../components/ui';
@@ -80,10 +81,17 @@ interface FindingListProps {
   /** The nodes of a cluster, if the findings are those of all. */
   nodes?: readonly NodeStatus[];
   isLive: boolean;
+  /** False until a second reading allows the findings that need a rate. */
+  hasRates: boolean;
 }
 
 /** One row for each kind of finding, or one that says there is none. */
-export function FindingList({ findings, nodes, isLive }: FindingListProps) {
+export function FindingList({
+  findings,
+  nodes,
+  isLive,
+  hasRates,
+}: FindingListProps) {
   const { t } = useTranslation(['server', 'findings']);
   const openSection = useOpenSection();
   const showLocation = useShowLocation();
@@ -95,8 +103,14 @@ export function FindingList({ findings, nodes, isLive }: FindingListProps) {
     return (
       <RowGroup>
         <ListRow
-          leading={<Icon icon={CircleCheck} color="successText" />}
-          title={t('findings.none')}
+          leading={
+            hasRates ? (
+              <Icon icon={CircleCheck} color="successText" />
+            ) : (
+              <Spinner />
+            )
+          }
+          title={t(hasRates ? 'findings.none' : 'findings.pending')}
           subtitle={findings[0]?.title}
         />
       </RowGroup>

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui';
+import { listNodeHistory } from '../../../lib/server/metricHistory';
+import { findInterval } from '../../../lib/server/rates';
 import { selectByNode } from '../../../lib/server/ServerStatus';
 import { summarizeNodes } from '../../../lib/server/summarizeNodes';
 import { ShareReportButton } from '../components/ShareReportButton';
@@ -21,6 +23,9 @@ function Overview({ status }: { status: ShownStatus }) {
   const summary = summarizeNodes(reading.nodes, address);
   const { answeredNodes, failedNodes } = summary;
   const isPartial = failedNodes.length > 0;
+  const hasRates = answeredNodes.every((node) =>
+    findInterval(listNodeHistory(samples, node.address)),
+  );
   const info = answeredNodes[0]?.info;
 
   return (
@@ -29,6 +34,7 @@ function Overview({ status }: { status: ShownStatus }) {
         findings={selectByNode(status.findings, address)}
         nodes={showsTotals ? reading.nodes : undefined}
         isLive={status.isLive}
+        hasRates={hasRates}
       />
       {isPartial && (
         <Notice
