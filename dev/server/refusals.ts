@@ -1,11 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Endpoint } from '../../src/lib/connection/Connector';
 import { returnServerError, ServerError } from '../../src/lib/resp/reply';
 import { waitUntil } from '../waitUntil';
 import { AdminClient } from './AdminClient';
-import { findServerBinary } from './startServer';
+import { isVersion6Server } from './startServer';
 import { startTcpServer } from './startTcpServer';
 
 type Server = AdminClient & Endpoint;
@@ -19,8 +18,7 @@ const PAUSE_MS = 90_000;
 
 /** Redis 6 and KeyDB can neither answer promptly while they load nor be told to finish. */
 export function canHoldLoading(): boolean {
-  const version = execFileSync(findServerBinary() ?? '', ['--version']);
-  return !/ v=6\.|^KeyDB/.test(version.toString());
+  return !isVersion6Server();
 }
 
 /** The configuration that `startRefusal` needs. */

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -42,6 +43,12 @@ export function findServerBinary(): string | undefined {
     process.env.TEST_SERVER_BINARY ||
     findExecutable('valkey-server', 'redis-server')
   );
+}
+
+/** True for Redis 6, and for KeyDB, which derives from it. */
+export function isVersion6Server(): boolean {
+  const version = execFileSync(findServerBinary() ?? '', ['--version']);
+  return / v=6\.|^KeyDB/.test(version.toString());
 }
 
 /** Starts a real server on a free loopback port, without persistence. */

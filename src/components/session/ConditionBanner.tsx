@@ -74,6 +74,7 @@ export function ConditionBanner({ condition }: { condition: ServerCondition }) {
   }
   return (
     <Touchable
+      aria-label={isCollapsed ? title : `${title}. ${message} ${caption}`}
       aria-expanded={!isCollapsed}
       feedback="opacity"
       onPress={() => dispatch(conditionBannerToggled())}

@@ -160,7 +160,7 @@ describe('a killed primary', () => {
     const key = findKeyOn(cluster, 1);
     const { session, recorder } = await openTestSession(cluster);
     await getValue(session, key);
-    cluster.primaries[1].sendSignal('SIGSTOP');
+    await cluster.primaries[1].client.run('CLIENT', 'PAUSE', 60_000, 'WRITE');
     const write = runCommand(session.main.forKey(asBytes(key)), ['INCR', key]);
     const outcome = write.catch((error) => error.code);
     await waitUntil(() => recorder.commandNames.includes('INCR'));

@@ -1,5 +1,8 @@
+import { encodeReply } from '../../../dev/fake-resp-server/replies';
 import { startTcpServer } from '../../../dev/server/startTcpServer';
+import { TrafficRecorder } from '../../../dev/server/TrafficRecorder';
 import { waitUntil } from '../../../dev/waitUntil';
+import { createScriptedNetwork } from '../../fakes/ScriptedTransport';
 import {
   createTestSession,
   openTestSession,
@@ -84,6 +87,24 @@ test.each([
   await listener.stop();
 
   expect(error.code).toBe(expectedCode);
+});
+
+test('identifies KeyDB, which reports a Redis version and whose active replica takes writes', async () => {
+  const replyByName = {
+    INFO: '# Server\r\nredis_version:6.3.4\r\n# Replication\r\nrole:active-replica\r\n# KeyDB\r\nmvcc_depth:0\r\n',
+    COMMAND: [null, null],
+  };
+  const network = createScriptedNetwork({
+    replies: ([name]) => encodeReply(replyByName[name] ?? 'OK'),
+  });
+  const { session } = createTestSession(server, {}, new TrafficRecorder(network.createConnector));
+
+  await session.connect();
+
+  expect(session.state.profile).toMatchObject({
+    product: { name: 'KeyDB', version: '6.3.4' },
+    isReplica: false,
+  });
 });
 
 test('a reconnect restores the database index', async () => {

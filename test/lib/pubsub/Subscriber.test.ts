@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import type { ConnectionSeed } from '../../../dev/AppSeed';
-import { findServerBinary } from '../../../dev/server/startServer';
+import { isVersion6Server } from '../../../dev/server/startServer';
 import { waitUntil } from '../../../dev/waitUntil';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import type { Endpoint } from '../../../src/lib/connection/Connector';
@@ -22,9 +21,7 @@ import {
 import { recordChanges } from '../../support/recordChanges';
 import { setUpServer } from '../../support/setUpServer';
 
-const hasShardedChannels = !/v=6\./.test(
-  execFileSync(findServerBinary()!, ['--version'], { encoding: 'utf8' }),
-);
+const hasShardedChannels = !isVersion6Server();
 
 async function openSubscriber(
   endpoint: Endpoint,
