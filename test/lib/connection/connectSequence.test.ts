@@ -97,7 +97,11 @@ test('identifies KeyDB, which reports a Redis version and whose active replica t
   const network = createScriptedNetwork({
     replies: ([name]) => encodeReply(replyByName[name] ?? 'OK'),
   });
-  const { session } = createTestSession(server, {}, new TrafficRecorder(network.createConnector));
+  const { session } = createTestSession(
+    server,
+    {},
+    new TrafficRecorder(network.createConnector),
+  );
 
   await session.connect();
 
