@@ -94,7 +94,7 @@ export class SharedClient implements LockableRunner {
       const request: Request = {
         run: (client) => run(client).then(resolve).then(settle),
         reject: (error) => {
-          reject(error as Error);
+          reject(error instanceof Error ? error : new Error(String(error)));
           settle();
         },
         isRead: signal !== undefined,
