@@ -66,6 +66,18 @@ describe.each([
     expect(await server.run('LLEN', 'jobs')).toBe(2);
   });
 
+  test('on a sheet’s Delete removes one of equal elements', async () => {
+    await server.run('RPUSH', 'jobs', 'retry', 'retry', 'retry');
+    const page = await openServer(delayMs);
+    await pressButton(page, 'jobs');
+    await pressButton(page, '0, retry');
+
+    await doubleTapElement(getButton(page, 'Delete'), intervalMs);
+
+    await waitForText(page, '2 elements');
+    expect(await server.run('LLEN', 'jobs')).toBe(2);
+  });
+
   test('on Publish sends one message', async () => {
     const page = await openServer(delayMs);
     await server.run('CONFIG', 'RESETSTAT');

@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawerContext } from '../../contexts/DrawerContext';
-import { spacing } from '../../theme';
+import { spacing, TOUCH_TARGET, useLayout } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,6 +28,7 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDrawer = useContext(DrawerContext);
+  const { isCompact } = useLayout();
 
   const leadingButtons = {
     menu: openDrawer && (
@@ -45,49 +46,46 @@ export function Header({
   const leadingButton =
     typeof leading === 'string' ? leadingButtons[leading] : leading;
 
+  const subtitleLine =
+    typeof subtitle === 'string' ? (
+      <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        {subtitle}
+      </Text>
+    ) : (
+      subtitle
+    );
+  // Beside the actions, a narrow window would leave the connection's name a few letters.
+  const isSubtitleBelow = isCompact && !!subtitle && !!actions;
+
   return (
-    <View style={styles.header}>
-      {leadingButton}
-      <View style={[styles.titles, !leadingButton && styles.indented]}>
-        {typeof title === 'string' ? (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-        {typeof subtitle === 'string' ? (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+    <View style={[styles.header, isSubtitleBelow && styles.twoRowHeader]}>
+      <View style={styles.row}>
+        {leadingButton}
+        <View style={[styles.titles, !leadingButton && styles.indented]}>
+          {typeof title === 'string' ? (
+            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {!isSubtitleBelow && subtitleLine}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {isSubtitleBelow && (
+        <View style={[styles.secondRow, !leadingButton && styles.indented]}>{subtitleLine}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  header: { minHeight: 64, justifyContent: 'center', padding: spacing.sm },
+  twoRowHeader: { paddingTop: 0 },
+  // Its buttons win where the subtitle's touch target reaches under them.
+  row: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  secondRow: { marginTop: -spacing.xs, paddingLeft: TOUCH_TARGET + spacing.xs },
   titles: { flex: 1 },
   indented: { paddingLeft: spacing.md },
 });
