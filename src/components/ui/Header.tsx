@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawerContext } from '../../contexts/DrawerContext';
@@ -11,6 +11,9 @@ import { Text } from './Text';
 
 /** A header does not scroll, so it grows less than the content does. */
 export const HEADER_MAX_FONT_SCALE = 1.4;
+
+/** With less room beside the actions, a connection's name would be cut to a few letters. */
+const MIN_SUBTITLE_WIDTH = 210;
 
 export interface HeaderProps {
   title: string | ReactElement;
@@ -29,6 +32,7 @@ export function Header({
   const navigation = useNavigation();
   const openDrawer = useContext(DrawerContext);
   const { isCompact } = useLayout();
+  const [isCrowded, setIsCrowded] = useState(false);
 
   const leadingButtons = {
     menu: openDrawer && (
@@ -48,22 +52,36 @@ export function Header({
 
   const subtitleLine =
     typeof subtitle === 'string' ? (
-      <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+      >
         {subtitle}
       </Text>
     ) : (
       subtitle
     );
-  // Beside the actions, a narrow window would leave the connection's name a few letters.
-  const isSubtitleBelow = isCompact && !!subtitle && !!actions;
+  const isSubtitleBelow = (isCompact || isCrowded) && !!subtitle && !!actions;
 
   return (
     <View style={[styles.header, isSubtitleBelow && styles.twoRowHeader]}>
       <View style={styles.row}>
         {leadingButton}
-        <View style={[styles.titles, !leadingButton && styles.indented]}>
+        <View
+          style={[styles.titles, !leadingButton && styles.indented]}
+          onLayout={({ nativeEvent }) =>
+            setIsCrowded(nativeEvent.layout.width < MIN_SUBTITLE_WIDTH)
+          }
+        >
           {typeof title === 'string' ? (
-            <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : (
@@ -74,7 +92,9 @@ export function Header({
         {actions}
       </View>
       {isSubtitleBelow && (
-        <View style={[styles.secondRow, !leadingButton && styles.indented]}>{subtitleLine}</View>
+        <View style={[styles.secondRow, !leadingButton && styles.indented]}>
+          {subtitleLine}
+        </View>
       )}
     </View>
   );
@@ -84,7 +104,13 @@ const styles = StyleSheet.create({
   header: { minHeight: 64, justifyContent: 'center', padding: spacing.sm },
   twoRowHeader: { paddingTop: 0 },
   // Its buttons win where the subtitle's touch target reaches under them.
-  row: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: {
+    zIndex: 1,
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   secondRow: { marginTop: -spacing.xs, paddingLeft: TOUCH_TARGET + spacing.xs },
   titles: { flex: 1 },
   indented: { paddingLeft: spacing.md },
