@@ -29,6 +29,10 @@ export interface NodeScanOptions extends ScanFilter {
   onExcluded?: (key: ByteString) => void;
 }
 
+export interface ScanFailure {
+  error: unknown;
+}
+
 /** What the scans of all primaries share. */
 export interface ScanContext {
   options: NodeScanOptions;
@@ -36,7 +40,7 @@ export interface ScanContext {
   /** `host:port` of the nodes that `onBatch` failed to reach. */
   failedNodes: Set<string>;
   addProgress: (matchCount: number, scannedKeyCount: number) => void;
-  fail: (error: unknown) => void;
+  stop: (failure: ScanFailure) => void;
 }
 
 /** A long scan of one primary. The next SCAN is in flight while the keys of the last are handled. */
@@ -164,7 +168,7 @@ export class NodeScan {
       if (keys.length > 0) await context.options.onBatch(keys, cursor.node);
       context.addProgress(keys.length, scannedKeyCount);
     } catch (error) {
-      if (!(error instanceof NodeFailure)) return context.fail(error);
+      if (!(error instanceof NodeFailure)) return context.stop({ error });
       const address = formatEndpoint(error.endpoint);
       context.failedNodes.add(address);
       cursor.isUnreachable ||= address === formatEndpoint(cursor.node.endpoint);

@@ -1,4 +1,5 @@
 import type { CommandExecutor } from '../connection/CommandExecutor';
+import { Emitter } from '../Emitter';
 import { fetchOwnSlots, isMigrating } from './fetchOwnSlots';
 import { type ScanCoverage, sumCoverage } from './NodeCursor';
 import {
@@ -7,6 +8,7 @@ import {
   type NodeScanOptions,
   type ScanBudget,
   type ScanContext,
+  type ScanFailure,
 } from './NodeScan';
 import { RECENT_KEY_CAPACITY } from './RecentKeySet';
 
@@ -36,6 +38,7 @@ class KeyspaceScan implements ScanContext {
   isStopped = false;
   readonly failedNodes = new Set<string>();
 
+  private readonly stopped = new Emitter<ScanFailure | undefined>();
   private readonly nodeScans: NodeScan[];
   private readonly budget: ScanBudget;
   private matchCount = 0;
@@ -46,7 +49,6 @@ class KeyspaceScan implements ScanContext {
   constructor(
     executor: CommandExecutor,
     readonly options: ScanOptions,
-    readonly fail: (error: unknown) => void,
   ) {
     const { keyLimit = Infinity, byteLimit = Infinity } = options;
     this.budget = { keyCount: keyLimit, byteCount: byteLimit };
@@ -55,6 +57,20 @@ class KeyspaceScan implements ScanContext {
       (node) =>
         new NodeScan(node, this, RECENT_KEY_CAPACITY / primaries.length),
     );
+  }
+
+  stop(failure?: ScanFailure): void {
+    this.isStopped = true;
+    this.stopped.emit(failure);
+  }
+
+  /** Rejects if the scan is stopped by a failure. */
+  async waitUntilStopped(): Promise<'cancelled'> {
+    const failure = await new Promise<ScanFailure | undefined>((resolve) =>
+      this.stopped.subscribe(resolve),
+    );
+    if (failure) throw failure.error;
+    return 'cancelled';
   }
 
   addProgress(matchCount: number, scannedKeyCount: number): void {
@@ -134,29 +150,20 @@ class KeyspaceScan implements ScanContext {
  * `signal` aborts. A cluster node that fails is named in the result; any other
  * failure, such as a drop or a denied SCAN, rejects.
  */
-export function scanKeyspace(
+export async function scanKeyspace(
   executor: CommandExecutor,
   options: ScanOptions,
 ): Promise<ScanResult> {
   const { signal } = options;
-  return new Promise((resolve, reject: (error: unknown) => void) => {
-    const stop = () => {
-      scan.isStopped = true;
-      signal?.removeEventListener('abort', cancel);
-    };
-    const finish = (outcome: ScanResult['outcome']) => {
-      stop();
-      resolve({ ...scan.getProgress(), outcome });
-    };
-    const fail = (error: unknown) => {
-      stop();
-      reject(error);
-    };
-    const cancel = () => finish('cancelled');
-    const scan = new KeyspaceScan(executor, options, fail);
-
-    if (signal?.aborted) return cancel();
-    signal?.addEventListener('abort', cancel);
-    scan.run().then(finish, fail);
-  });
+  const scan = new KeyspaceScan(executor, options);
+  const cancel = () => scan.stop();
+  if (signal?.aborted) return { ...scan.getProgress(), outcome: 'cancelled' };
+  signal?.addEventListener('abort', cancel);
+  try {
+    const outcome = await Promise.race([scan.waitUntilStopped(), scan.run()]);
+    return { ...scan.getProgress(), outcome };
+  } finally {
+    scan.stop();
+    signal?.removeEventListener('abort', cancel);
+  }
 }

@@ -1,5 +1,6 @@
 import { type ByteString, encodeUtf8 } from '../bytes/byteString';
 import type { Connection } from '../connection/Connection';
+import { escapeRegExp } from '../escapeRegExp';
 
 export function getSeparatorBytes({
   separators,
@@ -13,6 +14,6 @@ export function createSeparatorSource(
 ): string {
   const alternatives = [...separators]
     .sort((first, second) => second.length - first.length)
-    .map((separator) => separator.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
+    .map(escapeRegExp);
   return alternatives.join('|') || '(?!)';
 }

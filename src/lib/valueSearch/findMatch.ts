@@ -1,5 +1,6 @@
 import { type ByteString, decodeUtf8 } from '../bytes/byteString';
 import { decodeToText } from '../decoders/decodeToText';
+import { escapeRegExp } from '../escapeRegExp';
 import type { Task } from '../task';
 
 /** A value that decodes to more is searched only this far. */
@@ -20,7 +21,7 @@ export interface MatchContext {
 
 /** The expression matches `text` literally, in any letter case. */
 export function createTextExpression(text: string): RegExp {
-  return new RegExp(text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'), 'i');
+  return new RegExp(escapeRegExp(text), 'i');
 }
 
 function findInText(bytes: ByteString, expression: RegExp, isDecoded: boolean) {

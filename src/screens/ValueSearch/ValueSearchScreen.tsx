@@ -43,7 +43,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
 
   return (
     <Screen>
-      <SessionHeader title={t('title')} />
+      <SessionHeader title={t('title')} leading="back" />
       <View style={styles.form}>
         <SearchField
           isData

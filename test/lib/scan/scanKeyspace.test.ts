@@ -215,3 +215,14 @@ test('rejects when SCAN is denied', async () => {
     code: 'connection.denied',
   });
 });
+
+test('rejects with the failure of a consumer', async () => {
+  await seedKeys(3);
+  const { session } = await openTestSession(server);
+
+  const scan = collectScan(session, {
+    onBatch: () => Promise.reject(new Error('failed')),
+  });
+
+  await expect(scan).rejects.toThrow('failed');
+});

@@ -65,7 +65,7 @@ export function CoverageBar({
           variant="link"
           label={t(isOutdated ? 'searchAgain' : 'searchAll')}
           isDisabled={!isConnected}
-          onPress={() => browser.searchAll()}
+          onPress={() => (isOutdated ? browser.refresh() : browser.searchAll())}
         />
       )}
       {isSearching && (

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   KeyName,
   ListRow,
   Span,
@@ -39,11 +38,11 @@ export const MatchRow = memo(function MatchRow({
         <View style={styles.title}>
           <TypeBadge type={type} />
           <KeyName name={key} />
-          {isDecoded && <Badge label={t('decoded')} />}
         </View>
       }
       subtitle={
         <Text variant="dataSmall" color="secondaryText" numberOfLines={3}>
+          {isDecoded && <Span weight="medium">{t('decoded')} · </Span>}
           {location}
           {before}
           <Span isMono weight="bold" color="accentText">

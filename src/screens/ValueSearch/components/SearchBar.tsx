@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  status: { flexGrow: 1, flexBasis: 120, gap: spacing.sm },
+  status: { flexGrow: 1, flexBasis: 96, gap: spacing.sm },
   button: { minWidth: 96 },
 });
