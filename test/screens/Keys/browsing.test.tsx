@@ -191,6 +191,25 @@ test('sorting by size fetches the sizes of the rows that are off screen', async 
   expect(await findRow('largest')).toBeOnTheScreen();
 });
 
+test('a key that was gone and is created again is listed with its new type', async () => {
+  await server.run('SET', 'lock', 'x');
+  await renderApp({ server });
+  await searchKeys('lock');
+  await within(await findRow('lock')).findByText('string');
+  await server.run('DEL', 'lock');
+  await pressButton('lock');
+  await findRow('Check again');
+  await server.run('SADD', 'lock', 'owner');
+
+  await pressButton('Check again');
+  await screen.findByText('owner');
+  await pressButton('Back');
+
+  expect(
+    await within(await findRow('lock')).findByText('set'),
+  ).toBeOnTheScreen();
+});
+
 test('the JSON chip is hidden without the module', async () => {
   await renderApp({ server });
 

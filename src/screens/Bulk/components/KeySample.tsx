@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../components/ui';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { toPreviewText } from '../../../lib/bytes/escapedText';
+import { formatName } from '../../../lib/bytes/nameText';
 import { TOUCH_TARGET } from '../../../theme';
 
 const SAMPLE_KEY_COUNT = 20;
@@ -33,8 +33,13 @@ export const KeySample = memo(function KeySample({
         {sample.map((keyName) => (
           <ListRow
             key={keyName}
-            aria-label={toPreviewText(keyName)}
-            title={<KeyName name={keyName} />}
+            aria-label={formatName(keyName)}
+            title={
+              <KeyName
+                name={keyName}
+                neighbors={sample.filter((other) => other !== keyName)}
+              />
+            }
             hasChevron
             style={styles.row}
             onPress={() => navigation.navigate('KeyDetail', { keyName })}
