@@ -13,6 +13,6 @@ export async function applyWrite<Args extends unknown[], Result>(
     async () => true,
     (writer) => write(writer, ...args),
   );
-  if (outcome.status !== 'applied') throw outcome.error;
+  if (!('result' in outcome)) throw outcome.error;
   return outcome.result;
 }

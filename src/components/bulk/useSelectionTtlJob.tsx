@@ -31,6 +31,6 @@ export function useSelectionTtlJob() {
       (writer) => launchJob(startKeyJob(writer, { action, keys })),
     );
     if (outcome.error) showErrorToast(outcome.error);
-    return outcome.status === 'applied' && outcome.result;
+    return 'result' in outcome && outcome.result;
   };
 }

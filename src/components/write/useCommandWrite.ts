@@ -21,10 +21,8 @@ export function useCommandWrite() {
     task: (writer?: Writer) => Promise<unknown>,
   ): Promise<void> => {
     if (request.isWrite) {
-      const outcome = await submitWrite(request, task);
-      if (outcome.status === 'notApplied' || outcome.status === 'unknown') {
-        throw outcome.error;
-      }
+      const { error } = await submitWrite(request, task);
+      if (error) throw error;
     } else if (!request.alwaysConfirm || (await confirm(request))) {
       await task();
     }

@@ -147,7 +147,7 @@ export function useDeleteKeys() {
       },
     );
     if (outcome.error) showErrorToast(outcome.error);
-    if (outcome.status !== 'applied') return false;
+    if (!('result' in outcome)) return false;
 
     const { result } = outcome;
     if ('status' in result) return confirmAndDelete(keys, result, hasDraft);

@@ -4,8 +4,8 @@ import type { Connection } from '../connection/Connection';
 import type { ErrorInfo } from '../errors';
 import type { Revert } from './Revert';
 
-export type ChangeStatus =
-  | 'running'
+/** How a write ended. */
+export type WriteStatus =
   | 'applied'
   /** Some of its keys or commands were applied, and others were not. */
   | 'partial'
@@ -14,6 +14,8 @@ export type ChangeStatus =
   | 'notApplied'
   /** The server found nothing to change. */
   | 'unchanged';
+
+export type ChangeStatus = WriteStatus | 'running';
 
 /** The keys or commands of one write, by outcome. */
 export interface ChangeCounts {
@@ -77,10 +79,19 @@ export function getCountsStatus({
   failed = 0,
   unknown = 0,
   notRun = 0,
-}: ChangeCounts): ChangeStatus {
+}: ChangeCounts): WriteStatus {
   if (unknown > 0) return 'unknown';
   if (failed + notRun > 0) return applied > 0 ? 'partial' : 'notApplied';
   return applied > 0 ? 'applied' : 'unchanged';
+}
+
+/** The result of `verify` for a `current` value. A third value may have followed either version. */
+export function isChangeApplied(
+  current: ByteString | undefined,
+  { before, after }: Pick<ChangeCopy, 'before' | 'after'>,
+): boolean | undefined {
+  if (current === after) return true;
+  return current === before ? false : undefined;
 }
 
 /** A revert checks the server first, so it is also safe after an unknown outcome. */

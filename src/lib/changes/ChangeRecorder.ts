@@ -1,14 +1,15 @@
 import type { ByteString } from '../bytes/byteString';
 import type { Session } from '../connection/Session';
 import { createId } from '../createId';
-import { toErrorInfo } from '../errors';
+import { hasErrorCode, toErrorInfo } from '../errors';
 import { ServerError } from '../resp/reply';
-import { toWriteFailure, type WriteFailure } from '../write/WriteOutcome';
+import { toWriteFailure, type WriteOutcome } from '../write/WriteOutcome';
 import {
   type Change,
   type ChangeDetails,
   type ChangeStatus,
   getCountsStatus,
+  type WriteStatus,
 } from './Change';
 
 const MAX_LISTED_KEY_COUNT = 20;
@@ -55,12 +56,30 @@ export class ChangeRecorder {
     this.firstError ??= error;
   }
 
+  /** Ends a write whose task returned `result`. */
+  recordResult<Result>(result: Result): WriteOutcome<Result> {
+    const status = getCountsStatus(this.details.counts ?? this.replyCounts);
+    return {
+      status,
+      result,
+      change: this.announceEnd(status, this.firstError),
+    };
+  }
+
+  /** Ends a write whose task threw `error`. */
+  recordFailure(error: unknown): WriteOutcome<never> {
+    // The task also reads, and an unanswered read has changed nothing.
+    const isUnknown = hasErrorCode(error, 'connection.outcomeUnknown');
+    const knownStatus = this.details.counts?.applied ? 'partial' : 'notApplied';
+    const status = isUnknown ? 'unknown' : knownStatus;
+    return { status, error, change: this.announceEnd(status, error) };
+  }
+
   /** Returns undefined if the write sent nothing. */
-  finish(failure?: WriteFailure): Change | undefined {
+  private announceEnd(status: WriteStatus, cause: unknown): Change | undefined {
     if (this.origin === undefined) return undefined;
-    const status = this.getStatus(failure);
     const isSuccess = status === 'applied' || status === 'unchanged';
-    const error = isSuccess ? undefined : (failure?.error ?? this.firstError);
+    const error = isSuccess ? undefined : cause;
     const change = {
       ...this.createChange(this.origin, status),
       verify: status === 'unknown' ? this.details.verify : undefined,
@@ -68,13 +87,6 @@ export class ChangeRecorder {
     };
     this.session.writes.emit(change);
     return change;
-  }
-
-  private getStatus(failure?: WriteFailure): ChangeStatus {
-    const { counts } = this.details;
-    if (failure?.status === 'unknown') return 'unknown';
-    if (failure) return counts?.applied ? 'partial' : 'notApplied';
-    return getCountsStatus(counts ?? this.replyCounts);
   }
 
   private announceStart() {

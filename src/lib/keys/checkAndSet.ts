@@ -101,7 +101,8 @@ export async function runCheckAndSet(
       return recover(writer, error);
     },
   );
-  writer.record(edit.describeChange?.(replies) ?? {});
+  // An earlier attempt may have been refused, which is no partial failure.
+  writer.record({ counts: { applied: 1 }, ...edit.describeChange?.(replies) });
   if (renamedTo !== undefined) writer.markRenamed(key, renamedTo);
   return replies;
 }
@@ -144,20 +145,24 @@ async function runTransaction(
   const multiReply = readReplies.pop();
 
   let writes: readonly Command[];
+  let replies: RespReply[];
+  let isExecSent = false;
   try {
     checkType(edit, readReplies[0]);
     checkTransactionReply(watchReply);
     checkTransactionReply(multiReply);
     writes = edit.planWrites(readReplies.slice(1));
+    writer.record(edit.describeChange?.() ?? {});
+    // The write policy or a failover can make this reject without sending.
+    replies = await writer.send([edit.key], () => {
+      isExecSent = true;
+      return runner.runBatch([...writes, ['EXEC']]);
+    });
   } catch (error) {
-    await resetTransaction(runner, watchReply, multiReply);
+    if (!isExecSent) await resetTransaction(runner, watchReply, multiReply);
     throw error;
   }
 
-  writer.record(edit.describeChange?.() ?? {});
-  const replies = await writer.send([edit.key], () =>
-    runner.runBatch([...writes, ['EXEC']]),
-  );
   const execReply = replies.pop();
   // A server that lacks EXEC leaves the transaction open; one that refuses it does not.
   if (isUnavailable(execReply)) await resetSocket(runner, 'DISCARD');
@@ -165,7 +170,9 @@ async function runTransaction(
   // A write that the server refused to queue explains more than EXEC's own error.
   replies.forEach(expectValue);
   checkTransactionReply(unwrapExecRefusal(execReply));
-  return execReply === null ? null : expectArray(execReply).map(expectValue);
+  return execReply === null
+    ? null
+    : expectWriteReplies(writer, expectArray(execReply));
 }
 
 async function runWithoutTransaction(
@@ -179,19 +186,24 @@ async function runWithoutTransaction(
   ]);
   checkType(edit, typeReply);
   // One at a time, so that a refused write stops those that depend on it.
-  const values: RespValue[] = [];
+  const replies: RespReply[] = [];
   const writes = edit.planWrites(readReplies);
   writer.record(edit.describeChange?.() ?? {});
   for (const write of writes) {
-    const [reply] = await writer.send([edit.key], () =>
-      runner.runBatch([write]),
+    replies.push(
+      ...(await writer.send([edit.key], () => runner.runBatch([write]))),
     );
-    if (reply instanceof ServerError && values.length > 0) {
-      writer.record({ counts: { applied: values.length, failed: 1 } });
-    }
-    values.push(expectValue(reply));
+    if (replies.at(-1) instanceof ServerError) break;
   }
-  return values;
+  return expectWriteReplies(writer, replies);
+}
+
+/** Throws the first error reply. The writes before it stay applied, also in a transaction. */
+function expectWriteReplies(writer: Writer, replies: RespReply[]): RespValue[] {
+  const errorIndex = replies.findIndex((reply) => reply instanceof ServerError);
+  if (errorIndex > 0)
+    writer.record({ counts: { applied: errorIndex, failed: 1 } });
+  return replies.map(expectValue);
 }
 
 function checkType(

@@ -26,6 +26,8 @@ const TTL_TOLERANCE_MS = 1000;
 
 /** What the user has to accept before a copy starts. */
 export interface CopyCost {
+  /** The server copies the key itself, so only its memory matters. */
+  isInSlot?: boolean;
   /** Undefined if the server does not say. */
   byteCount?: number;
   shortage?: MemoryShortage;

@@ -5,8 +5,13 @@ import { expectNumber, type RespReply, ServerError } from '../resp/reply';
 import { toWriteFailure } from '../write/WriteOutcome';
 import type { Writer } from '../write/Writer';
 import { runCheckAndSet } from './checkAndSet';
-import { checkKeysExist, listDumpCommands, parseDump } from './keyDump';
-import { createRestoreRevert, type DeletedKey } from './restoreKeys';
+import { listDumpCommands, parseDump } from './keyDump';
+import {
+  checkSameKeysExist,
+  createRestoreRevert,
+  type DeletedKey,
+  getSingleValue,
+} from './restoreKeys';
 import { isLargeWrite, type KeySize, splitIntoBatches } from './serverRoom';
 import { runTransactions } from './transaction';
 
@@ -153,12 +158,13 @@ class Deletion {
     const copies = [...deletedKeys, ...unknownKeys].flatMap(
       (key) => this.copyByKey.get(key) ?? [],
     );
+    const before = getSingleValue(copies);
     this.writer.markRemoved([...deletedKeys, ...missingKeys]);
     this.writer.record({
       counts,
-      before: copies.length === 1 ? copies[0]?.value : undefined,
+      before,
       revert: copies.length > 0 ? createRestoreRevert(copies) : undefined,
-      verify: createVerify(unknownKeys),
+      verify: createVerify(unknownKeys, before),
     });
     return { counts, error: this.error };
   }
@@ -198,9 +204,12 @@ class Deletion {
 }
 
 /** Outside the class, so that the entry in Changes keeps no reference to the copies. */
-function createVerify(keys: readonly ByteString[]): ChangeDetails['verify'] {
+function createVerify(
+  keys: readonly ByteString[],
+  value: ByteString | undefined,
+): ChangeDetails['verify'] {
   return async (executor) => {
-    const doExist = await checkKeysExist(executor, keys);
+    const doExist = await checkSameKeysExist(executor, keys, value);
     return doExist === undefined ? undefined : !doExist;
   };
 }

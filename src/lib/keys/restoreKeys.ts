@@ -19,31 +19,39 @@ export interface DeletedKey extends KeyDump, KeySize {
   value?: ByteString;
 }
 
-/** Returns the string that now has the name of a single deleted string, if it is small. */
-async function fetchCurrentValue(
+/** Returns the value of `copies` if they are one small string. */
+export function getSingleValue(copies: readonly DeletedKey[]) {
+  return copies.length === 1 ? copies[0]?.value : undefined;
+}
+
+/** Returns undefined unless `key` holds a small string. */
+async function fetchSmallString(
   executor: CommandExecutor,
-  [copy, ...otherCopies]: readonly DeletedKey[],
+  key: ByteString,
 ): Promise<ByteString | undefined> {
-  if (copy?.value === undefined || otherCopies.length > 0) return undefined;
   const [reply] = await executor
-    .forKey(copy.key)
-    .runBatch([['GETRANGE', copy.key, 0, MAX_COMPARED_BYTE_COUNT]]);
+    .forKey(key)
+    .runBatch([['GETRANGE', key, 0, MAX_COMPARED_BYTE_COUNT]]);
   return typeof reply === 'string' && reply.length <= MAX_COMPARED_BYTE_COUNT
     ? reply
     : undefined;
 }
 
-async function verifyRestore(
+/** Like `checkKeysExist`, but undefined for a single string that no longer has `expectedValue`, since it may be a newer key. */
+export async function checkSameKeysExist(
   executor: CommandExecutor,
-  copies: readonly DeletedKey[],
+  keys: readonly ByteString[],
+  expectedValue: ByteString | undefined,
 ): Promise<boolean | undefined> {
-  const keys = copies.map(({ key }) => key);
-  const [doExist, value] = await Promise.all([
-    checkKeysExist(executor, keys),
-    fetchCurrentValue(executor, copies),
-  ]);
-  return doExist && (copies.length > 1 || value === copies[0]?.value);
+  const doExist = await checkKeysExist(executor, keys);
+  const [key] = keys;
+  if (!doExist || key === undefined || expectedValue === undefined)
+    return doExist;
+  return (await fetchSmallString(executor, key)) === expectedValue || undefined;
 }
+
+const listKeys = (copies: readonly DeletedKey[]) =>
+  copies.map(({ key }) => key);
 
 /** Returns the error of each copy that was not restored, and stops after a batch that fails as a whole. */
 async function sendRestores(
@@ -60,9 +68,8 @@ async function sendRestores(
       commands: [createRestoreCommand(copy, { shouldReplace })],
     }));
     try {
-      const repliesByKey = await writer.send(
-        batch.map(({ key }) => key),
-        () => executor.runForKeys(requests),
+      const repliesByKey = await writer.send(listKeys(batch), () =>
+        executor.runForKeys(requests),
       );
       batch.forEach((copy, index) => {
         const reply = repliesByKey[index]?.[0];
@@ -86,7 +93,13 @@ export function createRestoreRevert(
   return {
     keySizes: copies,
     async run(writer) {
+      const { main } = writer.session;
       const totalCount = pendingCopies.size;
+      // After a lost reply, a key proves its restore only if the name was free.
+      const didExist = await checkKeysExist(
+        main,
+        listKeys([...pendingCopies]),
+      ).catch(() => undefined);
       const errorByCopy = await sendRestores(
         writer,
         pendingCopies,
@@ -106,7 +119,15 @@ export function createRestoreRevert(
           failed: errorByCopy.size - unknownCopies.length,
           notRun: pendingCopies.size - errorByCopy.size,
         },
-        verify: (executor) => verifyRestore(executor, unknownCopies),
+        verify:
+          didExist === false
+            ? (executor) =>
+                checkSameKeysExist(
+                  executor,
+                  listKeys(unknownCopies),
+                  getSingleValue(unknownCopies),
+                )
+            : undefined,
       });
 
       const [failedCopy] = [
@@ -115,10 +136,14 @@ export function createRestoreRevert(
       ];
       if (failedCopy) throw toWriteFailure(errorByCopy.get(failedCopy)).error;
       const existingCopies = [...pendingCopies];
-      if (existingCopies.length === 0) return;
+      const [firstCopy] = existingCopies;
+      if (firstCopy === undefined) return;
       throw new RevertConflictError({
-        existingKeys: existingCopies.map(({ key }) => key),
-        current: await fetchCurrentValue(writer.session.main, existingCopies),
+        existingKeys: listKeys(existingCopies),
+        current:
+          getSingleValue(existingCopies) === undefined
+            ? undefined
+            : await fetchSmallString(main, firstCopy.key),
         overwrite: createRestoreRevert(existingCopies, { shouldReplace: true }),
       });
     },

@@ -1,6 +1,8 @@
+import type { ByteString } from '../bytes/byteString';
 import { formatName } from '../bytes/nameText';
 import type { ChangeDetails } from '../changes/Change';
 import { type Revert, RevertConflictError } from '../changes/Revert';
+import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError, hasErrorCode } from '../errors';
 import type { Command } from '../resp/encodeCommands';
 import { expectNumber, expectValue, ServerError } from '../resp/reply';
@@ -12,7 +14,12 @@ import {
   createSourceMissingError,
   type KeyTransfer,
 } from './copyAcrossSlots';
-import { checkKeysExist } from './keyDump';
+import { checkKeysExist, measureKeys } from './keyDump';
+import {
+  checkServerRoom,
+  isLargeWrite,
+  type MemoryShortage,
+} from './serverRoom';
 
 export type { KeyTransfer };
 
@@ -22,12 +29,17 @@ export type TransferResult =
   /** A rename across slots wrote the target. `error` says why the source remains, or may. */
   | { status: 'sourceKept'; error: unknown; sourceRemoval: CheckAndSet };
 
+function isInSlot(executor: CommandExecutor, { source, target }: KeyTransfer) {
+  return executor.groupBySlot([source, target]).length === 1;
+}
+
 /** Returns undefined if the names are in different slots, by the layout or by the server's reply. */
 async function sendInSlot(
   writer: Writer,
-  { source, target }: KeyTransfer,
+  transfer: KeyTransfer,
   commands: Command[],
 ) {
+  const { source, target } = transfer;
   if (source === target) {
     throw new AppError('keyDetail.sameName', 'target equals source');
   }
@@ -35,7 +47,7 @@ async function sendInSlot(
   writer.record({
     subject: `${formatName(source)} → ${formatName(target)}`,
   });
-  if (main.groupBySlot([source, target]).length > 1) return undefined;
+  if (!isInSlot(main, transfer)) return undefined;
   const replies = await writer.send([source, target], () =>
     main.forKey(target).runBatch(commands),
   );
@@ -140,12 +152,29 @@ export async function renameKey(
   return recordResult(writer, { status: 'written' });
 }
 
+/** Returns undefined if the server has room for a COPY of `source`, or does not say. */
+async function findCopyShortage(
+  executor: CommandExecutor,
+  source: ByteString,
+): Promise<MemoryShortage | undefined> {
+  const sizes = await measureKeys(executor, [source], 0);
+  if (sizes === undefined || !isLargeWrite(sizes)) return undefined;
+  const room = await checkServerRoom(executor, sizes);
+  return 'freeByteCount' in room ? room : undefined;
+}
+
 /** Copies the value and the TTL. */
 export async function duplicateKey(
   writer: Writer,
   transfer: KeyTransfer,
 ): Promise<TransferResult> {
   const { source, target, shouldOverwrite } = transfer;
+  const { main } = writer.session;
+  if (isInSlot(main, transfer) && !transfer.acceptedCost?.shortage) {
+    const shortage = await findCopyShortage(main, source);
+    if (shortage)
+      return { status: 'costly', cost: { isInSlot: true, shortage } };
+  }
   const replies = await sendInSlot(writer, transfer, [
     ['COPY', source, target, ...(shouldOverwrite ? ['REPLACE'] : [])],
     ['EXISTS', source],

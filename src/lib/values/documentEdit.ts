@@ -1,4 +1,5 @@
 import type { ByteString } from '../bytes/byteString';
+import { isChangeApplied } from '../changes/Change';
 import { createEditRevert } from '../changes/Revert';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import type { Command } from '../resp/encodeCommands';
@@ -64,9 +65,12 @@ export function createDocumentEdit(
         after,
         // Only the start of the overwritten value was read.
         revert: isPartialValue(expected) ? undefined : revert,
-        verify: async (executor) =>
-          parseReads(await executor.forKey(key).runBatch(reads)).bytes ===
-          after,
+        async verify(executor) {
+          const { bytes: current } = parseReads(
+            await executor.forKey(key).runBatch(reads),
+          );
+          return isChangeApplied(current, { before: expected.bytes, after });
+        },
       };
     },
   };

@@ -1,4 +1,5 @@
 import { asBytes, type ByteString } from '../bytes/byteString';
+import { isChangeApplied } from '../changes/Change';
 import { createEditRevert } from '../changes/Revert';
 import { AppError } from '../errors';
 import { formatJsonPath, type JsonPath } from '../json/jsonPath';
@@ -146,9 +147,13 @@ export function createJsonPathEdit(
             current && { current: current.json, edit: createInverse(current) }
           );
         }),
-        verify: async (executor) =>
-          parseJsonMatch(await runCommand(executor.forKey(key), valueRead)) ===
-          json,
+        async verify(executor) {
+          const reply = await runCommand(executor.forKey(key), valueRead);
+          return isChangeApplied(parseJsonMatch(reply), {
+            before: target.json,
+            after: json,
+          });
+        },
       };
     },
   };

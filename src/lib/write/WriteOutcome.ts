@@ -1,23 +1,22 @@
-import type { Change } from '../changes/Change';
+import type { Change, WriteStatus } from '../changes/Change';
 import { AppError, hasErrorCode, isUnanswered } from '../errors';
 
-export interface WriteFailure {
+interface WriteFailure {
   /** `unknown` means that the write was sent and got no reply. */
   status: 'notApplied' | 'unknown';
   error: unknown;
 }
 
-export type WriteOutcome<Result> =
-  /** The task ran to its end. For many keys or commands, `change.status` says how they fared. */
-  (
-    | { status: 'applied'; result: Result; error?: undefined }
-    /** The user declined the confirmation. */
-    | { status: 'cancelled'; error?: undefined }
-    | WriteFailure
-  ) & {
-    /** The entry in Changes. Absent if nothing was sent. */
-    change?: Change;
-  };
+/** Has a `result` if the task returned, which it can do with any status, and an `error` if it threw. */
+export type WriteOutcome<Result> = (
+  | { status: WriteStatus; result: Result; error?: undefined }
+  | { status: WriteFailure['status'] | 'partial'; error: unknown }
+  /** The user declined the confirmation. */
+  | { status: 'cancelled'; error?: undefined }
+) & {
+  /** The entry in Changes, which has the same status. Absent if nothing was sent. */
+  change?: Change;
+};
 
 export const CANCELLED = { status: 'cancelled' } as const;
 

@@ -1,12 +1,7 @@
 import { ChangeRecorder } from '../changes/ChangeRecorder';
 import type { Session } from '../connection/Session';
 import { checkWritePolicy } from '../connection/writePolicy';
-import { hasErrorCode } from '../errors';
-import {
-  CANCELLED,
-  type WriteFailure,
-  type WriteOutcome,
-} from './WriteOutcome';
+import { CANCELLED, type WriteOutcome } from './WriteOutcome';
 import { Writer } from './Writer';
 
 export type WriteTask<Result> = (writer: Writer) => Promise<Result>;
@@ -39,14 +34,9 @@ export async function runWrite<Result>(
   const recorder = new ChangeRecorder(session, title);
   const writer = new Writer(session, recorder);
   try {
-    const result = await task(writer);
-    return { status: 'applied', result, change: recorder.finish() };
+    return recorder.recordResult(await task(writer));
   } catch (error) {
-    // `task` also reads, and an unanswered read has changed nothing.
-    const isUnknown = hasErrorCode(error, 'connection.outcomeUnknown');
-    const status = isUnknown ? 'unknown' : 'notApplied';
-    const failure: WriteFailure = { status, error };
-    return { ...failure, change: recorder.finish(failure) };
+    return recorder.recordFailure(error);
   } finally {
     for (const change of writer.listChanges()) session.keyChanges.emit(change);
   }

@@ -87,14 +87,31 @@ describe('the entry of a write', () => {
     expect(change.status).toBe(expectedStatus);
   });
 
-  test('is partial if an edit without a transaction fails halfway', async () => {
+  test.each(['watched', 'none'])(
+    'is partial if an edit with the isolation %s fails halfway',
+    async (isolation) => {
+      const { write } = await openLog();
+      const planWrites = () => [SET, INVALID_SET];
+      const edit = { key: KEY, expectedType: 'none', reads: [], planWrites };
+
+      const { change } = await write(runCheckAndSet, edit, isolation);
+
+      expect(change.status).toBe('partial');
+    },
+  );
+
+  test('is applied if an edit recovers from a refused attempt', async () => {
     const { write } = await openLog();
-    const planWrites = () => [SET, INVALID_SET];
-    const edit = { key: KEY, expectedType: 'none', reads: [], planWrites };
 
-    const { change } = await write(runCheckAndSet, edit, 'none');
+    const { change } = await write(runCheckAndSet, {
+      key: KEY,
+      expectedType: 'none',
+      reads: [],
+      planWrites: () => [INVALID_SET],
+      recover: (writer) => sendCommands(writer, [SET]),
+    });
 
-    expect(change.status).toBe('partial');
+    expect(change.status).toBe('applied');
   });
 
   test('is unknown if the task swallows a lost reply', async () => {

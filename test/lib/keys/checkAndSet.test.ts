@@ -151,3 +151,16 @@ test('a drop after the write was sent leaves its outcome unknown', async () => {
 
   expect(await outcome).toBe('connection.outcomeUnknown');
 });
+
+test('a write that is refused after the check leaves the socket outside a transaction', async () => {
+  const { session, connection } = await openTestSession(server);
+  const planWrites = () => {
+    connection.isReadOnly = true;
+    return [['SET', KEY, 'new']];
+  };
+  await saveValue(session, { planWrites }).catch(() => {});
+
+  const replies = await session.main.forKey(KEY).runBatch([['GET', KEY]]);
+
+  expect(replies).toEqual(['old']);
+});

@@ -137,6 +137,17 @@ describe('a deletion', () => {
     expect(await server.run('GET', 'k')).toBe('v');
   });
 
+  test('whose reply is lost is not called unapplied if the key was created again', async () => {
+    await server.run('SET', 'k', 'old');
+    const { recorder, runDeletion, session } = await openDeletion(['k']);
+    const { change } = await dropReply(recorder, 'UNLINK', runDeletion, () =>
+      server.run('SET', 'k', 'newer', 'NX'),
+    );
+    await session.connect();
+
+    expect(await change.verify(session.main)).toBeUndefined();
+  });
+
   test('works for a user who may not WATCH', async () => {
     await server.run('SET', 'k', 'v');
     const credentials = await server.createUser('~* +@all -watch');
@@ -242,6 +253,18 @@ describe('Undo', () => {
 
     expect(questions).toMatchObject([{ shortage: { status: 'evicts' } }]);
     expect(recorder.commandNames).not.toContain('RESTORE');
+  });
+
+  test('whose reply is lost is not called applied if a newer key had the name', async () => {
+    await server.run('RPUSH', 'k', 'old');
+    const { revert, recorder, session } = await deleteWithUndo(['k']);
+    await server.run('RPUSH', 'k', 'newer');
+    const { change } = await dropReply(recorder, 'RESTORE', revert, async () =>
+      recorder.commandNames.includes('RESTORE'),
+    );
+    await session.connect();
+
+    expect(await change.verify?.(session.main)).toBeUndefined();
   });
 
   test('whose reply is lost is unknown until a read settles it', async () => {

@@ -4,6 +4,7 @@ import { asBytes } from '../../../src/lib/bytes/byteString';
 import { duplicateKey, renameKey } from '../../../src/lib/keys/transferKey';
 import { encodeCommands } from '../../../src/lib/resp/encodeCommands';
 import { applyWrite } from '../../support/applyWrite';
+import { limitMemory } from '../../support/limitMemory';
 import {
   createTestSession,
   openTestSession,
@@ -98,4 +99,38 @@ test('a rename is copied if a server without a cluster answers CROSSSLOT', async
   await applyWrite(session, renameKey, { source: 'a', target: 'b' });
 
   expect(await server.run('MGET', 'a', 'b')).toEqual([null, '1']);
+});
+
+describe('a duplicate that would evict keys', () => {
+  const transfer = {
+    source: asBytes('a'),
+    target: asBytes('b'),
+    shouldOverwrite: false,
+  };
+
+  async function requestDuplicate() {
+    await server.run('SETRANGE', 'a', 3_000_000, 'x');
+    await limitMemory(server, 'allkeys-lru', 1_000_000);
+    const { session, recorder } = await openTestSession(server);
+    const result = await applyWrite(session, duplicateKey, transfer);
+    return { session, recorder, result };
+  }
+
+  test('is not started', async () => {
+    const { recorder, result } = await requestDuplicate();
+
+    expect(result).toMatchObject({ cost: { shortage: { status: 'evicts' } } });
+    expect(recorder.commandNames).not.toContain('COPY');
+  });
+
+  test('is written once the user has accepted that', async () => {
+    const { session, result } = await requestDuplicate();
+
+    expect(
+      await applyWrite(session, duplicateKey, {
+        ...transfer,
+        acceptedCost: result.cost,
+      }),
+    ).toEqual({ status: 'written' });
+  });
 });

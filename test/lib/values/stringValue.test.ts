@@ -3,7 +3,10 @@ import type { Session } from '../../../src/lib/connection/Session';
 import { runCheckAndSet } from '../../../src/lib/keys/checkAndSet';
 import { fetchKeySnapshot } from '../../../src/lib/keys/keySnapshot';
 import { createKeySource } from '../../../src/lib/keys/ValueReader';
-import { isEditableValue } from '../../../src/lib/values/DocumentValue';
+import {
+  createCompleteValue,
+  isEditableValue,
+} from '../../../src/lib/values/DocumentValue';
 import { PREVIEW_BYTE_COUNT } from '../../../src/lib/values/stringLimits';
 import {
   createStringEdit,
@@ -88,6 +91,26 @@ it('does not recreate an empty string that was deleted', async () => {
   });
   expect(await server.run('EXISTS', KEY)).toBe(0);
 });
+
+it.each([
+  ['new', true],
+  ['old', false],
+  ['remote', undefined],
+])(
+  'after a lost reply, the stored value %s settles the save as applied: %s',
+  async (storedValue, expected) => {
+    await server.run('SET', KEY, storedValue);
+    const { session } = await openTestSession(server);
+    const base = createCompleteValue(asBytes('old'));
+    const { verify } = createStringEdit(
+      KEY,
+      base,
+      asBytes('new'),
+    ).describeChange();
+
+    expect(await verify(session.main)).toBe(expected);
+  },
+);
 
 it('reads only the start of a large string', async () => {
   await server.run('SETRANGE', KEY, 5_000_000, 'x');

@@ -66,3 +66,22 @@ test('a write without a reply has an unknown outcome, and its key is announced',
   expect((await outcome).status).toBe('unknown');
   expect(listener.mock.calls).toEqual([[{ kind: 'written', keys: [KEY] }]]);
 });
+
+test.each([
+  [{ applied: 1, failed: 1 }, 'partial'],
+  [{ unknown: 1 }, 'unknown'],
+  [{ skipped: 1 }, 'unchanged'],
+])(
+  'a task that returns with the counts %j has the outcome %s, and its result',
+  async (counts, expectedStatus) => {
+    const { session } = await openTestSession(server);
+
+    const outcome = await runWrite(session, confirm, async (writer) => {
+      await expireKey(writer);
+      writer.record({ counts });
+      return 'result';
+    });
+
+    expect(outcome).toMatchObject({ status: expectedStatus, result: 'result' });
+  },
+);

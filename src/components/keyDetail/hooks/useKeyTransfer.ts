@@ -34,12 +34,13 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
     target: markCode(formatName(target)),
   });
 
-  const createCostRequest = ({ byteCount, shortage }: CopyCost) => ({
-    title: t('copyCost.title'),
+  const createCostRequest = ({ isInSlot, byteCount, shortage }: CopyCost) => ({
+    title: t(isInSlot ? 'duplicate.confirmTitle' : 'copyCost.title'),
     message: [
-      byteCount === undefined
-        ? t('copyCost.sizeUnknown')
-        : t('copyCost.size', { size: formatSize(byteCount) }),
+      !isInSlot &&
+        (byteCount === undefined
+          ? t('copyCost.sizeUnknown')
+          : t('copyCost.size', { size: formatSize(byteCount) })),
       shortage &&
         t(`copyCost.${shortage.status}`, {
           free: formatSize(shortage.freeByteCount),
@@ -53,10 +54,16 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   });
 
   /** The target exists by now, so only the source of a rename is in doubt. */
-  const report = (target: ByteString, change?: Change, cause?: unknown) => {
+  const reportTransfer = (
+    target: ByteString,
+    change?: Change,
+    cause?: unknown,
+  ) => {
     if (change?.status === 'unknown') {
       showChangeToast(change, { tone: 'danger', message: t('rename.unknown') });
-      changeLog.onSettled(change.id, (settled) => report(target, settled));
+      changeLog.onSettled(change.id, (settled) =>
+        reportTransfer(target, settled),
+      );
     } else if (change?.status === 'applied') {
       showChangeToast(change, { message: t(`${kind}.done`, getNames(target)) });
     } else {
@@ -74,7 +81,7 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
     const outcome = await submitWrite({ ...request, changeTitle }, (writer) =>
       writeTarget(writer, transfer),
     );
-    if (outcome.status !== 'applied') return false;
+    if (!('result' in outcome)) return false;
 
     const { result } = outcome;
     if (result.status === 'targetExists') {
@@ -95,16 +102,16 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
       return submitTransfer({ ...transfer, acceptedCost }, costRequest);
     }
     if (result.status === 'written') {
-      report(target, outcome.change);
+      reportTransfer(target, outcome.change);
     } else if (findUncheckedFallback(result.error)) {
       const retry = await removal.runEdit(result.sourceRemoval, {
         ...request,
         changeTitle,
         isConfirmed: true,
       });
-      report(target, retry.change ?? outcome.change, retry.error);
+      reportTransfer(target, retry.change ?? outcome.change, retry.error);
     } else {
-      report(target, outcome.change, result.error);
+      reportTransfer(target, outcome.change, result.error);
     }
     return true;
   };

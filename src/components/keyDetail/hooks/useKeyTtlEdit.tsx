@@ -42,7 +42,7 @@ export function useKeyTtlEdit(keyName: ByteString, expiresAt?: number | null) {
       setKeyTtl(writer, keyName, ttlSeconds),
     );
     if (outcome.error) showErrorToast(outcome.error);
-    if (outcome.status === 'applied') {
+    if ('result' in outcome) {
       showChangeToast(outcome.change, {
         message: t(`ttl.${change}.done`, params),
       });

@@ -62,7 +62,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
     const outcome = await submitWrite(request, (writer) =>
       killClient(writer, endpoint, client),
     );
-    if (outcome.status !== 'applied') return;
+    if (!('result' in outcome)) return;
     const wasKilled = outcome.result;
     showToast({
       tone: wasKilled ? 'success' : 'info',

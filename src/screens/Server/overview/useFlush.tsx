@@ -69,7 +69,7 @@ export function useFlush() {
     const request = createRequest(await countDatabaseKeys(session));
     const outcome = await submitWrite(request, flushDatabase);
     if (outcome.error) showErrorToast(outcome.error);
-    if (outcome.status !== 'applied') return;
+    if (!('result' in outcome)) return;
     const outcomes = outcome.result;
     if (outcomes.failures.length === 0) {
       const doneKey = isCluster ? 'flush.doneCluster' : 'flush.done';
