@@ -15,7 +15,7 @@ function useTestWrite() {
   const { submitWrite, error } = useWrite();
   const tryWrite = async (writeRequest) => {
     const outcome = await submitWrite(writeRequest, async () => undefined);
-    return outcome.status === 'applied';
+    return 'result' in outcome;
   };
   return { tryWrite, error, canWrite: useCanWrite() };
 }
