@@ -92,7 +92,8 @@ export class SentinelWatcher {
     return this.status;
   }
 
-  private get status(): PrimaryStatus {
+  /** By the latest answers, which each announcement of a failover renews. */
+  get status(): PrimaryStatus {
     const view = this.findNewest()?.view;
     if (view === undefined) return 'unverified';
     if (!isSameEndpoint(view.endpoint, this.resolution.view.endpoint)) {
@@ -131,12 +132,12 @@ export class SentinelWatcher {
         new AppError('cluster.primaryReplaced', `${address} was replaced`),
       );
     } else if (sentinel.subscription === undefined) {
-      void this.subscribe(sentinel);
+      void this.subscribeToFailovers(sentinel);
     }
   }
 
   /** A subscription that ends is renewed by the next check. */
-  private async subscribe(sentinel: Sentinel): Promise<void> {
+  private async subscribeToFailovers(sentinel: Sentinel): Promise<void> {
     sentinel.subscription = 'pending';
     const client = await this.openClient(sentinel.endpoint).catch(
       () => undefined,

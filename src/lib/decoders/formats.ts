@@ -164,7 +164,7 @@ export const FORMATS: readonly Format[] = [
     name: 'Pickle',
     header: /^\x80(?:[\x02\x03][\]}(cX]|[\x04\x05]\x95)/,
     // Protocols 0 and 1 have no header, but they memoize their first object.
-    hint: /^(?:\x80[\x02-\x05]|[(\]}cSVX][^]*(?:p[01]\n|q[\0\x01]))/,
+    hint: /^(?:\x80[\x02-\x05]|(?:\([^]*|[cSV][^]*\n)p[01]\n|[(\]}cSVX][^]*q[\0\x01])/,
     canBeText: true,
     isSelectable: true,
     read: (bytes) => readPickle(bytes),

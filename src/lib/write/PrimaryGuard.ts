@@ -16,9 +16,10 @@ export class PrimaryGuard {
 
   /** Rejects during a failover, and if no sentinel answers and the user declines. */
   async waitForPrimary(): Promise<void> {
-    // Asking again would cost each batch the sentinels' timeout.
-    if (await this.confirmation) return;
-    const status = await this.session.sentinels?.checkPrimary();
+    // After a confirmation, waiting would cost each batch the sentinels' timeout.
+    const status = (await this.confirmation)
+      ? this.session.sentinels?.status
+      : await this.session.sentinels?.checkPrimary();
     if (status === 'failingOver' || status === 'replaced') {
       throw new AppError('cluster.failingOver', `The primary is ${status}`);
     }
@@ -34,9 +35,11 @@ export class PrimaryGuard {
     if (sentinels === undefined) return request();
     const check = sentinels.checkPrimary();
     const reply = await request();
-    if (this.confirmation) return reply;
-    const status = await check;
-    if (status !== 'current') throw createOverlapError(status);
+    if (!this.confirmation) await check;
+    // A slow request can overlap a failover that starts after `check` has settled.
+    const { status } = sentinels;
+    const isAllowed = status === 'unverified' && this.confirmation;
+    if (status !== 'current' && !isAllowed) throw createOverlapError(status);
     return reply;
   }
 }

@@ -209,11 +209,62 @@ describe('a write', () => {
     });
   });
 
+  test('that reaches the server after a failover has started has an unknown outcome', async () => {
+    const { session } = await openWatchingSession();
+    group.replica.sendSignal('SIGSTOP');
+    const runDelayedWrite = async () => {
+      await session.sentinels.checkPrimary();
+      await startFailover();
+      await waitUntil(() => !session.sentinels.isPrimaryCurrent);
+      return runCommand(session.main.forKey(KEY), ['SET', KEY, 'v']);
+    };
+
+    const outcome = await runWrite(
+      session,
+      async () => true,
+      (writer) => writer.send([KEY], runDelayedWrite),
+    );
+
+    expect(outcome.status).toBe('unknown');
+  });
+
+  test('that the user allowed without a sentinel stops once they report a failover', async () => {
+    const { session, recorder } = await openWatchingSession();
+    const setSentinelRule = async (rule: string) => {
+      for (const { client } of group.sentinels) {
+        await client.run('ACL', 'SETUSER', 'default', rule);
+      }
+    };
+    jest.spyOn(session, 'confirmUnverifiedPrimary').mockResolvedValue(true);
+    await setSentinelRule('-sentinel');
+    await session.sentinels.checkPrimary();
+
+    await runWrite(
+      session,
+      async () => true,
+      async (writer) => {
+        await setValue(writer);
+        await setSentinelRule('+@all');
+        group.replica.sendSignal('SIGSTOP');
+        await startFailover();
+        await waitUntil(
+          async () =>
+            (await session.sentinels.checkPrimary()) === 'failingOver',
+        );
+        await setValue(writer);
+      },
+    );
+
+    expect(recorder.commandNames.filter((name) => name === 'SET')).toEqual([
+      'SET',
+    ]);
+  });
+
   test.each([
     [true, 'applied', 'v'],
     [false, 'notApplied', null],
   ])(
-    'that no sentinel confirms is put to the user, whose %s makes it %s',
+    'that no sentinel confirms asks the user, and with the answer %s is %s',
     async (answer, expectedStatus, expectedValue) => {
       const { session } = await openWatchingSession();
       jest.spyOn(session, 'confirmUnverifiedPrimary').mockResolvedValue(answer);

@@ -31,6 +31,15 @@ test('a URL of another host clears the credentials and the server name', () => {
   });
 });
 
+test('another host does not inherit that verification is off', () => {
+  const { values } = applyPastedConnection(
+    { ...previous, tlsVerify: false },
+    parseConnectionText('rediss://other'),
+  );
+
+  expect(values.tlsVerify).toBe(true);
+});
+
 test('a URL without TLS reports that it turned TLS off', () => {
   expect(pasteText('redis://cache.example')).toMatchObject({
     values: { tls: false },

@@ -122,9 +122,31 @@ test.each([
     ['REDIS_PROXY', 'REDIS_PASSWORD'],
   ],
   ['rediss://h?ssl_ciphers=x&socket_timeout=5', ['ssl_ciphers']],
+  ['REDIS_HOST=h\nREDIS_SSL_CA_CERTS=/etc/ca.pem', ['REDIS_SSL_CA_CERTS']],
+  ['redis://h?ssl_cert_reqs=required', ['ssl_cert_reqs']],
+  ['h:1,sslHost=cache.internal', ['sslHost']],
+  ['valkey-cli -h h --cacert ca.pem', ['--cacert']],
 ])('names the options of %j that it does not apply', (text, expected) => {
   expect(parseConnectionText(text).unusedOptions).toEqual(expected);
 });
+
+test.each([
+  ['REDIS_KEY', '/k3Jx9aQv7Lm2Zr8Tb5Nc1Wd4Ye6Uf0HgAzCaB2sXo='],
+  ['REDIS_TLS_KEY', '"-----BEGIN PRIVATE KEY-----\nMC4CAQ\n-----END"'],
+])('does not keep the secret in %s as the path of a file', (name, secret) => {
+  const pasted = parseConnectionText(`REDIS_URL=rediss://h\n${name}=${secret}`);
+
+  expect([pasted.files, pasted.unusedOptions]).toEqual([undefined, [name]]);
+});
+
+test.each(['/run/secrets/client_key', 'certs/client.key', 'C:\\tls\\a b.pem'])(
+  'reads %s in a variable as the path of a file',
+  (path) => {
+    const text = `REDIS_URL=rediss://h\nREDIS_TLS_KEY=${path}`;
+
+    expect(parseConnectionText(text).files.tlsClientKey).toBe(path);
+  },
+);
 
 test.each([
   ['hunter2', 'connections.notUrl'],

@@ -97,6 +97,8 @@ describe('recognizing a format', () => {
     ['text that starts like a zlib header', 'x^2'],
     ['Cyrillic text with CRLF', encodeUtf8('Привет\r\nмир')],
     ['text that is a valid pickle', 'N.'],
+    ['text that is a pickled string but for its quotes', 'Step1\n.'],
+    ['text that is a pickled line', 'Visit shop0\n.'],
     ['text with a bar', 'a|b'],
     ['text that starts like JSON', '[INFO] started'],
     ['long text of multi-byte characters', encodeUtf8('東'.repeat(20_000))],

@@ -8,13 +8,14 @@ import type { PastedConnection } from './resolveOptions';
 export type PasteNotice =
   'tlsTurnedOff' | 'passwordCleared' | 'verificationKept' | 'unusedOptions';
 
-/** The settings that belong to one server, and must not be sent to another. */
+/** The settings that belong to one server, and must not apply to another. */
 const BLANK_SERVER_VALUES = {
   username: '',
   password: '',
   sentinelUsername: '',
   sentinelPassword: '',
   tlsServerName: '',
+  tlsVerify: true,
   missingFiles: undefined,
 };
 

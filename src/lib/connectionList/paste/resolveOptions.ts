@@ -59,6 +59,11 @@ const IRRELEVANT_NAME =
 type Setting = keyof typeof NAME_PATTERNS;
 type Settings = Partial<Record<Setting, string>>;
 
+const FILE_SETTINGS: Setting[] = ['ca', 'certificate', 'key'];
+const TLS_SETTINGS: Setting[] = [...FILE_SETTINGS, 'serverName', 'verify'];
+/** Has an extension, or is a POSIX path without the `+` and `=` of base64. */
+const FILE_PATH = /^(?:.{1,255}\.[a-z]{2,4}|[/~.][\w./-]{1,255})$/i;
+
 function normalizeName({ name = '' }: Option): string {
   return name.toLowerCase().replace(/[^a-z\d]/g, '');
 }
@@ -93,19 +98,33 @@ function expandOption(option: Option): Option[] {
   ];
 }
 
+/** False for a TLS setting without TLS, and for a secret in place of a path, since paths are stored outside the secure store. */
+function canApplySetting(
+  setting: Setting,
+  { value, label }: Option,
+  tls: boolean | undefined,
+): boolean {
+  if (value === '' || !TLS_SETTINGS.includes(setting)) return true;
+  if (!tls) return false;
+  const isCliFlag = label.startsWith('--');
+  return !FILE_SETTINGS.includes(setting) || isCliFlag || FILE_PATH.test(value);
+}
+
 function collectSettings(options: Option[]) {
   const settings: Settings = {};
   const unusedOptions = new Set<string>();
-  let tls: boolean | undefined;
+  const tlsFlags = options
+    .filter((option) => findSetting(option) === 'tls')
+    .map(parseBoolean);
+  // `--tls` also applies to a redis:// URL.
+  const tls = tlsFlags.length > 0 ? tlsFlags.includes(true) : undefined;
   let isUnverified = false;
-  for (const option of options.flatMap(expandOption)) {
+  for (const option of options) {
     const setting = findSetting(option);
-    if (setting === undefined) {
+    if (setting === 'tls') continue;
+    if (setting === undefined || !canApplySetting(setting, option, tls)) {
       const isRelevant = !IRRELEVANT_NAME.test(normalizeName(option));
       if (isRelevant) unusedOptions.add(option.label);
-    } else if (setting === 'tls') {
-      // `--tls` also applies to a redis:// URL.
-      tls = parseBoolean(option) || tls === true;
     } else if (setting === 'insecure' || setting === 'verify') {
       isUnverified ||= parseBoolean(option) === (setting === 'insecure');
     } else if (!settings[setting]) {
@@ -144,7 +163,7 @@ function resolveLocation(
 /** Throws an AppError if an option is invalid, or if two options disagree. */
 export function resolveOptions(options: Option[]): PastedConnection {
   const { settings, tls, isUnverified, unusedOptions } =
-    collectSettings(options);
+    collectSettings(options.flatMap(expandOption));
   const { db, ca, certificate, key } = settings;
   const location = resolveLocation(settings);
   const dbIndex = db ? parseDbIndex(db) : undefined;
