@@ -41,7 +41,7 @@ export function checkAllConnections(): AppThunk<Promise<void>> {
 
     const checkConnection = async (connection: Connection) => {
       const { id, dbIndex } = connection;
-      const report = (check: HealthCheck) =>
+      const reportCheck = (check: HealthCheck) =>
         dispatch(healthChecked({ id, check }));
       const releaseSshSlot = await acquireSshSlot(connection);
       const releaseCheckSlot = await checkSlots.acquire();
@@ -49,10 +49,10 @@ export function checkAllConnections(): AppThunk<Promise<void>> {
         if (selectConnection(getState(), id) === undefined) return;
         await workspaces.runInSession(connection, dbIndex, (workspace) => {
           releaseSshSlot?.();
-          return checkHealth(workspace.statusMonitor, report);
+          return checkHealth(workspace.statusMonitor, reportCheck);
         });
       } catch (error) {
-        report(createFailedCheck(toErrorInfo(error)));
+        reportCheck(createFailedCheck(toErrorInfo(error)));
       } finally {
         releaseSshSlot?.();
         releaseCheckSlot();

@@ -66,7 +66,7 @@ describe.each([
       ['OOM', /out of memory/],
       ['READONLY', /is a replica/],
     ]),
-  )('outlives %s', async (refusal, expectedMessage) => {
+  )('is kept after %s', async (refusal, expectedMessage) => {
     await typeDraft();
     await startRefusing(refusal);
 
@@ -78,7 +78,7 @@ describe.each([
     await expectDraftToSave();
   });
 
-  test('outlives a drop before the write', async () => {
+  test('is kept after a drop before the write', async () => {
     const { recorder } = await typeDraft();
     recorder.holdReplies('MULTI');
     await pressButton('Save');
@@ -91,7 +91,7 @@ describe.each([
     await expectDraftToSave();
   });
 
-  test('outlives a stall after the write, whose outcome is reported as unknown', async () => {
+  test('is kept after a stall after the write, whose outcome is reported as unknown', async () => {
     const { recorder } = await typeDraft();
     recorder.holdReplies('EXEC');
     installFakeTimers();
@@ -118,7 +118,7 @@ describe.each([
     ).toHaveLength(1);
   });
 
-  test('outlives going offline and reconnecting', async () => {
+  test('is kept after going offline and reconnecting', async () => {
     const { network, recorder } = await typeDraft();
 
     await act(() => network.setOnline(false));

@@ -10,7 +10,7 @@ const KEYS = listNames('tmp:', 3);
 beforeEach(() => server.runAll(KEYS.map((key) => ['SET', key, 'x'])));
 
 test.each(filterRefusalCases([['LOADING'], ['BUSY'], ['READONLY']]))(
-  'a deletion that draws %s counts its keys as failed and leaves them',
+  'a deletion whose reply is %s counts its keys as failed and leaves them',
   async (refusal) => {
     const { session } = await openTestSession(server);
     await startRefusing(refusal);

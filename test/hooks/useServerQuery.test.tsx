@@ -45,7 +45,7 @@ test('a failed reload keeps the data and reports the error', async () => {
   });
 });
 
-test('a read that a write overtakes is repeated', async () => {
+test('a read that is pending when a write completes is repeated', async () => {
   const { result, announceWrite } = await renderLoadedQuery();
   await act(async () => void result.current.reload());
   await announceWrite('a');

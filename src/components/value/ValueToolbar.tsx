@@ -34,7 +34,7 @@ interface ValueToolbarProps {
   /** Names what is shared. */
   title: string;
   formatControl?: FormatControl;
-  /** Returns what Copy and Share hand over, if that is not the current view. */
+  /** Returns what Copy and Share export, if that is not the current view. */
   getExportSource: () => ExportSource | undefined;
 }
 

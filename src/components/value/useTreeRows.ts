@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { ValueNode } from '../../lib/decoders/tree/ValueNode';
 import { listTreeRows, type TreeRow } from '../../lib/viewer/treeRows';
 
-/** The visible rows of `tree`. What the user has toggled outlives a new tree. */
+/** The visible rows of `tree`. The expanded state of each row persists when `tree` changes. */
 export function useTreeRows(tree: ValueNode | undefined) {
   const [isExpandedById, setExpanded] = useState(new Map<string, boolean>());
   const rows = useMemo(

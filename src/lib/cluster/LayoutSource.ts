@@ -20,7 +20,7 @@ interface LayoutSourceOptions {
 
 /**
  * The node that describes the cluster, and whose socket shows that the network
- * works. If only that node fails, another takes over and the link stays up.
+ * works. If only that node fails, another replaces it and the link stays up.
  */
 export class LayoutSource {
   private replacing?: Promise<void>;

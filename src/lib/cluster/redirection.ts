@@ -2,7 +2,7 @@ import type { Endpoint } from '../connection/Connector';
 import { ServerError } from '../resp/reply';
 
 export const MAX_REDIRECTION_COUNT = 5;
-/** The waits before a command that drew TRYAGAIN, and so did not run, is sent again. */
+/** The delays before each retry of a command whose reply is TRYAGAIN, which means that it did not run. */
 export const MIGRATION_RETRY_DELAYS_MS = [100, 200, 400, 800];
 
 export interface Redirection {

@@ -79,10 +79,10 @@ export class ClientPool {
 
   /** Runs the connect sequence: SSH, TCP, TLS, AUTH, SELECT, then the caller's probe. */
   open<Probe>(options: OpenOptions<Probe>): Promise<OpenedClient<Probe>> {
-    const attempt = () => this.attemptOpen(options);
+    const runAttempt = () => this.attemptOpen(options);
     return (
-      this.connector.runWithNetworkAccess?.(options.endpoint, attempt) ??
-      attempt()
+      this.connector.runWithNetworkAccess?.(options.endpoint, runAttempt) ??
+      runAttempt()
     );
   }
 

@@ -12,10 +12,10 @@ import {
   type ServerCondition,
 } from './serverCondition';
 
-export const CONDITION_POLL_INTERVAL_MS = 1000;
+const CONDITION_POLL_INTERVAL_MS = 1000;
 /** These last until someone acts, so they are checked less often. */
 const LASTING_KINDS = ['primaryDown', 'persistenceFailed', 'outOfMemory'];
-export const LASTING_POLL_INTERVAL_MS = 3000;
+const LASTING_POLL_INTERVAL_MS = 3000;
 
 interface NodeState {
   endpoint: Endpoint;
@@ -65,7 +65,7 @@ export class HealthMonitor {
         (endpoint) => void this.checkNode(this.getNode(endpoint)),
       );
     }
-    link.routing.cluster?.changes.subscribe(() => this.publish());
+    link.routing.cluster?.changes.subscribe(() => this.publishCondition());
     this.setCondition(this.getNode(link.endpoint), link.condition);
   }
 
@@ -95,7 +95,7 @@ export class HealthMonitor {
     const startedAt = Date.now();
     const cancelTimer = startReplyTimer(SILENCE_MS, () => {
       node.isSilent = this.link.pool.getLastDataTime(endpoint) <= startedAt;
-      this.publish();
+      this.publishCondition();
     });
 
     const condition = await fetchCondition(this.link.getProbeRunner(endpoint), {
@@ -125,7 +125,7 @@ export class HealthMonitor {
           : CONDITION_POLL_INTERVAL_MS,
       );
     }
-    this.publish();
+    this.publishCondition();
   }
 
   private listConditions(): ServerCondition[] {
@@ -140,7 +140,7 @@ export class HealthMonitor {
     return conditions;
   }
 
-  private publish(): void {
+  private publishCondition(): void {
     if (this.controller.signal.aborted) return;
     const conditions = this.listConditions();
     const json = JSON.stringify(conditions[0]);

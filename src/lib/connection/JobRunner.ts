@@ -83,13 +83,13 @@ export class JobRunner {
   private async waitUntilReady(signal?: AbortSignal): Promise<void> {
     if (!this.isPaused || signal?.aborted) return;
     await new Promise<void>((resolve) => {
-      const finish = () => {
+      const endWait = () => {
         unsubscribe();
-        signal?.removeEventListener('abort', finish);
+        signal?.removeEventListener('abort', endWait);
         resolve();
       };
-      const unsubscribe = this.resumed.subscribe(finish);
-      signal?.addEventListener('abort', finish);
+      const unsubscribe = this.resumed.subscribe(endWait);
+      signal?.addEventListener('abort', endWait);
     });
   }
 

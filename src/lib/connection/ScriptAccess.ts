@@ -1,5 +1,5 @@
 import type { Command } from '../resp/encodeCommands';
-import type { Session } from './Session';
+import type { ServerCondition } from './serverCondition';
 
 export type ScriptCommandName = 'EVAL_RO' | 'EVAL';
 
@@ -8,12 +8,12 @@ export class ScriptAccess {
   /** EVAL_RO also runs during a write pause, but servers before Redis 7 lack it. */
   private readonly candidates: ScriptCommandName[] = ['EVAL_RO', 'EVAL'];
 
-  constructor(private readonly session: Session) {}
+  constructor(private readonly getCondition: () => ServerCondition | undefined) {}
 
   /** Undefined once both commands have failed, and while EVAL would block. */
   get commandName(): ScriptCommandName | undefined {
     const [name] = this.candidates;
-    const isPaused = this.session.condition?.kind === 'writePause';
+    const isPaused = this.getCondition()?.kind === 'writePause';
     return name === 'EVAL' && isPaused ? undefined : name;
   }
 
@@ -21,14 +21,6 @@ export class ScriptAccess {
   exclude(commandName: ScriptCommandName): void {
     if (this.candidates[0] === commandName) this.candidates.shift();
   }
-}
-
-const accessBySession = new WeakMap<Session, ScriptAccess>();
-
-export function getScriptAccess(session: Session): ScriptAccess {
-  const access = accessBySession.get(session) ?? new ScriptAccess(session);
-  accessBySession.set(session, access);
-  return access;
 }
 
 export function createScriptCommand(

@@ -3,17 +3,17 @@ import { isAwaitingFailover } from '../cluster/sentinel';
 import type { SentinelWatcher } from '../cluster/SentinelWatcher';
 import { createId } from '../createId';
 import { Emitter } from '../Emitter';
-import { AppError, hasErrorCode, toErrorInfo } from '../errors';
+import { toErrorInfo } from '../errors';
 import type { KeyChange } from '../keys/KeyChange';
 import { createNotConnectedError, type RespClient } from '../resp/RespClient';
-import { createClientNamePrefix } from './clientIdentification';
 import { OwnLookups } from '../scan/OwnLookups';
+import { createClientNamePrefix } from './clientIdentification';
 import { type ClientPool, createClientPool } from './ClientPool';
 import type { CommandExecutor } from './CommandExecutor';
 import type { Connection } from './Connection';
 import {
   type ConnectionSecrets,
-  listMissingSecrets,
+  readRequiredSecrets,
   readSecrets,
 } from './connectionSecrets';
 import type { Endpoint } from './Connector';
@@ -26,13 +26,14 @@ import { type Job, JobRunner } from './JobRunner';
 import { type Link, openLink } from './openLink';
 import { PERMANENT_FAILURES } from './permanentFailures';
 import type { ClientOptions } from './Routing';
+import { ScriptAccess } from './ScriptAccess';
 import type { ServerCondition } from './serverCondition';
 import type { SessionOptions } from './SessionOptions';
 import type { SessionState } from './SessionState';
 import type { WriteContext } from './writePolicy';
 
 export const RETRY_DELAYS_MS = [1000, 2000, 4000];
-export const FAILOVER_RETRY_DELAY_MS = 2000;
+const FAILOVER_RETRY_DELAY_MS = 2000;
 export const HEARTBEAT_INTERVAL_MS = 15_000;
 
 /**
@@ -57,6 +58,7 @@ export class Session {
   readonly conditionChanges = new Emitter<ServerCondition | undefined>();
   readonly keyChanges = new Emitter<KeyChange>();
   readonly ownLookups = new OwnLookups();
+  readonly scripts = new ScriptAccess(() => this.condition);
   /** Fires when a write sends its first request, and again with its outcome. */
   readonly writes = new Emitter<Change>();
 
@@ -225,21 +227,15 @@ export class Session {
       const link = await this.createLink(attemptId);
       if (attemptId === this.attemptId) this.adoptLink(link);
     } catch (error) {
-      if (attemptId === this.attemptId) this.retry(error, retryDelaysMs);
+      if (attemptId === this.attemptId) this.scheduleRetry(error, retryDelaysMs);
     }
   }
 
   private async createLink(attemptId: number): Promise<Link> {
     const { connection } = this;
-    const secrets = await this.readSecrets();
+    const { secretStore } = this.options;
+    const secrets = await readRequiredSecrets(connection, secretStore);
     if (attemptId !== this.attemptId) throw createNotConnectedError();
-    const missingFields = listMissingSecrets(connection, secrets);
-    if (missingFields.length > 0) {
-      throw new AppError(
-        'connection.secretMissing',
-        `The secure store has no value for ${missingFields.join(', ')}`,
-      );
-    }
     const pool = createClientPool(
       this.options.createConnector,
       getConnectorOptions(connection, secrets),
@@ -263,7 +259,7 @@ export class Session {
     this.link = link;
     this.wasReachedOffline = !this.isOnline;
     link.dropped.subscribe((error) => {
-      if (this.link === link) this.retry(error, RETRY_DELAYS_MS);
+      if (this.link === link) this.scheduleRetry(error, RETRY_DELAYS_MS);
     });
     this.heartbeatTimer = setInterval(() => {
       if (this.isForeground) void this.checkLink();
@@ -285,26 +281,21 @@ export class Session {
     });
   }
 
-  private retry(error: unknown, retryDelaysMs: number[]): void {
+  private scheduleRetry(cause: unknown, retryDelaysMs: number[]): void {
     this.disconnect();
+    const error = toErrorInfo(cause);
     // Waiting for a failover spends none of the retries.
-    const [delayMs, ...laterDelaysMs] = isAwaitingFailover(toErrorInfo(error))
+    const [delayMs, ...laterDelaysMs] = isAwaitingFailover(error)
       ? [FAILOVER_RETRY_DELAY_MS, ...RETRY_DELAYS_MS]
       : retryDelaysMs;
-    const isPermanent = hasErrorCode(error, ...PERMANENT_FAILURES);
-    if (this.isWaitingForNetwork && !isPermanent) {
-      this.setState({ status: 'connecting', error: toErrorInfo(error) });
-      return;
+    const canRetry =
+      !PERMANENT_FAILURES.includes(error.code) &&
+      (this.isWaitingForNetwork || delayMs !== undefined);
+    if (canRetry && !this.isWaitingForNetwork) {
+      const reconnect = () => void this.attemptConnect(laterDelaysMs);
+      this.retryTimer = setTimeout(reconnect, delayMs);
     }
-    if (delayMs === undefined || isPermanent) {
-      this.setState({ status: 'error', error: toErrorInfo(error) });
-      return;
-    }
-    this.retryTimer = setTimeout(
-      () => void this.attemptConnect(laterDelaysMs),
-      delayMs,
-    );
-    this.setState({ status: 'connecting', error: toErrorInfo(error) });
+    this.setState({ status: canRetry ? 'connecting' : 'error', error });
   }
 
   private disconnect(): void {

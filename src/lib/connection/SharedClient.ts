@@ -56,7 +56,7 @@ export interface SharedClientOptions {
  * The sockets that all screens share to one server. Normally there is one. A
  * slow request delays only itself: later requests take a spare socket, reads
  * behind it move there too, and a slow socket that nobody waits for is closed.
- * A socket that closes while the server is well is replaced without a reconnect.
+ * A socket that closes while the server still answers is replaced without a reconnect.
  */
 export class SharedClient implements LockableRunner {
   private sockets: Socket[] = [];
@@ -73,39 +73,39 @@ export class SharedClient implements LockableRunner {
     options?: RunOptions,
   ): Promise<RespReply[]> {
     const run = (client: RespClient) => client.runBatch(commands, options);
-    return this.submit(run, options?.signal);
+    return this.submitRequest(run, options?.signal);
   }
 
   runExclusive<Result>(
     task: (runner: ExclusiveRunner) => Promise<Result>,
   ): Promise<Result> {
-    return this.submit((client) => client.runExclusive(task));
+    return this.submitRequest((client) => client.runExclusive(task));
   }
 
-  private submit<Result>(
+  private submitRequest<Result>(
     run: (client: RespClient) => Promise<Result>,
     signal?: AbortSignal,
   ): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const settle = () => {
+      const markSettled = () => {
         request.isSettled = true;
-        signal?.removeEventListener('abort', abandon);
+        signal?.removeEventListener('abort', abandonRead);
       };
       const request: Request = {
-        run: (client) => run(client).then(resolve).then(settle),
+        run: (client) => run(client).then(resolve).then(markSettled),
         reject: (error) => {
           reject(error instanceof Error ? error : new Error(String(error)));
-          settle();
+          markSettled();
         },
         isRead: signal !== undefined,
         isSettled: false,
       };
-      const abandon = () => {
+      const abandonRead = () => {
         request.reject(new Error('The signal of the read aborted'));
         if (request.socket) this.closeIfAbandoned(request.socket);
       };
-      if (signal?.aborted) return abandon();
-      signal?.addEventListener('abort', abandon);
+      if (signal?.aborted) return abandonRead();
+      signal?.addEventListener('abort', abandonRead);
       this.waitingRequests.push(request);
       this.dispatchRequests();
     });

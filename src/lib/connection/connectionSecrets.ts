@@ -55,3 +55,17 @@ export function listMissingSecrets(
     ...certificateFields.filter((field) => connection.missingFiles?.[field]),
   ];
 }
+
+/** Like `readSecrets`, but rejects with `connection.secretMissing` if the connect would lack one. */
+export async function readRequiredSecrets(
+  connection: Connection,
+  secretStore: SecretStore,
+): Promise<ConnectionSecrets> {
+  const secrets = await readSecrets(connection, secretStore);
+  const missingFields = listMissingSecrets(connection, secrets);
+  if (missingFields.length === 0) return secrets;
+  throw new AppError(
+    'connection.secretMissing',
+    `The secure store has no value for ${missingFields.join(', ')}`,
+  );
+}

@@ -1,6 +1,6 @@
 import type { CommandExecutor } from './CommandExecutor';
 
-/** An executor that outlives reconnects by looking up the current one on each call. */
+/** An executor that stays valid across reconnects by looking up the current one on each call. */
 export function createSessionExecutor(
   getExecutor: () => CommandExecutor,
 ): CommandExecutor {

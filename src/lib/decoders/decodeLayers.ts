@@ -2,7 +2,7 @@ import type { ByteString } from '../bytes/byteString';
 import { checkChunks, isReadableText } from '../bytes/escapedText';
 import type { ErrorInfo } from '../errors';
 import type { Task } from '../task';
-import { decompress } from './compression/OutputBuffer';
+import { runDecompressor } from './compression/OutputBuffer';
 import { DecodeError } from './DecodeError';
 import { type Format, FORMATS } from './formats';
 import { MAX_DECOMPRESSED_BYTE_COUNT, MAX_LAYER_COUNT } from './limits';
@@ -112,7 +112,7 @@ function* decodeFirst(
     try {
       if ('decompress' in format) {
         const options = { byteLimit, isPartial: isPartial && isCertain };
-        const output = yield* decompress(format.decompress, bytes, options);
+        const output = yield* runDecompressor(format.decompress, bytes, options);
         return { format, ...output };
       }
       if (!isPartial) {

@@ -2,7 +2,7 @@
 import type { ByteString } from '../bytes/byteString';
 import type { Task } from '../task';
 import { decompressBrotli } from './compression/brotli';
-import { deflate, inflateGzip, inflateZlib } from './compression/deflate';
+import { deflateContent, inflateGzip, inflateZlib } from './compression/deflate';
 import {
   decompressLz4Block,
   decompressLz4Frames,
@@ -84,7 +84,7 @@ export const FORMATS: readonly Format[] = [
     name: 'gzip',
     header: /^\x1f\x8b\x08/,
     decompress: (bytes, output) => inflateGzip(bytes, output),
-    compress: (content) => deflate('gzip', content),
+    compress: (content) => deflateContent('gzip', content),
   },
   {
     name: 'zlib',
@@ -92,7 +92,7 @@ export const FORMATS: readonly Format[] = [
     header: /^\x78[\x01\x9c\xda]/,
     hint: /^[\x08\x18\x28\x38\x48\x58\x68\x78]/,
     decompress: (bytes, output) => inflateZlib(bytes, output),
-    compress: (content) => deflate('zlib', content),
+    compress: (content) => deflateContent('zlib', content),
   },
   {
     name: 'zstd',

@@ -1,6 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
-import { getScriptAccess, type ScriptAccess } from '../connection/ScriptAccess';
+import type { ScriptAccess } from '../connection/ScriptAccess';
 import type { Session } from '../connection/Session';
 import type { Command } from '../resp/encodeCommands';
 import type { RespReply } from '../resp/reply';
@@ -17,7 +17,7 @@ export function createKeySource(
   key: ByteString,
   executor = session.main,
 ): KeySource {
-  return { executor, scripts: getScriptAccess(session), key };
+  return { executor, scripts: session.scripts, key };
 }
 
 export interface ValueRequest extends KeySource {

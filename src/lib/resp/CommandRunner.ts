@@ -27,7 +27,7 @@ export interface ExclusiveRunner extends CommandRunner {
   close(): void;
 }
 
-/** A socket, or several that stand in for one. */
+/** A socket, or several behind the interface of one. */
 export interface LockableRunner extends CommandRunner {
   /** Runs `task` with sole use of a socket. */
   runExclusive<Result>(

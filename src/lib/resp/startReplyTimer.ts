@@ -5,20 +5,20 @@ const RESUME_GRACE_MS = 2000;
 
 export type CancelTimer = () => void;
 
-/** A timeout for a reply, which does not blame the server for time that the app spent suspended. */
+/** A timeout for a reply, which is extended if the app was suspended when it was due. */
 export function startReplyTimer(
   delayMs: number,
   onTimeout: () => void,
 ): CancelTimer {
   let timer: ReturnType<typeof setTimeout>;
-  const schedule = (remainingMs: number) => {
+  const scheduleTimeout = (remainingMs: number) => {
     const dueAt = Date.now() + remainingMs;
     timer = setTimeout(() => {
       const wasSuspended = Date.now() - dueAt > MAX_TIMER_LAG_MS;
-      if (wasSuspended) schedule(RESUME_GRACE_MS);
+      if (wasSuspended) scheduleTimeout(RESUME_GRACE_MS);
       else onTimeout();
     }, remainingMs);
   };
-  schedule(delayMs);
+  scheduleTimeout(delayMs);
   return () => clearTimeout(timer);
 }

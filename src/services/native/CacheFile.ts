@@ -111,11 +111,11 @@ export class CacheFile implements LocalFile {
 
   async remove(): Promise<void> {
     // A directory that remains is deleted at the next launch.
-    const unlink = () => FileSystem.unlink(this.directory).catch(() => {});
+    const removeDirectory = () => FileSystem.unlink(this.directory).catch(() => {});
     if (this.wasShared && Platform.OS === 'android') {
-      setTimeout(() => void unlink(), SHARED_FILE_LIFETIME_MS);
+      setTimeout(() => void removeDirectory(), SHARED_FILE_LIFETIME_MS);
     } else {
-      await unlink();
+      await removeDirectory();
     }
   }
 

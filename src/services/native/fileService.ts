@@ -7,7 +7,7 @@ import { CacheFile, createFileError, isCancellation } from './CacheFile';
 
 const UNNAMED_FILE = 'file';
 
-/** iOS hands over a temporary copy, and Android a URI of the user's original. */
+/** The iOS picker returns a temporary copy, and Android's a URI of the user's original. */
 function importFile(sourceUri: string, path: string): Promise<void> {
   return Platform.OS === 'ios'
     ? FileSystem.mv(sourceUri, path)

@@ -45,15 +45,15 @@ function connectWithoutPermission(
 
 export const nativeSockets: SocketProvider = {
   connect(endpoint, tls, events) {
-    const connect = () => connectSocket(endpoint, tls, events, TCP_TIMEOUT_MS);
-    if (!needsLocalNetworkPermission(endpoint.host)) return connect();
+    const openSocket = () => connectSocket(endpoint, tls, events, TCP_TIMEOUT_MS);
+    if (!needsLocalNetworkPermission(endpoint.host)) return openSocket();
     return openWhenReady(
       requestLocalNetworkPermission(),
       events,
       (isGranted) =>
         !isGranted && isLocalNetworkHost(endpoint.host)
           ? connectWithoutPermission(endpoint, tls, events)
-          : connect(),
+          : openSocket(),
     );
   },
   listen: listenOnLoopback,

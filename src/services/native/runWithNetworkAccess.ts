@@ -22,16 +22,16 @@ function isPossiblyBlocked(error: unknown, host: string): error is AppError {
 /** Resolves with true when a system alert has closed, or with false if none appears. */
 function waitForAlert(): Promise<boolean> {
   return new Promise((resolve) => {
-    const finish = (wasShown: boolean) => {
+    const endWait = (wasShown: boolean) => {
       clearTimeout(timer);
       subscription.remove();
       resolve(wasShown);
     };
     const timer = setTimeout(() => {
-      if (AppState.currentState !== 'inactive') finish(false);
+      if (AppState.currentState !== 'inactive') endWait(false);
     }, ALERT_DELAY_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') finish(true);
+      if (appState === 'active') endWait(true);
     });
   });
 }

@@ -16,10 +16,10 @@ export function defineNodeQuery<Content>(
   fetchContent: (node: ServerNode, workspace: Workspace) => Promise<Content>,
 ) {
   return defineQuery<{ node?: Endpoint }, NodeResult<Content>>(name, {
-    async fetch(workspace, { node }) {
-      const { main } = workspace.session;
-      const endpoint = node ?? getFirstPrimary(main).endpoint;
-      const content = await fetchContent(main.forNode(endpoint), workspace);
+    async fetch(workspace, { node }, signal) {
+      const reader = workspace.session.createReader(signal);
+      const endpoint = node ?? getFirstPrimary(reader).endpoint;
+      const content = await fetchContent(reader.forNode(endpoint), workspace);
       return { endpoint, content };
     },
     dependsOn: 'server',

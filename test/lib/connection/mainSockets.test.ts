@@ -102,7 +102,7 @@ describe('in CLIENT LIST', () => {
 });
 
 describe('a slow read', () => {
-  /** BLPOP stands in for a reply that takes long to arrive. */
+  /** BLPOP simulates a reply that takes long to arrive. */
   async function startSlowRead() {
     const { session } = await openTestSession(server);
     installFakeTimers();

@@ -10,7 +10,7 @@ import { DecodeError } from '../DecodeError';
 export const OUTPUT_STEP_BYTE_COUNT = 16 * 1024;
 
 /** Ends a decompressor whose output has reached the limit. */
-export class OutputLimitError extends Error {}
+class OutputLimitError extends Error {}
 
 /** Decompressed bytes. It grows with the actual output, never by a declared size. */
 export class OutputBuffer {
@@ -20,23 +20,23 @@ export class OutputBuffer {
   constructor(readonly byteLimit: number) {}
 
   append(chunk: Uint8Array): void {
-    const count = this.reserve(chunk.length);
+    const count = this.reserveBytes(chunk.length);
     this.array.set(chunk.subarray(0, count), this.length);
-    this.advance(count, chunk.length);
+    this.advanceLength(count, chunk.length);
   }
 
   appendRange(bytes: ByteString, start: number, length: number): void {
-    const count = this.reserve(length);
+    const count = this.reserveBytes(length);
     const { array, length: target } = this;
     for (let index = 0; index < count; index++) {
       array[target + index] = bytes.charCodeAt(start + index);
     }
-    this.advance(count, length);
+    this.advanceLength(count, length);
   }
 
   /** Repeats earlier output. The two ranges may overlap. */
   appendMatch(distance: number, length: number): void {
-    const count = this.reserve(length);
+    const count = this.reserveBytes(length);
     const start = this.length - distance;
     // Each pass doubles the run that can be copied without overlap.
     for (let copied = 0; copied < count;) {
@@ -44,7 +44,7 @@ export class OutputBuffer {
       this.array.copyWithin(this.length + copied, start, start + run);
       copied += run;
     }
-    this.advance(count, length);
+    this.advanceLength(count, length);
   }
 
   /** A view that is valid until the next append. */
@@ -53,7 +53,7 @@ export class OutputBuffer {
   }
 
   /** Returns how many of `byteCount` bytes fit the limit. */
-  private reserve(byteCount: number): number {
+  private reserveBytes(byteCount: number): number {
     const end = Math.min(this.length + byteCount, this.byteLimit);
     if (end > this.array.length) {
       const grown = new Uint8Array(
@@ -65,7 +65,7 @@ export class OutputBuffer {
     return end - this.length;
   }
 
-  private advance(count: number, requestedCount: number): void {
+  private advanceLength(count: number, requestedCount: number): void {
     this.length += count;
     if (count < requestedCount) throw new OutputLimitError();
   }
@@ -88,20 +88,20 @@ export type Decompressor = (
   output: OutputBuffer,
 ) => Task<void>;
 
-export interface DecompressOptions {
+interface DecompressOptions {
   byteLimit: number;
   /** The input is only the start of the stream, so it may break off. */
   isPartial?: boolean;
 }
 
-export interface Decompressed {
+interface Decompressed {
   bytes: ByteString;
   /** The output was cut at `byteLimit`. */
   isTruncated: boolean;
 }
 
 /** Throws `DecodeError`. */
-export function* decompress(
+export function* runDecompressor(
   decompressor: Decompressor,
   bytes: ByteString,
   { byteLimit, isPartial = false }: DecompressOptions,

@@ -100,7 +100,7 @@ function updateAdler32(checksum: number, chunk: Uint8Array): number {
   return (high % ADLER_MODULUS) * 0x10000 + (low % ADLER_MODULUS);
 }
 
-export function* deflate(
+export function* deflateContent(
   container: 'gzip' | 'zlib',
   content: ByteString,
 ): Task<ByteString> {

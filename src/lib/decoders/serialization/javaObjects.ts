@@ -1,7 +1,7 @@
 import { asBytes, type ByteString } from '../../bytes/byteString';
 import {
   addEntry,
-  addPair,
+  addPairs,
   createList,
   createLiteral,
   createMap,
@@ -88,13 +88,7 @@ function createContent({
 }
 
 function createPairs(objects: ValueNode[]): ValueNode | undefined {
-  if (objects.length % 2 !== 0) return undefined;
-  const map = createMap();
-  objects.forEach((key, index) => {
-    const value = index % 2 === 0 && objects[index + 1];
-    if (value) addPair(map, key, value);
-  });
-  return map;
+  return objects.length % 2 === 0 ? addPairs(createMap(), objects) : undefined;
 }
 
 function createDecimal(

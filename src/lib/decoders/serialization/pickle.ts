@@ -5,7 +5,7 @@ import { checkName, throwTooLarge } from '../DecodeError';
 import { MAX_NODE_COUNT, STEP_BYTE_COUNT } from '../limits';
 import { linkReferences } from '../tree/linkReferences';
 import {
-  addPair,
+  addPairs,
   createList,
   createLiteral,
   createMap,
@@ -201,11 +201,7 @@ class PickleMachine {
     if (!isMap(target) || items.length % 2 !== 0) {
       this.cursor.throwCorrupt('Expected a dictionary and pairs of items');
     }
-    items.forEach((key, index) => {
-      const value = index % 2 === 0 && items[index + 1];
-      if (value) addPair(target, key, value);
-    });
-    return target;
+    return addPairs(target, items);
   }
 
   private appendItems(items: ValueNode[], target: ValueNode): ValueNode {

@@ -2,7 +2,7 @@ import { asBytes, type ByteString } from '../../bytes/byteString';
 import type { Task } from '../../task';
 import { ByteCursor } from '../ByteCursor';
 import { inflateZlib } from '../compression/deflate';
-import { decompress } from '../compression/OutputBuffer';
+import { runDecompressor } from '../compression/OutputBuffer';
 import { throwTooLarge } from '../DecodeError';
 import { linkReferences } from '../tree/linkReferences';
 import {
@@ -30,37 +30,37 @@ export function* readRailsEntry(
   bytes: ByteString,
   byteLimit: number,
 ): Task<ValueNode> {
-  function* inflate(compressed: ByteString): Task<ByteString> {
-    const output = yield* decompress(inflateZlib, compressed, { byteLimit });
+  function* inflatePayload(compressed: ByteString): Task<ByteString> {
+    const output = yield* runDecompressor(inflateZlib, compressed, { byteLimit });
     if (output.isTruncated) throwTooLarge('decompressed size', byteLimit);
     return output.bytes;
   }
   const cursor = new ByteCursor(bytes);
   if (cursor.accept('\x00\x11')) {
-    return yield* linkReferences(yield* readFormat71(cursor, inflate));
+    return yield* linkReferences(yield* readFormat71(cursor, inflatePayload));
   }
   const read = bytes.startsWith(MARSHAL_HEADER) ? readFormat61 : readFormat70;
-  return yield* linkReferences(yield* read(cursor, inflate));
+  return yield* linkReferences(yield* read(cursor, inflatePayload));
 }
 
 type Inflater = (compressed: ByteString) => Task<ByteString>;
 
 /** A marshaled `Entry`, whose `@value` may be the zlib of another Marshal. */
-function* readFormat61(cursor: ByteCursor, inflate: Inflater): Task<ValueNode> {
+function* readFormat61(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
   const entry = yield* readMarshalGraph(cursor.readRest());
   const value = findChild(entry, '@value');
   if (value && findChild(entry, '@compressed')?.text === 'true') {
-    replaceNode(value, yield* readMarshalGraph(yield* inflate(value.text)));
+    replaceNode(value, yield* readMarshalGraph(yield* inflatePayload(value.text)));
   }
   return entry;
 }
 
 /** A compression flag, then a marshaled array of `PACKED_FIELDS`. */
-function* readFormat70(cursor: ByteCursor, inflate: Inflater): Task<ValueNode> {
+function* readFormat70(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
   const isCompressed = cursor.readByte() === 1;
   const payload = cursor.readRest();
   const packed = yield* readMarshalGraph(
-    isCompressed ? yield* inflate(payload) : payload,
+    isCompressed ? yield* inflatePayload(payload) : payload,
   );
   if (packed.kind !== 'list') return packed;
   const entry = createMap();
@@ -70,14 +70,14 @@ function* readFormat70(cursor: ByteCursor, inflate: Inflater): Task<ValueNode> {
   return entry;
 }
 
-function* readFormat71(cursor: ByteCursor, inflate: Inflater): Task<ValueNode> {
+function* readFormat71(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
   const flags = cursor.readByte();
   const expiresAt = cursor.readFloat(8, true);
   const versionLength = cursor.readUintLE(4) | 0;
   const version =
     versionLength < 0 ? undefined : cursor.readBytes(versionLength);
   const stored = cursor.readRest();
-  const payload = flags & COMPRESSED_FLAG ? yield* inflate(stored) : stored;
+  const payload = flags & COMPRESSED_FLAG ? yield* inflatePayload(stored) : stored;
 
   const entry = createMap();
   addEntry(entry, 'value', yield* readPayload(payload, flags & 0x7f));

@@ -128,6 +128,15 @@ export function addPair(map: MapNode, key: ValueNode, child: ValueNode): void {
   addEntry(map, createLiteral(`(entry ${map.keys.length})`), pair);
 }
 
+/** `items` alternates between keys and values. */
+export function addPairs(map: MapNode, items: readonly ValueNode[]): MapNode {
+  items.forEach((key, index) => {
+    const value = index % 2 === 0 && items[index + 1];
+    if (value) addPair(map, key, value);
+  });
+  return map;
+}
+
 export function findChild(
   node: ValueNode,
   name: string,

@@ -20,7 +20,7 @@ function quoteBinary(bytes: string): string {
 }
 
 /** A scalar in JSON's notation, with `b"…"` for binary and `@(path)` for a reference. */
-export function formatScalar({ kind, text }: ValueNode): string {
+function formatScalar({ kind, text }: ValueNode): string {
   if (kind === 'string') return JSON.stringify(text);
   if (kind === 'binary') return quoteBinary(text);
   return kind === 'reference' ? `@(${text || 'root'})` : text;
@@ -91,7 +91,7 @@ export function* formatTree(
 ): Task<ByteString> {
   const parts: string[] = [];
   let byteCount = 0;
-  function append(part: string): void {
+  function appendPart(part: string): void {
     parts.push(part);
     byteCount += part.length;
   }
@@ -104,17 +104,17 @@ export function* formatTree(
       const position = ancestors[ancestors.length - 1];
       if (position) {
         const key = position.parent.keys?.[position.index];
-        if (position.index > 0) append(isInline ? ', ' : ',');
-        append(getLineBreak(ancestors.length));
-        if (key !== undefined) append(`${formatKey(key)}: `);
+        if (position.index > 0) appendPart(isInline ? ', ' : ',');
+        appendPart(getLineBreak(ancestors.length));
+        if (key !== undefined) appendPart(`${formatKey(key)}: `);
       }
-      if (!node.children) append(formatScalar(node) + formatComment(node));
-      else append((node.kind === 'map' ? '{' : '[') + formatOpening(node));
+      if (!node.children) appendPart(formatScalar(node) + formatComment(node));
+      else appendPart((node.kind === 'map' ? '{' : '[') + formatOpening(node));
       return undefined;
     },
     leave(node, depth) {
-      if (node.children?.length) append(getLineBreak(depth));
-      append(node.kind === 'map' ? '}' : ']');
+      if (node.children?.length) appendPart(getLineBreak(depth));
+      appendPart(node.kind === 'map' ? '}' : ']');
     },
   });
   return truncateBytes(asBytes(parts.join('')), byteLimit);
