@@ -21,14 +21,15 @@ export function archiveUnreadableDocument(key: string): AppThunk<boolean> {
  */
 export function removeOrphanedSecrets(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services: { secretStore } }) => {
-    const { connections, device } = getState();
-    const isUnreadable = device.storageFailures.some(
+    const isUnreadable = getState().device.storageFailures.some(
       ({ key }) => key === CONNECTIONS_FORMAT.key,
     );
     if (isUnreadable) return;
-    const usedRefs = new Set(connections.items.flatMap(listSecretRefs));
     // After a refusal, the next launch tries again.
     const storedRefs = await secretStore.listRefs().catch(() => []);
+    const usedRefs = new Set(
+      getState().connections.items.flatMap(listSecretRefs),
+    );
     await removeSecrets(
       storedRefs.filter((ref) => !usedRefs.has(ref)),
       secretStore,

@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { applySeed, type AppSeed } from '../../dev/AppSeed';
 import { waitUntil } from '../../dev/waitUntil';
+import { createBlankConnection } from '../../src/lib/connectionList/connectionForm';
 import { CONNECTIONS_FORMAT } from '../../src/store/connectionsSlice';
+import { storeConnection } from '../../src/store/connectionThunks';
 import { createStore } from '../../src/store/createStore';
 import { createTestServices } from '../support/createTestServices';
 
@@ -39,4 +41,21 @@ test('removes nothing while the connections are unreadable', async () => {
   device.storage.set(CONNECTIONS_FORMAT.key, '{"version":99,"data":{}}');
 
   expect(await launchApp(device)).toEqual(['used', 'orphaned']);
+});
+
+test('keeps a secret that is saved while the secure store lists its refs', async () => {
+  const { services, secretStore } = createTestServices();
+  const { store, persistor, dispose } = createStore(services);
+  jest.spyOn(services.secretStore, 'listRefs').mockImplementation(async () => {
+    await store.dispatch(
+      storeConnection(createBlankConnection(), { secretRef: 'new' }),
+    );
+    return [...secretStore.secrets.keys()];
+  });
+
+  await waitUntil(() => persistor.getState().bootstrapped);
+  await setImmediate();
+  dispose();
+
+  expect([...secretStore.secrets.values()]).toEqual(['new']);
 });

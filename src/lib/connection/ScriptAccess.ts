@@ -8,7 +8,9 @@ export class ScriptAccess {
   /** EVAL_RO also runs during a write pause, but servers before Redis 7 lack it. */
   private readonly candidates: ScriptCommandName[] = ['EVAL_RO', 'EVAL'];
 
-  constructor(private readonly getCondition: () => ServerCondition | undefined) {}
+  constructor(
+    private readonly getCondition: () => ServerCondition | undefined,
+  ) {}
 
   /** Undefined once both commands have failed, and while EVAL would block. */
   get commandName(): ScriptCommandName | undefined {

@@ -227,7 +227,8 @@ export class Session {
       const link = await this.createLink(attemptId);
       if (attemptId === this.attemptId) this.adoptLink(link);
     } catch (error) {
-      if (attemptId === this.attemptId) this.scheduleRetry(error, retryDelaysMs);
+      if (attemptId === this.attemptId)
+        this.scheduleRetry(error, retryDelaysMs);
     }
   }
 

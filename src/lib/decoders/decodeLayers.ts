@@ -112,7 +112,11 @@ function* decodeFirst(
     try {
       if ('decompress' in format) {
         const options = { byteLimit, isPartial: isPartial && isCertain };
-        const output = yield* runDecompressor(format.decompress, bytes, options);
+        const output = yield* runDecompressor(
+          format.decompress,
+          bytes,
+          options,
+        );
         return { format, ...output };
       }
       if (!isPartial) {

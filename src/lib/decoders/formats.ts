@@ -2,7 +2,11 @@
 import type { ByteString } from '../bytes/byteString';
 import type { Task } from '../task';
 import { decompressBrotli } from './compression/brotli';
-import { deflateContent, inflateGzip, inflateZlib } from './compression/deflate';
+import {
+  deflateContent,
+  inflateGzip,
+  inflateZlib,
+} from './compression/deflate';
 import {
   decompressLz4Block,
   decompressLz4Frames,

@@ -111,7 +111,8 @@ export class CacheFile implements LocalFile {
 
   async remove(): Promise<void> {
     // A directory that remains is deleted at the next launch.
-    const removeDirectory = () => FileSystem.unlink(this.directory).catch(() => {});
+    const removeDirectory = () =>
+      FileSystem.unlink(this.directory).catch(() => {});
     if (this.wasShared && Platform.OS === 'android') {
       setTimeout(() => void removeDirectory(), SHARED_FILE_LIFETIME_MS);
     } else {

@@ -45,7 +45,8 @@ function connectWithoutPermission(
 
 export const nativeSockets: SocketProvider = {
   connect(endpoint, tls, events) {
-    const openSocket = () => connectSocket(endpoint, tls, events, TCP_TIMEOUT_MS);
+    const openSocket = () =>
+      connectSocket(endpoint, tls, events, TCP_TIMEOUT_MS);
     if (!needsLocalNetworkPermission(endpoint.host)) return openSocket();
     return openWhenReady(
       requestLocalNetworkPermission(),

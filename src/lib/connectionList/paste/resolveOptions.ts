@@ -162,8 +162,9 @@ function resolveLocation(
 
 /** Throws an AppError if an option is invalid, or if two options disagree. */
 export function resolveOptions(options: Option[]): PastedConnection {
-  const { settings, tls, isUnverified, unusedOptions } =
-    collectSettings(options.flatMap(expandOption));
+  const { settings, tls, isUnverified, unusedOptions } = collectSettings(
+    options.flatMap(expandOption),
+  );
   const { db, ca, certificate, key } = settings;
   const location = resolveLocation(settings);
   const dbIndex = db ? parseDbIndex(db) : undefined;

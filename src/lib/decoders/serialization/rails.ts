@@ -31,7 +31,9 @@ export function* readRailsEntry(
   byteLimit: number,
 ): Task<ValueNode> {
   function* inflatePayload(compressed: ByteString): Task<ByteString> {
-    const output = yield* runDecompressor(inflateZlib, compressed, { byteLimit });
+    const output = yield* runDecompressor(inflateZlib, compressed, {
+      byteLimit,
+    });
     if (output.isTruncated) throwTooLarge('decompressed size', byteLimit);
     return output.bytes;
   }
@@ -46,17 +48,26 @@ export function* readRailsEntry(
 type Inflater = (compressed: ByteString) => Task<ByteString>;
 
 /** A marshaled `Entry`, whose `@value` may be the zlib of another Marshal. */
-function* readFormat61(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
+function* readFormat61(
+  cursor: ByteCursor,
+  inflatePayload: Inflater,
+): Task<ValueNode> {
   const entry = yield* readMarshalGraph(cursor.readRest());
   const value = findChild(entry, '@value');
   if (value && findChild(entry, '@compressed')?.text === 'true') {
-    replaceNode(value, yield* readMarshalGraph(yield* inflatePayload(value.text)));
+    replaceNode(
+      value,
+      yield* readMarshalGraph(yield* inflatePayload(value.text)),
+    );
   }
   return entry;
 }
 
 /** A compression flag, then a marshaled array of `PACKED_FIELDS`. */
-function* readFormat70(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
+function* readFormat70(
+  cursor: ByteCursor,
+  inflatePayload: Inflater,
+): Task<ValueNode> {
   const isCompressed = cursor.readByte() === 1;
   const payload = cursor.readRest();
   const packed = yield* readMarshalGraph(
@@ -70,14 +81,18 @@ function* readFormat70(cursor: ByteCursor, inflatePayload: Inflater): Task<Value
   return entry;
 }
 
-function* readFormat71(cursor: ByteCursor, inflatePayload: Inflater): Task<ValueNode> {
+function* readFormat71(
+  cursor: ByteCursor,
+  inflatePayload: Inflater,
+): Task<ValueNode> {
   const flags = cursor.readByte();
   const expiresAt = cursor.readFloat(8, true);
   const versionLength = cursor.readUintLE(4) | 0;
   const version =
     versionLength < 0 ? undefined : cursor.readBytes(versionLength);
   const stored = cursor.readRest();
-  const payload = flags & COMPRESSED_FLAG ? yield* inflatePayload(stored) : stored;
+  const payload =
+    flags & COMPRESSED_FLAG ? yield* inflatePayload(stored) : stored;
 
   const entry = createMap();
   addEntry(entry, 'value', yield* readPayload(payload, flags & 0x7f));
