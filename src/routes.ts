@@ -44,6 +44,8 @@ type StackParams = {
   Value: { title: string; bytes: ByteString; totalByteCount?: number };
   Watch: { keyName: ByteString; keyType?: string };
   ValueSearch: KeySourceParams;
+  ConsumerGroup: { keyName: ByteString; groupName: ByteString };
+  StreamFollow: { keyName: ByteString };
   NewKey: undefined;
   Changes: undefined;
   Licenses: undefined;

@@ -142,7 +142,7 @@ export function createLeaderboard(key: string, size: number): Command[] {
 }
 
 /** A stream whose groups have pending entries and lag. */
-export function createOrderStream(key: string): Command[] {
+function createOrderStream(key: string): Command[] {
   const startMs = Date.now() - ORDER_COUNT * ORDER_INTERVAL_MS;
   const readEntries = (group: string, consumer: string, count: number) => [
     ...['XREADGROUP', 'GROUP', group, consumer],

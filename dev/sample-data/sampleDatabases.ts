@@ -4,8 +4,8 @@ import {
   createCheckoutData,
   createEmailQueue,
   createLeaderboard,
-  createOrderStream,
 } from './checkoutData';
+import { createStuckStream } from './queueData';
 import {
   createHashCommand,
   createHexId,
@@ -54,7 +54,7 @@ export const SAMPLE_DATABASES: SampleDatabase[] = [
     createData: () => [
       ...createEmailQueue('queue:emails', 180),
       ...createEmailQueue('queue:emails:failed', 4),
-      ...createOrderStream('queue:fulfillment'),
+      ...createStuckStream('queue:fulfillment'),
     ],
   },
   {

@@ -5,10 +5,12 @@ import { useDraftRegistry } from '../hooks/useUnsavedChanges';
 import { Stack } from '../routes';
 import { ChangesScreen } from '../screens/Changes/ChangesScreen';
 import { ConnectionEditorScreen } from '../screens/ConnectionEditor/ConnectionEditorScreen';
+import { ConsumerGroupScreen } from '../screens/ConsumerGroup/ConsumerGroupScreen';
 import { ImportConnectionsScreen } from '../screens/ImportConnections/ImportConnectionsScreen';
 import { KeyDetailScreen } from '../screens/KeyDetail/KeyDetailScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
+import { StreamFollowScreen } from '../screens/StreamFollow/StreamFollowScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
 import { ValueSearchScreen } from '../screens/ValueSearch/ValueSearchScreen';
@@ -66,6 +68,8 @@ export function AppNavigator() {
         <Stack.Screen name="Value" component={ValueScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />
         <Stack.Screen name="ValueSearch" component={ValueSearchScreen} />
+        <Stack.Screen name="ConsumerGroup" component={ConsumerGroupScreen} />
+        <Stack.Screen name="StreamFollow" component={StreamFollowScreen} />
         <Stack.Screen name="NewKey" component={NewKeyScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -13,6 +13,8 @@ const SESSION_ROUTE_NAMES: RouteName[] = [
   'KeyDetail',
   'Value',
   'Watch',
+  'ConsumerGroup',
+  'StreamFollow',
   'NewKey',
   'Cli',
   'PubSub',

@@ -20,6 +20,7 @@ export class Workspace {
   readonly countJob = new JobSlot();
   readonly bulkJob = new JobSlot();
   readonly analysisJob = new JobSlot();
+  readonly queueJob = new JobSlot();
   /** Absent until Pub/Sub is first opened. It carries over a switch of database. */
   feed?: MessageFeed;
 

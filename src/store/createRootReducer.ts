@@ -9,6 +9,7 @@ import { healthSlice } from './healthSlice';
 import { persistSlice } from './persistSlice';
 import { pubSubSlice } from './pubSubSlice';
 import { serverApi } from './queries/serverApi';
+import { queueOperationSlice } from './queueOperationSlice';
 import { sessionSlice } from './sessionSlice';
 import { SETTINGS_FORMAT, settingsSlice } from './settingsSlice';
 
@@ -26,6 +27,7 @@ export function createRootReducer(documents: DocumentStore) {
     pubSub: pubSubSlice.reducer,
     bulk: bulkSlice.reducer,
     analysis: analysisSlice.reducer,
+    queueOperation: queueOperationSlice.reducer,
     health: healthSlice.reducer,
     [serverApi.reducerPath]: serverApi.reducer,
   });

@@ -4,6 +4,7 @@ import type { RootState } from './createRootReducer';
 const SELECTOR_BY_WORK = {
   bulkJob: selectIsJobRunning,
   analysis: ({ analysis }) => analysis.run?.report.status === 'running',
+  queueOperation: ({ queueOperation }) => queueOperation !== null,
   command: ({ cli }) => cli.runningCommand !== undefined,
   transaction: ({ cli }) => cli.prompt?.queuedCount !== undefined,
   subscriptions: ({ pubSub }) => pubSub.subscriptions.length > 0,

@@ -47,7 +47,7 @@ export interface ElementListing<Element> {
   /** How many elements were too large for the filter to search whole. */
   unsearchedCount: number;
   mayHaveExpiries: boolean;
-  /** Defined if earlier elements were dropped to bound memory. */
+  /** Defined if earlier elements were dropped to bound memory, or jumped over. */
   startCursor?: PageCursor;
   /** Undefined before the first page, and null after the last. */
   nextCursor?: PageCursor | null;
@@ -216,12 +216,13 @@ export async function fillListing<Element extends CollectionElement>(
   return listing;
 }
 
-/** Loads the first page of `query`. */
+/** Loads the first page of `query`, or the one at `startCursor`. */
 export function queryListing<Element extends CollectionElement>(
   source: ElementSource<Element>,
   query: ElementQuery,
+  startCursor?: PageCursor,
 ): Promise<ElementListing<Element>> {
-  return fillListing(source, createEmptyListing(query));
+  return fillListing(source, createEmptyListing(query, startCursor));
 }
 
 /** Loads again as far as `listing` reached, so that the results and the scroll position hold. */

@@ -17,6 +17,8 @@ export interface ConsumerGroup {
   name: ByteString;
   consumerCount: number;
   pendingCount: number;
+  /** The group reads on after this ID. */
+  lastDeliveredId: ByteString;
   /** Entries not yet delivered. Undefined before Redis 7, and after some deletions. */
   lag?: number;
 }
@@ -27,13 +29,14 @@ export interface StreamValue {
   groupsError?: ErrorInfo;
 }
 
-function parseGroup(reply: RespReply): ConsumerGroup {
+export function parseGroup(reply: RespReply): ConsumerGroup {
   const fields = expectMap(reply);
   const lag = fields.get('lag');
   return {
     name: expectBytes(fields.get('name')),
     consumerCount: expectNumber(fields.get('consumers')),
     pendingCount: expectNumber(fields.get('pending')),
+    lastDeliveredId: expectBytes(fields.get('last-delivered-id')),
     lag: typeof lag === 'number' ? lag : undefined,
   };
 }

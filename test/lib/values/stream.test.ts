@@ -78,7 +78,13 @@ test('a consumer group has its pending count, and its lag where the server repor
   const lag = info.find((_, index) => info[index - 1] === 'lag');
 
   expect((await fetchStream()).value?.groups).toEqual([
-    { name: 'billing', consumerCount: 1, pendingCount: 2, lag },
+    {
+      name: 'billing',
+      consumerCount: 1,
+      pendingCount: 2,
+      lastDeliveredId: '2-0',
+      lag,
+    },
   ]);
 });
 

@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -7,6 +7,7 @@ import { hasCommand } from '../../../lib/connection/serverProfile';
 import type {
   CollectionElement,
   ElementPage,
+  PageCursor,
 } from '../../../lib/values/Collection';
 import { spacing } from '../../../theme';
 import {
@@ -32,6 +33,8 @@ interface CollectionBodyProps<
   Element extends CollectionElement,
 > extends KeyBodyProps<ElementPage<Element>> {
   view: CollectionView<Element>;
+  /** Shown above the toolbar. */
+  renderActions?: (jumpTo: (cursor: PageCursor) => Promise<void>) => ReactNode;
 }
 
 /** The body of a hash, list, set, sorted set or stream. */
@@ -40,6 +43,7 @@ export function CollectionBody<Element extends CollectionElement>({
   keyName,
   value: firstPage,
   header,
+  renderActions,
   refreshControl,
   onEditingChange,
 }: CollectionBodyProps<Element>) {
@@ -51,8 +55,16 @@ export function CollectionBody<Element extends CollectionElement>({
   );
   const { collection } = view;
   const { query, filterText, setFilterText, toggleOrder } = useElementQuery();
-  const { listing, isPending, error, reload, loadMore, restart, showWrite } =
-    useElementListing(collection, keyName, firstPage, query);
+  const {
+    listing,
+    isPending,
+    error,
+    reload,
+    loadMore,
+    restart,
+    jumpTo,
+    showWrite,
+  } = useElementListing(collection, keyName, firstPage, query);
   const elements = useMemo(
     () => listing?.elements.slice(0, listing.visibleCount) ?? [],
     [listing],
@@ -112,6 +124,7 @@ export function CollectionBody<Element extends CollectionElement>({
   const listHeader = (
     <View style={styles.header}>
       {header}
+      {renderActions?.(jumpTo)}
       <CollectionToolbar
         type={collection.type}
         filterText={filterText}
@@ -125,7 +138,9 @@ export function CollectionBody<Element extends CollectionElement>({
       )}
       {listing?.startCursor !== undefined && (
         <Notice
-          message={t('earlierUnloaded')}
+          message={t(
+            collection.type === 'stream' ? 'jumped' : 'earlierUnloaded',
+          )}
           action={{ label: t('backToStart'), onPress: restart }}
         />
       )}

@@ -6,11 +6,12 @@ import type {
   ElementPage,
 } from '../../../lib/values/Collection';
 import type { StreamValue } from '../../../lib/values/streamGroups';
+import { ConsumerGroups } from '../../streams/ConsumerGroups';
+import { StreamActions } from '../../streams/StreamActions';
 import type { KeyBody, KeyBodyProps, KeyStat } from '../KeyBody';
 import { CollectionBody } from './CollectionBody';
 import type { CollectionView } from './CollectionView';
 import { STREAM_VIEW } from './collectionViews';
-import { ConsumerGroups } from './ConsumerGroups';
 
 function getCountStat(type: CollectionType, count: number): KeyStat {
   return {
@@ -34,10 +35,17 @@ function StreamBody({ value, header, ...props }: KeyBodyProps<StreamValue>) {
       {...props}
       view={STREAM_VIEW}
       value={value.page}
+      renderActions={(jumpTo) => (
+        <StreamActions keyName={props.keyName} onJump={jumpTo} />
+      )}
       header={
         <>
           {header}
-          <ConsumerGroups groups={value.groups} error={value.groupsError} />
+          <ConsumerGroups
+            keyName={props.keyName}
+            groups={value.groups}
+            error={value.groupsError}
+          />
         </>
       }
     />

@@ -16,6 +16,7 @@ import {
   type ElementPage,
   type ElementQuery,
   PAGE_SIZE,
+  type PageCursor,
 } from '../../../lib/values/Collection';
 import {
   canFillListing,
@@ -133,6 +134,8 @@ export function useElementListing<Element extends CollectionElement>(
     error: state.error,
     reload,
     restart,
+    jumpTo: (cursor: PageCursor) =>
+      load((source) => queryListing(source, query, cursor)),
     loadMore: () => listing && load((source) => extendListing(source, listing)),
     /** Shows the app's own write until the refresh that follows it has ended. */
     showWrite,

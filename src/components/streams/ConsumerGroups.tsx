@@ -1,22 +1,14 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatName } from '../../../lib/bytes/nameText';
-import type { ErrorInfo } from '../../../lib/errors';
-import { formatCount } from '../../../lib/format';
-import type { ConsumerGroup } from '../../../lib/values/streamGroups';
-import { spacing } from '../../../theme';
-import {
-  Button,
-  ErrorNotice,
-  ListRow,
-  RowGroup,
-  SectionLabel,
-  Text,
-} from '../../ui';
-
-const INITIAL_GROUP_COUNT = 3;
-const GROUP_COUNT_STEP = 20;
+import type { ByteString } from '../../lib/bytes/byteString';
+import { formatName } from '../../lib/bytes/nameText';
+import type { ErrorInfo } from '../../lib/errors';
+import { formatCount } from '../../lib/format';
+import type { ConsumerGroup } from '../../lib/values/streamGroups';
+import { spacing } from '../../theme';
+import { ExpandableRows } from '../queues/ExpandableRows';
+import { ErrorNotice, ListRow, SectionLabel, Text } from '../ui';
 
 function GroupFigure({ count, label }: { count?: number; label: string }) {
   const { t } = useTranslation('collections');
@@ -33,21 +25,27 @@ function GroupFigure({ count, label }: { count?: number; label: string }) {
 }
 
 interface ConsumerGroupsProps {
+  keyName: ByteString;
   groups: ConsumerGroup[];
   error?: ErrorInfo;
 }
 
-export function ConsumerGroups({ groups, error }: ConsumerGroupsProps) {
+export function ConsumerGroups({
+  keyName,
+  groups,
+  error,
+}: ConsumerGroupsProps) {
   const { t } = useTranslation('collections');
-  const [visibleCount, setVisibleCount] = useState(INITIAL_GROUP_COUNT);
+  const navigation = useNavigation();
   if (error) return <ErrorNotice title={t('groups.failed')} error={error} />;
   if (groups.length === 0) return null;
 
   return (
     <View style={styles.section}>
       <SectionLabel title={t('groups.title')} />
-      <RowGroup>
-        {groups.slice(0, visibleCount).map((group) => (
+      <ExpandableRows
+        items={groups}
+        renderRow={(group) => (
           <ListRow
             key={group.name}
             title={
@@ -65,16 +63,16 @@ export function ConsumerGroups({ groups, error }: ConsumerGroupsProps) {
                 <GroupFigure count={group.lag} label={t('groups.lag')} />
               </>
             }
-          />
-        ))}
-        {groups.length > visibleCount && (
-          <Button
-            variant="link"
-            label={t('groups.more', { count: groups.length - visibleCount })}
-            onPress={() => setVisibleCount(visibleCount + GROUP_COUNT_STEP)}
+            hasChevron
+            onPress={() =>
+              navigation.navigate('ConsumerGroup', {
+                keyName,
+                groupName: group.name,
+              })
+            }
           />
         )}
-      </RowGroup>
+      />
     </View>
   );
 }

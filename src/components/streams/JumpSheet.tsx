@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EntryId } from '../../lib/streams/entryId';
+import { FormSheet } from './FormSheet';
+import { PositionField, tryParsePosition } from './PositionField';
+
+export function JumpSheet({ onClose }: { onClose: (id?: EntryId) => void }) {
+  const { t } = useTranslation('streams');
+  const [text, setText] = useState('');
+  const position = tryParsePosition(text);
+  const submit = () => position && onClose(position.id);
+  return (
+    <FormSheet
+      title={t('jump.title')}
+      message={t('jump.message')}
+      submitLabel={t('jump.submit')}
+      canSubmit={position !== undefined}
+      onSubmit={submit}
+      onCancel={() => onClose()}
+    >
+      <PositionField
+        autoFocus
+        label={t('position.label')}
+        value={text}
+        onChangeText={setText}
+        onSubmit={submit}
+      />
+    </FormSheet>
+  );
+}

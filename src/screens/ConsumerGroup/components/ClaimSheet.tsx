@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExpandableRows } from '../../../components/queues/ExpandableRows';
+import { FormSheet } from '../../../components/streams/FormSheet';
+import { Icon, ListRow, Text, TextField } from '../../../components/ui';
+import { WriteTarget } from '../../../components/write/WriteTarget';
+import { type ByteString, encodeUtf8 } from '../../../lib/bytes/byteString';
+import { formatName } from '../../../lib/bytes/nameText';
+import { formatDuration } from '../../../lib/format';
+import type { Consumer } from '../../../lib/streams/groupState';
+
+interface ClaimSheetProps {
+  title: string;
+  message: string;
+  consumers: readonly Consumer[];
+  onClose: (consumer?: ByteString) => void;
+}
+
+/** Chooses the new owner, and confirms the claim. The consumers that were seen last come first. */
+export function ClaimSheet({ consumers, onClose, ...texts }: ClaimSheetProps) {
+  const { t } = useTranslation('streams');
+  const [chosenName, setChosenName] = useState<ByteString>();
+  const [typedName, setTypedName] = useState('');
+  const name = chosenName ?? (encodeUtf8(typedName.trim()) || undefined);
+
+  const renderRow = (consumer: Consumer) => (
+    <ListRow
+      key={consumer.name}
+      role="radio"
+      aria-checked={consumer.name === name}
+      title={<Text variant="data">{formatName(consumer.name)}</Text>}
+      subtitle={t('consumers.lastSeen', {
+        age: formatDuration(consumer.idleMs / 1000),
+      })}
+      trailing={
+        consumer.name === name && <Icon icon={Check} color="accentText" />
+      }
+      onPress={() => {
+        setChosenName(consumer.name);
+        setTypedName('');
+      }}
+    />
+  );
+
+  return (
+    <FormSheet
+      {...texts}
+      submitLabel={t('claim.confirm')}
+      canSubmit={name !== undefined}
+      onSubmit={() => onClose(name)}
+      onCancel={() => onClose()}
+    >
+      {consumers.length > 0 && (
+        <ExpandableRows
+          items={[...consumers].sort((a, b) => a.idleMs - b.idleMs)}
+          renderRow={renderRow}
+        />
+      )}
+      <TextField
+        isData
+        label={t('claim.otherConsumer')}
+        value={typedName}
+        onChangeText={(text) => {
+          setTypedName(text);
+          setChosenName(undefined);
+        }}
+      />
+      <WriteTarget />
+    </FormSheet>
+  );
+}
