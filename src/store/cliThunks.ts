@@ -155,7 +155,7 @@ export function runCliCommand(
     const { args } = parsedLine;
     const { catalog, knownSecrets } = maskContext;
     const { runner, typedLines } = workspace.cli;
-    const { queuedCommands = [] } = runner.state;
+    const { queuedCommands, dbIndex } = runner.state;
     const identity = createEntryIdentity(workspace);
     const liveCommand = formatLiveCommand(parsedLine);
     dispatch(commandStarted(liveCommand));
@@ -167,7 +167,9 @@ export function runCliCommand(
       writer,
     });
     if (!isErrorOutcome(outcome)) knownSecrets.push(...findSecrets(args));
-    writer?.record(describeCommand(args, outcome, queuedCommands, maskContext));
+    writer?.record(
+      describeCommand(args, outcome, { queuedCommands, dbIndex }, maskContext),
+    );
 
     const entry = {
       ...identity,

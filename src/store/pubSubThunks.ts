@@ -49,7 +49,7 @@ export function transferPubSub(source: Workspace, target: Workspace): AppThunk {
   return (dispatch) => {
     if (source.feed === undefined) return;
     dispatch(attachFeed(target, source.feed));
-    target.subscriber.adopt(
+    target.subscriber.inheritSubscriptions(
       source.subscriber.states.map((state) => state.subscription),
     );
     source.feed.refresh();

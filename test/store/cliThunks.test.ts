@@ -181,7 +181,7 @@ test('says that a switch of database ended an AUTH', async () => {
   expect(getItems().at(-1).entry.response).toMatch(/ended your AUTH/);
 });
 
-test('hands the CLI’s user and database to a batch, without the password', async () => {
+test('passes the CLI’s user and database to a batch, without the password', async () => {
   const { username, password } = await server.createUser('~* +@all');
   const { workspace, runLines } = await openCliStore();
 

@@ -20,7 +20,7 @@ export function SelectionTtlSheet({
     isOnlyWithoutTtl: false,
   });
   const options = parseTtlForm(form);
-  const submit = () => options && onClose(options);
+  const submitTtl = () => options && onClose(options);
 
   return (
     <SheetLayout
@@ -40,7 +40,7 @@ export function SelectionTtlSheet({
                 : 'ttl.submit',
             )}
             isDisabled={options === undefined}
-            onPress={submit}
+            onPress={submitTtl}
           />
         </>
       }
@@ -48,7 +48,7 @@ export function SelectionTtlSheet({
       <TtlJobFields
         form={form}
         onChange={(changes) => setForm({ ...form, ...changes })}
-        onSubmit={submit}
+        onSubmit={submitTtl}
       />
     </SheetLayout>
   );

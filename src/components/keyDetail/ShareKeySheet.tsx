@@ -18,7 +18,7 @@ interface ShareKeySheetProps {
   onClose: () => void;
 }
 
-/** Says what will be read and handed over. Closing it stops the reading. */
+/** Says what will be read and shared. Closing it stops the reading. */
 export function ShareKeySheet({
   keyName,
   metadata,

@@ -18,7 +18,7 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
   const isRemoval =
     initialSeconds !== null && error === undefined && parseTtl(text) === null;
 
-  const submit = () => {
+  const submitTtl = () => {
     if (error === undefined) onClose(parseTtl(text));
   };
 
@@ -37,7 +37,7 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
           <Button
             label={t(isRemoval ? 'ttl.remove' : 'ttl.submit')}
             isDisabled={error !== undefined}
-            onPress={submit}
+            onPress={submitTtl}
           />
         </>
       }
@@ -46,7 +46,7 @@ export function TtlSheet({ message, initialSeconds, onClose }: TtlSheetProps) {
         value={text}
         onChangeText={setText}
         error={error}
-        onSubmit={submit}
+        onSubmit={submitTtl}
       />
     </SheetLayout>
   );

@@ -24,7 +24,10 @@ function useChangeActions() {
     // The toast holds only the ID, so that the byte limit can free the copy.
     const id = recorded?.id ?? '';
     const change = changeLog.get(id);
-    const undoAction = { label: t('common:undo'), onPress: () => undo(id) };
+    const undoAction = {
+      label: t('common:undo'),
+      onPress: () => undoChange(id),
+    };
     showToast({
       ...options,
       action: change && canRevert(change) ? undoAction : undefined,
@@ -64,7 +67,7 @@ function useChangeActions() {
     }
   };
 
-  const undo = async (changeId: string) => {
+  const undoChange = async (changeId: string) => {
     const change = changeLog.get(changeId);
     if (change === undefined || changeLog.revertingIds.has(changeId)) return;
     const outcome = await dispatch(
@@ -79,7 +82,7 @@ function useChangeActions() {
     reportRevert(change, outcome.change, isDeclined ? undefined : error);
   };
 
-  return { showChangeToast, undo };
+  return { showChangeToast, undoChange };
 }
 
 /** The returned function reports a write, with Undo if it can be reverted and a link to Changes. */
@@ -89,5 +92,5 @@ export function useChangeToast() {
 
 /** The returned function reverts the change with that `id`. It asks and reports by itself, and never rejects. */
 export function useRevert() {
-  return useChangeActions().undo;
+  return useChangeActions().undoChange;
 }

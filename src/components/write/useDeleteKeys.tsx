@@ -32,7 +32,7 @@ function useDeletionReport() {
   const { changeLog } = useAppContext().workspaces;
   const showChangeToast = useChangeToast();
 
-  return function report(
+  return function reportDeletion(
     change: Change | undefined,
     counts: ChangeCounts = {},
     error?: unknown,
@@ -61,7 +61,7 @@ function useDeletionReport() {
     });
     if (change?.status === 'unknown') {
       changeLog.onSettled(change.id, (settled) =>
-        report(settled, settled.counts),
+        reportDeletion(settled, settled.counts),
       );
     }
   };

@@ -9,6 +9,7 @@ import {
 } from './KeySummary';
 
 const BATCH_KEY_COUNT = 500;
+const MAX_SIZE_HINT_AGE_MS = 60_000;
 
 /**
  * Types, TTLs and sizes by key name. A key that a mounted row observes is fetched when
@@ -21,6 +22,7 @@ export class KeySummaryCache {
   /** The keys requested since they were last invalidated. */
   private readonly requestedNames = new Set<ByteString>();
   private readonly observers = new Set<{ name: ByteString }>();
+  private readonly usedHints = new WeakSet<KeySummary>();
   private isPaused = false;
   private isLoadScheduled = false;
 
@@ -28,6 +30,15 @@ export class KeySummaryCache {
 
   get(name: ByteString): KeySummary | undefined {
     return this.summaries.get(name);
+  }
+
+  /** Returns a recent size of `name` once, since the key can grow before the next read. */
+  takeSizeHint(name: ByteString): number | undefined {
+    const summary = this.get(name);
+    if (!summary || this.usedHints.has(summary)) return undefined;
+    this.usedHints.add(summary);
+    const isRecent = Date.now() - summary.fetchedAt <= MAX_SIZE_HINT_AGE_MS;
+    return isRecent ? summary.byteCount : undefined;
   }
 
   observe(name: ByteString): Unsubscribe {

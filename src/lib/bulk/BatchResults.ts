@@ -39,8 +39,9 @@ export class BatchResults {
   constructor(
     private readonly lines: readonly BatchLine[],
     private readonly context: MaskContext,
+    dbIndex: number,
   ) {
-    this.log = new CommandLog(context);
+    this.log = new CommandLog(context, dbIndex);
     this.maxReplyLength = Math.min(
       MAX_REPLY_LENGTH,
       Math.floor(MAX_TOTAL_REPLY_LENGTH / lines.length),
@@ -48,7 +49,7 @@ export class BatchResults {
   }
 
   /** Takes the outcome of the next line. */
-  add(outcome: CommandOutcome, node?: string): void {
+  addOutcome(outcome: CommandOutcome, node?: string): void {
     const index = this.results.length;
     const { args } = this.getLine(index);
     const result = getCommandResult(args, outcome);
@@ -63,7 +64,7 @@ export class BatchResults {
   }
 
   /** Gives a final result to the lines that have none. */
-  finish(): void {
+  markRemainingNotRun(): void {
     const result = { status: 'notRun' } as const;
     this.resolveQueue(() => result);
     for (let index = this.results.length; index < this.lines.length; index++) {
@@ -92,7 +93,7 @@ export class BatchResults {
     this.results[index] = { line, status, reply: text, node };
     if (status === 'queued') return;
     if (status !== 'notRun') this.counts[status]++;
-    this.log.add(line.args, result);
+    this.log.addCommand(line.args, result);
   }
 
   private getLine(index: number): BatchLine {

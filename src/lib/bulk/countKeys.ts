@@ -9,8 +9,8 @@ import { scanKeyspace, type ScanProgress } from '../scan/scanKeyspace';
 import { MatchSummarizer, type MatchSummary } from './MatchSummary';
 
 /** The most key names, and bytes of them, that one run holds in memory. */
-export const MAX_BULK_KEY_COUNT = 500_000;
-export const MAX_BULK_BYTE_COUNT = 48 * 1024 * 1024;
+const MAX_BULK_KEY_COUNT = 500_000;
+const MAX_BULK_BYTE_COUNT = 48 * 1024 * 1024;
 /** The size of further matches of a glob is extrapolated, which saves uploading their names. */
 export const MEASURED_KEY_COUNT = 5_000;
 

@@ -1,4 +1,5 @@
 import type { ParsedLine } from '../cli/cliEntry';
+import { type CommandCatalog, findCommandSpec } from '../cli/commandCatalog';
 import { getCommandName, getKeyword } from '../cli/commandNames';
 import {
   assertCommandAllowed,
@@ -81,21 +82,28 @@ function isMarkerSyntax(args: CommandArguments, index: number): boolean {
   return name.startsWith('SORT') && getKeyword(args, index - 1) === 'GET';
 }
 
-/**
- * Without this, `DEL a #old session` would also delete the key `session`. Words
- * such as `#sale` at the end of a line bring no other word along, so they are data.
- */
-function assertNoTrailingComment({ line, args }: ParsedLine): void {
-  if (!args.some((argument) => COMMENT_START.test(argument))) return;
-  const lastPlainIndex = args.findLastIndex(
-    (argument) => !MARKED_WORD.test(argument),
+/** True if `args` ends with words such as `#sale`, and the command is incomplete without them. */
+function hasRequiredMarkedWords(
+  args: CommandArguments,
+  catalog: CommandCatalog,
+): boolean {
+  const firstIndex = args.findIndex((argument) => COMMENT_START.test(argument));
+  return (
+    firstIndex < (findCommandSpec(args, catalog)?.minArgumentCount ?? 0) &&
+    args.slice(firstIndex).every((argument) => MARKED_WORD.test(argument))
   );
+}
+
+/** Without this, `DEL a #old session` would also delete the keys `#old` and `session`. */
+function assertNoTrailingComment(
+  { line, args }: ParsedLine,
+  catalog: CommandCatalog,
+): void {
+  if (!args.some((argument) => COMMENT_START.test(argument))) return;
+  if (hasRequiredMarkedWords(args, catalog)) return;
   const marker = tokenizeCommandLine(line).find(
     ({ bytes, isQuoted }, index) =>
-      index <= lastPlainIndex &&
-      !isQuoted &&
-      COMMENT_START.test(bytes) &&
-      !isMarkerSyntax(args, index),
+      !isQuoted && COMMENT_START.test(bytes) && !isMarkerSyntax(args, index),
   );
   if (marker === undefined) return;
   throw new AppError(
@@ -118,7 +126,10 @@ function assertBlockingTotal(totalTimeoutMs: number): void {
  * Checks every line against the CLI's parser and rules, and skips blank and `#`
  * lines. Throws an AppError if `text` exceeds a limit or has no command.
  */
-export function* parseBatch(text: string): Task<ParsedBatch> {
+export function* parseBatch(
+  text: string,
+  catalog: CommandCatalog,
+): Task<ParsedBatch> {
   const lines: BatchLine[] = [];
   const lineErrors: LineError[] = [];
   let errorCount = 0;
@@ -138,7 +149,7 @@ export function* parseBatch(text: string): Task<ParsedBatch> {
       const args = parseCommandLine(line);
       if (args.length === 0) continue;
       assertNoMask(line);
-      assertNoTrailingComment({ line, args });
+      assertNoTrailingComment({ line, args }, catalog);
       assertCommandAllowed(args);
       const timeoutMs = getBlockingTimeoutMs(args);
       if (timeoutMs > 0) assertBlockingTotal((totalTimeoutMs += timeoutMs));

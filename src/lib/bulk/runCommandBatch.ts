@@ -38,7 +38,7 @@ export async function runCommandBatch(
   context: MaskContext,
   { writer, signal, onProgress }: CommandBatchOptions = {},
 ): Promise<BatchReport> {
-  const batch = new BatchResults(lines, context);
+  const batch = new BatchResults(lines, context, session.dbIndex);
   let error: ErrorInfo | undefined;
   let hasOpenTransaction = false;
 
@@ -69,7 +69,7 @@ export async function runCommandBatch(
         waitUntilReady,
         maxReplyByteCount: MAX_REPLY_BYTE_COUNT,
         onOutcome: (outcome) => {
-          batch.add(outcome, getOutcomeNode(outcome, session));
+          batch.addOutcome(outcome, getOutcomeNode(outcome, session));
           if (outcome.kind === 'failure') error ??= outcome.error;
           throttle.schedule();
         },
@@ -83,8 +83,8 @@ export async function runCommandBatch(
   if (!isComplete && !signal?.aborted) {
     error ??= getStopCause(batch.results.at(-1));
   }
-  batch.finish();
-  writer?.record(batch.log.describe());
+  batch.markRemainingNotRun();
+  writer?.record(batch.log.describeChange());
   if (error) return { ...createReport('failed'), error };
   return createReport(isComplete ? 'finished' : 'cancelled');
 }

@@ -58,7 +58,7 @@ export class ChangeLog {
   /** Records the writes of `session`, and settles unknown outcomes as soon as it can read. */
   observe(session: Session): void {
     session.writes.subscribe((change) => {
-      this.put(change);
+      this.addChange(change);
       // Until it reconnects, a session can still be on the primary that a failover has replaced.
       if (session.connection.sentinelEnabled) return;
       void this.verifyChange(session, change);
@@ -87,7 +87,7 @@ export class ChangeLog {
     const { unknown = 1, ...counts } = current.counts ?? {};
     const countName = isApplied ? 'applied' : 'failed';
     counts[countName] = (counts[countName] ?? 0) + unknown;
-    this.put({
+    this.addChange({
       ...current,
       status: getCountsStatus(counts),
       counts,
@@ -96,21 +96,21 @@ export class ChangeLog {
     });
   }
 
-  private put(change: Change): void {
+  private addChange(change: Change): void {
     const reverted = change.revertedId && this.get(change.revertedId);
     if (reverted && ['applied', 'unchanged'].includes(change.status)) {
-      this.replace({ ...reverted, isReverted: true, revert: undefined });
+      this.storeChange({ ...reverted, isReverted: true, revert: undefined });
     }
     // A copy that can never fit must not displace the others.
     const canFit = countCopyBytes(change) <= this.byteLimit;
-    this.replace(canFit ? change : dropCopy(change));
+    this.storeChange(canFit ? change : dropCopy(change));
     for (const oldest of this.changesById.values()) {
       if (this.copyByteCount <= this.byteLimit) break;
-      if (countCopyBytes(oldest) > 0) this.replace(dropCopy(oldest));
+      if (countCopyBytes(oldest) > 0) this.storeChange(dropCopy(oldest));
     }
   }
 
-  private replace(change: Change): void {
+  private storeChange(change: Change): void {
     const previous = this.get(change.id) ?? {};
     this.copyByteCount += countCopyBytes(change) - countCopyBytes(previous);
     this.changesById.set(change.id, change);

@@ -13,6 +13,7 @@ import {
   getQueuedResult,
 } from './commandStatus';
 import type { CommandArguments } from './parseCommandLine';
+import type { SocketState } from './SocketState';
 
 const MAX_LISTED_COMMAND_COUNT = 50;
 const MAX_SUBJECT_NAME_COUNT = 4;
@@ -43,14 +44,22 @@ export class CommandLog {
   private readonly counts: ChangeCounts = {};
   private readonly commands: string[] = [];
   private readonly names = new Set<string>();
+  private readonly writtenDbIndexes = new Set<number>();
   private firstKeyName?: string;
 
-  constructor(private readonly context: MaskContext) {}
+  /** `dbIndex` is the database of the first command. */
+  constructor(
+    private readonly context: MaskContext,
+    private dbIndex: number,
+  ) {}
 
   /** Ignores a read. EXEC counts as one, since the caller adds its queued commands. */
-  add(args: CommandArguments, { status, reply }: CommandResult): void {
+  addCommand(args: CommandArguments, { status, reply }: CommandResult): void {
     const { catalog } = this.context;
+    if (status === 'succeeded' || status === 'unknown')
+      this.trackDatabase(args);
     if (!isWriteCommand(args, catalog, [])) return;
+    if (status !== 'notRun') this.writtenDbIndexes.add(this.dbIndex);
     const countName = isInterruptedScript(args, reply)
       ? 'unknown'
       : COUNT_BY_STATUS[status];
@@ -65,29 +74,42 @@ export class CommandLog {
   }
 
   /** The subject holds command names and a key, and the arguments are only in `commands`. */
-  describe(): ChangeDetails {
+  describeChange(): ChangeDetails {
     const { counts, commands } = this;
     const names = [...this.names].slice(0, MAX_SUBJECT_NAME_COUNT);
     if (this.names.size > names.length) names.push('…');
     const keyName = commands.length === 1 ? this.firstKeyName : undefined;
-    const subject = [names.join(', '), keyName].filter(Boolean).join(' ');
-    return { subject, counts, commands };
+    const dbIndexes = [...this.writtenDbIndexes];
+    const databases = dbIndexes.length > 1 && `(db ${dbIndexes.join(', db ')})`;
+    const subject = [names.join(', '), keyName, databases]
+      .filter(Boolean)
+      .join(' ');
+    return { subject, counts, commands, dbIndex: dbIndexes[0] ?? this.dbIndex };
+  }
+
+  private trackDatabase(args: CommandArguments): void {
+    const name = getCommandName(args);
+    if (name === 'SELECT') this.dbIndex = Number(args[1]);
+    if (name === 'RESET') this.dbIndex = 0;
   }
 }
 
-/** Describes one CLI command for Changes. An EXEC stands for its `queuedCommands`. */
+/** Describes one CLI command for Changes. It takes the socket's state before the command, since an EXEC stands for the queued ones. */
 export function describeCommand(
   args: CommandArguments,
   outcome: CommandOutcome,
-  queuedCommands: readonly CommandArguments[],
+  {
+    queuedCommands = [],
+    dbIndex,
+  }: Pick<SocketState, 'queuedCommands' | 'dbIndex'>,
   context: MaskContext,
 ): ChangeDetails {
-  const log = new CommandLog(context);
-  log.add(args, getCommandResult(args, outcome));
+  const log = new CommandLog(context, dbIndex);
+  log.addCommand(args, getCommandResult(args, outcome));
   if (isExec(args)) {
     queuedCommands.forEach((queuedArgs, index) =>
-      log.add(queuedArgs, getQueuedResult(index, args, outcome)),
+      log.addCommand(queuedArgs, getQueuedResult(index, args, outcome)),
     );
   }
-  return log.describe();
+  return log.describeChange();
 }

@@ -13,6 +13,8 @@ import type { CommandArguments } from './parseCommandLine';
 
 export interface CommandSpec {
   isReadOnly: boolean;
+  /** Includes the command's name. */
+  minArgumentCount: number;
   /** 0 if the command has no key at a fixed index. */
   firstKeyIndex: number;
   /** Counts from the end if negative. */
@@ -44,10 +46,11 @@ export function parseCommandCatalog(
   const catalog = new Map<string, CommandSpec>();
   for (const entry of expectArray(reply)) {
     const fields = expectArray(entry);
-    const [fullName, , flags, firstKey, lastKey, keyStep] = fields;
+    const [fullName, arity, flags, firstKey, lastKey, keyStep] = fields;
     const name = expectBytes(fullName).replace(/^.*\|/, '').toUpperCase();
     catalog.set(name, {
       isReadOnly: expectBytesArray(flags).some((flag) => flag === 'readonly'),
+      minArgumentCount: Math.abs(expectNumber(arity)),
       firstKeyIndex: expectNumber(firstKey),
       lastKeyIndex: expectNumber(lastKey),
       keyStep: Math.max(1, expectNumber(keyStep)),

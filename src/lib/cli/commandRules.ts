@@ -151,7 +151,7 @@ function isHelpCommand(args: CommandArguments, catalog: CommandCatalog) {
 
 /**
  * Flags do not mark every write (EVAL, PUBLISH), so whatever is not known to be
- * harmless counts as one. EXEC is a read only if all of `queuedCommands` are.
+ * read-only counts as one. EXEC is a read only if all of `queuedCommands` are.
  */
 export function isWriteCommand(
   args: CommandArguments,

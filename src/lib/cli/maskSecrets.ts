@@ -56,16 +56,19 @@ export function assertNoMask(line: string): void {
 }
 
 function isSecretByPosition(args: CommandArguments, index: number): boolean {
-  const follows = (keyword: string, distance: number) =>
+  const followsKeyword = (keyword: string, distance: number) =>
     getKeyword(args, index - distance) === keyword;
   switch (getCommandName(args)) {
     case 'AUTH':
       return args.length !== 3 || index === 2;
     case 'HELLO':
     case 'CLUSTER':
-      return follows('AUTH', 2) || (follows('AUTH', 1) && !args[index + 1]);
+      return (
+        followsKeyword('AUTH', 2) ||
+        (followsKeyword('AUTH', 1) && !args[index + 1])
+      );
     case 'MIGRATE':
-      return follows('AUTH', 1) || follows('AUTH2', 2);
+      return followsKeyword('AUTH', 1) || followsKeyword('AUTH2', 2);
     case 'ACL':
       return index > 1 && PASSWORD_RULE.test(args[index] ?? '');
     case 'CONFIG':
@@ -109,8 +112,8 @@ function replaceSecret(text: string, secret: ByteString): string {
   if (text === secret) return MASK_BYTES;
   if (!PLAIN_SECRET.test(secret)) return text.split(secret).join(MASK_BYTES);
   return VALUE_DELIMITERS.reduce((masked, delimiters) => {
-    const enclose = (value: string) => [...delimiters].join(value);
-    return masked.split(enclose(secret)).join(enclose(MASK_BYTES));
+    const encloseValue = (value: string) => [...delimiters].join(value);
+    return masked.split(encloseValue(secret)).join(encloseValue(MASK_BYTES));
   }, text);
 }
 

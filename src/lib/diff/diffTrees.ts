@@ -40,16 +40,24 @@ class NodeIds {
         const childIds = node.children
           ?.map((child) => this.getId(child))
           .join();
-        this.idByContainer.set(node, this.intern(node, `${childIds} ${keys}`));
+        this.idByContainer.set(
+          node,
+          this.internSignature(node, `${childIds} ${keys}`),
+        );
       },
     });
   }
 
   getId(node: ValueNode): number {
-    return this.idByContainer.get(node) ?? this.intern(node, node.text);
+    return (
+      this.idByContainer.get(node) ?? this.internSignature(node, node.text)
+    );
   }
 
-  private intern({ kind, annotation }: ValueNode, content: string): number {
+  private internSignature(
+    { kind, annotation }: ValueNode,
+    content: string,
+  ): number {
     const signature = `${kind} ${annotation?.length} ${annotation} ${content}`;
     const id = this.idBySignature.get(signature) ?? this.idBySignature.size;
     this.idBySignature.set(signature, id);

@@ -21,7 +21,7 @@ export function createKeySource(
 }
 
 export interface ValueRequest extends KeySource {
-  /** The key list's MEMORY USAGE. It is sampled, may be old, and is absent for a key that is not listed. */
+  /** The key list's MEMORY USAGE. It is sampled, and is absent unless the key was listed recently. */
   sizeHint?: number;
   /** The current MEMORY USAGE, or undefined if it is denied. Awaiting it costs a round trip. */
   memoryBytes: Promise<number | undefined>;

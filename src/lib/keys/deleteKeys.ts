@@ -65,7 +65,7 @@ class Deletion {
   }
 
   /** One UNLINK per key, so that a forbidden key does not fail the others. */
-  async unlink(sizes: readonly KeySize[]): Promise<void> {
+  async unlinkWithoutCopy(sizes: readonly KeySize[]): Promise<void> {
     const keys = sizes.map(({ key }) => key);
     const repliesByKey = await this.writer.send(keys, () =>
       this.writer.session.main.runForKeys(
@@ -139,12 +139,14 @@ class Deletion {
       } else if (!hasErrorCode(error, 'keyDetail.keyBusy')) {
         throw error;
       } else if (await confirmOlderCopy?.(key)) {
-        await (isLarge ? this.unlink([size]) : this.copyAndUnlink([size]));
+        await (isLarge
+          ? this.unlinkWithoutCopy([size])
+          : this.copyAndUnlink([size]));
       }
     }
   }
 
-  finish(): DeleteResult {
+  recordResult(): DeleteResult {
     const deletedKeys = this.listKeys('applied');
     const unknownKeys = this.listKeys('unknown');
     const missingKeys = this.listKeys('skipped');
@@ -225,7 +227,7 @@ export async function deleteKeys(
   const sizes = copySizes ?? keys.map((key) => ({ key, byteCount: 0 }));
   for (const batch of splitIntoBatches(sizes)) {
     const isComplete = await deletion.runStep(batch, () => {
-      if (copySizes === undefined) return deletion.unlink(batch);
+      if (copySizes === undefined) return deletion.unlinkWithoutCopy(batch);
       const [size] = batch;
       return size && batch.length === 1
         ? deletion.unlinkIfUnchanged(size, options)
@@ -233,5 +235,5 @@ export async function deleteKeys(
     });
     if (!isComplete) break;
   }
-  return deletion.finish();
+  return deletion.recordResult();
 }

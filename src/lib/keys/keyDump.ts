@@ -10,7 +10,7 @@ import {
 import { type KeySize, sumKeySizes } from './serverRoom';
 
 /** The app copies more than this only for a user who has seen the size. */
-export const MAX_UNASKED_BYTE_COUNT = 1024 * 1024;
+const MAX_UNASKED_BYTE_COUNT = 1024 * 1024;
 /** A size that the user has accepted is an estimate, and may be exceeded by this factor. */
 const ESTIMATE_TOLERANCE = 1.5;
 

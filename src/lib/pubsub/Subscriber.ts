@@ -69,11 +69,11 @@ export class Subscriber {
   add(subscription: Subscription): Promise<void> {
     const entry: Entry = { subscription, status: 'subscribing' };
     this.entries.add(entry);
-    return this.subscribe(entry);
+    return this.subscribeEntry(entry);
   }
 
-  /** Takes over subscriptions that an earlier session ran. They start when this one connects. */
-  adopt(subscriptions: readonly Subscription[]): void {
+  /** Adds the subscriptions that an earlier session ran. They start when this one connects. */
+  inheritSubscriptions(subscriptions: readonly Subscription[]): void {
     for (const subscription of subscriptions) {
       this.entries.add({ subscription, status: 'waiting' });
     }
@@ -96,16 +96,16 @@ export class Subscriber {
 
   retry(): void {
     this.retryCount = 0;
-    this.resubscribe(['waiting', 'refused']);
+    this.resubscribeEntries(['waiting', 'refused']);
   }
 
-  private resubscribe(statuses: Entry['status'][]): void {
+  private resubscribeEntries(statuses: Entry['status'][]): void {
     for (const entry of this.entries) {
-      if (statuses.includes(entry.status)) void this.subscribe(entry);
+      if (statuses.includes(entry.status)) void this.subscribeEntry(entry);
     }
   }
 
-  private async subscribe(entry: Entry): Promise<void> {
+  private async subscribeEntry(entry: Entry): Promise<void> {
     const { main } = this.session;
     const { kind, name } = entry.subscription;
     const routingKey = getRoutingKey(entry.subscription);
@@ -138,7 +138,7 @@ export class Subscriber {
       });
       client.pushHandler = (reply) => this.handlePush(reply);
       client.closed.subscribe(() =>
-        this.interrupt((entry) => entry.socket === socket),
+        this.interruptEntries((entry) => entry.socket === socket),
       );
       return client;
     });
@@ -160,14 +160,14 @@ export class Subscriber {
     const name = parseShardUnsubscribe(reply);
     return (
       name !== undefined &&
-      this.interrupt(({ subscription }) =>
+      this.interruptEntries(({ subscription }) =>
         isSameTarget(subscription, { kind: 'shard', name }),
       )
     );
   }
 
   /** Suspends the active entries that match `isAffected`. Returns true if there were any. */
-  private interrupt(isAffected: (entry: Entry) => boolean): boolean {
+  private interruptEntries(isAffected: (entry: Entry) => boolean): boolean {
     const affectedEntries = [...this.entries].filter(
       (entry) => entry.status === 'active' && isAffected(entry),
     );
@@ -186,7 +186,7 @@ export class Subscriber {
     const delayIndex = Math.min(this.retryCount++, RETRY_DELAYS_MS.length - 1);
     this.retryTimer = setTimeout(() => {
       this.cancelRetry();
-      this.resubscribe(['waiting']);
+      this.resubscribeEntries(['waiting']);
     }, RETRY_DELAYS_MS[delayIndex]);
   }
 

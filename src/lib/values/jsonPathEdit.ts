@@ -25,7 +25,7 @@ export interface JsonTarget {
   guards: readonly JsonGuard[];
 }
 
-export class JsonTargetConflictError extends AppError {
+class JsonTargetConflictError extends AppError {
   constructor(readonly current: JsonTarget) {
     super('connection.conflict', 'The value at the path changed');
   }

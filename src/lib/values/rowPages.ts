@@ -42,6 +42,11 @@ export function toMember(
     : { id: member };
 }
 
+/** The member, or its start if it is an excerpt. */
+export function getMemberBytes({ id, excerpt }: Member): ByteString {
+  return asBytes(id.slice(0, id.length - (excerpt?.digest?.length ?? 0)));
+}
+
 /** Repeats the read that returned the excerpt, and returns the whole member. */
 export async function fetchWholeMember(
   source: KeySource,

@@ -8,6 +8,7 @@ import {
 import {
   createPageFetcher,
   fetchWholeMember,
+  getMemberBytes,
   type Member,
   toMember,
 } from './rowPages';
@@ -16,7 +17,7 @@ export const SET: Collection<Member> = {
   type: 'set',
   isRemovedByValue: true,
   listContents: ({ id }) => [id],
-  describeElement: ({ id }) => ({ value: id }),
+  describeElement: (member) => ({ value: getMemberBytes(member) }),
   createElement: ({ value }) => ({ id: value }),
   fetchPage: createPageFetcher('set', toMember),
   fetchWhole: async (source, member) => ({

@@ -10,6 +10,7 @@ import {
 import {
   createPageFetcher,
   fetchWholeMember,
+  getMemberBytes,
   type Member,
   toMember,
 } from './rowPages';
@@ -43,7 +44,10 @@ export const SORTED_SET: Collection<ScoredMember> = {
   type: 'zset',
   isRemovedByValue: true,
   listContents: ({ id }) => [id],
-  describeElement: ({ id, score }) => ({ name: id, value: asBytes(score) }),
+  describeElement: (member) => ({
+    name: getMemberBytes(member),
+    value: asBytes(member.score),
+  }),
   createElement: ({ value, score }) => ({ id: value, score }),
   fetchPage: createPageFetcher('zset', (row, request) => ({
     ...toMember(row, request),

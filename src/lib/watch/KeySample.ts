@@ -18,6 +18,7 @@ import { HASH } from '../values/hash';
 import { JSON_READER } from '../values/jsonValue';
 import { isKnownKeyType, type KnownKeyType } from '../values/keyTypes';
 import { LIST } from '../values/list/list';
+import { countBytes } from '../values/rows/Row';
 import { SET } from '../values/set';
 import { SORTED_SET } from '../values/sortedSet';
 import { STREAM } from '../values/stream';
@@ -89,6 +90,13 @@ function createCollectionSampler<Element extends CollectionElement>(
       element.excerpt &&
       `${element.excerpt.byteCount}:${element.excerpt.digest ?? ''}`,
   });
+  // The server copies all of an element to compute its digest.
+  const countReadBytes = (elements: Element[]) =>
+    countBytes(elements.flatMap(collection.listContents)) +
+    elements.reduce(
+      (sum, { excerpt }) => sum + (excerpt?.digest ? excerpt.byteCount : 0),
+      0,
+    );
   return {
     async fetchValue(source) {
       // A list can shift between two parts, so its sample is one part.
@@ -97,22 +105,26 @@ function createCollectionSampler<Element extends CollectionElement>(
       const fetchPart = (cursor?: PageCursor) =>
         collection.fetchPage(source, { ...DEFAULT_QUERY, cursor, count });
       let part = await fetchPart();
-      const elements = part.elements.map(toSampledElement);
+      const { elements } = part;
       for (let partCount = 1; partCount < MAX_PART_COUNT; partCount++) {
         const isFull =
           isList ||
           elements.length >= MAX_SAMPLED_ELEMENT_COUNT ||
-          countSampleBytes(elements) >= MAX_SAMPLE_BYTE_COUNT ||
+          countReadBytes(elements) >= MAX_SAMPLE_BYTE_COUNT ||
           part.largeReadByteCount !== undefined;
         if (isFull || part.nextCursor === null) break;
         part = await fetchPart(part.nextCursor);
-        elements.push(...part.elements.map(toSampledElement));
+        elements.push(...part.elements);
       }
       // An element that moved between two parts can be missing, and would pass for removed.
       const distinctCount = new Set(elements.map(({ id }) => id)).size;
       const isComplete =
         part.nextCursor === null && distinctCount === part.totalCount;
-      return { elements, length: part.totalCount, isComplete };
+      return {
+        elements: elements.map(toSampledElement),
+        length: part.totalCount,
+        isComplete,
+      };
     },
   };
 }

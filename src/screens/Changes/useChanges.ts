@@ -5,9 +5,9 @@ import type { Change } from '../../lib/changes/Change';
 /** Newest first. */
 export function useChanges(): readonly Change[] {
   const { changeLog } = useAppContext().workspaces;
-  const subscribe = useCallback(
+  const subscribeToUpdates = useCallback(
     (listener: () => void) => changeLog.updates.subscribe(listener),
     [changeLog],
   );
-  return useSyncExternalStore(subscribe, () => changeLog.list());
+  return useSyncExternalStore(subscribeToUpdates, () => changeLog.list());
 }

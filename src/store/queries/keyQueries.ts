@@ -17,7 +17,7 @@ export const keySnapshotQuery = defineQuery('keySnapshot', {
       createKeySource(session, key, session.createReader(signal)),
       type,
       findKeyType(type)?.reader,
-      keyBrowser.summaries.get(key)?.byteCount,
+      keyBrowser.summaries.takeSizeHint(key),
     ),
   // Without its value, the key can still be deleted or renamed.
   fetchFallback: async ({ session }, { key }, signal, valueError) => ({

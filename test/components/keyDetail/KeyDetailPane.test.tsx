@@ -179,7 +179,7 @@ describe('while the key is being edited', () => {
 
   test('a failed save shows the current TTL', async () => {
     await startDraft();
-    await server.run('SET', 'k', 'theirs', 'EX', 7500);
+    await server.run('SET', 'k', 'remote', 'EX', 7500);
 
     await pressButton('Save');
     await pressButton('Use theirs');

@@ -21,7 +21,7 @@ async function countLargestPattern(commands) {
   return countKeys(session.jobs, { pattern: largest[0].glob, rules });
 }
 
-test('a pattern leaves out matches of its glob that the analysis has not seen', async () => {
+test('a pattern leaves out matches of its glob that the analysis has not scanned', async () => {
   await seedSessions(100);
 
   const { keys, summary } = await countLargestPattern([

@@ -6,10 +6,15 @@ import {
   MAX_LISTED_LINE_ERROR_COUNT,
   parseBatch,
 } from '../../../src/lib/bulk/parseBatch';
+import { parseCommandCatalog } from '../../../src/lib/cli/commandCatalog';
 import { AppError } from '../../../src/lib/errors';
 import { runTask } from '../../../src/lib/task';
 
-const parseText = (text: string) => runTask(parseBatch(text));
+const catalog = parseCommandCatalog([
+  ['del', -2, [], 1, -1, 1],
+  ['sadd', -3, [], 1, 1, 1],
+]);
+const parseText = (text: string) => runTask(parseBatch(text, catalog));
 const matchErrorCode = (code: string) => expect.objectContaining({ code });
 
 test('skips blank and comment lines, and keeps the line numbers', () => {
@@ -38,6 +43,8 @@ test.each([
   ['MULTI', 'bulk.openTransaction'],
   ['DEL tmp:1 # keep session', 'bulk.trailingComment'],
   ['DEL a #old session', 'bulk.trailingComment'],
+  ['DEL a #old', 'bulk.trailingComment'],
+  ['SADD tags sale #old', 'bulk.trailingComment'],
   ['DEL tmp:1 // keep session', 'bulk.trailingComment'],
 ])('the line %s makes the whole batch invalid', (line, code) => {
   expect(parseText(`SET a 1\n${line}\nSET b 2`)).toMatchObject({
@@ -46,12 +53,14 @@ test.each([
   });
 });
 
-test.each(['RPUSH l "#" a', 'SADD tags #sale', 'SORT l GET # GET name:*'])(
-  'reads the # in %s as an argument',
-  (line) => {
-    expect(parseText(line).kind).toBe('valid');
-  },
-);
+test.each([
+  'RPUSH l "#" a',
+  'SADD tags #sale',
+  'SADD tags #sale #new',
+  'SORT l GET # GET name:*',
+])('reads the # in %s as an argument', (line) => {
+  expect(parseText(line).kind).toBe('valid');
+});
 
 test('blocking timeouts may total 30 seconds', () => {
   expect(parseText('BLPOP a 20\nWAIT 0 10000').kind).toBe('valid');

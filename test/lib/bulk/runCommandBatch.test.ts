@@ -1,5 +1,8 @@
 import { waitUntil } from '../../../dev/waitUntil';
-import { MAX_REPLY_LENGTH } from '../../../src/lib/bulk/BatchResults';
+import {
+  BatchResults,
+  MAX_REPLY_LENGTH,
+} from '../../../src/lib/bulk/BatchResults';
 import type { JobOptions } from '../../../src/lib/bulk/JobReport';
 import { parseBatch } from '../../../src/lib/bulk/parseBatch';
 import {
@@ -19,7 +22,7 @@ const server = setUpServer();
 async function prepareBatch(text: string) {
   const { session, recorder } = await openTestSession(server);
   const catalog = await fetchCommandCatalog(session);
-  const batch = runTask(parseBatch(text));
+  const batch = runTask(parseBatch(text, catalog));
   if (batch.kind === 'invalid') throw new Error('text is not a valid batch');
   recorder.reset();
   return {
@@ -169,6 +172,19 @@ test('lists only the writes in Changes, with their database and outcomes', async
   ]);
 });
 
+test.each([
+  'SET a x\nSELECT 3\nDEL b',
+  'MULTI\nSET a x\nSELECT 3\nDEL b\nEXEC',
+])('names each database that %j writes to in Changes', async (text) => {
+  const { runBatch, changeLog } = await prepareBatch(text);
+
+  await runBatch();
+
+  expect(changeLog.list()).toMatchObject([
+    { dbIndex: 0, subject: 'SET, DEL (db 0, db 3)' },
+  ]);
+});
+
 test('lists no change for a discarded transaction', async () => {
   const { runBatch, changeLog } = await prepareBatch('MULTI\nSET a 1\nDISCARD');
 
@@ -234,6 +250,20 @@ test('keeps a bounded part of a long reply', async () => {
 
   expect(reply.isTruncated).toBe(true);
   expect(reply.text.length).toBeLessThanOrEqual(MAX_REPLY_LENGTH);
+});
+
+test('holds only the start of each raw reply of a pipeline', async () => {
+  await server.run('SETRANGE', 'big', 1_000_000, 'x');
+  const { runBatch } = await prepareBatch('GET big\n'.repeat(20));
+  const addOutcome = jest.spyOn(BatchResults.prototype, 'addOutcome');
+
+  await runBatch();
+
+  const lengths = addOutcome.mock.calls.map(([{ reply }]) => reply.length);
+  addOutcome.mockRestore();
+  expect(lengths).toHaveLength(20);
+  // The limit applies after each chunk that the socket delivers.
+  expect(Math.max(...lengths)).toBeLessThan(100_000);
 });
 
 test('closes its socket afterwards', async () => {

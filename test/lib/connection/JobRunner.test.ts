@@ -1,7 +1,9 @@
 import { waitUntil } from '../../../dev/waitUntil';
 import { countKeys } from '../../../src/lib/bulk/countKeys';
+import { runCommandBatch } from '../../../src/lib/bulk/runCommandBatch';
 import { runKeyJob } from '../../../src/lib/bulk/runKeyJob';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { EMPTY_CATALOG } from '../../../src/lib/cli/commandCatalog';
 import { getFirstPrimary } from '../../../src/lib/connection/getFirstPrimary';
 import { applyWrite } from '../../support/applyWrite';
 import { openTestSession } from '../../support/openTestSession';
@@ -54,8 +56,26 @@ const leaveDuringDeletion = () =>
     applyWrite(session, runKeyJob, DELETE, listNames('k', KEY_COUNT)),
   );
 
+// SELECT takes a pipeline of its own, so the batch can pause after it.
+const leaveDuringCommands = () =>
+  leaveDuringJob('SELECT', (session) =>
+    applyWrite(session, (writer) =>
+      runCommandBatch(
+        session,
+        ['SELECT 1', 'SELECT 2', 'SET a 1'].map((line, index) => ({
+          line,
+          lineNumber: index + 1,
+          args: line.split(' '),
+        })),
+        { catalog: EMPTY_CATALOG, knownSecrets: [] },
+        { writer },
+      ),
+    ),
+  );
+
 test.each([
   ['count', leaveDuringCount, 'SCAN'],
+  ['list of commands', leaveDuringCommands, 'SELECT'],
   ['deletion', leaveDuringDeletion, 'UNLINK'],
 ])(
   'a %s sends no further batch in the background',
@@ -81,6 +101,15 @@ test('a deletion finishes with true counts after the system closed its sockets',
     counts: { succeeded: KEY_COUNT },
   });
   expect(await server.run('DBSIZE')).toBe(0);
+});
+
+test('a list of commands finishes after the return', async () => {
+  const { session, result, finishBatch } = await leaveDuringCommands();
+  await finishBatch();
+
+  session.setForeground(true);
+
+  expect((await result).counts.succeeded).toBe(3);
 });
 
 test('a count finishes with the true total after the return', async () => {

@@ -44,8 +44,8 @@ const MODEL_OPERATIONS = {
  * the save, and one of `racingOperations` before each write that the app sends.
  */
 async function runEdit(values, index, earlyOperations, racingOperations) {
-  const seen: Item[] = values.map((value) => ({ value }));
-  let items = seen;
+  const listedItems: Item[] = values.map((value) => ({ value }));
+  let items = listedItems;
   const runOperation = async ([name, ...args]) => {
     items = MODEL_OPERATIONS[name](items, ...args);
     await server.run(name, 'k', ...args);
@@ -70,21 +70,21 @@ async function runEdit(values, index, earlyOperations, racingOperations) {
 
   const stored = (await server.run('LRANGE', 'k', 0, -1)) as string[];
   const editedIndex = stored.indexOf(EDITED);
-  return { seen, items, editedIndex, edited: items[editedIndex] };
+  return { listedItems, items, editedIndex, edited: items[editedIndex] };
 }
 
 /** The offsets at which the value or a neighbor of the edited element differs from what the user saw. */
-function listDifferences({ seen, items, editedIndex, edited }, index) {
+function listDifferences({ listedItems, items, editedIndex, edited }, index) {
   const offsets = Array.from(
     { length: 2 * NEIGHBOR_COUNT + 1 },
     (_, position) => position - NEIGHBOR_COUNT,
   );
   return offsets.filter((offset) => {
     const [expected, actual] = [
-      seen[index + offset],
+      listedItems[index + offset],
       items[editedIndex + offset],
     ];
-    const isOther = edited !== undefined && edited !== seen[index];
+    const isOther = edited !== undefined && edited !== listedItems[index];
     return isOther && expected && actual && expected.value !== actual.value;
   });
 }
@@ -120,9 +120,14 @@ test('under pushes alone, an edit changes the tapped element or none', async () 
       async (values, choice, early, racing) => {
         const index = choice % values.length;
 
-        const { seen, edited } = await runEdit(values, index, early, racing);
+        const { listedItems, edited } = await runEdit(
+          values,
+          index,
+          early,
+          racing,
+        );
 
-        expect([seen[index], undefined]).toContain(edited);
+        expect([listedItems[index], undefined]).toContain(edited);
       },
     ),
     OPTIONS,
@@ -145,9 +150,14 @@ test('with a steady LPUSH producer and a distinct neighbor, an edit succeeds', a
         const index = choice % duplicates.length;
         const values = duplicates.toSpliced(index + 1, 0, 'distinct');
 
-        const { seen, edited } = await runEdit(values, index, early, racing);
+        const { listedItems, edited } = await runEdit(
+          values,
+          index,
+          early,
+          racing,
+        );
 
-        expect(edited).toBe(seen[index]);
+        expect(edited).toBe(listedItems[index]);
       },
     ),
     { ...OPTIONS, numRuns: 40 },

@@ -125,6 +125,24 @@ describe('a key larger than a sample', () => {
     expect(await watchWrites([['ZADD', 'k', 9999, '1']])).toEqual([]);
   });
 
+  test('names a large member by its start', async () => {
+    const differences = await watchWrites([['SADD', 'k', 'x'.repeat(100_000)]]);
+
+    expect(differences.at(-1).after).toMatch(/^x+$/);
+  });
+
+  test('makes the server copy one large element a sample', async () => {
+    await fillKey("'ZADD', 'k', i, string.rep('x', 2000000) .. i", 5);
+    const { session } = await openTestSession(server);
+
+    const { value } = await fetchKeySample(
+      createKeySource(session, asBytes('k')),
+      'zset',
+    );
+
+    expect(value.elements).toHaveLength(1);
+  });
+
   test('is read in less than 1 MB a sample', async () => {
     await fillKey("'HSET', 'k', i, string.rep('x', 20000)", 500);
     await server.run('CONFIG', 'RESETSTAT');

@@ -117,7 +117,7 @@ test('a drop ends the job with its unknown and unsent keys', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
-test('the account of a job that a switch stopped names its connection', async () => {
+test('the result of a job that a switch stopped names its connection', async () => {
   const { recorder } = await startHeldDeletion();
 
   await openSection('Other');

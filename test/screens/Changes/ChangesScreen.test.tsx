@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { showToast } from '../../../src/components/ui/Toast';
 import { runRowAction, toggleSwitch } from '../../support/connectionActions';
 import { createConnectionSeed } from '../../support/createConnectionSeed';
 import { dropReply } from '../../support/dropReply';
@@ -48,6 +49,16 @@ test('a revert goes to its own server while another one is open', async () => {
   await screen.findByRole('button', { name: /^Delete key, k, Reverted/ });
   expect(await server.run('GET', 'k')).toBe('old-token');
   expect(await otherServer.run('DBSIZE')).toBe(0);
+});
+
+test('a deletion can be reverted after another toast has replaced its Undo', async () => {
+  await deleteKey();
+  await act(() => showToast({ message: 'Copied' }));
+
+  await revertDeletion();
+
+  await screen.findByRole('button', { name: /^Delete key, k, Reverted/ });
+  expect(await server.run('GET', 'k')).toBe('old-token');
 });
 
 test('a revert is refused once the connection points elsewhere', async () => {

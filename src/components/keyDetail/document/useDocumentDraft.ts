@@ -18,7 +18,7 @@ type TypedDraft = DocumentDraft & { typedMode?: DraftMode };
 
 /**
  * The text being edited. A changed draft keeps its base when `latestValue`
- * changes. An unchanged one gives way only to a value that arrives after it.
+ * changes. An unchanged one is replaced only by a value that arrives after it.
  */
 export function useDocumentDraft(
   latestValue: DocumentValue,

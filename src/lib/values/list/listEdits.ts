@@ -63,7 +63,7 @@ function planUnchangedWrite(
   };
 }
 
-/** Returns where the element of `window` is now, or throws what stands in the way. */
+/** Returns where the element of `window` is now, or throws the conflict. */
 async function locateElement(
   source: KeySource,
   window: ListWindow,
@@ -125,7 +125,7 @@ async function writeAtWindow(
     await runCheckAndSet(writer, { key, expectedType: 'list', ...plan });
     return window;
   } catch (error) {
-    if (isOutpaced(error)) return undefined;
+    if (isBusyError(error)) return undefined;
     if (!findUncheckedFallback(error)) throw error;
     throw new AppError(
       'collections.listUnguarded',
@@ -134,7 +134,7 @@ async function writeAtWindow(
   }
 }
 
-function isOutpaced(error: unknown): boolean {
+function isBusyError(error: unknown): boolean {
   return hasErrorCode(error, 'collections.listBusy', 'keyDetail.keyBusy');
 }
 
@@ -155,7 +155,7 @@ export function planPositionedChange(
     ...planUnchangedWrite(target, window, write),
 
     async recover(writer, error, record) {
-      const canRetry = isOutpaced(error) || findUncheckedFallback(error);
+      const canRetry = isBusyError(error) || findUncheckedFallback(error);
       // A list that a removal deleted is created again in a transaction or not at all.
       if (!canRetry || window.listLength === 0) throw error;
       const source = createKeySource(writer.session, target.key);

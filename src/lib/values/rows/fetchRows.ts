@@ -42,7 +42,7 @@ export async function fetchRows(
   return part;
 }
 
-/** For the check of an edit, which reads rows whose size was seen before. */
+/** For the check of an edit, which reads rows whose size is known. */
 export function createRowRead(
   { key, scriptCommandName }: EditTarget,
   request: RowRequest,

@@ -50,7 +50,7 @@ function StatusIcon({ report }: { report: JobReport }) {
   );
 }
 
-/** A job's progress while it runs, and its account afterwards. */
+/** A job's progress while it runs, and its result afterwards. */
 export function JobCard({ job }: { job: BulkJob }) {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();

@@ -25,11 +25,11 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
     Keyboard.dismiss();
     setSubmittedText(text);
     setInvalidBatch(undefined);
-    const batch = await runTaskInSlices(parseBatch(text));
+    const catalog = await dispatch(loadCommandCatalog(workspace.session));
+    const batch = await runTaskInSlices(parseBatch(text, catalog));
     if (batch.kind === 'invalid') return setInvalidBatch(batch);
 
     const { lines } = batch;
-    const catalog = await dispatch(loadCommandCatalog(workspace.session));
     const knownSecrets = await workspace.cli.loadKnownSecrets();
     const summary = await runTaskInSlices(summarizeBatch(lines, catalog));
     await submitBatch(createRequest(lines.length, summary), (writer) =>

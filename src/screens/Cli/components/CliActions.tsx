@@ -34,13 +34,13 @@ export function CliActions() {
   };
   const clearTranscript = () => {
     dispatch(saveTranscript(workspace, []));
-    const restore = () =>
+    const restoreTranscript = () =>
       dispatch(
         saveTranscript(workspace, [...items, ...store.getState().cli.items]),
       );
     showToast({
       message: t('cleared'),
-      action: { label: t('common:undo'), onPress: restore },
+      action: { label: t('common:undo'), onPress: restoreTranscript },
     });
   };
 

@@ -60,7 +60,7 @@ export const Transcript = memo(function Transcript({
     listHeight.current = nativeEvent.layout.height;
     if (hasShrunk && isAtEnd.current) scrollToEnd();
   };
-  const expand = useCallback(
+  const expandEntry = useCallback(
     (id: string) => {
       // The end moves far away, and no scroll event reports that.
       isAtEnd.current = false;
@@ -68,7 +68,7 @@ export const Transcript = memo(function Transcript({
     },
     [store],
   );
-  const collapse = () => {
+  const collapseEntry = () => {
     const index = rows.findIndex((row) => row.key === expandedId);
     void listRef.current?.scrollToIndex({ index, animated: false });
     setExpansion(undefined);
@@ -84,7 +84,7 @@ export const Transcript = memo(function Transcript({
             isExpanded={row.key === expandedId}
             isOtherDatabase={row.item.entry.dbIndex !== prompt?.dbIndex}
             onPress={onEntryPress}
-            onExpand={expand}
+            onExpand={expandEntry}
           />
         );
       case 'block':
@@ -145,7 +145,7 @@ export const Transcript = memo(function Transcript({
           edge="bottom"
           icon={ChevronsUp}
           label={t('entry.collapse')}
-          onPress={collapse}
+          onPress={collapseEntry}
         />
       )}
     </View>

@@ -26,7 +26,7 @@ export function PlaceholderSheet({
   const [values, setValues] = useState<ReadonlyMap<string, string>>(new Map());
   const names = listPlaceholders(snippet.command);
   const isComplete = names.every((name) => values.get(name));
-  const submit = () =>
+  const submitValues = () =>
     isComplete && onClose(fillPlaceholders(snippet.command, values));
 
   return (
@@ -42,7 +42,7 @@ export function PlaceholderSheet({
           <Button
             label={t('snippets.insert')}
             isDisabled={!isComplete}
-            onPress={submit}
+            onPress={submitValues}
           />
         </>
       }
@@ -59,7 +59,7 @@ export function PlaceholderSheet({
           onChangeText={(value) =>
             setValues((current) => new Map(current).set(name, value))
           }
-          onSubmit={submit}
+          onSubmit={submitValues}
         />
       ))}
     </SheetLayout>

@@ -34,7 +34,7 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
     ? ['channel', 'pattern', 'shard']
     : ['channel', 'pattern'];
 
-  const subscribe = (getTarget: () => SubscriptionTarget) => {
+  const subscribeToTarget = (getTarget: () => SubscriptionTarget) => {
     try {
       dispatch(addSubscription(workspace, getTarget()));
       onDone();
@@ -42,8 +42,8 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
       setError(describeError(thrown).message);
     }
   };
-  const submit = () =>
-    subscribe(() => ({ kind, name: parseChannelName(text, kind) }));
+  const submitName = () =>
+    subscribeToTarget(() => ({ kind, name: parseChannelName(text, kind) }));
 
   return (
     <SheetLayout
@@ -55,7 +55,7 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
             label={t('common:cancel')}
             onPress={onDone}
           />
-          <Button label={t('add.subscribe')} onPress={submit} />
+          <Button label={t('add.subscribe')} onPress={submitName} />
         </>
       }
     >
@@ -86,13 +86,13 @@ export function AddSubscriptionSheet({ onDone }: { onDone: () => void }) {
           setText(value);
           setError(undefined);
         }}
-        onSubmit={submit}
+        onSubmit={submitName}
       />
       {kind !== 'pattern' && (
         <ActiveChannels
           kind={kind}
           query={text}
-          onSelect={(target) => subscribe(() => target)}
+          onSelect={(target) => subscribeToTarget(() => target)}
         />
       )}
     </SheetLayout>

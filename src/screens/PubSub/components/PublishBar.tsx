@@ -63,7 +63,7 @@ export function PublishBar() {
     setMessage((current) => (current === sent.message ? '' : current)),
   );
   useUnsavedChanges(message !== '');
-  const submit = () => publish({ channel, message, isSharded });
+  const submitMessage = () => publish({ channel, message, isSharded });
   const isStacked = isLargeText || isCluster;
 
   const channelField = (
@@ -116,7 +116,7 @@ export function PublishBar() {
           onChangeText={setMessage}
           returnKeyType="send"
           submitBehavior="submit"
-          onSubmit={submit}
+          onSubmit={submitMessage}
           containerStyle={styles.message}
         />
         <IconButton
@@ -124,7 +124,7 @@ export function PublishBar() {
           icon={Send}
           label={t('publish.send')}
           isDisabled={!isConnected || isPending}
-          onPress={submit}
+          onPress={submitMessage}
         />
       </View>
     </BottomBar>

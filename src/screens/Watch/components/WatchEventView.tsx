@@ -25,20 +25,21 @@ function describeDifference(
         type: markBold(difference.type),
       });
     case 'ttl': {
-      const format = (ttlMs: number | null) =>
+      const formatTtlMs = (ttlMs: number | null) =>
         formatTtl(
           ttlMs === null ? TTL_OF_PERSISTENT_KEY : Math.round(ttlMs / 1000),
         );
       return t('watch:difference.ttl', {
-        before: format(difference.beforeMs),
-        after: markBold(format(difference.afterMs)),
+        before: formatTtlMs(difference.beforeMs),
+        after: markBold(formatTtlMs(difference.afterMs)),
       });
     }
     default: {
-      const format = difference.kind === 'length' ? formatCount : formatSize;
+      const formatValue =
+        difference.kind === 'length' ? formatCount : formatSize;
       return t(`watch:difference.${difference.kind}`, {
-        before: format(difference.before),
-        after: markBold(format(difference.after)),
+        before: formatValue(difference.before),
+        after: markBold(formatValue(difference.after)),
       });
     }
   }
