@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { waitUntil } from '../../dev/waitUntil';
-import { RETRY_DELAYS_MS } from '../../src/lib/connection/Session';
+import { RETRY_DELAYS_MS } from '../../src/lib/connection/LinkManager';
 import { REPLY_TIMEOUT_MS } from '../../src/lib/resp/RespClient';
 import { openKeyDetail } from '../support/openKeyDetail';
 import { renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { waitUntil } from '../../dev/waitUntil';
 import { HEARTBEAT_TIMEOUT_MS } from '../../src/lib/connection/ClientPool';
-import { HEARTBEAT_INTERVAL_MS } from '../../src/lib/connection/Session';
+import { HEARTBEAT_INTERVAL_MS } from '../../src/lib/connection/LinkManager';
 import { runCommand } from '../../src/lib/resp/CommandRunner';
 import { REPLY_TIMEOUT_MS, SILENCE_MS } from '../../src/lib/resp/RespClient';
 import { openTestSession } from '../support/openTestSession';

@@ -1,6 +1,7 @@
 import { type Endpoint, formatEndpoint } from '../connection/Connector';
 import { LazyClient } from '../connection/LazyClient';
-import { RETRY_DELAYS_MS, type Session } from '../connection/Session';
+import { RETRY_DELAYS_MS } from '../connection/LinkManager';
+import type { Session } from '../connection/Session';
 import { Emitter } from '../Emitter';
 import { type ErrorInfo, hasErrorCode, toErrorInfo } from '../errors';
 import { runCommand } from '../resp/CommandRunner';

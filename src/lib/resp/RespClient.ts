@@ -9,9 +9,10 @@ import type {
 } from './CommandRunner';
 import { type Command, encodeCommands } from './encodeCommands';
 import { isStateError, type RespReply, ServerError } from './reply';
-import { type ReplyLimit, RespDecoder } from './RespDecoder';
+import { RespDecoder } from './RespDecoder';
 import type { RespTransport } from './RespTransport';
 import { type CancelTimer, startReplyTimer } from './startReplyTimer';
+import type { ReplyLimit } from './TruncatedReply';
 
 export const REPLY_TIMEOUT_MS = 30_000;
 /** A request's timeout grows by the time its upload takes at 128 kbit/s. */

@@ -1,8 +1,12 @@
 import { type ByteString, decodeUtf8 } from '../bytes/byteString';
 import { AppError } from '../errors';
-import { ElementSkipper } from './ElementSkipper';
 import { createProtocolError } from './protocolErrors';
 import { type RespReply, ServerError, StatusReply } from './reply';
+import {
+  type OpenArray,
+  type ReplyLimit,
+  TruncatedReply,
+} from './TruncatedReply';
 
 export const MAX_REPLY_BYTES = 128 * 1024 * 1024;
 export const MAX_REPLY_DEPTH = 128;
@@ -32,40 +36,12 @@ const ZERO = 0x30;
 const NINE = 0x39;
 const CR = 0x0d;
 
-/** Only the start of a larger reply is kept. It replaces `MAX_REPLY_BYTES`. */
-export interface ReplyLimit {
-  byteCount: number;
-  elementCount: number;
-  /** Called with the size of the whole reply, before its start is delivered. */
-  onExceeded: (totalByteCount: number) => void;
-}
-
-interface OpenArray {
-  elements: RespReply[];
-  expectedLength: number;
-  parent?: OpenArray;
-  depth: number;
-}
-
 function createSizeError(): AppError {
   return new AppError(
     'connection.replyTooLarge',
     `Reply exceeds ${MAX_REPLY_BYTES} bytes`,
     { params: { limitMb: MAX_REPLY_BYTES / 1024 / 1024 } },
   );
-}
-
-/** Returns what has arrived of a reply, and how many elements it lacks, the incomplete one included. */
-function closeArrays(innermostArray?: OpenArray, bulkStart?: ByteString) {
-  let reply: RespReply | undefined = bulkStart;
-  let missingCount = 1;
-  for (let array = innermostArray; array; array = array.parent) {
-    const { elements, expectedLength } = array;
-    missingCount += expectedLength - elements.length - 1;
-    if (reply !== undefined) elements.push(reply);
-    reply = elements.length > 0 ? elements : undefined;
-  }
-  return { reply: reply ?? [], missingCount };
 }
 
 function parseLargeInteger(digits: string): number | bigint {
@@ -89,7 +65,7 @@ export class RespDecoder {
   private partialElementCount = 0;
   private openArray?: OpenArray;
   /** Set while the rest of a reply that exceeds its limit is skipped. */
-  private truncation?: { skipper: ElementSkipper; deliverReply: () => void };
+  private truncatedReply?: TruncatedReply;
   /** A pipeline repeats a few statuses, such as OK and the type names. */
   private readonly statusReplies = new Map<ByteString, StatusReply>();
 
@@ -107,13 +83,12 @@ export class RespDecoder {
   }
 
   private pushPart(part: string): void {
-    if (this.truncation) {
-      const { skipper, deliverReply } = this.truncation;
-      const laterInput = skipper.push(part);
-      if (laterInput === undefined) return;
-      this.truncation = undefined;
-      deliverReply();
-      return this.pushPart(laterInput);
+    if (this.truncatedReply) {
+      const result = this.truncatedReply.push(part);
+      if (result === undefined) return;
+      this.truncatedReply = undefined;
+      this.onReply(result.reply);
+      return this.pushPart(result.laterInput);
     }
 
     this.chunks.push(part);
@@ -142,20 +117,13 @@ export class RespDecoder {
     // A status or error line has a limit of its own.
     if (!isExceeded || (!isInBulk && openArray === undefined)) return;
 
-    const input = this.chunks.join('');
-    const bulkStart = isInBulk
-      ? (input.slice(input.indexOf('\n') + 1, requiredLength - 2) as ByteString)
-      : undefined;
-    const { reply, missingCount } = closeArrays(openArray, bulkStart);
-    const skipper = new ElementSkipper(missingCount);
-    skipper.push(input);
-    this.truncation = {
-      skipper,
-      deliverReply: () => {
-        limit.onExceeded(partialReplyLength + skipper.byteCount);
-        this.onReply(reply);
-      },
+    const partialReply = {
+      openArray,
+      decodedByteCount: partialReplyLength,
+      input: this.chunks.join(''),
+      bulkLength: requiredLength,
     };
+    this.truncatedReply = new TruncatedReply(partialReply, limit);
     this.chunks = [];
     this.openArray = undefined;
     this.bufferedLength = this.requiredLength = 0;

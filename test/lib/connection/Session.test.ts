@@ -3,10 +3,8 @@ import {
   CONNECT_TIMEOUT_MS,
   HEARTBEAT_TIMEOUT_MS,
 } from '../../../src/lib/connection/ClientPool';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  Session,
-} from '../../../src/lib/connection/Session';
+import { HEARTBEAT_INTERVAL_MS } from '../../../src/lib/connection/LinkManager';
+import { Session } from '../../../src/lib/connection/Session';
 import { MemorySecretStore } from '../../fakes/MemorySecretStore';
 import { createScriptedNetwork } from '../../fakes/ScriptedTransport';
 
