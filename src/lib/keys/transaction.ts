@@ -11,6 +11,7 @@ import { groupBy } from '../groupBy';
 import { type ExclusiveRunner, runCommand } from '../resp/CommandRunner';
 import {
   expectValue,
+  isUnavailable,
   type RespReply,
   returnServerError,
   ServerError,
@@ -34,6 +35,8 @@ function toTransaction({ key, commands }: KeyRequest): KeyRequest {
 
 /** Returns the reply to EXEC, or the first error, which explains more than EXECABORT. */
 function getTransactionResult(replies: RespReply[]): RespReply {
+  // If an ACL denies MULTI, each command has run by itself.
+  if (isUnavailable(replies[0])) return replies.slice(1, -1);
   const execReply = replies.at(-1) ?? null;
   if (Array.isArray(execReply)) return execReply;
   return replies.find((reply) => reply instanceof ServerError) ?? execReply;
@@ -54,9 +57,9 @@ function runRedirectedTransaction(
 
 /**
  * Runs each of `requests` as a transaction of its own, in one round trip per
- * node, and returns its replies or the error that stopped it, by key. The
- * caller has checked that MULTI is allowed. `runForKeys` does not fit, since it
- * would follow a redirection for single commands and so split a transaction.
+ * node, and returns its replies or the error that stopped it, by key.
+ * `runForKeys` does not fit, since it would follow a redirection for single
+ * commands and so split a transaction.
  */
 export async function runTransactions(
   executor: CommandExecutor,

@@ -15,6 +15,7 @@ import type { Collection, CollectionElement, PageCursor } from './Collection';
 import { DEFAULT_QUERY } from './elementListing';
 import { fetchFullDocument } from './fetchFullDocument';
 import { HASH } from './hash';
+import { isKnownKeyType, type KnownKeyType } from './keyTypes';
 import { LIST } from './list/list';
 import { fetchModuleSummary, findModuleType } from './moduleSummary';
 import { MAX_PART_ROW_COUNT, PART_BYTE_LIMIT } from './rows/Row';
@@ -93,14 +94,6 @@ function createElementReader<Element extends CollectionElement>(
   };
 }
 
-const READER_BY_COLLECTION_TYPE = new Map<string, LineReader>([
-  ['hash', createElementReader(HASH)],
-  ['list', createElementReader(LIST)],
-  ['set', createElementReader(SET)],
-  ['zset', createElementReader(SORTED_SET)],
-  ['stream', createElementReader(STREAM)],
-]);
-
 const readString: LineReader = async ({ executor, key }, append) => {
   const bytes = await fetchFullDocument(executor, key, false);
   append(await runTaskInSlices(formatValue(bytes, false)));
@@ -111,11 +104,20 @@ const readDocument: LineReader = async ({ executor, key }, append) => {
   append(toExportText(await runTaskInSlices(formatJson(json))));
 };
 
+const READER_BY_TYPE: Record<KnownKeyType, LineReader> = {
+  string: readString,
+  [JSON_TYPE]: readDocument,
+  hash: createElementReader(HASH),
+  list: createElementReader(LIST),
+  set: createElementReader(SET),
+  zset: createElementReader(SORTED_SET),
+  stream: createElementReader(STREAM),
+};
+
 function findReader(type: string): LineReader | undefined {
-  if (type === 'string') return readString;
-  if (type === JSON_TYPE) return readDocument;
+  if (isKnownKeyType(type)) return READER_BY_TYPE[type];
   const command = findModuleType(type)?.command;
-  if (!command) return READER_BY_COLLECTION_TYPE.get(type);
+  if (!command) return undefined;
   return async ({ executor, key }, append) => {
     const fields = await fetchModuleSummary(executor.forKey(key), key, command);
     for (const { name, value } of fields) append(`${name}\t${value}`);

@@ -148,9 +148,9 @@ describe('a deletion', () => {
     expect(await change.verify(session.main)).toBeUndefined();
   });
 
-  test('works for a user who may not WATCH', async () => {
+  test.each(['-watch', '-multi'])('works for a user with %s', async (rule) => {
     await server.run('SET', 'k', 'v');
-    const credentials = await server.createUser('~* +@all -watch');
+    const credentials = await server.createUser(`~* +@all ${rule}`);
 
     const { change } = await deleteWithUndo(['k'], credentials);
 

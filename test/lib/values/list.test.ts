@@ -1,5 +1,6 @@
 import { encodeUtf8 } from '../../../src/lib/bytes/byteString';
 import type { Command } from '../../../src/lib/resp/encodeCommands';
+import { ServerError } from '../../../src/lib/resp/reply';
 import { LIST } from '../../../src/lib/values/list/list';
 import { listIds, openCollection } from '../../support/openCollection';
 import { setUpServer } from '../../support/setUpServer';
@@ -176,6 +177,25 @@ describe('after a push', () => {
       expect(await readList()).toEqual(['x', 'a', 'c']);
     },
   );
+
+  test('a removal that the ACL stops halfway leaves the element', async () => {
+    const list = await openShiftedList('~* +@all -lrem');
+
+    await expect(list.remove('1')).rejects.toBeInstanceOf(ServerError);
+
+    expect(await readList()).toEqual(['x', 'a', 'b', 'c']);
+  });
+
+  test('an undo that the ACL stops halfway leaves the neighbor', async () => {
+    const removal = await (
+      await openShiftedList('~* +@all -linsert')
+    ).remove('1');
+    await server.run('LPUSH', 'k', 'y');
+
+    await expect(removal.runUndo()).rejects.toBeInstanceOf(ServerError);
+
+    expect(await readList()).toEqual(['y', 'x', 'a', 'c']);
+  });
 
   test('a user with neither is refused', async () => {
     const list = await openShiftedList('~* +@all -@scripting -@transaction');

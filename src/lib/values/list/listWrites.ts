@@ -57,6 +57,7 @@ export function listIndexedWrites(
  * Writes only if the window is unchanged, or if all of it occurs exactly once
  * within a margin of its distance to either end. That covers the pushes and
  * pops of one round trip. Returns its start and the list's length, or nil.
+ * An ACL can refuse a command halfway, so the marker is then replaced again.
  */
 const WRITE_SCRIPT = `
 local key, action, value, marker = KEYS[1], ARGV[1], ARGV[2], ARGV[3]
@@ -92,22 +93,30 @@ local function findWindow()
 end
 local found = findWindow()
 local index = found and found + offset
+local function callOrRestore(original, ...)
+  local reply = redis.pcall(...)
+  if type(reply) == 'number' then return false end
+  redis.call('LSET', key, index, original)
+  return reply
+end
+local failure
 if not found then
 elseif action == 'set' then
   redis.call('LSET', key, index, value)
 elseif action == 'remove' then
+  local removed = redis.call('LINDEX', key, index)
   redis.call('LSET', key, index, marker)
-  redis.call('LREM', key, index * 2 > length and -1 or 1, marker)
+  failure = callOrRestore(removed, 'LREM', key, index * 2 > length and -1 or 1, marker)
 elseif index == length then
   redis.call('RPUSH', key, value)
 else
   local successor = redis.call('LINDEX', key, index)
   redis.call('LSET', key, index, marker)
-  redis.call('LINSERT', key, 'AFTER', marker, successor)
-  redis.call('LSET', key, index, value)
+  failure = callOrRestore(successor, 'LINSERT', key, 'AFTER', marker, successor)
+  if not failure then redis.call('LSET', key, index, value) end
 end
 if readBytes > ${GARBAGE_BYTE_LIMIT} then collectgarbage() end
-return found and {found, length}`;
+return failure or found and {found, length}`;
 
 /** Checks and writes in one command, so that no push can come between. */
 export function createWriteScript(
