@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ByteString } from './lib/bytes/byteString';
+import type { Endpoint } from './lib/connection/Connector';
 import type { PatternRules } from './lib/patterns/PatternRules';
 import type { ServerLocation } from './lib/server/ServerLocation';
 
@@ -46,6 +47,8 @@ type StackParams = {
   ValueSearch: KeySourceParams;
   ConsumerGroup: { keyName: ByteString; groupName: ByteString };
   StreamFollow: { keyName: ByteString };
+  /** `shouldStart` is for a control that has already said what a recording costs. */
+  Record: { node?: Endpoint; keyName?: ByteString; shouldStart?: boolean };
   NewKey: undefined;
   Changes: undefined;
   Licenses: undefined;

@@ -11,6 +11,7 @@ import { KeyDetailScreen } from '../screens/KeyDetail/KeyDetailScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
 import { StreamFollowScreen } from '../screens/StreamFollow/StreamFollowScreen';
+import { RecordScreen } from '../screens/Server/record/RecordScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
 import { ValueSearchScreen } from '../screens/ValueSearch/ValueSearchScreen';
@@ -70,6 +71,7 @@ export function AppNavigator() {
         <Stack.Screen name="ValueSearch" component={ValueSearchScreen} />
         <Stack.Screen name="ConsumerGroup" component={ConsumerGroupScreen} />
         <Stack.Screen name="StreamFollow" component={StreamFollowScreen} />
+        <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="NewKey" component={NewKeyScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -1,8 +1,10 @@
 import { KeyBrowser } from '../lib/browser/KeyBrowser';
 import { createKeyQuery } from '../lib/browser/KeyQuery';
 import { CliConsole } from '../lib/cli/CliConsole';
+import { ClientMonitor } from '../lib/clients/ClientMonitor';
 import type { Session } from '../lib/connection/Session';
 import { JobSlot } from '../lib/JobSlot';
+import { CommandMonitor } from '../lib/latency/CommandMonitor';
 import type { MessageFeed } from '../lib/pubsub/MessageFeed';
 import { Subscriber } from '../lib/pubsub/Subscriber';
 import { type StatusHistory, StatusMonitor } from '../lib/server/StatusMonitor';
@@ -17,6 +19,8 @@ export class Workspace {
   readonly cli: CliConsole;
   readonly subscriber: Subscriber;
   readonly statusMonitor: StatusMonitor;
+  readonly clientMonitor: ClientMonitor;
+  readonly commandMonitor = new CommandMonitor();
   readonly countJob = new JobSlot();
   readonly bulkJob = new JobSlot();
   readonly analysisJob = new JobSlot();
@@ -36,6 +40,7 @@ export class Workspace {
     );
     this.cli = new CliConsole(session);
     this.subscriber = new Subscriber(session);
+    this.clientMonitor = new ClientMonitor(session);
     this.statusMonitor = new StatusMonitor(session, statusHistory);
   }
 }

@@ -1,24 +1,39 @@
 import type { Page } from 'playwright-core';
-import { pressButton, typeText } from '../../browser/pageActions';
+import { pressButton, typeText, waitForText } from '../../browser/pageActions';
 import { AdminClient } from '../../server/AdminClient';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
-import { openTab } from '../steps/server';
+import {
+  openServer,
+  openTab,
+  scrollToText,
+  seedIncidents,
+} from '../steps/server';
 
 async function seedSlowLog({ server }: ScenarioEnvironment) {
   await server.runAll([
     ['CLIENT', 'SETNAME', 'checkout-api'],
     ['CONFIG', 'SET', 'slowlog-log-slower-than', 0],
+    ['CONFIG', 'SET', 'latency-monitor-threshold', 1],
     ['CONFIG', 'SET', 'masterauth', 'sample-secret'],
     ['HGETALL', 'index:products'],
     ['KEYS', 'cache:*'],
     ['ZRANGE', 'leaderboard:weekly', 0, -1, 'WITHSCORES'],
+    ['SET', 'report:yearly', 'x'.repeat(3_000_000)],
+    ['GET', 'report:yearly'],
     ['EVAL', 'for i = 1, 3000000 do end return 1', 0],
     ['CONFIG', 'SET', 'slowlog-log-slower-than', 10_000],
   ]);
 }
 
 async function connectClients(page: Page, { link }: ScenarioEnvironment) {
-  const names = ['checkout-api', 'cart-worker', 'email-sender', 'metrics'];
+  const names = [
+    'checkout-api',
+    'checkout-api',
+    'checkout-api',
+    'cart-worker',
+    'email-sender',
+    'metrics',
+  ];
   for (const name of names) {
     const client = new AdminClient(link);
     page.on('close', () => client.close());
@@ -27,21 +42,62 @@ async function connectClients(page: Page, { link }: ScenarioEnvironment) {
   }
 }
 
+async function seedDenials({ server, link }: ScenarioEnvironment) {
+  const { username, password } = await server.createUser(
+    '~cart:* ~session:* &orders +@read +@write +@connection -@dangerous',
+    'checkout',
+  );
+  await server.run('ACL', 'SETUSER', 'former-analyst', 'off', '~*', '+@read');
+  const client = new AdminClient(link);
+  await client
+    .runAll([
+      ['AUTH', username, password],
+      ['CLIENT', 'SETNAME', 'checkout-api'],
+      ['KEYS', '*'],
+      ['KEYS', '*'],
+      ['GET', 'user:1001'],
+      ['AUTH', 'former-analyst', 'outdated'],
+    ])
+    .catch(() => client.close());
+}
+
+async function openIncidentLatency(page: Page) {
+  await openServer(page, 'Cache EU');
+  await pressButton(page, /See the calls/);
+  await waitForText(page, /^Server time, last ([5-9]|10) s/);
+}
+
 export const scenarios: Scenario[] = [
+  {
+    screen: 'server',
+    state: 'latency',
+    prepare: seedIncidents,
+    run: ({ page }) => openIncidentLatency(page),
+  },
+  {
+    screen: 'server',
+    state: 'latency-group',
+    devices: ['phone'],
+    prepare: seedIncidents,
+    run: async ({ page }) => {
+      await openIncidentLatency(page);
+      await pressButton(page, /^SORT leaderboard:global \d+ calls/);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'latency-denied',
+    devices: ['phone'],
+    aclRules: '~* +@all -@admin',
+    run: ({ page }) => openTab(page, 'Latency', /^Server time, last/),
+  },
   {
     screen: 'server',
     state: 'slow-log',
     prepare: seedSlowLog,
-    run: ({ page }) => openTab(page, 'Latency', 'HGETALL'),
-  },
-  {
-    screen: 'server',
-    state: 'slow-log-entry',
-    devices: ['phone', 'tablet'],
-    prepare: seedSlowLog,
     run: async ({ page }) => {
-      await openTab(page, 'Latency', 'HGETALL');
-      await pressButton(page, /^EVAL/);
+      await openTab(page, 'Latency', /^Server time, last/);
+      await scrollToText(page, 'Large replies');
     },
   },
   {
@@ -60,6 +116,8 @@ export const scenarios: Scenario[] = [
     run: async ({ page, ...environment }) => {
       await connectClients(page, environment);
       await openTab(page, 'Clients', 'cart-worker');
+      await pressButton(page, /^checkout-api/);
+      await waitForText(page, 'calls/s');
     },
   },
   {
@@ -74,11 +132,14 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'server',
+    state: 'access',
+    prepare: seedDenials,
+    run: ({ page }) => openTab(page, 'Access', 'Failed sign-in'),
+  },
+  {
+    screen: 'server',
     state: 'config',
-    run: async ({ page }) => {
-      await openTab(page, 'Config', /\d+ parameters/);
-      await typeText(page, 'Search configuration', 'max');
-    },
+    run: ({ page }) => openTab(page, 'Config', 'Often changed'),
   },
   {
     screen: 'server',

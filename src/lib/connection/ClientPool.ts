@@ -158,10 +158,11 @@ export class ClientPool {
     return Math.max(0, ...sockets.map(({ client }) => client.lastDataAt));
   }
 
-  /** The sockets that await a reply. A user's own command may block by design, so the CLI's are left out. */
+  /** The sockets that await a reply. The CLI's and a recording's may block by design, so they are left out. */
   listWaitingClientIds(endpoint: Endpoint): number[] {
     return this.listSockets(endpoint)
-      .filter(({ client, purpose }) => !client.isIdle && purpose !== 'cli')
+      .filter(({ purpose }) => purpose !== 'cli' && purpose !== 'record')
+      .filter(({ client }) => !client.isIdle)
       .flatMap(({ clientId }) => clientId ?? []);
   }
 
@@ -186,6 +187,8 @@ export class ClientPool {
     client.stateErrors.subscribe((error) =>
       this.stateErrors.emit({ endpoint, error }),
     );
+    // One socket of a recording is silent for all of its duration.
+    if (purpose === 'record') return;
     client.silences.subscribe(() => this.silences.emit(endpoint));
   }
 

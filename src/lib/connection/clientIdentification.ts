@@ -6,7 +6,8 @@ export const LIBRARY_NAME = 'keyloupe';
 const TAG_LENGTH = 6;
 
 /** Ends a socket's name in CLIENT LIST. */
-export type ClientPurpose = 'main' | 'job' | 'cli' | 'pubsub' | 'sentinel';
+export type ClientPurpose =
+  'main' | 'job' | 'cli' | 'pubsub' | 'record' | 'sentinel';
 
 /** Returns a prefix that tells one session's sockets from those of another device. */
 export function createClientNamePrefix(): string {

@@ -1,9 +1,11 @@
 import { t } from 'i18next';
+import type { Denial } from '../access/aclLog';
 import { asBytes } from '../bytes/byteString';
 import { toDisplayText } from '../bytes/escapedText';
 import { formatDuration, formatLatency, formatPercent } from '../format';
 import { groupBy } from '../groupBy';
-import { type Denial, MAX_SLOW_CALL_COUNT } from '../server/NodeProbe';
+import { getCallerName } from '../server/Call';
+import { MAX_SLOW_CALL_COUNT } from '../server/NodeProbe';
 import { getIncrease } from '../server/rates';
 import type { RawSlowLogEntry } from '../server/slowLog';
 import type { Finding, NodeFacts } from './Finding';
@@ -28,11 +30,6 @@ const REFUSED_WRITE_ERRORS = ['OOM', 'READONLY', 'MISCONF', 'NOREPLICAS'];
 export function getCommandName({ args }: RawSlowLogEntry): string {
   const name = asBytes(args[0]?.slice(0, MAX_COMMAND_NAME_LENGTH) ?? '');
   return toDisplayText(name).toUpperCase();
-}
-
-/** The client's name, or else its host: each of its sockets has another port. */
-export function getCallerName(call: RawSlowLogEntry): string {
-  return call.clientName || call.clientAddress.replace(/:\d+$/, '');
 }
 
 function sumDurations(calls: readonly RawSlowLogEntry[]): number {

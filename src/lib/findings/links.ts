@@ -7,7 +7,7 @@ const TARGET_BY_NAME = {
   commands: { tab: 'latency' },
   clients: { tab: 'clients' },
   replicas: { tab: 'replicas' },
-  denials: { tab: 'clients' },
+  denials: { tab: 'access' },
   defragmentation: { tab: 'config', parameter: 'defrag' },
   snapshots: { tab: 'config', parameter: 'save' },
   appendOnly: { tab: 'config', parameter: 'append' },

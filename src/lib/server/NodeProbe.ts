@@ -1,14 +1,9 @@
+import { type Denial, parseAclLog } from '../access/aclLog';
 import { decodeUtf8 } from '../bytes/byteString';
-import { toDisplayText } from '../bytes/escapedText';
 import { LIBRARY_NAME } from '../connection/clientIdentification';
 import type { CommandRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
-import {
-  expectBytes,
-  expectMap,
-  isUnavailable,
-  type RespReply,
-} from '../resp/reply';
+import { expectBytes, isUnavailable, type RespReply } from '../resp/reply';
 import { getClockMs, parseErrorCounts } from './NodeSample';
 import { type InfoSections, parseInfo } from './parseInfo';
 import { type RawSlowLogEntry, readSlowLogEntry } from './slowLog';
@@ -17,18 +12,6 @@ import { type RawSlowLogEntry, readSlowLogEntry } from './slowLog';
 export const MAX_SLOW_CALL_COUNT = 64;
 const MAX_SLOW_CALL_AGE_MS = 600_000;
 const MAX_DENIAL_COUNT = 16;
-
-/** An entry of ACL LOG, which groups repeats that are less than a minute apart. */
-export interface Denial {
-  /** `command`, `key`, `channel`, `auth`, or a reason of a later server. */
-  reason: string;
-  username: string;
-  /** The denied command, key or channel. */
-  object: string;
-  count: number;
-  /** The latest occurrence, on the server's clock. */
-  atMs: number;
-}
 
 /** A log that the server denies or lacks is empty. */
 export interface NodeReading {
@@ -45,30 +28,6 @@ function listElements(reply: RespReply | undefined): RespReply[] {
 
 function parseSlowCalls(reply: RespReply | undefined): RawSlowLogEntry[] {
   return listElements(reply).flatMap((entry) => readSlowLogEntry(entry) ?? []);
-}
-
-function parseDenial(entry: RespReply, clockMs: number): Denial[] {
-  const elements = listElements(entry);
-  const hasNames = elements.every(
-    (element, index) => index % 2 === 1 || typeof element === 'string',
-  );
-  const fields = expectMap(hasNames ? elements : []);
-  const getText = (name: string) => {
-    const value = fields.get(name);
-    return typeof value === 'string' ? toDisplayText(value) : '';
-  };
-  const count = fields.get('count');
-  const isOwn = getText('client-info').includes(`name=${LIBRARY_NAME}`);
-  if (typeof count !== 'number' || isOwn) return [];
-  return [
-    {
-      reason: getText('reason'),
-      username: getText('username'),
-      object: getText('object'),
-      count,
-      atMs: clockMs - parseFloat(getText('age-seconds')) * 1000,
-    },
-  ];
 }
 
 /**
@@ -149,8 +108,8 @@ export class NodeProbe {
     if (denialCount === this.denialCount) return;
     const reply = await this.runOptional(['ACL', 'LOG', MAX_DENIAL_COUNT]);
     this.denialCount = denialCount;
-    this.denials = listElements(reply).flatMap((entry) =>
-      parseDenial(entry, clockMs),
+    this.denials = parseAclLog(reply, clockMs).filter(
+      ({ clientName }) => !clientName.startsWith(LIBRARY_NAME),
     );
   }
 }

@@ -5,6 +5,7 @@ export const SERVER_TAB_NAMES = [
   'latency',
   'clients',
   'replicas',
+  'access',
   'config',
 ] as const;
 

@@ -5,24 +5,47 @@ import {
   encodeUtf8,
 } from '../bytes/byteString';
 import type { Endpoint } from '../connection/Connector';
+import { parseInfoReply } from '../connection/serverProfile';
+import type { Session } from '../connection/Session';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
+import type { Command } from '../resp/encodeCommands';
 import { expectBytes, expectNumber } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 import { runTaskInSlices, type Task } from '../task';
+import { getNumberField } from './parseInfo';
 
+/** The list of this many clients is below 1 MB, and takes the server a few milliseconds. */
+export const MAX_LISTED_CLIENT_COUNT = 2000;
+/** The usual length of a line of CLIENT LIST. */
+export const CLIENT_LINE_BYTES = 400;
 const LINES_PER_STEP = 100;
 
-export interface ClientEntry {
+/** A figure is undefined if the server does not report it. */
+export interface ClientFigures {
+  ageSeconds?: number;
+  idleSeconds?: number;
+  memoryBytes?: number;
+  /** The part of `memoryBytes` that holds commands not yet run. */
+  inputBufferBytes?: number;
+  /** The part of `memoryBytes` that holds replies not yet sent. */
+  outputBufferBytes?: number;
+  /** The rates are per second, and need an earlier reading. */
+  commandRate?: number;
+  inputByteRate?: number;
+  outputByteRate?: number;
+}
+
+export interface ClientEntry extends ClientFigures {
   /** Kept as text, since it can exceed 2^53. */
   id: string;
   address: string;
   name: string;
   lastCommand: string;
-  /** A figure is undefined if the server does not report it. */
-  ageSeconds?: number;
-  idleSeconds?: number;
-  memoryBytes?: number;
-  /** The socket that read the list. */
+  /** Lifetime counters. */
+  commandCount?: number;
+  inputByteCount?: number;
+  outputByteCount?: number;
+  /** A socket of this session. */
   isOwn: boolean;
   /** In lower case: the id, address, name, user, library and last command. */
   searchText: string;
@@ -30,22 +53,13 @@ export interface ClientEntry {
   line: string;
 }
 
-export const CLIENT_ORDERS = ['memory', 'idle', 'oldest', 'newest'] as const;
-export type ClientOrder = (typeof CLIENT_ORDERS)[number];
-
-const COMPARATORS: Record<
-  ClientOrder,
-  (first: ClientEntry, second: ClientEntry) => number
-> = {
-  memory: (first, second) =>
-    (second.memoryBytes ?? 0) - (first.memoryBytes ?? 0),
-  idle: (first, second) => (second.idleSeconds ?? 0) - (first.idleSeconds ?? 0),
-  oldest: (first, second) => (second.ageSeconds ?? 0) - (first.ageSeconds ?? 0),
-  newest: (first, second) => (first.ageSeconds ?? 0) - (second.ageSeconds ?? 0),
-};
+type OwnClientTest = (id: string, name: string) => boolean;
 
 /** A line has about 35 fields, so only those that a row shows are extracted. */
-function parseClientLine(line: string, ownId?: string): ClientEntry {
+export function parseClientLine(
+  line: string,
+  isOwn?: OwnClientTest,
+): ClientEntry {
   const paddedLine = ` ${line} `;
   const getText = (fieldName: string) => {
     const fieldStart = paddedLine.indexOf(` ${fieldName}=`);
@@ -71,7 +85,12 @@ function parseClientLine(line: string, ownId?: string): ClientEntry {
     ageSeconds: getNumber('age'),
     idleSeconds: getNumber('idle'),
     memoryBytes: getNumber('tot-mem'),
-    isOwn: id === ownId,
+    inputBufferBytes: getNumber('qbuf'),
+    outputBufferBytes: getNumber('omem'),
+    commandCount: getNumber('tot-cmds'),
+    inputByteCount: getNumber('tot-net-in'),
+    outputByteCount: getNumber('tot-net-out'),
+    isOwn: isOwn?.(id, name) ?? false,
     searchText:
       `${id} ${address} ${name} ${getText('user')} ${getText('lib-name')} ${lastCommand}`.toLowerCase(),
     line,
@@ -81,11 +100,11 @@ function parseClientLine(line: string, ownId?: string): ClientEntry {
 /** Parses the reply of CLIENT LIST, without lines that have no id. */
 export function* parseClientList(
   reply: ByteString,
-  ownId?: string,
+  isOwn?: OwnClientTest,
 ): Task<ClientEntry[]> {
   const clients: ClientEntry[] = [];
   for (const [index, line] of reply.split('\n').entries()) {
-    const client = parseClientLine(decodeUtf8(asBytes(line)).trim(), ownId);
+    const client = parseClientLine(decodeUtf8(asBytes(line)).trim(), isOwn);
     if (client.id !== '') clients.push(client);
     if (index % LINES_PER_STEP === 0) yield;
   }
@@ -100,22 +119,30 @@ export function listClientFields({ line }: ClientEntry): [string, string][] {
   });
 }
 
+/** Returns undefined if the server denies INFO. */
+export async function fetchClientCount(
+  node: CommandRunner,
+): Promise<number | undefined> {
+  const [reply] = await node.runBatch([['INFO', 'clients']]);
+  return getNumberField(parseInfoReply(reply), 'connected_clients');
+}
+
+/** Where the server denies CLIENT SETNAME, only the socket that reads the list is marked as own. */
 export async function fetchClients(
   node: CommandRunner,
+  session: Pick<Session, 'isOwnClient'>,
 ): Promise<ClientEntry[]> {
   const [list, ownId] = await node.runBatch([
     ['CLIENT', 'LIST'],
     ['CLIENT', 'ID'],
   ]);
   const ownIdText = typeof ownId === 'number' ? String(ownId) : undefined;
-  return runTaskInSlices(parseClientList(expectBytes(list), ownIdText));
-}
-
-export function sortClients(
-  clients: readonly ClientEntry[],
-  order: ClientOrder,
-): ClientEntry[] {
-  return [...clients].sort(COMPARATORS[order]);
+  return runTaskInSlices(
+    parseClientList(
+      expectBytes(list),
+      (id, name) => id === ownIdText || session.isOwnClient(name),
+    ),
+  );
 }
 
 export function searchClients(
@@ -126,18 +153,24 @@ export function searchClients(
   return clients.filter((client) => client.searchText.includes(term));
 }
 
+export function createKillCommand({
+  id,
+  address,
+}: Pick<ClientEntry, 'id' | 'address'>): Command {
+  // Ids start over after a restart, so the address has to match as well.
+  return ['CLIENT', 'KILL', 'ID', encodeUtf8(id), 'ADDR', encodeUtf8(address)];
+}
+
 /** Resolves with false if the client had already disconnected. */
 export async function killClient(
   writer: Writer,
   endpoint: Endpoint,
-  { id, address }: ClientEntry,
+  client: ClientEntry,
 ): Promise<boolean> {
-  // Ids start over after a restart, so the address has to match as well.
-  const filters = ['ID', encodeUtf8(id), 'ADDR', encodeUtf8(address)];
   const node = writer.session.main.forNode(endpoint);
-  writer.record({ subject: address });
+  writer.record({ subject: client.address });
   const reply = await writer.send([], () =>
-    runCommand(node, ['CLIENT', 'KILL', ...filters]),
+    runCommand(node, createKillCommand(client)),
   );
   const killedCount = expectNumber(reply);
   writer.record({ counts: { applied: killedCount } });

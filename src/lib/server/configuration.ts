@@ -21,8 +21,27 @@ import {
 } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 
+/** The parameters that people change, in the order in which they are listed. */
+const COMMON_PARAMETER_NAMES = [
+  'maxmemory',
+  'maxmemory-policy',
+  'maxclients',
+  'timeout',
+  'client-output-buffer-limit',
+  'slowlog-log-slower-than',
+  'latency-monitor-threshold',
+  'save',
+  'stop-writes-on-bgsave-error',
+  'appendonly',
+  'appendfsync',
+  'repl-backlog-size',
+  'activedefrag',
+  'notify-keyspace-events',
+];
+
 export interface ConfigParameter {
   name: string;
+  isCommon: boolean;
   isSecret: boolean;
   /** Empty for a secret, whose value is never kept. */
   value: ByteString;
@@ -37,6 +56,7 @@ export function createParameter(
   const isSecret = isSecretConfigName(name);
   return {
     name,
+    isCommon: COMMON_PARAMETER_NAMES.includes(name),
     isSecret,
     value: isSecret ? EMPTY_BYTES : value,
     displayValue: isSecret && value !== '' ? SECRET_MASK : toDisplayText(value),
@@ -63,10 +83,18 @@ export function parseConfiguration(
     .sort((first, second) => (first.name < second.name ? -1 : 1));
 }
 
+/** The common parameters come first. */
 export async function fetchConfiguration(
   node: CommandRunner,
 ): Promise<ConfigParameter[]> {
-  return parseConfiguration(await runCommand(node, ['CONFIG', 'GET', '*']));
+  const reply = await runCommand(node, ['CONFIG', 'GET', '*']);
+  const parameters = parseConfiguration(reply);
+  return [
+    ...COMMON_PARAMETER_NAMES.flatMap((commonName) =>
+      parameters.filter(({ name }) => name === commonName),
+    ),
+    ...parameters.filter(({ isCommon }) => !isCommon),
+  ];
 }
 
 /** Keeps the parameters whose name or shown value has every word of `query`. */

@@ -5,17 +5,18 @@ import { formatCommandLine } from '../cli/quoteArgument';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { expectArray, type RespReply } from '../resp/reply';
 import { runTaskInSlices, type Task } from '../task';
+import type { Call } from './Call';
 
 export const MAX_SLOW_LOG_ENTRY_COUNT = 256;
 
-export interface SlowLogEntry {
+export interface LoggedCall extends Call {
   id: number;
-  atMs: number;
-  durationMs: number;
   /** With secrets masked. */
-  commandLine: string;
-  clientAddress: string;
-  clientName: string;
+  args: ByteString[];
+}
+
+export interface SlowLogEntry extends LoggedCall {
+  durationMs: number;
 }
 
 export interface SlowLog {
@@ -27,61 +28,73 @@ export interface SlowLog {
   thresholdMs?: number;
 }
 
-export interface RawSlowLogEntry {
-  id: number;
-  atMs: number;
-  durationMs: number;
-  /** Not masked. */
-  args: ByteString[];
-  clientAddress: string;
-  clientName: string;
-}
+/** Its `args` are not masked. */
+export type RawSlowLogEntry = Omit<SlowLogEntry, 'commandLine'>;
 
-/** Returns undefined for an entry of an unknown shape. */
-export function readSlowLogEntry(
-  entry: RespReply,
-): RawSlowLogEntry | undefined {
+/** Reads an entry of SLOWLOG or COMMANDLOG, whose `amount` is in microseconds or bytes. */
+function readLogEntry(entry: RespReply) {
   if (!Array.isArray(entry)) return undefined;
-  const [id, seconds, microseconds] = entry;
+  const [id, seconds, amount] = entry;
   // Redis Enterprise has a text field before the arguments.
   const argsIndex = entry.findIndex((field) => Array.isArray(field));
   const [args, address, name] = entry.slice(argsIndex);
   if (
     typeof id !== 'number' ||
     typeof seconds !== 'number' ||
-    typeof microseconds !== 'number' ||
+    typeof amount !== 'number' ||
     !Array.isArray(args)
   ) {
     return undefined;
   }
   const readText = (field: RespReply | undefined) =>
     typeof field === 'string' ? toDisplayText(field) : '';
-  return {
+  const call = {
     id,
     atMs: seconds * 1000,
-    durationMs: microseconds / 1000,
     args: args.filter((arg) => typeof arg === 'string'),
     clientAddress: readText(address),
     clientName: readText(name),
   };
+  return { call, amount };
 }
 
-export function* parseSlowLog(
+/** Returns undefined for an entry of an unknown shape. */
+export function readSlowLogEntry(
+  entry: RespReply,
+): RawSlowLogEntry | undefined {
+  const fields = readLogEntry(entry);
+  return fields && { ...fields.call, durationMs: fields.amount / 1000 };
+}
+
+/** Parses the reply of SLOWLOG GET or COMMANDLOG GET, without entries of an unknown shape. */
+export function* parseCallLog<Measure>(
   reply: RespReply | undefined,
   knownSecrets: readonly ByteString[],
-): Task<SlowLogEntry[]> {
-  const entries: SlowLogEntry[] = [];
+  readAmount: (amount: number) => Measure,
+): Task<(LoggedCall & Measure)[]> {
+  const entries: (LoggedCall & Measure)[] = [];
   for (const element of expectArray(reply)) {
-    const rawEntry = readSlowLogEntry(element);
-    if (rawEntry === undefined) continue;
-    const { args, ...fields } = rawEntry;
+    const fields = readLogEntry(element);
+    if (fields === undefined) continue;
+    const args = maskArguments(fields.call.args, { knownSecrets });
     entries.push({
-      ...fields,
-      commandLine: formatCommandLine(maskArguments(args, { knownSecrets })),
+      ...fields.call,
+      args,
+      commandLine: formatCommandLine(args),
+      ...readAmount(fields.amount),
     });
     yield;
   }
   return entries;
+}
+
+export function parseSlowLog(
+  reply: RespReply | undefined,
+  knownSecrets: readonly ByteString[],
+): Task<SlowLogEntry[]> {
+  return parseCallLog(reply, knownSecrets, (microseconds) => ({
+    durationMs: microseconds / 1000,
+  }));
 }
 
 /** Takes one round trip. `knownSecrets` are masked wherever they appear. */

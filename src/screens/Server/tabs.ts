@@ -1,4 +1,5 @@
 import type { ServerTabName } from '../../lib/server/ServerLocation';
+import { accessTab } from './access/AccessTab';
 import { clientsTab } from './clients/ClientsTab';
 import { configTab } from './config/ConfigTab';
 import { latencyTab } from './latency/LatencyTab';
@@ -11,5 +12,6 @@ export const SERVER_TABS: Record<ServerTabName, ServerTab> = {
   latency: latencyTab,
   clients: clientsTab,
   replicas: replicasTab,
+  access: accessTab,
   config: configTab,
 };

@@ -19,7 +19,7 @@ import { WatchEventView } from './components/WatchEventView';
 import { WatchStatus } from './components/WatchStatus';
 import { useKeyWatch } from './hooks/useKeyWatch';
 
-export function WatchScreen({ route }: ScreenProps<'Watch'>) {
+export function WatchScreen({ route, navigation }: ScreenProps<'Watch'>) {
   const { t } = useTranslation('watch');
   const { keyName, keyType } = route.params;
   const contentStyle = useListContentStyle();
@@ -56,6 +56,7 @@ export function WatchScreen({ route }: ScreenProps<'Watch'>) {
               sample={sample}
               changeCount={changeCount}
               isWatching={isWatching}
+              onRecord={() => navigation.navigate('Record', { keyName })}
             />
             {error && isWatching && (
               <ErrorNotice error={error} onRetry={reload} />

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { asBytes } from '../../../src/lib/bytes/byteString';
+import { sortClients } from '../../../src/lib/clients/groupClients';
 import { AppError } from '../../../src/lib/errors';
 import type { RespReply } from '../../../src/lib/resp/reply';
 import {
   listClientFields,
   parseClientList,
-  sortClients,
 } from '../../../src/lib/server/clients';
 import { parseConfiguration } from '../../../src/lib/server/configuration';
 import { sumMetrics } from '../../../src/lib/server/metrics';

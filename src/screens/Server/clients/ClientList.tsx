@@ -1,75 +1,54 @@
+import Group from 'lucide-react-native/icons/group';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, ListRow, Text, useSheet } from '../../../components/ui';
-import type { Endpoint } from '../../../lib/connection/Connector';
-import { formatDuration, formatSize } from '../../../lib/format';
+import { Chip, useSheet } from '../../../components/ui';
+import type { ClientReading } from '../../../lib/clients/ClientMonitor';
 import {
   CLIENT_ORDERS,
-  type ClientEntry,
+  type ClientGroup,
+  type ClientGrouping,
   type ClientOrder,
-  searchClients,
-  sortClients,
-} from '../../../lib/server/clients';
-import { formatFigure } from '../formatFigure';
-import { ClientSheet } from './ClientSheet';
+  groupClients,
+} from '../../../lib/clients/groupClients';
+import type { Endpoint } from '../../../lib/connection/Connector';
+import { type ClientEntry, searchClients } from '../../../lib/server/clients';
 import { EntryList } from '../components/EntryList';
 import { SortChip } from '../components/SortChip';
+import { ClientGroupRow, ClientRow } from './ClientRows';
+import { ClientSheet } from './ClientSheet';
 
-interface ClientRowProps {
-  client: ClientEntry;
-  /** Shows the age of the connection instead of its idle time. */
-  showsAge: boolean;
-  onPress: () => Promise<void>;
-}
+type Row =
+  | { kind: 'group'; group: ClientGroup; isExpanded: boolean }
+  | { kind: 'client'; client: ClientEntry; group?: ClientGroup };
 
-function ClientRow({ client, showsAge, onPress }: ClientRowProps) {
-  const { t } = useTranslation('clients');
-  const { address, name, lastCommand } = client;
-  const time = showsAge
-    ? t('age', { duration: formatFigure(client.ageSeconds, formatDuration) })
-    : t('idle', { duration: formatFigure(client.idleSeconds, formatDuration) });
-  return (
-    <ListRow
-      title={
-        <View style={styles.title}>
-          <Text variant="data" numberOfLines={1} style={styles.name}>
-            {name || address}
-          </Text>
-          {client.isOwn && <Badge label={t('own')} color="accentText" />}
-        </View>
-      }
-      subtitle={
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
-          {[name && address, lastCommand.toUpperCase()]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      }
-      figures={
-        <>
-          <Text variant="label" weight="semibold">
-            {formatFigure(client.memoryBytes, formatSize)}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {time}
-          </Text>
-        </>
-      }
-      onPress={onPress}
-    />
-  );
+/** A group of one is shown as its client. The only group starts expanded. */
+function listRows(
+  groups: readonly ClientGroup[],
+  expansions: ReadonlyMap<string, boolean>,
+): Row[] {
+  return groups.flatMap((group): Row[] => {
+    const { id, clients } = group;
+    if (clients.length === 1) {
+      return clients.map((client) => ({ kind: 'client', client }));
+    }
+    const isExpanded = expansions.get(id) ?? groups.length === 1;
+    const members = isExpanded ? clients : [];
+    return [
+      { kind: 'group', group, isExpanded },
+      ...members.map((client): Row => ({ kind: 'client', client, group })),
+    ];
+  });
 }
 
 interface ClientListProps {
-  clients: readonly ClientEntry[];
+  reading: ClientReading;
   endpoint: Endpoint;
   initialQuery?: string;
   reload: () => Promise<void>;
 }
 
 export function ClientList({
-  clients,
+  reading: { clients, intervalMs },
   endpoint,
   initialQuery = '',
   reload,
@@ -77,48 +56,74 @@ export function ClientList({
   const { t } = useTranslation('clients');
   const showSheet = useSheet();
   const [order, setOrder] = useState<ClientOrder>('memory');
+  const [grouping, setGrouping] = useState<ClientGrouping>('name');
   const [query, setQuery] = useState(initialQuery);
-  const sortedClients = useMemo(
-    () => sortClients(clients, order),
-    [clients, order],
-  );
+  const [expansions, setExpansions] = useState(new Map<string, boolean>());
   const matches = useMemo(
-    () => searchClients(sortedClients, query),
-    [sortedClients, query],
+    () => searchClients(clients, query),
+    [clients, query],
+  );
+  const groups = useMemo(
+    () => groupClients(matches, grouping, order),
+    [matches, grouping, order],
+  );
+  const rows = useMemo(
+    () => listRows(groups, expansions),
+    [groups, expansions],
   );
 
-  const openClient = async (client: ClientEntry) => {
-    await showSheet((close) => (
+  const openClient = (client: ClientEntry) =>
+    showSheet((close) => (
       <ClientSheet
         client={client}
         endpoint={endpoint}
+        intervalMs={intervalMs}
         onClose={() => close(undefined)}
       />
     ));
+
+  const renderRow = (row: Row) => {
+    const showsAge = order === 'oldest' || order === 'newest';
+    if (row.kind === 'client') {
+      const onPress = () => openClient(row.client);
+      return <ClientRow {...row} showsAge={showsAge} onPress={onPress} />;
+    }
+    const toggleGroup = () =>
+      setExpansions(new Map(expansions).set(row.group.id, !row.isExpanded));
+    return (
+      <ClientGroupRow {...row} showsAge={showsAge} onPress={toggleGroup} />
+    );
   };
 
   const counts = { count: matches.length, totalCount: clients.length };
   const isFiltered = counts.count < counts.totalCount;
+  const hasRates = clients.some((item) => item.commandCount !== undefined);
   return (
     <EntryList
-      entries={matches}
-      getKey={(client) => client.id}
-      renderEntry={(client) => (
-        <ClientRow
-          client={client}
-          showsAge={order === 'oldest' || order === 'newest'}
-          onPress={() => openClient(client)}
-        />
-      )}
-      order={order}
+      entries={rows}
+      getKey={(row) => (row.kind === 'group' ? row.group.id : row.client.id)}
+      renderEntry={renderRow}
+      order={`${order} ${grouping}`}
       caption={t(isFiltered ? 'matchCount' : 'count', counts)}
-      sortControl={
-        <SortChip
-          orders={CLIENT_ORDERS}
-          order={order}
-          getLabel={(value) => t(`order.${value}`)}
-          onChange={setOrder}
-        />
+      controls={
+        <>
+          <Chip
+            icon={Group}
+            label={t(`grouping.${grouping}`)}
+            accessibilityLabel={t(`grouping.switch.${grouping}`)}
+            onPress={() =>
+              setGrouping(grouping === 'name' ? 'address' : 'name')
+            }
+          />
+          <SortChip
+            orders={CLIENT_ORDERS.filter(
+              (value) => hasRates || value !== 'commands',
+            )}
+            order={order}
+            getLabel={(value) => t(`order.${value}`)}
+            onChange={setOrder}
+          />
+        </>
       }
       search={{
         label: t('search'),
@@ -130,8 +135,3 @@ export function ClientList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
-});

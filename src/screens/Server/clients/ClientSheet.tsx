@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,6 +12,7 @@ import {
 import { useWrite } from '../../../components/write/useWrite';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { Endpoint } from '../../../lib/connection/Connector';
+import { formatByteRate, formatRate } from '../../../lib/findings/formatRate';
 import { formatDuration, formatSize } from '../../../lib/format';
 import {
   type ClientEntry,
@@ -18,6 +20,7 @@ import {
   listClientFields,
 } from '../../../lib/server/clients';
 import { formatFigure } from '../formatFigure';
+import { formatInterval } from '../formatInterval';
 import { FieldTable } from '../components/FieldTable';
 
 const KEY_FIELD_NAMES = [
@@ -30,14 +33,38 @@ const KEY_FIELD_NAMES = [
   'lib-name',
 ];
 
+/** Leaves out what the server does not report. */
+function listFigures(client: ClientEntry, intervalMs = 0): [string, string][] {
+  const duration = formatInterval(intervalMs);
+  const figures = [
+    ['commands', client.commandRate, formatRate],
+    ['input', client.inputByteRate, formatByteRate],
+    ['output', client.outputByteRate, formatByteRate],
+    ['inputBuffer', client.inputBufferBytes, formatSize],
+    ['outputBuffer', client.outputBufferBytes, formatSize],
+  ] as const;
+  return figures.flatMap(([name, value, format]) =>
+    value === undefined
+      ? []
+      : [[i18next.t(`clients:figures.${name}`, { duration }), format(value)]],
+  );
+}
+
 interface ClientSheetProps {
   client: ClientEntry;
   /** The node that the client is connected to. */
   endpoint: Endpoint;
+  /** The time that the client's rates cover. */
+  intervalMs?: number;
   onClose: () => void;
 }
 
-export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
+export function ClientSheet({
+  client,
+  endpoint,
+  intervalMs,
+  onClose,
+}: ClientSheetProps) {
   const { t } = useTranslation(['clients', 'common']);
   const canWrite = useCanWrite();
   const { submitWrite, isPending, error } = useWrite();
@@ -101,7 +128,7 @@ export function ClientSheet({ client, endpoint, onClose }: ClientSheetProps) {
       }
     >
       <Card>
-        <FieldTable fields={fields} />
+        <FieldTable fields={[...listFigures(client, intervalMs), ...fields]} />
       </Card>
       {!showsAllFields && (
         <Button

@@ -6,6 +6,7 @@ import {
   EmptyState,
   GroupedRow,
   SearchField,
+  SectionLabel,
   Text,
   useListContentStyle,
   VirtualList,
@@ -25,23 +26,26 @@ interface EntryListProps<Entry> {
   entries: readonly Entry[];
   getKey: (entry: Entry) => string;
   renderEntry: (entry: Entry) => ReactNode;
+  /** Returns the heading that an entry stands under. Entries of one heading must be adjacent. */
+  getSection?: (entry: Entry) => string;
   /** A new value scrolls back to the first entry. */
   order?: string;
   caption: string;
-  sortControl?: ReactNode;
+  controls?: ReactNode;
   search?: Search;
   emptyState?: ReactElement;
   reload: () => Promise<void>;
 }
 
-/** A virtualized list below its search field, count and sort control. */
+/** A virtualized list below its search field, count and controls. */
 export function EntryList<Entry>({
   entries,
   getKey,
   renderEntry,
+  getSection,
   order,
   caption,
-  sortControl,
+  controls,
   search,
   emptyState,
   reload,
@@ -60,6 +64,29 @@ export function EntryList<Entry>({
     />
   ) : undefined;
 
+  const renderRow = (entry: Entry, index: number) => {
+    const section = getSection?.(entry);
+    const isOutsideSection = (neighbor?: Entry) =>
+      neighbor === undefined || getSection?.(neighbor) !== section;
+    const isFirst = isOutsideSection(entries[index - 1]);
+    return (
+      <>
+        {isFirst && section !== undefined && (
+          <SectionLabel
+            title={section}
+            style={index === 0 ? styles.firstSection : styles.section}
+          />
+        )}
+        <GroupedRow
+          isFirst={isFirst}
+          isLast={isOutsideSection(entries[index + 1])}
+        >
+          {renderEntry(entry)}
+        </GroupedRow>
+      </>
+    );
+  };
+
   return (
     <>
       <View style={styles.toolbar}>
@@ -74,21 +101,14 @@ export function EntryList<Entry>({
           <Text variant="caption" color="secondaryText" style={styles.caption}>
             {caption}
           </Text>
-          {sortControl}
+          {controls}
         </View>
       </View>
       <VirtualList
         ref={listRef}
         data={entries}
         keyExtractor={getKey}
-        renderItem={({ item, index }) => (
-          <GroupedRow
-            isFirst={index === 0}
-            isLast={index === entries.length - 1}
-          >
-            {renderEntry(item)}
-          </GroupedRow>
-        )}
+        renderItem={({ item, index }) => renderRow(item, index)}
         contentContainerStyle={contentStyle}
         ListEmptyComponent={noMatchesState ?? emptyState}
         refreshControl={refreshControl}
@@ -102,9 +122,12 @@ const styles = StyleSheet.create({
   captionRow: {
     minHeight: 36,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingLeft: spacing.xs,
   },
-  caption: { flex: 1 },
+  caption: { flexGrow: 1 },
+  firstSection: { paddingTop: 0, paddingBottom: spacing.md },
+  section: { paddingTop: spacing.xl, paddingBottom: spacing.md },
 });

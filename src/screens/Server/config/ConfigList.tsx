@@ -7,6 +7,7 @@ import {
   type ConfigParameter,
   searchConfiguration,
 } from '../../../lib/server/configuration';
+import { describeParameterValue } from '../../../lib/server/parameterUnits';
 import { ConfigSheet } from './ConfigSheet';
 import { EntryList } from '../components/EntryList';
 
@@ -33,7 +34,8 @@ export function ConfigList({
 
   const renderParameter = (parameter: ConfigParameter) => {
     const { name, displayValue } = parameter;
-    const valueText = displayValue || t('emptyValue');
+    const readableValue = describeParameterValue(name, displayValue);
+    const valueText = readableValue ?? (displayValue || t('emptyValue'));
     return (
       <ListRow
         aria-label={name}
@@ -42,8 +44,8 @@ export function ConfigList({
         subtitle={
           <Text
             variant="dataSmall"
-            color={displayValue ? 'hash' : 'secondaryText'}
-            numberOfLines={2}
+            color={(readableValue ?? displayValue) ? 'hash' : 'secondaryText'}
+            numberOfLines={3}
           >
             {valueText}
           </Text>
@@ -69,6 +71,7 @@ export function ConfigList({
       entries={matches}
       getKey={(parameter) => parameter.name}
       renderEntry={renderParameter}
+      getSection={({ isCommon }) => t(isCommon ? 'common' : 'others')}
       caption={t(isFiltered ? 'matchCount' : 'count', counts)}
       search={{
         label: t('search'),

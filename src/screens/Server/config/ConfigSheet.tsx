@@ -28,6 +28,10 @@ import {
   createParameter,
   setParameter,
 } from '../../../lib/server/configuration';
+import {
+  describeParameterValue,
+  normalizeParameterValue,
+} from '../../../lib/server/parameterUnits';
 import { FieldTable } from '../components/FieldTable';
 
 interface ConfigSheetProps {
@@ -51,13 +55,20 @@ export function ConfigSheet({
   const [text, setText] = useState(original.text);
   const isDirty = text !== original.text;
   useUnsavedChanges(isDirty);
+  const typedValue = normalizeParameterValue(name, text);
   // The field of a secret starts empty, and saving it empty removes the secret.
   const canSave = canWrite && (isDirty || (isSecret && displayValue !== ''));
+
+  const describeValue = (value: string) => {
+    const readableValue = describeParameterValue(name, value);
+    const storedValue = value || t('emptyValue');
+    return readableValue ? `${readableValue} (${storedValue})` : storedValue;
+  };
 
   const save = useAsyncAction(async () => {
     const value = parseEditableText({
       ...original,
-      text: isSecret ? text : text.trim(),
+      text: isSecret ? text : typedValue,
     });
     const newDisplayValue = createParameter(name, value).displayValue;
     const request = {
@@ -69,8 +80,8 @@ export function ConfigSheet({
         <Card>
           <FieldTable
             fields={[
-              [t('from'), displayValue || t('emptyValue')],
-              [t('to'), newDisplayValue || t('emptyValue')],
+              [t('from'), describeValue(displayValue)],
+              [t('to'), describeValue(newDisplayValue)],
             ]}
           />
         </Card>
@@ -120,7 +131,9 @@ export function ConfigSheet({
         isData
         isSecret={isSecret}
         label={t('value')}
-        hint={isSecret ? t('secretHint') : undefined}
+        hint={
+          isSecret ? t('secretHint') : describeParameterValue(name, typedValue)
+        }
         value={text}
         onChangeText={setText}
         onSubmit={() => canSave && save.run()}

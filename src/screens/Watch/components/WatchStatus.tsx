@@ -12,6 +12,7 @@ interface WatchStatusProps {
   sample: KeySample;
   changeCount: number;
   isWatching: boolean;
+  onRecord: () => void;
 }
 
 /** Says how often the key is read, and how much of it is compared. */
@@ -19,6 +20,7 @@ export function WatchStatus({
   sample,
   changeCount,
   isWatching,
+  onRecord,
 }: WatchStatusProps) {
   const { t } = useTranslation('watch');
   const { type, value, valueError } = sample;
@@ -45,6 +47,7 @@ export function WatchStatus({
         icon={isWatching ? Eye : Pause}
         title={t('changeCount', { count: changeCount })}
         message={[interval, describeCoverage()].filter(Boolean).join(' ')}
+        action={{ label: t('record'), onPress: onRecord }}
       />
       {valueError && <ErrorNotice error={valueError} />}
     </>

@@ -1,3 +1,4 @@
+export { default as access } from './access.json';
 export { default as analysis } from './analysis.json';
 export { default as browser } from './browser.json';
 export { default as bulk } from './bulk.json';
@@ -18,6 +19,7 @@ export { default as latency } from './latency.json';
 export { default as lock } from './lock.json';
 export { default as pubsub } from './pubsub.json';
 export { default as queueOperations } from './queueOperations.json';
+export { default as record } from './record.json';
 export { default as server } from './server.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';

@@ -1,0 +1,69 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { ListRow, SectionLabel, Text } from '../../../components/ui';
+import { useSession } from '../../../hooks/useSession';
+import type { Denial, UserDenials } from '../../../lib/access/aclLog';
+import { formatRelativeTime } from '../../../lib/format';
+import { getCallerName } from '../../../lib/server/Call';
+import { ExpandableRows } from '../components/ExpandableRows';
+import { NoteCard } from '../components/NoteCard';
+import { useShowLocation } from '../hooks/useShowLocation';
+import { describeDenial } from './describeAccess';
+
+function DenialRow({ denial }: { denial: Denial }) {
+  const { t } = useTranslation(['access', 'clients']);
+  const session = useSession();
+  const showLocation = useShowLocation();
+  const { reason, count, atMs, clientName } = denial;
+  const client = getCallerName(denial);
+  const source = session.isOwnClient(clientName) ? t('clients:own') : client;
+  return (
+    <ListRow
+      title={
+        <Text
+          variant={reason === 'auth' ? 'heading' : 'data'}
+          numberOfLines={2}
+        >
+          {describeDenial(denial)}
+        </Text>
+      }
+      subtitle={[source, formatRelativeTime(atMs, Date.now())]
+        .filter(Boolean)
+        .join(' · ')}
+      figures={
+        <Text variant="label" weight="semibold">
+          {t('denials.count', { count })}
+        </Text>
+      }
+      hasChevron
+      onPress={() => showLocation({ tab: 'clients', client })}
+    />
+  );
+}
+
+export function DenialList({ groups }: { groups: readonly UserDenials[] }) {
+  const { t } = useTranslation('access');
+  return (
+    <>
+      <SectionLabel title={t('denials.title')} />
+      {groups.length === 0 && <NoteCard message={t('denials.empty')} />}
+      {groups.map(({ username, denials }) => (
+        <ExpandableRows
+          key={username}
+          heading={
+            <ListRow
+              icon={UserX}
+              title={username}
+              value={t('denials.total', {
+                count: denials.reduce((sum, { count }) => sum + count, 0),
+              })}
+            />
+          }
+          items={denials}
+          getKey={({ reason, object }) => `${reason} ${object}`}
+          renderItem={(denial) => <DenialRow denial={denial} />}
+        />
+      ))}
+    </>
+  );
+}

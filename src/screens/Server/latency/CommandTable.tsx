@@ -1,0 +1,168 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  CARD_PADDING,
+  Notice,
+  SectionLabel,
+  SkeletonRows,
+  Text,
+} from '../../../components/ui';
+import { formatRate } from '../../../lib/findings/formatRate';
+import { formatDateTime, formatLatency } from '../../../lib/format';
+import type {
+  CommandLoad,
+  CommandStats,
+} from '../../../lib/latency/CommandMonitor';
+import { spacing, useLayout } from '../../../theme';
+import { BarRow } from '../components/BarRow';
+import { ExpandableRows } from '../components/ExpandableRows';
+import { NoteCard } from '../components/NoteCard';
+import { DenialNotice } from '../components/QuerySection';
+import { formatFigure } from '../formatFigure';
+import { formatInterval } from '../formatInterval';
+import { useIsStale } from '../hooks/useIsStale';
+import { formatP99 } from './formatLatencyReport';
+
+/** The slow log's default threshold. */
+const SLOW_CALL_MS = 10;
+
+interface CommandRowProps {
+  command: CommandLoad;
+  totalTimeMs: number;
+  hasP99: boolean;
+}
+
+function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
+  const { t } = useTranslation('latency');
+  const { isLargeText } = useLayout();
+  const { name, serverTimeMs, callRate, failureRate } = command;
+  const durationMs = hasP99 ? command.p99Ms : command.averageMs;
+  const rate = formatRate(callRate);
+  const rateText = t('commands.rate', { rate });
+  return (
+    <BarRow
+      title={
+        <Text variant="data" weight="bold" color="accentText">
+          {name}
+        </Text>
+      }
+      figures={
+        <>
+          <Text variant="caption" color="secondaryText" aria-label={rateText}>
+            {isLargeText ? rateText : rate}
+          </Text>
+          <Text
+            variant="label"
+            weight="semibold"
+            align="right"
+            color={(durationMs ?? 0) >= SLOW_CALL_MS ? 'dangerText' : 'text'}
+            style={styles.durationColumn}
+          >
+            {formatFigure(durationMs, hasP99 ? formatP99 : formatLatency)}
+          </Text>
+        </>
+      }
+      fraction={serverTimeMs / totalTimeMs}
+      barLabel={formatLatency(serverTimeMs)}
+      footer={
+        failureRate > 0 && (
+          <Text variant="caption" color="dangerText">
+            {t('commands.failures', { rate: formatRate(failureRate) })}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+function ColumnHeadings({ hasP99 }: { hasP99: boolean }) {
+  const { t } = useTranslation('latency');
+  const { isCompact, isLargeText } = useLayout();
+  const textProps = {
+    variant: 'caption',
+    weight: 'semibold',
+    color: 'secondaryText',
+    align: 'right',
+  } as const;
+  return (
+    <>
+      {!isLargeText && (
+        <Text {...textProps} style={styles.heading}>
+          {t(isCompact ? 'commands.shortRateColumn' : 'commands.rateColumn')}
+        </Text>
+      )}
+      <Text
+        {...textProps}
+        style={[styles.heading, styles.durationColumn, styles.lastHeading]}
+      >
+        {t(hasP99 ? 'commands.p99Column' : 'commands.averageColumn')}
+      </Text>
+    </>
+  );
+}
+
+/** Where the server's time went between two readings. */
+export function CommandTable({ stats }: { stats: CommandStats }) {
+  const { t } = useTranslation(['latency', 'server']);
+  const { atMs, interval, histogramError } = stats;
+  const isStale = useIsStale(atMs);
+  if (interval === undefined) {
+    return (
+      <>
+        <SectionLabel title={t('commands.title')} />
+        <SkeletonRows rowCount={3} />
+      </>
+    );
+  }
+
+  const { durationMs, commands, errorRates } = interval;
+  const totalTimeMs = commands.reduce(
+    (sum, item) => sum + item.serverTimeMs,
+    0,
+  );
+  const hasP99 = commands.some(({ p99Ms }) => p99Ms !== undefined);
+  const errors = errorRates
+    .map(({ name, rate }) => `${name} ${formatRate(rate)}`)
+    .join(', ');
+  return (
+    <>
+      {isStale && (
+        <Notice
+          tone="warning"
+          icon={ClockAlert}
+          message={t('server:stale', { time: formatDateTime(atMs) })}
+        />
+      )}
+      <SectionLabel
+        title={t('commands.intervalTitle', {
+          duration: formatInterval(durationMs),
+        })}
+        trailing={<ColumnHeadings hasP99={hasP99} />}
+      />
+      {commands.length === 0 ? (
+        <NoteCard message={t('commands.empty')} />
+      ) : (
+        <ExpandableRows
+          items={commands}
+          initialCount={3}
+          getKey={({ name }) => name}
+          isPinned={({ failureRate }) => failureRate > 0}
+          renderItem={(command) => (
+            <CommandRow {...{ command, totalTimeMs, hasP99 }} />
+          )}
+        />
+      )}
+      {errors !== '' && <Notice message={t('commands.errors', { errors })} />}
+      {histogramError?.code === 'connection.denied' && (
+        <DenialNotice command="LATENCY HISTOGRAM" error={histogramError} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  durationColumn: { minWidth: 68 },
+  heading: { textTransform: 'uppercase', letterSpacing: 0.3 },
+  lastHeading: { marginLeft: 2, marginRight: CARD_PADDING - spacing.xs },
+});
