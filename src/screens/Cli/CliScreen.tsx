@@ -22,10 +22,10 @@ function CliBody() {
     ({ cli }) => cli.items.length === 0 && cli.runningCommand === undefined,
   );
   const editor = useCommandEditor();
-  const { submit, error } = useCommandSubmit(editor, catalog);
+  const { submitLine, error } = useCommandSubmit(editor, catalog);
   const snippets = useSnippets(editor, catalog);
   const showEntryMenu = useEntryMenu(
-    submit,
+    submitLine,
     editor.setLine,
     snippets.showEditor,
   );
@@ -33,7 +33,7 @@ function CliBody() {
   return (
     <>
       {isEmpty ? (
-        <CliEmptyState onRun={submit} />
+        <CliEmptyState onRun={submitLine} />
       ) : (
         <Transcript catalog={catalog} onEntryPress={showEntryMenu} />
       )}
@@ -42,7 +42,7 @@ function CliBody() {
         catalog={catalog}
         error={error}
         onShowSnippets={snippets.showList}
-        onSubmit={() => void submit(editor.line)}
+        onSubmit={() => void submitLine(editor.line)}
       />
     </>
   );

@@ -178,7 +178,7 @@ test('a drop leaves the unanswered batch unknown and the rest unsent', async () 
   expect(getUnsentCount(report)).toBe(700);
 });
 
-test('a server restart ends the job with true counts and resends nothing', async () => {
+test('a server restart ends the job with exact counts and resends nothing', async () => {
   const keys = await seedNames('tmp:', 1700);
   const { session, recorder } = await openTestSession(server);
   const countBatches = () =>

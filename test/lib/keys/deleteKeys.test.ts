@@ -174,7 +174,7 @@ describe('a key that keeps changing', () => {
     expect(await server.run('EXISTS', 'k')).toBe(1);
   });
 
-  test('comes back with its last value', async () => {
+  test('is restored with its last value', async () => {
     const { runDeletion, revert } = await openBusyDeletion();
     await runDeletion(async () => true);
 

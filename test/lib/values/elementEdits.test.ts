@@ -78,13 +78,13 @@ describe.each(RESTORABLE_CASES)(
       expect(recorder.roundTripCount).toBe(2);
     });
 
-    test('takes the key with it when removed', async () => {
+    test('deletes the key when it is removed', async () => {
       const { removeElement, page } = await openCase(testCase);
 
       expect((await removeElement(page.elements[0])).isKeyDeleted).toBe(true);
     });
 
-    test('comes back with the TTL of the key on undo', async () => {
+    test('is restored with the TTL of the key on undo', async () => {
       const { removeElement, page } = await openCase(testCase);
       const dump = await server.run('DUMP', 'k');
 

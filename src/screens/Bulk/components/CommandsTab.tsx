@@ -41,7 +41,7 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
   const isConnected = useAppSelector(selectIsConnected);
   const isJobRunning = useAppSelector(selectIsJobRunning);
   const job = useVisibleJob();
-  const { submit, isPending, error, invalidBatch } = useBatchSubmit(
+  const { submitBatch, isPending, error, invalidBatch } = useBatchSubmit(
     text,
     launchJob,
   );
@@ -126,7 +126,7 @@ export function CommandsTab({ launchJob }: { launchJob: LaunchJob }) {
             label={t('batch.run')}
             isDisabled={!isConnected || text === ''}
             isLoading={isPending}
-            onPress={submit}
+            onPress={submitBatch}
           />
         </BottomBar>
       )}

@@ -17,7 +17,7 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
   const dispatch = useAppDispatch();
   const workspace = useWorkspace();
   const createRequest = useBatchRequest();
-  const submitBatch = useCommandWrite();
+  const runWithPolicy = useCommandWrite();
   const [submittedText, setSubmittedText] = useState<string>();
   const [invalidBatch, setInvalidBatch] = useState<InvalidBatch>();
 
@@ -32,7 +32,7 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
     const { lines } = batch;
     const knownSecrets = await workspace.cli.loadKnownSecrets();
     const summary = await runTaskInSlices(summarizeBatch(lines, catalog));
-    await submitBatch(createRequest(lines.length, summary), (writer) =>
+    await runWithPolicy(createRequest(lines.length, summary), (writer) =>
       launchJob(
         startCommandJob(workspace, lines, { catalog, knownSecrets }, writer),
       ),
@@ -41,7 +41,7 @@ export function useBatchSubmit(text: string, launchJob: LaunchJob) {
 
   const isCurrent = text === submittedText;
   return {
-    submit: run,
+    submitBatch: run,
     isPending,
     error: isCurrent ? error : undefined,
     invalidBatch: isCurrent ? invalidBatch : undefined,

@@ -23,10 +23,10 @@ export function useCommandSubmit(
   const store = useAppStore();
   const workspace = useWorkspace();
   const createRequest = useCommandRequest(catalog);
-  const submitCommand = useCommandWrite();
+  const runWithPolicy = useCommandWrite();
   const [lineAtSubmit, setLineAtSubmit] = useState('');
 
-  const { run: submit, error } = useAsyncAction(async (line: string) => {
+  const { run: submitLine, error } = useAsyncAction(async (line: string) => {
     setLineAtSubmit(editor.line);
     const args = parseCommandLine(line);
     const state = store.getState();
@@ -39,7 +39,7 @@ export function useCommandSubmit(
     const { pinnedEndpoint } = socketState;
     const knownSecrets = await workspace.cli.loadKnownSecrets();
     const parsedLine = { line, args };
-    await submitCommand(createRequest(parsedLine, socketState), (writer) => {
+    await runWithPolicy(createRequest(parsedLine, socketState), (writer) => {
       if (socketState.pinnedEndpoint !== pinnedEndpoint) {
         throw new AppError(
           'cli.stateChanged',
@@ -53,5 +53,8 @@ export function useCommandSubmit(
     });
   });
 
-  return { submit, error: editor.line === lineAtSubmit ? error : undefined };
+  return {
+    submitLine,
+    error: editor.line === lineAtSubmit ? error : undefined,
+  };
 }

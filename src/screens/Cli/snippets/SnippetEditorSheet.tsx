@@ -41,7 +41,7 @@ export function SnippetEditorSheet({
   const [name, setName] = useState(savedSnippet?.name ?? '');
   const [line, setLine] = useState(initialCommand);
 
-  const { run: save, error } = useAsyncAction(async () => {
+  const { run: saveSnippet, error } = useAsyncAction(async () => {
     const knownSecrets = await cli.loadKnownSecrets();
     const command = createSnippetCommand(line, { catalog, knownSecrets });
     dispatch(replaceSnippet(savedSnippet, { name, command }));
@@ -61,7 +61,7 @@ export function SnippetEditorSheet({
             label={t('common:cancel')}
             onPress={onClose}
           />
-          <Button label={t('common:save')} onPress={save} />
+          <Button label={t('common:save')} onPress={saveSnippet} />
         </>
       }
     >
@@ -73,7 +73,7 @@ export function SnippetEditorSheet({
         error={isNameError ? message : undefined}
         returnKeyType="done"
         onChangeText={setName}
-        onSubmit={save}
+        onSubmit={saveSnippet}
       />
       <TextField
         isData

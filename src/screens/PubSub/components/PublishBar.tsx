@@ -59,11 +59,12 @@ export function PublishBar() {
   const [channel, setChannel] = useState('');
   const [message, setMessage] = useState('');
   const [isSharded, setIsSharded] = useState(false);
-  const { publish, result, error, isPending, clearError } = usePublish((sent) =>
-    setMessage((current) => (current === sent.message ? '' : current)),
+  const { publishDraft, result, error, isPending, clearError } = usePublish(
+    (sent) =>
+      setMessage((current) => (current === sent.message ? '' : current)),
   );
   useUnsavedChanges(message !== '');
-  const submitMessage = () => publish({ channel, message, isSharded });
+  const submitMessage = () => publishDraft({ channel, message, isSharded });
   const isStacked = isLargeText || isCluster;
 
   const channelField = (

@@ -46,5 +46,5 @@ export function usePublish(onPublished: (draft: PublishDraft) => void) {
     onPublished(draft);
   });
 
-  return { publish: run, result, ...status };
+  return { publishDraft: run, result, ...status };
 }
