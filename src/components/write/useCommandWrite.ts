@@ -21,8 +21,9 @@ export function useCommandWrite() {
     task: (writer?: Writer) => Promise<unknown>,
   ): Promise<void> => {
     if (request.isWrite) {
-      const { error } = await submitWrite(request, task);
-      if (error) throw error;
+      const outcome = await submitWrite(request, task);
+      if ('result' in outcome || outcome.status === 'cancelled') return;
+      throw outcome.error;
     } else if (!request.alwaysConfirm || (await confirm(request))) {
       await task();
     }

@@ -59,9 +59,9 @@ export function CollectionBody<Element extends CollectionElement>({
     listing,
     isPending,
     error,
-    reload,
+    reloadElements,
     loadMore,
-    restart,
+    restartListing,
     jumpTo,
     showWrite,
   } = useElementListing(collection, keyName, firstPage, query);
@@ -141,7 +141,7 @@ export function CollectionBody<Element extends CollectionElement>({
           message={t(
             collection.type === 'stream' ? 'jumped' : 'earlierUnloaded',
           )}
-          action={{ label: t('backToStart'), onPress: restart }}
+          action={{ label: t('backToStart'), onPress: restartListing }}
         />
       )}
     </View>
@@ -150,7 +150,11 @@ export function CollectionBody<Element extends CollectionElement>({
   const listFooter = (
     <>
       {error && (
-        <ErrorNotice error={error} onRetry={reload} style={styles.error} />
+        <ErrorNotice
+          error={error}
+          onRetry={reloadElements}
+          style={styles.error}
+        />
       )}
       {!listing && !error && <SkeletonRows rowCount={4} />}
       {listing && (

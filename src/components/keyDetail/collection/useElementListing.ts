@@ -59,30 +59,31 @@ export function useElementListing<Element extends CollectionElement>(
     loaded ?? (query === DEFAULT_QUERY ? firstListing : undefined);
   const controller = useRef<AbortController>(undefined);
 
-  const load = async (
+  const loadListing = async (
     fetchListing: (
       source: ElementSource<Element>,
     ) => Promise<ElementListing<Element>>,
   ) => {
     controller.current?.abort();
     const { signal } = (controller.current = new AbortController());
-    const update = (changes: ListingState<Element>) => {
+    const updateState = (changes: ListingState<Element>) => {
       if (signal.aborted) return;
       setState((current) => ({ loaded: current.loaded, ...changes }));
     };
-    update({ isPending: true });
+    updateState({ isPending: true });
     await fetchListing({
       ...createKeySource(session, key, session.createReader(signal)),
       collection,
-      onProgress: (result) => update({ loaded: result, isPending: true }),
+      onProgress: (result) => updateState({ loaded: result, isPending: true }),
     }).then(
-      (result) => update({ loaded: result }),
-      (error: unknown) => update({ error: toErrorInfo(error) }),
+      (result) => updateState({ loaded: result }),
+      (error: unknown) => updateState({ error: toErrorInfo(error) }),
     );
   };
-  const restart = () => load((source) => queryListing(source, query));
+  const restartListing = () =>
+    loadListing((source) => queryListing(source, query));
 
-  const reload = async () => {
+  const reloadElements = async () => {
     const isFirstPage =
       query === DEFAULT_QUERY &&
       listing?.visibleCount === PAGE_SIZE &&
@@ -91,11 +92,11 @@ export function useElementListing<Element extends CollectionElement>(
       controller.current?.abort();
       setState({});
     } else if (loaded) {
-      await load((source) => reloadListing(source, loaded));
+      await loadListing((source) => reloadListing(source, loaded));
     } else if (isFirstPage) {
-      await load((source) => fillListing(source, firstListing));
+      await loadListing((source) => fillListing(source, firstListing));
     } else {
-      await restart();
+      await restartListing();
     }
   };
 
@@ -110,7 +111,7 @@ export function useElementListing<Element extends CollectionElement>(
       (requested.current.firstListing !== firstListing && !isPending);
     if (!isOutdated) return;
     requested.current = { firstListing, query };
-    void reload();
+    void reloadElements();
   });
   useEffect(() => reloadIfOutdated(), [firstListing, query, isPending]);
   useEffect(() => () => controller.current?.abort(), []);
@@ -132,11 +133,12 @@ export function useElementListing<Element extends CollectionElement>(
     listing,
     isPending,
     error: state.error,
-    reload,
-    restart,
+    reloadElements,
+    restartListing,
     jumpTo: (cursor: PageCursor) =>
-      load((source) => queryListing(source, query, cursor)),
-    loadMore: () => listing && load((source) => extendListing(source, listing)),
+      loadListing((source) => queryListing(source, query, cursor)),
+    loadMore: () =>
+      listing && loadListing((source) => extendListing(source, listing)),
     /** Shows the app's own write until the refresh that follows it has ended. */
     showWrite,
   };
