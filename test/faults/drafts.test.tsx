@@ -63,7 +63,7 @@ describe.each([
     filterRefusalCases([
       ['LOADING', /still loading its data/],
       ['BUSY', /^The server is busy/],
-      ['OOM', /out of memory/],
+      ['OOM', /out of memory and refuses writes/],
       ['READONLY', /is a replica/],
     ]),
   )('is kept after %s', async (refusal, expectedMessage) => {

@@ -2,6 +2,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { blocksReads } from '../../lib/connection/serverCondition';
 import type { ErrorInfo } from '../../lib/errors';
 import { MISSING_TYPE } from '../../lib/keys/keyType';
 import { spacing } from '../../theme';
@@ -33,6 +35,10 @@ export function KeyNotices({
   const { t } = useTranslation('keyDetail');
   const isOutdated =
     isEditing && currentType !== undefined && currentType !== displayedType;
+  // The session's banner then gives the reason, and the key is read again when it ends.
+  const isReadBlocked = useAppSelector(({ session }) =>
+    blocksReads(session.condition),
+  );
   const type = markBold(currentType ?? '');
 
   return (
@@ -55,7 +61,7 @@ export function KeyNotices({
           })}
         />
       )}
-      {refreshError && (
+      {refreshError && !isReadBlocked && (
         <ErrorNotice
           title={t('notices.refreshFailed')}
           error={refreshError}
