@@ -72,8 +72,9 @@ export class KeyStatistics {
   private readonly patterns: PatternTable;
   private readonly refusals: StatisticsReport['refusals'] = {};
 
-  constructor(separators: readonly ByteString[]) {
-    this.patterns = new PatternTable(separators);
+  /** `scope` is the glob that selects the keys, unless they are all. */
+  constructor(separators: readonly ByteString[], scope?: ByteString) {
+    this.patterns = new PatternTable(separators, scope);
   }
 
   addKey({ key, type, ttlSeconds, byteCount: size }: ScannedKey): void {

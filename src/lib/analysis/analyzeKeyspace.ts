@@ -5,6 +5,7 @@ import { type ErrorInfo, toErrorInfo } from '../errors';
 import { KeyMetadataReader, type ScannedKey } from '../scan/KeyMetadataReader';
 import type { ScanCoverage } from '../scan/NodeCursor';
 import type { OwnLookups } from '../scan/OwnLookups';
+import { MATCH_ALL } from '../scan/pattern';
 import { scanKeyspace, type ScanResult } from '../scan/scanKeyspace';
 import { runTaskInSlices, type Task } from '../task';
 import { KeyStatistics, type StatisticsReport } from './KeyStatistics';
@@ -42,7 +43,8 @@ export async function analyzeKeyspace(
   options: AnalysisOptions,
 ): Promise<AnalysisReport> {
   const { pattern, separators, ownLookups, keyLimit, signal } = options;
-  const statistics = new KeyStatistics(separators);
+  const scope = pattern === MATCH_ALL ? undefined : pattern;
+  const statistics = new KeyStatistics(separators, scope);
   const reader = new KeyMetadataReader(executor, ownLookups);
   let coverage: ScanCoverage = { scannedKeyCount: 0, unreachableNodes: [] };
   const reportProgress = () =>

@@ -24,8 +24,9 @@ export interface MatchSummary {
   types: { type: string; keyCount: number }[];
   /** Only for a pattern of an analysis. */
   outliers: Outliers[];
-  /** The matches of the glob that belong to another pattern of the analysis. */
+  /** The matches of the glob that belong to another pattern of the analysis, or are outside `scope`. */
   excluded: KeyExamples;
+  scope?: ByteString;
 }
 
 const createExamples = (): KeyExamples => ({ keyCount: 0, keys: [] });
@@ -95,6 +96,7 @@ export class MatchSummarizer {
         ({ keyCount }) => keyCount > 0 && keyCount <= maxCount,
       ),
       excluded,
+      scope: this.filter.rules?.scope,
     };
   }
 }

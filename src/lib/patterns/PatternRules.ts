@@ -6,6 +6,8 @@ import { getSegmentShape, joinWildcards, WILDCARD } from './segmentShape';
 /** What an analysis has learned about the names. It is plain data, and assigns each name to one pattern. */
 export interface PatternRules {
   separators: readonly ByteString[];
+  /** The glob that was analyzed, unless it was `*`. A name outside it is in no row. */
+  scope?: ByteString;
   /**
    * The positions at which a segment takes many values, each as the template up
    * to its wildcard and separator, with the values that keep their own pattern.

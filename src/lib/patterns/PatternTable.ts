@@ -26,10 +26,10 @@ import {
   MAX_VALUE_COUNT,
 } from './variableSegments';
 
-export const LISTED_PATTERN_COUNT = 50;
+const LISTED_PATTERN_COUNT = 50;
 /** Beyond it, a key that needs a further node is in no pattern. */
 export const MAX_NODE_COUNT = 10_000;
-/** From this many nodes on, segments are merged early to make room. */
+/** From this many nodes on, segments are merged early to free nodes. */
 const MERGE_NODE_COUNT = MAX_NODE_COUNT / 2;
 /** The total length of a pattern's sample. */
 const MAX_SAMPLE_BYTE_COUNT = 4096;
@@ -85,7 +85,10 @@ export class PatternTable {
   private nodeCount = 0;
   private keyCountSinceMerge = 0;
 
-  constructor(private readonly separators: readonly ByteString[]) {
+  constructor(
+    private readonly separators: readonly ByteString[],
+    private readonly scope?: ByteString,
+  ) {
     this.splitSegments = createSegmenter(separators);
   }
 
@@ -157,7 +160,11 @@ export class PatternTable {
       largest: ranking.map(toPatternUsage),
       other,
       hasUntrackedKeys: this.untracked.keyCount > 0,
-      rules: { separators: this.separators, variablePositions },
+      rules: {
+        separators: this.separators,
+        scope: this.scope,
+        variablePositions,
+      },
     };
   }
 

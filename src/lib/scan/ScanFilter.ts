@@ -1,5 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import { createClassifier, type PatternRules } from '../patterns/PatternRules';
+import { matchesGlob } from './matchesGlob';
 import { MATCH_ALL } from './pattern';
 
 /** The keys that a scan covers. It is plain data, so it can be a route parameter or Redux state. */
@@ -7,7 +8,7 @@ export interface ScanFilter {
   pattern: ByteString;
   /** A type name as TYPE returns it. */
   type?: string;
-  /** If set, `pattern` is a row of an analysis, and its matches that belong to another row are left out. */
+  /** If set, `pattern` is a row of an analysis, and its matches that are not in that row are left out. */
   rules?: PatternRules;
 }
 
@@ -22,5 +23,8 @@ export function createRuleCheck({
 }: ScanFilter): (name: ByteString) => boolean {
   if (rules === undefined) return () => true;
   const classifyName = createClassifier(rules);
-  return (name) => classifyName(name) === pattern;
+  const { scope } = rules;
+  return (name) =>
+    (scope === undefined || matchesGlob(scope, name)) &&
+    classifyName(name) === pattern;
 }

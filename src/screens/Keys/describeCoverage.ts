@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { BrowserState } from '../../lib/browser/KeyBrowser';
 import { formatPercent } from '../../lib/format';
 import { getScannedFraction } from '../../lib/scan/NodeCursor';
+import { formatPattern } from '../../lib/scan/pattern';
 import { isUnfiltered } from '../../lib/scan/ScanFilter';
 
 type CoverageState = Pick<
@@ -52,15 +53,18 @@ export function describeCoverage(
   t: TFunction<'browser'>,
 ): string {
   if (state.query.exactName !== undefined) return t('coverage.exactName');
+  const { rules } = state.query;
+  const scope = rules?.scope && formatPattern(rules.scope);
   const caveats = [
-    state.query.rules && 'withRules',
+    !!scope && 'withScope',
+    rules && 'withRules',
     state.coverage.unreachableNodes.length > 0 && 'partial',
     state.coverage.isInexact && 'inexact',
     state.isOutdated && 'outdated',
   ] as const;
   return caveats.reduce<string>(
     (coverage, caveat) =>
-      caveat ? t(`coverage.${caveat}`, { coverage }) : coverage,
+      caveat ? t(`coverage.${caveat}`, { coverage, scope }) : coverage,
     describeCounts(state, t),
   );
 }

@@ -9,11 +9,11 @@ const server = setUpServer();
 const seedSessions = (count: number) =>
   server.seedKeys(count, (id) => ['SET', `session:${1e5 + id}`, 1, 'EX', 999]);
 
-/** Analyzes the server, runs `commands`, and counts the largest pattern. */
-async function countLargestPattern(commands) {
+/** Analyzes the matches of `scope`, runs `commands`, and counts the largest pattern. */
+async function countLargestPattern(commands, scope = MATCH_ALL) {
   const { session } = await openTestSession(server);
   const { patterns } = await analyzeKeyspace(session.jobs, {
-    pattern: MATCH_ALL,
+    pattern: scope,
     separators: [],
   });
   await server.runAll(commands);
@@ -33,6 +33,17 @@ test('a pattern leaves out matches of its glob that the analysis has not scanned
     'session:7:lock',
     'session:config',
   ]);
+});
+
+test('a pattern leaves out the keys outside the scope of its analysis', async () => {
+  await server.run('MSET', 'shop:7:cart:1', 1, 'shop:7:cart:2', 1);
+
+  const { keys } = await countLargestPattern(
+    [['SET', 'shop:8:cart:1', 1]],
+    asBytes('shop:7:*'),
+  );
+
+  expect([...keys].sort()).toEqual(['shop:7:cart:1', 'shop:7:cart:2']);
 });
 
 test('a key of another type and without a TTL is an outlier', async () => {

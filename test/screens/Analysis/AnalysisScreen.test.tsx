@@ -4,6 +4,7 @@ import {
   openSection,
   pressButton,
   pressTab,
+  typeText,
 } from '../../support/screenActions';
 import { setUpDisposableCluster } from '../../support/setUpCluster';
 import { setUpServer } from '../../support/setUpServer';
@@ -57,6 +58,22 @@ test('deleting a pattern leaves the other keys that its glob matches', async () 
 
   await screen.findByText('Delete finished');
   expect(await server.run('KEYS', 's*')).toEqual(['s[x]:config']);
+});
+
+test('deleting a pattern leaves the keys outside the analyzed glob', async () => {
+  await server.run('MSET', 'shop:7:cart', 1, 'shop:8:cart', 1);
+  await openAnalysis();
+  await typeText('Pattern', 'shop:7:*');
+  await pressButton('Analyze');
+  await screen.findByRole('button', { name: 'Analyze again' });
+  await pressButton(/^shop:\*:cart, 1 string/);
+  await pressButton('Delete');
+  await screen.findByText(/^1 key outside shop:7:\* /);
+
+  await deleteMatches('shop:*:cart');
+
+  await screen.findByText('Delete finished');
+  expect(await server.run('KEYS', '*')).toEqual(['shop:8:cart']);
 });
 
 test('a second analysis shows the pattern that is new', async () => {

@@ -7,13 +7,14 @@ import type {
   Outliers,
 } from '../../../lib/bulk/MatchSummary';
 import { formatName } from '../../../lib/bytes/nameText';
+import { formatPattern } from '../../../lib/scan/pattern';
 
 const MAX_NAME_BYTE_COUNT = 60;
 
 /** The keys of a pattern that differ from the rest, and the matches of its glob that were left out. */
 export function MatchNotices({ summary }: { summary: MatchSummary }) {
   const { t } = useTranslation('analysis');
-  const { outliers, excluded } = summary;
+  const { outliers, excluded, scope } = summary;
 
   const listExamples = ({ keys, keyCount }: KeyExamples) => {
     const names = keys
@@ -29,6 +30,10 @@ export function MatchNotices({ summary }: { summary: MatchSummary }) {
         : t(`matches.${group.trait}`, { count: group.keyCount });
     return `${trait}: ${listExamples(group)}`;
   };
+  const describeExcluded = (count: number) =>
+    scope === undefined
+      ? t('matches.excluded', { count })
+      : t('matches.excludedWithScope', { count, scope: formatPattern(scope) });
 
   return (
     <>
@@ -41,7 +46,7 @@ export function MatchNotices({ summary }: { summary: MatchSummary }) {
       )}
       {excluded.keyCount > 0 && (
         <Notice
-          title={t('matches.excluded', { count: excluded.keyCount })}
+          title={describeExcluded(excluded.keyCount)}
           message={listExamples(excluded)}
         />
       )}
