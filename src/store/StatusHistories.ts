@@ -1,5 +1,5 @@
 import type { Connection } from '../lib/connection/Connection';
-import { formatConnectionAddress } from '../lib/connectionList/address';
+import { formatServerIdentity } from '../lib/connectionList/address';
 import {
   createStatusHistory,
   type StatusHistory,
@@ -11,12 +11,7 @@ export class StatusHistories {
 
   /** A connection that is edited to point elsewhere starts a new history. */
   get(connection: Connection): StatusHistory {
-    const { id, sshEnabled, sshHost } = connection;
-    const key = [
-      id,
-      formatConnectionAddress(connection),
-      sshEnabled && sshHost,
-    ].join(' ');
+    const key = `${connection.id} ${formatServerIdentity(connection)}`;
     const history = this.histories.get(key) ?? createStatusHistory();
     this.histories.set(key, history);
     return history;

@@ -3,6 +3,7 @@ import {
   type AnalysisReport,
   analyzeKeyspace,
 } from '../lib/analysis/analyzeKeyspace';
+import { formatServerIdentity } from '../lib/connectionList/address';
 import { parsePattern } from '../lib/scan/pattern';
 import { getSeparatorBytes } from '../lib/scan/separators';
 import {
@@ -39,7 +40,12 @@ export function startAnalysis(workspace: Workspace): AppThunk<Promise<void>> {
       }),
     );
     const { connectionId, dbIndex } = session;
-    const snapshot = createSnapshot(report, { startedAt, dbIndex, pattern });
+    const snapshot = createSnapshot(report, {
+      startedAt,
+      address: formatServerIdentity(session.connection),
+      dbIndex,
+      pattern,
+    });
     if (snapshot === undefined) return setRun(report);
     const baselines = saveSnapshot(documents, connectionId, snapshot);
     setRun(report, { snapshot, baselines, baselineIndex: 0 });

@@ -5,6 +5,7 @@ import { getConnectionDocumentKey } from '../storage/connectionDocuments';
 import type { DocumentFormat, DocumentStore } from '../storage/DocumentStore';
 import type { AnalysisReport } from './analyzeKeyspace';
 import { hasSizes } from './KeyStatistics';
+import { addUsage, createUsage } from './usage';
 
 export const MAX_SNAPSHOT_COUNT = 20;
 
@@ -13,6 +14,8 @@ const usageEntries = { keyCount: v.number(), byteCount: v.number() };
 const snapshotSchema = v.object({
   /** Milliseconds since the epoch. */
   startedAt: v.number(),
+  /** From `formatServerIdentity`, since a connection can be edited to point to another server. */
+  address: v.string(),
   dbIndex: v.number(),
   /** The glob that was analyzed. */
   pattern: v.string(),
@@ -22,6 +25,8 @@ const snapshotSchema = v.object({
   total: v.object(usageEntries),
   /** Only those with a variable segment, so that no key's name is stored. */
   patterns: v.array(v.object({ glob: v.string(), ...usageEntries })),
+  /** The sum of the rows that are one key each. */
+  singleKeys: v.object(usageEntries),
   /** The most that a pattern missing from `patterns` can have had. */
   unlisted: v.object(usageEntries),
 });
@@ -29,7 +34,10 @@ const snapshotSchema = v.object({
 /** What is kept of an analysis. */
 export type AnalysisSnapshot = v.InferOutput<typeof snapshotSchema>;
 
-type Scope = Pick<AnalysisSnapshot, 'startedAt' | 'dbIndex' | 'pattern'>;
+type Scope = Pick<
+  AnalysisSnapshot,
+  'startedAt' | 'address' | 'dbIndex' | 'pattern'
+>;
 
 /** The document holds the snapshots of all scopes, newest first. */
 function getHistoryFormat(
@@ -55,14 +63,22 @@ export function createSnapshot(
     return undefined;
   }
   const smallest = patterns.largest.at(-1) ?? patterns.other;
+  const singleKeys = createUsage();
+  const variablePatterns: AnalysisSnapshot['patterns'] = [];
+  for (const { glob, keyCount, byteCount } of patterns.largest) {
+    if (getExactName(glob) === undefined) {
+      variablePatterns.push({ glob, keyCount, byteCount });
+    } else {
+      addUsage(singleKeys, byteCount, keyCount);
+    }
+  }
   return {
     ...scope,
     fraction,
     hasSizes: hasSizes(report) || total.keyCount === 0,
     total,
-    patterns: patterns.largest
-      .filter(({ glob }) => getExactName(glob) === undefined)
-      .map(({ glob, keyCount, byteCount }) => ({ glob, keyCount, byteCount })),
+    patterns: variablePatterns,
+    singleKeys,
     unlisted: {
       keyCount: patterns.other.keyCount,
       byteCount: patterns.hasUntrackedKeys
@@ -73,7 +89,11 @@ export function createSnapshot(
 }
 
 function isSameScope(first: Scope, second: Scope): boolean {
-  return first.dbIndex === second.dbIndex && first.pattern === second.pattern;
+  return (
+    first.address === second.address &&
+    first.dbIndex === second.dbIndex &&
+    first.pattern === second.pattern
+  );
 }
 
 /** Drops the snapshot that most closely follows another of its scope, or else the oldest, so that reruns keep last week's. */

@@ -55,6 +55,13 @@ export function compareSnapshots(
   const vanishedGlobs = baseline.patterns
     .map(({ glob }) => asBytes(glob))
     .filter((glob) => !currentGlobs.has(glob));
+  // Keys that had a row each may have become the first keys of a pattern.
+  const hasLostSingleKeys =
+    current.singleKeys.keyCount < baseline.singleKeys.keyCount;
+  const maxEarlierAmount =
+    (baseline.unlisted[measure] +
+      (hasLostSingleKeys ? baseline.singleKeys[measure] : 0)) /
+    baseline.fraction;
   const patterns = new Map<string, Growth>();
   for (const usage of current.patterns) {
     const glob = asBytes(usage.glob);
@@ -68,7 +75,6 @@ export function compareSnapshots(
       (other) => matchesGlob(other, glob) || matchesGlob(glob, other),
     );
     const growth = getGrowth(usage, createUsage());
-    const maxEarlierAmount = baseline.unlisted[measure] / baseline.fraction;
     if (
       !isRegrouped &&
       growth.difference > MIN_UNLISTED_GROWTH_FACTOR * maxEarlierAmount

@@ -32,7 +32,7 @@ function analyzeNames(
       status: fraction < 1 ? 'limitReached' : status,
       coverage,
     },
-    { startedAt: 0, dbIndex: 0, pattern: '*', ...scope },
+    { startedAt: 0, address: 'a:1', dbIndex: 0, pattern: '*', ...scope },
   );
 }
 
@@ -94,6 +94,27 @@ test('keys that were grouped differently are not new', () => {
   expect(patterns.has('a:*:*')).toBe(false);
 });
 
+const createLocks = (letters: string) =>
+  Object.fromEntries([...letters].map((letter) => [`lock:${letter}`, 1]));
+
+test('keys that had a row each are not new once they form a pattern', () => {
+  const { patterns } = compareSnapshots(
+    analyzeNames(createLocks('ghijklmnopqrst')),
+    analyzeNames(createLocks('ghijklmnop')),
+  );
+
+  expect(patterns.has('lock:*')).toBe(false);
+});
+
+test('a pattern is new beside keys that keep a row each', () => {
+  const { patterns } = compareSnapshots(
+    analyzeNames({ config: 1, 'a:#': 5 }),
+    analyzeNames({ config: 1 }),
+  );
+
+  expect(patterns.get('a:*')).toMatchObject({ difference: 500, isNew: true });
+});
+
 test('a stopped analysis is not kept', () => {
   expect(analyzeNames({ 'a:#': 1 }, { status: 'cancelled' })).toBeUndefined();
 });
@@ -106,9 +127,14 @@ test('the name of a single key is not stored', () => {
   expect([...texts.values()].join()).not.toContain('secret');
 });
 
-test('only analyses of the same database and pattern are baselines', () => {
+test('only analyses of the same server, database and pattern are baselines', () => {
   const { documents } = createDocuments();
-  for (const scope of [{ startedAt: 1 }, { dbIndex: 1 }, { pattern: 'a*' }]) {
+  for (const scope of [
+    { startedAt: 1 },
+    { address: 'b:1' },
+    { dbIndex: 1 },
+    { pattern: 'a*' },
+  ]) {
     saveSnapshot(documents, 'id', analyzeNames({}, scope));
   }
 
