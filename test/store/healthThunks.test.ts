@@ -10,7 +10,9 @@ import { createConnectionSeed } from '../support/createConnectionSeed';
 import { openTestStore } from '../support/openTestStore';
 import { setUpCluster } from '../support/setUpCluster';
 import { setUpServer } from '../support/setUpServer';
+import { createCertificate } from '../support/transport/createCertificate';
 import { setUpCleanup } from '../support/transport/setUpCleanup';
+import { startTlsServer } from '../support/transport/startTlsServer';
 import { startTestNode } from '../support/watchServer';
 
 const activeServer = setUpServer({ config: ['slowlog-log-slower-than -1'] });
@@ -122,6 +124,31 @@ test('a missing secret is a status', async () => {
   expect(getCheck()).toMatchObject({
     state: 'unknown',
     error: { code: 'connection.secretMissing' },
+  });
+});
+
+describe('through TLS', () => {
+  const ca = createCertificate({ name: 'Test CA', isCa: true });
+  const identity = createCertificate({ name: '127.0.0.1', issuer: ca });
+
+  async function checkThroughTls(tlsCa) {
+    const server = cleanUp(await startTlsServer(identity));
+    const app = await openStore(server, { tls: true, tlsCa });
+    await app.checkAll();
+    return app.getCheck();
+  }
+
+  test('a server is checked', async () => {
+    const { metrics } = await checkThroughTls(ca.certificate);
+
+    expect(metrics.usedMemoryBytes).toBeGreaterThan(0);
+  });
+
+  test('an untrusted certificate is a failure', async () => {
+    expect(await checkThroughTls(undefined)).toMatchObject({
+      state: 'failed',
+      error: { code: 'transport.certificateRejected' },
+    });
   });
 });
 

@@ -3,6 +3,7 @@ import { type RunningNode, startNode } from '../../dev/server/startNode';
 import { waitUntil } from '../../dev/waitUntil';
 import type { Endpoint } from '../../src/lib/connection/Connector';
 import type { Finding } from '../../src/lib/findings/Finding';
+import { advanceStatus, createStatus } from '../../src/lib/server/ServerStatus';
 import { StatusMonitor } from '../../src/lib/server/StatusMonitor';
 import '../../src/translations';
 import { openTestSession } from './openTestSession';
@@ -70,4 +71,14 @@ export async function watchServer(
     );
 
   return { session, recorder, monitor, pollUntil, waitForFinding };
+}
+
+/** The findings of a real reading, with the INFO fields that need a long wait or a full disk replaced. */
+export function listFindingsWith({ reading }, fields) {
+  const info = new Map([
+    ['later', new Map(Object.entries(fields))],
+    ...reading.nodes[0].info,
+  ]);
+  const nodes = [{ ...reading.nodes[0], info }];
+  return advanceStatus(createStatus(), { ...reading, nodes }).findings;
 }

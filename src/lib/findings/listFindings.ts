@@ -71,6 +71,7 @@ export function listFindings(
       info,
       slowCalls,
       denials,
+      hasOrphanedBacklog: node.hasOrphanedBacklog ?? false,
       sample,
       history,
       interval: findInterval(history),

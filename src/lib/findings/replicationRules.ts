@@ -79,14 +79,12 @@ export function findLostReplica({
   sample,
   events,
   isCluster,
+  hasOrphanedBacklog,
 }: NodeFacts): Finding | undefined {
   const { replication } = sample;
   // A cluster lists its failed nodes itself.
   if (isCluster || !replication || replication.primary) return undefined;
   const [lost] = listLostReplicas(replication, events);
-  // A primary keeps its backlog for an hour after its last replica leaves.
-  const hasOrphanedBacklog =
-    replication.replicas.length === 0 && replication.backlogBytes !== undefined;
   if (!lost && !hasOrphanedBacklog) return undefined;
   return {
     kind: 'replicaLost',

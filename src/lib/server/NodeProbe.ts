@@ -5,7 +5,8 @@ import type { CommandRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import { expectBytes, isUnavailable, type RespReply } from '../resp/reply';
 import { getClockMs, parseErrorCounts } from './NodeSample';
-import { type InfoSections, parseInfo } from './parseInfo';
+import { getField, type InfoSections, parseInfo } from './parseInfo';
+import { hasUnusedBacklog, parseReplication } from './replication';
 import { type RawSlowLogEntry, readSlowLogEntry } from './slowLog';
 
 /** At 32 arguments of 128 bytes each, the reply stays below 300 KB. */
@@ -20,6 +21,8 @@ export interface NodeReading {
   /** Of the last ten minutes, newest first. */
   slowCalls: RawSlowLogEntry[];
   denials: Denial[];
+  /** True if the node has no replica, and a backlog that only a replica can have caused. */
+  hasOrphanedBacklog: boolean;
 }
 
 function listElements(reply: RespReply | undefined): RespReply[] {
@@ -40,6 +43,7 @@ export class NodeProbe {
   private slowCalls: RawSlowLogEntry[] = [];
   private denials: Denial[] = [];
   private denialCount = 0;
+  private backlogOrigin?: { syncCount?: string; isReplica: boolean };
 
   constructor(
     private readonly node: CommandRunner,
@@ -56,7 +60,8 @@ export class NodeProbe {
     ]);
     const info = parseInfo(decodeUtf8(expectBytes(infoReply)));
     const clockMs = getClockMs(info, Date.now());
-    await Promise.all([
+    const [hasOrphanedBacklog] = await Promise.all([
+      this.checkBacklog(info),
       this.updateSlowCalls(parseSlowCalls(newestReply)[0], clockMs),
       this.updateDenials(info, clockMs),
     ]);
@@ -66,6 +71,7 @@ export class NodeProbe {
         typeof clusterReply === 'string' ? parseInfo(clusterReply) : undefined,
       slowCalls: this.slowCalls,
       denials: this.denials,
+      hasOrphanedBacklog,
     };
   }
 
@@ -75,6 +81,23 @@ export class NodeProbe {
     const [reply] = await this.node.runBatch([command]);
     if (isUnavailable(reply)) this.unavailableNames.add(name);
     return reply;
+  }
+
+  /** A backup leaves a backlog too, but sends SYNC where a replica sends PSYNC. */
+  private async checkBacklog(info: InfoSections): Promise<boolean> {
+    if (this.isCluster || !hasUnusedBacklog(parseReplication(info))) {
+      return false;
+    }
+    const syncCount = getField(info, 'sync_full');
+    if (!this.backlogOrigin || this.backlogOrigin.syncCount !== syncCount) {
+      const reply = await this.runOptional(['INFO', 'commandstats']);
+      const hasRun = (name: string) =>
+        typeof reply === 'string' &&
+        new RegExp(`^cmdstat_${name}:calls=[1-9]`, 'm').test(reply);
+      const isReplica = hasRun('psync') && !hasRun('sync');
+      this.backlogOrigin = { syncCount, isReplica };
+    }
+    return this.backlogOrigin.isReplica;
   }
 
   private async updateSlowCalls(

@@ -43,8 +43,7 @@ function formatAddress(host = '', port = ''): string {
   return formatEndpoint({ host, port: Number(port) });
 }
 
-function parseReplicaLink(value: string): ReplicaLink {
-  const attributes = parseInfoAttributes(value);
+function parseReplicaLink(attributes: Map<string, string>): ReplicaLink {
   const offset = parseNumber(attributes.get('offset'));
   return {
     address: formatAddress(attributes.get('ip'), attributes.get('port')),
@@ -87,10 +86,22 @@ export function parseReplication(info: InfoSections): Replication | undefined {
     primary: parsePrimaryLink(info),
     replicas: [...(info.get('replication') ?? [])]
       .filter(([name]) => /^slave\d+$/.test(name))
-      .map(([, value]) => parseReplicaLink(value)),
+      .map(([, value]) => parseInfoAttributes(value))
+      // A backup tool, such as `valkey-cli --rdb`, announces no port.
+      .filter((attributes) => attributes.get('port') !== '0')
+      .map(parseReplicaLink),
     offset: getNumberField(info, 'master_repl_offset'),
     backlogBytes: hasBacklog
       ? getNumberField(info, 'repl_backlog_size')
       : undefined,
   };
+}
+
+/** A primary keeps its backlog for an hour after its last replica or backup ends. */
+export function hasUnusedBacklog(replication?: Replication): boolean {
+  return (
+    replication?.backlogBytes !== undefined &&
+    replication.primary === undefined &&
+    replication.replicas.length === 0
+  );
 }

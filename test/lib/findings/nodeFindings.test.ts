@@ -14,7 +14,11 @@ import {
   advanceStatus,
   createStatus,
 } from '../../../src/lib/server/ServerStatus';
-import { startTestNode, watchServer } from '../../support/watchServer';
+import {
+  listFindingsWith,
+  startTestNode,
+  watchServer,
+} from '../../support/watchServer';
 
 const FILL_SCRIPT = `
   for i = 1, ARGV[2] do redis.call('SET', ARGV[1] .. i, string.rep('x', 1000)) end`;
@@ -36,16 +40,6 @@ const runFailing = ({ client }, count, ...command) =>
 
 const hasRates = ({ samples, reading }) =>
   findInterval(listNodeHistory(samples, reading.nodes[0].address));
-
-/** The findings of a real reading, with the INFO fields that need hours or a full disk replaced. */
-function listFindingsWith({ reading }, fields) {
-  const info = new Map([
-    ['later', new Map(Object.entries(fields))],
-    ...reading.nodes[0].info,
-  ]);
-  const nodes = [{ ...reading.nodes[0], info }];
-  return advanceStatus(createStatus(), { ...reading, nodes }).findings;
-}
 
 test('a healthy server has no finding that needs attention', async () => {
   const node = await startTestNode('maxmemory 100mb');

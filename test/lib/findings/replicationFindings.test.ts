@@ -1,8 +1,11 @@
+import { connect } from 'node:net';
 import { startSentinelGroup } from '../../../dev/server/startSentinelGroup';
+import { waitUntil } from '../../../dev/waitUntil';
 import { formatEndpoint } from '../../../src/lib/connection/Connector';
 import { needsAttention } from '../../../src/lib/findings/Finding';
 import { setUpDisposableCluster } from '../../support/setUpCluster';
 import {
+  listFindingsWith,
   startReplicatedPair,
   startTestNode,
   watchServer,
@@ -34,6 +37,74 @@ test('a stopped replica is reported with its lag in seconds and bytes', async ()
   expect(finding.evidence).toMatch(
     new RegExp(`^${formatEndpoint(replica)} lacks [\\d.]+ KB of writes`),
   );
+});
+
+test('a stopped replica of an idle primary is not responding', async () => {
+  const { primary, replica } = await startReplicatedPair();
+  await primary.client.run('CONFIG', 'SET', 'repl-ping-replica-period', 3600);
+  await waitUntil(async () =>
+    /offset=(\d+),[^]*master_repl_offset:\1\r/.test(
+      await primary.readText('INFO', 'replication'),
+    ),
+  );
+  const { waitForFinding } = await watchServer(primary);
+
+  replica.sendSignal('SIGSTOP');
+
+  const finding = await waitForFinding(/^A replica isn’t responding$/);
+  expect(finding.evidence).toContain(formatEndpoint(replica));
+});
+
+test('a replica whose primary has sent nothing for 30 seconds names it', async () => {
+  const { primary, replica } = await startReplicatedPair();
+  const { monitor } = await watchServer(replica);
+
+  const [finding] = listFindingsWith(monitor.status, {
+    master_last_io_seconds_ago: '30',
+  });
+
+  expect(finding).toMatchObject({
+    title: 'The primary is silent',
+    evidence: `Its primary, ${formatEndpoint(primary)}, has sent nothing for 30s.`,
+  });
+});
+
+describe('a backup by SYNC, as valkey-cli --rdb takes it,', () => {
+  const hasSyncClient = async ({ readText }) =>
+    (await readText('INFO')).includes('connected_slaves:1');
+
+  /** The returned function ends the backup. */
+  async function startBackup(node) {
+    const socket = connect(node.port, node.host).resume();
+    socket.write('SYNC\r\n');
+    await waitUntil(() => hasSyncClient(node));
+    return async () => {
+      socket.destroy();
+      await waitUntil(async () => !(await hasSyncClient(node)));
+    };
+  }
+
+  test('is no replica while it runs', async () => {
+    const node = await startTestNode();
+    const endBackup = await startBackup(node);
+
+    const { monitor } = await watchServer(node);
+
+    await endBackup();
+    const sample = monitor.status.latestSamples.get(formatEndpoint(node));
+    expect(sample.replication.replicas).toEqual([]);
+  });
+
+  test('is no finding after it ends', async () => {
+    const node = await startTestNode();
+    const endBackup = await startBackup(node);
+    const { monitor } = await watchServer(node);
+
+    await endBackup();
+
+    const { findings } = await monitor.poll();
+    expect(findings.filter(needsAttention)).toEqual([]);
+  });
 });
 
 test('a replica in a full sync is reported', async () => {
