@@ -1,5 +1,22 @@
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import {
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+  type ViewInstance,
+} from 'react-native';
 import type { StyledTextInputProps } from '../../src/services/DeviceServices';
+
+/** A native input scrolls to a caret that is set from code. A textarea does not. */
+function scrollToOffset(textarea: HTMLTextAreaElement, offset: number): void {
+  const { value, selectionStart, selectionEnd, clientHeight } = textarea;
+  textarea.value = value.slice(0, offset);
+  const caretY = textarea.scrollHeight;
+  textarea.value = value;
+  textarea.setSelectionRange(selectionStart, selectionEnd);
+  textarea.scrollTop = caretY > clientHeight ? caretY - clientHeight / 2 : 0;
+}
 
 /** A textarea neither styles its text nor grows, so a copy above it does both. */
 export function OverlayTextInput({
@@ -7,8 +24,16 @@ export function OverlayTextInput({
   style,
   ...props
 }: StyledTextInputProps) {
+  const frameRef = useRef<ViewInstance>(null);
+  const { selection } = props;
+  useEffect(() => {
+    const frame = frameRef.current as unknown as HTMLElement | null;
+    const textarea = frame?.querySelector('textarea');
+    if (textarea && selection) scrollToOffset(textarea, selection.start);
+  }, [selection]);
+
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} style={styles.frame}>
       <TextInput
         {...props}
         style={[

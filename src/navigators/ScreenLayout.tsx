@@ -13,6 +13,7 @@ const SESSION_ROUTE_NAMES: RouteName[] = [
   'KeyDetail',
   'Value',
   'Watch',
+  'ValueSearch',
   'Record',
   'ConsumerGroup',
   'StreamFollow',

@@ -35,13 +35,17 @@ const listOpenDrawers = () =>
       !isHiddenFromAccessibility(element),
   );
 
+const queryMenuButton = () =>
+  screen.queryByRole('button', { name: 'Open menu' });
+
 /** Presses a section or a connection in the drawer, which wide windows always show. */
 export async function openSection(name: TextMatch): Promise<void> {
-  const menuButton = await waitFor(() => {
-    const button = screen.queryByRole('button', { name: 'Open menu' });
-    if (button || listOpenDrawers().length > 0) return button;
+  await waitFor(() => {
+    if (queryMenuButton() || listOpenDrawers().length > 0) return;
     throw new Error('Neither the drawer nor its button is on screen.');
   });
+  // A session that connects meanwhile replaces the header, so the query shares its tick with the press.
+  const menuButton = queryMenuButton();
   if (menuButton) await fireEvent.press(menuButton);
   const item = await waitFor(() =>
     within(listOpenDrawers()[0]).getByRole('button', { name }),

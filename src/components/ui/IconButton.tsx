@@ -18,6 +18,7 @@ interface IconButtonProps {
   size?: number;
   isDisabled?: boolean;
   isSelected?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +31,7 @@ export function IconButton({
   size = variant === 'plain' ? 22 : 20,
   isDisabled,
   isSelected,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
@@ -39,6 +41,7 @@ export function IconButton({
       aria-selected={isSelected}
       feedback={variant === 'plain' ? 'highlight' : 'opacity'}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -57,12 +57,14 @@ export function JsonBrowserControls({ browser }: ControlsProps) {
         {isPaged && shownCount > 0 && (
           <>
             <IconButton
+              isRepeatable
               icon={ChevronLeft}
               label={t('browser.previous')}
               isDisabled={offset === 0}
               onPress={() => setOffset(Math.max(0, offset - JSON_PAGE_SIZE))}
             />
             <IconButton
+              isRepeatable
               icon={ChevronRight}
               label={t('browser.next')}
               isDisabled={offset + JSON_PAGE_SIZE >= length}
