@@ -5,7 +5,7 @@ import { expectNumber } from '../resp/reply';
 import { COUNT_COMMAND_NAMES, type RowType } from '../values/rows/Row';
 
 /** Up to this many elements, an exact size holds the server for about 5 ms at most. */
-export const MAX_HARMLESS_ELEMENT_COUNT = 25_000;
+export const MAX_UNCONFIRMED_ELEMENT_COUNT = 25_000;
 
 export interface IdleTimes {
   keyCount: number;
@@ -32,8 +32,8 @@ export async function fetchExactSize(
   const elementCount = hasSampledSize(type)
     ? expectNumber(await runCommand(runner, [COUNT_COMMAND_NAMES[type], key]))
     : 1;
-  const isHarmless = elementCount <= MAX_HARMLESS_ELEMENT_COUNT;
-  if (!isHarmless && !(await confirm(elementCount))) return undefined;
+  const needsConfirmation = elementCount > MAX_UNCONFIRMED_ELEMENT_COUNT;
+  if (needsConfirmation && !(await confirm(elementCount))) return undefined;
   const size = await runCommand(runner, ['MEMORY', 'USAGE', key, 'SAMPLES', 0]);
   return size === null ? null : expectNumber(size);
 }

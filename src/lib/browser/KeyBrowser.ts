@@ -131,7 +131,7 @@ export class KeyBrowser {
 
   stopSearch(): void {
     this.activityController?.abort();
-    this.publish({ activity: 'idle' });
+    this.publishState({ activity: 'idle' });
     void this.applyPendingChanges();
   }
 
@@ -177,7 +177,7 @@ export class KeyBrowser {
     if (activity === 'refreshing' || pendingChanges.isEmpty) return;
     const hasInserted = await pendingChanges.apply(listing, this.session.main);
     if (!hasInserted) return this.publishProgress();
-    this.publish({ insertionCount: this.state.insertionCount + 1 });
+    this.publishState({ insertionCount: this.state.insertionCount + 1 });
   }
 
   private async runActivity(
@@ -186,7 +186,7 @@ export class KeyBrowser {
   ): Promise<void> {
     this.activityController?.abort();
     const controller = (this.activityController = new AbortController());
-    this.publish({ activity, error: undefined });
+    this.publishState({ activity, error: undefined });
     const failure = await run(controller.signal).then(
       () => undefined,
       (cause: unknown) => ({ cause }),
@@ -199,7 +199,7 @@ export class KeyBrowser {
       this.failureCount = MAX_FAILURE_COUNT;
     else if (isUnanswered(failure.cause)) this.failureCount++;
     const error = failure && toErrorInfo(failure.cause);
-    this.publish({ activity: 'idle', error });
+    this.publishState({ activity: 'idle', error });
     await this.applyPendingChanges();
   }
 
@@ -220,11 +220,11 @@ export class KeyBrowser {
     const hasFirstRows =
       this.state.names.length === 0 && this.listing.list.size > 0;
     const delayMs = this.publishedAt + PROGRESS_INTERVAL_MS - Date.now();
-    if (hasFirstRows || delayMs <= 0) this.publish();
-    else this.progressTimer ??= setTimeout(() => this.publish(), delayMs);
+    if (hasFirstRows || delayMs <= 0) this.publishState();
+    else this.progressTimer ??= setTimeout(() => this.publishState(), delayMs);
   }
 
-  private publish(changes?: Partial<BrowserState>): void {
+  private publishState(changes?: Partial<BrowserState>): void {
     clearTimeout(this.progressTimer);
     this.progressTimer = undefined;
     this.publishedAt = Date.now();

@@ -199,7 +199,7 @@ export class KeyListing {
     else this.extent = isPageFull ? 'fullPage' : 'sparsePage';
   }
 
-  /** The COUNT that covers the scanned keys again, as far as one harmless call can. */
+  /** The COUNT that covers the scanned keys again, up to the limits of one SCAN call. */
   private getRescanCount(pageSize: number): number {
     const { size, byteCount } = this.list;
     const margin = this.extent === 'complete' ? pageSize : 0;

@@ -34,7 +34,7 @@ const INTERRUPTED_CHECK: HealthCheck = {
   error: { code: 'transport.cancelled' },
 };
 
-export function isInTrouble(check?: HealthCheck | null): boolean {
+export function isUnhealthyOrFailed(check?: HealthCheck | null): boolean {
   return check?.state === 'failed' || check?.state === 'unhealthy';
 }
 

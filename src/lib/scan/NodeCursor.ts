@@ -8,7 +8,7 @@ import { expectScanReply, type RespReply } from '../resp/reply';
 import { MATCH_ALL } from './pattern';
 import type { ScanFilter } from './ScanFilter';
 
-/** The size that a reply aims at, which leaves room for chance below 1 MB. */
+/** The target size of a reply, with a margin below 1 MB. */
 export const TARGET_REPLY_BYTE_COUNT = 768 * 1024;
 /** What RESP adds to each name. */
 const NAME_OVERHEAD_BYTE_COUNT = 8;

@@ -8,12 +8,12 @@ import { RecentKeySet } from './RecentKeySet';
 import { getNextScanCount, INITIAL_SCAN_COUNT } from './scanCount';
 import { createRuleCheck, type ScanFilter } from './ScanFilter';
 
-/** The most keys that one task examines or hands to `onBatch`. */
+/** The most keys that one task examines or passes to `onBatch`. */
 export const SLICE_KEY_COUNT = 2_000;
 /** How many replies of SCAN may await their `onBatch` while the cursor moves on. */
 const MAX_PENDING_STEP_COUNT = 2;
 
-/** How many more matches, and bytes of their names, may be handed over. */
+/** How many more matches, and bytes of their names, may be delivered. */
 export interface ScanBudget {
   keyCount: number;
   byteCount: number;
@@ -70,29 +70,29 @@ export class NodeScan {
     return !this.cursor.isUnreachable && (hasStep || this.cursor.hasMore);
   }
 
-  /** Takes the first step, which gives the size of the node, and hands over nothing. */
+  /** Takes the first step, which gives the size of the node, and delivers no keys. */
   async start(): Promise<void> {
     const [replies, step] = await Promise.all([
       this.cursor.runBatch([['COMMAND', 'INFO', 'KEYDB.CRON']]),
-      this.advance(),
+      this.requestStep(),
     ]);
     // KeyDB stalls a command that is written after SCAN, so a server must first show that it is another.
     this.isTimed = Array.isArray(replies?.[0]) && replies[0][0] === null;
     this.unfinishedStep = step;
   }
 
-  /** Hands over matches until the node or `budget` ends. It can be called again with a new budget. */
+  /** Delivers matches until the node or `budget` ends. It can be called again with a new budget. */
   async run(budget: ScanBudget): Promise<void> {
     const pendingSteps: Promise<unknown>[] = [];
     while (this.hasMore && !isSpent(budget) && !this.context.isStopped) {
       const step = await this.takeStep();
       if (step === undefined) break;
       if (this.cursor.hasMore && step.keys.length < budget.keyCount) {
-        this.nextStep ??= this.advance();
+        this.nextStep ??= this.requestStep();
         // Its failure is reported when the step is taken, if it ever is.
         this.nextStep.catch(() => undefined);
       }
-      pendingSteps.push(Promise.all(await this.handOverStep(step, budget)));
+      pendingSteps.push(Promise.all(await this.deliverStep(step, budget)));
       if (pendingSteps.length >= MAX_PENDING_STEP_COUNT) {
         await pendingSteps.shift();
       }
@@ -100,7 +100,7 @@ export class NodeScan {
     await Promise.all(pendingSteps);
   }
 
-  private async advance(): Promise<ScanStep | undefined> {
+  private async requestStep(): Promise<ScanStep | undefined> {
     const { isTimed } = this;
     const step = await this.cursor.advance(this.count, { isTimed });
     if (step === undefined) return undefined;
@@ -114,11 +114,11 @@ export class NodeScan {
     this.unfinishedStep = undefined;
     if (unfinishedStep) return unfinishedStep;
     this.nextStep = undefined;
-    return nextStep ?? this.advance();
+    return nextStep ?? this.requestStep();
   }
 
-  /** Resolves when every slice has been handed over, with the promises of their ends. */
-  private async handOverStep(step: ScanStep, budget: ScanBudget) {
+  /** Resolves when every slice has been passed to `onBatch`, with the promises of those calls. */
+  private async deliverStep(step: ScanStep, budget: ScanBudget) {
     const { keys, scannedKeyCount } = step;
     const getShare = (keyCount: number) =>
       scannedKeyCount * (keys.length === 0 ? 1 : keyCount / keys.length);
@@ -135,7 +135,7 @@ export class NodeScan {
         budget.keyCount--;
         budget.byteCount -= key.length;
       }
-      deliveries.push(this.deliver(matches, getShare(index - startIndex)));
+      deliveries.push(this.deliverKeys(matches, getShare(index - startIndex)));
       await yieldToEventLoop();
     } while (
       index < keys.length &&
@@ -161,7 +161,7 @@ export class NodeScan {
   }
 
   /** Never rejects: a failure is reported to the context at once. */
-  private async deliver(keys: ByteString[], scannedKeyCount: number) {
+  private async deliverKeys(keys: ByteString[], scannedKeyCount: number) {
     const { context, cursor } = this;
     if (context.isStopped) return;
     try {

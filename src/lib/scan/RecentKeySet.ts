@@ -1,7 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
 
 export const RECENT_KEY_CAPACITY = 50_000;
-/** A longer name takes the room of several. */
+/** A longer name counts as several toward `capacity`. */
 const NAME_BYTE_COUNT = 128;
 
 /**

@@ -86,7 +86,7 @@ function countForeignLookups(samples: readonly NodeSample[]) {
     (interval.first.ownLookups?.[name] ?? 0);
   const ownHitCount = getOwnIncrease('hitCount');
   const ownMissCount = getOwnIncrease('missCount');
-  // A scan's lookups are counted once answered, so those in flight would drown the few of others.
+  // A scan's lookups are counted once answered, so those in flight would distort the smaller count of other clients.
   if (ownHitCount + ownMissCount > (hitCount + missCount) / 2) return undefined;
   return {
     hitCount: Math.max(0, hitCount - ownHitCount),

@@ -56,7 +56,7 @@ export class ValueSearch {
   private readonly results: SearchResults;
   private readonly reads = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   private readonly throttle = createThrottle(
-    () => this.publish(),
+    () => this.publishState(),
     PROGRESS_INTERVAL_MS,
   );
   private coverage: ScanCoverage = { scannedKeyCount: 0, unreachableNodes: [] };
@@ -76,7 +76,7 @@ export class ValueSearch {
   /** Resolves when the search ends or has spent its budget. It keeps the screen awake until then. */
   start(): Promise<void> {
     return this.session.runJob(this.controller.signal, ({ reader }) => {
-      void this.scan(reader);
+      void this.scanKeys(reader);
       return this.waitWhile('running');
     });
   }
@@ -85,17 +85,17 @@ export class ValueSearch {
   async extendBudget(): Promise<void> {
     if (this.state.status !== 'budgetSpent') return;
     this.byteLimit = this.results.totals.byteCount + this.budgetStepByteCount;
-    this.publish({ status: 'running' });
+    this.publishState({ status: 'running' });
     await this.session.runJob(this.controller.signal, () =>
       this.waitWhile('running'),
     );
   }
 
   stop(): void {
-    this.end({ status: 'cancelled' });
+    this.endSearch({ status: 'cancelled' });
   }
 
-  private async scan(executor: CommandExecutor): Promise<void> {
+  private async scanKeys(executor: CommandExecutor): Promise<void> {
     const { pattern, type, rules } = this.query;
     const metadata = new KeyMetadataReader(executor, this.session.ownLookups);
     try {
@@ -111,9 +111,9 @@ export class ValueSearch {
           this.throttle.schedule();
         },
       });
-      this.end({ status: 'finished' });
+      this.endSearch({ status: 'finished' });
     } catch (error) {
-      this.end({ status: 'failed', error: toErrorInfo(error) });
+      this.endSearch({ status: 'failed', error: toErrorInfo(error) });
     }
   }
 
@@ -195,18 +195,18 @@ export class ValueSearch {
     this.results.countKey(key, outcome);
   }
 
-  /** Runs `read` when it is its turn and the budget allows. Resolves with undefined if the search has ended. */
+  /** Runs `read` once the semaphore and the byte budget allow. Resolves with undefined if the search has ended. */
   private async runRead<Result>(read: () => Promise<Result>) {
     const release = await this.reads.acquire();
     try {
       const isSpent = this.results.totals.byteCount >= this.byteLimit;
       if (isSpent && this.state.status === 'running') {
-        this.publish({ status: 'budgetSpent' });
+        this.publishState({ status: 'budgetSpent' });
       }
       await this.waitWhile('budgetSpent');
       if (this.controller.signal.aborted) return undefined;
       const result = await read();
-      if (this.results.isFull) this.end({ status: 'limitReached' });
+      if (this.results.isFull) this.endSearch({ status: 'limitReached' });
       if (!this.controller.signal.aborted) this.throttle.schedule();
       return result;
     } finally {
@@ -225,14 +225,14 @@ export class ValueSearch {
     });
   }
 
-  private end(changes: Partial<ValueSearchState>): void {
+  private endSearch(changes: Partial<ValueSearchState>): void {
     if (this.controller.signal.aborted) return;
     this.controller.abort();
     this.throttle.cancel();
-    this.publish(changes);
+    this.publishState(changes);
   }
 
-  private publish(changes?: Partial<ValueSearchState>): void {
+  private publishState(changes?: Partial<ValueSearchState>): void {
     const { coverage } = this;
     this.state = {
       ...this.state,

@@ -17,7 +17,7 @@ export function AnalysisScreen() {
   const { t } = useTranslation(['analysis', 'common']);
   const { dbIndex } = useSession();
   const share = useShare();
-  const { canAnalyze, analyze } = useAnalyze();
+  const { canAnalyze, runAnalysis } = useAnalyze();
   const run = useAppSelector((state) => state.analysis.run);
   const comparison = useAppSelector(selectComparison);
   const name = useAppSelector(selectActiveConnectionName);
@@ -37,7 +37,7 @@ export function AnalysisScreen() {
         icon={RefreshCw}
         label={t('analyzeAgain')}
         isDisabled={isRunning || !canAnalyze}
-        onPress={() => analyze()}
+        onPress={() => runAnalysis()}
       />
     </>
   );

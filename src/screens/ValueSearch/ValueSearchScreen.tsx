@@ -30,7 +30,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
   const { search, state, startSearch } = useValueSearch();
   const canSearch = isConnected && text.trim() !== '';
 
-  const submit = () => {
+  const submitSearch = () => {
     if (!canSearch) return;
     Keyboard.dismiss();
     const { pattern, rules } = route.params;
@@ -51,7 +51,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
           label={t('text')}
           value={text}
           onChangeText={setText}
-          onSubmit={submit}
+          onSubmit={submitSearch}
         />
         <TextField
           isData
@@ -66,7 +66,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
           returnKeyType="search"
           value={patternText}
           onChangeText={setPatternText}
-          onSubmit={submit}
+          onSubmit={submitSearch}
         />
       </View>
       {search && state ? (
@@ -74,7 +74,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
           <MatchList
             text={search.query.text}
             state={state}
-            onRetry={canSearch ? submit : undefined}
+            onRetry={canSearch ? submitSearch : undefined}
           />
           <SearchBar search={search} state={state} />
         </>
@@ -89,7 +89,7 @@ export function ValueSearchScreen({ route }: ScreenProps<'ValueSearch'>) {
           <Button
             label={t('search')}
             isDisabled={!canSearch}
-            onPress={submit}
+            onPress={submitSearch}
           />
         </EmptyState>
       )}

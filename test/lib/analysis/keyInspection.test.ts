@@ -1,7 +1,7 @@
 import {
   fetchExactSize,
   fetchIdleTimes,
-  MAX_HARMLESS_ELEMENT_COUNT,
+  MAX_UNCONFIRMED_ELEMENT_COUNT,
 } from '../../../src/lib/analysis/keyInspection';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import { openTestSession } from '../../support/openTestSession';
@@ -24,7 +24,7 @@ test('the exact size includes one large field among many', async () => {
 });
 
 test('a key of many elements is not measured without a confirmation', async () => {
-  await seedFields(MAX_HARMLESS_ELEMENT_COUNT + 1);
+  await seedFields(MAX_UNCONFIRMED_ELEMENT_COUNT + 1);
   const { session, recorder } = await openTestSession(server);
 
   await fetchExactSize(session.main, { key, type: 'hash' }, decline);

@@ -50,7 +50,7 @@ test('a small database is brought up to date with its rows in position', async (
   });
 });
 
-test('results that are mostly gone give way to a first page', async () => {
+test('results that are mostly gone are replaced by a first page', async () => {
   const { session, browser } = await openSeededBrowser(20_000);
   await browser.searchAll();
   await server.run('FLUSHDB');

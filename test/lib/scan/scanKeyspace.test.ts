@@ -89,7 +89,7 @@ test('the cursor waits for a slow consumer', async () => {
   expect(listCounts(recorder)).toHaveLength(3);
 });
 
-test('hands over keys in bounded slices', async () => {
+test('delivers keys in bounded slices', async () => {
   await seedKeys(12_000);
   const { session } = await openTestSession(server);
 
@@ -147,7 +147,7 @@ test('finishes when the matches equal the key limit', async () => {
   );
 });
 
-test('hands over a repeated key once', async () => {
+test('delivers a repeated key once', async () => {
   const { session } = await openScriptedScanSession({
     0: ['7', ['a', 'b']],
     7: ['0', ['b', 'c']],
@@ -168,7 +168,7 @@ test('cancelling does not wait for the reply in flight', async () => {
   expect((await scan).result.outcome).toBe('cancelled');
 });
 
-test('hands over nothing after it is cancelled', async () => {
+test('delivers nothing after it is cancelled', async () => {
   await seedKeys(20_000);
   const { session } = await openTestSession(server);
   const controller = new AbortController();

@@ -117,7 +117,7 @@ describe('Check all', () => {
     await screen.findByText('Checked just now');
   }
 
-  test('gives each row its status, and sums them up', async () => {
+  test('shows the status of each row, and a summary', async () => {
     await checkServers();
 
     expect(screen.getByText('1 of 2 needs attention')).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function AnalysisBar({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation('analysis');
   const { analysisJob } = useWorkspace();
   const { dbIndex } = useSession();
-  const { canAnalyze, analyze } = useAnalyze();
+  const { canAnalyze, runAnalysis } = useAnalyze();
   const isStale = useAppSelector(selectIsAnalysisStale);
 
   if (run.report.status === 'running') {
@@ -62,7 +62,7 @@ export function AnalysisBar({ run }: { run: AnalysisRun }) {
           label={t('analyze')}
           isDisabled={!canAnalyze}
           style={styles.button}
-          onPress={() => analyze()}
+          onPress={() => runAnalysis()}
         />
       </View>
     </BottomBar>

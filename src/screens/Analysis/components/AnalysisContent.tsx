@@ -27,7 +27,7 @@ function NoKeys({ run }: { run: AnalysisRun }) {
   const { query, report } = run;
   const { t } = useTranslation('analysis');
   const { dbIndex } = useSession();
-  const { canAnalyze, analyze } = useAnalyze();
+  const { canAnalyze, runAnalysis } = useAnalyze();
   const isConclusive =
     report.status === 'finished' &&
     report.coverage.unreachableNodes.length === 0 &&
@@ -50,7 +50,7 @@ function NoKeys({ run }: { run: AnalysisRun }) {
           variant="secondary"
           label={t('empty.analyzeAll')}
           isDisabled={!canAnalyze}
-          onPress={() => analyze({ patternText: MATCH_ALL })}
+          onPress={() => runAnalysis({ patternText: MATCH_ALL })}
         />
       )}
     </EmptyState>
@@ -64,8 +64,8 @@ export const AnalysisContent = memo(function AnalysisContent({
   run?: AnalysisRun;
 }) {
   const { t } = useTranslation('analysis');
-  const { canAnalyze, analyze } = useAnalyze();
-  const retry = canAnalyze ? () => analyze() : undefined;
+  const { canAnalyze, runAnalysis } = useAnalyze();
+  const retryAnalysis = canAnalyze ? () => runAnalysis() : undefined;
 
   if (run === undefined) {
     return (
@@ -77,7 +77,7 @@ export const AnalysisContent = memo(function AnalysisContent({
         <Button
           label={t('analyze')}
           isDisabled={!canAnalyze}
-          onPress={() => analyze()}
+          onPress={() => runAnalysis()}
         />
       </EmptyState>
     );
@@ -92,7 +92,7 @@ export const AnalysisContent = memo(function AnalysisContent({
         title={isDenied ? undefined : t('failed')}
         error={error}
         isDenied={isDenied}
-        onRetry={retry}
+        onRetry={retryAnalysis}
       />
     );
   }
@@ -105,7 +105,7 @@ export const AnalysisContent = memo(function AnalysisContent({
           <ErrorNotice
             title={t('stoppedEarly')}
             error={error}
-            onRetry={retry}
+            onRetry={retryAnalysis}
           />
         )}
         <UnreachableNodesNotice addresses={coverage.unreachableNodes} />

@@ -14,7 +14,7 @@ export function QueryRow() {
   const { t } = useTranslation('analysis');
   const dispatch = useAppDispatch();
   const showMenu = useMenu();
-  const { analyze } = useAnalyze();
+  const { runAnalysis } = useAnalyze();
   const query = useAppSelector((state) => state.analysis.query);
 
   const formatLimit = (count: number) =>
@@ -45,7 +45,7 @@ export function QueryRow() {
         onChangeText={(patternText) =>
           dispatch(analysisQueryChanged({ patternText }))
         }
-        onSubmit={() => analyze()}
+        onSubmit={() => runAnalysis()}
       />
       <Button
         variant="secondary"

@@ -8,16 +8,16 @@ import {
 import { startAnalysis } from '../../../store/analysisThunks';
 import { selectIsConnected } from '../../../store/selectors';
 
-/** `analyze` applies `changes` to the form, and runs it if the session is connected. */
+/** `runAnalysis` applies `changes` to the form, and runs it if the session is connected. */
 export function useAnalyze() {
   const dispatch = useAppDispatch();
   const workspace = useWorkspace();
   const canAnalyze = useAppSelector(selectIsConnected);
 
-  const analyze = (changes: Partial<AnalysisQuery> = {}) => {
+  const runAnalysis = (changes: Partial<AnalysisQuery> = {}) => {
     Keyboard.dismiss();
     dispatch(analysisQueryChanged(changes));
     if (canAnalyze) void dispatch(startAnalysis(workspace));
   };
-  return { canAnalyze, analyze };
+  return { canAnalyze, runAnalysis };
 }

@@ -4,7 +4,7 @@ import { GroupedConnectionList } from '../../../components/connections/GroupedCo
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import type { ConnectionGroup } from '../../../lib/connection/groupConnections';
-import { isInTrouble } from '../../../lib/findings/checkHealth';
+import { isUnhealthyOrFailed } from '../../../lib/findings/checkHealth';
 import { checkAllConnections } from '../../../store/healthThunks';
 import { useConnectionActions } from '../hooks/useConnectionActions';
 import { ConnectionRow } from './ConnectionRow';
@@ -34,18 +34,18 @@ export function ConnectionList({
     dispatch(checkAllConnections()),
   );
 
-  const troubledGroups = useMemo(
+  const filteredGroups = useMemo(
     () =>
       groups.flatMap((group) => {
         const connections = group.connections.filter(({ id }) =>
-          isInTrouble(checks[id]),
+          isUnhealthyOrFailed(checks[id]),
         );
         return connections.length > 0 ? [{ ...group, connections }] : [];
       }),
     [groups, checks],
   );
-  const appliesFilter = isFiltered && !isSearching && troubledGroups.length > 0;
-  const shownGroups = appliesFilter ? troubledGroups : groups;
+  const appliesFilter = isFiltered && !isSearching && filteredGroups.length > 0;
+  const shownGroups = appliesFilter ? filteredGroups : groups;
 
   const setRowOpen = (id: string, isOpen: boolean) => {
     if (isOpen) setOpenRowId(id);

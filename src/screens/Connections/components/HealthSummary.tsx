@@ -10,7 +10,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useNow } from '../../../hooks/useNow';
-import { isInTrouble } from '../../../lib/findings/checkHealth';
+import { isUnhealthyOrFailed } from '../../../lib/findings/checkHealth';
 import { formatRelativeTime } from '../../../lib/format';
 import { checkAllConnections } from '../../../store/healthThunks';
 import { spacing, useLayout } from '../../../theme';
@@ -48,15 +48,15 @@ export function HealthSummary({
   );
   const totalCount = Object.keys(checks).length;
   const results = Object.values(checks).filter((check) => check !== null);
-  const troubleCount = results.filter(isInTrouble).length;
+  const attentionCount = results.filter(isUnhealthyOrFailed).length;
   const unknownCount = results.filter(
     ({ state }) => state === 'unknown',
   ).length;
   const hasFinished = finishedAtMs !== undefined && totalCount > 0;
 
   const getTitle = () => {
-    if (troubleCount > 0) {
-      return t('summary.attention', { count: troubleCount, totalCount });
+    if (attentionCount > 0) {
+      return t('summary.attention', { count: attentionCount, totalCount });
     }
     if (!hasFinished) return t(isRunning ? 'checking' : 'summary.idle');
     return unknownCount > 0
@@ -94,7 +94,7 @@ export function HealthSummary({
           onPress={() => dispatch(checkAllConnections())}
         />
       </Card>
-      {troubleCount > 0 && (
+      {attentionCount > 0 && (
         <View style={styles.filters}>
           <Chip
             label={t('filter.all')}
@@ -102,7 +102,7 @@ export function HealthSummary({
             onPress={() => onFilterChange(false)}
           />
           <Chip
-            label={t('filter.attention', { count: troubleCount })}
+            label={t('filter.attention', { count: attentionCount })}
             isSelected={isFiltered}
             onPress={() => onFilterChange(true)}
           />

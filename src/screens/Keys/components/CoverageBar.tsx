@@ -86,7 +86,7 @@ export function CoverageNotices({ browser, state }: CoverageBarProps) {
   const { t } = useTranslation(['browser', 'common']);
   const isConnected = useAppSelector(selectIsConnected);
   const { unreachableNodes } = state.coverage;
-  const retry = () => browser.refresh();
+  const refreshList = () => browser.refresh();
   // The header's banner already explains a lost connection.
   if (!isConnected) return null;
 
@@ -100,14 +100,14 @@ export function CoverageNotices({ browser, state }: CoverageBarProps) {
             count: unreachableNodes.length,
             nodes: unreachableNodes.map(markCode).join(', '),
           })}
-          action={{ label: t('common:retry'), onPress: retry }}
+          action={{ label: t('common:retry'), onPress: refreshList }}
           style={styles.notice}
         />
       )}
       {state.error && state.names.length > 0 && (
         <ErrorNotice
           error={state.error}
-          onRetry={retry}
+          onRetry={refreshList}
           style={styles.notice}
         />
       )}

@@ -86,7 +86,7 @@ export const KeyRowList = memo(function KeyRowList({
     });
   const listRef = useScrollReset<ListedRow>(resetKey);
 
-  const refresh = () => {
+  const refreshList = () => {
     setIsPulled(true);
     void browser.refresh().then(() => setIsPulled(false));
   };
@@ -152,7 +152,7 @@ export const KeyRowList = memo(function KeyRowList({
         <RefreshControl
           enabled={isConnected}
           refreshing={isPulled && state.activity !== 'searching'}
-          onRefresh={refresh}
+          onRefresh={refreshList}
           tintColor={colors.secondaryText}
           colors={[colors.accentStroke]}
           progressBackgroundColor={colors.opaqueSurface}

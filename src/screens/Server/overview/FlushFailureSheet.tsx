@@ -17,7 +17,7 @@ function getTitleKey({ results, failures }: PrimaryOutcomes<unknown>) {
   return mayHaveRun ? 'flush.unknownTitle' : 'flush.failedTitle';
 }
 
-/** The account of a flush that at least one primary did not confirm. */
+/** The result of a flush that at least one primary did not confirm. */
 export function FlushFailureSheet({
   dbIndex,
   outcomes,
