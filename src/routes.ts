@@ -29,6 +29,8 @@ export type SectionParams = {
   Bulk:
     | (Partial<KeySourceParams> & { tab?: 'delete' | 'ttl'; commands?: string })
     | undefined;
+  /** `keys` is a selection, in place of a pattern. */
+  Transfer: (Partial<KeySourceParams> & { keys?: ByteString[] }) | undefined;
   Analysis: undefined;
   Server: ServerLocation | undefined;
   Settings: undefined;

@@ -21,6 +21,8 @@ const READY_PATTERN =
 const PORT_IN_USE_PATTERN = /Address already in use/i;
 
 export interface ServerOptions {
+  /** Defaults to the result of `findServerBinary`. */
+  binary?: string;
   /** Command-line arguments after the configuration file, such as `--sentinel`. */
   args?: string[] | ((port: number) => string[]);
   /** Lines for the configuration file, which survives a restart. */
@@ -55,7 +57,7 @@ export function isVersion6Server(): boolean {
 export async function startServer(
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const binary = findServerBinary();
+  const binary = options.binary ?? findServerBinary();
   if (!binary) {
     throw new Error(
       'Neither valkey-server nor redis-server is on PATH, and TEST_SERVER_BINARY is not set.',

@@ -3,12 +3,19 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { getAnalysisProgress } from '../store/analysisSlice';
 import { bulkDraftChanged } from '../store/bulkSlice';
+import {
+  TRANSFER_KINDS,
+  transferDraftChanged,
+  type TransferKind,
+} from '../store/transferSlice';
 import { createStyles, radius, spacing } from '../theme';
 import {
   describeProgress,
   formatOutcomes,
   getJobTitle,
+  listOutcomes,
 } from './bulk/describeJob';
+import { describeRunningTransfer } from './transfer/describeTransfer';
 import { ProgressBar, Text, Touchable } from './ui';
 
 interface JobRowProps {
@@ -49,7 +56,7 @@ function JobRow({ title, detail, fraction, onPress }: JobRowProps) {
 }
 
 interface DrawerJobProgressProps {
-  onSelect: (sectionName: 'Bulk' | 'Analysis') => void;
+  onSelect: (sectionName: 'Bulk' | 'Analysis' | 'Transfer') => void;
 }
 
 /** The running jobs, and a bulk job that stopped early until its result is dismissed. */
@@ -58,7 +65,13 @@ export function DrawerJobProgress({ onSelect }: DrawerJobProgressProps) {
   const dispatch = useAppDispatch();
   const job = useAppSelector((state) => state.bulk.job);
   const analysis = useAppSelector((state) => state.analysis.run);
+  const transfers = useAppSelector((state) => state.transfer.transfers);
 
+  const openTransfer = (kind: TransferKind) => {
+    if (kind === 'backup') dispatch(bulkDraftChanged({ tab: 'delete' }));
+    else dispatch(transferDraftChanged({ tab: kind }));
+    onSelect(kind === 'backup' ? 'Bulk' : 'Transfer');
+  };
   const openJob = () => {
     if (job) dispatch(bulkDraftChanged({ tab: job.kind }));
     onSelect('Bulk');
@@ -69,18 +82,29 @@ export function DrawerJobProgress({ onSelect }: DrawerJobProgressProps) {
       {job?.report.status === 'running' && (
         <JobRow
           title={getJobTitle(job)}
-          detail={describeProgress(job).text}
-          fraction={describeProgress(job).fraction}
+          {...describeProgress(job)}
           onPress={openJob}
         />
       )}
       {job?.report.status === 'failed' && (
         <JobRow
           title={getJobTitle(job)}
-          detail={formatOutcomes(job)}
+          detail={formatOutcomes(listOutcomes(job))}
           onPress={openJob}
         />
       )}
+      {TRANSFER_KINDS.map((kind) => {
+        const progress = describeRunningTransfer(kind, transfers[kind]);
+        return (
+          progress && (
+            <JobRow
+              key={kind}
+              {...progress}
+              onPress={() => openTransfer(kind)}
+            />
+          )
+        );
+      })}
       {analysis?.report.status === 'running' && (
         <JobRow
           title={t('running')}

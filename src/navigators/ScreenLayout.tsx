@@ -21,6 +21,7 @@ const SESSION_ROUTE_NAMES: RouteName[] = [
   'Cli',
   'PubSub',
   'Bulk',
+  'Transfer',
   'Analysis',
   'Server',
 ];

@@ -9,6 +9,7 @@ import type { MessageFeed } from '../lib/pubsub/MessageFeed';
 import { Subscriber } from '../lib/pubsub/Subscriber';
 import { type StatusHistory, StatusMonitor } from '../lib/server/StatusMonitor';
 import type { Settings } from './settingsSlice';
+import { TransferSlot } from './TransferSlot';
 
 /**
  * Owns a session and all of its state that does not belong in Redux. No part
@@ -25,6 +26,12 @@ export class Workspace {
   readonly bulkJob = new JobSlot();
   readonly analysisJob = new JobSlot();
   readonly queueJob = new JobSlot();
+  readonly transfers = {
+    copy: new TransferSlot(),
+    import: new TransferSlot(),
+    export: new TransferSlot(),
+    backup: new TransferSlot(),
+  };
   /** Absent until Pub/Sub is first opened. It carries over a switch of database. */
   feed?: MessageFeed;
 

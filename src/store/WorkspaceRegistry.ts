@@ -66,7 +66,8 @@ export class WorkspaceRegistry {
     return workspace;
   }
 
-  close({ session }: Workspace): void {
+  close({ session, transfers }: Workspace): void {
+    for (const slot of Object.values(transfers)) slot.discard();
     this.workspacesBySessionId.delete(session.id);
     session.close();
   }

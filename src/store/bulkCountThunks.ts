@@ -4,13 +4,15 @@ import type { PatternRules } from '../lib/patterns/PatternRules';
 import { parsePattern } from '../lib/scan/pattern';
 import type { AppThunk } from './AppThunk';
 import { bulkPatternChanged, countChanged, type CountState } from './bulkSlice';
+import { discardTransfer } from './transferThunks';
 import type { Workspace } from './Workspace';
 
-/** Stops the count if it is running, and forgets its keys. */
+/** Stops the count if it is running, and forgets its keys and their backup. */
 export function discardCount(): AppThunk {
   return (dispatch, _getState, { workspaces }) => {
     workspaces.active?.countJob.abort();
     dispatch(countChanged(undefined));
+    dispatch(discardTransfer('backup'));
   };
 }
 
@@ -37,6 +39,7 @@ export function startCount(workspace: Workspace): AppThunk<Promise<void>> {
     };
 
     const { patternText, rules } = getState().bulk;
+    dispatch(discardTransfer('backup'));
     setCount({ status: 'running' });
     try {
       const count = await workspace.session.runJob(signal, ({ reader }) =>

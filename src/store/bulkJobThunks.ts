@@ -5,14 +5,12 @@ import {
 } from '../lib/bulk/JobReport';
 import type { BatchLine } from '../lib/bulk/parseBatch';
 import { type BatchReport, runCommandBatch } from '../lib/bulk/runCommandBatch';
-import {
-  type KeyAction,
-  type KeyJobReport,
-  runKeyJob,
-} from '../lib/bulk/runKeyJob';
+import type { KeyJobReport } from '../lib/bulk/runCountedJob';
+import { type KeyAction, runKeyJob } from '../lib/bulk/runKeyJob';
 import type { ByteString } from '../lib/bytes/byteString';
 import type { MaskContext } from '../lib/cli/cliEntry';
 import { AppError } from '../lib/errors';
+import { deleteBackedUpKeys } from '../lib/transfer/deleteBackedUpKeys';
 import type { Writer } from '../lib/write/Writer';
 import type { AppThunk } from './AppThunk';
 import { discardCount, startCount } from './bulkCountThunks';
@@ -24,6 +22,7 @@ import {
   type JobTarget,
   selectIsJobRunning,
 } from './bulkSlice';
+import { takeBackup } from './transferThunks';
 import type { Workspace } from './Workspace';
 
 export interface KeyJobRequest {
@@ -33,6 +32,8 @@ export interface KeyJobRequest {
   /** The pattern whose count gave `keys`. Absent for a selection. */
   patternText?: string;
   uncountedNodes?: string[];
+  /** Deletes only the keys that still equal their saved backup. */
+  hasBackup?: boolean;
 }
 
 interface JobDefinition<Report extends JobReport> {
@@ -79,13 +80,14 @@ function trackJob<Report extends JobReport>(
 /** A deletion by pattern ends with a new count. */
 export function startKeyJob(
   writer: Writer,
-  { action, keys, patternText, uncountedNodes = [] }: KeyJobRequest,
+  { action, keys, patternText, uncountedNodes = [], hasBackup }: KeyJobRequest,
 ): AppThunk<Promise<BulkJob>> {
   return async (dispatch, getState, { workspaces }) => {
     const workspace = workspaces.get(writer.session.id);
     writer.record({ subject: patternText?.trim() });
     const isPatternDeletion =
       action.kind === 'delete' && patternText !== undefined;
+    const backup = hasBackup ? dispatch(takeBackup(workspace)) : undefined;
     const job = await dispatch(
       trackJob<KeyJobReport>(workspace, {
         initialReport: {
@@ -102,10 +104,12 @@ export function startKeyJob(
         }),
         run: (options) => {
           if (isPatternDeletion) dispatch(discardCount());
-          return runKeyJob(writer, action, keys, options);
+          return backup
+            ? deleteBackedUpKeys(writer, backup, keys.length, options)
+            : runKeyJob(writer, action, keys, options);
         },
       }),
-    );
+    ).finally(() => void backup?.file.remove());
     const shouldRecount =
       isPatternDeletion &&
       job.report.status !== 'failed' &&

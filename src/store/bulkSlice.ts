@@ -1,7 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { KeyCount } from '../lib/bulk/countKeys';
 import type { BatchReport } from '../lib/bulk/runCommandBatch';
-import type { KeyAction, KeyJobReport } from '../lib/bulk/runKeyJob';
+import type { KeyJobReport } from '../lib/bulk/runCountedJob';
+import type { KeyAction } from '../lib/bulk/runKeyJob';
 import type { ErrorInfo } from '../lib/errors';
 import type { PatternRules } from '../lib/patterns/PatternRules';
 import type { ScanProgress } from '../lib/scan/scanKeyspace';

@@ -12,6 +12,7 @@ import { serverApi } from './queries/serverApi';
 import { queueOperationSlice } from './queueOperationSlice';
 import { sessionSlice } from './sessionSlice';
 import { SETTINGS_FORMAT, settingsSlice } from './settingsSlice';
+import { transferSlice } from './transferSlice';
 
 export function createRootReducer(documents: DocumentStore) {
   return combineReducers({
@@ -26,6 +27,7 @@ export function createRootReducer(documents: DocumentStore) {
     cli: cliSlice.reducer,
     pubSub: pubSubSlice.reducer,
     bulk: bulkSlice.reducer,
+    transfer: transferSlice.reducer,
     analysis: analysisSlice.reducer,
     queueOperation: queueOperationSlice.reducer,
     health: healthSlice.reducer,

@@ -1,8 +1,10 @@
 import { selectIsJobRunning } from './bulkSlice';
 import type { RootState } from './createRootReducer';
+import { selectIsTransferRunning } from './transferSlice';
 
 const SELECTOR_BY_WORK = {
   bulkJob: selectIsJobRunning,
+  transfer: selectIsTransferRunning,
   analysis: ({ analysis }) => analysis.run?.report.status === 'running',
   queueOperation: ({ queueOperation }) => queueOperation !== null,
   command: ({ cli }) => cli.runningCommand !== undefined,

@@ -51,7 +51,7 @@ export function describeProgress({ report }: BulkJob) {
   const total = report.totalCount;
   return {
     fraction: done / total,
-    text: t('bulk:job.progress', { done, total }),
+    detail: t('bulk:job.progress', { done, total }),
   };
 }
 
@@ -88,8 +88,8 @@ export function listOutcomes(job: BulkJob): OutcomeDescription[] {
 }
 
 /** `1,197 deleted, 3 failed` */
-export function formatOutcomes(job: BulkJob): string {
-  return listOutcomes(job)
+export function formatOutcomes(outcomes: OutcomeDescription[]): string {
+  return outcomes
     .filter(({ name, count }) => count > 0 || name === 'succeeded')
     .map(({ count, label }) => `${formatCount(count)} ${label}`)
     .join(', ');

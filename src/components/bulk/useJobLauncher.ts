@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatOutcomes, getJobTitle, isForeignJob } from './describeJob';
+import {
+  formatOutcomes,
+  getJobTitle,
+  isForeignJob,
+  listOutcomes,
+} from './describeJob';
 import { showErrorToast, showToast } from '../ui';
 import { isSuccessful } from '../../lib/bulk/JobReport';
 import type { AppThunk } from '../../store/AppThunk';
@@ -42,7 +47,7 @@ export function useJobLauncher({ showsResult = false } = {}) {
       tone: isSuccess ? 'success' : 'danger',
       message: t('job.summary', {
         title: getJobTitle(job),
-        counts: formatOutcomes(job),
+        counts: formatOutcomes(listOutcomes(job)),
         target: t('job.target', { ...job.target }),
         context: isForeignJob(job, store.getState().session.active)
           ? 'foreign'

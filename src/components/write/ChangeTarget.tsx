@@ -6,7 +6,11 @@ import { ConnectionAvatar } from '../connections/ConnectionAvatar';
 import { Badge, Text } from '../ui';
 
 /** Names the connection and database of a change, which need not be the active ones. */
-export function ChangeTarget({ change }: { change: Change }) {
+export function ChangeTarget({
+  change,
+}: {
+  change: Pick<Change, 'connection' | 'dbIndex'>;
+}) {
   const { t } = useTranslation('shell');
   const { connection, dbIndex } = change;
   return (

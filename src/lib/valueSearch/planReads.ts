@@ -38,14 +38,18 @@ const isDocument = ({ type }: SizedKey) =>
   type === 'string' || type === JSON_TYPE;
 
 /** A collection's sampled size can miss one huge element, and a denied size says nothing. */
-async function measureKeys(executor: CommandExecutor, keys: SizedKey[]) {
+async function measureKeys(
+  executor: CommandExecutor,
+  keys: SizedKey[],
+  limits: typeof BATCH_LIMITS,
+) {
   const unsureKeys = keys.filter((key) =>
     isDocument(key)
       ? key.type === 'string' && key.byteCount === Infinity
       : key.byteCount <= MAX_WHOLE_BYTE_COUNT,
   );
   const getCost = (key: SizedKey) => (isDocument(key) ? 0 : key.byteCount);
-  for (const batch of splitIntoChunks(unsureKeys, BATCH_LIMITS, getCost)) {
+  for (const batch of splitIntoChunks(unsureKeys, limits, getCost)) {
     const replies = await executor.runForKeys(
       batch.map(({ key, type }) => ({
         key,
@@ -66,13 +70,14 @@ async function measureKeys(executor: CommandExecutor, keys: SizedKey[]) {
 export async function planReads(
   executor: CommandExecutor,
   scannedKeys: readonly ScannedKey[],
+  limits = BATCH_LIMITS,
 ): Promise<ReadPlan> {
   const keys = scannedKeys.flatMap(({ key, type, byteCount }) =>
     type instanceof ServerError || !isKnownKeyType(type)
       ? []
       : { key, type, byteCount: toByteCount(byteCount) },
   );
-  await measureKeys(executor, keys);
+  await measureKeys(executor, keys, limits);
 
   const wholeKeys: SizedKey[] = [];
   const pagedKeys: SizedKey[] = [];
@@ -91,7 +96,7 @@ export async function planReads(
     }
   }
   return {
-    batches: splitIntoChunks(wholeKeys, BATCH_LIMITS, (key) => key.byteCount),
+    batches: splitIntoChunks(wholeKeys, limits, (key) => key.byteCount),
     pagedKeys,
     oversizedKeys,
     unreadableCount: scannedKeys.length - keys.length,

@@ -21,6 +21,7 @@ const SECTION_NAMES = [
   'Cli',
   'PubSub',
   'Bulk',
+  'Transfer',
   'Analysis',
   'Server',
   'Settings',

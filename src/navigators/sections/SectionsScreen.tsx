@@ -7,6 +7,7 @@ import { KeysScreen } from '../../screens/Keys/KeysScreen';
 import { PubSubScreen } from '../../screens/PubSub/PubSubScreen';
 import { ServerScreen } from '../../screens/Server/ServerScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import { TransferScreen } from '../../screens/Transfer/TransferScreen';
 import { ScreenLayout } from '../ScreenLayout';
 import { Sections } from './SectionNavigator';
 
@@ -29,6 +30,7 @@ export function SectionsScreen() {
         <Sections.Screen name="Cli" component={CliScreen} />
         <Sections.Screen name="PubSub" component={PubSubScreen} />
         <Sections.Screen name="Bulk" component={BulkScreen} />
+        <Sections.Screen name="Transfer" component={TransferScreen} />
         <Sections.Screen name="Analysis" component={AnalysisScreen} />
         <Sections.Screen name="Server" component={ServerScreen} />
       </Sections.Group>

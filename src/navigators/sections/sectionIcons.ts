@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -15,6 +16,7 @@ export const SECTION_ICONS: Record<SectionName, IconComponent> = {
   Cli: Terminal,
   PubSub: Radio,
   Bulk: Layers,
+  Transfer: ArrowRightLeft,
   Analysis: ChartPie,
   Server: Activity,
   Settings,

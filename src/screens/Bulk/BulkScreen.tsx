@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScreenTabs } from '../../components/ScreenTabs';
 import { SessionHeader } from '../../components/SessionHeader';
-import { Screen, SegmentedControl } from '../../components/ui';
-import { NARROW_CONTENT_WIDTH } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useJobLauncher } from '../../components/bulk/useJobLauncher';
 import type { ScreenProps } from '../../routes';
 import { bulkDraftChanged } from '../../store/bulkSlice';
-import { spacing } from '../../theme';
 import { CommandsTab } from './components/CommandsTab';
 import { PatternTab } from './components/PatternTab';
 import { usePrefill } from './hooks/usePrefill';
@@ -24,13 +22,11 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
   return (
     <Screen>
       <SessionHeader title={t('title')} />
-      <View style={styles.tabs}>
-        <SegmentedControl
-          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={(value) => dispatch(bulkDraftChanged({ tab: value }))}
-        />
-      </View>
+      <ScreenTabs
+        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={(value) => dispatch(bulkDraftChanged({ tab: value }))}
+      />
       {tab === 'batch' ? (
         <CommandsTab launchJob={launchJob} />
       ) : (
@@ -39,13 +35,3 @@ export function BulkScreen(props: ScreenProps<'Bulk'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: {
-    width: '100%',
-    maxWidth: NARROW_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Search from 'lucide-react-native/icons/search';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -12,11 +13,11 @@ import type { PatternUsage } from '../../../lib/patterns/PatternTable';
 import { formatPattern, getExactName } from '../../../lib/scan/pattern';
 import { PatternFacts } from '../components/PatternFacts';
 
-type PatternAction = 'keys' | 'ttl' | 'delete';
+type PatternAction = 'keys' | 'transfer' | 'ttl' | 'delete';
 
 /** The returned function shows a pattern's figures and actions, or opens the key if the pattern is one name. */
 export function useOpenPattern(report: AnalysisReport) {
-  const { t } = useTranslation(['analysis', 'common']);
+  const { t } = useTranslation(['analysis', 'common', 'transfer']);
   const navigation = useNavigation();
   const showSheet = useSheet();
   const openSection = useOpenSection();
@@ -33,6 +34,12 @@ export function useOpenPattern(report: AnalysisReport) {
         notice={<PatternFacts usage={usage} hasSizes={hasSizes(report)} />}
         options={[
           { value: 'keys', label: t('patterns.showKeys'), icon: Search },
+          {
+            value: 'transfer',
+            label: t('transfer:open'),
+            description: t('transfer:openDescription'),
+            icon: ArrowRightLeft,
+          },
           {
             value: 'ttl',
             label: t('patterns.setTtl'),
@@ -56,6 +63,7 @@ export function useOpenPattern(report: AnalysisReport) {
       rules: report.patterns.rules,
     };
     if (action === 'keys') openSection('Keys', source);
+    else if (action === 'transfer') openSection('Transfer', source);
     else if (action) openSection('Bulk', { ...source, tab: action });
   };
 }

@@ -27,6 +27,7 @@ import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyCount } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { startKeyJob } from '../../../store/bulkJobThunks';
+import { BackupButton } from './BackupButton';
 
 interface KeyActionBarProps {
   kind: KeyAction['kind'];
@@ -42,17 +43,25 @@ export function KeyActionBar({
   ttlForm,
   launchJob,
 }: KeyActionBarProps) {
-  const { t } = useTranslation('bulk');
+  const { t } = useTranslation(['bulk', 'transfer']);
   const canWrite = useCanWrite();
   const { submitWrite } = useWrite();
   const patternText = useAppSelector((state) => state.bulk.patternText);
+  const backup = useAppSelector((state) => state.transfer.transfers.backup);
+  const hasBackup = kind === 'delete' && backup?.phase === 'exported';
   const ttlOptions = parseTtlForm(ttlForm);
   const count = keys.length;
 
   const runJob = async (action: KeyAction, request: WriteRequest) => {
     Keyboard.dismiss();
     const content = <UnreachableNodesNotice addresses={unreachableNodes} />;
-    const job = { action, keys, patternText, uncountedNodes: unreachableNodes };
+    const job = {
+      action,
+      keys,
+      patternText,
+      uncountedNodes: unreachableNodes,
+      hasBackup,
+    };
     const { error } = await submitWrite({ ...request, content }, (writer) =>
       launchJob(startKeyJob(writer, job)),
     );
@@ -63,7 +72,10 @@ export function KeyActionBar({
       { kind: 'delete' },
       {
         title: t('delete.title', { count }),
-        message: t('delete.message', { pattern: markCode(patternText.trim()) }),
+        message: t(
+          hasBackup ? 'transfer:exported.deleteMessage' : 'delete.message',
+          { pattern: markCode(patternText.trim()) },
+        ),
         confirmLabel: t('delete.button', { count }),
         isDestructive: true,
         typedConfirmation: { acceptedTexts: [patternText.trim()] },
@@ -83,12 +95,13 @@ export function KeyActionBar({
   const operation = ttlOptions ? getTtlOperation(ttlOptions) : 'expire';
   return (
     <BottomBar isNarrow>
+      {kind === 'delete' && <BackupButton keys={keys} />}
       {kind === 'delete' ? (
         <Button
           variant="danger"
           icon={Trash}
           label={t('delete.button', { count })}
-          isDisabled={!canWrite}
+          isDisabled={!canWrite || (hasBackup && !backup.isSaved)}
           onPress={deleteKeys}
         />
       ) : (

@@ -1,7 +1,11 @@
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
+import { FailureList } from '../../../components/bulk/FailureList';
 import { TtlJobFields } from '../../../components/bulk/TtlJobFields';
+import { CancelTransferBar } from '../../../components/transfer/CancelTransferBar';
+import { ExportResult } from '../../../components/transfer/ExportResult';
+import { TransferStatus } from '../../../components/transfer/TransferStatus';
 import {
   EmptyState,
   Notice,
@@ -13,10 +17,10 @@ import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectActiveConnection } from '../../../store/selectors';
+import { isRunning } from '../../../store/transferSlice';
 import { useVisibleJob } from '../hooks/useVisibleJob';
 import { CancelJobBar } from './CancelJobBar';
 import { CountCard } from './CountCard';
-import { FailureList } from './FailureList';
 import { JobCard } from './JobCard';
 import { KeyActionBar } from './KeyActionBar';
 import { KeySample } from './KeySample';
@@ -41,6 +45,9 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
   const isReadOnly = useAppSelector(
     (state) => selectActiveConnection(state)?.isReadOnly,
   );
+  const backup = useAppSelector((state) =>
+    kind === 'delete' ? state.transfer.transfers.backup : undefined,
+  );
   const ttlForm = { ttlText, isOnlyWithoutTtl };
   const hasMatches =
     !isJobRunning && count?.status === 'finished' && count.keys.length > 0;
@@ -51,7 +58,17 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
         <PatternRow />
         {isReadOnly && <Notice message={t('readOnly')} />}
         {job && <JobCard job={job} />}
-        {job && job.kind !== 'batch' && <FailureList report={job.report} />}
+        {job && job.kind !== 'batch' && (
+          <FailureList
+            title={t('job.failures')}
+            failures={job.report.failures}
+            totalCount={job.report.counts.failed}
+          />
+        )}
+        {backup && <TransferStatus kind="backup" />}
+        {backup?.phase === 'exported' && (
+          <ExportResult kind="backup" exported={backup} />
+        )}
         {count && !isJobRunning && <CountCard count={count} kind={kind} />}
         {hasMatches && kind === 'ttl' && (
           <TtlJobFields
@@ -73,7 +90,8 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
         )}
       </ScreenScrollView>
       {isJobRunning && <CancelJobBar />}
-      {hasMatches && (
+      {hasMatches && isRunning(backup) && <CancelTransferBar kind="backup" />}
+      {hasMatches && !isRunning(backup) && (
         <KeyActionBar
           kind={kind}
           keyCount={count}

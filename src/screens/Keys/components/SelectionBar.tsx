@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDeleteKeys } from '../../../components/write/useDeleteKeys';
 import { useSelectionTtlJob } from '../../../components/bulk/useSelectionTtlJob';
 import { useCanWrite } from '../../../hooks/useCanWrite';
+import { useOpenSection } from '../../../hooks/useOpenSection';
 import type { ByteString } from '../../../lib/bytes/byteString';
 
 interface SelectionBarProps {
@@ -15,8 +17,9 @@ interface SelectionBarProps {
 }
 
 export function SelectionBar({ selectedNames, onDone }: SelectionBarProps) {
-  const { t } = useTranslation(['browser', 'common']);
+  const { t } = useTranslation(['browser', 'common', 'transfer']);
   const canWrite = useCanWrite();
+  const openSection = useOpenSection();
   const deleteKeys = useDeleteKeys();
   const setTtl = useSelectionTtlJob();
   // Both actions report their own failures.
@@ -29,6 +32,13 @@ export function SelectionBar({ selectedNames, onDone }: SelectionBarProps) {
 
   return (
     <BottomBar>
+      <Button
+        variant="secondary"
+        icon={ArrowRightLeft}
+        label={t('transfer:open')}
+        isDisabled={isPending || selectedNames.size === 0}
+        onPress={() => openSection('Transfer', { keys: [...selectedNames] })}
+      />
       <ButtonRow>
         <Button
           variant="secondary"

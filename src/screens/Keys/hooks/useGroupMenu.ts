@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Copy from 'lucide-react-native/icons/copy';
 import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
@@ -11,7 +12,7 @@ import { formatPrefixPattern } from '../../../lib/scan/pattern';
 
 /** The returned function offers the actions for all keys under a prefix. */
 export function useGroupMenu(onSearch: (patternText: string) => void) {
-  const { t } = useTranslation('browser');
+  const { t } = useTranslation(['browser', 'transfer']);
   const showMenu = useMenu();
   const openSection = useOpenSection();
   const copy = useCopy();
@@ -29,11 +30,18 @@ export function useGroupMenu(onSearch: (patternText: string) => void) {
             description: t('openInBulkDescription'),
             icon: Layers,
           },
+          {
+            value: 'transfer',
+            label: t('transfer:open'),
+            description: t('transfer:openDescription'),
+            icon: ArrowRightLeft,
+          },
           { value: 'copy', label: t('group.copyPattern'), icon: Copy },
         ],
       });
       if (action === 'search') onSearch(pattern);
       if (action === 'bulk') openSection('Bulk', { pattern });
+      if (action === 'transfer') openSection('Transfer', { pattern });
       if (action === 'copy') copy(pattern);
     },
     [copy, onSearch, openSection, showMenu, t],

@@ -25,6 +25,7 @@ export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
 export { default as storage } from './storage.json';
 export { default as streams } from './streams.json';
+export { default as transfer } from './transfer.json';
 export { default as transport } from './transport.json';
 export { default as value } from './value.json';
 export { default as watch } from './watch.json';

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { formatSize } from '../../lib/format';
+import type { ExportedTransfer, ExportKind } from '../../store/transferSlice';
+import { discardTransfer } from '../../store/transferThunks';
+import { FailureList } from '../bulk/FailureList';
+import { JobSummary } from '../bulk/JobSummary';
+import { Text } from '../ui';
+import { SourceNotices } from './SourceNotices';
+
+interface ExportResultProps {
+  kind: ExportKind;
+  exported: ExportedTransfer;
+}
+
+export function ExportResult({ kind, exported }: ExportResultProps) {
+  const { t } = useTranslation('transfer');
+  const dispatch = useAppDispatch();
+  const { report, fileName, byteCount, isSaved } = exported;
+  const saveState = isSaved ? 'saved' : 'unsaved';
+  const hasProblem =
+    (kind === 'backup' && !isSaved) ||
+    report.failureCount + report.unreachableNodes.length > 0;
+
+  return (
+    <>
+      <JobSummary
+        state={hasProblem ? 'problem' : 'success'}
+        title={t(`exported.${kind}.${saveState}`, { count: report.keyCount })}
+        subtitle={`${fileName} · ${formatSize(byteCount)}`}
+        onDismiss={() => dispatch(discardTransfer(kind))}
+      >
+        <Text color="secondaryText">
+          {t(`exported.${kind}.${saveState}Message`)}
+        </Text>
+      </JobSummary>
+      <SourceNotices report={report} />
+      <FailureList
+        title={t('leftOut', { count: report.failureCount })}
+        failures={report.failures}
+        totalCount={report.failureCount}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ByteString } from '../bytes/byteString';
+import type { ErrorInfo } from '../errors';
+import { runTaskInSlices, type Task } from '../task';
+import { type DifferenceSummary, summarizeDifference } from './keyDifference';
+import {
+  extendOutline,
+  hasSameContent,
+  hasSameExpiry,
+  type KeyOutline,
+} from './KeyOutline';
+import type { KeyReader, ReadResult } from './read/KeyReader';
+
+export type Comparison =
+  | { status: 'identical' }
+  | { status: 'different'; summary: DifferenceSummary }
+  | { status: 'unreadable'; error: ErrorInfo };
+
+function compareOutlines(current: KeyOutline, stored: KeyOutline): Comparison {
+  const isContentSame = hasSameContent(current, stored);
+  if (isContentSame && hasSameExpiry(current, stored)) {
+    return { status: 'identical' };
+  }
+  const summary: DifferenceSummary = isContentSame
+    ? { kind: 'expiry' }
+    : summarizeDifference(current, stored);
+  return { status: 'different', summary };
+}
+
+/** Compares `storedKeys` with the server's keys of the same names. The result lacks the keys that the server lacks. */
+export async function compareKeys(
+  keyReader: KeyReader,
+  storedKeys: readonly KeyOutline[],
+): Promise<Map<ByteString, Comparison>> {
+  const storedByKey = new Map(storedKeys.map((stored) => [stored.key, stored]));
+  const comparisons = new Map<ByteString, Comparison>();
+  let openOutline: KeyOutline | undefined;
+
+  function* addResult({ parts, failures }: ReadResult): Task<void> {
+    for (const part of parts) {
+      const current = extendOutline(openOutline, part);
+      openOutline = part.hasMore ? current : undefined;
+      const stored = storedByKey.get(part.key);
+      if (stored && !part.hasMore) {
+        comparisons.set(part.key, compareOutlines(current, stored));
+      }
+      yield;
+    }
+    for (const { key, error } of failures) {
+      // Such a key exists, so the user can still choose to replace it.
+      const isDifferent = error.code.startsWith('transfer.');
+      comparisons.set(
+        key,
+        isDifferent
+          ? { status: 'different', summary: { kind: 'notCompared' } }
+          : { status: 'unreadable', error },
+      );
+    }
+  }
+
+  for await (const result of keyReader.read([...storedByKey.keys()])) {
+    await runTaskInSlices(addResult(result));
+  }
+  return comparisons;
+}
