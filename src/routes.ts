@@ -4,6 +4,7 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { QueueId } from './lib/bullmq/layout';
 import type { ByteString } from './lib/bytes/byteString';
 import type { Endpoint } from './lib/connection/Connector';
 import type { PatternRules } from './lib/patterns/PatternRules';
@@ -32,6 +33,7 @@ export type SectionParams = {
   /** `keys` is a selection, in place of a pattern. */
   Transfer: (Partial<KeySourceParams> & { keys?: ByteString[] }) | undefined;
   Analysis: undefined;
+  Queues: undefined;
   Server: ServerLocation | undefined;
   Settings: undefined;
 };
@@ -51,6 +53,8 @@ type StackParams = {
   StreamFollow: { keyName: ByteString };
   /** `shouldStart` is for a control that has already said what a recording costs. */
   Record: { node?: Endpoint; keyName?: ByteString; shouldStart?: boolean };
+  Queue: { queue: QueueId };
+  QueueJob: { queue: QueueId; jobId: ByteString };
   NewKey: undefined;
   Changes: undefined;
   Licenses: undefined;

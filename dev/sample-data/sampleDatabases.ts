@@ -1,11 +1,11 @@
 import type { Command } from '../../src/lib/resp/encodeCommands';
 import type { ConnectionSeed } from '../AppSeed';
+import { createBullMqData } from './bullMqData';
 import {
   createCheckoutData,
   createEmailQueue,
   createLeaderboard,
 } from './checkoutData';
-import { createStuckStream } from './queueData';
 import {
   createHashCommand,
   createHexId,
@@ -15,6 +15,7 @@ import {
   mapRange,
   pickItem,
 } from './sampleValues';
+import { createStuckStream } from './streamData';
 
 interface SampleDatabase {
   connection: Pick<ConnectionSeed, 'name' | 'group' | 'isReadOnly'>;
@@ -55,6 +56,7 @@ export const SAMPLE_DATABASES: SampleDatabase[] = [
       ...createEmailQueue('queue:emails', 180),
       ...createEmailQueue('queue:emails:failed', 4),
       ...createStuckStream('queue:fulfillment'),
+      ...createBullMqData(),
     ],
   },
   {

@@ -56,15 +56,16 @@ function JobRow({ title, detail, fraction, onPress }: JobRowProps) {
 }
 
 interface DrawerJobProgressProps {
-  onSelect: (sectionName: 'Bulk' | 'Analysis' | 'Transfer') => void;
+  onSelect: (sectionName: 'Bulk' | 'Analysis' | 'Transfer' | 'Queues') => void;
 }
 
 /** The running jobs, and a bulk job that stopped early until its result is dismissed. */
 export function DrawerJobProgress({ onSelect }: DrawerJobProgressProps) {
-  const { t } = useTranslation('analysis');
+  const { t } = useTranslation(['analysis', 'queueOperations']);
   const dispatch = useAppDispatch();
   const job = useAppSelector((state) => state.bulk.job);
   const analysis = useAppSelector((state) => state.analysis.run);
+  const queueOperation = useAppSelector((state) => state.queueOperation);
   const transfers = useAppSelector((state) => state.transfer.transfers);
 
   const openTransfer = (kind: TransferKind) => {
@@ -105,6 +106,14 @@ export function DrawerJobProgress({ onSelect }: DrawerJobProgressProps) {
           )
         );
       })}
+      {queueOperation && (
+        <JobRow
+          title={queueOperation.title}
+          detail={t('queueOperations:progress', { ...queueOperation })}
+          fraction={queueOperation.doneCount / queueOperation.totalCount}
+          onPress={() => onSelect('Queues')}
+        />
+      )}
       {analysis?.report.status === 'running' && (
         <JobRow
           title={t('running')}

@@ -10,6 +10,8 @@ import { ImportConnectionsScreen } from '../screens/ImportConnections/ImportConn
 import { KeyDetailScreen } from '../screens/KeyDetail/KeyDetailScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
+import { QueueScreen } from '../screens/Queue/QueueScreen';
+import { QueueJobScreen } from '../screens/QueueJob/QueueJobScreen';
 import { StreamFollowScreen } from '../screens/StreamFollow/StreamFollowScreen';
 import { RecordScreen } from '../screens/Server/record/RecordScreen';
 import { ValueScreen } from '../screens/Value/ValueScreen';
@@ -72,6 +74,8 @@ export function AppNavigator() {
         <Stack.Screen name="ConsumerGroup" component={ConsumerGroupScreen} />
         <Stack.Screen name="StreamFollow" component={StreamFollowScreen} />
         <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="Queue" component={QueueScreen} />
+        <Stack.Screen name="QueueJob" component={QueueJobScreen} />
         <Stack.Screen name="NewKey" component={NewKeyScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

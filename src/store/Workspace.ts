@@ -1,5 +1,6 @@
 import { KeyBrowser } from '../lib/browser/KeyBrowser';
 import { createKeyQuery } from '../lib/browser/KeyQuery';
+import { BacklogHistory } from '../lib/bullmq/BacklogHistory';
 import { CliConsole } from '../lib/cli/CliConsole';
 import { ClientMonitor } from '../lib/clients/ClientMonitor';
 import type { Session } from '../lib/connection/Session';
@@ -26,6 +27,7 @@ export class Workspace {
   readonly bulkJob = new JobSlot();
   readonly analysisJob = new JobSlot();
   readonly queueJob = new JobSlot();
+  readonly backlogHistory = new BacklogHistory();
   readonly transfers = {
     copy: new TransferSlot(),
     import: new TransferSlot(),

@@ -27,4 +27,6 @@ export interface KeyBody<Value> {
   Component: ComponentType<KeyBodyProps<Value>>;
   /** The figure beside TTL and memory, such as the element count. */
   getStat?: (value: Value) => KeyStat | undefined;
+  /** The IDs of a collection's first elements, such as the fields of a hash. */
+  listElementIds?: (value: Value) => ByteString[];
 }

@@ -4,6 +4,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { MISSING_TYPE } from '../../lib/keys/keyType';
 import { spacing } from '../../theme';
+import { QueueLink } from '../queues/QueueLink';
 import { ScreenScrollView, SkeletonRows } from '../ui';
 import { useKeySnapshot } from './hooks/useKeySnapshot';
 import type { KeyBody } from './KeyBody';
@@ -67,6 +68,12 @@ export function KeyView<Value>({
         metadata={metadata}
         stat={stat}
         onDeleted={onClose}
+      />
+      <QueueLink
+        keyName={keyName}
+        fieldNames={
+          value === undefined ? undefined : body?.listElementIds?.(value)
+        }
       />
       <KeyNotices
         displayedType={type}

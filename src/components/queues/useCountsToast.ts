@@ -4,7 +4,7 @@ import type { WriteOutcome } from '../../lib/write/WriteOutcome';
 import { showErrorToast } from '../ui';
 import { useChangeToast } from '../write/useChangeToast';
 
-export type OperationKind = 'acknowledge' | 'claim' | 'trim';
+export type OperationKind = 'acknowledge' | 'claim' | 'trim' | 'retry';
 
 /** The returned function reports a write that recorded counts, with the cause if it failed. */
 export function useCountsToast() {

@@ -68,9 +68,11 @@ export interface GroupSnapshot {
   range?: PendingRange;
 }
 
-/** No command tests an ID without reading its entry, so the check ends at a byte limit. */
+/** No command tests an ID without reading its entry, so the check ends at a byte limit, and skips a stream of very large entries. */
 const DELETED_IDS_SCRIPT = `${ENTRY_CHECK_FUNCTIONS}
-local deleted = {}
+local deleted, usage = {}, redis.pcall('MEMORY', 'USAGE', KEYS[1])
+local length = redis.call('XLEN', KEYS[1])
+if type(usage) == 'number' and length > 0 and usage / length > ${MAX_READ_BYTE_COUNT} then return deleted end
 for _, row in ipairs(redis.call('XPENDING', KEYS[1], unpack(ARGV))) do
   if readBytes >= ${PART_BYTE_LIMIT} then break end
   if not hasEntry(row[1]) then deleted[#deleted + 1] = row[1] end

@@ -20,6 +20,7 @@ const SECTION_NAMES = [
   'Keys',
   'Cli',
   'PubSub',
+  'Queues',
   'Bulk',
   'Transfer',
   'Analysis',

@@ -5,6 +5,7 @@ import { CliScreen } from '../../screens/Cli/CliScreen';
 import { ConnectionsScreen } from '../../screens/Connections/ConnectionsScreen';
 import { KeysScreen } from '../../screens/Keys/KeysScreen';
 import { PubSubScreen } from '../../screens/PubSub/PubSubScreen';
+import { QueuesScreen } from '../../screens/Queues/QueuesScreen';
 import { ServerScreen } from '../../screens/Server/ServerScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import { TransferScreen } from '../../screens/Transfer/TransferScreen';
@@ -29,6 +30,7 @@ export function SectionsScreen() {
         <Sections.Screen name="Keys" component={KeysScreen} />
         <Sections.Screen name="Cli" component={CliScreen} />
         <Sections.Screen name="PubSub" component={PubSubScreen} />
+        <Sections.Screen name="Queues" component={QueuesScreen} />
         <Sections.Screen name="Bulk" component={BulkScreen} />
         <Sections.Screen name="Transfer" component={TransferScreen} />
         <Sections.Screen name="Analysis" component={AnalysisScreen} />

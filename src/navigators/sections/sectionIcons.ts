@@ -4,6 +4,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Database from 'lucide-react-native/icons/database';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import Radio from 'lucide-react-native/icons/radio';
 import Settings from 'lucide-react-native/icons/settings';
 import Terminal from 'lucide-react-native/icons/terminal';
@@ -15,6 +16,7 @@ export const SECTION_ICONS: Record<SectionName, IconComponent> = {
   Keys: KeyRound,
   Cli: Terminal,
   PubSub: Radio,
+  Queues: ListTodo,
   Bulk: Layers,
   Transfer: ArrowRightLeft,
   Analysis: ChartPie,

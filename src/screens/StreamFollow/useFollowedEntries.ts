@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useCanPoll } from '../../hooks/useCanPoll';
+import { useLastError } from '../../hooks/useLastError';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import type { ByteString } from '../../lib/bytes/byteString';
 import type { EntryId } from '../../lib/streams/entryId';
@@ -38,11 +39,12 @@ export function useFollowedEntries(key: ByteString, isPaused: boolean) {
   const isFollowing = useCanPoll() && !isPaused;
   const [afterId, setAfterId] = useState<EntryId>();
   const [state, setState] = useState<FollowState>({});
-  const { data, error, reload } = useServerQuery(
+  const { data, reload, ...query } = useServerQuery(
     newEntriesQuery,
     { key, afterId },
     isFollowing ? getPollDelayMs : undefined,
   );
+  const error = useLastError(query);
   if (data && data !== state.reading) setState(addReading(state, data));
 
   const newestId = data?.entries[0]?.id;

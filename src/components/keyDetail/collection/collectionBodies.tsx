@@ -25,6 +25,7 @@ export function createCollectionBody<Element extends CollectionElement>(
 ): KeyBody<ElementPage<Element>> {
   return {
     getStat: ({ totalCount }) => getCountStat(view.collection.type, totalCount),
+    listElementIds: ({ elements }) => elements.map(({ id }) => id),
     Component: (props) => <CollectionBody {...props} view={view} />,
   };
 }

@@ -122,6 +122,6 @@ export function GroupHeader({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  selectButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  selectButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
   filter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useCanPoll } from '../../../hooks/useCanPoll';
+import { useLastError } from '../../../hooks/useLastError';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import type { ErrorInfo } from '../../../lib/errors';
 import { MISSING_TYPE } from '../../../lib/keys/keyType';
 import {
   addSample,
@@ -16,7 +16,7 @@ export function useKeyWatch(key: ByteString, initialType: string | undefined) {
   const canPoll = useCanPoll();
   const [type, setType] = useState(initialType);
   const [history, setHistory] = useState<WatchHistory>({ events: [] });
-  const { data, error, isRefreshing, isLoading, reload } = useServerQuery(
+  const { data, reload, ...query } = useServerQuery(
     keySampleQuery,
     { key, type },
     canPoll ? getSampleDelayMs : undefined,
@@ -26,9 +26,6 @@ export function useKeyWatch(key: ByteString, initialType: string | undefined) {
     if (data.type !== MISSING_TYPE) setType(data.type);
   }
 
-  // The query has no error while it reads, which would make the notice flicker.
-  const [lastError, setLastError] = useState<ErrorInfo>();
-  if (!isRefreshing && !isLoading && error !== lastError) setLastError(error);
-
-  return { ...history, error: lastError, isWatching: canPoll, reload };
+  const error = useLastError(query);
+  return { ...history, error, isWatching: canPoll, reload };
 }

@@ -19,6 +19,7 @@ export { default as latency } from './latency.json';
 export { default as lock } from './lock.json';
 export { default as pubsub } from './pubsub.json';
 export { default as queueOperations } from './queueOperations.json';
+export { default as queues } from './queues.json';
 export { default as record } from './record.json';
 export { default as server } from './server.json';
 export { default as settings } from './settings.json';
