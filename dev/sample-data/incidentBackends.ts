@@ -63,6 +63,9 @@ async function startFullCacheBackend(): Promise<Backend> {
     ['SET', HOT_KEY, encodeJson({ expressCheckout: true, giftCards: false })],
     ['EVAL', SEED_PLAYERS_SCRIPT, 1, 'leaderboard:global', PLAYER_COUNT],
   ]);
+  // The hot key starts with the access counter that hours of reads would give it.
+  const dump = await cache.readText('DUMP', HOT_KEY);
+  await cache.client.run('RESTORE', HOT_KEY, 0, dump, 'REPLACE', 'FREQ', 240);
   await cache.client.seedKeys(PAGE_COUNT, createPageWrite);
   await cache.client.run('SLOWLOG', 'RESET');
   const stopClients = [

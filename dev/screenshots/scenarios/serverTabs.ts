@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { pressButton, typeText, waitForText } from '../../browser/pageActions';
+import { MAX_LISTED_CLIENT_COUNT } from '../../../src/lib/server/clients';
 import { AdminClient } from '../../server/AdminClient';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
 import {
@@ -63,7 +64,7 @@ async function seedDenials({ server, link }: ScenarioEnvironment) {
 
 async function openIncidentLatency(page: Page) {
   await openServer(page, 'Cache EU');
-  await pressButton(page, /See the calls/);
+  await pressButton(page, /SORT is slow/);
   await waitForText(page, /^Server time, last ([5-9]|10) s/);
 }
 
@@ -129,6 +130,19 @@ export const scenarios: Scenario[] = [
       await openTab(page, 'Clients', 'cart-worker');
       await pressButton(page, /^cart-worker/);
     },
+  },
+  {
+    screen: 'server',
+    state: 'clients-large',
+    devices: ['phone'],
+    prepare: async ({ link, addCleanup }) => {
+      for (let index = 0; index < MAX_LISTED_CLIENT_COUNT; index++) {
+        const client = new AdminClient(link);
+        addCleanup(() => client.close());
+        await client.run('PING');
+      }
+    },
+    run: ({ page }) => openTab(page, 'Clients', 'Load the list'),
   },
   {
     screen: 'server',

@@ -32,7 +32,7 @@ describe('OBJECT FREQ', () => {
   });
 
   test('ranks the most used key first', async () => {
-    await server.seedKeys(3000, (index) => ['SET', `key:${index}`, 1]);
+    await server.seedKeys(3000, (index) => ['SET', `key:${index}`, 'value']);
     await server.seedKeys(2000, () => ['GET', 'key:1234']);
     const { session } = await openNode();
 

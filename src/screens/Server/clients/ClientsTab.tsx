@@ -84,7 +84,7 @@ function Clients({ content, ...props }: ClientsProps) {
     <>
       {isLarge && (
         <Notice
-          message={t('large.listedAt', { time, size })}
+          message={t('large.listedAt', { time, size, count: clientCount })}
           action={{
             label: t(loadList.isPending ? 'large.loading' : 'large.reload'),
             onPress: () => loadList.run(),

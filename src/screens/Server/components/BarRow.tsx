@@ -6,6 +6,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { formatPercent } from '../../../lib/format';
 import { spacing, useLayout } from '../../../theme';
 
 interface BarRowProps {
@@ -13,8 +14,8 @@ interface BarRowProps {
   figures?: ReactNode;
   /** From 0 to 1. */
   fraction: number;
-  /** What the bar stands for, shown at its end. */
-  barLabel: string;
+  /** Shown at the end of the bar. */
+  barLabel?: string;
   /** Shown below the bar. */
   footer?: ReactNode;
   onPress?: () => unknown;
@@ -38,16 +39,18 @@ export function BarRow({
       </View>
       <View style={styles.line}>
         <View aria-hidden style={styles.fill}>
-          <ProgressBar label={barLabel} progress={fraction} />
+          <ProgressBar label={formatPercent(fraction)} progress={fraction} />
         </View>
-        <Text
-          variant="caption"
-          color="secondaryText"
-          align="right"
-          style={styles.barLabel}
-        >
-          {barLabel}
-        </Text>
+        {barLabel !== undefined && (
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="right"
+            style={styles.barLabel}
+          >
+            {barLabel}
+          </Text>
+        )}
       </View>
       {footer}
     </>
@@ -64,7 +67,11 @@ export function BarRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
+  row: {
+    gap: spacing.xs,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   barLabel: { minWidth: 52 },

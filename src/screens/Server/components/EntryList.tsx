@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingLeft: spacing.xs,

@@ -1,6 +1,6 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   CARD_PADDING,
   Notice,
@@ -26,6 +26,8 @@ import { formatP99 } from './formatLatencyReport';
 
 /** The slow log's default threshold. */
 const SLOW_CALL_MS = 10;
+/** Fewer can be this tab's own reads, where an ACL denies them. */
+const MIN_PINNED_FAILURE_COUNT = 3;
 
 interface CommandRowProps {
   command: CommandLoad;
@@ -43,9 +45,19 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
   return (
     <BarRow
       title={
-        <Text variant="data" weight="bold" color="accentText">
-          {name}
-        </Text>
+        <View style={styles.title}>
+          <Text
+            variant="data"
+            weight="bold"
+            color="accentText"
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {formatLatency(serverTimeMs)}
+          </Text>
+        </View>
       }
       figures={
         <>
@@ -64,7 +76,6 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
         </>
       }
       fraction={serverTimeMs / totalTimeMs}
-      barLabel={formatLatency(serverTimeMs)}
       footer={
         failureRate > 0 && (
           <Text variant="caption" color="dangerText">
@@ -147,7 +158,9 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
           items={commands}
           initialCount={3}
           getKey={({ name }) => name}
-          isPinned={({ failureRate }) => failureRate > 0}
+          isPinned={({ failureRate }) =>
+            (failureRate * durationMs) / 1000 >= MIN_PINNED_FAILURE_COUNT
+          }
           renderItem={(command) => (
             <CommandRow {...{ command, totalTimeMs, hasP99 }} />
           )}
@@ -162,6 +175,13 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
 }
 
 const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
   durationColumn: { minWidth: 68 },
   heading: { textTransform: 'uppercase', letterSpacing: 0.3 },
   lastHeading: { marginLeft: 2, marginRight: CARD_PADDING - spacing.xs },
