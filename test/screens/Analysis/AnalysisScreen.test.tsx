@@ -76,6 +76,43 @@ test('deleting a pattern leaves the keys outside the analyzed glob', async () =>
   expect(await server.run('KEYS', '*')).toEqual(['shop:8:cart']);
 });
 
+async function openLockPattern() {
+  await server.run('MSET', 'lock:1', 1, 'lock:2', 1, 'lock:config', 1);
+  await analyzeSmallDatabase();
+  await pressButton(/^lock:\*, 2 strings/);
+}
+
+test('a pattern shows how long its keys have been idle', async () => {
+  await openLockPattern();
+
+  expect(
+    await screen.findByText(/^Typically idle for .* Of 2 sampled keys/),
+  ).toBeOnTheScreen();
+});
+
+test('the deletion of a pattern states the bytes that it frees', async () => {
+  await openLockPattern();
+  const byteCount = 2 * Number(await server.run('MEMORY', 'USAGE', 'lock:1'));
+
+  await pressButton('Delete');
+
+  expect(
+    await findStat(`≈ ${byteCount} B`, 'freed by deleting'),
+  ).toBeOnTheScreen();
+});
+
+test('Set TTL on a pattern leaves the other keys that its glob matches', async () => {
+  await openLockPattern();
+  await pressButton('Set TTL');
+  await typeText('TTL in seconds', '600');
+
+  await pressButton('Set TTL on 2 keys');
+  await pressButton('Set TTL');
+
+  await findStat('2', 'given a TTL');
+  expect(await server.run('TTL', 'lock:config')).toBe(-1);
+});
+
 test('a second analysis shows the pattern that is new', async () => {
   await analyzeSmallDatabase();
   await server.run('MSET', 'user:1:recs', 1, 'user:2:recs', 1);

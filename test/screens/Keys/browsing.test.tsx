@@ -177,6 +177,22 @@ test('a pinned key opens from the recent patterns after a restart', async () => 
   expect(await screen.findByDisplayValue('dark-mode')).toBeOnTheScreen();
 });
 
+test('a pinned pattern stays when the recent ones are cleared', async () => {
+  await renderApp({ server });
+  await searchKeys('pinned:*');
+  await searchKeys('recent:*');
+  await pressButton('Pinned and recent');
+  await pressButton('Pin pinned:*');
+
+  await pressButton(/^Clear recent/);
+  await pressButton('Pinned and recent');
+
+  expect(
+    await screen.findByRole('button', { name: 'pinned:*' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'recent:*' })).toBeNull();
+});
+
 test('sorting by size fetches the sizes of the rows that are off screen', async () => {
   await server.seedKeys(1000, (id) => ['SET', `k:${id}`, 'x'.repeat(id)]);
   await server.run('SET', 'largest', 'x'.repeat(9000));

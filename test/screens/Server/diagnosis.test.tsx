@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createConnectionSeed } from '../../support/createConnectionSeed';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -123,6 +123,20 @@ describe('Check all', () => {
     expect(screen.getByText('1 of 2 needs attention')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Fine, .*Healthy/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Full, .*Out of memory/)).toBeOnTheScreen();
+  });
+
+  test('starts when the list is pulled down', async () => {
+    const seed = createConnectionSeed(await startTestNode(), { name: 'Fine' });
+    await renderApp({ connections: [seed] });
+    await screen.findByText('Not checked yet');
+    const [list] = screen.container.queryAll(
+      ({ props }) => props.refreshControl !== undefined,
+    );
+
+    await act(list.props.refreshControl.props.onRefresh);
+
+    expect(await screen.findByText('The server is healthy')).toBeOnTheScreen();
+    await screen.findByText('Checked just now');
   });
 
   test('a row with a finding opens that finding', async () => {
