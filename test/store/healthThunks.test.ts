@@ -3,6 +3,7 @@ import { startSentinelGroup } from '../../dev/server/startSentinelGroup';
 import { startSshServer } from '../../dev/server/startSshServer';
 import { waitUntil } from '../../dev/waitUntil';
 import { connectionsSaved } from '../../src/store/connectionsSlice';
+import { foregroundChanged } from '../../src/store/deviceSlice';
 import { checkAllConnections } from '../../src/store/healthThunks';
 import { selectConnection } from '../../src/store/selectors';
 import { openSession } from '../../src/store/sessionThunks';
@@ -83,6 +84,52 @@ test('a silent server delays no other', async () => {
 
   expect(getCheck()).toBeNull();
   await Promise.all([proxy.stop(), checking]);
+});
+
+test('twenty servers are dialed before any has answered', async () => {
+  const node = await startTestNode();
+  const proxy = await startLinkProxy(node);
+  proxy.holdReplies();
+  const { store } = await openTestStore(activeServer, {
+    connections: Array.from({ length: 20 }, (_, index) =>
+      createConnectionSeed(proxy, { name: `Server ${index}` }),
+    ),
+  });
+
+  const checking = store.dispatch(checkAllConnections());
+
+  await waitUntil(async () =>
+    (await node.readText('INFO')).includes('connected_clients:21\r'),
+  );
+  const checks = Object.values(store.getState().health.checks);
+  expect(
+    checks.filter((check) => check === null).length,
+  ).toBeGreaterThanOrEqual(20);
+  await Promise.all([proxy.stop(), checking]);
+});
+
+test('a socket that closes after the app left the foreground is no failure of the server', async () => {
+  const proxy = await startLinkProxy(activeServer);
+  proxy.holdReplies();
+  const { store, checkAll, getCheck } = await openStore(proxy);
+  const checking = checkAll();
+
+  store.dispatch(foregroundChanged(false));
+  store.dispatch(foregroundChanged(true));
+  await Promise.all([proxy.stop(), checking]);
+
+  expect(getCheck().state).toBe('unknown');
+});
+
+test('the denials of the app’s own handshake are no finding in a second check', async () => {
+  const node = await startTestNode();
+  const user = await node.client.createUser('~* +@all -client -slowlog -acl');
+  const { checkAll, getCheck } = await openStore(node, user);
+  await checkAll();
+
+  await checkAll();
+
+  expect(getCheck().state).toBe('healthy');
 });
 
 test('a server that denies INFO is unknown', async () => {

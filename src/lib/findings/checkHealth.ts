@@ -29,7 +29,7 @@ export type HealthCheck =
       nodeCount: number;
     };
 
-const INTERRUPTED_CHECK: HealthCheck = {
+export const INTERRUPTED_CHECK: HealthCheck = {
   state: 'unknown',
   error: { code: 'transport.cancelled' },
 };

@@ -6,7 +6,7 @@ import { formatDuration, formatLatency, formatPercent } from '../format';
 import { groupBy } from '../groupBy';
 import { getCallerName } from '../server/Call';
 import { MAX_SLOW_CALL_COUNT } from '../server/NodeProbe';
-import { getIncrease } from '../server/rates';
+import { findInterval, getIncrease, listSessionSamples } from '../server/rates';
 import type { RawSlowLogEntry } from '../server/slowLog';
 import type { Finding, NodeFacts } from './Finding';
 import { formatRate } from './formatRate';
@@ -23,6 +23,8 @@ const MAX_COMMAND_NAME_LENGTH = 32;
 const MIN_FAILED_SIGN_IN_COUNT = 3;
 const MIN_ERROR_COUNT = 5;
 const MIN_ERROR_FRACTION = 0.01;
+/** An older or restricted server refuses a few commands of each socket that the app opens. */
+const MIN_ERRORS_PER_SECOND = 1;
 /** Clients expect these, and act on them. */
 const ROUTINE_ERRORS = ['MOVED', 'ASK', 'REDIRECT', 'NOSCRIPT', 'BUSYGROUP'];
 const REFUSED_WRITE_ERRORS = ['OOM', 'READONLY', 'MISCONF', 'NOREPLICAS'];
@@ -118,7 +120,9 @@ export function findDenials({
   };
 }
 
-export function findErrors({ interval }: NodeFacts): Finding | undefined {
+export function findErrors({ history }: NodeFacts): Finding | undefined {
+  // An interval across sessions would include the errors of the app's own connect.
+  const interval = findInterval(listSessionSamples(history));
   if (interval === undefined) return undefined;
   const errors = [...interval.last.errorCounts]
     .filter(([name]) => !ROUTINE_ERRORS.includes(name))
@@ -134,7 +138,12 @@ export function findErrors({ interval }: NodeFacts): Finding | undefined {
       REFUSED_WRITE_ERRORS.includes(name) && count >= MIN_ERROR_COUNT,
   );
   const isFrequent =
-    errorCount >= Math.max(MIN_ERROR_COUNT, commandCount * MIN_ERROR_FRACTION);
+    errorCount >=
+    Math.max(
+      MIN_ERROR_COUNT,
+      commandCount * MIN_ERROR_FRACTION,
+      interval.seconds * MIN_ERRORS_PER_SECOND,
+    );
   const error = refusal ?? (isFrequent ? errors[0] : undefined);
   if (error === undefined) return undefined;
 

@@ -28,6 +28,8 @@ export function findFailedSnapshot({ info }: NodeFacts): Finding | undefined {
 }
 
 export function findFailedAppend({ info }: NodeFacts): Finding | undefined {
+  // Both fields keep their last error after the append-only file is turned off.
+  if (getField(info, 'aof_enabled') !== '1') return undefined;
   const hasFailed = (name: string) => getField(info, name) === 'err';
   const isWrite = hasFailed('aof_last_write_status');
   if (!isWrite && !hasFailed('aof_last_bgrewrite_status')) return undefined;

@@ -43,6 +43,16 @@ export function findInterval(
   return { first, last, seconds: durationMs / 1000 };
 }
 
+/** Returns the samples of the session that took the last one. */
+export function listSessionSamples(
+  history: readonly NodeSample[],
+): NodeSample[] {
+  const sessionId = history.at(-1)?.ownLookups?.sessionId;
+  return history.filter(
+    ({ ownLookups }) => ownLookups?.sessionId === sessionId,
+  );
+}
+
 export function getIncrease(
   interval: Interval | undefined,
   counter: CounterName,
@@ -98,9 +108,7 @@ function countForeignLookups(samples: readonly NodeSample[]) {
 /** Falls back to the samples since the app's latest lookups, if those dominate the last minute. */
 function countNodeLookups(history: readonly NodeSample[]) {
   const latest = history.at(-1)?.ownLookups;
-  const samples = history.filter(
-    ({ ownLookups }) => ownLookups?.sessionId === latest?.sessionId,
-  );
+  const samples = listSessionSamples(history);
   const laterSamples = samples.filter(
     ({ ownLookups }) =>
       ownLookups?.hitCount === latest?.hitCount &&

@@ -11,10 +11,6 @@ import { needsAttention } from '../../../src/lib/findings/Finding';
 import { listNodeHistory } from '../../../src/lib/server/metricHistory';
 import { findInterval } from '../../../src/lib/server/rates';
 import {
-  advanceStatus,
-  createStatus,
-} from '../../../src/lib/server/ServerStatus';
-import {
   listFindingsWith,
   startTestNode,
   watchServer,
@@ -138,7 +134,7 @@ describe('persistence', () => {
   });
 
   test('a failed rewrite of the append-only file is reported', async () => {
-    const node = await startTestNode();
+    const node = await startTestNode('appendonly yes');
     const { waitForFinding } = await watchServer(node);
     await rm(node.directory, { recursive: true });
 
@@ -161,6 +157,17 @@ describe('persistence', () => {
       title: 'The append-only file can’t be written',
     });
   });
+
+  test.each(['aof_last_write_status', 'aof_last_bgrewrite_status'])(
+    'an error in %s is no finding once the append-only file is off',
+    async (fieldName) => {
+      const { monitor } = await watchServer(await startTestNode());
+
+      const findings = listFindingsWith(monitor.status, { [fieldName]: 'err' });
+
+      expect(findings.filter(needsAttention)).toEqual([]);
+    },
+  );
 
   test('snapshots that have stopped are stale after two days', async () => {
     const node = await startTestNode();
