@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 /** In points. */
 const DOUBLE_TAP_DISTANCE = 32;
 
