@@ -114,6 +114,20 @@ describe('the connection in the header', () => {
     },
   );
 
+  test('keeps the tab of Server, to compare two servers', async () => {
+    await renderApp(createOptions());
+    await pressTab('Server');
+    await pressTab('Replicas');
+
+    await pressButton(SWITCHER);
+    await pressButton('Other');
+
+    await waitFor(() => {
+      expect(screen.getByLabelText('Other · db 1')).toBeOnTheScreen();
+      expect(screen.getByRole('tab', { name: 'Replicas' })).toBeSelected();
+    });
+  });
+
   test('disconnects, which closes every socket', async () => {
     const { recorder } = await renderApp({ server });
 

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
+import type { ServerTabName } from '../../lib/server/ServerLocation';
 import { AnalysisScreen } from '../../screens/Analysis/AnalysisScreen';
 import { BulkScreen } from '../../screens/Bulk/BulkScreen';
 import { CliScreen } from '../../screens/Cli/CliScreen';
@@ -16,6 +18,8 @@ export const INITIAL_SECTION = 'Connections';
 
 export function SectionsScreen() {
   const sessionId = useAppSelector((state) => state.session.active?.id);
+  // It outlives the session, so that two servers can be compared on one tab.
+  const [serverTab, setServerTab] = useState<ServerTabName>();
   return (
     <Sections.Navigator
       initialRouteName={INITIAL_SECTION}
@@ -34,7 +38,14 @@ export function SectionsScreen() {
         <Sections.Screen name="Bulk" component={BulkScreen} />
         <Sections.Screen name="Transfer" component={TransferScreen} />
         <Sections.Screen name="Analysis" component={AnalysisScreen} />
-        <Sections.Screen name="Server" component={ServerScreen} />
+        <Sections.Screen
+          name="Server"
+          component={ServerScreen}
+          initialParams={{ tab: serverTab }}
+          listeners={({ route }) => ({
+            state: () => setServerTab(route.params?.tab),
+          })}
+        />
       </Sections.Group>
     </Sections.Navigator>
   );

@@ -149,6 +149,20 @@ describe('Check all', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a row opens its finding although another server was left on another tab', async () => {
+    await checkServers();
+    await pressButton(/^Fine, /);
+    await pressTab('Server');
+    await pressTab('Replicas');
+    await openSection(/^(All c|C)onnections/);
+
+    await pressButton(/^Full, /);
+
+    expect(
+      await screen.findByRole('button', { name: 'Critical: Out of memory' }),
+    ).toBeOnTheScreen();
+  });
+
   test('the filter leaves the servers that need attention', async () => {
     await checkServers();
 

@@ -95,7 +95,7 @@ export function useConnectionActions() {
   const openKeys = (id: string) => openConnection(id, 'Keys');
 
   const openFindings = async (id: string) => {
-    // The active connection keeps its screens, where another tab may be open.
+    // Server otherwise opens on the tab that was last shown.
     if (await openConnection(id, 'Server')) {
       openSection('Server', { tab: 'overview' });
     }
