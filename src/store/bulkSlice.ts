@@ -98,6 +98,9 @@ export const bulkSlice = createSlice({
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(sessionOpened, sessionClosed), (state) => {
       state.count = undefined;
+      // The rules describe one database, and without them the glob would cover more.
+      if (state.rules) state.patternText = '';
+      state.rules = undefined;
     }),
   selectors: {
     selectIsJobRunning: (state) => state.job?.report.status === 'running',

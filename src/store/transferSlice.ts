@@ -110,7 +110,10 @@ export const transferSlice = createSlice({
     builder.addMatcher(isAnyOf(sessionOpened, sessionClosed), (state) => ({
       ...initialState,
       tab: state.tab,
-      source: { patternText: state.source.patternText },
+      // Without its rules, the glob of an analysis row would cover more keys.
+      source: state.source.rules
+        ? initialState.source
+        : { patternText: state.source.patternText },
     })),
   selectors: {
     selectIsTransferRunning: (state) =>

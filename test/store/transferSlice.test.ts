@@ -1,5 +1,8 @@
 import { sessionClosed } from '../../src/store/sessionSlice';
-import { transferDraftChanged, transferSlice } from '../../src/store/transferSlice';
+import {
+  transferDraftChanged,
+  transferSlice,
+} from '../../src/store/transferSlice';
 
 const { reducer, getInitialState } = transferSlice;
 
@@ -8,5 +11,7 @@ test('the pattern of an analysis row does not outlive its session', () => {
   const source = { patternText: 'lock:*', rules };
   const state = reducer(undefined, transferDraftChanged({ source }));
 
-  expect(reducer(state, sessionClosed()).source).toEqual(getInitialState().source);
+  expect(reducer(state, sessionClosed()).source).toEqual(
+    getInitialState().source,
+  );
 });

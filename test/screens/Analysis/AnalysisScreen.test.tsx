@@ -113,6 +113,20 @@ test('Set TTL on a pattern leaves the other keys that its glob matches', async (
   expect(await server.run('TTL', 'lock:config')).toBe(-1);
 });
 
+test('a pattern does not stay in Bulk for another database', async () => {
+  await openLockPattern();
+  await pressButton('Delete');
+  await screen.findByDisplayValue('lock:*');
+
+  await pressButton('Switch server or database');
+  await pressButton('db 3');
+
+  await waitFor(() => {
+    expect(screen.getByLabelText('Test server · db 3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pattern')).toHaveDisplayValue('');
+  });
+});
+
 test('a second analysis shows the pattern that is new', async () => {
   await analyzeSmallDatabase();
   await server.run('MSET', 'user:1:recs', 1, 'user:2:recs', 1);
