@@ -17,6 +17,12 @@ import { findP99Ms, type Histogram, parseHistograms } from './histogram';
 /** Redis 6.2 takes one section per INFO. */
 const INFO_SECTIONS = ['commandstats', 'errorstats', 'server'];
 
+/** What Keyloupe, like any monitoring tool, sends to watch a server. */
+const MONITORING_COMMAND =
+  /^(INFO|PING|COMMAND|COMMANDLOG|LATENCY|SLOWLOG|CONFIG|CLIENT)\b/;
+/** A monitoring command that takes more of the server's time ranks like any other. */
+const MAX_MONITORING_FRACTION = 0.01;
+
 /** What one command has cost over an interval. The rates are per second. */
 export interface CommandLoad {
   /** Such as `GET` or `CLIENT LIST`. */
@@ -32,7 +38,7 @@ export interface CommandLoad {
 
 export interface CommandInterval {
   durationMs: number;
-  /** The commands that were called, by server time. */
+  /** The commands that were called, by server time, with routine monitoring last. */
   commands: CommandLoad[];
   /** By the first word of the error, most frequent first. */
   errorRates: { name: string; rate: number }[];
@@ -116,11 +122,18 @@ function subtractReadings(next: Reading, baseline: Reading): CommandInterval {
     name,
     rate: toRate(count - (baseline.errorCounts.get(name) ?? 0)),
   }));
+  const isRoutine = ({ name, serverTimeMs }: CommandLoad) =>
+    MONITORING_COMMAND.test(name) &&
+    serverTimeMs < durationMs * MAX_MONITORING_FRACTION;
   return {
     durationMs,
     commands: commands
       .filter(({ callRate, failureRate }) => callRate + failureRate > 0)
-      .sort((first, second) => second.serverTimeMs - first.serverTimeMs),
+      .sort(
+        (first, second) =>
+          Number(isRoutine(first)) - Number(isRoutine(second)) ||
+          second.serverTimeMs - first.serverTimeMs,
+      ),
     errorRates: errorRates
       .filter(({ rate }) => rate > 0)
       .sort((first, second) => second.rate - first.rate),

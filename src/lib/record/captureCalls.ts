@@ -101,7 +101,7 @@ export async function captureCalls(
   const getElapsedMs = () =>
     isOver ? durationMs : Math.min(durationMs, Date.now() - startMs);
 
-  return new Promise((resolve, reject: (error: unknown) => void) => {
+  return new Promise((resolve, reject) => {
     const release = () => {
       timers.forEach(clearTimeout);
       clearInterval(progressTimer);
@@ -111,6 +111,10 @@ export async function captureCalls(
     };
     const finish = (outcome: Capture['outcome']) => {
       resolve({ calls, durationMs: getElapsedMs(), outcome });
+      release();
+    };
+    const fail = (error: Error) => {
+      reject(error);
       release();
     };
     const stop = () => finish('stopped');
@@ -141,9 +145,6 @@ export async function captureCalls(
     client
       .runBatch([['MONITOR']])
       .then(([reply]) => expectAvailable(reply, 'MONITOR'))
-      .catch((error: unknown) => {
-        reject(error);
-        release();
-      });
+      .catch(fail);
   });
 }

@@ -308,6 +308,7 @@ describe('commands', () => {
     const finding = await waitForFinding(/^worker is denied FLUSHALL$/);
 
     expect(finding.evidence).toMatch(/^The server refused it 2 times/);
+    expect(finding.link.target).toEqual({ tab: 'access' });
   });
 
   test('the denials of the app’s own probes are neither repeated nor a finding', async () => {

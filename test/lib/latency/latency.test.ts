@@ -63,6 +63,14 @@ describe('command statistics', () => {
     expect(commands[0].serverTimeMs).toBeGreaterThan(MIN_SLOW_MS);
   });
 
+  test('put routine monitoring after the application’s commands', async () => {
+    const { commands } = await measure(() =>
+      server.run('BLPOP', 'missing', 0.5),
+    );
+
+    expect(commands[0].name).toBe('BLPOP');
+  });
+
   testHistogram('give the p99 of a slow command', async () => {
     const { commands } = await measure(() => server.runAll([SLOW_CALL]));
 

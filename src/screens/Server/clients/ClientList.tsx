@@ -12,6 +12,7 @@ import {
 } from '../../../lib/clients/groupClients';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import { type ClientEntry, searchClients } from '../../../lib/server/clients';
+import { useLayout } from '../../../theme';
 import { EntryList } from '../components/EntryList';
 import { SortChip } from '../components/SortChip';
 import { ClientGroupRow, ClientRow } from './ClientRows';
@@ -55,6 +56,7 @@ export function ClientList({
 }: ClientListProps) {
   const { t } = useTranslation('clients');
   const showSheet = useSheet();
+  const { isCompact } = useLayout();
   const [order, setOrder] = useState<ClientOrder>('memory');
   const [grouping, setGrouping] = useState<ClientGrouping>('name');
   const [query, setQuery] = useState(initialQuery);
@@ -108,7 +110,7 @@ export function ClientList({
       controls={
         <>
           <Chip
-            icon={Group}
+            icon={isCompact ? undefined : Group}
             label={t(`grouping.${grouping}`)}
             accessibilityLabel={t(`grouping.switch.${grouping}`)}
             onPress={() =>
