@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Following new entries');
     },
     async jump(page) {
-      await pressButton(page, 'Jump to');
+      await pressButton(page, 'Jump');
       await typeText(page, 'ID or time', '1h');
     },
     async 'new-group'(page) {

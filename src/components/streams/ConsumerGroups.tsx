@@ -54,14 +54,14 @@ export function ConsumerGroups({
               </Text>
             }
             subtitle={t('groups.consumers', { count: group.consumerCount })}
-            trailing={
-              <>
+            figures={
+              <View style={styles.figures}>
                 <GroupFigure
                   count={group.pendingCount}
                   label={t('groups.pending')}
                 />
                 <GroupFigure count={group.lag} label={t('groups.lag')} />
-              </>
+              </View>
             }
             hasChevron
             onPress={() =>
@@ -79,5 +79,6 @@ export function ConsumerGroups({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  figures: { flexDirection: 'row', gap: spacing.md },
   figure: { minWidth: 56, alignItems: 'flex-end' },
 });

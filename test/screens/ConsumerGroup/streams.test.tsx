@@ -98,9 +98,9 @@ test('a new group is listed', async () => {
 test('a jump lists the entries from an ID on', async () => {
   await openStream();
 
-  await pressButton('Jump to');
-  await typeText('ID or time', '2-0');
   await pressButton('Jump');
+  await typeText('ID or time', '2-0');
+  await pressButton('Go');
 
   await screen.findByText('Newer entries aren’t listed.');
   expect(screen.queryByText('order=order-3')).toBeNull();

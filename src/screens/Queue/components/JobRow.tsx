@@ -32,7 +32,9 @@ export function JobRow({ job, state, showsReason, onPress }: JobRowProps) {
     if (showsReason && reason) return formatReason(reason);
     if (state === 'active')
       return t('jobs.currentAttempt', { number: attemptCount + 1 });
-    return t('jobs.attempts', { count: attemptCount });
+    // A stalled job has started without finishing an attempt.
+    const count = Math.max(attemptCount, job.startedAt ? 1 : 0);
+    return t('jobs.attempts', { count });
   };
   return (
     <ListRow
