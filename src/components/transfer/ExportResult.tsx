@@ -27,7 +27,7 @@ export function ExportResult({ kind, exported }: ExportResultProps) {
       <JobSummary
         state={hasProblem ? 'problem' : 'success'}
         title={t(`exported.${kind}.${saveState}`, { count: report.keyCount })}
-        subtitle={`${fileName} · ${formatSize(byteCount)}`}
+        subtitle={`${formatSize(byteCount)} · ${fileName}`}
         onDismiss={() => dispatch(discardTransfer(kind))}
       >
         <Text color="secondaryText">

@@ -186,6 +186,23 @@ describe('import', () => {
     ).toBeLessThanOrEqual(50);
   });
 
+  test('previews and replaces 10,000 small keys in at most 50 round trips', async () => {
+    await source.seedKeys(10_000, (index) => ['HSET', `k:${index}`, 'a', 1]);
+    await target.seedKeys(10_000, (index) => ['HSET', `k:${index}`, 'a', 0]);
+    const reading = await openTestSession(source);
+    const writing = await openTestSession(target);
+    const { file } = await exportAll(reading.session);
+
+    const { counts } = await importFile(writing.session, file, {
+      shouldReplace: true,
+    });
+
+    expect(counts.succeeded).toBe(10_000);
+    expect(
+      reading.recorder.roundTripCount + writing.recorder.roundTripCount,
+    ).toBeLessThanOrEqual(50);
+  });
+
   test('keeps a key that differs', async () => {
     await target.run('SET', 'flag', 'off');
     await importFile(
@@ -401,7 +418,14 @@ describe('memory', () => {
   });
 
   test('stops once a full server refuses writes', async () => {
-    const file = await exportFiveMegabytes();
+    await source.seedKeys(500, (index) => [
+      'HSET',
+      `k:${index}`,
+      'a',
+      'x'.repeat(10_000),
+    ]);
+    await source.seedKeys(500, (index) => ['EXPIRE', `k:${index}`, 3600]);
+    const file = await exportSource();
     const session = await openSession(target);
     await limitMemory(target, 'noeviction', 2_000_000);
 

@@ -60,3 +60,11 @@ test('a read-only connection cannot delete a selection', async () => {
 
   expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
 });
+
+test('Copy or export opens Transfer with the selected keys', async () => {
+  await selectTwoOfThreeKeys();
+
+  await pressButton('Copy or export');
+
+  expect(await screen.findByText('2 selected keys')).toBeOnTheScreen();
+});

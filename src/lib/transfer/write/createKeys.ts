@@ -9,7 +9,9 @@ import { getRemainingMs, listPartWrites } from './listPartWrites';
 /**
  * Runs the commands in ARGV, each after its length, unless the key exists. A
  * script has no rollback, so it checks the ACL first and removes the key after
- * an error. Before Redis 7, the only such check is to run UNLINK.
+ * an error. Before Redis 7, the only such check is to run UNLINK. A server
+ * refuses only a script's first write for lack of memory, so a SET without
+ * effect precedes that.
  */
 export const CREATE_SCRIPT = `
 local key, commands, index = KEYS[1], {}, 1
@@ -21,7 +23,11 @@ while index <= #ARGV do
   end
   commands[#commands + 1], index = command, index + #command + 1
 end
-if #commands > 1 and not redis.acl_check_cmd then redis.call('UNLINK', key) end
+if not redis.acl_check_cmd then
+  local probe = redis.pcall('SET', key, '', 'XX')
+  if probe and probe.err:find('OOM') then return redis.error_reply(probe.err:match('OOM[^\\r]*')) end
+  if #commands > 1 then redis.call('UNLINK', key) end
+end
 for _, command in ipairs(commands) do
   local reply = redis.pcall(unpack(command))
   if type(reply) == 'table' and reply.err then

@@ -55,10 +55,14 @@ function VersionChange({ current, stored }: Required<KeyVersions>) {
             <ListRow
               key={name}
               title={t(`difference.${name}`)}
-              value={t('summary.text', {
-                before: before[name],
-                after: after[name],
-              })}
+              figures={
+                <Text color="secondaryText">
+                  {t('summary.text', {
+                    before: before[name],
+                    after: after[name],
+                  })}
+                </Text>
+              }
             />
           ))}
         </RowGroup>
