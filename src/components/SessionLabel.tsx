@@ -37,9 +37,11 @@ export function SessionLabel({
 
   const identity = (
     <View style={styles.identity}>
-      <ConnectionAvatar connection={connection} size="small" />
       <View accessible role="img" aria-label={status.label}>
-        <StatusDot status={status.dot} />
+        <ConnectionAvatar connection={connection} size="small" />
+        <View style={styles.statusDot}>
+          <StatusDot status={status.dot} />
+        </View>
       </View>
       {isProminent ? (
         <Text variant="label" style={styles.shrinkable}>
@@ -64,10 +66,12 @@ export function SessionLabel({
 
   return (
     <View style={styles.marks}>
-      {isProminent ? identity : <SessionSwitcher>{identity}</SessionSwitcher>}
-      {isProductionGroup(connection.group) && (
-        <Badge label={t('marks.production')} color="dangerText" />
-      )}
+      <View style={styles.identity}>
+        {isProminent ? identity : <SessionSwitcher>{identity}</SessionSwitcher>}
+        {isProductionGroup(connection.group) && (
+          <Badge label={t('marks.production')} color="dangerText" />
+        )}
+      </View>
       {connection.isReadOnly && <Badge label={t('marks.readOnly')} />}
       {profile?.isReplica && <Badge label={t('marks.replica')} />}
     </View>
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  statusDot: { position: 'absolute', right: -2, bottom: -2 },
   line: { flexShrink: 1, flexDirection: 'row' },
   shrinkable: { flexShrink: 1 },
 });

@@ -6,8 +6,10 @@ import {
   typeText,
   waitForText,
 } from '../../browser/pageActions';
+import { waitUntil } from '../../waitUntil';
 import type { Scenario } from '../Scenario';
 import { openKey } from '../steps/keys';
+import { limitFreeMemory } from '../steps/server';
 
 const CART = 'cart:8f2c41';
 const INDEX = 'index:orders';
@@ -81,11 +83,12 @@ export const scenarios: Scenario[] = [
     await pressButton(page, 'Undo');
     await waitForText(page, /^500$/);
   }),
-  createScenario('unknown-revert', async ({ page, link }) => {
+  createScenario('unknown-revert', async ({ page, server, link }) => {
     link.setDelay(300);
     await deleteLimit(page);
     link.holdReplies('RESTORE');
     await pressButton(page, 'Undo');
+    await waitUntil(async () => (await server.run('EXISTS', LIMIT)) === 1);
     link.cutAfter('reply', 0);
     link.releaseReplies();
     await waitForText(page, 'The outcome is unknown');
@@ -132,10 +135,7 @@ export const scenarios: Scenario[] = [
     await openKey(page, INDEX);
     await deleteOpenKey(page);
     await waitForText(page, 'Key deleted');
-    const info = String(await server.run('INFO', 'memory'));
-    const usedByteCount = Number(/used_memory:(\d+)/.exec(info)?.[1]);
-    await server.run('CONFIG', 'SET', 'maxmemory-policy', 'allkeys-lru');
-    await server.run('CONFIG', 'SET', 'maxmemory', usedByteCount + 300_000);
+    await limitFreeMemory(server, 300_000);
     await pressButton(page, 'Undo');
     await waitForText(page, 'This would evict other keys');
   }),

@@ -7,8 +7,10 @@ import {
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
 import { openKey, searchKeys } from '../steps/keys';
+import { limitFreeMemory } from '../steps/server';
 
 const CART = 'cart:8f2c41';
+const EXPORT = 'cache:catalog:export';
 
 type Context = Parameters<Scenario['run']>[0];
 
@@ -124,6 +126,12 @@ export const scenarios: Scenario[] = [
     await pressAndWait(page, 'Rename', 'New name');
     await typeText(page, 'New name', 'user:1001');
     await pressAndWait(page, 'Rename', 'already exists');
+  }),
+  createScenario('evicting-duplicate', EXPORT, async ({ page, server }) => {
+    await limitFreeMemory(server, 1_000_000);
+    await pressButton(page, 'Key actions');
+    await pressAndWait(page, 'Duplicate key', 'New name');
+    await pressAndWait(page, 'Duplicate', 'would evict other keys');
   }),
   createScenario('ttl', CART, ({ page }) =>
     pressAndWait(page, 'TTL', 'TTL in seconds'),

@@ -35,3 +35,14 @@ export async function seedIncidents({ addCleanup }: ScenarioEnvironment) {
   for (const { stop } of backends) addCleanup(stop);
   return { connections: backends.flatMap(({ connections }) => connections) };
 }
+
+/** Makes the server evict keys once `freeByteCount` more bytes are in use. */
+export async function limitFreeMemory(
+  server: ScenarioEnvironment['server'],
+  freeByteCount: number,
+) {
+  const info = String(await server.run('INFO', 'memory'));
+  const usedByteCount = Number(/used_memory:(\d+)/.exec(info)?.[1]);
+  await server.run('CONFIG', 'SET', 'maxmemory-policy', 'allkeys-lru');
+  await server.run('CONFIG', 'SET', 'maxmemory', usedByteCount + freeByteCount);
+}

@@ -17,16 +17,11 @@ export interface KeyBodyProps<Value> {
   reload: () => Promise<void>;
 }
 
-export interface KeyStat {
-  value: string;
-  label: string;
-}
-
 /** How Key Detail shows the value of one key type. */
 export interface KeyBody<Value> {
   Component: ComponentType<KeyBodyProps<Value>>;
-  /** The figure beside TTL and memory, such as the element count. */
-  getStat?: (value: Value) => KeyStat | undefined;
+  /** The fact beside TTL and memory, such as "7 fields". */
+  describeLength?: (value: Value) => string | undefined;
   /** The IDs of a collection's first elements, such as the fields of a hash. */
   listElementIds?: (value: Value) => ByteString[];
 }

@@ -9,7 +9,6 @@ import {
 } from '../../lib/keys/ttl';
 import { spacing } from '../../theme';
 import { Text, TypeBadge } from '../ui';
-import type { KeyStat } from './KeyBody';
 
 const factProps = {
   variant: 'label',
@@ -57,18 +56,18 @@ interface KeyFactsProps {
   type?: string;
   /** Undefined while the key loads, and if it is gone. */
   metadata?: KeyMetadata;
-  stat?: KeyStat;
+  lengthText?: string;
 }
 
 /** The type, TTL, memory and length of a key, on one line. */
-export function KeyFacts({ type, metadata, stat }: KeyFactsProps) {
+export function KeyFacts({ type, metadata, lengthText }: KeyFactsProps) {
   return (
     <View style={styles.facts}>
       {type !== undefined && <TypeBadge type={type} />}
       {metadata && <MetadataFacts {...metadata} />}
-      {metadata && stat && (
+      {metadata && !!lengthText && (
         <Text {...factProps}>
-          {`${stat.value} ${stat.label.toLowerCase()}`}
+          {lengthText}
         </Text>
       )}
     </View>

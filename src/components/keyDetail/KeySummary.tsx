@@ -16,7 +16,6 @@ import { spacing, useLayout } from '../../theme';
 import { Chip, useSheet } from '../ui';
 import { useDeleteKeys } from '../write/useDeleteKeys';
 import { useKeyTtlEdit } from './hooks/useKeyTtlEdit';
-import type { KeyStat } from './KeyBody';
 import { KeyFacts } from './KeyFacts';
 import { KeyNameSheet } from './KeyNameSheet';
 
@@ -25,7 +24,7 @@ interface KeySummaryProps {
   type?: string;
   /** Undefined while the key loads, and if it is gone. */
   metadata?: KeyMetadata;
-  stat?: KeyStat;
+  lengthText?: string;
   onDeleted: () => void;
 }
 
@@ -34,7 +33,7 @@ export function KeySummary({
   keyName,
   type,
   metadata,
-  stat,
+  lengthText,
   onDeleted,
 }: KeySummaryProps) {
   const { t } = useTranslation(['keyDetail', 'common', 'shell']);
@@ -61,7 +60,7 @@ export function KeySummary({
 
   return (
     <View style={styles.summary}>
-      <KeyFacts type={type} metadata={metadata} stat={stat} />
+      <KeyFacts type={type} metadata={metadata} lengthText={lengthText} />
       <View style={styles.actions}>
         <Chip
           label={t('actions.rename')}

@@ -47,8 +47,8 @@ export function KeyView<Value>({
   const refreshControl = useRefreshControl(reload);
 
   const value = isEditing ? lastValue : snapshot?.value;
-  const stat = useMemo(
-    () => (value === undefined ? undefined : body?.getStat?.(value)),
+  const lengthText = useMemo(
+    () => (value === undefined ? undefined : body?.describeLength?.(value)),
     [body, value],
   );
   const currentType = snapshot?.type;
@@ -66,7 +66,7 @@ export function KeyView<Value>({
         keyName={keyName}
         type={type}
         metadata={metadata}
-        stat={stat}
+        lengthText={lengthText}
         onDeleted={onClose}
       />
       <QueueLink

@@ -78,7 +78,7 @@ export function SessionSwitcher({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   anchor: {
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -14,6 +14,18 @@ import { Text } from './Text';
 const TYPE_BADGE_WIDTH = 62;
 const BADGE_MAX_FONT_SCALE = 1.4;
 
+/** By TYPE reply: a module's own name for its type does not fit a badge. */
+const MODULE_TYPE_LABELS = new Map([
+  ['TSDB-TYPE', 'series'],
+  ['vectorset', 'vector'],
+  ['MBbloom--', 'bloom'],
+  ['bloomfltr', 'bloom'],
+  ['MBbloomCF', 'cuckoo'],
+  ['CMSk-TYPE', 'cms'],
+  ['TopK-TYPE', 'top-k'],
+  ['TDIS-TYPE', 'digest'],
+]);
+
 interface BadgeProps {
   label: string;
   color?: ColorName;
@@ -53,7 +65,7 @@ export const TypeBadge = memo(function TypeBadge({ type }: { type: string }) {
   const color = getTypeColorName(type);
   return (
     <Badge
-      label={color === 'json' ? 'json' : type}
+      label={color === 'json' ? 'json' : (MODULE_TYPE_LABELS.get(type) ?? type)}
       color={color}
       width={TYPE_BADGE_WIDTH * Math.min(fontScale, BADGE_MAX_FONT_SCALE)}
     />

@@ -74,7 +74,7 @@ export function Notice({
   const { colors } = useTheme();
   const { isCompact, isWide } = useLayout();
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
-  const isStacked = isCompact || (hasLongLabel && !isWide);
+  const isStacked = isCompact || ((hasLongLabel || !!detail) && !isWide);
   const { color, tint } = TONES[tone];
   useAnnouncement(
     tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '),

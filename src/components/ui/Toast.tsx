@@ -62,6 +62,11 @@ export function hideToast(): void {
   Toast.hide();
 }
 
+/** Hides the toast on screen unless it reports a failure. */
+export function hideNonErrorToast(): void {
+  if (latestOptions?.tone !== 'danger') hideToast();
+}
+
 function ToastCard({
   message,
   detail,

@@ -27,7 +27,7 @@ export function NodeSummary({ node }: { node: ValueNode }) {
     return (
       <>
         {!!annotation && <SummaryText text={previewLabel(annotation)} />}
-        <SummaryText
+        <Remark
           text={t(kind === 'map' ? 'tree.fields' : 'tree.items', { count })}
         />
       </>

@@ -10,6 +10,7 @@ import { formatSize } from '../../lib/format';
 import { type ConfirmOptions, markCode } from '../ui';
 import { ValueChange } from '../value/ValueChange';
 import { ChangeTarget } from './ChangeTarget';
+import { TargetFrame } from './WriteTarget';
 
 function describeConflict(
   change: Change,
@@ -97,7 +98,9 @@ export function createRevertConfirmation(
   const content = (
     <>
       {options.content}
-      <ChangeTarget change={change} />
+      <TargetFrame>
+        <ChangeTarget change={change} />
+      </TargetFrame>
     </>
   );
   return { ...options, content };

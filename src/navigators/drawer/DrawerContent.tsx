@@ -25,7 +25,6 @@ const SECTION_NAMES = [
   'Transfer',
   'Analysis',
   'Server',
-  'Settings',
 ] as const;
 
 interface DrawerContentProps {
@@ -51,6 +50,16 @@ export const DrawerContent = memo(function DrawerContent({
     openSection(sectionName);
   };
 
+  const renderSectionRow = (name: SectionName) => (
+    <NavigationRow
+      key={name}
+      icon={SECTION_ICONS[name]}
+      label={t(`routes.${name}`)}
+      isSelected={name === activeSection}
+      onPress={() => selectSection(name)}
+    />
+  );
+
   return (
     <View
       role="navigation"
@@ -74,15 +83,7 @@ export const DrawerContent = memo(function DrawerContent({
         </View>
         <SessionCard onSwitch={onNavigate} />
         <DrawerJobProgress onSelect={selectSection} />
-        {SECTION_NAMES.map((name) => (
-          <NavigationRow
-            key={name}
-            icon={SECTION_ICONS[name]}
-            label={t(`routes.${name}`)}
-            isSelected={name === activeSection}
-            onPress={() => selectSection(name)}
-          />
-        ))}
+        {SECTION_NAMES.map(renderSectionRow)}
         <NavigationRow
           icon={History}
           label={t('routes.Changes')}
@@ -91,6 +92,7 @@ export const DrawerContent = memo(function DrawerContent({
             navigation.navigate('Changes');
           }}
         />
+        {renderSectionRow('Settings')}
 
         <RecentConnections
           onSelect={(connectionId) => {

@@ -123,3 +123,16 @@ test('the toast leads to Changes, which shares values only on request', async ()
     true,
   ]);
 });
+
+test('a toast does not cover a sheet that opens after it', async () => {
+  await server.run('SET', 'k', 'v');
+  await openKeyDetail('k', { server });
+  await act(() =>
+    showToast({ message: 'Saved', action: { label: 'Undo', onPress() {} } }),
+  );
+
+  await pressButton('Delete');
+
+  await screen.findByText('Delete this key?');
+  expect(screen.queryByText('Saved')).toBeNull();
+});

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { formatCount } from '../../../lib/format';
 import type {
   CollectionElement,
   CollectionType,
@@ -8,23 +7,20 @@ import type {
 import type { StreamValue } from '../../../lib/values/streamGroups';
 import { ConsumerGroups } from '../../streams/ConsumerGroups';
 import { StreamActions } from '../../streams/StreamActions';
-import type { KeyBody, KeyBodyProps, KeyStat } from '../KeyBody';
+import type { KeyBody, KeyBodyProps } from '../KeyBody';
 import { CollectionBody } from './CollectionBody';
 import type { CollectionView } from './CollectionView';
 import { STREAM_VIEW } from './collectionViews';
 
-function getCountStat(type: CollectionType, count: number): KeyStat {
-  return {
-    value: formatCount(count),
-    label: t(`collections:${type}.countLabel`, { count }),
-  };
+function describeCount(type: CollectionType, count: number): string {
+  return t(`collections:${type}.length`, { count });
 }
 
 export function createCollectionBody<Element extends CollectionElement>(
   view: CollectionView<Element>,
 ): KeyBody<ElementPage<Element>> {
   return {
-    getStat: ({ totalCount }) => getCountStat(view.collection.type, totalCount),
+    describeLength: ({ totalCount }) => describeCount(view.collection.type, totalCount),
     listElementIds: ({ elements }) => elements.map(({ id }) => id),
     Component: (props) => <CollectionBody {...props} view={view} />,
   };
@@ -54,6 +50,6 @@ function StreamBody({ value, header, ...props }: KeyBodyProps<StreamValue>) {
 }
 
 export const STREAM_BODY: KeyBody<StreamValue> = {
-  getStat: ({ page }) => getCountStat('stream', page.totalCount),
+  describeLength: ({ page }) => describeCount('stream', page.totalCount),
   Component: StreamBody,
 };

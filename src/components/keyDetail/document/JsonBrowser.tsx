@@ -29,7 +29,7 @@ import {
   showErrorToast,
   SkeletonRows,
 } from '../../ui';
-import { NodeSummary, SummaryText } from '../../value/NodeSummary';
+import { NodeSummary, Remark } from '../../value/NodeSummary';
 import { TreeRowLayout } from '../../value/TreeRowLayout';
 import { useValueViewer } from '../../value/useValueViewer';
 import type { KeyBodyProps } from '../KeyBody';
@@ -100,7 +100,7 @@ export function JsonBrowser({
           !node && <Icon icon={ChevronRight} size={16} color="secondaryText" />
         }
       >
-        {node ? <NodeSummary node={node} /> : <SummaryText text={summary} />}
+        {node ? <NodeSummary node={node} /> : <Remark text={summary} />}
       </TreeRowLayout>
     );
   }

@@ -1,33 +1,32 @@
 import { t } from 'i18next';
-import { formatCount, formatSize } from '../../../lib/format';
+import { formatSize } from '../../../lib/format';
 import {
   type DocumentValue,
   isPartialValue,
 } from '../../../lib/values/DocumentValue';
 import { countRootChildren } from '../../../lib/values/jsonValue';
-import type { KeyBody, KeyStat } from '../KeyBody';
+import type { KeyBody } from '../KeyBody';
 import { DocumentView } from './DocumentView';
 
-function getLengthStat({ totalByteCount }: DocumentValue): KeyStat {
-  return { value: formatSize(totalByteCount), label: t('value:stats.length') };
+function describeByteLength({ totalByteCount }: DocumentValue): string {
+  return t('value:length', { size: formatSize(totalByteCount) });
 }
 
-function getJsonStat(value: DocumentValue): KeyStat | undefined {
+function describeJsonLength(value: DocumentValue): string | undefined {
   if (isPartialValue(value)) return undefined;
   const root = countRootChildren(value);
-  if (!root) return getLengthStat(value);
-  return {
-    value: formatCount(root.childCount),
-    label: t(root.isObject ? 'value:stats.properties' : 'value:stats.items'),
-  };
+  if (!root) return describeByteLength(value);
+  return t(root.isObject ? 'value:tree.fields' : 'value:tree.items', {
+    count: root.childCount,
+  });
 }
 
 export const STRING_BODY: KeyBody<DocumentValue> = {
   Component: (props) => <DocumentView {...props} isJsonKey={false} />,
-  getStat: getLengthStat,
+  describeLength: describeByteLength,
 };
 
 export const JSON_BODY: KeyBody<DocumentValue> = {
   Component: (props) => <DocumentView {...props} isJsonKey />,
-  getStat: getJsonStat,
+  describeLength: describeJsonLength,
 };

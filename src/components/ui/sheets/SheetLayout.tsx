@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { ButtonRow } from '../Button';
 import { type IconComponent, IconTile } from '../Icon';
 import { RichText } from '../RichText';
@@ -24,19 +24,23 @@ export function SheetLayout({
   buttons,
   children,
 }: SheetLayoutProps) {
+  // Large text needs the whole width for the title's longest word.
+  const { isLargeText } = useLayout();
   return (
     <View style={styles.layout}>
-      {icon && (
-        <IconTile
-          icon={icon}
-          size={44}
-          color={tone === 'danger' ? 'dangerText' : 'accentText'}
-        />
-      )}
       <View style={styles.titles}>
-        <RichText role="heading" variant="title">
-          {title}
-        </RichText>
+        <View style={styles.titleRow}>
+          {icon && !isLargeText && (
+            <IconTile
+              icon={icon}
+              size={36}
+              color={tone === 'danger' ? 'dangerText' : 'accentText'}
+            />
+          )}
+          <RichText role="heading" variant="title" style={styles.title}>
+            {title}
+          </RichText>
+        </View>
         {!!message && <RichText color="secondaryText">{message}</RichText>}
       </View>
       {children}
@@ -51,6 +55,8 @@ export function SheetLayout({
 
 const styles = StyleSheet.create({
   layout: { gap: spacing.md, paddingHorizontal: SHEET_PADDING },
-  titles: { gap: spacing.xs },
+  titles: { gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
   buttons: { marginTop: spacing.xs },
 });

@@ -13,6 +13,7 @@ import { useConfirmDiscard } from './useConfirmDiscard';
 import { createId } from '../../../lib/createId';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { ErrorState } from '../ErrorState';
+import { hideNonErrorToast } from '../Toast';
 import { SheetFrame } from './SheetFrame';
 import { SheetLockContext } from './useSheetLock';
 
@@ -98,6 +99,8 @@ export function SheetProvider({ resetKey, children }: SheetProviderProps) {
           dismiss: () => close(undefined),
         };
         Keyboard.dismiss();
+        // A toast lies above the sheets, where it would cover their text.
+        hideNonErrorToast();
         setEntries((current) => [...current, entry]);
       }),
     [],

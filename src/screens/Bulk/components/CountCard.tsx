@@ -11,6 +11,7 @@ import {
   ProgressBar,
   Spinner,
   Stat,
+  StatRow,
   Text,
   useAnnouncement,
 } from '../../../components/ui';
@@ -87,10 +88,11 @@ export function CountCard({ count, kind }: CountCardProps) {
   }
 
   const { keys, hasMore, unreachableNodes, isInexact, summary } = count;
+  const isPartial = hasMore || unreachableNodes.length > 0;
   return (
     <>
       <Card>
-        <View style={styles.row}>
+        <StatRow>
           <MatchCount count={keys.length} dbIndex={workspace.session.dbIndex} />
           {summary.byteCount !== undefined && (
             <Stat
@@ -102,14 +104,14 @@ export function CountCard({ count, kind }: CountCardProps) {
               )}
             />
           )}
-          {(hasMore || unreachableNodes.length > 0) && (
-            <Badge label={t('partial')} color="accentText" />
-          )}
-        </View>
-        {summary.types.length > 0 && (
-          <Text variant="label" weight="regular" color="secondaryText">
-            {describeTypeCounts(summary.types)}
-          </Text>
+        </StatRow>
+        {(summary.types.length > 0 || isPartial) && (
+          <View style={styles.row}>
+            <Text variant="label" weight="regular" color="secondaryText">
+              {describeTypeCounts(summary.types)}
+            </Text>
+            {isPartial && <Badge label={t('partial')} color="accentText" />}
+          </View>
         )}
       </Card>
       <MatchNotices summary={summary} />

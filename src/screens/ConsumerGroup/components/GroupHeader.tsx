@@ -122,6 +122,6 @@ export function GroupHeader({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  selectButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  selectButton: { marginVertical: -spacing.md, marginRight: -spacing.xs },
   filter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -13,6 +13,7 @@ import {
   SkeletonRows,
   Stat,
   StatRow,
+  Text,
   useListContentStyle,
   VirtualList,
 } from '../../../components/ui';
@@ -50,12 +51,14 @@ function SearchSummary({ state, onRetry }: Omit<MatchListProps, 'text'>) {
           />
           <Stat value={formatSize(state.byteCount)} label={t('read')} />
         </StatRow>
+        {skippedCount > 0 && (
+          <Text variant="caption" color="accentText">
+            {t('skipped.summary', { count: skippedCount })}
+          </Text>
+        )}
       </Card>
       {(status === 'cancelled' || status === 'limitReached') && (
         <Notice message={t(`status.${status}`, { limit: MAX_MATCH_COUNT })} />
-      )}
-      {skippedCount > 0 && (
-        <Notice message={t('skipped.notice', { count: skippedCount })} />
       )}
       {unreadableCount > 0 && (
         <Notice
