@@ -65,11 +65,7 @@ export function KeyFacts({ type, metadata, lengthText }: KeyFactsProps) {
     <View style={styles.facts}>
       {type !== undefined && <TypeBadge type={type} />}
       {metadata && <MetadataFacts {...metadata} />}
-      {metadata && !!lengthText && (
-        <Text {...factProps}>
-          {lengthText}
-        </Text>
-      )}
+      {metadata && !!lengthText && <Text {...factProps}>{lengthText}</Text>}
     </View>
   );
 }

@@ -344,7 +344,7 @@ describe('lifecycle', () => {
     expect(monitor.status.findings).toMatchObject([
       {
         severity: 'notice',
-        title: expect.stringMatching(/^Started \d+s ago$/),
+        title: expect.stringMatching(/^Server started \d+s ago$/),
       },
     ]);
   });

@@ -20,7 +20,8 @@ export function createCollectionBody<Element extends CollectionElement>(
   view: CollectionView<Element>,
 ): KeyBody<ElementPage<Element>> {
   return {
-    describeLength: ({ totalCount }) => describeCount(view.collection.type, totalCount),
+    describeLength: ({ totalCount }) =>
+      describeCount(view.collection.type, totalCount),
     listElementIds: ({ elements }) => elements.map(({ id }) => id),
     Component: (props) => <CollectionBody {...props} view={view} />,
   };
