@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 import {
   openConnection,
   openSection,
+  pressButton,
   pressTab,
   waitForText,
 } from '../../dev/browser/pageActions';
@@ -60,8 +61,9 @@ test('only the visible rows of 10,000 clients are mounted', async () => {
   const page = await openServerScreen();
 
   await pressTab(page, 'Clients');
-  await waitForText(page, /^10,00\d clients$/);
-  await waitForText(page, /^idle /);
+  await pressButton(page, 'Load the list');
+  await pressButton(page, /^127\.0\.0\.1.*10,00\d clients/);
+  await waitForText(page, /^127\.0\.0\.1:\d+$/);
 
   expect(await page.getByText(/^idle /).count()).toBeLessThan(
     MAX_MOUNTED_ROW_COUNT,
