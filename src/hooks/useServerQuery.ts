@@ -68,11 +68,13 @@ export function useServerQuery<Params, Data>(
     },
   );
   const data = useRetainedData(currentData, params);
-  const reload = useCallback(async () => {
-    if (isUninitialized) return;
+  const refresh = useCallback(async () => {
+    if (!isUninitialized) await refetch();
+  }, [isUninitialized, refetch]);
+  const reload = useCallback(() => {
     droppedReads.forget(originalArgs);
-    await refetch();
-  }, [droppedReads, isUninitialized, originalArgs, refetch]);
+    return refresh();
+  }, [droppedReads, originalArgs, refresh]);
 
   return {
     data,
@@ -82,7 +84,9 @@ export function useServerQuery<Params, Data>(
     error: isFetching ? undefined : (error as ErrorInfo | undefined),
     isLoading: isFetching && data === undefined,
     isRefreshing: isFetching && data !== undefined,
-    /** Never rejects. Joins a read that is under way, and repeats one that dropped the socket. */
+    /** For a read that the app starts. Never rejects, and joins a read that is under way. */
+    refresh,
+    /** For a read that the user asks for. Unlike `refresh`, it repeats one that dropped the socket. */
     reload,
   };
 }

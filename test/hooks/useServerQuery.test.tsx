@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useServerQuery } from '../../src/hooks/useServerQuery';
 import { asBytes } from '../../src/lib/bytes/byteString';
+import { AppError } from '../../src/lib/errors';
 import { defineQuery } from '../../src/store/queries/defineQuery';
 import { renderHookInSession } from '../support/renderHookInSession';
 import { setUpServer } from '../support/setUpServer';
@@ -53,6 +54,24 @@ test('a read that is pending when a write completes is repeated', async () => {
   await act(async () => calls[2].resolve('latest'));
   expect(result.current.data).toBe('latest');
 });
+
+test.each([
+  ['refresh', 0],
+  ['reload', 1],
+])(
+  'after a read dropped the socket, %s repeats it %i times',
+  async (method, expectedCount) => {
+    const { result } = await renderLoadedQuery();
+    await act(async () => void result.current.reload());
+    await act(async () =>
+      calls[1].reject(new AppError('connection.requestDropped', 'Dropped')),
+    );
+
+    await act(async () => void result.current[method]());
+
+    expect(calls.slice(2)).toHaveLength(expectedCount);
+  },
+);
 
 test('a write to another key reads nothing', async () => {
   const { announceWrite } = await renderLoadedQuery();

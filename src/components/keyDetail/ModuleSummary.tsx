@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useReloadOnChange } from '../../hooks/useReloadOnChange';
+import { useRefreshOnChange } from '../../hooks/useRefreshOnChange';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import type { ByteString } from '../../lib/bytes/byteString';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
@@ -18,11 +18,11 @@ interface ModuleSummaryProps {
 export function ModuleSummary({ keyName, metadata }: ModuleSummaryProps) {
   const { t } = useTranslation('value');
   const moduleType = findModuleType(metadata.type);
-  const { data, error, reload } = useServerQuery(
+  const { data, error, refresh, reload } = useServerQuery(
     moduleSummaryQuery,
     moduleType && { key: keyName, command: moduleType.command },
   );
-  useReloadOnChange(metadata, reload);
+  useRefreshOnChange(metadata, refresh);
 
   if (!moduleType) return <ModuleTypeState type={metadata.type} />;
   if (error) return <KeyErrorState error={error} isInline onRetry={reload} />;

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo } from 'react';
+import { useRefreshOnChange } from '../../../hooks/useRefreshOnChange';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import type { CollectionElement } from '../../../lib/values/Collection';
@@ -17,13 +18,12 @@ export function useElementExpiries(
         : undefined,
     [key, elements, isEnabled],
   );
-  const { latestData, error, reload } = useServerQuery(
+  const { latestData, error, refresh } = useServerQuery(
     fieldExpiriesQuery,
     params,
   );
   // A refresh can return the same fields with other TTLs.
-  const reloadExpiries = useEffectEvent(() => void reload());
-  useEffect(() => reloadExpiries(), [elements]);
+  useRefreshOnChange(elements, refresh);
 
   return { expiresAtById: params && latestData, error };
 }

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanWrite } from '../../../hooks/useCanWrite';
-import { useReloadOnChange } from '../../../hooks/useReloadOnChange';
+import { useRefreshOnChange } from '../../../hooks/useRefreshOnChange';
 import { useSession } from '../../../hooks/useSession';
 import { readJson } from '../../../lib/decoders/serialization/json';
 import {
@@ -56,8 +56,8 @@ export function JsonBrowser({
   const viewValue = useValueViewer();
   const actions = useJsonPathActions(keyName);
   const browser = useJsonBrowser(keyName);
-  const { data: level, error, guards, reload } = browser;
-  useReloadOnChange(value, reload);
+  const { data: level, error, guards, refresh, reload } = browser;
+  useRefreshOnChange(value, refresh);
 
   const getName = ({ path }: JsonEntry) => {
     const segment = path.at(-1);
