@@ -30,6 +30,8 @@ interface Socket {
   /** Oldest first, including those that no caller waits for. */
   requests: Request[];
   isSlow: boolean;
+  /** When `requests` last stopped being empty. */
+  busySince: number;
   /** Set if the socket was opened beside or after another. */
   verifiedAt?: number;
   cancelTimer?: CancelTimer;
@@ -63,6 +65,8 @@ export class SharedClient implements LockableRunner {
   private waitingRequests: Request[] = [];
   /** Resolves with the failure, if there is one. */
   private opening?: Promise<unknown>;
+  /** The duration of the fastest batch so far. */
+  private minRoundTripMs?: number;
 
   constructor(private readonly options: SharedClientOptions) {
     if (options.client) this.addSocket(options.client);
@@ -72,8 +76,18 @@ export class SharedClient implements LockableRunner {
     commands: readonly Command[],
     options?: RunOptions,
   ): Promise<RespReply[]> {
-    const run = (client: RespClient) => client.runBatch(commands, options);
-    return this.submitRequest(run, options?.signal);
+    return this.submitRequest(async (client) => {
+      const sentAt = Date.now();
+      const replies = await client.runBatch(commands, options);
+      if (replies.length > 0) {
+        const durationMs = Date.now() - sentAt;
+        this.minRoundTripMs = Math.min(
+          durationMs,
+          this.minRoundTripMs ?? Infinity,
+        );
+      }
+      return replies;
+    }, options?.signal);
   }
 
   runExclusive<Result>(
@@ -125,7 +139,10 @@ export class SharedClient implements LockableRunner {
 
   private async runRequest(request: Request, socket: Socket): Promise<void> {
     request.socket = socket;
-    if (socket.requests.push(request) === 1) this.startSlowTimer(socket);
+    if (socket.requests.push(request) === 1) {
+      socket.busySince = Date.now();
+      this.startSlowTimer(socket);
+    }
     try {
       await request.run(socket.client);
     } catch (error) {
@@ -165,14 +182,18 @@ export class SharedClient implements LockableRunner {
     socket.cancelTimer?.();
     socket.cancelTimer = startReplyTimer(this.options.slowRequestMs, () => {
       socket.isSlow = true;
-      for (const request of socket.requests.slice(1)) {
-        if (!request.isRead) continue;
-        request.socket = undefined;
-        this.waitingRequests.push(request);
-      }
+      this.requeueReads(socket.requests.slice(1));
       this.closeIfAbandoned(socket);
       this.dispatchRequests();
     });
+  }
+
+  private requeueReads(requests: readonly Request[]): void {
+    for (const request of requests) {
+      if (!request.isRead) continue;
+      request.socket = undefined;
+      this.waitingRequests.push(request);
+    }
   }
 
   private closeIfAbandoned(socket: Socket): void {
@@ -206,7 +227,7 @@ export class SharedClient implements LockableRunner {
   }
 
   private addSocket(client: RespClient, verifiedAt?: number): void {
-    const socket: Socket = { client, requests: [], isSlow: false, verifiedAt };
+    const socket: Socket = { client, requests: [], isSlow: false, busySince: 0, verifiedAt };
     this.sockets.push(socket);
     client.closed.subscribe((cause) => this.handleClose(socket, cause));
     this.dispatchRequests();
@@ -220,15 +241,22 @@ export class SharedClient implements LockableRunner {
       onLost(cause);
       return this.dispatchRequests();
     }
-    const hasRefusedRequest =
+    const wasClosedDuringRequest =
       socket.client.wasClosedByPeer && socket.requests.length > 0;
-    if (hasRefusedRequest) {
+    if (wasClosedDuringRequest) {
+      if (this.wasClosedWhileIdle(socket)) this.requeueReads(socket.requests);
       void this.replaceSocket(cause);
     } else if (this.sockets.length === 0 && shouldStayOpen()) {
       // In the background, the server would close one replacement after another.
       runInForeground(() => void this.replaceSocket(cause));
     }
     this.dispatchRequests();
+  }
+
+  /** True if the close arrived less than a round trip after the first request of an idle socket, which thus never reached the server. */
+  private wasClosedWhileIdle({ client, busySince }: Socket): boolean {
+    const wasIdle = busySince - client.lastDataAt >= MIN_IDLE_TIMEOUT_MS;
+    return wasIdle && Date.now() - busySince < (this.minRoundTripMs ?? 0);
   }
 
   private async replaceSocket(cause?: AppError): Promise<void> {

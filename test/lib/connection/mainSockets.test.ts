@@ -13,6 +13,7 @@ import {
   installFakeTimers,
 } from '../../faults/installFakeTimers';
 import { applyWrite } from '../../support/applyWrite';
+import { freezeClock } from '../../support/freezeClock';
 import {
   createTestSession,
   openTestSession,
@@ -45,6 +46,9 @@ async function listOwnClients(session) {
     )
     .filter(({ name }) => session.isOwnClient(name));
 }
+
+const isBlocked = async (session) =>
+  (await listOwnClients(session)).some(({ flags }) => flags.includes('b'));
 
 describe('in CLIENT LIST', () => {
   async function openEveryKindOfSocket() {
@@ -114,9 +118,6 @@ describe('a slow read', () => {
     await waitUntil(() => isBlocked(session));
     return { session, controller, read };
   }
-
-  const isBlocked = async (session) =>
-    (await listOwnClients(session)).some(({ flags }) => flags.includes('b'));
 
   test('delays no later request, and still gets its reply', async () => {
     const { session, read } = await startSlowRead();
@@ -203,6 +204,43 @@ test('an idle socket that the server closes is reopened without a change of stat
   );
 
   expect(states).toEqual([]);
+});
+
+describe('a close during a read, on an idle socket with a round trip of 200 ms', () => {
+  /** BLPOP keeps the read in flight until the socket closes. */
+  async function closeDuringRead(delayMs: number) {
+    const { session } = await openTestSession(server);
+    const reader = session.createReader(new AbortController().signal);
+    const clock = freezeClock();
+    const advanceClock = (durationMs: number) =>
+      clock.mockReturnValue(Date.now() + durationMs);
+    const firstRead = getValue(reader);
+    advanceClock(200);
+    await firstRead;
+    advanceClock(5000);
+    const [{ id }] = await listOwnClients(session);
+
+    const read = runCommand(reader.forKey(KEY), ['BLPOP', 'list', 0]).catch(
+      (error) => error.code,
+    );
+    await waitUntil(() => isBlocked(session));
+    advanceClock(delayMs);
+    await server.runAll([
+      ['MULTI'],
+      ['CLIENT', 'KILL', 'ID', id],
+      ['RPUSH', 'list', 'element'],
+      ['EXEC'],
+    ]);
+    return read;
+  }
+
+  test('is an idle timeout after 50 ms, so the read is sent again', async () => {
+    expect(await closeDuringRead(50)).toEqual(['list', 'element']);
+  });
+
+  test('is the read’s fault after 250 ms', async () => {
+    expect(await closeDuringRead(250)).toBe('connection.requestDropped');
+  });
 });
 
 test('a socket that closes in the background is reopened only on return', async () => {
