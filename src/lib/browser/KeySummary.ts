@@ -45,7 +45,7 @@ function parseSummary([
 
 /** Takes one round trip. A key that an ACL denies has its own `error`. */
 export async function fetchKeySummaries(
-  { main, ownLookups }: Session,
+  { main, ownLookups, memoryUsage }: Session,
   names: readonly ByteString[],
 ): Promise<KeySummaries> {
   const summaries: KeySummaries = new Map();
@@ -55,16 +55,13 @@ export async function fetchKeySummaries(
       summaries.set(key, createFailedSummary({ code: 'browser.nameTooLong' }));
       continue;
     }
-    const commands = [
-      ['TYPE', key],
-      ['PTTL', key],
-      ['MEMORY', 'USAGE', key],
-    ];
-    requests.push({ key, commands });
+    requests.push({ key, commands: memoryUsage.listMetadataCommands(key) });
   }
   const replies = await main.runForKeys(requests);
   requests.forEach(({ key }, index) => {
-    const summary = parseSummary(replies[index] ?? []);
+    const keyReplies = replies[index] ?? [];
+    memoryUsage.recordReplies(keyReplies);
+    const summary = parseSummary(keyReplies);
     summaries.set(key, summary);
     if (summary.error) return;
     const outcome = summary.type === MISSING_TYPE ? 'missCount' : 'hitCount';

@@ -15,6 +15,7 @@ import { type Job, JobRunner } from './JobRunner';
 import { LinkManager } from './LinkManager';
 import type { Link } from './openLink';
 import type { ClientOptions } from './Routing';
+import { MemoryUsageAccess } from './MemoryUsageAccess';
 import { ScriptAccess } from './ScriptAccess';
 import type { ServerCondition } from './serverCondition';
 import type { SessionOptions } from './SessionOptions';
@@ -44,6 +45,7 @@ export class Session {
   readonly keyChanges = new Emitter<KeyChange>();
   readonly ownLookups = new OwnLookups();
   readonly scripts = new ScriptAccess(() => this.condition);
+  readonly memoryUsage = new MemoryUsageAccess();
   /** Fires when a write sends its first request, and again with its outcome. */
   readonly writes = new Emitter<Change>();
 

@@ -227,7 +227,13 @@ export class SharedClient implements LockableRunner {
   }
 
   private addSocket(client: RespClient, verifiedAt?: number): void {
-    const socket: Socket = { client, requests: [], isSlow: false, busySince: 0, verifiedAt };
+    const socket: Socket = {
+      client,
+      requests: [],
+      isSlow: false,
+      busySince: 0,
+      verifiedAt,
+    };
     this.sockets.push(socket);
     client.closed.subscribe((cause) => this.handleClose(socket, cause));
     this.dispatchRequests();

@@ -1,5 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
+import type { MemoryUsageAccess } from '../connection/MemoryUsageAccess';
 import type { ScriptAccess } from '../connection/ScriptAccess';
 import type { Session } from '../connection/Session';
 import type { Command } from '../resp/encodeCommands';
@@ -9,6 +10,7 @@ import type { RespReply } from '../resp/reply';
 export interface KeySource {
   executor: CommandExecutor;
   scripts: ScriptAccess;
+  memoryUsage: MemoryUsageAccess;
   key: ByteString;
 }
 
@@ -17,7 +19,8 @@ export function createKeySource(
   key: ByteString,
   executor = session.main,
 ): KeySource {
-  return { executor, scripts: session.scripts, key };
+  const { scripts, memoryUsage } = session;
+  return { executor, scripts, memoryUsage, key };
 }
 
 export interface ValueRequest extends KeySource {

@@ -20,15 +20,14 @@ export interface KeySnapshot<Value> extends KeyMetadata {
 
 async function fetchMetadata({
   executor,
+  memoryUsage,
   key,
 }: KeySource): Promise<KeyMetadata> {
-  const [typeReply, ttlReply, memoryReply] = await executor
+  const replies = await executor
     .forKey(key)
-    .runBatch([
-      ['TYPE', key],
-      ['PTTL', key],
-      ['MEMORY', 'USAGE', key],
-    ]);
+    .runBatch(memoryUsage.listMetadataCommands(key));
+  memoryUsage.recordReplies(replies);
+  const [typeReply, ttlReply, memoryReply] = replies;
   return {
     type: parseKeyType(typeReply),
     expiresAt:

@@ -121,6 +121,33 @@ describe('the first page', () => {
     );
   });
 
+  test('stops sending MEMORY USAGE once it is denied', async () => {
+    await seedKeys(3);
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~* +@all -memory'),
+    );
+    await openBrowser(session);
+    await server.run('ACL', 'LOG', 'RESET');
+
+    await openBrowser(session);
+
+    expect(await server.run('ACL', 'LOG')).toEqual([]);
+  });
+
+  test('keeps reading sizes after a key is denied', async () => {
+    await server.run('MSET', 'app:1', 1, 'other:1', 1);
+    const { session } = await openTestSession(
+      server,
+      await server.createUser('~app:* +@all'),
+    );
+    await openBrowser(session);
+
+    const { summaries } = await openBrowser(session);
+
+    expect(summaries.get(asBytes('app:1'))?.byteCount).toBeGreaterThan(0);
+  });
+
   test('loads for a user who is denied dangerous commands', async () => {
     await seedKeys(3);
     const { session } = await openTestSession(
