@@ -1,7 +1,7 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ChangeDetails } from '../changes/Change';
 import { AppError, hasErrorCode } from '../errors';
-import type { ExclusiveRunner } from '../resp/CommandRunner';
+import type { CommandRunner, ExclusiveRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import {
   expectArray,
@@ -32,6 +32,8 @@ export interface CheckAndSet {
   key: ByteString;
   /** The type that `key` must have; `MISSING_TYPE` to create it. Without one, it only has to exist. */
   expectedType?: string;
+  /** Rejects if `reads` would now return too much. It costs a round trip, so it is only for reads that cannot be bounded. */
+  checkSize?: (runner: CommandRunner) => Promise<void>;
   /** Re-read what the user saw. */
   reads: readonly Command[];
   /**
@@ -115,6 +117,7 @@ async function runAttempts(
   const executor = edit.isLarge ? writer.session.jobs : writer.session.main;
   const attemptCount = edit.isLarge ? 1 : MAX_ATTEMPT_COUNT;
   for (let attempt = 1; attempt <= attemptCount; attempt++) {
+    if (edit.checkSize) await edit.checkSize(executor.forKey(edit.key));
     const replies = await executor.runExclusive(edit.key, (runner) =>
       isolation === 'none'
         ? runWithoutTransaction(writer, runner, edit)

@@ -2,6 +2,7 @@ import type { ByteString } from '../bytes/byteString';
 import { isChangeApplied } from '../changes/Change';
 import { createEditRevert } from '../changes/Revert';
 import type { CheckAndSet } from '../keys/checkAndSet';
+import type { CommandRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import type { RespReply, RespValue } from '../resp/reply';
 import {
@@ -15,6 +16,12 @@ import {
 /** How a string or a JSON key is compared and replaced. */
 export interface DocumentType {
   type: string;
+  /** For a type whose reads are unbounded. Rejects if the value is far longer than `expectedByteCount`. */
+  checkSize?: (
+    runner: CommandRunner,
+    key: ByteString,
+    expectedByteCount: number,
+  ) => Promise<void>;
   listReads: (key: ByteString) => Command[];
   parseReads: (replies: RespReply[]) => DocumentValue;
   /** The writes keep the TTL. */
@@ -34,7 +41,7 @@ export function createDocumentEdit(
   expected: DocumentValue,
   bytes: ByteString,
 ): CheckAndSet {
-  const { type, listReads, parseReads, listWrites } = documentType;
+  const { type, checkSize, listReads, parseReads, listWrites } = documentType;
   const reads = listReads(key);
   const createInverse = (current: DocumentValue) =>
     createDocumentEdit(documentType, key, current, expected.bytes);
@@ -42,6 +49,9 @@ export function createDocumentEdit(
   return {
     key,
     expectedType: type,
+    checkSize:
+      checkSize &&
+      ((runner) => checkSize(runner, key, expected.totalByteCount)),
     reads,
     planWrites(replies) {
       checkUnchanged(expected, parseReads(replies));
@@ -66,9 +76,13 @@ export function createDocumentEdit(
         // Only the start of the overwritten value was read.
         revert: isPartialValue(expected) ? undefined : revert,
         async verify(executor) {
-          const { bytes: current } = parseReads(
-            await executor.forKey(key).runBatch(reads),
+          const runner = executor.forKey(key);
+          await checkSize?.(
+            runner,
+            key,
+            Math.max(expected.totalByteCount, after.length),
           );
+          const { bytes: current } = parseReads(await runner.runBatch(reads));
           return isChangeApplied(current, { before: expected.bytes, after });
         },
       };

@@ -1,5 +1,7 @@
 import { type ByteString, EMPTY_BYTES } from '../bytes/byteString';
 import { readJson } from '../decoders/serialization/json';
+import { AppError } from '../errors';
+import { formatSize } from '../format';
 import { findJsonError } from '../json/validateJson';
 import type { CheckAndSet } from '../keys/checkAndSet';
 import { JSON_TYPE } from '../keys/keyType';
@@ -19,6 +21,9 @@ const MAX_COUNTED_BYTE_COUNT = 32 * 1024;
 
 /** A module serializes about 1 MB in 10 ms, and a document's text can be longer than its memory usage. */
 const MAX_UNASKED_MEMORY_BYTES = 512 * 1024;
+
+/** An upper bound of a module's memory per byte of JSON text, which is highest for tiny objects. */
+const MAX_MEMORY_PER_TEXT_BYTE = 32;
 
 /** Reads a document only if it is known to be small, since the modules have no ranged read. */
 export const JSON_READER: AdaptiveReader<DocumentValue> = {
@@ -46,6 +51,20 @@ export function countRootChildren({
 
 const JSON_DOCUMENT: DocumentType = {
   type: JSON_TYPE,
+  async checkSize(runner, key, expectedByteCount) {
+    const [memoryBytes] = await runner.runBatch([['MEMORY', 'USAGE', key]]);
+    const maxMemoryBytes = Math.max(
+      MAX_UNASKED_MEMORY_BYTES,
+      MAX_MEMORY_PER_TEXT_BYTE * expectedByteCount,
+    );
+    if (typeof memoryBytes !== 'number' || memoryBytes <= maxMemoryBytes)
+      return;
+    throw new AppError(
+      'value.documentGrew',
+      `MEMORY USAGE is ${memoryBytes}, over the limit of ${maxMemoryBytes}`,
+      { params: { size: formatSize(memoryBytes) } },
+    );
+  },
   listReads: (key) => [
     ['PTTL', key],
     ['JSON.GET', key],

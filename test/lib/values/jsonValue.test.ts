@@ -55,13 +55,24 @@ it.each([undefined, 2_000_000])(
   },
 );
 
-it('saves a document in two round trips', async () => {
+it('neither reads nor replaces a document that grew large during the edit', async () => {
+  const { save, recorder } = await openDocument();
+  await server.run('JSON.SET', KEY, '$', `["${'x'.repeat(2_000_000)}"]`);
+  recorder.reset();
+
+  await expect(save('{"a":2}')).rejects.toMatchObject({
+    code: 'value.documentGrew',
+  });
+  expect(recorder.commandNames).toEqual(['MEMORY']);
+});
+
+it('saves a document in two round trips after the one for its size', async () => {
   const { save, recorder } = await openDocument();
   recorder.reset();
 
   await save('{"a":2}');
 
-  expect(recorder.roundTripCount).toBe(2);
+  expect(recorder.roundTripCount).toBe(3);
 });
 
 it('keeps a TTL that was set after the document was opened', async () => {
