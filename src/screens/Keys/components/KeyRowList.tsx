@@ -1,19 +1,18 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { RefreshControl } from 'react-native';
 import {
   GroupedRow,
   useListContentStyle,
   VirtualList,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useScrollReset } from '../../../hooks/useScrollReset';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { ListedRow } from '../../../lib/browser/KeyTree';
 import type { SortOrder } from '../../../lib/browser/sortNames';
 import { asBytes, type ByteString } from '../../../lib/bytes/byteString';
 import { selectIsConnected } from '../../../store/selectors';
-import { useTheme } from '../../../theme';
 import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
 import { useListedRows } from '../hooks/useListedRows';
@@ -62,9 +61,7 @@ export const KeyRowList = memo(function KeyRowList({
   onOpenKey,
   onSearch,
 }: KeyRowListProps) {
-  const { colors } = useTheme();
   const isConnected = useAppSelector(selectIsConnected);
-  const [isPulled, setIsPulled] = useState(false);
   const [listWidth, setListWidth] = useState<number>();
   const { list, query, extent, coverage, insertionCount } = state;
   const showGroupMenu = useGroupMenu(
@@ -86,10 +83,11 @@ export const KeyRowList = memo(function KeyRowList({
     });
   const listRef = useScrollReset<ListedRow>(resetKey);
 
-  const refreshList = () => {
-    setIsPulled(true);
-    void browser.refresh().then(() => setIsPulled(false));
-  };
+  const refreshControl = useRefreshControl(async () => {
+    const refreshed = browser.refresh();
+    // A search of all keys shows its own progress.
+    if (browser.state.activity !== 'searching') await refreshed;
+  }, isConnected);
 
   // A page adds few rows to the end of a tree or a sorted list, which would then load the whole database.
   const loadsOnScroll =
@@ -148,16 +146,7 @@ export const KeyRowList = memo(function KeyRowList({
         else if (loadsOnScroll) void browser.loadMore();
       }}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          enabled={isConnected}
-          refreshing={isPulled && state.activity !== 'searching'}
-          onRefresh={refreshList}
-          tintColor={colors.secondaryText}
-          colors={[colors.accentStroke]}
-          progressBackgroundColor={colors.opaqueSurface}
-        />
-      }
+      refreshControl={refreshControl}
       ListEmptyComponent={
         <EmptyList browser={browser} state={state} onSearch={onSearch} />
       }
