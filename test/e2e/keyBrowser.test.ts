@@ -3,6 +3,7 @@ import { type DeviceName, DEVICES } from '../../dev/browser/devices';
 import { swipeBetween } from '../../dev/browser/gestures';
 import {
   openConnection,
+  openSection,
   pressButton,
   typeText,
   waitForText,
@@ -81,4 +82,23 @@ test('scrolling to the end loads pages until every key is listed', async () => {
   expect(
     await page.getByTestId('key-list').getByRole('button').count(),
   ).toBeLessThan(100);
+});
+
+test('the key list keeps its scroll position while another section is shown', async () => {
+  const page = await openKeyBrowser();
+  await waitForText(page, /of 1,001 keys/);
+  const list = page.getByTestId('key-list');
+  await waitUntil(() =>
+    list.evaluate((element) => {
+      element.scrollTop = 1500;
+      return element.scrollTop === 1500;
+    }),
+  );
+
+  await openSection(page, 'Server');
+  await waitForText(page, 'Operations per second');
+  await openSection(page, 'Keys');
+  await list.hover();
+
+  expect(await list.evaluate((element) => element.scrollTop)).toBe(1500);
 });
