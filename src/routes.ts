@@ -30,7 +30,7 @@ export type SectionParams = {
   Bulk:
     | (Partial<KeySourceParams> & { tab?: 'delete' | 'ttl'; commands?: string })
     | undefined;
-  /** `keys` is a selection, in place of a pattern. */
+  /** `keys` is a selection, instead of a pattern. */
   Transfer: (Partial<KeySourceParams> & { keys?: ByteString[] }) | undefined;
   Analysis: undefined;
   Queues: undefined;

@@ -53,7 +53,7 @@ export function executeCommand(client: Client, parts: string[]): Reply {
     );
   }
 
-  const execute = () => {
+  const runHandler = () => {
     client.server.commandCount++;
     try {
       return command.run(client, ...args);
@@ -63,8 +63,8 @@ export function executeCommand(client: Client, parts: string[]): Reply {
     }
   };
   if (!client.transaction || name.toUpperCase() in transactionCommands) {
-    return execute();
+    return runHandler();
   }
-  client.transaction.commands.push(execute);
+  client.transaction.commands.push(runHandler);
   return createStatus('QUEUED');
 }

@@ -45,7 +45,7 @@ export async function startSshServer(
   const connections = new Set<Connection>();
   const authenticationMethods: string[] = [];
 
-  function authenticate(context: AuthContext): void {
+  function authenticateClient(context: AuthContext): void {
     authenticationMethods.push(context.method);
     const checkPassword = (password?: string) =>
       context.username === USERNAME && password === PASSWORD
@@ -62,7 +62,7 @@ export async function startSshServer(
     connections.add(connection);
     connection.on('close', () => connections.delete(connection));
     connection.on('error', () => connection.end());
-    connection.on('authentication', authenticate);
+    connection.on('authentication', authenticateClient);
     forwardChannels(connection);
   });
   const { host, port, stop } = await startTcpServer((socket) =>

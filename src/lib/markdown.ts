@@ -1,5 +1,5 @@
 /** Returns `text` as one line that Markdown renders literally. An underscore inside a word has no meaning, so it stays. */
-export function escapeMarkdown(text: string): string {
+function escapeMarkdown(text: string): string {
   return text
     .replace(/[\r\n]+/g, ' ')
     .replace(/[\\`*[\]<>|~&#]|\b_|_\b/g, '\\$&');

@@ -1,4 +1,4 @@
-/** Host components in place of react-native-svg, which takes long to load and to render an icon. */
+/** Host components that replace react-native-svg, which takes long to load and to render an icon. */
 module.exports = {
   __esModule: true,
   default: 'Svg',

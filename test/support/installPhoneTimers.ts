@@ -18,9 +18,10 @@ export function installPhoneTimers() {
     delayMs = 0,
     ...args: unknown[]
   ) => {
-    const fire = () => callback(...args);
+    const runCallback = () => callback(...args);
     const timer = nodeTimers.setTimeout(
-      () => (isPaused ? overdueCallbacks.set(timer, fire) : fire()),
+      () =>
+        isPaused ? overdueCallbacks.set(timer, runCallback) : runCallback(),
       Math.max(delayMs, FRAME_DURATION_MS),
     );
     return timer;
@@ -38,9 +39,9 @@ export function installPhoneTimers() {
     pause: () => void (isPaused = true),
     resume() {
       isPaused = false;
-      for (const [timer, fire] of overdueCallbacks) {
+      for (const [timer, runCallback] of overdueCallbacks) {
         overdueCallbacks.delete(timer);
-        fire();
+        runCallback();
       }
     },
   };

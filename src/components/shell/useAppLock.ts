@@ -28,11 +28,11 @@ export function useAppLock() {
   const isLockRequired = useAppSelector(selectIsLockRequired);
   const [isLocked, setIsLocked] = useState(isLockRequired);
 
-  const authenticate = useCallback(async () => {
+  const requestUnlock = useCallback(async () => {
     // `unavailable` unlocks: removing the device's passcode takes that passcode.
     if ((await authenticateUser(t('prompt'))) !== 'failure') setIsLocked(false);
   }, [authenticateUser, t]);
-  const { run: unlock, error } = useAsyncAction(authenticate);
+  const { run: unlock, error } = useAsyncAction(requestUnlock);
 
   useEffect(() => {
     if (!isLockRequired) return;

@@ -62,7 +62,7 @@ export interface UserDenials {
 }
 
 /** The user with the newest denial comes first. */
-export function groupDenials(denials: readonly Denial[]): UserDenials[] {
+function groupDenials(denials: readonly Denial[]): UserDenials[] {
   const newestFirst = [...denials].sort(
     (first, second) => second.atMs - first.atMs,
   );

@@ -46,7 +46,7 @@ export function sortClients<Item extends Sortable>(
 }
 
 function combineFigures(clients: readonly ClientEntry[]): ClientFigures {
-  const combine = (
+  const combineField = (
     name: keyof ClientFigures,
     reduce = (first: number, second: number) => first + second,
   ) =>
@@ -55,14 +55,14 @@ function combineFigures(clients: readonly ClientEntry[]): ClientFigures {
       return reduce(result, value);
     }, undefined);
   return {
-    ageSeconds: combine('ageSeconds', Math.max),
-    idleSeconds: combine('idleSeconds', Math.min),
-    memoryBytes: combine('memoryBytes'),
-    inputBufferBytes: combine('inputBufferBytes'),
-    outputBufferBytes: combine('outputBufferBytes'),
-    commandRate: combine('commandRate'),
-    inputByteRate: combine('inputByteRate'),
-    outputByteRate: combine('outputByteRate'),
+    ageSeconds: combineField('ageSeconds', Math.max),
+    idleSeconds: combineField('idleSeconds', Math.min),
+    memoryBytes: combineField('memoryBytes'),
+    inputBufferBytes: combineField('inputBufferBytes'),
+    outputBufferBytes: combineField('outputBufferBytes'),
+    commandRate: combineField('commandRate'),
+    inputByteRate: combineField('inputByteRate'),
+    outputByteRate: combineField('outputByteRate'),
   };
 }
 

@@ -7,7 +7,7 @@ import { ServerError } from '../resp/reply';
 import type { RespClient } from '../resp/RespClient';
 import { type ClusterLayout, fetchClusterLayout } from './fetchClusterLayout';
 
-/** How many other nodes are tried in place of one that has failed. */
+/** How many other nodes are tried instead of one that has failed. */
 export const MAX_PEER_COUNT = 3;
 
 interface LayoutSourceOptions {

@@ -188,8 +188,8 @@ export class LinkManager {
       !PERMANENT_FAILURES.includes(error.code) &&
       (this.isWaitingForNetwork || delayMs !== undefined);
     if (canRetry && !this.isWaitingForNetwork) {
-      const reconnect = () => void this.attemptConnect(laterDelaysMs);
-      this.retryTimer = setTimeout(reconnect, delayMs);
+      const retryConnect = () => void this.attemptConnect(laterDelaysMs);
+      this.retryTimer = setTimeout(retryConnect, delayMs);
     }
     this.setState({ status: canRetry ? 'connecting' : 'error', error });
   }

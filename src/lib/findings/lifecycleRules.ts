@@ -51,12 +51,14 @@ export function findRestart({
 }: NodeFacts): Finding | undefined {
   const { uptimeSeconds = Infinity } = sample.metrics;
   if (uptimeSeconds * 1000 > RECENT_EVENT_MS) return undefined;
-  const isSeen = events.some(({ kind }) => kind === 'restart');
+  const hasRestartEvent = events.some(({ kind }) => kind === 'restart');
   const duration = formatDuration(uptimeSeconds);
   return {
     kind: 'restart',
-    severity: isSeen ? 'warning' : 'notice',
-    title: t(`findings:restart.${isSeen ? 'title' : 'started'}`, { duration }),
+    severity: hasRestartEvent ? 'warning' : 'notice',
+    title: t(`findings:restart.${hasRestartEvent ? 'title' : 'started'}`, {
+      duration,
+    }),
     evidence: t('findings:restart.evidence'),
     isEvent: true,
   };

@@ -9,7 +9,7 @@ export interface SyntaxSpan {
 
 const COLON_AHEAD = /\s*:/y;
 
-export function getSyntaxRole(kind: JsonTokenKind): SyntaxRole {
+function getSyntaxRole(kind: JsonTokenKind): SyntaxRole {
   if (kind === 'stringPart') return 'string';
   return kind === 'string' || kind === 'number' || kind === 'literal'
     ? kind

@@ -88,9 +88,9 @@ export function restoreWhitespace<Text extends string>(
   const parts = target.texts.map((text, index) => {
     const sourceIndex = indexes[index] ?? NaN;
     const context = target.contexts[index] ?? '';
-    const isInPlace = sourceIndex - 1 === (indexes[index - 1] ?? -1);
+    const isConsecutive = sourceIndex - 1 === (indexes[index - 1] ?? -1);
     const gap =
-      isInPlace && source.contexts[sourceIndex] === context
+      isConsecutive && source.contexts[sourceIndex] === context
         ? source.gaps[sourceIndex]
         : (gapByContext.get(context) ??
           gapByContext.get(context.slice(0, 2)) ??

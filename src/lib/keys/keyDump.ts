@@ -9,7 +9,7 @@ import {
 } from '../resp/reply';
 import { type KeySize, sumKeySizes } from './serverRoom';
 
-/** The app copies more than this only for a user who has seen the size. */
+/** The app copies more than this only after the user confirms the size. */
 const MAX_UNASKED_BYTE_COUNT = 1024 * 1024;
 /** A size that the user has accepted is an estimate, and may be exceeded by this factor. */
 const ESTIMATE_TOLERANCE = 1.5;

@@ -20,7 +20,7 @@ export interface ScanCoverage {
   totalKeyCount?: number;
   /** `host:port` of each primary that failed. If there is one, every total is partial. */
   unreachableNodes: string[];
-  /** True if slots moved between primaries meanwhile, so that a key may have been missed or seen twice. */
+  /** True if slots moved between primaries meanwhile, so that a key may have been missed or listed twice. */
   isInexact?: boolean;
 }
 

@@ -156,14 +156,14 @@ export async function scanKeyspace(
 ): Promise<ScanResult> {
   const { signal } = options;
   const scan = new KeyspaceScan(executor, options);
-  const cancel = () => scan.stop();
+  const stopScan = () => scan.stop();
   if (signal?.aborted) return { ...scan.getProgress(), outcome: 'cancelled' };
-  signal?.addEventListener('abort', cancel);
+  signal?.addEventListener('abort', stopScan);
   try {
     const outcome = await Promise.race([scan.waitUntilStopped(), scan.run()]);
     return { ...scan.getProgress(), outcome };
   } finally {
     scan.stop();
-    signal?.removeEventListener('abort', cancel);
+    signal?.removeEventListener('abort', stopScan);
   }
 }

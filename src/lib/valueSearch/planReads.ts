@@ -11,7 +11,7 @@ import { MAX_DOCUMENT_BYTE_COUNT } from './wholeReads';
 /** A larger collection is read in parts. Measuring or reading one of this size takes about 1 ms. */
 const MAX_WHOLE_BYTE_COUNT = 128 * 1024;
 /** A larger collection is skipped, since it would use up the budget alone. */
-export const MAX_COLLECTION_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_COLLECTION_BYTE_COUNT = 16 * 1024 * 1024;
 const BATCH_LIMITS = { count: 1000, byteCount: PART_BYTE_LIMIT };
 
 export interface SizedKey {

@@ -108,7 +108,7 @@ function* prepareText(
   return { bytes, syntax, ...(yield* splitTextBlocks(bytes, syntax)) };
 }
 
-/** What Copy and Share hand over. A hex view that is too long to copy gives the bytes themselves. */
+/** The content for Copy and Share. A hex view that is too long to copy gives the bytes themselves. */
 export function* exportView(
   { bytes, blocks, tree }: PreparedView,
   decoding: Decoding,

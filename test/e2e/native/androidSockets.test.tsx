@@ -37,7 +37,7 @@ const otherCa = createCertificate({ name: 'Other CA', isCa: true });
 const identity = createCertificate({ name: HOST, issuer: ca });
 const tls: TlsOptions = { verify: true, ca: ca.certificate };
 
-async function connect(
+async function connectSocket(
   host: string,
   port: number,
   options: ConnectorOptions = {},
@@ -51,8 +51,8 @@ async function connect(
   return transport;
 }
 
-async function pingHost(...args: Parameters<typeof connect>) {
-  return sendPing(await connect(...args));
+async function pingHost(...args: Parameters<typeof connectSocket>) {
+  return sendPing(await connectSocket(...args));
 }
 
 describe('server certificate', () => {
@@ -142,7 +142,7 @@ describe('client certificate', () => {
     const { port } = track(await startTlsServer(identity, ca));
 
     // In TLS 1.3 the refusal may arrive before or after the connection opens.
-    const error = await connect(HOST, port, { tls }).then(
+    const error = await connectSocket(HOST, port, { tls }).then(
       waitForClose,
       (cause) => cause,
     );
@@ -173,7 +173,9 @@ describe('a host with two addresses', () => {
     const server = await startTcpServer(() => {});
     await server.stop();
 
-    await expect(connect(TWO_ADDRESS_HOST, server.port)).rejects.toMatchObject({
+    await expect(
+      connectSocket(TWO_ADDRESS_HOST, server.port),
+    ).rejects.toMatchObject({
       code: 'transport.unreachable',
     });
   });
@@ -185,7 +187,7 @@ test('reports a connection reset', async () => {
       socket.on('data', () => socket.resetAndDestroy()),
     ),
   );
-  const transport = await connect(HOST, port);
+  const transport = await connectSocket(HOST, port);
 
   transport.send(asBytes('PING\r\n'));
 
@@ -195,7 +197,7 @@ test('reports a connection reset', async () => {
 test('carries a large binary value through TLS inside SSH', async () => {
   const { host, port } = track(await startTlsServer(identity));
   const ssh = track(await startSshServer()).options;
-  const transport = await connect(host, port, {
+  const transport = await connectSocket(host, port, {
     ssh,
     tls: { ...tls, serverName: HOST },
   });

@@ -11,7 +11,7 @@ const server = setUpServer();
 const key = asBytes('h');
 const seedFields = (count: number) =>
   server.seedKeys(count, (index) => ['HSET', key, index, 'x']);
-const decline = () => Promise.resolve(false);
+const declinePrompt = () => Promise.resolve(false);
 
 test('the exact size includes one large field among many', async () => {
   await seedFields(1000);
@@ -19,7 +19,7 @@ test('the exact size includes one large field among many', async () => {
   const { session } = await openTestSession(server);
 
   expect(
-    await fetchExactSize(session.main, { key, type: 'hash' }, decline),
+    await fetchExactSize(session.main, { key, type: 'hash' }, declinePrompt),
   ).toBe(await server.run('MEMORY', 'USAGE', key, 'SAMPLES', 0));
 });
 
@@ -27,7 +27,7 @@ test('a key of many elements is not measured without a confirmation', async () =
   await seedFields(MAX_UNCONFIRMED_ELEMENT_COUNT + 1);
   const { session, recorder } = await openTestSession(server);
 
-  await fetchExactSize(session.main, { key, type: 'hash' }, decline);
+  await fetchExactSize(session.main, { key, type: 'hash' }, declinePrompt);
 
   expect(recorder.commandNames).toEqual(['HLEN']);
 });

@@ -36,9 +36,10 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-const run = (session, ...command) =>
+const runInSession = (session, ...command) =>
   runCommand(session.main.forKey(KEY), command);
-const tryWrite = (session) => run(session, 'SET', 'other', 'v').catch(String);
+const tryWrite = (session) =>
+  runInSession(session, 'SET', 'other', 'v').catch(String);
 
 async function openInCondition(refusal, overrides = {}) {
   await startRefusing(refusal);
@@ -51,7 +52,7 @@ test.each(CONDITIONS)(
     const { session } = await openInCondition(refusal);
 
     // Redis 6 shows MASTERDOWN only to a command that reads a key.
-    await run(session, 'GET', KEY).catch(String);
+    await runInSession(session, 'GET', KEY).catch(String);
 
     expect(session.state.status).toBe('connected');
     expect(session.condition.kind).toBe(expectedKind);
@@ -64,7 +65,7 @@ test.each(CONDITIONS)(
     const { session } = await openTestSession(server);
     await startRefusing(refusal);
 
-    await run(session, 'GET', KEY).catch(String);
+    await runInSession(session, 'GET', KEY).catch(String);
     await tryWrite(session);
 
     await waitUntil(() => session.condition?.kind === expectedKind);
@@ -74,21 +75,21 @@ test.each(CONDITIONS)(
 
 test.each(CONDITIONS)('%s clears by itself', async (refusal) => {
   const { session } = await openInCondition(refusal);
-  await run(session, 'GET', KEY).catch(String);
+  await runInSession(session, 'GET', KEY).catch(String);
 
   await stopRefusing();
 
   await advanceUntil(
     () => !session.condition && session.state.status === 'connected',
   );
-  expect(await run(session, 'GET', KEY)).toBe('in 0');
+  expect(await runInSession(session, 'GET', KEY)).toBe('in 0');
 });
 
 test('reads and CONFIG work after a failed snapshot', async () => {
   const { session } = await openInCondition('MISCONF');
 
-  expect(await run(session, 'GET', KEY)).toBe('in 0');
-  expect(await run(session, 'CONFIG', 'GET', 'save')).toEqual([
+  expect(await runInSession(session, 'GET', KEY)).toBe('in 0');
+  expect(await runInSession(session, 'CONFIG', 'GET', 'save')).toEqual([
     'save',
     '3600 1',
   ]);
@@ -106,7 +107,7 @@ testLoading('a server that is loading reports its progress', async () => {
 
 test('the screens are told to read again once reads work', async () => {
   const { session } = await openInCondition('MASTERDOWN');
-  await run(session, 'GET', KEY).catch(String);
+  await runInSession(session, 'GET', KEY).catch(String);
   const changes = [];
   session.keyChanges.subscribe((change) => changes.push(change));
 
@@ -125,7 +126,7 @@ test('a healthy server is sent no check', async () => {
 });
 
 describe('a script that never ends', () => {
-  const stop = (session) =>
+  const stopBusyScript = (session) =>
     applyWrite(session, stopScript, session.condition.endpoint, 'SCRIPT');
 
   test.each([0, 3])(
@@ -133,30 +134,30 @@ describe('a script that never ends', () => {
     async (dbIndex) => {
       const { session } = await openInCondition('BUSY', { dbIndex });
 
-      await stop(session);
+      await stopBusyScript(session);
 
       await advanceUntil(() => session.state.connectCount === 2);
-      expect(await run(session, 'GET', KEY)).toBe(`in ${dbIndex}`);
+      expect(await runInSession(session, 'GET', KEY)).toBe(`in ${dbIndex}`);
     },
   );
 
   test('is stopped from a session that was already open in db 3', async () => {
     const { session } = await openTestSession(server, { dbIndex: 3 });
     await startRefusing('BUSY');
-    await run(session, 'GET', KEY).catch(String);
+    await runInSession(session, 'GET', KEY).catch(String);
 
-    await stop(session);
+    await stopBusyScript(session);
 
     await advanceUntil(() => !session.condition);
-    expect(await run(session, 'GET', KEY)).toBe('in 3');
+    expect(await runInSession(session, 'GET', KEY)).toBe('in 3');
   });
 
-  test('lets no command reach db 0 in place of the database that it kept from being selected', async () => {
+  test('lets no command reach db 0 instead of the database that it kept from being selected', async () => {
     const { session } = await openInCondition('BUSY', { dbIndex: 3 });
 
     await stopRefusing();
 
-    await expect(run(session, 'GET', KEY)).rejects.toMatchObject({
+    await expect(runInSession(session, 'GET', KEY)).rejects.toMatchObject({
       code: 'connection.busy',
     });
   });
@@ -178,7 +179,7 @@ describe('a write pause', () => {
   async function startPausedWrite() {
     const opened = await openTestSession(server);
     await startRefusing('PAUSE');
-    const write = run(opened.session, 'APPEND', KEY, '!');
+    const write = runInSession(opened.session, 'APPEND', KEY, '!');
     await waitUntil(async () =>
       String(await server.run('CLIENT', 'LIST')).includes('flags=b'),
     );
@@ -229,7 +230,7 @@ describe('a server that stops answering', () => {
   async function freezeServer() {
     const opened = await openTestSession(server);
     server.process.sendSignal('SIGSTOP');
-    run(opened.session, 'INFO').catch(String);
+    runInSession(opened.session, 'INFO').catch(String);
     await jest.advanceTimersByTimeAsync(3100);
     return opened;
   }

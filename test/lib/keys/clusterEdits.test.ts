@@ -20,57 +20,57 @@ import {
 
 describe('across slots', () => {
   const cluster = setUpCluster();
-  const run = (...command: Command) =>
+  const runOnOwner = (...command: Command) =>
     cluster.getOwner(String(command[1])).client.run(...command);
 
   async function arrangeTransfer() {
     const source = asBytes(findKeyOn(cluster, 1));
     const target = asBytes(findKeyOn(cluster, 2));
-    await run('SET', source, 'value', 'EX', 600);
+    await runOnOwner('SET', source, 'value', 'EX', 600);
     const { session, recorder } = await openTestSession(cluster);
     const transfer = { source, target, shouldOverwrite: false };
     const changes = recordChanges(session);
-    const rename = (options = {}) =>
+    const runRename = (options = {}) =>
       changes.write(renameKey, { ...transfer, ...options });
-    return { ...transfer, ...changes, transfer, session, recorder, rename };
+    return { ...transfer, ...changes, transfer, session, recorder, runRename };
   }
 
   test('a rename keeps the value and the TTL', async () => {
-    const { source, target, rename } = await arrangeTransfer();
+    const { source, target, runRename } = await arrangeTransfer();
 
-    await rename();
+    await runRename();
 
-    expect(await run('EXISTS', source)).toBe(0);
-    expect(await run('GET', target)).toBe('value');
-    expect(await run('TTL', target)).toBeGreaterThan(500);
+    expect(await runOnOwner('EXISTS', source)).toBe(0);
+    expect(await runOnOwner('GET', target)).toBe('value');
+    expect(await runOnOwner('TTL', target)).toBeGreaterThan(500);
   });
 
   test('a rename can be reverted', async () => {
-    const { source, target, rename, revert } = await arrangeTransfer();
-    await rename();
+    const { source, target, runRename, revert } = await arrangeTransfer();
+    await runRename();
 
     await revert();
 
-    expect(await run('GET', source)).toBe('value');
-    expect(await run('EXISTS', target)).toBe(0);
+    expect(await runOnOwner('GET', source)).toBe('value');
+    expect(await runOnOwner('EXISTS', target)).toBe(0);
   });
 
   test('a rename changes nothing if the target exists', async () => {
-    const { source, target, rename } = await arrangeTransfer();
-    await run('SET', target, 'other');
+    const { source, target, runRename } = await arrangeTransfer();
+    await runOnOwner('SET', target, 'other');
 
-    expect((await rename()).result.status).toBe('targetExists');
-    expect(await run('GET', source)).toBe('value');
-    expect(await run('GET', target)).toBe('other');
+    expect((await runRename()).result.status).toBe('targetExists');
+    expect(await runOnOwner('GET', source)).toBe('value');
+    expect(await runOnOwner('GET', target)).toBe('other');
   });
 
   test('a rename overwrites the target on request', async () => {
-    const { target, rename } = await arrangeTransfer();
-    await run('SET', target, 'other');
+    const { target, runRename } = await arrangeTransfer();
+    await runOnOwner('SET', target, 'other');
 
-    await rename({ shouldOverwrite: true });
+    await runRename({ shouldOverwrite: true });
 
-    expect(await run('GET', target)).toBe('value');
+    expect(await runOnOwner('GET', target)).toBe('value');
   });
 
   test.each(
@@ -80,11 +80,11 @@ describe('across slots', () => {
   )(
     'a rename keeps a source that got $name $args after the copy',
     async ({ name, args }) => {
-      const { source, target, rename, recorder } = await arrangeTransfer();
+      const { source, target, runRename, recorder } = await arrangeTransfer();
       recorder.holdReplies('RESTORE');
-      const outcome = rename();
-      await waitUntil(async () => (await run('EXISTS', target)) === 1);
-      await run(name, source, ...args);
+      const outcome = runRename();
+      await waitUntil(async () => (await runOnOwner('EXISTS', target)) === 1);
+      await runOnOwner(name, source, ...args);
 
       recorder.releaseReplies();
 
@@ -92,19 +92,19 @@ describe('across slots', () => {
         result: { error: { code: 'keyDetail.sourceChanged' } },
         change: { status: 'partial' },
       });
-      expect(await run('EXISTS', source)).toBe(1);
+      expect(await runOnOwner('EXISTS', source)).toBe(1);
     },
   );
 
   test('a rename whose last reply is lost is unknown until a read settles it', async () => {
-    const { source, rename, recorder, waitUntilSettled } =
+    const { source, runRename, recorder, waitUntilSettled } =
       await arrangeTransfer();
 
     const { change } = await dropReply(
       recorder,
       'UNLINK',
-      rename,
-      async () => (await run('EXISTS', source)) === 0,
+      runRename,
+      async () => (await runOnOwner('EXISTS', source)) === 0,
     );
 
     expect(change.status).toBe('unknown');
@@ -112,23 +112,23 @@ describe('across slots', () => {
   });
 
   test('a key of 2 MB is read only after the user has accepted its size', async () => {
-    const { source, rename, recorder } = await arrangeTransfer();
-    await run('SETRANGE', source, 2 * 1024 * 1024, 'x');
+    const { source, runRename, recorder } = await arrangeTransfer();
+    await runOnOwner('SETRANGE', source, 2 * 1024 * 1024, 'x');
 
-    const { result } = await rename();
+    const { result } = await runRename();
     const unaskedCommandNames = recorder.commandNames;
-    const { change } = await rename({ acceptedCost: result.cost });
+    const { change } = await runRename({ acceptedCost: result.cost });
 
     expect(unaskedCommandNames).not.toContain('DUMP');
     expect(change.status).toBe('applied');
   });
 
   test('a copy that would evict keys on the target node is not started', async () => {
-    const { source, target, rename } = await arrangeTransfer();
-    await run('SETRANGE', source, 400_000, 'x');
+    const { source, target, runRename } = await arrangeTransfer();
+    await runOnOwner('SETRANGE', source, 400_000, 'x');
     await limitMemory(cluster.getOwner(target).client, 'allkeys-lru', 500_000);
 
-    expect((await rename()).result).toMatchObject({
+    expect((await runRename()).result).toMatchObject({
       cost: { shortage: { status: 'evicts' } },
     });
   });
@@ -139,8 +139,8 @@ describe('across slots', () => {
     expect(await applyWrite(session, duplicateKey, transfer)).toEqual({
       status: 'written',
     });
-    expect(await run('GET', source)).toBe('value');
-    expect(await run('GET', target)).toBe('value');
+    expect(await runOnOwner('GET', source)).toBe('value');
+    expect(await runOnOwner('GET', target)).toBe('value');
   });
 
   test('undo restores each key on its own node', async () => {
@@ -154,7 +154,9 @@ describe('across slots', () => {
     const { change } = await revert();
 
     expect(change.counts.applied).toBe(3);
-    expect(await Promise.all(keys.map((key) => run('GET', key)))).toEqual(keys);
+    expect(
+      await Promise.all(keys.map((key) => runOnOwner('GET', key))),
+    ).toEqual(keys);
   });
 });
 

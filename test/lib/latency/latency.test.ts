@@ -32,7 +32,7 @@ async function openNode(connection?: Parameters<typeof openTestSession>[1]) {
 }
 
 describe('command statistics', () => {
-  async function measure(action: () => Promise<unknown>) {
+  async function measureInterval(action: () => Promise<unknown>) {
     const { node } = await openNode();
     const monitor = new CommandMonitor();
     await monitor.read(node);
@@ -46,7 +46,7 @@ describe('command statistics', () => {
       ['SET', 'a', 1],
     ]);
 
-    const { commands, durationMs } = await measure(() =>
+    const { commands, durationMs } = await measureInterval(() =>
       server.seedKeys(50, () => ['GET', 'a']),
     );
 
@@ -57,14 +57,16 @@ describe('command statistics', () => {
   });
 
   test('put the command with the most server time first', async () => {
-    const { commands } = await measure(() => server.runAll([SLOW_CALL]));
+    const { commands } = await measureInterval(() =>
+      server.runAll([SLOW_CALL]),
+    );
 
     expect(commands[0].name).toBe('EVAL');
     expect(commands[0].serverTimeMs).toBeGreaterThan(MIN_SLOW_MS);
   });
 
   test('put routine monitoring after the application’s commands', async () => {
-    const { commands } = await measure(() =>
+    const { commands } = await measureInterval(() =>
       server.run('BLPOP', 'missing', 0.5),
     );
 
@@ -72,7 +74,9 @@ describe('command statistics', () => {
   });
 
   testHistogram('give the p99 of a slow command', async () => {
-    const { commands } = await measure(() => server.runAll([SLOW_CALL]));
+    const { commands } = await measureInterval(() =>
+      server.runAll([SLOW_CALL]),
+    );
 
     expect(commands[0].p99Ms).toBeGreaterThan(MIN_SLOW_MS);
   });
@@ -80,7 +84,7 @@ describe('command statistics', () => {
   test('count failed calls and error replies', async () => {
     await server.run('SET', 'text', 1);
 
-    const { commands, errorRates } = await measure(() =>
+    const { commands, errorRates } = await measureInterval(() =>
       server.run('LPOP', 'text').catch(() => undefined),
     );
 
@@ -94,7 +98,7 @@ describe('command statistics', () => {
     await server.run('GET', 'a');
 
     expect(
-      await measure(() => server.run('CONFIG', 'RESETSTAT')),
+      await measureInterval(() => server.run('CONFIG', 'RESETSTAT')),
     ).toBeUndefined();
   });
 

@@ -21,42 +21,45 @@ function createFeed(maxItemCount: number) {
     observed.snapshot = snapshot;
     observed.updateCount++;
   });
-  const add = (payload: string) =>
+  const addPayload = (payload: string) =>
     feed.addMessage({
       channel: asBytes('news'),
       payload: asBytes(payload),
       isSharded: false,
     });
-  const receive = (...payloads: string[]) => {
-    payloads.forEach(add);
+  const receiveMessages = (...payloads: string[]) => {
+    payloads.forEach(addPayload);
     jest.advanceTimersByTime(FEED_UPDATE_INTERVAL_MS);
   };
   const getPayloads = () =>
     (observed.snapshot.items as FeedMessage[]).map(({ payload }) => payload);
-  return { feed, observed, add, receive, getPayloads };
+  return { feed, observed, addPayload, receiveMessages, getPayloads };
 }
 
-function receiveBurst(add: (payload: string) => void, durationMs: number) {
+function receiveBurst(
+  addPayload: (payload: string) => void,
+  durationMs: number,
+) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs++) {
-    for (let index = 0; index < 10; index++) add('x');
+    for (let index = 0; index < 10; index++) addPayload('x');
     jest.advanceTimersByTime(1);
   }
 }
 
 test('keeps the newest messages and counts the dropped ones', () => {
-  const { observed, receive, getPayloads } = createFeed(3);
+  const { observed, receiveMessages, getPayloads } = createFeed(3);
 
-  receive('a', 'b');
-  receive('c', 'd', 'e', 'f');
+  receiveMessages('a', 'b');
+  receiveMessages('c', 'd', 'e', 'f');
 
   expect(getPayloads()).toEqual(['f', 'e', 'd']);
   expect(observed.snapshot.droppedCount).toBe(3);
 });
 
 test('updates at most 10 times a second under 10,000 messages a second', () => {
-  const { observed, add } = createFeed(1000);
+  const { observed, addPayload } = createFeed(1000);
 
-  receiveBurst(add, 5000);
+  receiveBurst(addPayload, 5000);
 
   expect(observed.updateCount).toBeLessThanOrEqual(50);
   expect(observed.snapshot).toMatchObject({
@@ -66,8 +69,8 @@ test('updates at most 10 times a second under 10,000 messages a second', () => {
 });
 
 test('reports a rate of zero and then stops updating when messages stop', () => {
-  const { observed, receive } = createFeed(10);
-  receive('a');
+  const { observed, receiveMessages } = createFeed(10);
+  receiveMessages('a');
 
   jest.advanceTimersByTime(2000);
 
@@ -76,19 +79,19 @@ test('reports a rate of zero and then stops updating when messages stop', () => 
 });
 
 test('bounds the visible messages by bytes', () => {
-  const { receive, getPayloads } = createFeed(1000);
+  const { receiveMessages, getPayloads } = createFeed(1000);
 
   for (let round = 0; round < 30; round++)
-    receive('x'.repeat(MAX_PAYLOAD_BYTES));
+    receiveMessages('x'.repeat(MAX_PAYLOAD_BYTES));
 
   expect(getPayloads()).toHaveLength(MAX_FEED_BYTES / MAX_PAYLOAD_BYTES - 1);
 });
 
 test('bounds the messages that wait during a pause by bytes', () => {
-  const { feed, observed, receive } = createFeed(1000);
+  const { feed, observed, receiveMessages } = createFeed(1000);
   feed.setPaused(true);
 
-  receive(...Array<string>(30).fill('x'.repeat(MAX_PAYLOAD_BYTES)));
+  receiveMessages(...Array<string>(30).fill('x'.repeat(MAX_PAYLOAD_BYTES)));
 
   expect(observed.snapshot.waitingCount).toBe(
     MAX_FEED_BYTES / MAX_PAYLOAD_BYTES - 1,
@@ -96,9 +99,9 @@ test('bounds the messages that wait during a pause by bytes', () => {
 });
 
 test('cuts an oversized payload and keeps its true size', () => {
-  const { observed, receive, getPayloads } = createFeed(10);
+  const { observed, receiveMessages, getPayloads } = createFeed(10);
 
-  receive('x'.repeat(MAX_PAYLOAD_BYTES + 5));
+  receiveMessages('x'.repeat(MAX_PAYLOAD_BYTES + 5));
 
   expect(getPayloads()[0]).toHaveLength(MAX_PAYLOAD_BYTES);
   expect(observed.snapshot.items[0]).toMatchObject({
@@ -109,24 +112,24 @@ test('cuts an oversized payload and keeps its true size', () => {
 test.each(['setPaused', 'setHeld'] as const)(
   '%s holds the feed still and buffers up to the cap',
   (method) => {
-    const { feed, receive, getPayloads } = createFeed(2);
-    receive('a');
+    const { feed, receiveMessages, getPayloads } = createFeed(2);
+    receiveMessages('a');
 
     feed[method](true);
-    receive('b', 'c', 'd');
+    receiveMessages('b', 'c', 'd');
     expect(getPayloads()).toEqual(['a']);
 
     feed[method](false);
-    receive();
+    receiveMessages();
     expect(getPayloads()).toEqual(['d', 'c']);
   },
 );
 
 test('clears the visible and the waiting messages, and stays paused', () => {
-  const { feed, observed, receive } = createFeed(1);
-  receive('a', 'b');
+  const { feed, observed, receiveMessages } = createFeed(1);
+  receiveMessages('a', 'b');
   feed.setPaused(true);
-  receive('c');
+  receiveMessages('c');
 
   feed.clear();
 
@@ -143,8 +146,8 @@ test.each([
   ['NEWS', 2],
   ['refund', 0],
 ])('filters by %j in the channel or payload', (query, matchCount) => {
-  const { feed, observed, receive } = createFeed(10);
-  receive('Paid', 'shipped');
+  const { feed, observed, receiveMessages } = createFeed(10);
+  receiveMessages('Paid', 'shipped');
 
   feed.setFilter(query);
 
@@ -152,10 +155,10 @@ test.each([
 });
 
 test('keeps the matches of a filter during a flood, also when it is narrowed', () => {
-  const { feed, add, receive, getPayloads } = createFeed(10);
+  const { feed, addPayload, receiveMessages, getPayloads } = createFeed(10);
   feed.setFilter('paid');
-  receive('paid 1', 'paid 2');
-  receiveBurst(add, 500);
+  receiveMessages('paid 1', 'paid 2');
+  receiveBurst(addPayload, 500);
 
   feed.setFilter('paid 2');
 
@@ -163,9 +166,9 @@ test('keeps the matches of a filter during a flood, also when it is narrowed', (
 });
 
 test('shows the other messages again once the filter is blank', () => {
-  const { feed, receive, getPayloads } = createFeed(10);
+  const { feed, receiveMessages, getPayloads } = createFeed(10);
   feed.setFilter('paid');
-  receive('paid', 'shipped');
+  receiveMessages('paid', 'shipped');
 
   feed.setFilter('');
 
@@ -173,9 +176,9 @@ test('shows the other messages again once the filter is blank', () => {
 });
 
 test('a filter set during a pause leaves the waiting matches waiting', () => {
-  const { feed, observed, receive } = createFeed(10);
+  const { feed, observed, receiveMessages } = createFeed(10);
   feed.setPaused(true);
-  receive('paid', 'shipped');
+  receiveMessages('paid', 'shipped');
 
   feed.setFilter('paid');
 
@@ -183,10 +186,10 @@ test('a filter set during a pause leaves the waiting matches waiting', () => {
 });
 
 test('keeps a gap during a flood, below the messages that followed it', () => {
-  const { feed, observed, add } = createFeed(2);
+  const { feed, observed, addPayload } = createFeed(2);
   feed.addGap();
 
-  receiveBurst(add, 500);
+  receiveBurst(addPayload, 500);
 
   const { items, latestGap } = observed.snapshot;
   expect(items.map(({ kind }) => kind)).toEqual(['message', 'message', 'gap']);
@@ -194,10 +197,10 @@ test('keeps a gap during a flood, below the messages that followed it', () => {
 });
 
 test('exports one line per item, oldest first, with control bytes escaped', () => {
-  const { feed, observed, add, receive } = createFeed(10);
-  add('two\nlines');
+  const { feed, observed, addPayload, receiveMessages } = createFeed(10);
+  addPayload('two\nlines');
   feed.addGap();
-  receive('last');
+  receiveMessages('last');
 
   const text = formatFeed(observed.snapshot.items, {
     heading: 'Feed',

@@ -10,7 +10,7 @@ function createSample(seconds, primaryOffset, replicaLine) {
 }
 
 /** `readings` has the time in seconds and the primary's offset of each. */
-function measure(readings, replicaOffset) {
+function measureLagAt(readings, replicaOffset) {
   const history = readings.map(([seconds, offset]) =>
     createSample(seconds, offset, `state=online,offset=${replicaOffset},lag=0`),
   );
@@ -20,12 +20,12 @@ function measure(readings, replicaOffset) {
 test('the lag is the age of the first reading that the replica has not reached', () => {
   const readings = [0, 2, 4, 6, 8].map((seconds) => [seconds, 100 + seconds]);
 
-  expect(measure(readings, 101)).toEqual({ byteCount: 7, seconds: 6 });
+  expect(measureLagAt(readings, 101)).toEqual({ byteCount: 7, seconds: 6 });
 });
 
 test('writes since the previous reading are no lag', () => {
   expect(
-    measure(
+    measureLagAt(
       [
         [0, 100],
         [2, 9_000_000],
@@ -36,12 +36,12 @@ test('writes since the previous reading are no lag', () => {
 });
 
 test('one reading gives the bytes but no duration', () => {
-  expect(measure([[0, 500]], 100)).toEqual({ byteCount: 400 });
+  expect(measureLagAt([[0, 500]], 100)).toEqual({ byteCount: 400 });
 });
 
 test('a lag from before the readings is estimated from the write rate', () => {
   expect(
-    measure(
+    measureLagAt(
       [
         [0, 25_000],
         [2, 27_000],
@@ -53,7 +53,7 @@ test('a lag from before the readings is estimated from the write rate', () => {
 
 test('without writes to go by, the lag is a minimum', () => {
   expect(
-    measure(
+    measureLagAt(
       [
         [0, 25_000],
         [2, 25_014],

@@ -22,13 +22,13 @@ async function openDocument(sizeHint?: number) {
     JSON_READER,
     sizeHint,
   );
-  const save = (json: string) =>
+  const saveJson = (json: string) =>
     applyWrite(
       session,
       runCheckAndSet,
       createJsonEdit(KEY, value!, asBytes(json)),
     );
-  return { save, recorder, value };
+  return { saveJson, recorder, value };
 }
 
 it('opens a document that the list knows to be small in one round trip', async () => {
@@ -56,30 +56,30 @@ it.each([undefined, 2_000_000])(
 );
 
 it('neither reads nor replaces a document that grew large during the edit', async () => {
-  const { save, recorder } = await openDocument();
+  const { saveJson, recorder } = await openDocument();
   await server.run('JSON.SET', KEY, '$', `["${'x'.repeat(2_000_000)}"]`);
   recorder.reset();
 
-  await expect(save('{"a":2}')).rejects.toMatchObject({
+  await expect(saveJson('{"a":2}')).rejects.toMatchObject({
     code: 'value.documentGrew',
   });
   expect(recorder.commandNames).toEqual(['MEMORY']);
 });
 
 it('saves a document in two round trips after the one for its size', async () => {
-  const { save, recorder } = await openDocument();
+  const { saveJson, recorder } = await openDocument();
   recorder.reset();
 
-  await save('{"a":2}');
+  await saveJson('{"a":2}');
 
   expect(recorder.roundTripCount).toBe(3);
 });
 
 it('keeps a TTL that was set after the document was opened', async () => {
-  const { save } = await openDocument();
+  const { saveJson } = await openDocument();
   await server.run('EXPIRE', KEY, 600);
 
-  await save('{"a":2}');
+  await saveJson('{"a":2}');
 
   const ttlSeconds = await server.run('TTL', KEY);
   expect(ttlSeconds).toBeGreaterThan(0);
@@ -87,18 +87,18 @@ it('keeps a TTL that was set after the document was opened', async () => {
 });
 
 it('gives no TTL to a document without one', async () => {
-  const { save } = await openDocument();
+  const { saveJson } = await openDocument();
 
-  await save('{"a":2}');
+  await saveJson('{"a":2}');
 
   expect(await server.run('TTL', KEY)).toBe(-1);
 });
 
 it('reports the current document when another client changed it', async () => {
-  const { save } = await openDocument();
+  const { saveJson } = await openDocument();
   await server.run('JSON.SET', KEY, '$', '{"a":3}');
 
-  await expect(save('{"a":2}')).rejects.toMatchObject({
+  await expect(saveJson('{"a":2}')).rejects.toMatchObject({
     current: { bytes: '{"a":3}' },
   });
   expect(await server.run('JSON.GET', KEY)).toBe('{"a":3}');

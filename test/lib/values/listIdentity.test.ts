@@ -51,10 +51,11 @@ async function runEdit(values, index, earlyOperations, racingOperations) {
     await server.run(name, 'k', ...args);
   };
   const pending = [];
-  const race = () => Promise.all(pending.splice(0, 1).map(runOperation));
+  const runNextOperation = () =>
+    Promise.all(pending.splice(0, 1).map(runOperation));
   const link = await startBusyLink(
-    await startBusyLink(server, race, 'EXEC'),
-    race,
+    await startBusyLink(server, runNextOperation, 'EXEC'),
+    runNextOperation,
     'EVAL',
   );
   await server.runAll([

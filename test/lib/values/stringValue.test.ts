@@ -32,13 +32,13 @@ async function openString() {
   const { session, recorder } = await openTestSession(server);
   recorder.reset();
   const value = await readValue(session);
-  const save = (bytes: string) =>
+  const saveString = (bytes: string) =>
     applyWrite(
       session,
       runCheckAndSet,
       createStringEdit(KEY, value, asBytes(bytes)),
     );
-  return { value, save, recorder };
+  return { value, saveString, recorder };
 }
 
 it('opens a string in one round trip', async () => {
@@ -51,19 +51,19 @@ it('opens a string in one round trip', async () => {
 
 it('saves a string in two round trips', async () => {
   await server.run('SET', KEY, 'a');
-  const { save, recorder } = await openString();
+  const { saveString, recorder } = await openString();
   recorder.reset();
 
-  await save('b');
+  await saveString('b');
 
   expect(recorder.roundTripCount).toBe(2);
 });
 
 it('keeps the TTL when a string is saved', async () => {
   await server.run('SET', KEY, 'a', 'EX', 600);
-  const { save } = await openString();
+  const { saveString } = await openString();
 
-  await save('b');
+  await saveString('b');
 
   const ttlSeconds = await server.run('TTL', KEY);
   expect(ttlSeconds).toBeGreaterThan(0);
@@ -72,10 +72,10 @@ it('keeps the TTL when a string is saved', async () => {
 
 it('reports the current value when another client changed it', async () => {
   await server.run('SET', KEY, 'a');
-  const { save } = await openString();
+  const { saveString } = await openString();
   await server.run('SET', KEY, 'remote');
 
-  await expect(save('local')).rejects.toMatchObject({
+  await expect(saveString('local')).rejects.toMatchObject({
     current: { bytes: 'remote' },
   });
   expect(await server.run('GET', KEY)).toBe('remote');
@@ -83,10 +83,10 @@ it('reports the current value when another client changed it', async () => {
 
 it('does not recreate an empty string that was deleted', async () => {
   await server.run('SET', KEY, '');
-  const { save } = await openString();
+  const { saveString } = await openString();
   await server.run('DEL', KEY);
 
-  await expect(save('b')).rejects.toMatchObject({
+  await expect(saveString('b')).rejects.toMatchObject({
     code: 'connection.keyMissing',
   });
   expect(await server.run('EXISTS', KEY)).toBe(0);

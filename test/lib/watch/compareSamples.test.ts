@@ -22,9 +22,13 @@ async function watchWrites(writes, target = server) {
 
 const fillKey = (call, count = 3000) =>
   server.run('EVAL', `for i = 1, ${count} do redis.call(${call}) end`, 0);
-const length = (before, after) => ({ kind: 'length', before, after });
-const added = (name, after) => ({ name, before: undefined, after });
-const removed = (name, before) => ({ name, before, after: undefined });
+const createLengthChange = (before, after) => ({
+  kind: 'length',
+  before,
+  after,
+});
+const createAddition = (name, after) => ({ name, before: undefined, after });
+const createRemoval = (name, before) => ({ name, before, after: undefined });
 
 test.each([
   [['SET', 'k', 'a'], ['SET', 'k', 'b'], [{ before: 'a', after: 'b' }]],
@@ -36,7 +40,7 @@ test.each([
   [
     ['SADD', 'k', 'a', 'b'],
     ['SREM', 'k', 'a'],
-    [length(2, 1), removed(undefined, 'a')],
+    [createLengthChange(2, 1), createRemoval(undefined, 'a')],
   ],
   [
     ['ZADD', 'k', 1, 'a'],
@@ -46,7 +50,7 @@ test.each([
   [
     ['RPUSH', 'k', 'a', 'b'],
     ['LPUSH', 'k', 'new'],
-    [length(2, 3), added('0', 'new')],
+    [createLengthChange(2, 3), createAddition('0', 'new')],
   ],
   [
     ['RPUSH', 'k', 'a', 'b', 'c'],
@@ -56,7 +60,7 @@ test.each([
   [
     ['XADD', 'k', '1-1', 'f', 'a'],
     ['XADD', 'k', '2-1', 'f', 'b'],
-    [length(1, 2), added('2-1', 'f: b')],
+    [createLengthChange(1, 2), createAddition('2-1', 'f: b')],
   ],
   [['SET', 'k', 'a'], ['EXPIRE', 'k', 600], [{ kind: 'ttl', beforeMs: null }]],
   [['SET', 'k', 'a', 'EX', 600], ['GET', 'k'], []],
@@ -97,8 +101,8 @@ describe('a key larger than a sample', () => {
     await fillKey("'RPUSH', 'k', i");
 
     expect(await watchWrites([['LPUSH', 'k', 'new']])).toMatchObject([
-      length(3000, 3001),
-      added('0', 'new'),
+      createLengthChange(3000, 3001),
+      createAddition('0', 'new'),
     ]);
   });
 
@@ -106,8 +110,8 @@ describe('a key larger than a sample', () => {
     await fillKey("'RPUSH', 'k', i");
 
     expect(await watchWrites([['LPOP', 'k']])).toMatchObject([
-      length(3000, 2999),
-      removed('0', '1'),
+      createLengthChange(3000, 2999),
+      createRemoval('0', '1'),
     ]);
   });
 
@@ -116,7 +120,10 @@ describe('a key larger than a sample', () => {
 
     expect(
       await watchWrites([['XADD', 'k', '10000-1', 'f', 'new']]),
-    ).toMatchObject([length(3000, 3001), added('10000-1', 'f: new')]);
+    ).toMatchObject([
+      createLengthChange(3000, 3001),
+      createAddition('10000-1', 'f: new'),
+    ]);
   });
 
   test('does not take a member that left the sample for removed', async () => {

@@ -7,7 +7,7 @@ import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
 const KEY = asBytes('k');
-const confirm = async () => true;
+const acceptPrompt = async () => true;
 const expireKey = (writer) => setKeyTtl(writer, KEY, 60);
 
 beforeEach(() => server.run('SET', KEY, 'v'));
@@ -17,7 +17,7 @@ test('a read-only connection refuses a write that its caller confirms', async ()
     isReadOnly: true,
   });
 
-  const outcome = await runWrite(session, confirm, expireKey);
+  const outcome = await runWrite(session, acceptPrompt, expireKey);
 
   expect(outcome).toMatchObject({
     status: 'notApplied',
@@ -44,7 +44,7 @@ test('production requires the confirmation, and a declined one sends nothing', a
 test('a write stops when its connection becomes read-only', async () => {
   const { session, connection } = await openTestSession(server);
 
-  const outcome = await runWrite(session, confirm, (writer) => {
+  const outcome = await runWrite(session, acceptPrompt, (writer) => {
     connection.isReadOnly = true;
     return expireKey(writer);
   });
@@ -59,7 +59,7 @@ test('a write without a reply has an unknown outcome, and its key is announced',
   session.keyChanges.subscribe(listener);
   recorder.holdReplies();
 
-  const outcome = runWrite(session, confirm, expireKey);
+  const outcome = runWrite(session, acceptPrompt, expireKey);
   await waitUntil(() => recorder.commandNames.includes('EXPIRE'));
   session.close();
 
@@ -76,7 +76,7 @@ test.each([
   async (counts, expectedStatus) => {
     const { session } = await openTestSession(server);
 
-    const outcome = await runWrite(session, confirm, async (writer) => {
+    const outcome = await runWrite(session, acceptPrompt, async (writer) => {
       await expireKey(writer);
       writer.record({ counts });
       return 'result';

@@ -57,7 +57,7 @@ test('stores and removes a value', () => {
 });
 
 describe('networkMonitor', () => {
-  async function subscribe(): Promise<boolean[]> {
+  async function recordOnlineStates(): Promise<boolean[]> {
     const states: boolean[] = [];
     createNativeServices().networkMonitor.subscribe((isOnline) =>
       states.push(isOnline),
@@ -71,13 +71,13 @@ describe('networkMonitor', () => {
       .spyOn(globalThis, 'fetch')
       .mockRejectedValue(new Error('Blocked'));
 
-    await subscribe();
+    await recordOnlineStates();
 
     expect(fetchSpy).not.toHaveBeenCalled();
   });
 
   test('reports the first state, then only changes', async () => {
-    const states = await subscribe();
+    const states = await recordOnlineStates();
 
     for (const isConnected of [true, null, false, false, true]) {
       DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {

@@ -98,7 +98,7 @@ function expandOption(option: Option): Option[] {
   ];
 }
 
-/** False for a TLS setting without TLS, and for a secret in place of a path, since paths are stored outside the secure store. */
+/** False for a TLS setting without TLS, and for a secret instead of a path, since paths are stored outside the secure store. */
 function canApplySetting(
   setting: Setting,
   { value, label }: Option,

@@ -25,7 +25,7 @@ export type RowState =
 /** One server of the replication topology. */
 export interface TopologyRow {
   address: string;
-  /** 0 for a primary, 1 for its replicas, and 2 for theirs. */
+  /** 0 for a primary, 1 for its replicas, and 2 for a replica of a replica. */
   depth: number;
   state: RowState;
   label: string;

@@ -20,7 +20,7 @@ export function LimitSheet({ name, initialValue, close }: LimitSheetProps) {
   const range = LIMIT_RANGES[name];
   useUnsavedChanges(value !== initialValue);
 
-  const submit = () => {
+  const submitLimit = () => {
     setWasSubmitted(true);
     if (value !== undefined) close(value);
   };
@@ -36,7 +36,7 @@ export function LimitSheet({ name, initialValue, close }: LimitSheetProps) {
             label={t('common:cancel')}
             onPress={() => close()}
           />
-          <Button label={t('common:save')} onPress={submit} />
+          <Button label={t('common:save')} onPress={submitLimit} />
         </>
       }
     >
@@ -58,7 +58,7 @@ export function LimitSheet({ name, initialValue, close }: LimitSheetProps) {
             : undefined
         }
         onChangeText={setText}
-        onSubmit={submit}
+        onSubmit={submitLimit}
       />
     </SheetLayout>
   );
