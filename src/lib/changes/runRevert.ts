@@ -25,7 +25,7 @@ export type RevertQuestion =
   | { kind: 'conflict'; conflict: RevertConflict }
   | { kind: 'unchecked'; reason: UncheckedReason };
 
-/** Resolves with true if the user wants to go on. */
+/** Resolves with true if the user confirms. */
 export type AskRevertQuestion = (question: RevertQuestion) => Promise<boolean>;
 
 function listWriteSizes({ keys, before, revert }: Change): readonly KeySize[] {

@@ -2,7 +2,7 @@ import type { Store } from '@reduxjs/toolkit';
 import { Emitter } from '../../lib/Emitter';
 
 /**
- * A view of `source` whose subscribers hear of changes only between `resume`
+ * A view of `source` whose subscribers are notified only between `resume`
  * and the call of the function that it returns. Its state is always current.
  * Freezing with Suspense instead makes React loop when a store changes meanwhile.
  */

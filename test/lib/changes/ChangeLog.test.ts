@@ -114,7 +114,7 @@ describe('the entry of a write', () => {
     expect(change.status).toBe('applied');
   });
 
-  test('is unknown if the task swallows a lost reply', async () => {
+  test('is unknown if the task ignores a lost reply', async () => {
     const { write, recorder } = await openLog();
 
     const { change } = await dropReply(

@@ -176,7 +176,7 @@ describe('a rename within a slot that is migrating', () => {
     expect(rename.outcome).toBe('renamed');
   });
 
-  test('gives up with the cause while they stay apart', async () => {
+  test('fails with the cause while they stay apart', async () => {
     const { rename } = await startRename();
 
     await advanceUntil(() => rename.outcome);

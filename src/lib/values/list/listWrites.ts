@@ -16,7 +16,7 @@ export type ListWrite =
   | { action: 'set' | 'insert'; value: ByteString }
   | { action: 'remove'; value?: undefined };
 
-/** LREM and LINSERT address a value, so a unique one stands in for the index. */
+/** LREM and LINSERT address a value, so a unique one replaces the index. */
 function createMarker(): string {
   return `keyloupe-marker-${createId()}`;
 }

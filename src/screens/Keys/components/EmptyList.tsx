@@ -30,7 +30,7 @@ interface EmptyListProps {
   onSearch: (patternText: string, type?: string) => void;
 }
 
-/** What stands in for the rows. It claims that nothing matches only after a complete scan. */
+/** The empty state of the list. It claims that nothing matches only after a complete scan. */
 export function EmptyList({ browser, state, onSearch }: EmptyListProps) {
   const { t } = useTranslation(['browser', 'common']);
   const navigation = useNavigation();
