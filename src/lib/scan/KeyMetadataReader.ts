@@ -16,8 +16,8 @@ import {
 import { splitIntoChunks } from '../splitIntoChunks';
 import { LOOKUPS_PER_KEY, type OwnLookups } from './OwnLookups';
 
-/** About 1 ms of server time. */
-const CHUNK_LIMITS = { count: 250, byteCount: 64 * 1024 };
+/** About 1 ms of server time, also in a keyspace that exceeds the CPU cache. */
+const CHUNK_LIMITS = { count: 100, byteCount: 64 * 1024 };
 const REPLIES_PER_KEY = 3;
 
 /**

@@ -1,12 +1,19 @@
+import type { Task } from '../task';
 import { toScoreNumber } from '../values/sortedSetScore';
 import type { KeyPart } from './KeyPart';
 
+/** Hermes hashes this many bytes in about 1 ms. */
+const STEP_BYTE_COUNT = 8 * 1024;
+/** They are not bytes, so no two rows give the same input. */
+const VALUE_TERMINATOR = '\u0100';
+const ROW_TERMINATOR = '\u0101';
+
 /** Two 32-bit multiplicative hashes. A cryptographic hash takes ten times as long on Hermes. */
-class Hash64 {
+export class Hash64 {
   first = 0x811c9dc5;
   second = 0x41c6ce57;
 
-  addBytes(bytes: string): void {
+  addBytes(bytes: string): this {
     let { first, second } = this;
     for (let index = 0; index < bytes.length; index++) {
       const byte = bytes.charCodeAt(index);
@@ -17,16 +24,25 @@ class Hash64 {
     }
     this.first = first;
     this.second = second;
+    return this;
   }
+}
 
-  /** The terminators are not bytes, so no two rows give the same input. */
-  addRow(row: readonly string[]): void {
-    for (const value of row) {
-      this.addBytes(value);
-      this.addBytes('\u0100');
-    }
-    this.addBytes('\u0101');
-  }
+/** The rows of `part`, with each score in one notation, and its expiring fields and consumer groups. */
+function listHashedRows(part: KeyPart): string[][] {
+  const { type, rows, fieldExpiries = [], stream } = part;
+  const elements: string[][] =
+    type === 'zset'
+      ? rows.map(([score = '', member = '']) => [
+          String(toScoreNumber(score)),
+          member,
+        ])
+      : rows;
+  const attributes: string[][] = [
+    ...fieldExpiries.map(([field]) => [field]),
+    ...(stream?.groups ?? []).map(({ name, lastId }) => [name, lastId]),
+  ];
+  return elements.concat(attributes);
 }
 
 /**
@@ -39,17 +55,27 @@ export class Fingerprint {
   private firstSum = 0;
   private secondSum = 0;
 
-  add({ type, rows, fieldExpiries = [], stream }: KeyPart): this {
-    for (const row of rows) {
-      const [first = '', second = ''] = row;
-      if (type === 'string') this.orderedHash.addBytes(first);
-      else if (type === 'hash' || type === 'set') this.addUnordered(row);
-      else if (type !== 'zset') this.orderedHash.addRow(row);
-      else this.addUnordered([String(toScoreNumber(first)), second]);
-    }
-    for (const [field] of fieldExpiries) this.addUnordered([field]);
-    for (const { name, lastId } of stream?.groups ?? []) {
-      this.addUnordered([name, lastId]);
+  *add(part: KeyPart): Task<this> {
+    const { type } = part;
+    const isUnordered = type === 'hash' || type === 'set' || type === 'zset';
+    let orderedRowCount = isUnordered ? 0 : part.rows.length;
+    let stepByteCount = 0;
+    for (const row of listHashedRows(part)) {
+      const hash = orderedRowCount-- > 0 ? this.orderedHash : new Hash64();
+      for (const value of row) {
+        for (let start = 0; start < value.length; start += STEP_BYTE_COUNT) {
+          const bytes = value.slice(start, start + STEP_BYTE_COUNT);
+          hash.addBytes(bytes);
+          stepByteCount += bytes.length;
+          if (stepByteCount < STEP_BYTE_COUNT) continue;
+          stepByteCount = 0;
+          yield;
+        }
+        // The parts of a string can end anywhere.
+        if (type !== 'string') hash.addBytes(VALUE_TERMINATOR);
+      }
+      if (type !== 'string') hash.addBytes(ROW_TERMINATOR);
+      if (hash !== this.orderedHash) this.addUnordered(hash);
     }
     return this;
   }
@@ -59,10 +85,8 @@ export class Fingerprint {
     return [first, second, this.firstSum, this.secondSum].join();
   }
 
-  private addUnordered(row: readonly string[]): void {
-    const hash = new Hash64();
-    hash.addRow(row);
-    this.firstSum = (this.firstSum + hash.first) | 0;
-    this.secondSum = (this.secondSum + hash.second) | 0;
+  private addUnordered({ first, second }: Hash64): void {
+    this.firstSum = (this.firstSum + first) | 0;
+    this.secondSum = (this.secondSum + second) | 0;
   }
 }

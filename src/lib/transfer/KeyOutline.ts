@@ -1,3 +1,4 @@
+import type { Task } from '../task';
 import { Fingerprint } from './Fingerprint';
 import { estimateMemory, getLength, type KeyPart } from './KeyPart';
 
@@ -9,6 +10,8 @@ export interface KeyOutline extends Pick<
   length: number;
   memoryByteCount: number;
   expiringFieldCount: number;
+  /** When the last of those fields expires, or 0. */
+  lastFieldExpiresAt: number;
   /** Defined if the key has only this part. */
   whole?: KeyPart;
   /** Defined otherwise. */
@@ -16,11 +19,12 @@ export interface KeyOutline extends Pick<
 }
 
 /** Adds `part` to the outline of the key's earlier parts, if it has any. */
-export function extendOutline(
+export function* extendOutline(
   previous: KeyOutline | undefined,
   part: KeyPart,
-): KeyOutline {
+): Task<KeyOutline> {
   const isWhole = !previous && !part.hasMore;
+  const { fieldExpiries = [] } = part;
   return {
     key: part.key,
     type: part.type,
@@ -29,23 +33,41 @@ export function extendOutline(
     length: (previous?.length ?? 0) + getLength(part),
     memoryByteCount: (previous?.memoryByteCount ?? 0) + estimateMemory(part),
     expiringFieldCount:
-      (previous?.expiringFieldCount ?? 0) + (part.fieldExpiries?.length ?? 0),
+      (previous?.expiringFieldCount ?? 0) + fieldExpiries.length,
+    lastFieldExpiresAt: fieldExpiries.reduce(
+      (latest, [, expiresAt]) => Math.max(latest, expiresAt),
+      previous?.lastFieldExpiresAt ?? 0,
+    ),
     whole: isWhole ? part : undefined,
     fingerprint: isWhole
       ? undefined
-      : (previous?.fingerprint ?? new Fingerprint()).add(part),
+      : yield* (previous?.fingerprint ?? new Fingerprint()).add(part),
   };
 }
 
-function getFingerprint({ whole, fingerprint }: KeyOutline) {
-  return (whole ? new Fingerprint().add(whole) : fingerprint)?.value;
+/** Returns text that is equal for two keys with the same type and content. */
+export function* getContentId(outline: KeyOutline): Task<string> {
+  const { type, length, whole } = outline;
+  const fingerprint = whole
+    ? yield* new Fingerprint().add(whole)
+    : outline.fingerprint;
+  return [type, length, fingerprint?.value].join();
 }
 
-export function hasSameContent(first: KeyOutline, second: KeyOutline): boolean {
+export function* hasSameContent(
+  first: KeyOutline,
+  second: KeyOutline,
+): Task<boolean> {
+  return (yield* getContentId(first)) === (yield* getContentId(second));
+}
+
+/** A hash also expires with its last field. */
+export function isExpired(outline: KeyOutline): boolean {
+  const { expiresAt = Infinity, length, expiringFieldCount } = outline;
+  const hasOnlyExpiringFields = length > 0 && expiringFieldCount >= length;
   return (
-    first.type === second.type &&
-    first.length === second.length &&
-    getFingerprint(first) === getFingerprint(second)
+    expiresAt <= Date.now() ||
+    (hasOnlyExpiringFields && outline.lastFieldExpiresAt <= Date.now())
   );
 }
 

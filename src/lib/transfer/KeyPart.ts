@@ -102,7 +102,3 @@ export function estimateMemory(part: KeyPart): number {
 export function toExpiresAt(ttlMs: number): number | undefined {
   return ttlMs < 0 ? undefined : Date.now() + ttlMs;
 }
-
-export function isExpired({ expiresAt }: { expiresAt?: number }): boolean {
-  return expiresAt !== undefined && expiresAt <= Date.now();
-}

@@ -1,29 +1,39 @@
 import type { ByteString } from '../bytes/byteString';
 import type { ErrorInfo } from '../errors';
 import { runTaskInSlices, type Task } from '../task';
+import { Hash64 } from './Fingerprint';
 import { type DifferenceSummary, summarizeDifference } from './keyDifference';
 import {
   extendOutline,
-  hasSameContent,
+  getContentId,
   hasSameExpiry,
   type KeyOutline,
 } from './KeyOutline';
 import type { KeyReader, ReadResult } from './read/KeyReader';
 
+/** Stands for the checksum of a key that could not be read whole. */
+export const NO_CHECKSUM = 0;
+
+/** `checksum` is a 32-bit integer that identifies the content of the server's key. */
 export type Comparison =
-  | { status: 'identical' }
-  | { status: 'different'; summary: DifferenceSummary }
+  | { status: 'identical'; checksum: number }
+  | { status: 'different'; checksum: number; summary: DifferenceSummary }
   | { status: 'unreadable'; error: ErrorInfo };
 
-function compareOutlines(current: KeyOutline, stored: KeyOutline): Comparison {
-  const isContentSame = hasSameContent(current, stored);
+function* compareOutlines(
+  current: KeyOutline,
+  stored: KeyOutline,
+): Task<Comparison> {
+  const contentId = yield* getContentId(current);
+  const checksum = new Hash64().addBytes(contentId).first || NO_CHECKSUM + 1;
+  const isContentSame = contentId === (yield* getContentId(stored));
   if (isContentSame && hasSameExpiry(current, stored)) {
-    return { status: 'identical' };
+    return { status: 'identical', checksum };
   }
   const summary: DifferenceSummary = isContentSame
     ? { kind: 'expiry' }
     : summarizeDifference(current, stored);
-  return { status: 'different', summary };
+  return { status: 'different', checksum, summary };
 }
 
 /** Compares `storedKeys` with the server's keys of the same names. The result lacks the keys that the server lacks. */
@@ -37,11 +47,11 @@ export async function compareKeys(
 
   function* addResult({ parts, failures }: ReadResult): Task<void> {
     for (const part of parts) {
-      const current = extendOutline(openOutline, part);
+      const current = yield* extendOutline(openOutline, part);
       openOutline = part.hasMore ? current : undefined;
       const stored = storedByKey.get(part.key);
       if (stored && !part.hasMore) {
-        comparisons.set(part.key, compareOutlines(current, stored));
+        comparisons.set(part.key, yield* compareOutlines(current, stored));
       }
       yield;
     }
@@ -51,7 +61,7 @@ export async function compareKeys(
       comparisons.set(
         key,
         isDifferent
-          ? { status: 'different', summary: { kind: 'notCompared' } }
+          ? { status: 'different', checksum: NO_CHECKSUM, summary: { kind: 'notCompared' } }
           : { status: 'unreadable', error },
       );
     }

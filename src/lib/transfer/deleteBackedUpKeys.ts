@@ -17,35 +17,25 @@ import type { Writer } from '../write/Writer';
 import { compareKeys } from './compareKeys';
 import type { ExportedFile } from './exportKeys';
 import { readKeyFile, type StoredKey } from './file/readKeyFile';
-import { KeyReader } from './read/KeyReader';
+import { createRereader, type KeyReader } from './read/KeyReader';
 import { KeyWatcher } from './read/KeyWatcher';
 import { assertNotAborted, ignoreCancellation } from './TransferOptions';
 import { CachedScript } from './write/CachedScript';
+import { DIGEST_FUNCTION, MAX_DIGESTED_BYTE_COUNT } from './write/digestFunction';
 
-const MAX_SCRIPTED_BYTE_COUNT = 64 * 1024;
 /** WATCH takes quadratic time in the number of keys. */
 const WATCH_LIMITS = { count: 200, byteCount: 1024 * 1024 };
 
 /**
  * Returns a digest of the key. With one in ARGV, it deletes the key if that is
- * still its digest. DUMP lists a hash or a set in an order that a read can
- * change. A key that has outgrown its backup is not read.
+ * still its digest. A key that has outgrown its backup is not read.
  */
-const DELETE_SCRIPT = `
-local key, rows = KEYS[1], {}
-local keyType, size = redis.call('TYPE', key).ok, redis.pcall('MEMORY', 'USAGE', key)
-if keyType == 'none' then return false end
-if type(size) == 'number' and size > ${16 * MAX_SCRIPTED_BYTE_COUNT} then return 0 end
-if keyType == 'hash' then
-  local items = redis.call('HGETALL', key)
-  for i = 2, #items, 2 do rows[i / 2] = redis.sha1hex(#items[i] .. ':' .. items[i] .. items[i - 1]) end
-elseif keyType == 'set' then
-  for i, member in ipairs(redis.call('SMEMBERS', key)) do rows[i] = redis.sha1hex(member) end
-else
-  rows[1] = redis.call('DUMP', key)
-end
-table.sort(rows)
-local digest = redis.sha1hex(keyType .. tostring(redis.call('PTTL', key) < 0) .. table.concat(rows))
+const DELETE_SCRIPT = `${DIGEST_FUNCTION}
+local key = KEYS[1]
+if redis.call('EXISTS', key) == 0 then return false end
+local size = redis.pcall('MEMORY', 'USAGE', key)
+if type(size) == 'number' and size > ${16 * MAX_DIGESTED_BYTE_COUNT} then return 0 end
+local digest = getDigest(key)
 if not ARGV[1] then return digest end
 return digest == ARGV[1] and redis.call('UNLINK', key) or 0`;
 
@@ -61,15 +51,13 @@ class BackedUpDeletion {
     const { session } = job.writer;
     this.script = new CachedScript(job.reader, DELETE_SCRIPT);
     this.watcher = new KeyWatcher(session);
-    // The user has accepted the large reads of these keys for the backup.
-    const options = { signal, ask: () => Promise.resolve(true) };
-    this.keyReader = new KeyReader(session, job.reader, options);
+    this.keyReader = createRereader(session, job.reader, signal);
   }
 
   async deleteBatch(batch: readonly StoredKey[]): Promise<void> {
     const hasScript = await this.script.load();
     const isScripted = ({ memoryByteCount }: StoredKey) =>
-      hasScript && memoryByteCount <= MAX_SCRIPTED_BYTE_COUNT;
+      hasScript && memoryByteCount <= MAX_DIGESTED_BYTE_COUNT;
     await this.deleteByScript(batch.filter(isScripted));
 
     const storedByKey = new Map(

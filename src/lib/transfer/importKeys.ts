@@ -9,12 +9,14 @@ import type { LocalFile } from '../files/LocalFile';
 import type { Command } from '../resp/encodeCommands';
 import { splitIntoChunks } from '../splitIntoChunks';
 import type { Writer } from '../write/Writer';
+import { NO_CHECKSUM } from './compareKeys';
 import {
   readKeyFile,
   readStoredParts,
   type StoredKey,
 } from './file/readKeyFile';
-import { estimateMemory, isExpired, type KeyPart } from './KeyPart';
+import { isExpired } from './KeyOutline';
+import { estimateMemory, type KeyPart } from './KeyPart';
 import { ACTIONS, countWrites, type ImportPreview } from './previewImport';
 import {
   type AskTransferQuestion,
@@ -23,8 +25,9 @@ import {
 } from './TransferOptions';
 import { CachedScript } from './write/CachedScript';
 import { CREATE_SCRIPT, createKeys } from './write/createKeys';
-import { KeyStager, type StagedKey } from './write/KeyStager';
+import { KeyStager, type PlannedKey, type StagedKey } from './write/KeyStager';
 import { listPartWrites } from './write/listPartWrites';
+import { ReplacementGuard } from './write/ReplacementGuard';
 import { RoomGuard } from './write/RoomGuard';
 
 /** What one script or transaction writes in a few milliseconds. */
@@ -41,9 +44,8 @@ export interface ImportOptions extends JobOptions<KeyJobReport> {
   ask: AskTransferQuestion;
 }
 
-interface PlannedWrite {
-  stored: StoredKey;
-  shouldReplace: boolean;
+interface PlannedWrite extends PlannedKey {
+  outline: StoredKey;
 }
 
 /** Returns the only part of a key that one request can write. */
@@ -58,6 +60,7 @@ function getSmallPart({ whole, memoryByteCount }: StoredKey) {
 class KeyImport {
   private readonly script: CachedScript;
   private readonly stager: KeyStager;
+  private readonly replacements: ReplacementGuard;
   private hasStreamCounters = false;
 
   constructor(
@@ -68,14 +71,16 @@ class KeyImport {
   ) {
     this.script = new CachedScript(job.reader, CREATE_SCRIPT);
     this.stager = new KeyStager(job.writer, job.counter);
+    this.replacements = new ReplacementGuard(job, this.stager, signal);
   }
 
   async writeBatch(writes: readonly PlannedWrite[]): Promise<void> {
     const hasType = (isMatch: (type: string) => boolean) =>
-      writes.some(({ stored }) => isMatch(stored.type));
+      writes.some(({ outline }) => isMatch(outline.type));
     const [hasScript] = await Promise.all([
       hasType((type) => type !== 'string') && this.script.load(),
       hasType((type) => type === 'stream') && this.detectStreamCounters(),
+      writes.some(({ shouldReplace }) => shouldReplace) && this.replacements.loadScript(),
       this.waitForRoom(),
     ]);
 
@@ -83,17 +88,17 @@ class KeyImport {
     const commandsByKey = new Map<StagedKey, Command[]>();
     const largeWrites: PlannedWrite[] = [];
     for (const write of writes) {
-      const { stored, shouldReplace } = write;
-      const part = getSmallPart(stored);
+      const { outline, shouldReplace } = write;
+      const part = getSmallPart(outline);
       if (part === undefined) {
         largeWrites.push(write);
         continue;
       }
-      this.room.markWritten(stored.key, stored.memoryByteCount);
+      this.room.markWritten(outline.key, outline.memoryByteCount);
       if (!shouldReplace && (hasScript || part.type === 'string')) {
         createdParts.push(part);
       } else {
-        const staged = this.stager.prepare(stored, shouldReplace);
+        const staged = this.stager.prepare(write);
         commandsByKey.set(staged, this.listWrites(staged, part, true));
       }
     }
@@ -102,12 +107,16 @@ class KeyImport {
     await this.stageKeys([...commandsByKey.keys()], () =>
       this.stager.write(commandsByKey),
     );
-    for (const { stored, shouldReplace } of largeWrites) {
+    for (const write of largeWrites) {
       this.job.reportProgress();
-      const staged = this.stager.prepare(stored, shouldReplace);
-      await this.stageKeys([staged], () => this.writeParts(staged, stored));
+      const staged = this.stager.prepare(write);
+      await this.stageKeys([staged], () => this.writeParts(staged, write.outline));
     }
     this.job.reportProgress();
+  }
+
+  close(): void {
+    this.replacements.close();
   }
 
   /** The release that counts a stream's entries gave XSETID options, and so a negative arity. */
@@ -135,6 +144,7 @@ class KeyImport {
   private async stageKeys(stagedKeys: StagedKey[], write: () => Promise<void>) {
     try {
       await write();
+      await this.replacements.check(stagedKeys);
       await this.stager.commit(stagedKeys);
     } finally {
       await this.stager.discard(stagedKeys);
@@ -170,7 +180,7 @@ class KeyImport {
 
 /**
  * Writes the keys of `file` that `preview` found to be new, each whole or not
- * at all. One that has been created since stays as it is. Never rejects.
+ * at all. One that has been created or changed since stays as it is. Never rejects.
  */
 export function importKeys(
   writer: Writer,
@@ -184,25 +194,33 @@ export function importKeys(
 
   const writeFile = async (job: CountedJob) => {
     const room = new RoomGuard(job.reader, sizes, ask);
-    const keyImport = new KeyImport(job, file, room, signal);
-    let batchIndex = 0;
-    for await (const batch of readKeyFile(file, signal)) {
-      const actions = preview.actions[batchIndex++];
-      const writes = batch.flatMap((stored, index): PlannedWrite[] => {
-        const isReplacement = actions?.[index] === ACTIONS.replace;
-        const isCreation = actions?.[index] === ACTIONS.create;
-        if (!isCreation && !(isReplacement && shouldReplace)) return [];
-        if (!isExpired(stored))
-          return [{ stored, shouldReplace: isReplacement }];
-        job.counter.counts.missing++;
-        room.markWritten(stored.key, stored.memoryByteCount);
-        return [];
+    const planWrites = (batch: StoredKey[], batchIndex: number) =>
+      batch.flatMap((outline, index): PlannedWrite[] => {
+        const action = preview.actions[batchIndex]?.[index];
+        const isReplacement = shouldReplace && action === ACTIONS.replace;
+        if (action !== ACTIONS.create && !isReplacement) return [];
+        if (isExpired(outline)) {
+          job.counter.counts.missing++;
+          room.markWritten(outline.key, outline.memoryByteCount);
+          return [];
+        }
+        const checksum = preview.checksums[batchIndex]?.[index] ?? NO_CHECKSUM;
+        return [{ outline, shouldReplace: isReplacement, checksum }];
       });
-      if (writes.length > 0) await keyImport.writeBatch(writes);
+
+    const keyImport = new KeyImport(job, file, room, signal);
+    try {
+      let batchIndex = 0;
+      for await (const batch of readKeyFile(file, signal)) {
+        const writes = planWrites(batch, batchIndex++);
+        if (writes.length > 0) await keyImport.writeBatch(writes);
+      }
+    } catch (error) {
+      ignoreCancellation(error);
+    } finally {
+      keyImport.close();
     }
   };
   const totalCount = countWrites(preview, shouldReplace);
-  return runCountedJob(writer, totalCount, options, (job) =>
-    writeFile(job).catch(ignoreCancellation),
-  );
+  return runCountedJob(writer, totalCount, options, writeFile);
 }

@@ -5,12 +5,12 @@ import type { ErrorInfo } from '../errors';
 import type { LocalFile } from '../files/LocalFile';
 import { JSON_TYPE } from '../keys/keyType';
 import type { KeySize } from '../keys/serverRoom';
-import { compareKeys } from './compareKeys';
+import { compareKeys, NO_CHECKSUM } from './compareKeys';
 import { addFailure, type FailureLog } from './FailureLog';
 import { readKeyFile, type StoredKey } from './file/readKeyFile';
 import type { LinePosition } from './file/readLines';
 import type { DifferenceSummary } from './keyDifference';
-import { isExpired } from './KeyPart';
+import { isExpired } from './KeyOutline';
 import { type KeyReader, runWithKeyReader } from './read/KeyReader';
 import type { TransferOptions } from './TransferOptions';
 import { NodeSizes } from './write/NodeSizes';
@@ -31,6 +31,8 @@ export interface ImportPreview extends FailureLog {
   differences: KeyDifference[];
   /** For each batch of `readKeyFile`, one of `ACTIONS` for each key. */
   actions: Uint8Array[];
+  /** Likewise, the checksum of the server's key where the action is `replace`. */
+  checksums: Int32Array[];
   /** The memory that each node needs. */
   newSizes: KeySize[];
   differentSizes: KeySize[];
@@ -41,6 +43,7 @@ class PreviewBuilder {
     counts: { new: 0, different: 0, identical: 0, expired: 0 },
     differences: [],
     actions: [],
+    checksums: [],
     failures: [],
     failureCount: 0,
   };
@@ -64,7 +67,9 @@ class PreviewBuilder {
     const candidates = new Set(batch.filter((stored) => this.admitKey(stored)));
     const comparisons = await compareKeys(this.keyReader, [...candidates]);
 
-    const chooseAction = (stored: StoredKey) => {
+    const checksums = new Int32Array(batch.length).fill(NO_CHECKSUM);
+
+    const chooseAction = (stored: StoredKey, index: number) => {
       if (!candidates.has(stored)) return ACTIONS.skip;
       const { key, position, memoryByteCount } = stored;
       const comparison = comparisons.get(key);
@@ -78,6 +83,7 @@ class PreviewBuilder {
             differences.push({ key, position, summary: comparison.summary });
           }
           this.differentSizes.add(key, memoryByteCount);
+          checksums[index] = comparison.checksum;
           return ACTIONS.replace;
         case 'identical':
           counts.identical++;
@@ -88,6 +94,7 @@ class PreviewBuilder {
       }
     };
     preview.actions.push(Uint8Array.from(batch, chooseAction));
+    preview.checksums.push(checksums);
   }
 
   build(): ImportPreview {
@@ -104,14 +111,16 @@ class PreviewBuilder {
   /** Counts a key that cannot be written, and returns false for it. */
   private admitKey(stored: StoredKey): boolean {
     if (stored.isIncomplete && this.sourceLog) return false;
-    const error = this.findObstacle(stored);
+    if (!stored.isIncomplete && isExpired(stored)) {
+      this.preview.counts.expired++;
+      return false;
+    }
+    const error = this.findWriteError(stored);
     if (error) addFailure(this.preview, { key: stored.key, error });
-    else if (isExpired(stored)) this.preview.counts.expired++;
-    else return true;
-    return false;
+    return error === undefined;
   }
 
-  private findObstacle(stored: StoredKey): ErrorInfo | undefined {
+  private findWriteError(stored: StoredKey): ErrorInfo | undefined {
     const { profile } = this.session.state;
     if (stored.isIncomplete) return { code: 'transfer.incompleteKey' };
     if (stored.type === JSON_TYPE && !hasCommand(profile, 'JSON.GET')) {

@@ -5,6 +5,7 @@ import { deleteBackedUpKeys } from '../../../src/lib/transfer/deleteBackedUpKeys
 import { fetchKeyVersions } from '../../../src/lib/transfer/fetchKeyVersions';
 import { importKeys } from '../../../src/lib/transfer/importKeys';
 import { createStagingName } from '../../../src/lib/transfer/write/createStagingName';
+import { listPartWrites } from '../../../src/lib/transfer/write/listPartWrites';
 import { waitUntil } from '../../../dev/waitUntil';
 import { applyWrite } from '../../support/applyWrite';
 import { dropReply } from '../../support/dropReply';
@@ -318,6 +319,94 @@ describe('import', () => {
       status: 'failed',
       counts: { succeeded: 0, unknown: 2 },
     });
+  });
+});
+
+describe('a replacement', () => {
+  async function previewReplacements(aclRules?: string) {
+    await seedLargeList(source);
+    const file = await exportSource([['MSET', 'flag', 'on', 'other', 'on']]);
+    await target.run('MSET', 'flag', 'off', 'other', 'off', 'large', 'off');
+    const user = aclRules && (await target.createUser(aclRules));
+    const { session, recorder } = await openTestSession(target, user);
+    const preview = await previewFile(session, file);
+    const replaceKeys = () =>
+      writeFile(session, file, preview, { shouldReplace: true });
+    return { recorder, replaceKeys };
+  }
+
+  test.each(['~* +@all', '~* +@all -@scripting'])(
+    'keeps and names a key that changed after the preview, with the ACL %s',
+    async (aclRules) => {
+      const { replaceKeys } = await previewReplacements(aclRules);
+      await target.run('MSET', 'flag', 'new', 'large', 'new');
+
+      const report = await replaceKeys();
+
+      expect(listFailures(report)).toEqual([
+        ['flag', 'transfer.changedSincePreview'],
+        ['large', 'transfer.changedSincePreview'],
+      ]);
+      expect(await readDatabase(target)).toMatchObject([
+        { key: 'flag', value: 'new' },
+        { key: 'large', value: 'new' },
+        { key: 'other', value: 'on' },
+      ]);
+    },
+  );
+
+  test('keeps a key that changes just after its last comparison', async () => {
+    const { recorder, replaceKeys } = await previewReplacements();
+    await target.run('CONFIG', 'RESETSTAT');
+    recorder.holdReplies('GETRANGE');
+    const report = replaceKeys();
+    await waitUntil(async () =>
+      /getrange:calls=2/.test(await target.run('INFO', 'commandstats')),
+    );
+    await target.run('SET', 'flag', 'late');
+    recorder.releaseReplies();
+
+    expect(listFailures(await report)).toEqual([
+      ['flag', 'transfer.changedSincePreview'],
+    ]);
+    expect(await target.run('MGET', 'flag', 'other')).toEqual(['late', 'on']);
+    expect(await target.run('DBSIZE')).toBe(3);
+  });
+
+  test('writes a key that was deleted after the preview', async () => {
+    const { replaceKeys } = await previewReplacements();
+    await target.run('DEL', 'flag');
+
+    await replaceKeys();
+
+    expect(await readDatabase(target)).toEqual(await readDatabase(source));
+  });
+});
+
+describe('a hash field that has expired since its export', () => {
+  test('is not written', async () => {
+    const part = {
+      type: 'hash',
+      rows: [
+        ['old', '1'],
+        ['kept', '2'],
+      ],
+      fieldExpiries: [['old', 1]],
+    };
+    expect(listPartWrites({ name: 'cart', isNew: true }, part)).toEqual([
+      ['HSET', 'cart', 'kept', '2'],
+    ]);
+  });
+
+  test('makes its key count as expired if it is the only one', async () => {
+    const file = await createKeyFile({
+      key: 'cart',
+      type: 'hash',
+      value: [['old', '1']],
+      fieldsExpireAt: [['old', 1]],
+    });
+    const { counts } = await previewFile(await openSession(target), file);
+    expect(counts).toMatchObject({ new: 0, expired: 1 });
   });
 });
 

@@ -113,6 +113,16 @@ test('Set TTL on a pattern leaves the other keys that its glob matches', async (
   expect(await server.run('TTL', 'lock:config')).toBe(-1);
 });
 
+test('the export of a pattern leaves out the other keys that its glob matches', async () => {
+  await openLockPattern();
+  await pressButton('Copy or export');
+  await pressTab('Export');
+
+  await pressButton('Export');
+
+  expect(await screen.findByText('2 keys exported')).toBeOnTheScreen();
+});
+
 test('a pattern does not stay in Bulk for another database', async () => {
   await openLockPattern();
   await pressButton('Delete');

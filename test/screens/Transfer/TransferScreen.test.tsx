@@ -112,6 +112,14 @@ test('an export is imported after its preview', async () => {
   expect(await server.run('GET', 'flag:a')).toBe('on');
 });
 
+test('a preview says that expired keys are not imported', async () => {
+  await pickFile(KEY_FILE.replace('"on"', '"on","expiresAt":1'));
+
+  expect(
+    await screen.findByText(/^1 key won’t be written, because its TTL/),
+  ).toBeOnTheScreen();
+});
+
 test('a bad line is named, and nothing is imported', async () => {
   const { files } = await pickFile(KEY_FILE.replace('{"end"', 'oops\n{"end"'));
 

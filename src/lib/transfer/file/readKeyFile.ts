@@ -56,13 +56,13 @@ class KeyFileParser {
         checkHeaderLine(line);
         this.phase = 'keys';
       } else {
-        this.addPart(parseKeyLine(line), line);
+        yield* this.addPart(parseKeyLine(line), line);
       }
       yield;
     }
   }
 
-  private addPart(part: KeyPart | undefined, line: Line): void {
+  private *addPart(part: KeyPart | undefined, line: Line): Task<void> {
     const { openKey } = this;
     if (openKey && (part?.key !== openKey.key || part.type !== openKey.type)) {
       throw createLineError('transfer.partMissing', line);
@@ -73,7 +73,7 @@ class KeyFileParser {
     }
     this.checkRows(part, line);
     const { offset, lineNumber } = openKey?.position ?? line;
-    const storedKey = Object.assign(extendOutline(openKey, part), {
+    const storedKey = Object.assign(yield* extendOutline(openKey, part), {
       position: { offset, lineNumber },
     });
     this.openKey = part.hasMore ? storedKey : undefined;

@@ -164,6 +164,16 @@ export class KeyReader {
   }
 }
 
+/** A reader for keys whose large reads the user has accepted in a preview or a backup. */
+export function createRereader(
+  session: Session,
+  executor: CommandExecutor,
+  signal?: AbortSignal,
+): KeyReader {
+  const ask = () => Promise.resolve(true);
+  return new KeyReader(session, executor, { signal, ask });
+}
+
 /** Runs `task` as a job of `session`, with a reader that is closed afterwards. */
 export function runWithKeyReader<Result>(
   session: Session,

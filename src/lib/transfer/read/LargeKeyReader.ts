@@ -7,6 +7,7 @@ import { getCopyByteLimit } from '../../keys/keyDump';
 import { TTL_OF_MISSING_KEY } from '../../keys/ttl';
 import { createKeySource } from '../../keys/ValueReader';
 import { expectNumber, ServerError } from '../../resp/reply';
+import { runTaskInSlices } from '../../task';
 import type { SizedKey } from '../../valueSearch/planReads';
 import { extendOutline, hasSameContent, type KeyOutline } from '../KeyOutline';
 import { type KeyPart, LENGTH_COMMAND_NAMES, toExpiresAt } from '../KeyPart';
@@ -42,7 +43,7 @@ export class LargeKeyReader {
     for await (const part of this.readParts(sizedKey)) {
       if (lastPart) yield lastPart;
       lastPart = part;
-      outline = extendOutline(outline, part);
+      outline = await runTaskInSlices(extendOutline(outline, part));
     }
     const [length, ttlMs = TTL_OF_MISSING_KEY] = (
       await this.executor.forKey(key).runBatch([
@@ -70,9 +71,9 @@ export class LargeKeyReader {
   private async differsFrom(sizedKey: SizedKey, expected: KeyOutline) {
     let outline: KeyOutline | undefined;
     for await (const part of this.readParts(sizedKey)) {
-      outline = extendOutline(outline, part);
+      outline = await runTaskInSlices(extendOutline(outline, part));
     }
-    return !outline || !hasSameContent(outline, expected);
+    return !outline || !(await runTaskInSlices(hasSameContent(outline, expected)));
   }
 
   private async *readParts({ key, type, byteCount }: SizedKey) {

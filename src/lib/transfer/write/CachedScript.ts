@@ -40,6 +40,11 @@ export class CachedScript {
   }
 
   createRequest(key: ByteString, args: Command = []): KeyRequest {
-    return { key, commands: [['EVALSHA', this.digest, 1, key, ...args]] };
+    return { key, commands: [this.createCommand([key], args)] };
+  }
+
+  /** `keys` share a slot. */
+  createCommand(keys: readonly ByteString[], args: Command): Command {
+    return ['EVALSHA', this.digest, keys.length, ...keys, ...args];
   }
 }

@@ -2,6 +2,7 @@ import type { KeyOutcomeCounter } from '../../bulk/KeyOutcomeCounter';
 import { asBytes, type ByteString } from '../../bytes/byteString';
 import { NodeFailure } from '../../cluster/NodeFailure';
 import type { KeyRequest } from '../../connection/CommandExecutor';
+import type { ErrorInfo } from '../../errors';
 import { runTransactions } from '../../keys/transaction';
 import type { Command } from '../../resp/encodeCommands';
 import { expectArray, type RespReply, ServerError } from '../../resp/reply';
@@ -14,10 +15,17 @@ import { getRemainingMs } from './listPartWrites';
 /** How long a staging key outlives its last write, if the app cannot remove it. */
 const STAGING_TTL_MS = 10 * 60 * 1000;
 
-export interface StagedKey {
+export interface PlannedKey {
   outline: KeyOutline;
   shouldReplace: boolean;
+  /** Of the key that it replaces, as the preview read it, or else `NO_CHECKSUM`. */
+  checksum: number;
+}
+
+export interface StagedKey extends PlannedKey {
   name: ByteString;
+  /** Starts the commit. If the key has changed, it removes the staging key and replies with 0. */
+  guardCommand?: Command;
   /** `open` while the staging key may exist. */
   phase: 'unwritten' | 'open' | 'closed';
   /** As the server reported it after the latest write. */
@@ -28,7 +36,7 @@ export interface StagedKey {
 const isServerError = (reply: unknown) => reply instanceof ServerError;
 
 function listCommitCommands(staged: StagedKey): Command[] {
-  const { name, shouldReplace } = staged;
+  const { name, shouldReplace, guardCommand } = staged;
   const { key, expiresAt } = staged.outline;
   const ttlCommand = expiresAt
     ? ['PEXPIRE', name, getRemainingMs(expiresAt)]
@@ -40,6 +48,7 @@ function listCommitCommands(staged: StagedKey): Command[] {
   // evicted staging key would leave neither version.
   const oldName = asBytes(`${name}:old`);
   return [
+    ...(guardCommand ? [guardCommand] : []),
     ttlCommand,
     ['RENAME', key, oldName],
     ['RENAMENX', name, key],
@@ -57,10 +66,10 @@ export class KeyStager {
     private readonly counter: KeyOutcomeCounter,
   ) {}
 
-  prepare(outline: KeyOutline, shouldReplace: boolean): StagedKey {
+  prepare(planned: PlannedKey): StagedKey {
     const isCluster = this.writer.session.state.profile?.mode === 'cluster';
-    const name = createStagingName(outline.key, isCluster);
-    return { outline, shouldReplace, name, phase: 'unwritten' };
+    const name = createStagingName(planned.outline.key, isCluster);
+    return { ...planned, name, phase: 'unwritten' };
   }
 
   /** Runs the commands of each key as one transaction, all in one round trip. A key that fails is counted. */
@@ -118,8 +127,11 @@ export class KeyStager {
         continue;
       }
       staged.phase = 'closed';
-      const renameReply = expectArray(result)[staged.shouldReplace ? 2 : 1];
-      if (renameReply === 1) this.counter.counts.succeeded++;
+      const replies = expectArray(result);
+      const renameReply = replies.at(staged.shouldReplace ? -3 : -2);
+      if (staged.guardCommand && replies[0] === 0) {
+        this.failWith(staged, { code: 'transfer.changedSincePreview' });
+      } else if (renameReply === 1) this.counter.counts.succeeded++;
       else if (renameReply === 0) this.counter.counts.unchanged++;
       else this.fail(staged);
     }
@@ -135,6 +147,12 @@ export class KeyStager {
     await writer
       .send([], () => writer.session.jobs.runForKeys(requests))
       .catch(() => undefined);
+  }
+
+  /** Counts `staged` as failed, so that it is not committed. */
+  failWith(staged: StagedKey, error: ErrorInfo): void {
+    staged.hasFailed = true;
+    this.counter.addFailure([staged.outline.key], error);
   }
 
   /** If an ACL denies MULTI, the commands after it would run one by one. */
@@ -165,9 +183,8 @@ export class KeyStager {
 
   /** Without `error`, the staging key was not what had been written. */
   private fail(staged: StagedKey, error?: ServerError): void {
-    const keys = [staged.outline.key];
+    if (!error) return this.failWith(staged, { code: 'transfer.stagingLost' });
     staged.hasFailed = true;
-    if (error) this.counter.addWriteError(keys, error);
-    else this.counter.addFailure(keys, { code: 'transfer.stagingLost' });
+    this.counter.addWriteError([staged.outline.key], error);
   }
 }

@@ -1,4 +1,4 @@
-import type { ByteString } from '../../bytes/byteString';
+import { type ByteString, EMPTY_BYTES } from '../../bytes/byteString';
 import type { Command } from '../../resp/encodeCommands';
 import { splitIntoChunks } from '../../splitIntoChunks';
 import { getKeyType } from '../../values/keyTypes';
@@ -73,8 +73,22 @@ function createClaim(name: ByteString, entry: PendingEntry): Command {
   ];
 }
 
-/** The commands that add `part` to a key, without the key's own TTL. */
-export function listPartWrites(target: WriteTarget, part: KeyPart): Command[] {
+function removeExpiredFields(part: KeyPart): KeyPart {
+  if (part.fieldExpiries === undefined) return part;
+  const now = Date.now();
+  const expiresAtByField = new Map(part.fieldExpiries);
+  const isLive = (field = EMPTY_BYTES) =>
+    (expiresAtByField.get(field) ?? Infinity) > now;
+  return {
+    ...part,
+    rows: part.rows.filter(([field]) => isLive(field)),
+    fieldExpiries: part.fieldExpiries.filter(([field]) => isLive(field)),
+  };
+}
+
+/** The commands that add `storedPart` to a key, without the key's own TTL. */
+export function listPartWrites(target: WriteTarget, storedPart: KeyPart): Command[] {
+  const part = removeExpiredFields(storedPart);
   const { name, isNew } = target;
   const { rows, fieldExpiries = [], stream, pending = [] } = part;
   // No other command creates a stream without an entry.

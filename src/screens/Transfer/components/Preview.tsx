@@ -83,14 +83,15 @@ export function Preview({ kind, previewed }: PreviewProps) {
               />
             ))}
           </StatRow>
-          {counts.expired > 0 && (
-            <Text variant="caption" color="secondaryText">
-              {t('preview.expired', { count: counts.expired })}
-            </Text>
-          )}
         </Card>
       ) : (
         <Notice message={t(`preview.noKeys.${kind}`)} />
+      )}
+      {counts.expired > 0 && (
+        <Notice
+          tone="warning"
+          message={t('preview.expired', { count: counts.expired })}
+        />
       )}
       {count > 0 && (
         <RowGroup>
