@@ -61,7 +61,11 @@ export async function compareKeys(
       comparisons.set(
         key,
         isDifferent
-          ? { status: 'different', checksum: NO_CHECKSUM, summary: { kind: 'notCompared' } }
+          ? {
+              status: 'different',
+              checksum: NO_CHECKSUM,
+              summary: { kind: 'notCompared' },
+            }
           : { status: 'unreadable', error },
       );
     }

@@ -21,7 +21,10 @@ import { createRereader, type KeyReader } from './read/KeyReader';
 import { KeyWatcher } from './read/KeyWatcher';
 import { assertNotAborted, ignoreCancellation } from './TransferOptions';
 import { CachedScript } from './write/CachedScript';
-import { DIGEST_FUNCTION, MAX_DIGESTED_BYTE_COUNT } from './write/digestFunction';
+import {
+  DIGEST_FUNCTION,
+  MAX_DIGESTED_BYTE_COUNT,
+} from './write/digestFunction';
 
 /** WATCH takes quadratic time in the number of keys. */
 const WATCH_LIMITS = { count: 200, byteCount: 1024 * 1024 };

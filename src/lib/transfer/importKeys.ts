@@ -80,7 +80,8 @@ class KeyImport {
     const [hasScript] = await Promise.all([
       hasType((type) => type !== 'string') && this.script.load(),
       hasType((type) => type === 'stream') && this.detectStreamCounters(),
-      writes.some(({ shouldReplace }) => shouldReplace) && this.replacements.loadScript(),
+      writes.some(({ shouldReplace }) => shouldReplace) &&
+        this.replacements.loadScript(),
       this.waitForRoom(),
     ]);
 
@@ -110,7 +111,9 @@ class KeyImport {
     for (const write of largeWrites) {
       this.job.reportProgress();
       const staged = this.stager.prepare(write);
-      await this.stageKeys([staged], () => this.writeParts(staged, write.outline));
+      await this.stageKeys([staged], () =>
+        this.writeParts(staged, write.outline),
+      );
     }
     this.job.reportProgress();
   }

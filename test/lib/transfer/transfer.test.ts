@@ -612,6 +612,17 @@ describe('a cluster', () => {
     expect(await readDatabase(target)).toEqual(await readDatabase(source));
   });
 
+  test('has its keys replaced on every node', async () => {
+    const session = await openSession(cluster);
+    await importFile(session, await exportSource(ALL_TYPES));
+    const keys = await source.run('KEYS', '*');
+    const file = await exportSource(keys.map((key) => ['SET', key, 'new']));
+
+    const { counts } = await importFile(session, file, { shouldReplace: true });
+
+    expect(counts.succeeded).toBe(6);
+  });
+
   test('deletes backed-up keys on every node', async () => {
     await seedLargeList(source);
     const session = await openSession(cluster);

@@ -73,7 +73,9 @@ export class LargeKeyReader {
     for await (const part of this.readParts(sizedKey)) {
       outline = await runTaskInSlices(extendOutline(outline, part));
     }
-    return !outline || !(await runTaskInSlices(hasSameContent(outline, expected)));
+    return (
+      !outline || !(await runTaskInSlices(hasSameContent(outline, expected)))
+    );
   }
 
   private async *readParts({ key, type, byteCount }: SizedKey) {

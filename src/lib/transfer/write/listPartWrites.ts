@@ -87,7 +87,10 @@ function removeExpiredFields(part: KeyPart): KeyPart {
 }
 
 /** The commands that add `storedPart` to a key, without the key's own TTL. */
-export function listPartWrites(target: WriteTarget, storedPart: KeyPart): Command[] {
+export function listPartWrites(
+  target: WriteTarget,
+  storedPart: KeyPart,
+): Command[] {
   const part = removeExpiredFields(storedPart);
   const { name, isNew } = target;
   const { rows, fieldExpiries = [], stream, pending = [] } = part;
