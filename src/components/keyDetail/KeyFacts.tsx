@@ -11,8 +11,7 @@ import { spacing } from '../../theme';
 import { Text, TypeBadge } from '../ui';
 
 const factProps = {
-  variant: 'label',
-  weight: 'regular',
+  variant: 'caption',
   color: 'secondaryText',
 } as const;
 

@@ -35,20 +35,23 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   });
 
   const createCostRequest = ({ isInSlot, byteCount, shortage }: CopyCost) => ({
-    title: t(isInSlot ? 'duplicate.confirmTitle' : 'copyCost.title'),
+    title: t(
+      shortage ? `copyCost.${shortage.status}.title` : 'copyCost.title',
+    ),
     message: [
       !isInSlot &&
         (byteCount === undefined
           ? t('copyCost.sizeUnknown')
           : t('copyCost.size', { size: formatSize(byteCount) })),
       shortage &&
-        t(`copyCost.${shortage.status}`, {
+        t(`copyCost.${shortage.status}.message`, {
+          required: formatSize(shortage.requiredByteCount),
           free: formatSize(shortage.freeByteCount),
         }),
     ]
       .filter(Boolean)
       .join(' '),
-    confirmLabel: t(`${kind}.submit`),
+    confirmLabel: t(shortage ? `${kind}.submitAnyway` : `${kind}.submit`),
     isDestructive: shortage !== undefined,
     alwaysConfirm: true,
   });

@@ -1,9 +1,7 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ErrorNotice,
-  Notice,
   ScreenScrollView,
   SkeletonRows,
 } from '../../../components/ui';
@@ -19,6 +17,7 @@ import type { PollResult } from '../../../lib/server/StatusReader';
 import { selectIsConnected } from '../../../store/selectors';
 import { useIsStale } from '../hooks/useIsStale';
 import { useServerStatus } from '../hooks/useServerStatus';
+import { StaleLabel } from './StaleLabel';
 import { TabError } from './TabError';
 
 export interface ShownStatus extends ServerStatus {
@@ -69,16 +68,11 @@ export function StatusContent({ node, children, footer }: StatusContentProps) {
   );
 
   const renderStaleNotice = ({ atMs }: PollResult) => {
-    const title = t('stale', { time: formatDateTime(atMs) });
     if (isConnected && error) {
+      const title = t('stale', { time: formatDateTime(atMs) });
       return <ErrorNotice title={title} error={error} onRetry={reload} />;
     }
-    // The session's banner gives the cause.
-    return (
-      (isStale || !isConnected) && (
-        <Notice tone="warning" icon={ClockAlert} message={title} />
-      )
-    );
+    return (isStale || !isConnected) && <StaleLabel atMs={atMs} />;
   };
 
   const renderContent = () => {

@@ -1,4 +1,3 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -9,7 +8,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { formatRate } from '../../../lib/findings/formatRate';
-import { formatDateTime, formatLatency } from '../../../lib/format';
+import { formatLatency } from '../../../lib/format';
 import type {
   CommandLoad,
   CommandStats,
@@ -19,6 +18,7 @@ import { BarRow } from '../components/BarRow';
 import { ExpandableRows } from '../components/ExpandableRows';
 import { NoteCard } from '../components/NoteCard';
 import { DenialNotice } from '../components/QuerySection';
+import { StaleLabel } from '../components/StaleLabel';
 import { formatFigure } from '../formatFigure';
 import { formatInterval } from '../formatInterval';
 import { useIsStale } from '../hooks/useIsStale';
@@ -138,13 +138,7 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
     .join(', ');
   return (
     <>
-      {isStale && (
-        <Notice
-          tone="warning"
-          icon={ClockAlert}
-          message={t('server:stale', { time: formatDateTime(atMs) })}
-        />
-      )}
+      {isStale && <StaleLabel atMs={atMs} />}
       <SectionLabel
         title={t('commands.intervalTitle', {
           duration: formatInterval(durationMs),
