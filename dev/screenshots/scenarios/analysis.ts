@@ -94,7 +94,7 @@ const states: Omit<Scenario, 'screen'>[] = [
       await showResults(page);
       await seedRecommendations(environment);
       await pressButton(page, 'Analyze again');
-      await waitForText(page, 'Since just now');
+      await waitForText(page, /^Since /);
     },
   },
   ...['Largest keys', 'Types', 'Expiry'].map(

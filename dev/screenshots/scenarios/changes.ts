@@ -50,7 +50,7 @@ async function openChanges(page: Page) {
   await waitForText(page, 'Change reverted');
   await pressButton(page, 'Rename');
   await typeText(page, 'New name', `${CART}:old`);
-  await page.keyboard.press('Enter');
+  await pressButton(page, 'Rename');
   await waitForText(page, 'Renamed to');
   // The drawer of a tablet has a button of the same name.
   await page

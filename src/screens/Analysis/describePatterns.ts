@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { Growth } from '../../lib/analysis/compareSnapshots';
 import { formatRelativeTime, formatSize } from '../../lib/format';
@@ -36,9 +37,12 @@ export function getGrowthColor({ difference }: Growth): ColorName {
   return difference > 0 ? 'dangerText' : 'secondaryText';
 }
 
-/** `Since yesterday`, `Since 3 Jan` */
+/** `Since 09:41`, `Since yesterday`, `Since 3 Jan` */
 export function describeBaseline(startedAt: number, nowMs: number): string {
-  const time = formatRelativeTime(startedAt, nowMs);
+  const startTime = dayjs(startedAt);
+  const time = startTime.isSame(nowMs, 'day')
+    ? startTime.format('HH:mm')
+    : formatRelativeTime(startedAt, nowMs);
   return t('analysis:growth.since', {
     time: time.charAt(0).toLowerCase() + time.slice(1),
   });

@@ -35,9 +35,7 @@ export function useKeyTransfer(kind: TransferKind, source: ByteString) {
   });
 
   const createCostRequest = ({ isInSlot, byteCount, shortage }: CopyCost) => ({
-    title: t(
-      shortage ? `copyCost.${shortage.status}.title` : 'copyCost.title',
-    ),
+    title: t(shortage ? `copyCost.${shortage.status}.title` : 'copyCost.title'),
     message: [
       !isInSlot &&
         (byteCount === undefined

@@ -19,6 +19,8 @@ export function ChangeRow({ change, onPress }: ChangeRowProps) {
   const { t } = useTranslation(['changes', 'shell']);
   const { title, connection, dbIndex, startedAt } = change;
   const target = describeTarget(change);
+  // The new name of `old → new` gets a line of its own.
+  const targetLines = target.split(/ (?=→ )/).filter(Boolean);
   const startTime = dayjs(startedAt);
   const time = startTime.format(
     startTime.isSame(dayjs(), 'day') ? 'HH:mm:ss' : 'D MMM, HH:mm',
@@ -39,11 +41,16 @@ export function ChangeRow({ change, onPress }: ChangeRowProps) {
       title={title}
       subtitle={
         <>
-          {target !== '' && (
-            <Text variant="data" numberOfLines={1} ellipsizeMode="middle">
-              {target}
+          {targetLines.map((line, index) => (
+            <Text
+              key={index}
+              variant="data"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {line}
             </Text>
-          )}
+          ))}
           <Text variant="caption" color="secondaryText">
             {notes.join('\n')}
           </Text>

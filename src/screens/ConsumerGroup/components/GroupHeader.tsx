@@ -42,17 +42,18 @@ export function GroupHeader({
   const canWrite = useCanWrite();
   const { group, oldestAgeMs, consumers } = snapshot;
   const range = view.page?.range;
-  const hasSelection = countSelection(view.selection) > 0;
+  const selectedCount = countSelection(view.selection);
+  const canSelectMore = !!range && selectedCount < range.count;
   const shownConsumer = consumers?.find(({ name }) => name === view.consumer);
 
-  const selectButton = (range ?? hasSelection) && (
+  const selectButton = (canSelectMore || selectedCount > 0) && (
     <Button
       variant="link"
       size="small"
-      label={t(hasSelection ? 'pending.deselectAll' : 'pending.selectAll')}
+      label={t(canSelectMore ? 'pending.selectAll' : 'pending.deselectAll')}
       isDisabled={!canWrite}
       style={styles.selectButton}
-      onPress={() => view.setSelection(range && !hasSelection ? range : [])}
+      onPress={() => view.setSelection(canSelectMore ? range : [])}
     />
   );
 

@@ -13,6 +13,7 @@ import {
   useConfirm,
 } from '../../../components/ui';
 import { ChangeTarget } from '../../../components/write/ChangeTarget';
+import { TargetFrame } from '../../../components/write/WriteTarget';
 import { useAppDispatch, useAppStore } from '../../../hooks/useAppStore';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanWrite } from '../../../hooks/useCanWrite';
@@ -52,7 +53,11 @@ export function WriteButton({ kind, previewed }: WriteButtonProps) {
       message: shouldReplace
         ? t('write.replaces', { count: preview.counts.different })
         : t('write.keeps'),
-      content: <ChangeTarget change={destination} />,
+      content: (
+        <TargetFrame>
+          <ChangeTarget change={destination} />
+        </TargetFrame>
+      ),
       confirmLabel: t(`tabs.${kind}`),
       isDestructive: shouldReplace,
     });
