@@ -34,6 +34,7 @@ export function startAnalysis(workspace: Workspace): AppThunk<Promise<void>> {
         pattern,
         separators: getSeparatorBytes(session.connection),
         ownLookups: session.ownLookups,
+        scripts: session.scripts,
         keyLimit: query.keyLimit,
         signal,
         onProgress: setRun,

@@ -47,6 +47,7 @@ export function startCount(workspace: Workspace): AppThunk<Promise<void>> {
           pattern: parsePattern(patternText),
           rules,
           ownLookups: workspace.session.ownLookups,
+          scripts: workspace.session.scripts,
           signal,
           onProgress: (progress) => setCount({ status: 'running', progress }),
         }),

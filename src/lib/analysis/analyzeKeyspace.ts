@@ -2,9 +2,12 @@ import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { type ErrorInfo, toErrorInfo } from '../errors';
-import { KeyMetadataReader, type ScannedKey } from '../scan/KeyMetadataReader';
+import {
+  KeyMetadataReader,
+  type MetadataOptions,
+  type ScannedKey,
+} from '../scan/KeyMetadataReader';
 import type { ScanCoverage } from '../scan/NodeCursor';
-import type { OwnLookups } from '../scan/OwnLookups';
 import { MATCH_ALL } from '../scan/pattern';
 import { scanKeyspace, type ScanResult } from '../scan/scanKeyspace';
 import { runTaskInSlices, type Task } from '../task';
@@ -18,10 +21,9 @@ export interface AnalysisReport extends StatisticsReport {
   error?: ErrorInfo;
 }
 
-interface AnalysisOptions {
+interface AnalysisOptions extends MetadataOptions {
   pattern: ByteString;
   separators: readonly ByteString[];
-  ownLookups?: OwnLookups;
   /** Undefined analyzes every match. */
   keyLimit?: number;
   signal?: AbortSignal;
@@ -42,10 +44,10 @@ export async function analyzeKeyspace(
   executor: CommandExecutor,
   options: AnalysisOptions,
 ): Promise<AnalysisReport> {
-  const { pattern, separators, ownLookups, keyLimit, signal } = options;
+  const { pattern, separators, keyLimit, signal } = options;
   const scope = pattern === MATCH_ALL ? undefined : pattern;
   const statistics = new KeyStatistics(separators, scope);
-  const reader = new KeyMetadataReader(executor, ownLookups);
+  const reader = new KeyMetadataReader(executor, options);
   let coverage: ScanCoverage = { scannedKeyCount: 0, unreachableNodes: [] };
   const reportProgress = () =>
     options.onProgress?.({

@@ -2,8 +2,10 @@ import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { createThrottle, PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { AppError } from '../errors';
-import { KeyMetadataReader } from '../scan/KeyMetadataReader';
-import type { OwnLookups } from '../scan/OwnLookups';
+import {
+  KeyMetadataReader,
+  type MetadataOptions,
+} from '../scan/KeyMetadataReader';
 import type { ScanFilter } from '../scan/ScanFilter';
 import { scanKeyspace, type ScanProgress } from '../scan/scanKeyspace';
 import { MatchSummarizer, type MatchSummary } from './MatchSummary';
@@ -26,9 +28,8 @@ export interface KeyCount {
   summary: MatchSummary;
 }
 
-interface CountOptions extends ScanFilter {
+interface CountOptions extends ScanFilter, MetadataOptions {
   keyLimit?: number;
-  ownLookups?: OwnLookups;
   signal?: AbortSignal;
   /** Throttled, and never called after the count has ended. */
   onProgress?: (progress: ScanProgress) => void;
@@ -39,13 +40,13 @@ export async function countKeys(
   executor: CommandExecutor,
   options: CountOptions,
 ): Promise<KeyCount | undefined> {
-  const { keyLimit = MAX_BULK_KEY_COUNT, ownLookups, onProgress } = options;
+  const { keyLimit = MAX_BULK_KEY_COUNT, onProgress } = options;
   const { pattern, type, rules, signal } = options;
   if (pattern === '') {
     throw new AppError('bulk.emptyPattern', 'pattern is empty');
   }
   const keys = new Set<ByteString>();
-  const reader = new KeyMetadataReader(executor, ownLookups);
+  const reader = new KeyMetadataReader(executor, options);
   const summarizer = new MatchSummarizer(options);
   // Any key of an analysis's pattern can be an outlier, so all of them are read.
   const measuredKeyLimit = rules ? Infinity : MEASURED_KEY_COUNT;

@@ -4,6 +4,7 @@ import type {
   CommandExecutor,
   ServerNode,
 } from '../connection/CommandExecutor';
+import type { ScriptAccess } from '../connection/ScriptAccess';
 import { MISSING_TYPE, parseKeyType } from '../keys/keyType';
 import { TTL_OF_MISSING_KEY } from '../keys/ttl';
 import type { Command } from '../resp/encodeCommands';
@@ -14,6 +15,7 @@ import {
   ServerError,
 } from '../resp/reply';
 import { splitIntoChunks } from '../splitIntoChunks';
+import { isScriptRefusal } from '../values/rows/fetchRows';
 import { LOOKUPS_PER_KEY, type OwnLookups } from './OwnLookups';
 
 /** About 1 ms of server time, also in a keyspace that exceeds the CPU cache. */
@@ -33,6 +35,12 @@ replies[3*i-1]=call('TTL',key)
 replies[3*i]=call('MEMORY','USAGE',key)
 end
 return replies`;
+
+/** The session's records, which outlast one scan. */
+export interface MetadataOptions {
+  ownLookups?: OwnLookups;
+  scripts?: ScriptAccess;
+}
 
 /** Each field is the server's error if it refused that command. */
 export interface ScannedKey {
@@ -82,7 +90,7 @@ export class KeyMetadataReader {
 
   constructor(
     private readonly executor: CommandExecutor,
-    private readonly ownLookups?: OwnLookups,
+    private readonly options: MetadataOptions = {},
   ) {}
 
   /** `node` has listed `keys`. Those that are gone are left out. */
@@ -105,7 +113,7 @@ export class KeyMetadataReader {
     const foundKeys = scannedKeys.filter(
       ({ type }) => typeof type === 'string',
     );
-    this.ownLookups?.add(node.endpoint, {
+    this.options.ownLookups?.add(node.endpoint, {
       hitCount: LOOKUPS_PER_KEY * foundKeys.length,
       missCount: LOOKUPS_PER_KEY * (keys.length - scannedKeys.length),
     });
@@ -113,6 +121,9 @@ export class KeyMetadataReader {
   }
 
   private async tryScript(keys: ByteString[], node: ServerNode) {
+    const { scripts } = this.options;
+    // A server that lacks EVAL_RO also lacks the flags in SCRIPT, so EVAL is no fallback.
+    if (scripts && scripts.commandName !== 'EVAL_RO') return undefined;
     if (this.canRunScript) {
       return (await this.canRunScript) ? this.runScript(keys, node) : undefined;
     }
@@ -128,6 +139,7 @@ export class KeyMetadataReader {
     const [reply] = await node.runBatch([
       ['EVAL_RO', SCRIPT, isCluster ? 0 : keys.length, ...keys],
     ]);
+    if (isScriptRefusal(reply)) this.options.scripts?.exclude('EVAL_RO');
     return Array.isArray(reply) ? reply : undefined;
   }
 

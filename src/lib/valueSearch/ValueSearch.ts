@@ -97,7 +97,7 @@ export class ValueSearch {
 
   private async scanKeys(executor: CommandExecutor): Promise<void> {
     const { pattern, type, rules } = this.query;
-    const metadata = new KeyMetadataReader(executor, this.session.ownLookups);
+    const metadata = new KeyMetadataReader(executor, this.session);
     try {
       this.coverage = await scanKeyspace(executor, {
         pattern,

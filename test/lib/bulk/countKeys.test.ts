@@ -21,6 +21,21 @@ async function countLargestPattern(commands, scope = MATCH_ALL) {
   return countKeys(session.jobs, { pattern: largest[0].glob, rules });
 }
 
+test('a later count does not send the script that the server has refused', async () => {
+  await seedSessions(10);
+  const { session, recorder } = await openTestSession(
+    server,
+    await server.createUser('~* +@all -@scripting'),
+  );
+  const options = { pattern: MATCH_ALL, scripts: session.scripts };
+  await countKeys(session.jobs, options);
+  recorder.reset();
+
+  await countKeys(session.jobs, options);
+
+  expect(recorder.commandNames).not.toContain('EVAL_RO');
+});
+
 test('a pattern leaves out matches of its glob that the analysis has not scanned', async () => {
   await seedSessions(100);
 

@@ -53,7 +53,7 @@ export class KeyReader {
     private readonly executor: CommandExecutor,
     private readonly options: TransferOptions,
   ) {
-    this.metadata = new KeyMetadataReader(executor, session.ownLookups);
+    this.metadata = new KeyMetadataReader(executor, session);
     this.fieldExpiries = new FieldExpiryReader(executor);
     this.largeKeys = new LargeKeyReader(
       session,
