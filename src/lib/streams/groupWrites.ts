@@ -1,16 +1,23 @@
 import type { ByteString } from '../bytes/byteString';
 import { formatName } from '../bytes/nameText';
 import { AppError } from '../errors';
-import { createKeySource, type KeySource } from '../keys/ValueReader';
+import type { KeySource } from '../keys/ValueReader';
 import { runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
+import { expectArray, expectBytes, expectNumber } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 import { countRange, fetchLastId } from './countRange';
 import { compareIds, completeId, type EntryId } from './entryId';
-import { fetchConsumers, fetchGroup, type GroupAddress } from './groupState';
+import {
+  DELETE_CONSUMER_SCRIPT,
+  DELETE_GROUP_SCRIPT,
+  type GroupRefusal,
+  MOVE_GROUP_SCRIPT,
+} from './groupScripts';
+import { fetchGroup, type GroupAddress } from './groupState';
 
 /** A move of more entries is confirmed as one of "more than" this many. */
-export const MAX_MOVE_COUNT = 20_000;
+const MAX_MOVE_COUNT = 20_000;
 
 /** The ID that a group reads after, or the newest entry. */
 export type GroupPosition = EntryId | 'end';
@@ -24,36 +31,36 @@ export interface GroupMove {
   hasMoreEntries: boolean;
 }
 
-function sendGroupCommand(
-  writer: Writer,
-  subcommand: string,
-  { key, group }: GroupAddress,
-  args: Command = [],
-) {
+function sendCommand(writer: Writer, key: ByteString, command: Command) {
   const runner = writer.session.main.forKey(key);
-  return writer.send([key], () =>
-    runCommand(runner, ['XGROUP', subcommand, key, group, ...args]),
-  );
+  return writer.send([key], () => runCommand(runner, command));
 }
 
-function checkPendingCount(pendingCount: number, confirmedCount: number) {
-  if (pendingCount <= confirmedCount) return;
-  throw new AppError(
-    'streams.morePending',
-    `pendingCount ${pendingCount} exceeds confirmedCount ${confirmedCount}`,
-    { params: { pendingCount } },
+/** Resolves with the group's earlier position, and rejects if `script` refuses. */
+async function runGroupScript(
+  writer: Writer,
+  { key, group }: GroupAddress,
+  script: string,
+  args: Command,
+): Promise<EntryId> {
+  const [refusal, pendingCount, position] = expectArray(
+    await sendCommand(writer, key, ['EVAL', script, 1, key, group, ...args]),
   );
+  if (refusal === null) return expectBytes(position);
+  const reason = expectBytes(refusal) as GroupRefusal;
+  throw new AppError(`streams.${reason}`, `The write was refused: ${reason}`, {
+    params: { pendingCount: expectNumber(pendingCount) },
+  });
 }
 
 export async function createGroup(
   writer: Writer,
-  address: GroupAddress,
+  { key, group }: GroupAddress,
   position: GroupPosition,
 ): Promise<void> {
-  writer.record({ subject: formatName(address.group) });
-  await sendGroupCommand(writer, 'CREATE', address, [
-    position === 'end' ? '$' : position,
-  ]);
+  const id = position === 'end' ? '$' : position;
+  writer.record({ subject: formatName(group) });
+  await sendCommand(writer, key, ['XGROUP', 'CREATE', key, group, id]);
 }
 
 /** Refuses if more than `confirmedCount` entries are pending by now. */
@@ -62,14 +69,11 @@ export async function deleteGroup(
   address: GroupAddress,
   confirmedCount: number,
 ): Promise<void> {
-  const source = createKeySource(writer.session, address.key);
-  const group = await fetchGroup(source, address.group);
-  checkPendingCount(group.pendingCount, confirmedCount);
-  writer.record({
-    subject: formatName(group.name),
-    before: group.lastDeliveredId,
-  });
-  await sendGroupCommand(writer, 'DESTROY', address);
+  writer.record({ subject: formatName(address.group) });
+  const before = await runGroupScript(writer, address, DELETE_GROUP_SCRIPT, [
+    confirmedCount,
+  ]);
+  writer.record({ before });
 }
 
 /** Refuses if the consumer has more than `confirmedCount` pending entries by now. */
@@ -79,17 +83,13 @@ export async function deleteConsumer(
   consumer: ByteString,
   confirmedCount: number,
 ): Promise<void> {
-  const source = createKeySource(writer.session, address.key);
-  const consumers = await fetchConsumers(source, address.group);
-  const current = consumers.find(({ name }) => name === consumer);
-  if (current === undefined) {
-    throw new AppError('streams.consumerMissing', 'The consumer is not listed');
-  }
-  checkPendingCount(current.pendingCount, confirmedCount);
   writer.record({
     subject: `${formatName(address.group)} · ${formatName(consumer)}`,
   });
-  await sendGroupCommand(writer, 'DELCONSUMER', address, [consumer]);
+  await runGroupScript(writer, address, DELETE_CONSUMER_SCRIPT, [
+    consumer,
+    confirmedCount,
+  ]);
 }
 
 /** Fixes `position` as an ID, so that entries added during the confirmation are not skipped. */
@@ -129,18 +129,10 @@ export async function moveGroup(
   address: GroupAddress,
   { targetId, isForward }: GroupMove,
 ): Promise<void> {
-  const source = createKeySource(writer.session, address.key);
-  const { lastDeliveredId } = await fetchGroup(source, address.group);
-  if (isForward && compareIds(lastDeliveredId, targetId) > 0) {
-    throw new AppError(
-      'streams.positionPassed',
-      `lastDeliveredId ${lastDeliveredId} is beyond targetId ${targetId}`,
-    );
-  }
-  writer.record({
-    subject: formatName(address.group),
-    before: lastDeliveredId,
-    after: targetId,
-  });
-  await sendGroupCommand(writer, 'SETID', address, [targetId]);
+  writer.record({ subject: formatName(address.group), after: targetId });
+  const before = await runGroupScript(writer, address, MOVE_GROUP_SCRIPT, [
+    targetId,
+    isForward ? 'forward' : 'backward',
+  ]);
+  writer.record({ before });
 }

@@ -17,8 +17,8 @@ import {
 } from './entryId';
 import { fetchGroups } from './groupState';
 
-/** About as many entries as one XTRIM frees in a millisecond. */
-const STEP_ENTRY_COUNT = 20_000;
+/** A counted part is bounded in entries and in bytes, so one XTRIM frees this many in about a millisecond. */
+const STEP_PART_COUNT = 20;
 
 export type TrimRule = { maxLength: number } | { olderThan: StreamPosition };
 
@@ -88,15 +88,15 @@ function sumEntries(parts: TrimStep[]): number {
 
 function mergeParts(parts: TrimStep[]): TrimStep[] {
   const steps: TrimStep[] = [];
-  for (const { lastId, entryCount } of parts) {
+  parts.forEach(({ lastId, entryCount }, index) => {
     const step = steps.at(-1);
-    if (step && step.entryCount < STEP_ENTRY_COUNT) {
+    if (step && index % STEP_PART_COUNT > 0) {
       step.lastId = lastId;
       step.entryCount += entryCount;
     } else {
       steps.push({ lastId, entryCount });
     }
-  }
+  });
   return steps;
 }
 

@@ -13,6 +13,7 @@ import { planTrim, trimStream } from '../../../src/lib/streams/trim';
 import { openTestSession } from '../../support/openTestSession';
 import { recordChanges } from '../../support/recordChanges';
 import { listPending, seedGroup } from '../../support/seedGroup';
+import { setUpCluster } from '../../support/setUpCluster';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -20,13 +21,29 @@ const ADDRESS = { key: asBytes('k'), group: asBytes('g') };
 
 async function openStream(count: number, pendingCount: number) {
   await seedGroup(server, count, pendingCount);
-  const { session } = await openTestSession(server);
+  return openSeededStream(server);
+}
+
+async function openSeededStream(endpoint) {
+  const { session } = await openTestSession(endpoint);
   const source = createKeySource(session, ADDRESS.key);
   return {
     source,
     write: recordChanges(session).write,
     listPositions: async () =>
       (await fetchGroups(source)).map((group) => group.lastDeliveredId),
+  };
+}
+
+/** Wraps `task` so that `c1` reads all new entries just before its write is sent. */
+function deliverBeforeSend(task) {
+  return (writer, ...args) => {
+    const send = writer.send.bind(writer);
+    jest.spyOn(writer, 'send').mockImplementation(async (...sendArgs) => {
+      await server.run('XREADGROUP', 'GROUP', 'g', 'c1', 'STREAMS', 'k', '>');
+      return send(...sendArgs);
+    });
+    return task(writer, ...args);
   };
 }
 
@@ -59,6 +76,27 @@ describe.each([
     expect(error).toMatchObject({ code: 'streams.morePending' });
     expect(await listPending(server)).toHaveLength(3);
   });
+
+  test('is refused if an entry is delivered while the request is in flight', async () => {
+    const { write } = await openStream(4, 3);
+    const [task, ...args] = createWrite(3);
+
+    const { status } = await write(deliverBeforeSend(task), ...args);
+
+    expect(status).toBe('notApplied');
+    expect(await listPending(server)).toHaveLength(4);
+  });
+});
+
+test.each([
+  ['streams.groupMissing', [deleteGroup, { key: 'k', group: 'gone' }, 0]],
+  ['streams.consumerMissing', [deleteConsumer, ADDRESS, 'gone', 0]],
+])('a deletion without its target fails with %s', async (code, args) => {
+  const { write } = await openStream(3, 3);
+
+  const { error } = await write(...args);
+
+  expect(error).toMatchObject({ code });
 });
 
 describe('moving a group', () => {
@@ -93,6 +131,23 @@ describe('moving a group', () => {
 
     expect(error).toMatchObject({ code: 'streams.positionPassed' });
   });
+
+  test('forward is refused if they pass the target while the request is in flight', async () => {
+    const { source, write, listPositions } = await openStream(10, 4);
+    const move = await planGroupMove(source, 'g', '7');
+
+    await write(deliverBeforeSend(moveGroup), ADDRESS, move);
+
+    expect(await listPositions()).toEqual(['10-0']);
+  });
+
+  test('backward sets the earlier position', async () => {
+    const { source, write, listPositions } = await openStream(10, 4);
+
+    await write(moveGroup, ADDRESS, await planGroupMove(source, 'g', '2'));
+
+    expect(await listPositions()).toEqual(['2-0']);
+  });
 });
 
 describe('a trim', () => {
@@ -119,6 +174,16 @@ describe('a trim', () => {
 
     expect(change.counts.applied).toBe(6);
     expect(await server.run('XLEN', 'k')).toBe(5);
+  });
+
+  test('of large entries takes several steps', async () => {
+    const { source } = await openStream(0, 0);
+    const script = `for i = 1, 30 do redis.call('XADD', KEYS[1], '*', 'f', ('x'):rep(600000)) end`;
+    await server.run('EVAL', script, 1, 'k');
+
+    const { steps } = await planTrim(source, { maxLength: 0 });
+
+    expect(steps.map(({ entryCount }) => entryCount)).toEqual([20, 10]);
   });
 
   test('by age keeps the newer entries', async () => {
@@ -160,5 +225,55 @@ describe('a trim', () => {
     );
 
     expect(plan.steps).toEqual([{ lastId: '1000-0', entryCount: 1000 }]);
+  });
+});
+
+describe('in a cluster', () => {
+  const cluster = setUpCluster();
+
+  async function openClusterStream() {
+    const { client } = cluster.getOwner('k');
+    await seedGroup(client, 10, 4);
+    return { client, ...(await openSeededStream(cluster)) };
+  }
+
+  test('a stream is trimmed', async () => {
+    const { client, source, write } = await openClusterStream();
+
+    await write(trimStream, 'k', await planTrim(source, { maxLength: 3 }));
+
+    expect(await client.run('XLEN', 'k')).toBe(3);
+  });
+
+  test('a group is created', async () => {
+    const { write, listPositions } = await openClusterStream();
+
+    await write(createGroup, { key: 'k', group: 'h' }, 'end');
+
+    expect(await listPositions()).toEqual(['4-0', '10-0']);
+  });
+
+  test('a group is moved', async () => {
+    const { source, write, listPositions } = await openClusterStream();
+
+    await write(moveGroup, ADDRESS, await planGroupMove(source, 'g', 'end'));
+
+    expect(await listPositions()).toEqual(['10-0']);
+  });
+
+  test('a group is deleted', async () => {
+    const { write, listPositions } = await openClusterStream();
+
+    await write(deleteGroup, ADDRESS, 4);
+
+    expect(await listPositions()).toEqual([]);
+  });
+
+  test('a consumer is deleted', async () => {
+    const { client, write } = await openClusterStream();
+
+    await write(deleteConsumer, ADDRESS, 'c1', 4);
+
+    expect(await listPending(client)).toEqual([]);
   });
 });
