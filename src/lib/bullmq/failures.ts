@@ -15,13 +15,14 @@ import { GARBAGE_BYTE_LIMIT } from '../values/rows/rowScript';
 import { getQueueKey, getStateKey, type QueueId } from './layout';
 
 /** How many of the newest failed jobs are grouped without being asked. */
-export const PAGE_JOB_COUNT = 2000;
+const PAGE_JOB_COUNT = 2000;
 /** What the IDs and reasons of one grouping may take in memory. */
 const GROUPING_BYTE_LIMIT = 96 * 1024 * 1024;
 const JOB_OVERHEAD_BYTE_COUNT = 56;
 const REASON_OVERHEAD_BYTE_COUNT = 200;
 const REASON_TEXT_BYTE_COUNT = 300;
-const SCRIPT_LIMITS = { count: 500, byteCount: 64 * 1024 };
+/** As many jobs as the script reads in about a millisecond, if each has its own reason of 1 KB. */
+const SCRIPT_LIMITS = { count: 125, byteCount: 64 * 1024 };
 
 /**
  * Returns each distinct reason of the jobs `KEYS` once, and for each job the
