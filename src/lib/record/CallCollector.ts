@@ -30,6 +30,9 @@ function parseArguments(text: string): ByteString[] {
 /** Parses the lines of MONITOR, and keeps a bounded number of them. */
 export class CallCollector {
   readonly calls: CapturedCall[] = [];
+  /** From the first line to the last, by the server's clock. */
+  spanMs = 0;
+  private firstAtMs?: number;
   private byteCount = 0;
   private lastAddress = SCRIPT_ADDRESS;
 
@@ -51,12 +54,15 @@ export class CallCollector {
     if (prefix === undefined || address === undefined) return false;
     // The commands of a script follow the call that runs it.
     if (address !== SCRIPT_ADDRESS) this.lastAddress = address;
+    if (this.ignoredAddresses.includes(this.lastAddress)) return true;
     const call = {
       atMs: Number(seconds) * 1000,
       dbIndex: Number(database),
       clientAddress: this.lastAddress,
       args: parseArguments(line.slice(prefix.length)),
     };
+    this.firstAtMs ??= call.atMs;
+    this.spanMs = call.atMs - this.firstAtMs;
     if (this.isRelevant(call)) {
       this.calls.push(call);
       this.byteCount += line.length;
@@ -64,9 +70,8 @@ export class CallCollector {
     return true;
   }
 
-  private isRelevant({ clientAddress, dbIndex, args }: CapturedCall): boolean {
-    const { key, ignoredAddresses } = this;
-    if (ignoredAddresses.includes(clientAddress)) return false;
+  private isRelevant({ dbIndex, args }: CapturedCall): boolean {
+    const { key } = this;
     return !key || (key.dbIndex === dbIndex && args.includes(key.name, 1));
   }
 }

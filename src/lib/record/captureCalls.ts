@@ -110,7 +110,10 @@ export async function captureCalls(
       client.close();
     };
     const finish = (outcome: Capture['outcome']) => {
-      resolve({ calls, durationMs: getElapsedMs(), outcome });
+      // The calls of the last moments were not read, so the elapsed time would understate the rate.
+      const isTruncated = outcome === 'full' || outcome === 'overflow';
+      const coveredMs = isTruncated ? collector.spanMs : getElapsedMs();
+      resolve({ calls, durationMs: coveredMs, outcome });
       release();
     };
     const fail = (error: Error) => {

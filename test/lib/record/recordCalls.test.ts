@@ -195,6 +195,16 @@ describe('a recording', () => {
     const { outcome, calls } = await recording;
     expect([outcome, calls.length]).toEqual(['full', MAX_CALL_COUNT]);
   });
+
+  test('that ends at the limit states the time in which the server ran its calls', async () => {
+    const { recording } = await startRecording();
+    await waitUntil(() => isMonitored());
+
+    await server.seedKeys(MAX_CALL_COUNT, () => ['GET', 'a']);
+
+    const { durationMs, calls } = await recording;
+    expect(durationMs).toBe(calls.at(-1).atMs - calls[0].atMs);
+  });
 });
 
 describe('a recording does not start', () => {
