@@ -14,11 +14,15 @@ async function openQueues(page: Page, connectionName = 'Job queue') {
   await openSection(page, 'Queues');
 }
 
-async function openEmails(page: Page) {
-  await openQueues(page);
+async function findQueues(page: Page, connectionName?: string) {
+  await openQueues(page, connectionName);
   await pressButton(page, 'Find queues');
+}
+
+async function openEmails(page: Page, expectedText = '124 jobs') {
+  await findQueues(page);
   await pressButton(page, /^bull:emails/);
-  await waitForText(page, '124 jobs');
+  await waitForText(page, expectedText);
 }
 
 async function askToRetry(page: Page) {
@@ -34,8 +38,7 @@ export const scenarios: Scenario[] = [
     screen: 'queues',
     state: 'empty',
     run: async ({ page }) => {
-      await openQueues(page, 'Checkout cache');
-      await pressButton(page, 'Find queues');
+      await findQueues(page, 'Checkout cache');
       await waitForText(page, 'No queues found');
     },
   },
@@ -43,14 +46,48 @@ export const scenarios: Scenario[] = [
     screen: 'queues',
     state: 'list',
     run: async ({ page, server }) => {
-      await openQueues(page);
-      await pressButton(page, 'Find queues');
+      await findQueues(page);
       await waitForText(page, 'Paused');
       await server.runAll([
         ['SELECT', 1],
         ['LPUSH', 'bull:emails:wait', 601, 602, 603],
       ]);
       await waitForText(page, /^Growing/);
+    },
+  },
+  {
+    screen: 'queues',
+    state: 'denied',
+    aclRules: '~* +@all -scan',
+    run: async ({ page }) => {
+      await findQueues(page);
+      await waitForText(page, 'Couldn’t look for queues');
+    },
+  },
+  {
+    screen: 'queue',
+    state: 'denied',
+    aclRules: '~* +@all -zcard',
+    run: ({ page }) => openEmails(page, 'Couldn’t read the queue'),
+  },
+  {
+    screen: 'queue',
+    state: 'reasons-denied',
+    aclRules: '~* +@all -@scripting',
+    run: ({ page }) => openEmails(page, 'Couldn’t group the failed jobs'),
+  },
+  {
+    screen: 'queue',
+    state: 'job-error',
+    run: async ({ page, server }) => {
+      await openEmails(page);
+      await waitForText(page, /^#246/);
+      await server.runAll([
+        ['SELECT', 1],
+        ['DEL', 'bull:emails:246'],
+      ]);
+      await pressButton(page, /^#246/);
+      await waitForText(page, 'Couldn’t read the job');
     },
   },
   { screen: 'queue', state: 'failed', run: ({ page }) => openEmails(page) },

@@ -57,6 +57,42 @@ export const scenarios: Scenario[] = [
     },
   }),
   {
+    screen: 'stream',
+    state: 'follow-error',
+    run: async ({ page, server }) => {
+      await openStream(page);
+      await server.runAll([
+        ['SELECT', 1],
+        ['SET', 'queue:fulfillment', 'text'],
+      ]);
+      await pressButton(page, 'Follow');
+      await waitForText(page, 'Couldn’t read the stream');
+    },
+  },
+  {
+    screen: 'group',
+    state: 'denied',
+    aclRules: '~* +@all -xpending',
+    run: async ({ page }) => {
+      await openStream(page);
+      await pressButton(page, /^fulfillment/);
+      await waitForText(page, 'Couldn’t read the group');
+    },
+  },
+  {
+    screen: 'group',
+    state: 'error',
+    run: async ({ page, server }) => {
+      await openGroup(page);
+      await server.runAll([
+        ['SELECT', 1],
+        ['XGROUP', 'DESTROY', 'queue:fulfillment', 'fulfillment'],
+      ]);
+      await pressButton(page, 'Refresh');
+      await waitForText(page, 'This group no longer exists.');
+    },
+  },
+  {
     screen: 'group',
     state: 'empty',
     run: ({ page }) => openGroup(page, /^billing/),

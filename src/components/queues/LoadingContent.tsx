@@ -1,5 +1,13 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { describeError } from '../../lib/describeError';
 import { type ErrorInfo, isDenial } from '../../lib/errors';
-import { ErrorState, ScreenScrollView, SkeletonRows } from '../ui';
+import { EmptyState, ErrorState, ScreenScrollView, SkeletonRows } from '../ui';
+
+/** Reading again cannot help, and a Retry button would seem to retry the job. */
+const MISSING_CODES: readonly ErrorInfo['code'][] = [
+  'queues.jobMissing',
+  'streams.groupMissing',
+];
 
 interface LoadingContentProps {
   error?: ErrorInfo;
@@ -13,6 +21,10 @@ export function LoadingContent({
   errorTitle,
   onRetry,
 }: LoadingContentProps) {
+  if (error && MISSING_CODES.includes(error.code)) {
+    const { message } = describeError(error);
+    return <EmptyState icon={SearchX} title={errorTitle} message={message} />;
+  }
   return error ? (
     <ErrorState
       error={error}

@@ -6,6 +6,7 @@ import { expectArray, expectNumber, expectOptionalBytes } from '../resp/reply';
 import { PART_BYTE_LIMIT } from '../values/rows/Row';
 import { type Batch, type BatchOptions, runBatches } from '../write/runBatches';
 import type { Writer } from '../write/Writer';
+import { compareIds, type EntryId } from './entryId';
 import { ENTRY_CHECK_FUNCTIONS } from './entryScripts';
 import type { PendingEntry, PendingRange } from './groupSnapshot';
 import type { GroupAddress } from './groupState';
@@ -72,6 +73,16 @@ export function isRange(
 
 export function countSelection(selection: PendingSelection): number {
   return isRange(selection) ? selection.count : selection.length;
+}
+
+export function includesEntry(
+  selection: PendingSelection,
+  id: EntryId,
+): boolean {
+  return isRange(selection)
+    ? compareIds(selection.firstId, id) <= 0 &&
+        compareIds(id, selection.lastId) <= 0
+    : selection.some((entry) => entry.id === id);
 }
 
 type RunScript = (

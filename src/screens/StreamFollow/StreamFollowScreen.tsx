@@ -96,14 +96,16 @@ export function StreamFollowScreen({ route }: ScreenProps<'StreamFollow'>) {
           onRetry={reload}
         />
       )}
-      <BottomBar>
-        <Button
-          variant={isPaused ? 'primary' : 'secondary'}
-          icon={isPaused ? Play : Pause}
-          label={t(isPaused ? 'follow.resume' : 'follow.pause')}
-          onPress={() => setIsPaused(!isPaused)}
-        />
-      </BottomBar>
+      {entries && (
+        <BottomBar>
+          <Button
+            variant={isPaused ? 'primary' : 'secondary'}
+            icon={isPaused ? Play : Pause}
+            label={t(isPaused ? 'follow.resume' : 'follow.pause')}
+            onPress={() => setIsPaused(!isPaused)}
+          />
+        </BottomBar>
+      )}
     </Screen>
   );
 }

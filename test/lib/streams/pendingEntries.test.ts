@@ -5,7 +5,10 @@ import {
   fetchNewEntries,
 } from '../../../src/lib/streams/entryReads';
 import { fetchGroupSnapshot } from '../../../src/lib/streams/groupSnapshot';
-import { changePendingEntries } from '../../../src/lib/streams/pendingWrites';
+import {
+  changePendingEntries,
+  includesEntry,
+} from '../../../src/lib/streams/pendingWrites';
 import { dropReply } from '../../support/dropReply';
 import { openTestSession } from '../../support/openTestSession';
 import { recordChanges } from '../../support/recordChanges';
@@ -227,6 +230,16 @@ describe('Select all', () => {
     expect(listIds(await read())).toEqual(['1001-0']);
   });
 
+  test('marks no entry beyond its range', () => {
+    const range = { firstId: '2-0', lastId: '10-0' };
+
+    const markedIds = ['1-0', '2-0', '10-0', '10-1'].filter((id) =>
+      includesEntry(range, id),
+    );
+
+    expect(markedIds).toEqual(['2-0', '10-0']);
+  });
+
   test('covers only the consumer that is shown', async () => {
     await seedGroup(server, 3);
     await server.run('XCLAIM', 'k', 'g', 'c2', 0, '2-0', 'IDLE', 1e6, 'JUSTID');
@@ -307,5 +320,15 @@ describe('in a cluster', () => {
 
     expect(counts.applied).toBe(3);
     expect(await listPending(client)).toEqual([]);
+  });
+
+  test('entries are claimed on the node of their stream', async () => {
+    const { client } = cluster.getOwner('k');
+    await seedGroup(client, 2);
+    const { read, apply } = await openGroup(cluster);
+
+    await apply((await read()).entries, CLAIM);
+
+    expect(await listPending(client)).toEqual(['1-0 c2 1', '2-0 c2 1']);
   });
 });

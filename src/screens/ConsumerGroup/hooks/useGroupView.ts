@@ -5,6 +5,7 @@ import type { EntryId } from '../../../lib/streams/entryId';
 import type { PendingEntry } from '../../../lib/streams/groupSnapshot';
 import type { GroupAddress } from '../../../lib/streams/groupState';
 import {
+  includesEntry,
   isRange,
   type PendingSelection,
 } from '../../../lib/streams/pendingWrites';
@@ -23,11 +24,12 @@ export function useGroupView(address: GroupAddress) {
     { ...address, consumer, afterId: cursors.at(-1), isLargeReadAllowed },
   );
 
-  const isSelected = ({ id }: PendingEntry) =>
-    isRange(selection) || selection.some((entry) => entry.id === id);
+  const isSelected = ({ id }: PendingEntry) => includesEntry(selection, id);
 
   const toggleEntry = (entry: PendingEntry) => {
-    const selected = isRange(selection) ? (data?.entries ?? []) : selection;
+    const selected = isRange(selection)
+      ? (data?.entries.filter(isSelected) ?? [])
+      : selection;
     setSelection(
       isSelected(entry)
         ? selected.filter(({ id }) => id !== entry.id)
@@ -42,8 +44,8 @@ export function useGroupView(address: GroupAddress) {
   };
 
   return {
-    /** While another page loads, that of the earlier one. */
-    snapshot: latestData,
+    /** While another page loads, that of the earlier one. Undefined once the group is deleted. */
+    snapshot: error?.code === 'streams.groupMissing' ? undefined : latestData,
     /** Undefined while it loads. */
     page: data,
     error,
