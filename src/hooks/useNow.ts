@@ -29,14 +29,23 @@ function getTime() {
   return nowMs;
 }
 
+function useClock<Value>(getValue: () => Value): Value {
+  const isHidden = useContext(IsSectionHiddenContext);
+  return useSyncExternalStore(
+    isHidden ? skipSubscription : subscribeToClock,
+    getValue,
+  );
+}
+
 /**
  * The time in milliseconds, up to a second old. One timer serves every
  * caller, so that all countdowns change in the same render.
  */
 export function useNow(): number {
-  const isHidden = useContext(IsSectionHiddenContext);
-  return useSyncExternalStore(
-    isHidden ? skipSubscription : subscribeToClock,
-    getTime,
-  );
+  return useClock(getTime);
+}
+
+/** True once `timeMs` has passed. Unlike `useNow`, it renders only when that changes. */
+export function useIsPast(timeMs: number): boolean {
+  return useClock(() => getTime() >= timeMs);
 }

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createConnectionSeed } from '../../support/createConnectionSeed';
+import { freezeClock } from '../../support/freezeClock';
 import { renderApp } from '../../support/renderApp';
 import {
   openSection,
@@ -48,6 +49,19 @@ describe('Overview', () => {
     node.sendSignal('SIGSTOP');
 
     await screen.findByText(/^Figures from /);
+    expect(screen.queryByText('No problems found')).not.toBeOnTheScreen();
+  });
+
+  test('an old reading is not called healthy on return, even before its notice', async () => {
+    const { recorder } = await renderServer(await startTestNode());
+    await screen.findByText('No problems found');
+    recorder.holdReplies('INFO');
+    await pressTab('CLI');
+    freezeClock().mockReturnValue(Date.now() + 60_000);
+
+    await pressTab('Server');
+
+    expect(screen.getByText('Operations per second')).toBeOnTheScreen();
     expect(screen.queryByText('No problems found')).not.toBeOnTheScreen();
   });
 

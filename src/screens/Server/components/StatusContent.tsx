@@ -15,7 +15,7 @@ import { formatDateTime } from '../../../lib/format';
 import type { ServerStatus } from '../../../lib/server/ServerStatus';
 import type { PollResult } from '../../../lib/server/StatusReader';
 import { selectIsConnected } from '../../../store/selectors';
-import { useIsStale } from '../hooks/useIsStale';
+import { useStaleness } from '../hooks/useStaleness';
 import { useServerStatus } from '../hooks/useServerStatus';
 import { StaleLabel } from './StaleLabel';
 import { TabError } from './TabError';
@@ -50,7 +50,7 @@ export function StatusContent({ node, children, footer }: StatusContentProps) {
   const isConnected = useAppSelector(selectIsConnected);
   const { status, reload } = useServerStatus();
   const { reading, error } = status;
-  const isStale = useIsStale(reading?.atMs);
+  const { isStale, showsNotice } = useStaleness(reading?.atMs);
   const address = node && formatEndpoint(node);
 
   const renderError = (cause: ErrorInfo) => (
@@ -72,7 +72,7 @@ export function StatusContent({ node, children, footer }: StatusContentProps) {
       const title = t('stale', { time: formatDateTime(atMs) });
       return <ErrorNotice title={title} error={error} onRetry={reload} />;
     }
-    return (isStale || !isConnected) && <StaleLabel atMs={atMs} />;
+    return (showsNotice || !isConnected) && <StaleLabel atMs={atMs} />;
   };
 
   const renderContent = () => {

@@ -21,7 +21,7 @@ import { DenialNotice } from '../components/QuerySection';
 import { StaleLabel } from '../components/StaleLabel';
 import { formatFigure } from '../formatFigure';
 import { formatInterval } from '../formatInterval';
-import { useIsStale } from '../hooks/useIsStale';
+import { useStaleness } from '../hooks/useStaleness';
 import { formatP99 } from './formatLatencyReport';
 
 /** The slow log's default threshold. */
@@ -117,7 +117,7 @@ function ColumnHeadings({ hasP99 }: { hasP99: boolean }) {
 export function CommandTable({ stats }: { stats: CommandStats }) {
   const { t } = useTranslation(['latency', 'server']);
   const { atMs, interval, histogramError } = stats;
-  const isStale = useIsStale(atMs);
+  const { showsNotice } = useStaleness(atMs);
   if (interval === undefined) {
     return (
       <>
@@ -138,7 +138,7 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
     .join(', ');
   return (
     <>
-      {isStale && <StaleLabel atMs={atMs} />}
+      {showsNotice && <StaleLabel atMs={atMs} />}
       <SectionLabel
         title={t('commands.intervalTitle', {
           duration: formatInterval(durationMs),
