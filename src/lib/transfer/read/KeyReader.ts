@@ -21,8 +21,6 @@ import { listWholeReads, parseWholeKey } from './wholeKeys';
 /** The most keys that one call of `read` should get. */
 export const READ_KEY_COUNT = 5000;
 const BATCH_LIMITS = { count: READ_KEY_COUNT, byteCount: PART_BYTE_LIMIT };
-/** Of a value and its TTL. */
-const LOOKUPS_PER_READ = 2;
 const KEY_ERROR_CODE = /^(collections\.|transfer\.(?!cancelled))/;
 
 export interface ReadResult {
@@ -119,7 +117,7 @@ export class KeyReader {
       batch,
       ({ key }) => key,
     )) {
-      const hitCount = LOOKUPS_PER_READ * group.length;
+      const hitCount = group.flatMap(listWholeReads).length;
       this.session.ownLookups.add(endpoint, { hitCount });
     }
 

@@ -31,15 +31,18 @@ function parseValue(type: KnownKeyType, reply: RespReply) {
 
 /** One command reads the whole value, so it cannot change meanwhile. */
 export function listWholeReads({ key, type }: SizedKey): Command[] {
-  return [createValueRead(key, type), ['PTTL', key]];
+  const reads = [createValueRead(key, type), ['PTTL', key]];
+  return type === 'string' ? [...reads, ['STRLEN', key]] : reads;
 }
 
 /** Takes the replies to `listWholeReads`. Returns undefined if the key is gone, and throws an error reply. */
 export function parseWholeKey(
   { key, type }: SizedKey,
-  [valueReply, ttlReply]: readonly RespReply[],
+  [valueReply, ttlReply, lengthReply]: readonly RespReply[],
 ): KeyPart | undefined {
   if (ttlReply === TTL_OF_MISSING_KEY) return undefined;
+  // GETRANGE answers alike for an empty string and for a key that was created just after it.
+  if (valueReply === '' && expectNumber(lengthReply) > 0) return undefined;
   const value = parseValue(type, expectValue(valueReply));
   return {
     key,
