@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { IsSectionHiddenContext } from '../contexts/SectionContext';
-import type { ErrorInfo } from '../lib/errors';
+import { type ErrorInfo, isDenial, toErrorInfo } from '../lib/errors';
 import type { ServerQuery } from '../store/queries/defineQuery';
 import { useSession } from './useSession';
 
@@ -42,10 +42,13 @@ export function useServerQuery<Params, Data>(
   const session = useSession();
   const isPaused = useContext(IsSectionHiddenContext) && !isConstant;
   const pollingInterval = useCallback(
-    (entry: { data?: Data; status: string }) => {
-      const delayMs = getPollDelayMs?.(entry.data, entry.status === 'rejected');
+    (entry: { data?: Data; error?: unknown; status: string }) => {
+      const hasFailed = entry.status === 'rejected';
+      const delayMs = getPollDelayMs?.(entry.data, hasFailed);
+      // Each repeat of a denied read would add to the server's ACL log.
+      const isDenied = hasFailed && isDenial(toErrorInfo(entry.error));
       // An interval of 0 turns polling off.
-      if (typeof delayMs !== 'number') return 0;
+      if (typeof delayMs !== 'number' || isDenied) return 0;
       return Math.min(Math.max(1, delayMs), MAX_TIMER_DELAY_MS);
     },
     [getPollDelayMs],

@@ -93,3 +93,29 @@ test('a reconnect reloads and keeps the data meanwhile', async () => {
     expect(result.current).toMatchObject({ data: 'first', isRefreshing: true }),
   );
 });
+
+describe('a polled read', () => {
+  const POLL_DELAY_MS = 1000;
+  const getPollDelayMs = () => POLL_DELAY_MS;
+
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['connection.busy', 2],
+    ['connection.denied', 1],
+  ] as const)(
+    'that fails with %s is sent %i times in one interval',
+    async (code, expectedCount) => {
+      calls = [];
+      await renderHookInSession(server, () =>
+        useServerQuery(testQuery, 'a', getPollDelayMs),
+      );
+      jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+      await act(async () => calls[0].reject(new AppError(code, 'Refused')));
+      await act(() => jest.advanceTimersByTimeAsync(POLL_DELAY_MS));
+
+      expect(calls).toHaveLength(expectedCount);
+    },
+  );
+});
