@@ -32,7 +32,10 @@ export function AppNavigator() {
       layout={({ state: { routes }, children }) => (
         <DrawerLayout
           activeSection={
-            getFocusedRouteNameFromRoute(routes[0] ?? {}) ?? INITIAL_SECTION
+            routes.at(-1)?.name === 'Changes'
+              ? 'Changes'
+              : (getFocusedRouteNameFromRoute(routes[0] ?? {}) ??
+                INITIAL_SECTION)
           }
           isSectionOnTop={routes.length === 1}
         >

@@ -8,10 +8,15 @@ import {
   radius,
   spacing,
   TOUCH_TARGET,
+  useLayout,
 } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { type PressHandler, Touchable } from './Touchable';
+
+const MAX_WIDTH = 260;
+/** Keeps the widest chip within a card on a phone. */
+const MAX_WIDTH_SCALE = 1.2;
 
 interface ChipProps {
   label: string;
@@ -45,10 +50,11 @@ export function Chip({
 }: ChipProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxWidth = MAX_WIDTH * Math.min(useLayout().fontScale, MAX_WIDTH_SCALE);
   const contentColor = isSelected ? 'onAccent' : color;
   const removeButtonLabel = removeLabel ?? t('removeItem', { label });
   return (
-    <View style={styles.chip}>
+    <View style={{ maxWidth }}>
       <Touchable
         role={role}
         aria-label={onPress ? accessibilityLabel : removeButtonLabel}
@@ -113,7 +119,6 @@ export function ChipRow({ children, ...props }: ChipRowProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chip: { maxWidth: 260 },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

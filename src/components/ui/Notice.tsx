@@ -32,7 +32,7 @@ export const TONES = {
   { icon: IconComponent; color: ColorName; tint: ColorName }
 >;
 
-/** A longer label beside the text would squeeze it on a phone. */
+/** A longer label beside the text would squeeze it on a phone or in a tablet's pane. */
 const MAX_INLINE_LABEL_LENGTH = 10;
 
 export type Tone = keyof typeof TONES;
@@ -72,9 +72,9 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
-  const { isCompact, isWide } = useLayout();
+  const { isCompact } = useLayout();
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
-  const isStacked = isCompact || ((hasLongLabel || !!detail) && !isWide);
+  const isStacked = isCompact || hasLongLabel || !!detail;
   const { color, tint } = TONES[tone];
   useAnnouncement(
     tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '),

@@ -87,6 +87,7 @@ export const DrawerContent = memo(function DrawerContent({
         <NavigationRow
           icon={History}
           label={t('routes.Changes')}
+          isSelected={activeSection === 'Changes'}
           onPress={() => {
             onNavigate?.();
             navigation.navigate('Changes');

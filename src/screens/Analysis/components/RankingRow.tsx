@@ -45,7 +45,7 @@ export function RankingRow({
       subtitle={
         <>
           <View style={[styles.line, styles.details]}>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="caption" color="secondaryText" style={styles.detail}>
               {detail}
             </Text>
             {change && (
@@ -66,6 +66,7 @@ export function RankingRow({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   details: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  detail: { flexShrink: 1 },
   name: { flex: 1 },
   bar: { paddingTop: spacing.xs },
 });
