@@ -34,7 +34,6 @@ export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
       />
       {job ? (
         <ScreenScrollView
-          isNarrow
           refreshControl={refreshControl}
           contentContainerStyle={{ gap: spacing.sm }}
         >
