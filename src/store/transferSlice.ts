@@ -19,7 +19,7 @@ export interface TransferSource {
   patternText: string;
   /** Set if the pattern is a row of an analysis. */
   rules?: PatternRules;
-  /** A selection, in place of the pattern. */
+  /** A selection, which replaces the pattern. */
   keys?: readonly ByteString[];
 }
 

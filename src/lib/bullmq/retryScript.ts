@@ -18,7 +18,8 @@ const DEFAULT_MAX_EVENT_COUNT = 10_000;
 /**
  * A script that fails keeps its earlier writes, so everything that could stop
  * it is checked first: the version, each key's type and the user's permissions.
- * Before Redis 7 only the removal can be checked, by one that matches nothing.
+ * Before Redis 7, each write that follows a job's first is tried in a form that
+ * changes nothing.
  */
 const CHECK_QUEUE = `
 local meta, failed, wait, paused, active, prioritized, counter, marker, events = unpack(KEYS, 1, 9)
@@ -41,6 +42,9 @@ if redis.acl_check_cmd then
   end
 else
   redis.call('ZREM', failed, '')
+  redis.call('HDEL', meta, '')
+  redis.call('ZADD', marker, 'XX', 0, '')
+  redis.call('XADD', events .. ':absent', 'NOMKSTREAM', '*', '', '')
 end
 local shouldWake = not isPaused and not (concurrency and redis.call('LLEN', active) >= tonumber(concurrency))`;
 

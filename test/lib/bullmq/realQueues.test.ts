@@ -297,7 +297,7 @@ describe.each(BULLMQ_VERSIONS)('BullMQ %s', (_major, library) => {
     expect((await getStatus()).counts).toMatchObject({ failed: 1, waiting: 0 });
   });
 
-  test.each(['zrem', 'lpush'])(
+  test.each(['zrem', 'lpush', 'hdel', 'zadd', 'xadd'])(
     'a user without %s neither loses nor doubles a job',
     async (commandName) => {
       const { failJobs } = await openQueue(server);

@@ -15,7 +15,7 @@ interface SourceFieldProps {
   onSubmit: () => void;
 }
 
-/** The pattern of the keys to copy or export, or the selection that stands in its place. */
+/** The pattern of the keys to copy or export, or the selection that replaces it. */
 export function SourceField({ isDisabled, onSubmit }: SourceFieldProps) {
   const { t } = useTranslation('transfer');
   const dispatch = useAppDispatch();
