@@ -72,7 +72,7 @@ export async function planReads(
   scannedKeys: readonly ScannedKey[],
   limits = BATCH_LIMITS,
 ): Promise<ReadPlan> {
-  const keys = scannedKeys.flatMap(({ key, type, byteCount }) =>
+  const keys = scannedKeys.flatMap<SizedKey>(({ key, type, byteCount }) =>
     type instanceof ServerError || !isKnownKeyType(type)
       ? []
       : { key, type, byteCount: toByteCount(byteCount) },
