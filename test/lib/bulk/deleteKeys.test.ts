@@ -186,7 +186,8 @@ test('a server restart ends the job with exact counts and resends nothing', asyn
   recorder.holdReplies('UNLINK');
   const job = applyWrite(session, runKeyJob, DELETE, keys);
   await waitUntil(async () => (await server.run('DBSIZE')) === 1200);
-  // The first batch has run and its reply is on the way, so only the second is unanswered.
+  // After another round trip the first batch's reply has left, so only the second is unanswered.
+  await server.run('PING');
   server.process.sendSignal('SIGSTOP');
   recorder.releaseReplies();
   await waitUntil(() => countBatches() === 2);
