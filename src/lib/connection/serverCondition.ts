@@ -1,7 +1,7 @@
 import type { ClusterOutage } from '../cluster/fetchClusterLayout';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { isStateError, type RespReply } from '../resp/reply';
-import type { InfoSections } from '../server/parseInfo';
+import { type InfoSections, parseNumber } from '../server/parseInfo';
 import type { Endpoint } from './Connector';
 import { parseInfoReply } from './serverProfile';
 
@@ -40,22 +40,15 @@ interface Evidence {
   hasRefusedForMemory?: boolean;
 }
 
-function readNumber(
-  fields: Map<string, string> | undefined,
-  name: string,
-): number | undefined {
-  const value = parseFloat(fields?.get(name) ?? '');
-  return Number.isFinite(value) ? value : undefined;
-}
-
 function readLoading(info?: InfoSections): NodeCondition {
   const fields = info?.get('persistence');
   // A replica that loads straight from its socket knows no total.
-  if (!readNumber(fields, 'loading_total_bytes')) return { kind: 'loading' };
+  if (!parseNumber(fields?.get('loading_total_bytes')))
+    return { kind: 'loading' };
   return {
     kind: 'loading',
-    progress: (readNumber(fields, 'loading_loaded_perc') ?? 0) / 100,
-    remainingSeconds: readNumber(fields, 'loading_eta_seconds'),
+    progress: (parseNumber(fields?.get('loading_loaded_perc')) ?? 0) / 100,
+    remainingSeconds: parseNumber(fields?.get('loading_eta_seconds')),
   };
 }
 
@@ -64,10 +57,10 @@ function readMemoryCondition({
   hasRefusedForMemory,
 }: Evidence): NodeCondition | undefined {
   const fields = info?.get('memory');
-  const maxBytes = readNumber(fields, 'maxmemory');
+  const maxBytes = parseNumber(fields?.get('maxmemory'));
   const usedBytes =
-    (readNumber(fields, 'used_memory') ?? 0) -
-    (readNumber(fields, 'mem_not_counted_for_evict') ?? 0);
+    (parseNumber(fields?.get('used_memory')) ?? 0) -
+    (parseNumber(fields?.get('mem_not_counted_for_evict')) ?? 0);
   const canRefuse =
     hasRefusedForMemory || fields?.get('maxmemory_policy') === 'noeviction';
   return canRefuse && maxBytes && usedBytes > maxBytes
@@ -78,7 +71,7 @@ function readMemoryCondition({
 function readWritePause({ info }: Evidence): NodeCondition | undefined {
   const fields = info?.get('clients');
   if (fields?.get('paused_actions') !== 'write') return undefined;
-  const remainingMs = readNumber(fields, 'paused_timeout_milliseconds');
+  const remainingMs = parseNumber(fields?.get('paused_timeout_milliseconds'));
   return {
     kind: 'writePause',
     remainingSeconds: remainingMs ? Math.ceil(remainingMs / 1000) : undefined,

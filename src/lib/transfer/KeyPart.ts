@@ -56,11 +56,6 @@ export const LENGTH_COMMAND_NAMES: Record<KnownKeyType, string> = {
   stream: 'XLEN',
 };
 
-/** True if the value is one run of bytes, and not a collection. */
-export function isDocumentType(type: KnownKeyType) {
-  return type === 'string' || type === JSON_TYPE;
-}
-
 export function getLength({ type, rows }: KeyPart): number {
   return type === 'string' ? (rows[0]?.[0]?.length ?? 0) : rows.length;
 }

@@ -4,7 +4,8 @@ import type { CollectionType } from '../values/Collection';
 import { KEY_TYPES } from '../values/keyTypes';
 import { toScoreNumber } from '../values/sortedSetScore';
 import type { KeyOutline } from './KeyOutline';
-import { isDocumentType, type KeyPart } from './KeyPart';
+import { isDocumentType } from '../keys/keyType';
+import type { KeyPart } from './KeyPart';
 
 /** Two values of this length fit beside a key's name. */
 const MAX_QUOTED_BYTE_COUNT = 12;

@@ -1,6 +1,6 @@
 import type { ByteString } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
-import { JSON_TYPE } from '../keys/keyType';
+import { isDocumentType } from '../keys/keyType';
 import { type RespReply, ServerError } from '../resp/reply';
 import type { ScannedKey } from '../scan/KeyMetadataReader';
 import { splitIntoChunks } from '../splitIntoChunks';
@@ -34,9 +34,6 @@ export interface ReadPlan {
 const toByteCount = (reply: RespReply | undefined) =>
   typeof reply === 'number' ? reply : Infinity;
 
-const isDocument = ({ type }: SizedKey) =>
-  type === 'string' || type === JSON_TYPE;
-
 /** A collection's sampled size can miss one huge element, and a denied size says nothing. */
 async function measureKeys(
   executor: CommandExecutor,
@@ -44,11 +41,12 @@ async function measureKeys(
   limits: typeof BATCH_LIMITS,
 ) {
   const unsureKeys = keys.filter((key) =>
-    isDocument(key)
+    isDocumentType(key.type)
       ? key.type === 'string' && key.byteCount === Infinity
       : key.byteCount <= MAX_WHOLE_BYTE_COUNT,
   );
-  const getCost = (key: SizedKey) => (isDocument(key) ? 0 : key.byteCount);
+  const getCost = (key: SizedKey) =>
+    isDocumentType(key.type) ? 0 : key.byteCount;
   for (const batch of splitIntoChunks(unsureKeys, limits, getCost)) {
     const replies = await executor.runForKeys(
       batch.map(({ key, type }) => ({
@@ -84,7 +82,7 @@ export async function planReads(
   const oversizedKeys: SizedKey[] = [];
   for (const key of keys) {
     const { byteCount } = key;
-    if (isDocument(key)) {
+    if (isDocumentType(key.type)) {
       const isSmall = byteCount <= MAX_DOCUMENT_BYTE_COUNT;
       (isSmall ? wholeKeys : oversizedKeys).push(key);
     } else if (byteCount <= MAX_WHOLE_BYTE_COUNT) {

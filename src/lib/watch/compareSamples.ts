@@ -1,6 +1,7 @@
 import { diffArrays } from 'diff';
 import type { ByteString } from '../bytes/byteString';
-import { JSON_TYPE, MISSING_TYPE } from '../keys/keyType';
+import { isDocumentType, MISSING_TYPE } from '../keys/keyType';
+import { compareIds } from '../streams/entryId';
 import type { KeySample, SampledElement, SampledValue } from './KeySample';
 
 /** Two readings of one expiry differ by the delays of their replies, and by this much. */
@@ -29,17 +30,8 @@ export type KeyDifference =
 
 type ElementPair = [before?: SampledElement, after?: SampledElement];
 
-export function isDocumentType(type: string): boolean {
-  return type === 'string' || type === JSON_TYPE;
-}
-
 function isSameElement(first: SampledElement, second: SampledElement): boolean {
   return first.value === second.value && first.digest === second.digest;
-}
-
-/** Stream IDs are two decimal numbers of up to 20 digits. */
-function toSortableId(id: ByteString): string {
-  return id.replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 }
 
 /** An element that a partial sample lacks may still exist, so it is never reported as added or removed. */
@@ -54,7 +46,7 @@ function pairById(
   const newestId = type === 'stream' ? before.elements[0]?.id : undefined;
   const isNew = ({ id }: SampledElement) =>
     before.isComplete ||
-    (newestId !== undefined && toSortableId(id) > toSortableId(newestId));
+    (newestId !== undefined && compareIds(id, newestId) > 0);
 
   const pairs: ElementPair[] = [];
   for (const element of afterById.values()) {

@@ -1,7 +1,8 @@
 import { asBytes, type ByteString } from '../../bytes/byteString';
 import { isReadableText } from '../../bytes/escapedText';
 import { KEY_TYPES } from '../../values/keyTypes';
-import { isDocumentType, type KeyPart } from '../KeyPart';
+import { isDocumentType } from '../../keys/keyType';
+import type { KeyPart } from '../KeyPart';
 
 export const FORMAT_NAME = 'keyloupe-keys';
 export const FORMAT_VERSION = 1;

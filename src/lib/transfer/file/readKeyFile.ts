@@ -3,6 +3,7 @@ import { AppError } from '../../errors';
 import type { LocalFile } from '../../files/LocalFile';
 import { runTaskInSlices, type Task } from '../../task';
 import { extendOutline, type KeyOutline } from '../KeyOutline';
+import { compareIds, ZERO_ID } from '../../streams/entryId';
 import type { KeyPart } from '../KeyPart';
 import { assertNotAborted } from '../TransferOptions';
 import {
@@ -19,11 +20,6 @@ const BATCH_LIMITS = { count: 5000, byteCount: 1024 * 1024 };
 export interface StoredKey extends KeyOutline {
   /** Of its first line. */
   position: LinePosition;
-}
-
-/** Text that sorts as the ID does. */
-function toSortableId(id = ''): string {
-  return id.replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 }
 
 function hasRepeatedElement({ type, rows }: KeyPart): boolean {
@@ -85,9 +81,9 @@ class KeyFileParser {
       throw createLineError('transfer.repeatedElement', line);
     }
     if (part.type !== 'stream') return;
-    for (const [id] of part.rows) {
-      if (toSortableId(id) <= toSortableId(this.lastEntryId ?? '0-0')) {
-        throw createLineError('transfer.unorderedEntry', line, { id: `${id}` });
+    for (const [id = ZERO_ID] of part.rows) {
+      if (compareIds(id, this.lastEntryId ?? ZERO_ID) <= 0) {
+        throw createLineError('transfer.unorderedEntry', line, { id });
       }
       this.lastEntryId = id;
     }

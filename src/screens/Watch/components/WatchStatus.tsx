@@ -3,8 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, Notice } from '../../../components/ui';
 import { formatSize } from '../../../lib/format';
-import { MISSING_TYPE } from '../../../lib/keys/keyType';
-import { isDocumentType } from '../../../lib/watch/compareSamples';
+import { isDocumentType, MISSING_TYPE } from '../../../lib/keys/keyType';
 import { countSampleBytes, type KeySample } from '../../../lib/watch/KeySample';
 import { getSampleDelayMs } from '../../../lib/watch/WatchHistory';
 
