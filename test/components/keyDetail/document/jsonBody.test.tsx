@@ -163,6 +163,9 @@ describe('a document of 1 MB', () => {
 
   it('mounts only its first lines after "Load full"', async () => {
     await pressButton('Load full');
+    // The tabs are stable only once the document is decoded and its tree is shown.
+    await screen.findByRole('tab', { name: 'Tree', selected: true });
+    await screen.findByText(/20,?000 items/);
     await pressTab('Text');
 
     await screen.findByText('"id": 0,');
