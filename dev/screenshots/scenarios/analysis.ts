@@ -68,7 +68,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'loading',
-    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openAnalysis(page);
       link.holdReplies();
@@ -79,7 +78,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   { state: 'running', prepare: seedSessions, run: holdAnalysis },
   {
     state: 'dropped',
-    devices: ['phone', 'tablet'],
     prepare: seedSessions,
     run: async (context) => {
       await holdAnalysis(context);
@@ -100,7 +98,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   ...['Largest keys', 'Types', 'Expiry'].map(
     (tab): Omit<Scenario, 'screen'> => ({
       state: tab.toLowerCase().replace(' ', '-'),
-      devices: ['phone', 'small'],
       run: ({ page }) => showResults(page, tab),
     }),
   ),
@@ -111,7 +108,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'pattern-delete',
-    devices: ['phone', 'small'],
     prepare: seedRecommendations,
     run: async ({ page }) => {
       await showPatternMenu(page);
@@ -121,7 +117,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'sampled',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openAnalysis(page);
       await pressButton(page, /^Sample limit/);
@@ -133,7 +128,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'cluster-partial',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openConnection(page, CLUSTER_NAME);
@@ -145,7 +139,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'empty',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await analyzeKeys(page, 'invoice:*');
       await waitForText(page, 'No keys match');
@@ -161,7 +154,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'denied',
-    devices: ['phone', 'tablet'],
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await analyzeKeys(page);

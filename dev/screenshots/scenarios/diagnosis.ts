@@ -48,7 +48,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'connections',
     state: 'checking',
-    devices: ['phone'],
     run: async ({ page, link }) => {
       link.holdReplies();
       await pressButton(page, 'Check all');
@@ -69,7 +68,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'report',
-    devices: ['phone'],
     prepare: seedIncidents,
     run: async ({ page }) => {
       await openServer(page, 'Cache EU');
@@ -93,7 +91,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'stale',
-    devices: ['phone'],
     run: async ({ page, link }) => {
       await openServer(page);
       await waitForText(page, /^Hit rate, last/);
@@ -114,13 +111,11 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'replicas-empty',
-    devices: ['phone'],
     run: ({ page }) => openTab(page, 'Replicas', 'No replicas'),
   },
   {
     screen: 'server',
     state: 'replicas-cluster',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openServer(page, CLUSTER_NAME);

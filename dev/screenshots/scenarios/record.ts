@@ -47,7 +47,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'record',
     state: 'running',
-    devices: ['phone'],
     prepare: startTraffic,
     run: async ({ page }) => {
       await openKeyRecording(page);
@@ -68,7 +67,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'record',
     state: 'calls',
-    devices: ['phone'],
     prepare: startTraffic,
     run: async ({ page }) => {
       await startRecording(page);
@@ -78,13 +76,11 @@ export const scenarios: Scenario[] = [
   {
     screen: 'record',
     state: 'key-start',
-    devices: ['phone'],
     run: ({ page }) => openKeyRecording(page),
   },
   {
     screen: 'record',
     state: 'key',
-    devices: ['phone'],
     prepare: startTraffic,
     run: async ({ page }) => {
       await openKeyRecording(page);

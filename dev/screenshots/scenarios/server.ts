@@ -49,7 +49,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'touched-point',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openOverview(page);
       await page.waitForTimeout(5000);
@@ -71,7 +70,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'warnings',
-    devices: ['phone', 'tablet'],
     run: async ({ page, server }) => {
       const brokenPrimary = await startTcpServer((socket) => socket.destroy());
       page.on('close', () => void brokenPrimary.stop());
@@ -86,7 +84,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'loading',
-    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openConnection(page);
       link.holdReplies('INFO');
@@ -96,7 +93,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'offline',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openOverview(page);
       await page.context().setOffline(true);
@@ -130,7 +126,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-replica',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, getCluster }) => {
       const { host, replicas } = await getCluster();
@@ -142,7 +137,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-picker',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page }) => {
       await openOverview(page, CLUSTER_NAME);
@@ -153,7 +147,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-partial',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openOverview(page, CLUSTER_NAME);
@@ -164,7 +157,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'cluster-flush-failed',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openOverview(page, CLUSTER_NAME);

@@ -78,7 +78,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'latency-group',
-    devices: ['phone'],
     prepare: seedIncidents,
     run: async ({ page }) => {
       await openIncidentLatency(page);
@@ -88,7 +87,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'latency-denied',
-    devices: ['phone'],
     aclRules: '~* +@all -@admin',
     run: ({ page }) => openTab(page, 'Latency', /^Server time, last/),
   },
@@ -104,7 +102,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'slow-log-empty',
-    devices: ['phone', 'tablet'],
     prepare: async ({ server }) => {
       await server.run('CONFIG', 'SET', 'slowlog-log-slower-than', 500_000);
       await server.run('SLOWLOG', 'RESET');
@@ -124,7 +121,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'client',
-    devices: ['phone', 'tablet'],
     run: async ({ page, ...environment }) => {
       await connectClients(page, environment);
       await openTab(page, 'Clients', 'cart-worker');
@@ -134,7 +130,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'clients-large',
-    devices: ['phone'],
     prepare: async ({ link, addCleanup }) => {
       for (let index = 0; index < MAX_LISTED_CLIENT_COUNT; index++) {
         const client = new AdminClient(link);
@@ -158,7 +153,6 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'config-edit',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openTab(page, 'Config', /\d+ parameters/);
       await typeText(page, 'Search configuration', 'maxmemory-policy');
