@@ -7,8 +7,13 @@ import type { ErrorInfo } from '../../lib/errors';
 import { formatCount } from '../../lib/format';
 import type { ConsumerGroup } from '../../lib/values/streamGroups';
 import { spacing } from '../../theme';
-import { ExpandableRows } from '../queues/ExpandableRows';
-import { ErrorNotice, ListRow, SectionLabel, Text } from '../ui';
+import {
+  ErrorNotice,
+  ExpandableRows,
+  ListRow,
+  SectionLabel,
+  Text,
+} from '../ui';
 
 function GroupFigure({ count, label }: { count?: number; label: string }) {
   const { t } = useTranslation('collections');

@@ -8,6 +8,7 @@ export { Chip, ChipRow, type ChipRowRef } from './Chip';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
+export { ExpandableRows } from './ExpandableRows';
 export { Fab } from './Fab';
 export { FieldError } from './FieldError';
 export { FormSwitchRow, FormTextField, getFieldError } from './FormFields';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ExpandableRows } from '../../components/queues/ExpandableRows';
 import {
   Card,
   ErrorNotice,
+  ExpandableRows,
   ListRow,
   RowGroup,
   SectionLabel,

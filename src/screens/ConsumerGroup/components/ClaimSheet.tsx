@@ -1,9 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExpandableRows } from '../../../components/queues/ExpandableRows';
 import { FormSheet } from '../../../components/streams/FormSheet';
-import { Icon, ListRow, Text, TextField } from '../../../components/ui';
+import {
+  ExpandableRows,
+  Icon,
+  ListRow,
+  Text,
+  TextField,
+} from '../../../components/ui';
 import { WriteTarget } from '../../../components/write/WriteTarget';
 import { type ByteString, encodeUtf8 } from '../../../lib/bytes/byteString';
 import { formatName } from '../../../lib/bytes/nameText';

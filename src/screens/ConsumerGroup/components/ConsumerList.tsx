@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CountFigure } from '../../../components/queues/CountFigure';
-import { ExpandableRows } from '../../../components/queues/ExpandableRows';
-import { ListRow, Notice, Text } from '../../../components/ui';
+import { ExpandableRows, ListRow, Notice, Text } from '../../../components/ui';
 import { formatName } from '../../../lib/bytes/nameText';
 import { formatDuration, formatSize } from '../../../lib/format';
 import {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { CountFigure } from '../../../components/queues/CountFigure';
-import { ExpandableRows } from '../../../components/queues/ExpandableRows';
 import { ProgressRow } from '../../../components/queues/ProgressRow';
 import {
   Card,
   ErrorNotice,
+  ExpandableRows,
   ListRow,
   Notice,
   SectionLabel,

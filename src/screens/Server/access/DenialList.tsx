@@ -1,11 +1,15 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { ListRow, SectionLabel, Text } from '../../../components/ui';
+import {
+  ExpandableRows,
+  ListRow,
+  SectionLabel,
+  Text,
+} from '../../../components/ui';
 import { useSession } from '../../../hooks/useSession';
 import type { Denial, UserDenials } from '../../../lib/access/aclLog';
 import { formatRelativeTime } from '../../../lib/format';
 import { getCallerName } from '../../../lib/server/Call';
-import { ExpandableRows } from '../components/ExpandableRows';
 import { NoteCard } from '../components/NoteCard';
 import { useShowLocation } from '../hooks/useShowLocation';
 import { describeDenial } from './describeAccess';
@@ -60,8 +64,13 @@ export function DenialList({ groups }: { groups: readonly UserDenials[] }) {
             />
           }
           items={denials}
-          getKey={({ reason, object }) => `${reason} ${object}`}
-          renderItem={(denial) => <DenialRow denial={denial} />}
+          initialCount={4}
+          renderRow={(denial) => (
+            <DenialRow
+              key={`${denial.reason} ${denial.object}`}
+              denial={denial}
+            />
+          )}
         />
       ))}
     </>

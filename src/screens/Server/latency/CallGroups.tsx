@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpandableRows } from '../../../components/ui';
 import { useCommandCatalog } from '../../../hooks/useCommandCatalog';
 import { formatName } from '../../../lib/bytes/nameText';
 import type { Endpoint } from '../../../lib/connection/Connector';
@@ -12,7 +13,6 @@ import {
 import type { LoggedCall } from '../../../lib/server/slowLog';
 import { CallRow } from '../calls/CallRow';
 import { useCallSheet } from '../calls/useCallSheet';
-import { ExpandableRows } from '../components/ExpandableRows';
 
 /** What a log records about each call. */
 export interface Measure<Entry> {
@@ -48,6 +48,7 @@ export function CallGroups<Entry extends LoggedCall>({
     const subjectText = subject === undefined ? '' : formatName(subject, 80);
     return (
       <CallRow
+        key={group.id}
         commandLine={`${commandName} ${subjectText}`.trim()}
         details={[
           t('groups.callCount', { count }),
@@ -71,12 +72,5 @@ export function CallGroups<Entry extends LoggedCall>({
     );
   };
 
-  return (
-    <ExpandableRows
-      items={groups}
-      initialCount={3}
-      getKey={({ id }) => id}
-      renderItem={renderGroup}
-    />
-  );
+  return <ExpandableRows items={groups} renderRow={renderGroup} />;
 }

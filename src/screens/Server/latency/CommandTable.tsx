@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   CARD_PADDING,
+  ExpandableRows,
   Notice,
   SectionLabel,
   SkeletonRows,
@@ -15,7 +16,6 @@ import type {
 } from '../../../lib/latency/CommandMonitor';
 import { spacing, useLayout } from '../../../theme';
 import { BarRow } from '../components/BarRow';
-import { ExpandableRows } from '../components/ExpandableRows';
 import { NoteCard } from '../components/NoteCard';
 import { DenialNotice } from '../components/QuerySection';
 import { StaleLabel } from '../components/StaleLabel';
@@ -150,13 +150,14 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
       ) : (
         <ExpandableRows
           items={commands}
-          initialCount={3}
-          getKey={({ name }) => name}
           isPinned={({ failureRate }) =>
             (failureRate * durationMs) / 1000 >= MIN_PINNED_FAILURE_COUNT
           }
-          renderItem={(command) => (
-            <CommandRow {...{ command, totalTimeMs, hasP99 }} />
+          renderRow={(command) => (
+            <CommandRow
+              key={command.name}
+              {...{ command, totalTimeMs, hasP99 }}
+            />
           )}
         />
       )}

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SEVERITY_STYLES } from '../../../components/severityStyles';
 import {
+  ExpandableRows,
   Icon,
   ListRow,
-  RowGroup,
   SectionLabel,
   Text,
 } from '../../../components/ui';
@@ -21,15 +20,15 @@ interface EventListProps {
 /** What changed while the app watched, newest first. */
 export function EventList({ events, namesNodes }: EventListProps) {
   const { t } = useTranslation('server');
-  const [showsAll, setShowsAll] = useState(false);
   if (events.length === 0) return null;
-  const shownEvents = showsAll ? events : events.slice(0, INITIAL_EVENT_COUNT);
 
   return (
     <>
       <SectionLabel title={t('events.title')} />
-      <RowGroup>
-        {shownEvents.map(({ atMs, address, severity, text }) => (
+      <ExpandableRows
+        items={events}
+        initialCount={INITIAL_EVENT_COUNT}
+        renderRow={({ atMs, address, severity, text }) => (
           <ListRow
             key={`${atMs} ${address} ${text}`}
             leading={
@@ -45,15 +44,8 @@ export function EventList({ events, namesNodes }: EventListProps) {
               )
             }
           />
-        ))}
-        {shownEvents.length < events.length && (
-          <ListRow
-            color="accentText"
-            title={t('events.showAll', { count: events.length })}
-            onPress={() => setShowsAll(true)}
-          />
         )}
-      </RowGroup>
+      />
     </>
   );
 }

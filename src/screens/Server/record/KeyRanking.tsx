@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyName, SectionLabel } from '../../../components/ui';
+import { ExpandableRows, KeyName, SectionLabel } from '../../../components/ui';
 import type { RankedKey } from '../../../lib/record/hotKeys';
 import { BarRow } from '../components/BarRow';
-import { ExpandableRows } from '../components/ExpandableRows';
 import { NoteCard } from '../components/NoteCard';
 
 interface KeyRankingProps {
@@ -26,9 +25,9 @@ export function KeyRanking({ title, ranking, format }: KeyRankingProps) {
         <ExpandableRows
           items={ranking}
           initialCount={5}
-          getKey={({ key }) => key}
-          renderItem={({ key, amount }) => (
+          renderRow={({ key, amount }) => (
             <BarRow
+              key={key}
               title={<KeyName name={key} />}
               fraction={amount / maxAmount}
               barLabel={format(amount)}
