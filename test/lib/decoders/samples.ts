@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import {
   type ByteString,
   fromUint8Array,
@@ -47,3 +48,6 @@ export function describeValue(bytes: string, options?: DecodeOptions): string {
     : content;
   return `${formatChain(formats)}: ${failure?.detail ?? escapeUnreadableBytes(text)}`;
 }
+
+export const compressGzip = (data: string | Uint8Array, level = 6) =>
+  fromUint8Array(gzipSync(data, { level }));

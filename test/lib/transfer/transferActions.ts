@@ -6,9 +6,22 @@ import { previewImport } from '../../../src/lib/transfer/previewImport';
 import { splitPairs } from '../../../src/lib/values/rows/plainRead';
 import { FakeFileService } from '../../fakes/FakeFileService';
 import { applyWrite } from '../../support/applyWrite';
+import { openTestSession } from '../../support/openTestSession';
 
 export const HEADER = '{"format":"keyloupe-keys","version":1}';
 export const END = '{"end":true}';
+
+export const ALL_TYPES = [
+  ['SET', 'k:string', 'on', 'EX', 7200],
+  ['HSET', 'k:hash', 'a', 1, 'b', 2],
+  ['EXPIRE', 'k:hash', 3600],
+  ['RPUSH', 'k:list', 'a', 'a'],
+  ['SADD', 'k:set', 'a', 'b'],
+  ['ZADD', 'k:zset', 0.1, 'a'],
+  ['XADD', 'k:stream', '1-1', 'a', 1],
+  ['XGROUP', 'CREATE', 'k:stream', 'workers', 0],
+  ['XREADGROUP', 'GROUP', 'workers', 'w1', 'STREAMS', 'k:stream', '>'],
+];
 
 const ask = async () => true;
 
@@ -30,6 +43,16 @@ export async function exportAll(session, options = {}) {
     ...options,
   });
   return { file, report };
+}
+
+export async function openSession(server, aclRules?: string) {
+  const user = aclRules && (await server.createUser(aclRules));
+  return (await openTestSession(server, user)).session;
+}
+
+export async function seedAndExport(server, commands = []) {
+  await server.runAll(commands);
+  return (await exportAll(await openSession(server))).file;
 }
 
 export const previewFile = (session, file) =>
