@@ -23,14 +23,12 @@ const MAX_CACHED_STATUS_COUNT = 32;
 /** A `ReplyLimit` is checked after each part of this size. */
 const LIMIT_CHECK_BYTES = 4096;
 
-// Type markers.
-const BULK = '$';
-const ARRAY = '*';
-const STATUS = '+';
-const ERROR = '-';
-const INTEGER = ':';
-
-// Character codes.
+// Character codes, since Hermes compares numbers faster than strings.
+const BULK = 0x24; // $
+const ARRAY = 0x2a; // *
+const STATUS = 0x2b; // +
+const ERROR = 0x2d; // -
+const INTEGER = 0x3a; // :
 const MINUS = 0x2d;
 const ZERO = 0x30;
 const NINE = 0x39;
@@ -135,6 +133,8 @@ export class RespDecoder {
    * loop because on Hermes a function call costs as much as a short element.
    */
   private decodeElements(input: string): number {
+    // eslint-disable-next-line @typescript-eslint/unbound-method -- Hermes does not cache a method lookup on a string, which costs as much as the call.
+    const { charCodeAt, indexOf, slice } = String.prototype;
     const inputLength = input.length;
     let offset = 0;
     let replyOffset = -this.partialReplyLength;
@@ -142,20 +142,20 @@ export class RespDecoder {
     this.requiredLength = 0;
 
     while (offset < inputLength) {
-      const marker = input[offset];
+      const marker = charCodeAt.call(input, offset);
       let end: number;
       let element: RespReply | undefined;
 
       if (marker === BULK || marker === INTEGER || marker === ARRAY) {
         let digitsEnd = offset + 1;
-        let code = input.charCodeAt(digitsEnd);
+        let code = charCodeAt.call(input, digitsEnd);
         const isNegative = code === MINUS;
-        if (isNegative) code = input.charCodeAt(++digitsEnd);
+        if (isNegative) code = charCodeAt.call(input, ++digitsEnd);
         const digitsStart = digitsEnd;
         let integer = 0;
         while (code >= ZERO && code <= NINE) {
           integer = integer * 10 + (code - ZERO);
-          code = input.charCodeAt(++digitsEnd);
+          code = charCodeAt.call(input, ++digitsEnd);
         }
         const digitCount = digitsEnd - digitsStart;
         if (digitCount > MAX_DIGIT_COUNT)
@@ -187,16 +187,16 @@ export class RespDecoder {
           if (input[end - 2] !== '\r' || input[end - 1] !== '\n') {
             throw createProtocolError(input, offset);
           }
-          element = input.slice(start, end - 2) as ByteString;
+          element = slice.call(input, start, end - 2) as ByteString;
         }
       } else if (marker === STATUS || marker === ERROR) {
-        const lineEnd = input.indexOf('\r\n', offset);
+        const lineEnd = indexOf.call(input, '\r\n', offset);
         const lineLength =
           (lineEnd === -1 ? inputLength - 1 : lineEnd) - offset;
         if (lineLength > MAX_LINE_BYTES)
           throw createProtocolError(input, offset);
         if (lineEnd === -1) break;
-        const line = input.slice(offset + 1, lineEnd) as ByteString;
+        const line = slice.call(input, offset + 1, lineEnd) as ByteString;
         element =
           marker === STATUS
             ? (this.statusReplies.get(line) ?? this.createStatusReply(line))
