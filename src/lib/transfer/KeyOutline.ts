@@ -1,5 +1,5 @@
 import type { Task } from '../task';
-import { Fingerprint } from './Fingerprint';
+import { Fingerprint, Hash64 } from './Fingerprint';
 import { estimateMemory, getLength, type KeyPart } from './KeyPart';
 
 /** What is kept of a key after its parts have been read. Its size does not grow with a large key. */
@@ -12,10 +12,21 @@ export interface KeyOutline extends Pick<
   expiringFieldCount: number;
   /** When the last of those fields expires, or 0. */
   lastFieldExpiresAt: number;
+  /** Covers a stream's last ID and pending entries. */
+  deliveryHash?: Hash64;
   /** Defined if the key has only this part. */
   whole?: KeyPart;
   /** Defined otherwise. */
   fingerprint?: Fingerprint;
+}
+
+function* addDeliveries(hash: Hash64, part: KeyPart): Task<Hash64> {
+  hash.addBytes(part.stream?.lastId ?? '');
+  for (const { group, id, consumer } of part.pending ?? []) {
+    hash.addBytes(JSON.stringify([group, id, consumer]));
+    yield;
+  }
+  return hash;
 }
 
 /** Adds `part` to the outline of the key's earlier parts, if it has any. */
@@ -38,6 +49,10 @@ export function* extendOutline(
       (latest, [, expiresAt]) => Math.max(latest, expiresAt),
       previous?.lastFieldExpiresAt ?? 0,
     ),
+    deliveryHash:
+      part.type === 'stream'
+        ? yield* addDeliveries(previous?.deliveryHash ?? new Hash64(), part)
+        : undefined,
     whole: isWhole ? part : undefined,
     fingerprint: isWhole
       ? undefined
@@ -80,4 +95,27 @@ export function hasSameExpiry(
 ): boolean {
   if (first === undefined || second === undefined) return first === second;
   return Math.abs(first - second) <= EXPIRY_TOLERANCE_MS;
+}
+
+/** Of a hash that was read in parts, only the latest expiry is known. */
+function hasSameFieldExpiries(first: KeyOutline, second: KeyOutline): boolean {
+  if (!first.whole || !second.whole) {
+    return hasSameExpiry(
+      { expiresAt: first.lastFieldExpiresAt },
+      { expiresAt: second.lastFieldExpiresAt },
+    );
+  }
+  const secondExpiries = new Map(second.whole.fieldExpiries);
+  return (first.whole.fieldExpiries ?? []).every(([field, expiresAt]) =>
+    hasSameExpiry({ expiresAt }, { expiresAt: secondExpiries.get(field) }),
+  );
+}
+
+/** Compares what `getContentId` leaves out: when fields expire, and a stream's last ID and pending entries. */
+export function hasSameState(first: KeyOutline, second: KeyOutline): boolean {
+  return (
+    first.deliveryHash?.first === second.deliveryHash?.first &&
+    first.deliveryHash?.second === second.deliveryHash?.second &&
+    hasSameFieldExpiries(first, second)
+  );
 }

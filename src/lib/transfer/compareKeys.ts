@@ -7,6 +7,7 @@ import {
   extendOutline,
   getContentId,
   hasSameExpiry,
+  hasSameState,
   type KeyOutline,
 } from './KeyOutline';
 import type { KeyReader, ReadResult } from './read/KeyReader';
@@ -16,7 +17,7 @@ export const NO_CHECKSUM = 0;
 
 /** `checksum` is a 32-bit integer that identifies the content of the server's key. */
 export type Comparison =
-  | { status: 'identical'; checksum: number }
+  | { status: 'identical'; checksum: number; isStateSame: boolean }
   | { status: 'different'; checksum: number; summary: DifferenceSummary }
   | { status: 'unreadable'; error: ErrorInfo };
 
@@ -28,7 +29,8 @@ function* compareOutlines(
   const checksum = new Hash64().addBytes(contentId).first || NO_CHECKSUM + 1;
   const isContentSame = contentId === (yield* getContentId(stored));
   if (isContentSame && hasSameExpiry(current, stored)) {
-    return { status: 'identical', checksum };
+    const isStateSame = hasSameState(current, stored);
+    return { status: 'identical', checksum, isStateSame };
   }
   const summary: DifferenceSummary = isContentSame
     ? { kind: 'expiry' }

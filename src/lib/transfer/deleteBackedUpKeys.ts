@@ -87,9 +87,11 @@ class BackedUpDeletion {
     const comparisons = await compareKeys(this.keyReader, storedKeys);
     const unchangedKeys = storedKeys.filter(({ key }) => {
       const comparison = comparisons.get(key);
+      if (comparison?.status === 'identical' && comparison.isStateSame) {
+        return true;
+      }
       if (comparison === undefined) counter.counts.missing++;
-      else if (comparison.status === 'different') this.keepChangedKey(key);
-      else if (comparison.status === 'identical') return true;
+      else if (comparison.status !== 'unreadable') this.keepChangedKey(key);
       else counter.addFailure([key], comparison.error);
       return false;
     });

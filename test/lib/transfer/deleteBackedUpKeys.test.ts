@@ -53,6 +53,25 @@ describe.each(['~* +@all', '~* +@all -@scripting'])(
       ]);
     });
 
+    test.each([
+      ['an entry is acknowledged', ['XACK', 'k:stream', 'workers', '1-1']],
+      [
+        'an entry is claimed',
+        ['XCLAIM', 'k:stream', 'workers', 'w2', 0, '1-1'],
+      ],
+      ['its last ID advances', ['XSETID', 'k:stream', '9-9']],
+    ])('keeps a stream after %s', async (_change, command) => {
+      const { deleteKeys } = await backUp();
+      await source.run(...command);
+
+      const report = await deleteKeys();
+
+      expect(listFailures(report)).toEqual([
+        ['k:stream', 'transfer.changedSinceBackup'],
+      ]);
+      expect(await source.run('KEYS', '*')).toEqual(['k:stream']);
+    });
+
     test('keeps a key that changes just after its comparison', async () => {
       const { deleteKeys, recorder } = await backUp();
       await source.run('CONFIG', 'RESETSTAT');
