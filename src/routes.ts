@@ -57,6 +57,7 @@ type StackParams = {
   QueueJob: { queue: QueueId; jobId: ByteString };
   NewKey: undefined;
   Changes: undefined;
+  Privacy: undefined;
   Licenses: undefined;
 };
 

@@ -10,6 +10,7 @@ import { ImportConnectionsScreen } from '../screens/ImportConnections/ImportConn
 import { KeyDetailScreen } from '../screens/KeyDetail/KeyDetailScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { NewKeyScreen } from '../screens/NewKey/NewKeyScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { QueueScreen } from '../screens/Queue/QueueScreen';
 import { QueueJobScreen } from '../screens/QueueJob/QueueJobScreen';
 import { StreamFollowScreen } from '../screens/StreamFollow/StreamFollowScreen';
@@ -81,6 +82,7 @@ export function AppNavigator() {
         <Stack.Screen name="QueueJob" component={QueueJobScreen} />
         <Stack.Screen name="NewKey" component={NewKeyScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Group>
     </Stack.Navigator>

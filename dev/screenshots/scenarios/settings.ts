@@ -21,6 +21,12 @@ async function openLicenses(page: Page) {
   await waitForText(page, 'JetBrains Mono');
 }
 
+async function openPrivacy(page: Page) {
+  await openSection(page, 'Settings');
+  await pressButton(page, /^Privacy policy/);
+  await waitForText(page, 'What it sends');
+}
+
 export const scenarios: Scenario[] = [
   {
     screen: 'settings',
@@ -44,7 +50,33 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Discard your changes?');
     },
   },
+  {
+    screen: 'settings',
+    state: 'about',
+    run: async ({ page }) => {
+      await openSection(page, 'Settings');
+      await page.getByRole('button', { name: 'Open-source licenses' }).hover();
+    },
+  },
+  { screen: 'privacy', state: 'top', run: ({ page }) => openPrivacy(page) },
+  {
+    screen: 'privacy',
+    state: 'end',
+    run: async ({ page }) => {
+      await openPrivacy(page);
+      await page.getByText(/^Use the developer/).hover();
+    },
+  },
   { screen: 'licenses', state: 'list', run: ({ page }) => openLicenses(page) },
+  {
+    screen: 'licenses',
+    state: 'no-match',
+    run: async ({ page }) => {
+      await openLicenses(page);
+      await typeText(page, 'Search licenses', 'billing');
+      await waitForText(page, 'No matches');
+    },
+  },
   {
     screen: 'licenses',
     state: 'text',

@@ -74,8 +74,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
           <ListRow
             icon={EyeOff}
-            title={t('about.privacyTitle')}
+            title={t('shell:routes.Privacy')}
             subtitle={t('about.privacy')}
+            hasChevron
+            onPress={() => navigation.navigate('Privacy')}
           />
           <ListRow
             icon={Scale}

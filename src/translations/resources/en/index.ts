@@ -17,6 +17,7 @@ export { default as health } from './health.json';
 export { default as keyDetail } from './keyDetail.json';
 export { default as latency } from './latency.json';
 export { default as lock } from './lock.json';
+export { default as privacy } from './privacy.json';
 export { default as pubsub } from './pubsub.json';
 export { default as queueOperations } from './queueOperations.json';
 export { default as queues } from './queues.json';
