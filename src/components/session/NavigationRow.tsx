@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent, ListRow, Text } from '../ui';
-import { type ColorName, radius, spacing, TOUCH_TARGET } from '../../theme';
+import { radius, spacing, TOUCH_TARGET } from '../../theme';
 
 interface NavigationRowProps {
   label: string;
   icon?: IconComponent;
   leading?: ReactNode;
-  color?: ColorName;
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -16,11 +15,10 @@ export function NavigationRow({
   label,
   icon,
   leading,
-  color = 'text',
   isSelected,
   onPress,
 }: NavigationRowProps) {
-  const contentColor = isSelected ? 'accentText' : color;
+  const contentColor = isSelected ? 'accentText' : 'text';
   return (
     <ListRow
       aria-label={label}
@@ -47,7 +45,9 @@ export function NavigationRow({
 const styles = StyleSheet.create({
   item: {
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: spacing.md,
+    gap: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: 6,
     borderRadius: radius.control,
   },

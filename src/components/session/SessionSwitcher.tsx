@@ -1,5 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Database from 'lucide-react-native/icons/database';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,8 @@ import { useOpenSection } from '../../hooks/useOpenSection';
 import { selectCanSwitchDatabase } from '../../store/selectors';
 import { radius, spacing, TOUCH_TARGET } from '../../theme';
 import { Icon, IconButton, Touchable, useSheet } from '../ui';
+import { AllConnectionsRow } from './AllConnectionsRow';
 import { DatabaseTiles } from './DatabaseTiles';
-import { NavigationRow } from './NavigationRow';
 import { RecentConnections } from './RecentConnections';
 import { SessionSummary } from './SessionSummary';
 import { useSwitchSession } from './useSwitchSession';
@@ -48,10 +47,7 @@ function SwitcherSheet({ close }: { close: () => void }) {
         <RecentConnections
           onSelect={(id) => closeAndRun(() => openConnection(id))}
         />
-        <NavigationRow
-          icon={Database}
-          label={t('allConnections')}
-          color="secondaryText"
+        <AllConnectionsRow
           onPress={() => closeAndRun(() => openSection('Connections'))}
         />
       </View>

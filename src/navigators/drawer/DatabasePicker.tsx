@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDatabaseOptions } from '../../components/session/useDatabaseOptions';
-import { ErrorNotice, MenuSheet } from '../../components/ui';
+import { MenuSheet, Notice } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
+import { describeError } from '../../lib/describeError';
 
 export function DatabasePicker({
   onSelect,
@@ -16,7 +17,10 @@ export function DatabasePicker({
       title={t('database.title')}
       notice={
         error && (
-          <ErrorNotice title={t('database.countsUnavailable')} error={error} />
+          <Notice
+            title={t('database.countsUnavailable')}
+            {...describeError(error)}
+          />
         )
       }
       options={options}

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
@@ -8,24 +6,14 @@ import { AppMark } from '../../components/AppMark';
 import { DrawerJobProgress } from '../../components/DrawerJobProgress';
 import { Text } from '../../components/ui';
 import { useOpenConnection } from '../../components/connections/useOpenConnection';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useOpenSection } from '../../hooks/useOpenSection';
 import { createStyles, spacing } from '../../theme';
 import type { SectionName } from '../../routes';
-import { NavigationRow } from '../../components/session/NavigationRow';
+import { AllConnectionsRow } from '../../components/session/AllConnectionsRow';
 import { RecentConnections } from '../../components/session/RecentConnections';
-import { SECTION_ICONS } from '../sections/sectionIcons';
+import { SectionGrid } from './SectionGrid';
 import { SessionCard } from './SessionCard';
-
-const SECTION_NAMES = [
-  'Keys',
-  'Cli',
-  'PubSub',
-  'Queues',
-  'Bulk',
-  'Transfer',
-  'Analysis',
-  'Server',
-] as const;
 
 interface DrawerContentProps {
   activeSection: string;
@@ -41,7 +29,7 @@ export const DrawerContent = memo(function DrawerContent({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const navigation = useNavigation();
+  const hasSession = useAppSelector(({ session }) => !!session.active);
   const openSection = useOpenSection();
   const openConnection = useOpenConnection();
 
@@ -49,16 +37,6 @@ export const DrawerContent = memo(function DrawerContent({
     onNavigate?.();
     openSection(sectionName);
   };
-
-  const renderSectionRow = (name: SectionName) => (
-    <NavigationRow
-      key={name}
-      icon={SECTION_ICONS[name]}
-      label={t(`routes.${name}`)}
-      isSelected={name === activeSection}
-      onPress={() => selectSection(name)}
-    />
-  );
 
   return (
     <View
@@ -77,24 +55,16 @@ export const DrawerContent = memo(function DrawerContent({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.brand}>
-          <AppMark size={34} />
-          <Text variant="title">{t('appName')}</Text>
-        </View>
-        <SessionCard onSwitch={onNavigate} />
+        {hasSession ? (
+          <SessionCard onSwitch={onNavigate} />
+        ) : (
+          <View style={styles.brand}>
+            <AppMark size={34} />
+            <Text variant="title">{t('appName')}</Text>
+          </View>
+        )}
         <DrawerJobProgress onSelect={selectSection} />
-        {SECTION_NAMES.map(renderSectionRow)}
-        <NavigationRow
-          icon={History}
-          label={t('routes.Changes')}
-          isSelected={activeSection === 'Changes'}
-          onPress={() => {
-            onNavigate?.();
-            navigation.navigate('Changes');
-          }}
-        />
-        {renderSectionRow('Settings')}
-
+        <SectionGrid activeSection={activeSection} onNavigate={onNavigate} />
         <RecentConnections
           onSelect={(connectionId) => {
             // A permanent drawer shows the chosen connection at its top.
@@ -105,10 +75,7 @@ export const DrawerContent = memo(function DrawerContent({
         />
       </ScrollView>
       <View style={styles.footer}>
-        <NavigationRow
-          icon={SECTION_ICONS.Connections}
-          label={t('allConnections')}
-          color="secondaryText"
+        <AllConnectionsRow
           isSelected={activeSection === 'Connections'}
           onPress={() => selectSection('Connections')}
         />

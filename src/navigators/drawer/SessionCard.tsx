@@ -52,7 +52,8 @@ export function SessionCard({ onSwitch }: { onSwitch?: () => void }) {
 const styles = StyleSheet.create({
   card: {
     gap: spacing.xs,
-    marginBottom: 10,
+    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: 6,
