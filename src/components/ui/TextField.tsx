@@ -24,7 +24,7 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { createOutline, getSelectionProps } from './inputStyles';
 import { RichText } from './RichText';
-import { useSheetDragLock } from './sheets/useSheetDragLock';
+import { useIsInSheet, useSheetDragLock } from './sheets/useSheetDragLock';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 /** Keeps the keyboard from altering what is typed. */
@@ -76,6 +76,8 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  // A sheet dismisses the keyboard when it closes. Until then, a rejected value needs the focus.
+  const keepsFocus = useIsInSheet() && !!onSubmit && !inputProps.multiline;
   useSheetDragLock(inputProps.multiline ?? false);
 
   return (
@@ -103,6 +105,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           disableFullscreenUI
           secureTextEntry={isSecret && !isRevealed}
+          submitBehavior={keepsFocus ? 'submit' : undefined}
           onSubmitEditing={onSubmit && (() => void onSubmit())}
           {...((isData || isSecret) && dataInputProps)}
           {...inputProps}

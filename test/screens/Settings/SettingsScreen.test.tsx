@@ -34,6 +34,12 @@ test('a changed limit survives a restart', async () => {
   expect(await screen.findByText('2,500')).toBeOnTheScreen();
 });
 
+test('the field of a sheet keeps the focus on Enter', async () => {
+  await openSettings();
+  await typeFeedCap('0');
+  expect(screen.getByDisplayValue('0')).toHaveProp('submitBehavior', 'submit');
+});
+
 test('a limit out of range is refused with the range', async () => {
   await openSettings();
   await typeFeedCap('0');

@@ -5,6 +5,10 @@ export const SheetDragLockContext = createContext<
   (() => () => void) | undefined
 >(undefined);
 
+export function useIsInSheet(): boolean {
+  return useContext(SheetDragLockContext) !== undefined;
+}
+
 /** For content that scrolls by itself: on iOS, the sheet's pan gesture would take its drags. */
 export function useSheetDragLock(isLocked: boolean): void {
   const lockDrag = useContext(SheetDragLockContext);
