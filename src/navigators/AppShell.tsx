@@ -2,13 +2,20 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  NavigationContainerRefContext,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { ConnectionPrompts } from '../components/ConnectionPrompts';
 import { hideToast, SheetProvider, ToastHost } from '../components/ui';
 import { DraftRegistry, DraftRegistryContext } from '../contexts/DraftContext';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useTheme } from '../theme';
+import { useLayout, useTheme } from '../theme';
 import { AppNavigator } from './AppNavigator';
 
 /** Sheets, and a toast with its Undo, belong to the session that showed them. */
@@ -18,6 +25,21 @@ function SessionOverlays({ children }: { children: ReactNode }) {
     if (sessionId !== undefined) hideToast();
   }, [sessionId]);
   return <SheetProvider resetKey={sessionId}>{children}</SheetProvider>;
+}
+
+/** Toasts keep their distance from the section bar where there is one. */
+function AppToasts() {
+  const container = useContext(NavigationContainerRefContext);
+  const { hasPermanentDrawer } = useLayout();
+  const [isSectionOnTop, setIsSectionOnTop] = useState(true);
+  useEffect(
+    () =>
+      container?.addListener('state', ({ data }) =>
+        setIsSectionOnTop(data.state?.routes.length === 1),
+      ),
+    [container],
+  );
+  return <ToastHost hasSectionBar={isSectionOnTop && !hasPermanentDrawer} />;
 }
 
 /** The navigator, with the sheets and toasts that appear above it. */
@@ -42,7 +64,7 @@ export function AppShell() {
           <ConnectionPrompts />
         </SessionOverlays>
       </DraftRegistryContext>
-      <ToastHost />
+      <AppToasts />
     </NavigationContainer>
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailoverWait } from '../components/session/describeFailoverWait';
+import { useRecoveryActions } from '../components/session/useRecoveryActions';
 import { SessionLabel } from '../components/SessionLabel';
 import {
   Button,
@@ -15,19 +15,23 @@ import {
   Screen,
   Spinner,
 } from '../components/ui';
+import { BannerErrorContext } from '../contexts/BannerErrorContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useOpenSection } from '../hooks/useOpenSection';
-import { selectActiveConnection } from '../store/selectors';
-import { closeSession, reconnectSession } from '../store/sessionThunks';
+import {
+  selectActiveConnection,
+  selectConditionErrorCode,
+} from '../store/selectors';
+import { closeSession } from '../store/sessionThunks';
 
 function PendingSessionState() {
   const { t } = useTranslation(['shell', 'common']);
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const openSection = useOpenSection();
   const connection = useAppSelector(selectActiveConnection);
   const isOnline = useAppSelector((state) => state.device.isOnline);
   const { status, error } = useAppSelector((state) => state.session);
+  const recovery = useRecoveryActions(error);
 
   if (connection === undefined) {
     return (
@@ -47,19 +51,8 @@ function PendingSessionState() {
   if (status === 'error') {
     return (
       <ErrorState title={t('session.connectFailed')} error={error}>
-        <Button
-          label={t('session.reconnect')}
-          onPress={() => dispatch(reconnectSession())}
-        />
-        <Button
-          variant="secondary"
-          label={t('session.editConnection')}
-          onPress={() =>
-            navigation.navigate('ConnectionEditor', {
-              connectionId: connection.id,
-            })
-          }
-        />
+        <Button {...recovery.primary} />
+        <Button variant="secondary" {...recovery.secondary} />
       </ErrorState>
     );
   }
@@ -102,8 +95,13 @@ export function SessionGate({
   const sessionId = useAppSelector(({ session }) =>
     session.connectCount > 0 ? session.active?.id : undefined,
   );
+  const bannerErrorCode = useAppSelector(selectConditionErrorCode);
   if (sessionId !== undefined) {
-    return <Fragment key={sessionId}>{children}</Fragment>;
+    return (
+      <BannerErrorContext key={sessionId} value={bannerErrorCode}>
+        {children}
+      </BannerErrorContext>
+    );
   }
   return (
     <Screen>

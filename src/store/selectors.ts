@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { type Connection, MAX_DB_INDEX } from '../lib/connection/Connection';
 import { groupConnections } from '../lib/connection/groupConnections';
+import type { ServerCondition } from '../lib/connection/serverCondition';
 import { hasCommand } from '../lib/connection/serverProfile';
 import { evaluateWritePolicy } from '../lib/connection/writePolicy';
+import type { ErrorCode } from '../lib/errors';
 import { JSON_TYPE } from '../lib/keys/keyType';
 import { KEY_TYPE_NAMES } from '../lib/values/keyTypes';
 import type { RootState } from './createRootReducer';
@@ -38,6 +40,26 @@ export function selectIsConnected(state: RootState): boolean {
 /** False while connected, as to a server on the phone's own hotspot. */
 export function selectIsOffline(state: RootState): boolean {
   return !state.device.isOnline && !selectIsConnected(state);
+}
+
+const ERROR_CODE_BY_CONDITION: Partial<
+  Record<ServerCondition['kind'], ErrorCode>
+> = {
+  loading: 'connection.loading',
+  busy: 'connection.busy',
+  primaryDown: 'connection.primaryDown',
+  persistenceFailed: 'connection.persistenceFailed',
+  outOfMemory: 'connection.outOfMemory',
+  clusterDown: 'cluster.down',
+};
+
+/** The code with which the connected server refuses commands in its current condition. */
+export function selectConditionErrorCode(
+  state: RootState,
+): ErrorCode | undefined {
+  const { condition } = state.session;
+  if (!condition || !selectIsConnected(state)) return undefined;
+  return ERROR_CODE_BY_CONDITION[condition.kind];
 }
 
 export const selectConnectionGroups = createSelector(

@@ -25,8 +25,8 @@ async function renderKeyList() {
 
 test.each(
   filterRefusalCases([
-    ['LOADING', /still loading its data/],
-    ['BUSY', /^The server is busy/],
+    ['LOADING', /^LOADING /],
+    ['BUSY', /^BUSY /],
   ]),
 )(
   'opening a key during %s shows the cause and no spinner',
@@ -108,6 +108,16 @@ test('a script that blocks the server is stopped from the app, and the keys appe
 
   expect(await screen.findByText('no expiry')).toBeOnTheScreen();
   expect(screen.queryByText('A script is blocking the server')).toBeNull();
+});
+
+test('a screen does not repeat the condition that its banner explains', async () => {
+  await startRefusing('BUSY');
+  await renderApp({ server });
+
+  await screen.findByText('A script is blocking the server');
+  await screen.findByText(/^BUSY /);
+
+  expect(screen.queryByText(/^The server is busy/)).toBeNull();
 });
 
 test('the banner of a password that has changed opens the editor', async () => {

@@ -20,6 +20,7 @@ import {
 import { startServer } from '../../server/startServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
 import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
+import { openKeyList } from '../steps/shell';
 
 const NAME = 'Checkout cache';
 const SAMPLE_COMMANDS = SAMPLE_DATABASES[0]?.createData() ?? [];
@@ -108,6 +109,17 @@ export const scenarios: Scenario[] = [
   ),
   createRefusalScenario('out-of-memory', 'OOM', 'The server is out of memory'),
   createRefusalScenario('write-pause', 'PAUSE', 'Writes are paused'),
+  ...['Server', 'Queues'].map((section): Scenario => ({
+    screen: 'condition',
+    state: `busy-${section.toLowerCase()}`,
+    prepare: prepareRefusal('BUSY'),
+    run: async ({ page }) => {
+      await openConnection(page);
+      await openSection(page, section);
+      await page.getByRole('heading', { name: section, exact: true }).waitFor();
+      await waitForText(page, /^BUSY /);
+    },
+  })),
   {
     screen: 'condition',
     state: 'collapsed',
@@ -164,7 +176,7 @@ export const scenarios: Scenario[] = [
     state: 'awaiting-failover',
     prepare: prepareSentinels,
     run: async ({ page, server }) => {
-      await openConnection(page);
+      await openKeyList(page);
       await groupByEnvironment.get(server)?.replica.kill();
       await groupByEnvironment.get(server)?.primary.kill();
       await waitForText(page, 'Waiting for a failover');
@@ -188,7 +200,7 @@ export const scenarios: Scenario[] = [
     state: 'password-changed',
     aclRules: '~* +@all',
     run: async ({ page, server }) => {
-      await openConnection(page);
+      await openKeyList(page);
       await server.run('ACL', 'DELUSER', 'limited');
       await waitForText(page, 'Edit connection');
     },

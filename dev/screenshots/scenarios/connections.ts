@@ -15,6 +15,7 @@ import {
 import { startServer } from '../../server/startServer';
 import { startSshServer } from '../../server/startSshServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
+import { scrollToText } from '../steps/server';
 
 type Context = ScenarioEnvironment & { page: Page };
 
@@ -55,6 +56,10 @@ const seedMarks = ({ connections }: ScenarioEnvironment) => ({
 
 function getRow(page: Page, name: string) {
   return page.getByRole('button', { name: `${name}, ` });
+}
+
+function openRowMenu(page: Page) {
+  return getRow(page, 'Sessions EU').click({ delay: LONG_PRESS_MS });
 }
 
 function toggleSwitch(page: Page, name: string) {
@@ -130,11 +135,34 @@ const listScenarios: Omit<Scenario, 'screen'>[] = [
     prepare: seedMarks,
     run: ({ page }) => swipeElement(getRow(page, 'Leaderboards'), { x: -150 }),
   },
+  { state: 'menu', run: ({ page }) => pressButton(page, 'More') },
+  {
+    state: 'row-menu',
+    prepare: seedMarks,
+    run: ({ page }) => openRowMenu(page),
+  },
+  {
+    state: 'toast',
+    prepare: seedMarks,
+    run: async ({ page }) => {
+      await openRowMenu(page);
+      await pressButton(page, 'Duplicate');
+      await waitForText(page, 'Added Sessions EU copy');
+    },
+  },
+  {
+    state: 'offline',
+    run: async ({ page }) => {
+      await waitForText(page, 'Check all');
+      await page.context().setOffline(true);
+      await waitForText(page, 'You’re offline');
+    },
+  },
   {
     state: 'delete',
     prepare: seedMarks,
     run: async ({ page }) => {
-      await getRow(page, 'Sessions EU').click({ delay: LONG_PRESS_MS });
+      await openRowMenu(page);
       await pressButton(page, 'Delete');
       await waitForText(page, 'Delete Sessions EU?');
     },
@@ -162,6 +190,31 @@ const listScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'host-key-changed',
+    prepare: async ({ addCleanup, link }) => {
+      const ssh = await startSshServer();
+      addCleanup(() => ssh.stop());
+      const connection = {
+        name: 'Sessions EU',
+        host: '127.0.0.1',
+        port: link.port,
+        sshEnabled: true,
+        sshHost: ssh.options.host,
+        sshPort: ssh.options.port,
+        sshUser: ssh.options.username,
+        sshSecretRef: 'ssh-password',
+        sshHostKeyFingerprint:
+          'SHA256:l8FOAdaFmvxq3qmooG5j8EgYG1wQ10pLENPpvYco1/c',
+      };
+      const secrets = { 'ssh-password': ssh.options.password };
+      return { connections: [connection], secrets };
+    },
+    run: async ({ page }) => {
+      await getRow(page, 'Sessions EU').click();
+      await waitForText(page, 'The host key has changed');
+    },
+  },
+  {
     state: 'missing-files',
     run: async ({ page }) => {
       await importFile(page, 'tiny-rdm.zip');
@@ -174,6 +227,15 @@ const listScenarios: Omit<Scenario, 'screen'>[] = [
 
 const editorScenarios: Omit<Scenario, 'screen'>[] = [
   { state: 'new', run: ({ page }) => pressButton(page, 'Add connection') },
+  {
+    state: 'saved',
+    prepare: seedMarks,
+    run: async ({ page }) => {
+      await openRowMenu(page);
+      await pressButton(page, 'Edit');
+      await waitForText(page, 'Edit connection');
+    },
+  },
   {
     state: 'invalid',
     run: async ({ page }) => {
@@ -242,7 +304,7 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
       await toggleSwitch(page, 'TLS');
       await toggleSwitch(page, 'Verify certificate');
       await pressButton(page, 'Add CA certificate');
-      await page.getByRole('switch', { name: 'Read-only' }).hover();
+      await scrollToText(page, 'Verify certificate');
     },
   },
   {
@@ -257,7 +319,7 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
       await typeText(page, 'SSH private key', 'ssh-ed25519 AAAAC3NzaC1lZDI1');
       await pressButton(page, 'Save');
       await waitForText(page, /This is a public key/);
-      await page.getByRole('switch', { name: 'Read-only' }).hover();
+      await scrollToText(page, 'SSH private key');
     },
   },
   {
@@ -275,7 +337,7 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
       await typeText(page, 'SSH private key', key.private);
       await typeText(page, 'Passphrase', 'sample');
       await waitForText(page, /about 8 seconds/);
-      await page.getByRole('switch', { name: 'Read-only' }).hover();
+      await scrollToText(page, 'Passphrase');
     },
   },
   {
@@ -291,7 +353,7 @@ const editorScenarios: Omit<Scenario, 'screen'>[] = [
         await pressButton(page, 'Test');
         await pressButton(page, 'checkout');
         await waitForText(page, /PONG/);
-        await page.getByRole('switch', { name: 'Read-only' }).hover();
+        await scrollToText(page, 'Sentinel');
       } finally {
         await sentinel.stop();
       }
@@ -303,7 +365,10 @@ const importScenarios: Omit<Scenario, 'screen'>[] = [
   { state: 'empty', run: ({ page }) => openImport(page) },
   {
     state: 'damaged',
-    run: ({ page }) => openImport(page, exportText.slice(0, 400)),
+    run: async ({ page }) => {
+      await openImport(page, exportText.slice(0, 400));
+      await page.getByText(/cut short/).hover();
+    },
   },
   { state: 'file', run: ({ page }) => importFile(page, 'another-rdm.ano') },
   {

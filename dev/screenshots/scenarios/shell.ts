@@ -8,6 +8,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
+import { openKeyList } from '../steps/shell';
 
 const NAME_SUFFIX = ' of the European storefront, primary';
 const LONG_NAME = `Sessions EU${NAME_SUFFIX}`;
@@ -30,6 +31,11 @@ async function openDatabasePicker(page: Page) {
 }
 
 export const scenarios: Scenario[] = [
+  {
+    screen: 'drawer',
+    state: 'not-connected',
+    run: ({ page }) => openDrawer(page),
+  },
   {
     screen: 'drawer',
     state: 'connected',
@@ -146,9 +152,28 @@ export const scenarios: Scenario[] = [
     screen: 'session',
     state: 'disconnected',
     run: async ({ page, link }) => {
-      await openConnection(page);
+      await openKeyList(page);
       await link.stop();
       await waitForText(page, 'Disconnected');
+    },
+  },
+  {
+    screen: 'session',
+    state: 'reconnecting',
+    run: async ({ page, link }) => {
+      await openKeyList(page);
+      await link.stop();
+      await waitForText(page, 'Reconnecting…');
+    },
+  },
+  {
+    screen: 'session',
+    state: 'offline-before-connect',
+    run: async ({ page }) => {
+      await waitForText(page, 'Check all');
+      await page.context().setOffline(true);
+      await openSection(page, 'Checkout cache');
+      await waitForText(page, 'as soon as the network is back');
     },
   },
   {

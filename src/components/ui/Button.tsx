@@ -52,6 +52,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const isInRow = useContext(IsInRowContext);
+  const { isLargeText } = useLayout();
   const color = CONTENT_COLOR_BY_VARIANT[variant];
   const isSmall = size === 'small' || variant === 'link';
   const iconSize = isSmall ? 16 : 18;
@@ -77,6 +78,7 @@ export function Button({
             TOUCH_TARGET,
           ),
         },
+        isInRow && isLargeText && styles.largeTextCell,
         isLoading && styles.loading,
         style,
       ]}
@@ -100,13 +102,12 @@ export function Button({
   );
 }
 
-/** Buttons of equal width. They wrap in a narrow window, and stack under large text. */
+/** Buttons of equal width, which wrap in a narrow window. Under large text, they wrap before a label does. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const isRow = !useLayout().isLargeText;
   return (
-    <IsInRowContext value={isRow}>
-      <View style={isRow ? styles.row : styles.column}>{children}</View>
+    <IsInRowContext value>
+      <View style={styles.row}>{children}</View>
     </IsInRowContext>
   );
 }
@@ -131,8 +132,8 @@ const useStyles = createStyles(({ colors }) => ({
   link: { paddingHorizontal: spacing.xs },
   loading: { opacity: 0.8 },
   label: { flexShrink: 1 },
-  column: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: 96, paddingHorizontal: spacing.sm },
   narrowCell: { flexBasis: 76 },
+  largeTextCell: { flexBasis: 'auto', minWidth: '40%', maxWidth: '100%' },
 }));

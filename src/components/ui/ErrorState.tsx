@@ -3,13 +3,14 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsExplainedByBanner } from '../../contexts/BannerErrorContext';
 import { describeError } from '../../lib/describeError';
 import { type ErrorCode, toErrorInfo } from '../../lib/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { PressHandler } from './Touchable';
 
-/** The session's banner explains these, so the screen below it stays calm. */
+/** These end by themselves, and the session's banner follows within a round trip. */
 const NOT_READY_CODES: readonly ErrorCode[] = [
   'connection.loading',
   'connection.busy',
@@ -41,15 +42,18 @@ export function ErrorState({
   const isNotReady = NOT_READY_CODES.includes(toErrorInfo(error).code);
   const isCalm = isDenied || isNotReady;
   const failureIcon = isDenied ? ShieldX : TriangleAlert;
-  const failureTitle =
-    title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title');
+  const { message, detail } = describeError(error);
+  const isExplained = useIsExplainedByBanner(error);
   return (
     <EmptyState
       icon={isNotReady ? Hourglass : failureIcon}
       iconColor={isCalm ? 'secondaryText' : 'dangerText'}
-      title={isNotReady ? t('notReady', { ns: 'connection' }) : failureTitle}
+      title={
+        title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title')
+      }
       isInline={isInline}
-      {...describeError(error)}
+      message={isExplained ? undefined : message}
+      detail={detail}
     >
       {onRetry && (
         <Button

@@ -14,11 +14,15 @@ export const HEADER_MAX_FONT_SCALE = 1.4;
 
 /** With less room beside the actions, a connection's name would be cut to a few letters. */
 const MIN_SUBTITLE_WIDTH = 210;
+/** Also fits a second badge. */
+const MIN_WIDE_SUBTITLE_WIDTH = 300;
 
 export interface HeaderProps {
   title: string | ReactElement;
   leading?: 'menu' | 'back' | 'none' | ReactElement;
   subtitle?: ReactNode;
+  /** The subtitle needs more room beside the actions, or else a row of its own. */
+  isSubtitleWide?: boolean;
   actions?: ReactNode;
 }
 
@@ -26,13 +30,17 @@ export function Header({
   title,
   leading = 'menu',
   subtitle,
+  isSubtitleWide = false,
   actions,
 }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDrawer = useContext(DrawerContext);
   const { isCompact } = useLayout();
-  const [isCrowded, setIsCrowded] = useState(false);
+  const [titleWidth, setTitleWidth] = useState(Infinity);
+  const minSubtitleWidth = isSubtitleWide
+    ? MIN_WIDE_SUBTITLE_WIDTH
+    : MIN_SUBTITLE_WIDTH;
 
   const leadingButtons = {
     menu: openDrawer && (
@@ -63,6 +71,7 @@ export function Header({
     ) : (
       subtitle
     );
+  const isCrowded = titleWidth < minSubtitleWidth;
   const isSubtitleBelow = (isCompact || isCrowded) && !!subtitle && !!actions;
 
   return (
@@ -72,7 +81,7 @@ export function Header({
         <View
           style={[styles.titles, !leadingButton && styles.indented]}
           onLayout={({ nativeEvent }) =>
-            setIsCrowded(nativeEvent.layout.width < MIN_SUBTITLE_WIDTH)
+            setTitleWidth(nativeEvent.layout.width)
           }
         >
           {typeof title === 'string' ? (

@@ -2,14 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useIsExplainedByBanner } from '../../contexts/BannerErrorContext';
 import { describeError } from '../../lib/describeError';
 import {
   type ColorName,
   radius,
   spacing,
+  typography,
   useLayout,
   useTheme,
   withAlpha,
@@ -19,7 +21,7 @@ import { Button } from './Button';
 import { CARD_PADDING } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { RichText } from './RichText';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import type { PressHandler } from './Touchable';
 
 export const TONES = {
@@ -49,7 +51,7 @@ interface NoticeProps {
   /** Verbatim text from the server or the platform. */
   detail?: string;
   icon?: IconComponent;
-  /** For a notice that is itself a control. */
+  /** Follows the title of a notice that is itself a control. */
   trailingIcon?: IconComponent;
   action?: Action;
   /** Shown before `action`. */
@@ -72,7 +74,9 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const { isCompact, fontScale } = useLayout();
+  const textScale = Math.min(fontScale, useContext(MaxFontScaleContext));
+  const lineHeight = typography.label.lineHeight * textScale;
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
   const isStacked = isCompact || hasLongLabel || !!detail;
   const { color, tint } = TONES[tone];
@@ -94,12 +98,19 @@ export function Notice({
         role={tone === 'danger' ? 'alert' : undefined}
         style={[styles.body, !isStacked && styles.fill]}
       >
-        <Icon icon={icon} color={color} />
+        <View style={[styles.icon, { height: lineHeight }]}>
+          <Icon icon={icon} color={color} />
+        </View>
         <View style={[styles.texts, styles.fill]}>
           {!!title && (
-            <Text variant="label" weight="semibold">
-              {title}
-            </Text>
+            <View style={styles.row}>
+              <Text variant="label" weight="semibold" style={styles.fill}>
+                {title}
+              </Text>
+              {trailingIcon && (
+                <Icon icon={trailingIcon} color="secondaryText" />
+              )}
+            </View>
           )}
           {!!message && (
             <RichText
@@ -117,7 +128,6 @@ export function Notice({
           )}
           {children}
         </View>
-        {trailingIcon && <Icon icon={trailingIcon} color="secondaryText" />}
       </View>
       {action && (
         <View style={[styles.actions, isStacked && styles.below]}>
@@ -137,11 +147,14 @@ interface ErrorNoticeProps extends Pick<NoticeProps, 'title' | 'style'> {
 
 export function ErrorNotice({ error, onRetry, ...props }: ErrorNoticeProps) {
   const { t } = useTranslation();
+  const { message, detail } = describeError(error);
+  const isExplained = useIsExplainedByBanner(error);
   return (
     <Notice
       tone="danger"
       action={onRetry && { label: t('retry'), onPress: onRetry }}
-      {...describeError(error)}
+      message={isExplained && props.title ? undefined : message}
+      detail={detail}
       {...props}
     />
   );
@@ -156,6 +169,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   body: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
   fill: { flex: 1 },
+  icon: { justifyContent: 'center' },
   texts: { gap: 2 },
   actions: {
     flexDirection: 'row',

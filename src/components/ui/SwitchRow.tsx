@@ -3,7 +3,12 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS, createStyles, radius } from '../../theme';
+import {
+  ANIMATION_DURATION_MS,
+  createStyles,
+  radius,
+  useLayout,
+} from '../../theme';
 import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -30,6 +35,8 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps) {
   const styles = useStyles();
+  // Beside the switch, large text needs the icon's width.
+  const { isLargeText } = useLayout();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -47,7 +54,7 @@ export function SwitchRow({
       accessibilityHint={description}
       title={label}
       subtitle={description}
-      icon={icon}
+      icon={isLargeText ? undefined : icon}
       isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
       trailing={

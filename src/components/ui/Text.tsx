@@ -1,3 +1,4 @@
+import { createContext, type ReactNode, useContext } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -10,11 +11,22 @@ type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
 
 export const MAX_FONT_SCALE = 2;
 
+/** Lowers the largest text size within an area that does not scroll. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 /** Inter's tabular set also widens hyphens, which would split words. */
 function canUseTabularFigures(children: NativeTextProps['children']): boolean {
   return typeof children === 'string'
     ? !children.includes('-')
     : typeof children === 'number';
+}
+
+/** Keeps "db 2" on one line with a no-break space. Exports share these texts, so the translations have none. */
+function joinDatabaseName(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return children.map(joinDatabaseName);
+  return typeof children === 'string'
+    ? children.replace(/\bdb (?=\d)/g, 'db\u00a0')
+    : children;
 }
 
 function getFontStyle(weight: FontWeight, isMono: boolean): TextStyle {
@@ -35,23 +47,27 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...props
 }: TextProps) {
   const colorStyles = useColorStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isMono = typography[variant].fontFamily === fonts.mono;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles[variant],
-        canUseTabularFigures(props.children) && styles.tabularFigures,
+        canUseTabularFigures(children) && styles.tabularFigures,
         colorStyles[color],
         align && styles[align],
         weight && getFontStyle(weight, isMono),
         style,
       ]}
-    />
+    >
+      {isMono ? children : joinDatabaseName(children)}
+    </NativeText>
   );
 }
 

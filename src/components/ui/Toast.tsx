@@ -10,7 +10,6 @@ import {
   radius,
   SECTION_BAR_HEIGHT,
   spacing,
-  useLayout,
 } from '../../theme';
 import { announceMessage } from './announcement';
 import { Button } from './Button';
@@ -121,10 +120,10 @@ const toastConfig = {
   success: () => null,
 };
 
-export function ToastHost() {
+export function ToastHost({ hasSectionBar }: { hasSectionBar?: boolean }) {
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
-  const barHeight = useLayout().hasPermanentDrawer ? 0 : SECTION_BAR_HEIGHT;
+  const barHeight = hasSectionBar ? SECTION_BAR_HEIGHT : 0;
   // The library avoids the keyboard only on iOS.
   return (
     <KeyboardStickyView

@@ -18,6 +18,16 @@ test('RichText shows a marked value verbatim, whatever it contains', async () =>
   expect(screen.getByText('Delete <b>{{a}}*?')).toBeOnTheScreen();
 });
 
+test('a database name in a sentence has a no-break space', async () => {
+  await render(<RichText>Flush db 2?</RichText>);
+  expect(screen.toJSON()?.children).toEqual(['Flush db\u00a02?']);
+});
+
+test('a marked value that resembles a database name keeps its space', async () => {
+  await render(<RichText>{markCode('db 2')}</RichText>);
+  expect(screen.getByText('db 2').children).toEqual(['db 2']);
+});
+
 test('KeyName escapes binary bytes', async () => {
   await render(<KeyName name={asBytes('rate:\x00\xff')} />);
   expect(screen.getByText('rate:\\x00\\xff')).toBeOnTheScreen();

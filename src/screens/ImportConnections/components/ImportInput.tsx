@@ -69,7 +69,6 @@ export function ImportInput({
     <>
       <ScreenScrollView isNarrow>
         <Card>
-          <Text variant="heading">{t('import.introTitle')}</Text>
           <Text color="secondaryText">{t('import.intro')}</Text>
           <TextField
             isData

@@ -13,7 +13,6 @@ import { useIsCluster } from '../../hooks/useIsCluster';
 import type { ServerCondition } from '../../lib/connection/serverCondition';
 import { conditionBannerToggled } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
-import { bannerStyle } from '../OfflineBanner';
 import {
   type IconComponent,
   Notice,
@@ -41,7 +40,7 @@ const APPEARANCE_BY_KIND: Record<
 };
 
 /** A condition can last for the whole visit, so a tap folds its banner to the title on every screen. */
-export function ConditionBanner({ condition }: { condition: ServerCondition }) {
+export function ConditionNotice({ condition }: { condition: ServerCondition }) {
   const dispatch = useAppDispatch();
   const isCollapsed = useAppSelector(
     (state) => state.session.collapsedConditionKind === condition.kind,
@@ -67,7 +66,7 @@ export function ConditionBanner({ condition }: { condition: ServerCondition }) {
   );
   if (action) {
     return (
-      <Notice {...notice} message={message} action={action} style={bannerStyle}>
+      <Notice {...notice} message={message} action={action}>
         {figures}
       </Notice>
     );
@@ -78,7 +77,6 @@ export function ConditionBanner({ condition }: { condition: ServerCondition }) {
       aria-expanded={!isCollapsed}
       feedback="opacity"
       onPress={() => dispatch(conditionBannerToggled())}
-      style={bannerStyle}
     >
       {isCollapsed ? (
         <Notice {...notice} trailingIcon={ChevronDown} />
