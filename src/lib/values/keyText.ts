@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { asBytes, type ByteString, encodeUtf8 } from '../bytes/byteString';
 import { toDisplayText, toExportText } from '../bytes/escapedText';
 import type { Connection } from '../connection/Connection';
+import { formatConnectionAddress } from '../connectionList/address';
 import { decodeLayers, formatChain } from '../decoders/decodeLayers';
 import { formatTree } from '../decoders/tree/formatTree';
 import { AppError } from '../errors';
@@ -10,6 +11,8 @@ import { formatJson } from '../json/formatJson';
 import type { KeyMetadata } from '../keys/keySnapshot';
 import { JSON_TYPE } from '../keys/keyType';
 import type { KeySource } from '../keys/ValueReader';
+import { runCommand } from '../resp/CommandRunner';
+import { expectNumber } from '../resp/reply';
 import { runTaskInSlices, type Task } from '../task';
 import type { Collection, CollectionElement, PageCursor } from './Collection';
 import { DEFAULT_QUERY } from './elementListing';
@@ -29,6 +32,13 @@ type LineReader = (
   source: KeySource,
   append: (text: string) => void,
 ) => Promise<void>;
+
+function checkSize(byteCount: number): void {
+  if (byteCount <= MAX_LOADED_BYTE_COUNT) return;
+  throw new AppError('value.keyTooLarge', `The key has ${byteCount} bytes`, {
+    params: { limit: formatSize(MAX_LOADED_BYTE_COUNT) },
+  });
+}
 
 /** Text stays as it is stored. Encoded binary is decoded, after the names of its layers. */
 function* formatValue(bytes: ByteString, isInline: boolean): Task<string> {
@@ -77,6 +87,13 @@ function createElementReader<Element extends CollectionElement>(
       if (page.isRestarted) {
         throw new AppError('value.keyChanging', 'The list lost its position');
       }
+      // The key's memory is sampled or unknown, so it can miss a large element.
+      checkSize(
+        page.elements.reduce(
+          (sum, { excerpt }) => sum + (excerpt?.byteCount ?? 0),
+          0,
+        ),
+      );
       const elements: Element[] = [];
       for (const part of page.elements) {
         const element = part.excerpt
@@ -95,6 +112,9 @@ function createElementReader<Element extends CollectionElement>(
 }
 
 const readString: LineReader = async ({ executor, key }, append) => {
+  checkSize(
+    expectNumber(await runCommand(executor.forKey(key), ['STRLEN', key])),
+  );
   const bytes = await fetchFullDocument(executor, key, false);
   append(await runTaskInSlices(formatValue(bytes, false)));
 };
@@ -125,7 +145,7 @@ function findReader(type: string): LineReader | undefined {
 }
 
 export interface KeyOrigin {
-  connection: Pick<Connection, 'name' | 'host' | 'port'>;
+  connection: Connection;
   dbIndex: number;
   nowMs: number;
 }
@@ -141,7 +161,7 @@ function formatHeader(
     name: toDisplayText(key),
     type,
     expiry: expiresAt ? toTime(expiresAt) : t(`value:shareKey.${noExpiry}`),
-    server: `${connection.name} (${connection.host}:${connection.port})`,
+    server: `${connection.name} (${formatConnectionAddress(connection)})`,
     dbIndex,
     time: toTime(nowMs),
   });
@@ -156,12 +176,6 @@ export async function fetchKeyText(
   metadata: KeyMetadata,
   origin: KeyOrigin,
 ): Promise<ByteString> {
-  const checkSize = (byteCount: number) => {
-    if (byteCount <= MAX_LOADED_BYTE_COUNT) return;
-    throw new AppError('value.keyTooLarge', `The key has ${byteCount} bytes`, {
-      params: { limit: formatSize(MAX_LOADED_BYTE_COUNT) },
-    });
-  };
   checkSize(metadata.memoryBytes ?? 0);
   const parts = [encodeUtf8(`${formatHeader(source.key, metadata, origin)}\n`)];
   let byteCount = 0;

@@ -1,4 +1,6 @@
 import { gzipSync } from 'node:zlib';
+import { CONNECTION_DEFAULTS } from '../../../src/lib/connection/Connection';
+import { MAX_LOADED_BYTE_COUNT } from '../../../src/lib/values/stringLimits';
 import '../../../src/translations';
 import {
   asBytes,
@@ -13,15 +15,20 @@ import { setUpServer } from '../../support/setUpServer';
 const server = setUpServer();
 const KEY = asBytes('k');
 const ORIGIN = {
-  connection: { name: 'Cache', host: 'db.example.com', port: 6379 },
+  connection: {
+    ...CONNECTION_DEFAULTS,
+    name: 'Cache',
+    host: 'db.example.com',
+    port: 6379,
+  },
   dbIndex: 2,
   nowMs: Date.UTC(2027, 0, 10),
 };
 
-async function fetchText(metadata) {
+async function fetchText(metadata, origin = ORIGIN) {
   const { session } = await openTestSession(server);
   return decodeUtf8(
-    await fetchKeyText(createKeySource(session, KEY), metadata, ORIGIN),
+    await fetchKeyText(createKeySource(session, KEY), metadata, origin),
   );
 }
 
@@ -45,6 +52,20 @@ it('starts with the name, the server and the time', async () => {
       '',
     ].join('\n'),
   );
+});
+
+it('names the primary of a Sentinel connection', async () => {
+  await server.run('SET', KEY, 'v');
+  const connection = {
+    ...ORIGIN.connection,
+    sentinelEnabled: true,
+    sentinelAddresses: [{ host: 's1', port: 26379 }],
+    sentinelPrimaryName: 'main',
+  };
+
+  const text = await fetchText({ type: 'string' }, { ...ORIGIN, connection });
+
+  expect(text).toContain('Server: Cache (main@s1:26379), db 2');
 });
 
 it.each([
@@ -74,3 +95,22 @@ it('refuses a key above the limit', async () => {
     fetchText({ type: 'string', memoryBytes: 2 ** 30 }),
   ).rejects.toMatchObject({ code: 'value.keyTooLarge' });
 });
+
+it.each([
+  ['string', "redis.call('SET', KEYS[1], string.rep('x', ARGV[1]))"],
+  ['hash', "redis.call('HSET', KEYS[1], 'f', string.rep('x', ARGV[1]))"],
+])(
+  'refuses a %s of unknown size that is above the limit, without reading it',
+  async (type, script) => {
+    await server.run('EVAL', script, 1, KEY, MAX_LOADED_BYTE_COUNT + 1);
+    await server.run('CONFIG', 'RESETSTAT');
+
+    await expect(fetchText({ type })).rejects.toMatchObject({
+      code: 'value.keyTooLarge',
+    });
+
+    const stats = await server.run('INFO', 'stats');
+    const [, sentByteCount] = /total_net_output_bytes:(\d+)/.exec(stats);
+    expect(Number(sentByteCount)).toBeLessThan(1024 * 1024);
+  },
+);
