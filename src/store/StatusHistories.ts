@@ -1,5 +1,5 @@
 import type { Connection } from '../lib/connection/Connection';
-import { formatServerIdentity } from '../lib/connectionList/address';
+import { formatServerAddress } from '../lib/connection/serverAddress';
 import {
   createStatusHistory,
   type StatusHistory,
@@ -11,7 +11,7 @@ export class StatusHistories {
 
   /** A connection that is edited to point elsewhere starts a new history. */
   get(connection: Connection): StatusHistory {
-    const key = `${connection.id} ${formatServerIdentity(connection)}`;
+    const key = `${connection.id} ${formatServerAddress(connection)}`;
     const history = this.histories.get(key) ?? createStatusHistory();
     this.histories.set(key, history);
     return history;

@@ -3,7 +3,7 @@ import {
   type AnalysisReport,
   analyzeKeyspace,
 } from '../lib/analysis/analyzeKeyspace';
-import { formatServerIdentity } from '../lib/connectionList/address';
+import { formatServerAddress } from '../lib/connection/serverAddress';
 import { parsePattern } from '../lib/scan/pattern';
 import { getSeparatorBytes } from '../lib/scan/separators';
 import {
@@ -43,7 +43,7 @@ export function startAnalysis(workspace: Workspace): AppThunk<Promise<void>> {
     const { connectionId, dbIndex } = session;
     const snapshot = createSnapshot(report, {
       startedAt,
-      address: formatServerIdentity(session.connection),
+      address: formatServerAddress(session.connection),
       dbIndex,
       pattern,
     });

@@ -1,6 +1,6 @@
 import { canRevert } from '../lib/changes/Change';
-import { isSameServer } from '../lib/changes/isSameServer';
 import { type AskRevertQuestion, runRevert } from '../lib/changes/runRevert';
+import { isSameServer } from '../lib/connection/serverAddress';
 import { AppError } from '../lib/errors';
 import { CANCELLED, type WriteOutcome } from '../lib/write/WriteOutcome';
 import type { AppThunk } from './AppThunk';

@@ -1,6 +1,6 @@
 import { ZERO_COUNTS } from '../lib/bulk/JobReport';
 import type { KeyJobReport } from '../lib/bulk/runCountedJob';
-import { isSameServer } from '../lib/changes/isSameServer';
+import { isSameServer } from '../lib/connection/serverAddress';
 import type { Session } from '../lib/connection/Session';
 import { AppError } from '../lib/errors';
 import type { LocalFile } from '../lib/files/LocalFile';

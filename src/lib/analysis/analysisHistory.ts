@@ -14,7 +14,7 @@ const usageEntries = { keyCount: v.number(), byteCount: v.number() };
 const snapshotSchema = v.object({
   /** Milliseconds since the epoch. */
   startedAt: v.number(),
-  /** From `formatServerIdentity`, since a connection can be edited to point to another server. */
+  /** From `formatServerAddress`, since a connection can be edited to point to another server. */
   address: v.string(),
   dbIndex: v.number(),
   /** The glob that was analyzed. */

@@ -1,7 +1,7 @@
+import { isSameServer } from '../connection/serverAddress';
 import type { Session } from '../connection/Session';
 import { Emitter } from '../Emitter';
 import { type Change, type ChangeCopy, getCountsStatus } from './Change';
-import { isSameServer } from './isSameServer';
 
 export const MAX_COPY_BYTE_COUNT = 32 * 1024 * 1024;
 
@@ -63,10 +63,8 @@ export class ChangeLog {
       if (session.connection.sentinelEnabled) return;
       void this.verifyChange(session, change);
     });
-    let { connectCount } = session.state;
-    session.stateChanges.subscribe((state) => {
-      if (state.connectCount === connectCount) return;
-      connectCount = state.connectCount;
+    session.stateChanges.subscribe(({ status }) => {
+      if (status !== 'connected') return;
       for (const change of this.list()) void this.verifyChange(session, change);
     });
   }

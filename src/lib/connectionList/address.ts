@@ -70,11 +70,3 @@ export function formatConnectionAddress(connection: Connection): string {
     ? `${connection.sentinelPrimaryName}@${formatEndpoint(sentinel)}`
     : formatEndpoint(connection);
 }
-
-/** Changes when a connection is edited to point to another server. */
-export function formatServerIdentity(connection: Connection): string {
-  const address = formatConnectionAddress(connection);
-  return connection.sshEnabled
-    ? `${address} via ${connection.sshHost}`
-    : address;
-}

@@ -1,5 +1,5 @@
 import { type Connection, normalizeLabel } from '../../connection/Connection';
-import { formatConnectionAddress } from '../address';
+import { formatServerAddress } from '../../connection/serverAddress';
 import { findUnusedName, getNameKey } from '../connectionNames';
 import type { ImportedConnection } from './createImportedConnection';
 
@@ -11,8 +11,7 @@ export interface ImportItem extends ImportedConnection {
 /** Equal for connections that reach the same database as the same user. */
 function getTargetKey(connection: Connection): string {
   return JSON.stringify([
-    formatConnectionAddress(connection),
-    connection.sshEnabled && [connection.sshHost, connection.sshPort],
+    formatServerAddress(connection),
     connection.dbIndex,
     connection.username,
   ]);
