@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useJobSlot } from '../../hooks/useJobSlot';
 import { useSession } from '../../hooks/useSession';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { formatName } from '../../lib/bytes/nameText';
@@ -27,13 +27,11 @@ export function ShareKeySheet({
   const { t } = useTranslation(['value', 'common']);
   const session = useSession();
   const shareBytes = useShareBytes();
-  const reading = useRef<AbortController>(undefined);
-  useEffect(() => () => reading.current?.abort(), []);
+  const readSlot = useJobSlot();
 
   const name = formatName(keyName);
   const sharing = useAsyncAction(async () => {
-    reading.current = new AbortController();
-    const { signal } = reading.current;
+    const signal = readSlot.start();
     const { connection, dbIndex } = session;
     const text = await fetchKeyText(
       createKeySource(session, keyName, session.createReader(signal)),

@@ -3,6 +3,7 @@ import type { Session } from '../connection/Session';
 import { PROGRESS_INTERVAL_MS } from '../createThrottle';
 import { Emitter } from '../Emitter';
 import { type ErrorInfo, isUnanswered, toErrorInfo } from '../errors';
+import { JobSlot } from '../JobSlot';
 import { isSocketDroppedByRequest } from '../resp/protocolErrors';
 import type { ScanCoverage } from '../scan/NodeCursor';
 import type { KeyList } from './KeyList';
@@ -41,7 +42,7 @@ export class KeyBrowser {
 
   private listing: KeyListing;
   private readonly pendingChanges = new PendingChanges();
-  private activityController?: AbortController;
+  private readonly activitySlot = new JobSlot();
   private progressTimer?: ReturnType<typeof setTimeout>;
   private publishedAt = 0;
   private isActive = true;
@@ -74,11 +75,9 @@ export class KeyBrowser {
       this.publishProgress();
       void this.applyPendingChanges();
     });
-    let lastConnectCount = this.session.state.connectCount;
     const stopStateChanges = this.session.stateChanges.subscribe(
-      ({ connectCount }) => {
-        if (connectCount !== lastConnectCount) this.resumeAfterReconnect();
-        lastConnectCount = connectCount;
+      ({ status }) => {
+        if (status === 'connected') this.resumeAfterReconnect();
         this.setActive(this.isActive);
       },
     );
@@ -86,7 +85,7 @@ export class KeyBrowser {
     return () => {
       stopKeyChanges();
       stopStateChanges();
-      this.activityController?.abort();
+      this.activitySlot.abort();
       clearTimeout(this.progressTimer);
       this.progressTimer = undefined;
     };
@@ -130,7 +129,7 @@ export class KeyBrowser {
   }
 
   stopSearch(): void {
-    this.activityController?.abort();
+    this.activitySlot.abort();
     this.publishState({ activity: 'idle' });
     void this.applyPendingChanges();
   }
@@ -184,16 +183,15 @@ export class KeyBrowser {
     activity: BrowserActivity,
     run: (signal: AbortSignal) => Promise<void>,
   ): Promise<void> {
-    this.activityController?.abort();
-    const controller = (this.activityController = new AbortController());
+    const signal = this.activitySlot.start();
     this.publishState({ activity, error: undefined });
-    const failure = await run(controller.signal).then(
+    const failure = await run(signal).then(
       () => undefined,
       (cause: unknown) => ({ cause }),
     );
-    if (controller.signal.aborted) return;
+    if (signal.aborted) return;
     // If one node has failed, this ends the requests to the others.
-    controller.abort();
+    this.activitySlot.abort();
     if (failure === undefined) this.failureCount = 0;
     else if (isSocketDroppedByRequest(failure.cause))
       this.failureCount = MAX_FAILURE_COUNT;

@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useJobSlot } from '../../../hooks/useJobSlot';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { type ErrorInfo, toErrorInfo } from '../../../lib/errors';
@@ -57,15 +58,14 @@ export function useElementListing<Element extends CollectionElement>(
   const loaded = state.loaded?.query === query ? state.loaded : undefined;
   const listing =
     loaded ?? (query === DEFAULT_QUERY ? firstListing : undefined);
-  const controller = useRef<AbortController>(undefined);
+  const loadSlot = useJobSlot();
 
   const loadListing = async (
     fetchListing: (
       source: ElementSource<Element>,
     ) => Promise<ElementListing<Element>>,
   ) => {
-    controller.current?.abort();
-    const { signal } = (controller.current = new AbortController());
+    const signal = loadSlot.start();
     const updateState = (changes: ListingState<Element>) => {
       if (signal.aborted) return;
       setState((current) => ({ loaded: current.loaded, ...changes }));
@@ -89,7 +89,7 @@ export function useElementListing<Element extends CollectionElement>(
       listing?.visibleCount === PAGE_SIZE &&
       !listing.startCursor;
     if (isFirstPage && !canFillListing(firstListing)) {
-      controller.current?.abort();
+      loadSlot.abort();
       setState({});
     } else if (loaded) {
       await loadListing((source) => reloadListing(source, loaded));
@@ -114,18 +114,17 @@ export function useElementListing<Element extends CollectionElement>(
     void reloadElements();
   });
   useEffect(() => reloadIfOutdated(), [firstListing, query, isPending]);
-  useEffect(() => () => controller.current?.abort(), []);
 
   const showWrite = useCallback(
     (id: ByteString, after: Element | undefined) => {
       // A load that started before the write would bring the old element back.
-      controller.current?.abort();
+      loadSlot.abort();
       setState((current) => {
         const base = current.loaded ?? firstListing;
         return { loaded: replaceElement(base, id, after) };
       });
     },
-    [firstListing],
+    [firstListing, loadSlot],
   );
 
   return {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-final-form';
 import {
   isHostKeyError,
@@ -7,6 +7,7 @@ import {
 import { usePrimaryPrompt } from '../../../components/connections/usePrimaryPrompt';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useJobSlot } from '../../../hooks/useJobSlot';
 import {
   listTestStages,
   testConnection,
@@ -39,19 +40,15 @@ export function useConnectionTest(
   const promptForHostKey = useHostKeyPrompt();
   const promptForPrimary = usePrimaryPrompt();
   const [progress, setProgress] = useState<TestProgress>();
-  const controllerRef = useRef<AbortController>(undefined);
+  const testSlot = useJobSlot();
 
   useEffect(() => {
     const cancelTest = () => {
-      controllerRef.current?.abort();
+      testSlot.abort();
       setProgress(undefined);
     };
-    const unsubscribe = form.subscribe(cancelTest, { values: true });
-    return () => {
-      unsubscribe();
-      cancelTest();
-    };
-  }, [form]);
+    return form.subscribe(cancelTest, { values: true });
+  }, [form, testSlot]);
 
   /** Returns true if the user's answer changed the form, so that another test can pass. */
   const resolveError = async (draft: ConnectionDraft, error: ErrorInfo) => {
@@ -79,11 +76,9 @@ export function useConnectionTest(
   };
 
   const runTest = async (): Promise<void> => {
-    // Submitting may itself change the host field, so the controller starts after that call.
+    // Submitting may itself change the host field, so the job starts after that call.
     const submission = submitDraft();
-    const controller = new AbortController();
-    const { signal } = controller;
-    controllerRef.current = controller;
+    const signal = testSlot.start();
     const draft = await submission;
     if (!draft || signal.aborted) return;
 
