@@ -54,8 +54,7 @@ function reportPrompt({ state }: CliRunner) {
 /** Fixes a cluster's node for commands without a key, so that it is the one that the screen names. */
 function chooseDefaultNode(session: Session): AppThunk {
   return (dispatch, getState) => {
-    const { status, profile } = session.state;
-    if (status !== 'connected' || profile?.mode !== 'cluster') return;
+    if (session.state.status !== 'connected' || !session.isCluster) return;
     if (getState().cli.keylessEndpoint !== undefined) return;
     dispatch(keylessNodeChosen(getFirstPrimary(session.main).endpoint));
   };

@@ -14,7 +14,7 @@ export type KeyAction = { kind: 'delete' } | ({ kind: 'ttl' } & TtlOptions);
 
 type KeysByAddress = Map<string, readonly ByteString[]>;
 
-function* groupByNode(
+function* groupKeysByAddress(
   executor: CommandExecutor,
   keys: readonly ByteString[],
 ): Task<KeysByAddress> {
@@ -69,7 +69,7 @@ export function runKeyJob(
     };
 
     const keysByAddress = await runTaskInSlices(
-      groupByNode(writer.session.jobs, keys),
+      groupKeysByAddress(writer.session.jobs, keys),
     );
     // The counts are complete only once the batch of every node has settled.
     await Promise.all(

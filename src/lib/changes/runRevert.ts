@@ -5,8 +5,7 @@ import {
   type UncheckedReason,
 } from '../keys/checkAndSet';
 import {
-  checkServerRoom,
-  isLargeWrite,
+  findMemoryShortage,
   type KeySize,
   type MemoryShortage,
 } from '../keys/serverRoom';
@@ -47,12 +46,8 @@ export async function runRevert(
 ): Promise<WriteOutcome<unknown>> {
   const confirmFirstAttempt = async (isRequired: boolean) => {
     const sizes = listWriteSizes(change);
-    const room = isLargeWrite(sizes)
-      ? await checkServerRoom(session.main, sizes)
-      : undefined;
-    if (room?.status === 'evicts' || room?.status === 'refused') {
-      return ask({ kind: 'memory', shortage: room });
-    }
+    const shortage = await findMemoryShortage(session.main, sizes);
+    if (shortage) return ask({ kind: 'memory', shortage });
     return !isRequired || ask({ kind: 'policy' });
   };
 

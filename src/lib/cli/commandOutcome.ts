@@ -33,8 +33,7 @@ export function getOutcomeNode(
   { endpoint }: CommandOutcome,
   session: Session,
 ): string | undefined {
-  const isCluster = session.state.profile?.mode === 'cluster';
-  return isCluster && endpoint ? formatEndpoint(endpoint) : undefined;
+  return session.isCluster && endpoint ? formatEndpoint(endpoint) : undefined;
 }
 
 /** Says why a command has no reply, and whether it may have changed anything. */

@@ -1,7 +1,7 @@
 import type { ServerNode } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
-import { parseInfoReply } from '../connection/serverProfile';
 import type { RespReply } from '../resp/reply';
+import { parseInfoReplies } from '../server/parseInfo';
 import {
   type ClusterNode,
   parseClusterNodes,
@@ -29,7 +29,7 @@ function readOutage(
   infoReply: RespReply | undefined,
   nodes: ClusterNode[],
 ): ClusterOutage | undefined {
-  const fields = parseInfoReply(infoReply).get('');
+  const fields = parseInfoReplies(infoReply).get('');
   if (fields?.get('cluster_state') !== 'fail') return undefined;
   return {
     failedAddresses: nodes

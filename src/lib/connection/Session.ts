@@ -39,6 +39,7 @@ export class Session {
   readonly jobs = createSessionExecutor(
     () => this.getLink().routing.jobExecutor,
   );
+  /** Fires with the status `connected` once for each connect. */
   readonly stateChanges = new Emitter<SessionState>();
   /** Apart from `stateChanges`, since a condition ends no socket. */
   readonly conditionChanges = new Emitter<ServerCondition | undefined>();
@@ -72,6 +73,11 @@ export class Session {
 
   get state(): SessionState {
     return this.linkManager.state;
+  }
+
+  /** From the latest connect, so false before the first. */
+  get isCluster(): boolean {
+    return this.state.profile?.mode === 'cluster';
   }
 
   /** What limits the connected server, if anything does. */

@@ -1,9 +1,14 @@
 import type { ClusterOutage } from '../cluster/fetchClusterLayout';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { isStateError, type RespReply } from '../resp/reply';
-import { type InfoSections, parseNumber } from '../server/parseInfo';
+import { getCountedBytes, getLimitBehavior } from '../server/memoryLimit';
+import {
+  getNumberField,
+  type InfoSections,
+  parseInfoReplies,
+  parseNumber,
+} from '../server/parseInfo';
 import type { Endpoint } from './Connector';
-import { parseInfoReply } from './serverProfile';
 
 /** What keeps one connected server from serving every command. */
 export type NodeCondition =
@@ -56,13 +61,10 @@ function readMemoryCondition({
   info,
   hasRefusedForMemory,
 }: Evidence): NodeCondition | undefined {
-  const fields = info?.get('memory');
-  const maxBytes = parseNumber(fields?.get('maxmemory'));
-  const usedBytes =
-    (parseNumber(fields?.get('used_memory')) ?? 0) -
-    (parseNumber(fields?.get('mem_not_counted_for_evict')) ?? 0);
-  const canRefuse =
-    hasRefusedForMemory || fields?.get('maxmemory_policy') === 'noeviction';
+  if (info === undefined) return undefined;
+  const maxBytes = getNumberField(info, 'maxmemory');
+  const usedBytes = getCountedBytes(info) ?? 0;
+  const canRefuse = hasRefusedForMemory || getLimitBehavior(info) === 'refuses';
   return canRefuse && maxBytes && usedBytes > maxBytes
     ? { kind: 'outOfMemory', usedBytes, maxBytes }
     : undefined;
@@ -131,11 +133,7 @@ export async function fetchCondition(
       ],
       { signal },
     );
-  const info = new Map(
-    [persistence, memory, clients].flatMap((reply) => [
-      ...parseInfoReply(reply),
-    ]),
-  );
+  const info = parseInfoReplies(persistence, memory, clients);
   const replies = [pingReply, sizeReply];
   // Only Valkey reports a pause. Elsewhere it shows as a blocked client.
   const isBlocked =

@@ -2,7 +2,7 @@ import { decodeUtf8 } from '../bytes/byteString';
 import { AppError } from '../errors';
 import type { CommandRunner } from '../resp/CommandRunner';
 import { expectMap, type RespReply } from '../resp/reply';
-import { type InfoSections, parseInfo } from '../server/parseInfo';
+import { type InfoSections, parseInfoReplies } from '../server/parseInfo';
 
 /** The commands that a feature has to know about before it sends anything. */
 const OPTIONAL_COMMANDS = ['JSON.GET', 'HTTL'] as const;
@@ -61,11 +61,6 @@ function identifyProductByHello(
   return version ? { name, version } : undefined;
 }
 
-/** Empty for an error reply. */
-export function parseInfoReply(reply: RespReply | undefined): InfoSections {
-  return parseInfo(readText(reply) ?? '');
-}
-
 function parseIdentity(
   info: InfoSections,
   helloReply?: RespReply,
@@ -99,7 +94,7 @@ export async function fetchServerIdentity(runner: CommandRunner) {
     ['HELLO'],
     ['COMMAND', 'INFO', ...OPTIONAL_COMMANDS],
   ]);
-  const info = parseInfoReply(replies[0]);
+  const info = parseInfoReplies(replies[0]);
   return {
     identity: parseIdentity(info, replies[1], replies[2]),
     info,
@@ -125,7 +120,7 @@ export async function checkSameServer(
   ]);
   if (expected.mode === 'cluster') return;
   const { runId, isReplica } = parseIdentity(
-    parseInfoReply(infoReply),
+    parseInfoReplies(infoReply),
     helloReply,
   );
   if (runId !== expected.runId || isReplica !== expected.isReplica) {

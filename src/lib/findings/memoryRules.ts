@@ -1,13 +1,9 @@
 import { t } from 'i18next';
 import { formatPercent, formatSize } from '../format';
-import { sumKeyspaces } from '../server/keyspace';
+import { getLimitBehavior } from '../server/memoryLimit';
 import { sumMemoryUsage } from '../server/memoryUsage';
 import { getMemoryFraction } from '../server/metrics';
-import {
-  getField,
-  getNumberField,
-  type InfoSections,
-} from '../server/parseInfo';
+import { getField, getNumberField } from '../server/parseInfo';
 import { sumRates } from '../server/rates';
 import type { Finding, FindingLink, NodeFacts } from './Finding';
 import { formatRate } from './formatRate';
@@ -22,17 +18,6 @@ const BUFFER_CAUSE_FRACTION = 0.25;
 const MIN_FRAGMENTATION_RATIO = 1.5;
 /** The ratio of a small server is high whatever it holds. */
 const MIN_FRAGMENTATION_BYTES = 64 * 1024 ** 2;
-
-function getLimitBehavior(info: InfoSections) {
-  const policy = getField(info, 'maxmemory_policy');
-  if (policy === undefined) return 'unknown';
-  if (policy === 'noeviction') return 'refuses';
-  if (!policy.startsWith('volatile')) return 'evictsAny';
-  const hasNoTtl = sumKeyspaces([info])?.every(
-    ({ expiringKeyCount }) => expiringKeyCount === 0,
-  );
-  return hasNoTtl ? 'lacksTtl' : 'evictsExpiring';
-}
 
 function createCauseLink({ info, sample }: NodeFacts): FindingLink {
   const { clients = 0, replication = 0 } = sumMemoryUsage([info]) ?? {};

@@ -14,7 +14,7 @@ import {
   parseDump,
 } from './keyDump';
 import {
-  checkServerRoom,
+  findMemoryShortage,
   isLargeWrite,
   type MemoryShortage,
 } from './serverRoom';
@@ -67,13 +67,11 @@ async function fetchCopyCost(
   }
   if (!isLargeWrite([size])) return { byteCount };
   // The source's node holds the reply, and the target's node the new key.
-  const room = await checkServerRoom(executor, [
+  const shortage = await findMemoryShortage(executor, [
     size,
     { key: target, byteCount },
   ]);
-  return 'freeByteCount' in room
-    ? { byteCount, shortage: room }
-    : { byteCount };
+  return { byteCount, shortage };
 }
 
 /** Copies a key with DUMP and RESTORE, for names that one command cannot address. */

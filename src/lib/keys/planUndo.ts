@@ -4,12 +4,7 @@ import { hasErrorCode } from '../errors';
 import type { RespClient } from '../resp/RespClient';
 import { isUnavailable, ServerError } from '../resp/reply';
 import { getCopyByteLimit, measureKeys } from './keyDump';
-import {
-  checkServerRoom,
-  isLargeWrite,
-  type KeySize,
-  sumKeySizes,
-} from './serverRoom';
+import { findMemoryShortage, type KeySize, sumKeySizes } from './serverRoom';
 
 export const MAX_UNDO_BYTE_COUNT = 16 * 1024 * 1024;
 export const MAX_UNDO_KEY_COUNT = 5000;
@@ -88,11 +83,9 @@ async function planCopy(
   const byteCount = sumKeySizes(sizes);
   if (byteCount > MAX_UNDO_BYTE_COUNT) return { status: 'tooLarge' };
   // The reply to DUMP counts toward `maxmemory`. A server that refuses writes already has nothing to lose.
-  const room = isLargeWrite(sizes) && (await checkServerRoom(main, sizes));
+  const shortage = await findMemoryShortage(main, sizes);
   const isHarmful =
-    room &&
-    (room.status === 'evicts' ||
-      (room.status === 'refused' && room.freeByteCount > 0));
+    shortage && (shortage.status === 'evicts' || shortage.freeByteCount > 0);
   if (isHarmful) return { status: 'noRoom' };
   return { status: 'available', sizes, needsConsent: byteCount > byteLimit };
 }

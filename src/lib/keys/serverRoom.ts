@@ -3,9 +3,9 @@ import type {
   CommandExecutor,
   ServerNode,
 } from '../connection/CommandExecutor';
-import { formatEndpoint } from '../connection/Connector';
-import { groupBy } from '../groupBy';
-import { parseInfo, parseInfoAttributes } from '../server/parseInfo';
+import { groupByNode } from '../connection/groupByNode';
+import { getCountedBytes, getLimitBehavior } from '../server/memoryLimit';
+import { getNumberField, parseInfoReplies } from '../server/parseInfo';
 import { splitIntoChunks } from '../splitIntoChunks';
 
 /** A cache at its limit evicts for every write, so one up to this size is no reason to ask. */
@@ -47,26 +47,18 @@ async function checkNodeRoom(
     ['INFO', 'memory'],
     ['INFO', 'keyspace'],
   ]);
-  const info = parseInfo(
-    replies.filter((reply) => typeof reply === 'string').join('\n'),
-  );
-  const memory = info.get('memory');
-  const byteLimit = Number(memory?.get('maxmemory'));
-  const usedByteCount =
-    Number(memory?.get('used_memory')) -
-    Number(memory?.get('mem_not_counted_for_evict') ?? 0);
-  if (byteLimit === 0) return { status: 'fits' };
-  const freeByteCount = Math.max(0, byteLimit - usedByteCount);
-  if (Number.isNaN(freeByteCount)) return { status: 'unknown' };
+  const info = parseInfoReplies(...replies);
+  const maxBytes = getNumberField(info, 'maxmemory');
+  if (maxBytes === 0) return { status: 'fits' };
+  const countedBytes = getCountedBytes(info);
+  if (maxBytes === undefined || countedBytes === undefined) {
+    return { status: 'unknown' };
+  }
+  const freeByteCount = Math.max(0, maxBytes - countedBytes);
   if (requiredByteCount < freeByteCount) return { status: 'fits' };
 
-  const policy = memory?.get('maxmemory_policy') ?? '';
-  const hasExpiringKeys = [...(info.get('keyspace')?.values() ?? [])].some(
-    (database) => Number(parseInfoAttributes(database).get('expires')) > 0,
-  );
-  const canEvict =
-    policy.startsWith('allkeys') ||
-    (policy.startsWith('volatile') && hasExpiringKeys);
+  const behavior = getLimitBehavior(info);
+  const canEvict = behavior === 'evictsAny' || behavior === 'evictsExpiring';
   if (canEvict && requiredByteCount <= MAX_ORDINARY_BYTE_COUNT) {
     return { status: 'fits' };
   }
@@ -83,26 +75,30 @@ export async function checkServerRoom(
   executor: CommandExecutor,
   sizes: readonly KeySize[],
 ): Promise<ServerRoom> {
-  const groups = groupBy(sizes, ({ key }) =>
-    formatEndpoint(executor.locateKey(key)),
-  );
   const rooms = await Promise.all(
-    [...groups.values()].map((group) => {
+    groupByNode(executor, sizes, ({ key }) => key).map(({ node, items }) => {
       // The server holds a request in its buffer while it builds the value.
-      const bufferByteCount = group.reduce(
+      const bufferByteCount = items.reduce(
         (max, { byteCount }) => Math.max(max, byteCount),
         0,
       );
-      return checkNodeRoom(
-        executor.forNode(executor.locateKey(group[0].key)),
-        sumKeySizes(group) + bufferByteCount,
-      );
+      return checkNodeRoom(node, sumKeySizes(items) + bufferByteCount);
     }),
   );
   const getRank = ({ status }: ServerRoom) =>
     STATUSES_BY_SEVERITY.indexOf(status);
   rooms.sort((first, second) => getRank(first) - getRank(second));
   return rooms[0] ?? { status: 'fits' };
+}
+
+/** Returns undefined if `sizes` fit, if the server does not say, or if they are too small to check. */
+export async function findMemoryShortage(
+  executor: CommandExecutor,
+  sizes: readonly KeySize[],
+): Promise<MemoryShortage | undefined> {
+  if (!isLargeWrite(sizes)) return undefined;
+  const room = await checkServerRoom(executor, sizes);
+  return 'freeByteCount' in room ? room : undefined;
 }
 
 /** Splits `sizes` into requests that are bounded in keys and bytes. A large key is alone in its batch. */

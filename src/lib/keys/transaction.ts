@@ -6,8 +6,7 @@ import {
   type KeyRequest,
   runRequests,
 } from '../connection/CommandExecutor';
-import { formatEndpoint } from '../connection/Connector';
-import { groupBy } from '../groupBy';
+import { groupByNode, type NodeGroup } from '../connection/groupByNode';
 import { type ExclusiveRunner, runCommand } from '../resp/CommandRunner';
 import {
   expectValue,
@@ -66,20 +65,15 @@ export async function runTransactions(
   requests: readonly KeyRequest[],
 ): Promise<Map<ByteString, RespReply>> {
   const resultByKey = new Map<ByteString, RespReply>();
-  const groups = groupBy(requests, ({ key }) =>
-    formatEndpoint(executor.locateKey(key)),
-  );
-
-  const runGroup = async (group: [KeyRequest, ...KeyRequest[]]) => {
-    const node = executor.forNode(executor.locateKey(group[0].key));
+  const runGroup = async ({ node, items }: NodeGroup<KeyRequest>) => {
     const repliesByRequest = await runRequests(
       node,
-      group.map(toTransaction),
+      items.map(toTransaction),
     ).catch((error: unknown) => {
-      if (error instanceof NodeFailure) return group.map(() => [error]);
+      if (error instanceof NodeFailure) return items.map(() => [error]);
       throw error;
     });
-    for (const [index, request] of group.entries()) {
+    for (const [index, request] of items.entries()) {
       const result = getTransactionResult(repliesByRequest[index] ?? []);
       resultByKey.set(
         request.key,
@@ -89,6 +83,7 @@ export async function runTransactions(
       );
     }
   };
-  await Promise.all([...groups.values()].map(runGroup));
+  const groups = groupByNode(executor, requests, ({ key }) => key);
+  await Promise.all(groups.map(runGroup));
   return resultByKey;
 }

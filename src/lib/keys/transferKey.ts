@@ -1,4 +1,3 @@
-import type { ByteString } from '../bytes/byteString';
 import { formatName } from '../bytes/nameText';
 import type { ChangeDetails } from '../changes/Change';
 import { type Revert, RevertConflictError } from '../changes/Revert';
@@ -15,11 +14,7 @@ import {
   type KeyTransfer,
 } from './copyAcrossSlots';
 import { checkKeysExist, measureKeys } from './keyDump';
-import {
-  checkServerRoom,
-  isLargeWrite,
-  type MemoryShortage,
-} from './serverRoom';
+import { findMemoryShortage } from './serverRoom';
 
 export type { KeyTransfer };
 
@@ -152,17 +147,6 @@ export async function renameKey(
   return recordResult(writer, { status: 'written' });
 }
 
-/** Returns undefined if the server has room for a COPY of `source`, or does not say. */
-async function findCopyShortage(
-  executor: CommandExecutor,
-  source: ByteString,
-): Promise<MemoryShortage | undefined> {
-  const sizes = await measureKeys(executor, [source], 0);
-  if (sizes === undefined || !isLargeWrite(sizes)) return undefined;
-  const room = await checkServerRoom(executor, sizes);
-  return 'freeByteCount' in room ? room : undefined;
-}
-
 /** Copies the value and the TTL. */
 export async function duplicateKey(
   writer: Writer,
@@ -171,7 +155,8 @@ export async function duplicateKey(
   const { source, target, shouldOverwrite } = transfer;
   const { main } = writer.session;
   if (isInSlot(main, transfer) && !transfer.acceptedCost?.shortage) {
-    const shortage = await findCopyShortage(main, source);
+    const sizes = await measureKeys(main, [source], 0);
+    const shortage = sizes && (await findMemoryShortage(main, sizes));
     if (shortage)
       return { status: 'costly', cost: { isInSlot: true, shortage } };
   }

@@ -1,13 +1,12 @@
-import { decodeUtf8 } from '../bytes/byteString';
 import type { ServerNode } from '../connection/CommandExecutor';
 import { formatEndpoint } from '../connection/Connector';
 import type { ErrorInfo } from '../errors';
-import { expectBytes, isUnavailable } from '../resp/reply';
+import { isUnavailable } from '../resp/reply';
 import { getClockMs, parseErrorCounts } from '../server/NodeSample';
 import {
+  expectInfo,
   getField,
   type InfoSections,
-  parseInfo,
   parseInfoAttributes,
   parseNumber,
 } from '../server/parseInfo';
@@ -153,9 +152,7 @@ export class CommandMonitor {
       knownError ? [] : node.runBatch([['LATENCY', 'HISTOGRAM']]),
       node.runBatch(INFO_SECTIONS.map((section) => ['INFO', section])),
     ]);
-    const info = parseInfo(
-      infoReplies.map((reply) => decodeUtf8(expectBytes(reply))).join('\n'),
-    );
+    const info = expectInfo(...infoReplies);
     const atMs = Date.now();
     const histogramError = isUnavailable(histogramReply)
       ? histogramReply.info

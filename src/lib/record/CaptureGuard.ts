@@ -1,4 +1,3 @@
-import { parseInfoReply } from '../connection/serverProfile';
 import { AppError } from '../errors';
 import { expectBytes, type RespReply } from '../resp/reply';
 import { REPLY_TIMEOUT_MS, type RespClient } from '../resp/RespClient';
@@ -7,6 +6,7 @@ import {
   createKillCommand,
   parseClientLine,
 } from '../server/clients';
+import { parseInfoReplies } from '../server/parseInfo';
 import { checkCaptureRoom, MAX_BUFFER_BYTES } from './checkCaptureRoom';
 import { expectAvailable } from './expectAvailable';
 
@@ -61,7 +61,10 @@ export class CaptureGuard {
       createKillCommand({ id: target.id, address: 'none:0' }),
       ['WAIT', UNREACHABLE_REPLICA_COUNT, 1],
     ]);
-    checkCaptureRoom(parseInfoReply(expectAvailable(info, 'INFO')), durationMs);
+    checkCaptureRoom(
+      parseInfoReplies(expectAvailable(info, 'INFO')),
+      durationMs,
+    );
     const { address, outputBufferBytes } = parseTarget(list);
     expectAvailable(kill, 'CLIENT KILL');
     if (address !== target.address || outputBufferBytes === undefined) {

@@ -1,5 +1,6 @@
 import { AppError } from '../errors';
 import { formatSize } from '../format';
+import { getCountedBytes } from '../server/memoryLimit';
 import { getNumberField, type InfoSections } from '../server/parseInfo';
 
 /** The capture is killed once the server holds more than this for it. */
@@ -12,16 +13,16 @@ const MAX_EXPANSION = 4;
 /** Without `maxmemory`, the machine's memory is the limit. */
 function findFreeByteCount(info: InfoSections): number | undefined {
   const getBytes = (name: string) => getNumberField(info, name);
-  const usedBytes = getBytes('used_memory');
   const maxBytes = getBytes('maxmemory');
-  const limitBytes =
-    maxBytes === 0 ? getBytes('total_system_memory') : maxBytes;
-  if (!limitBytes || usedBytes === undefined) return undefined;
-  const countedBytes =
-    maxBytes === 0
-      ? Math.max(usedBytes, getBytes('used_memory_rss') ?? 0)
-      : usedBytes - (getBytes('mem_not_counted_for_evict') ?? 0);
-  return Math.max(0, limitBytes - countedBytes);
+  const countedBytes = getCountedBytes(info);
+  if (maxBytes === undefined || countedBytes === undefined) return undefined;
+  if (maxBytes > 0) return Math.max(0, maxBytes - countedBytes);
+  const systemBytes = getBytes('total_system_memory');
+  const residentBytes = Math.max(
+    getBytes('used_memory') ?? 0,
+    getBytes('used_memory_rss') ?? 0,
+  );
+  return systemBytes ? Math.max(0, systemBytes - residentBytes) : undefined;
 }
 
 /** Throws unless the server could hold the whole capture, as it must if the phone reads none of it. */

@@ -1,7 +1,6 @@
-import { parseInfoReply } from '../connection/serverProfile';
 import { hasErrorCode } from '../errors';
 import type { CommandRunner } from '../resp/CommandRunner';
-import { getField } from '../server/parseInfo';
+import { getField, parseInfoReplies } from '../server/parseInfo';
 
 /** The ways in which a server can rank its keys without MONITOR. */
 export type RankingMethod = 'hotKeys' | 'frequencies';
@@ -14,7 +13,7 @@ export async function fetchRankingMethods(
     ['HOTKEYS', 'GET'],
     ['INFO', 'memory'],
   ]);
-  const policy = getField(parseInfoReply(info), 'maxmemory_policy') ?? '';
+  const policy = getField(parseInfoReplies(info), 'maxmemory_policy') ?? '';
   const methods: RankingMethod[] = [];
   if (!hasErrorCode(hotKeys, 'connection.unsupported')) methods.push('hotKeys');
   if (policy.endsWith('-lfu')) methods.push('frequencies');

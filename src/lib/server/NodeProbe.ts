@@ -1,11 +1,15 @@
 import { type Denial, parseAclLog } from '../access/aclLog';
-import { decodeUtf8 } from '../bytes/byteString';
 import { LIBRARY_NAME } from '../connection/clientIdentification';
 import type { CommandRunner } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
-import { expectBytes, isUnavailable, type RespReply } from '../resp/reply';
+import { isUnavailable, type RespReply } from '../resp/reply';
 import { getClockMs, parseErrorCounts } from './NodeSample';
-import { getField, type InfoSections, parseInfo } from './parseInfo';
+import {
+  expectInfo,
+  getField,
+  type InfoSections,
+  parseInfo,
+} from './parseInfo';
 import { hasUnusedBacklog, parseReplication } from './replication';
 import { type RawSlowLogEntry, readSlowLogEntry } from './slowLog';
 
@@ -58,7 +62,7 @@ export class NodeProbe {
       this.isCluster ? this.runOptional(['CLUSTER', 'INFO']) : undefined,
       this.node.runBatch([['INFO']]),
     ]);
-    const info = parseInfo(decodeUtf8(expectBytes(infoReply)));
+    const info = expectInfo(infoReply);
     const clockMs = getClockMs(info, Date.now());
     const [hasOrphanedBacklog] = await Promise.all([
       this.checkBacklog(info),

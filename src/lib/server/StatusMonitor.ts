@@ -55,7 +55,7 @@ export class StatusMonitor {
   }
 
   private async readNodes(): Promise<PollResult> {
-    const isCluster = this.session.state.profile?.mode === 'cluster';
+    const { isCluster } = this.session;
     // Screens and Check all share each request, so none of them aborts it.
     this.reader ??= new StatusReader(
       this.session.createReader(new AbortController().signal),

@@ -5,14 +5,13 @@ import {
   encodeUtf8,
 } from '../bytes/byteString';
 import type { Endpoint } from '../connection/Connector';
-import { parseInfoReply } from '../connection/serverProfile';
 import type { Session } from '../connection/Session';
 import { type CommandRunner, runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import { expectBytes, expectNumber } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 import { runTaskInSlices, type Task } from '../task';
-import { getNumberField } from './parseInfo';
+import { getNumberField, parseInfoReplies } from './parseInfo';
 
 /** The list of this many clients is below 1 MB, and takes the server a few milliseconds. */
 export const MAX_LISTED_CLIENT_COUNT = 2000;
@@ -124,7 +123,7 @@ export async function fetchClientCount(
   node: CommandRunner,
 ): Promise<number | undefined> {
   const [reply] = await node.runBatch([['INFO', 'clients']]);
-  return getNumberField(parseInfoReply(reply), 'connected_clients');
+  return getNumberField(parseInfoReplies(reply), 'connected_clients');
 }
 
 /** Where the server denies CLIENT SETNAME, only the socket that reads the list is marked as own. */

@@ -1,16 +1,14 @@
-import { decodeUtf8 } from '../bytes/byteString';
 import type { CommandExecutor } from '../connection/CommandExecutor';
 import { AppError } from '../errors';
 import { groupBy } from '../groupBy';
 import { runCommand } from '../resp/CommandRunner';
-import { expectBytes } from '../resp/reply';
-import { sumKnown } from './metrics';
 import {
+  expectInfo,
   type InfoSections,
-  parseInfo,
   parseInfoAttributes,
   parseNumber,
 } from './parseInfo';
+import { sumKnown } from './sumKnown';
 
 /** A figure is undefined if a node does not report it. */
 export interface DatabaseStats {
@@ -77,9 +75,7 @@ export async function fetchKeyspace(
       .listPrimaries()
       .map((node) => runCommand(node, ['INFO', 'keyspace'])),
   );
-  const databases = sumKeyspaces(
-    replies.map((reply) => parseInfo(decodeUtf8(expectBytes(reply)))),
-  );
+  const databases = sumKeyspaces(replies.map((reply) => expectInfo(reply)));
   if (databases) return databases;
   throw new AppError('connection.unsupported', 'INFO has no keyspace section');
 }

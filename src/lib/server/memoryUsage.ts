@@ -1,5 +1,5 @@
-import { sumKnown } from './metrics';
 import { getNumberField, type InfoSections } from './parseInfo';
+import { sumKnown } from './sumKnown';
 
 export const MEMORY_PARTS = [
   'data',

@@ -1,28 +1,19 @@
+import { getCountedBytes } from './memoryLimit';
 import { getNumberField, type InfoSections } from './parseInfo';
+import { sumKnown } from './sumKnown';
 
 /** A figure is undefined if the server does not report it. */
 export interface Metrics {
   opsPerSecond?: number;
   usedMemoryBytes?: number;
-  /** The part of `usedMemoryBytes` that does not count toward the limit, such as replicas' buffers. */
-  exemptMemoryBytes?: number;
+  /** The part of `usedMemoryBytes` that counts toward the limit. */
+  countedMemoryBytes?: number;
   /** 0 if a node has no limit. */
   maxMemoryBytes?: number;
   clientCount?: number;
   maxClientCount?: number;
   /** The shortest uptime of the nodes. */
   uptimeSeconds?: number;
-}
-
-/** Returns the sum, or undefined if there is no value or one is unknown. */
-export function sumKnown(
-  values: readonly (number | undefined)[],
-): number | undefined {
-  const knownValues = values.filter((value) => value !== undefined);
-  const isComplete = values.length > 0 && knownValues.length === values.length;
-  return isComplete
-    ? knownValues.reduce((sum, value) => sum + value)
-    : undefined;
 }
 
 /** Returns the metrics of one node, or the totals of several. */
@@ -36,7 +27,7 @@ export function sumMetrics(infos: readonly InfoSections[]): Metrics {
   return {
     opsPerSecond: sumKnown(listValues('instantaneous_ops_per_sec')),
     usedMemoryBytes: sumKnown(listValues('used_memory')),
-    exemptMemoryBytes: sumKnown(listValues('mem_not_counted_for_evict')),
+    countedMemoryBytes: sumKnown(infos.map(getCountedBytes)),
     maxMemoryBytes: limits.includes(0) ? 0 : sumKnown(limits),
     clientCount: sumKnown(listValues('connected_clients')),
     maxClientCount: sumKnown(listValues('maxclients')),
@@ -46,11 +37,10 @@ export function sumMetrics(infos: readonly InfoSections[]): Metrics {
 
 /** The used share of the memory limit, or undefined without a known limit. */
 export function getMemoryFraction({
-  usedMemoryBytes,
-  exemptMemoryBytes = 0,
+  countedMemoryBytes,
   maxMemoryBytes,
 }: Metrics): number | undefined {
-  return usedMemoryBytes === undefined || !maxMemoryBytes
+  return countedMemoryBytes === undefined || !maxMemoryBytes
     ? undefined
-    : (usedMemoryBytes - exemptMemoryBytes) / maxMemoryBytes;
+    : countedMemoryBytes / maxMemoryBytes;
 }

@@ -1,3 +1,6 @@
+import { decodeUtf8 } from '../bytes/byteString';
+import { expectBytes, type RespReply } from '../resp/reply';
+
 /** INFO fields by lower-case section name, in the server's order. */
 export type InfoSections = Map<string, Map<string, string>>;
 
@@ -21,6 +24,21 @@ export function parseInfo(text: string): InfoSections {
     sections.set(sectionName, fields);
   }
   return sections;
+}
+
+/** Parses the replies to INFO commands as one. An error reply adds no section. */
+export function parseInfoReplies(
+  ...replies: (RespReply | undefined)[]
+): InfoSections {
+  const texts = replies.filter((reply) => typeof reply === 'string');
+  return parseInfo(texts.map(decodeUtf8).join('\n'));
+}
+
+/** Like `parseInfoReplies`, but throws an error reply. */
+export function expectInfo(
+  ...replies: (RespReply | undefined)[]
+): InfoSections {
+  return parseInfoReplies(...replies.map(expectBytes));
 }
 
 /** Searches every section, since compatible servers arrange the fields differently. */

@@ -1,6 +1,6 @@
 import type { LookupCounts } from '../scan/OwnLookups';
-import { sumKnown } from './metrics';
 import type { CounterName, NodeSample } from './NodeSample';
+import { sumKnown } from './sumKnown';
 
 const RATE_WINDOW_MS = 10_000;
 const HIT_RATE_WINDOW_MS = 60_000;

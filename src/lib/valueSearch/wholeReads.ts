@@ -8,6 +8,7 @@ import {
   type RespReply,
 } from '../resp/reply';
 import type { KnownKeyType } from '../values/keyTypes';
+import { parseStreamEntry, splitPairs } from '../values/rows/plainRead';
 
 /** The largest string or JSON document that is searched. */
 export const MAX_DOCUMENT_BYTE_COUNT = 1024 * 1024;
@@ -27,20 +28,6 @@ const parseDocument = (reply: RespReply) =>
 const parseMembers = (reply: RespReply) =>
   expectBytesArray(reply).map((member) => [member]);
 
-function parseFields(reply: RespReply): ElementTexts[] {
-  const texts = expectBytesArray(reply);
-  return Array.from({ length: texts.length / 2 }, (_, index) =>
-    texts.slice(2 * index, 2 * index + 2),
-  );
-}
-
-function parseEntries(reply: RespReply): ElementTexts[] {
-  return expectArray(reply).map((entry) => {
-    const [id, pairs] = expectArray(entry);
-    return [expectBytes(id), ...expectBytesArray(pairs)];
-  });
-}
-
 export const WHOLE_READS: Record<KnownKeyType, WholeRead> = {
   string: {
     createCommand: (key) => ['GETRANGE', key, 0, MAX_DOCUMENT_BYTE_COUNT],
@@ -52,7 +39,7 @@ export const WHOLE_READS: Record<KnownKeyType, WholeRead> = {
   },
   hash: {
     createCommand: (key) => ['HGETALL', key],
-    parseElements: parseFields,
+    parseElements: (reply) => splitPairs(expectBytesArray(reply)),
   },
   list: {
     createCommand: (key) => ['LRANGE', key, 0, -1],
@@ -68,6 +55,6 @@ export const WHOLE_READS: Record<KnownKeyType, WholeRead> = {
   },
   stream: {
     createCommand: (key) => ['XRANGE', key, '-', '+'],
-    parseElements: parseEntries,
+    parseElements: (reply) => expectArray(reply).map(parseStreamEntry),
   },
 };

@@ -105,7 +105,7 @@ export class Writer {
   /** If the link ends, one node's share of a request can be unsent while another's has run. */
   private canBePartlySent(scope: WriteScope, error: unknown): boolean {
     return (
-      this.session.state.profile?.mode === 'cluster' &&
+      this.session.isCluster &&
       scope !== 'any' &&
       scope.length > 1 &&
       hasErrorCode(error, 'connection.notConnected')

@@ -36,10 +36,8 @@ export function invalidateOnChanges(
 ): void {
   const { id } = session;
   const { invalidateTags } = serverApi.util;
-  let connectCount = 0;
-  session.stateChanges.subscribe((state) => {
-    if (state.connectCount === connectCount) return;
-    connectCount = state.connectCount;
+  session.stateChanges.subscribe(({ status }) => {
+    if (status !== 'connected') return;
     dispatch(invalidateTags([{ type: 'Connect', id }]));
   });
   session.keyChanges.subscribe((change) =>

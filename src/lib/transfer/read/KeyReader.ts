@@ -2,10 +2,9 @@ import type { KeyFailure } from '../../bulk/KeyOutcomeCounter';
 import type { ByteString } from '../../bytes/byteString';
 import { NodeFailure } from '../../cluster/NodeFailure';
 import type { CommandExecutor } from '../../connection/CommandExecutor';
-import { formatEndpoint } from '../../connection/Connector';
+import { groupByNode } from '../../connection/groupByNode';
 import type { Session } from '../../connection/Session';
 import { AppError, type ErrorInfo } from '../../errors';
-import { groupBy } from '../../groupBy';
 import { isStateError, ServerError } from '../../resp/reply';
 import { KeyMetadataReader } from '../../scan/KeyMetadataReader';
 import { isKnownKeyType } from '../../values/keyTypes';
@@ -87,22 +86,10 @@ export class KeyReader {
     this.largeKeys.close();
   }
 
-  private groupByNode<Item>(
-    items: readonly Item[],
-    getKey: (item: Item) => ByteString,
-  ) {
-    const locateItem = (item: Item) => this.executor.locateKey(getKey(item));
-    const groups = groupBy(items, (item) => formatEndpoint(locateItem(item)));
-    return [...groups.values()].map((group) => ({
-      endpoint: locateItem(group[0]),
-      group,
-    }));
-  }
-
   private async readMetadata(keys: readonly ByteString[]) {
     const keysByNode = await Promise.all(
-      this.groupByNode(keys, (key) => key).map(({ endpoint, group }) =>
-        this.metadata.read(group, this.executor.forNode(endpoint)),
+      groupByNode(this.executor, keys, (key) => key).map(({ node, items }) =>
+        this.metadata.read(items, node),
       ),
     );
     return keysByNode.flat();
@@ -113,12 +100,10 @@ export class KeyReader {
     const repliesByKey = await this.executor.runForKeys(
       batch.map((item) => ({ key: item.key, commands: listWholeReads(item) })),
     );
-    for (const { endpoint, group } of this.groupByNode(
-      batch,
-      ({ key }) => key,
-    )) {
-      const hitCount = group.flatMap(listWholeReads).length;
-      this.session.ownLookups.add(endpoint, { hitCount });
+    const groups = groupByNode(this.executor, batch, ({ key }) => key);
+    for (const { node, items } of groups) {
+      const hitCount = items.flatMap(listWholeReads).length;
+      this.session.ownLookups.add(node.endpoint, { hitCount });
     }
 
     const result: ReadResult = { parts: [], failures: [] };

@@ -67,7 +67,7 @@ export class KeyStager {
   ) {}
 
   prepare(planned: PlannedKey): StagedKey {
-    const isCluster = this.writer.session.state.profile?.mode === 'cluster';
+    const { isCluster } = this.writer.session;
     const name = createStagingName(planned.outline.key, isCluster);
     return { ...planned, name, phase: 'unwritten' };
   }

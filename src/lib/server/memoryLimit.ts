@@ -1,0 +1,21 @@
+import { sumKeyspaces } from './keyspace';
+import { getField, getNumberField, type InfoSections } from './parseInfo';
+
+/** The memory that counts toward `maxmemory`, which replicas' buffers do not. Undefined without `used_memory`. */
+export function getCountedBytes(info: InfoSections): number | undefined {
+  const usedBytes = getNumberField(info, 'used_memory');
+  const exemptBytes = getNumberField(info, 'mem_not_counted_for_evict') ?? 0;
+  return usedBytes === undefined ? undefined : usedBytes - exemptBytes;
+}
+
+/** What the server does at `maxmemory`. `lacksTtl` evicts only keys with a TTL, and has none. */
+export function getLimitBehavior(info: InfoSections) {
+  const policy = getField(info, 'maxmemory_policy');
+  if (policy === undefined) return 'unknown';
+  if (policy === 'noeviction') return 'refuses';
+  if (!policy.startsWith('volatile')) return 'evictsAny';
+  const hasNoTtl = sumKeyspaces([info])?.every(
+    ({ expiringKeyCount }) => expiringKeyCount === 0,
+  );
+  return hasNoTtl ? 'lacksTtl' : 'evictsExpiring';
+}
