@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { GroupedConnectionList } from '../../../components/connections/GroupedConnectionList';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -25,8 +26,15 @@ export function ConnectionList({
 }: ConnectionListProps) {
   const dispatch = useAppDispatch();
   const actions = useConnectionActions();
-  const checks = useAppSelector((state) => state.health.checks);
   const [isFiltered, setIsFiltered] = useState(false);
+  // Each row selects its own check, so that a result renders one row and not the list.
+  const attentionIds = useAppSelector(
+    ({ health: { checks } }) =>
+      isFiltered
+        ? Object.keys(checks).filter((id) => isUnhealthyOrFailed(checks[id]))
+        : [],
+    shallowEqual,
+  );
   const [openRowId, setOpenRowId] = useState<string>();
   const [nowMs, setNowMs] = useState(Date.now);
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
@@ -34,17 +42,14 @@ export function ConnectionList({
     dispatch(checkAllConnections()),
   );
 
-  const filteredGroups = useMemo(
-    () =>
-      groups.flatMap((group) => {
-        const connections = group.connections.filter(({ id }) =>
-          isUnhealthyOrFailed(checks[id]),
-        );
-        return connections.length > 0 ? [{ ...group, connections }] : [];
-      }),
-    [groups, checks],
-  );
-  const appliesFilter = isFiltered && !isSearching && filteredGroups.length > 0;
+  const filteredGroups = useMemo(() => {
+    const ids = new Set(attentionIds);
+    return groups.flatMap((group) => {
+      const connections = group.connections.filter(({ id }) => ids.has(id));
+      return connections.length > 0 ? [{ ...group, connections }] : [];
+    });
+  }, [groups, attentionIds]);
+  const appliesFilter = !isSearching && filteredGroups.length > 0;
   const shownGroups = appliesFilter ? filteredGroups : groups;
 
   const setRowOpen = (id: string, isOpen: boolean) => {
@@ -70,7 +75,6 @@ export function ConnectionList({
         renderRow={(connection) => (
           <ConnectionRow
             connection={connection}
-            check={checks[connection.id]}
             actions={actions}
             nowMs={nowMs}
             isOpen={openRowId === connection.id}

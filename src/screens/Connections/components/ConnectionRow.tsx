@@ -12,7 +12,6 @@ import { ConnectionListRow } from '../../../components/connections/ConnectionLis
 import { StatusDot, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { Connection } from '../../../lib/connection/Connection';
-import type { HealthCheck } from '../../../lib/findings/checkHealth';
 import { formatRelativeTime } from '../../../lib/format';
 import { describeHealth } from '../describeHealth';
 import type { ConnectionActions } from '../hooks/useConnectionActions';
@@ -24,8 +23,6 @@ const LEADING_WIDTH = 54;
 
 interface ConnectionRowProps {
   connection: Connection;
-  /** Null while Check all waits for this server, and undefined if it has not included it. */
-  check?: HealthCheck | null;
   actions: ConnectionActions;
   nowMs: number;
   /** Whether its swipe actions show. The list keeps this, since rows are recycled. */
@@ -35,7 +32,6 @@ interface ConnectionRowProps {
 
 export function ConnectionRow({
   connection,
-  check,
   actions,
   nowMs,
   isOpen,
@@ -46,6 +42,8 @@ export function ConnectionRow({
   const status = useAppSelector(({ session }) =>
     session.active?.connectionId === connection.id ? session.status : 'idle',
   );
+  // Null while Check all waits for this server, and undefined if it has not included it.
+  const check = useAppSelector(({ health }) => health.checks[connection.id]);
 
   const rowOffset = useSharedValue(0);
   // The name stays in view, so that the user sees which connection the actions apply to.
