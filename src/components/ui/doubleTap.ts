@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 export const DOUBLE_TAP_INTERVAL_MS = 400;
 /** In points. */
-const DOUBLE_TAP_DISTANCE = 32;
+export const DOUBLE_TAP_DISTANCE = 32;
 
 let lastTap = { x: 0, y: 0, timeMs: -Infinity };
 
