@@ -23,12 +23,12 @@ import {
   type SortOrder,
 } from '../../../lib/browser/sortNames';
 import { selectIsConnected } from '../../../store/selectors';
-import { useLayout } from '../../../theme';
 
 interface BrowserHeaderProps {
   browser: KeyBrowser;
   query: KeyQuery;
   hasKeys: boolean;
+  hasNewKeyButton: boolean;
   canSort: boolean;
   order: SortOrder;
   onOrderChange: (order: SortOrder) => void;
@@ -41,6 +41,7 @@ export const BrowserHeader = memo(function BrowserHeader({
   browser,
   query,
   hasKeys,
+  hasNewKeyButton,
   canSort,
   order,
   onOrderChange,
@@ -52,7 +53,6 @@ export const BrowserHeader = memo(function BrowserHeader({
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const showMenu = useMenu();
-  const { isWide } = useLayout();
   const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
 
@@ -121,7 +121,7 @@ export const BrowserHeader = memo(function BrowserHeader({
             label={t(isTree ? 'showList' : 'showTree')}
             onPress={() => onTreeChange(!isTree)}
           />
-          {isWide && (
+          {hasNewKeyButton && (
             <IconButton
               icon={Plus}
               label={t('newKey')}

@@ -14,11 +14,12 @@ import {
   type SortOrder,
 } from '../../../lib/browser/sortNames';
 import type { PatternRules } from '../../../lib/patterns/PatternRules';
+import { isUnfiltered } from '../../../lib/scan/ScanFilter';
 import { useLayout } from '../../../theme';
 import { useKeyBrowser } from '../hooks/useKeyBrowser';
 import { useKeySelection } from '../hooks/useKeySelection';
 import { BrowserHeader } from './BrowserHeader';
-import { CoverageBar, CoverageNotices } from './CoverageBar';
+import { CoverageBar, ListErrorNotice } from './CoverageBar';
 import { KeyRowList } from './KeyRowList';
 import { PatternField } from './PatternField';
 import { SelectionBar } from './SelectionBar';
@@ -55,7 +56,12 @@ export function BrowserPane({
   const [chosenOrder, setOrder] = useState<SortOrder>('scan');
   const canSort = state.names.length <= MAX_SORTED_KEY_COUNT;
   const order = canSort ? chosenOrder : 'scan';
-  const hasFab = !isWide && selectedNames === undefined;
+  // The floating button would cover the buttons of a search's empty state.
+  const hasNoResult =
+    state.names.length === 0 &&
+    state.activity === 'idle' &&
+    (state.error !== undefined || !isUnfiltered(state.query));
+  const hasFab = !isWide && !hasNoResult && selectedNames === undefined;
 
   const searchKeys = useCallback(
     (text: string, type?: string, rules?: PatternRules) => {
@@ -106,6 +112,7 @@ export function BrowserPane({
           browser={browser}
           query={state.query}
           hasKeys={state.names.length > 0}
+          hasNewKeyButton={!hasFab}
           canSort={canSort}
           order={order}
           onOrderChange={setOrder}
@@ -122,7 +129,7 @@ export function BrowserPane({
       />
       <TypeChips selectedType={state.query.type} onSelect={searchType} />
       <CoverageBar browser={browser} state={state} order={order} />
-      <CoverageNotices browser={browser} state={state} />
+      <ListErrorNotice browser={browser} state={state} />
       <KeyRowList
         browser={browser}
         state={state}

@@ -14,7 +14,7 @@ import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { SortOrder } from '../../../lib/browser/sortNames';
 import { getScannedFraction } from '../../../lib/scan/NodeCursor';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing, TOUCH_TARGET } from '../../../theme';
+import { spacing, TOUCH_TARGET, useLayout } from '../../../theme';
 import { describeCoverage } from '../describeCoverage';
 
 interface CoverageBarProps {
@@ -30,11 +30,14 @@ export function CoverageBar({
 }: CoverageBarProps & { order: SortOrder }) {
   const { t } = useTranslation('browser');
   const isConnected = useAppSelector(selectIsConnected);
+  const { isLargeText } = useLayout();
   const { activity, coverage, extent, names, error, query, isOutdated } = state;
   const isIdle = activity === 'idle';
   const isSearching = activity === 'searching';
   const isEmpty = names.length === 0;
   if (isEmpty && error) return null;
+  // The list's empty state says the same.
+  if (isEmpty && isIdle && query.exactName !== undefined) return null;
 
   const isWaiting = isEmpty && !isIdle && coverage.scannedKeyCount === 0;
   // An empty, idle list offers the search in its own message.
@@ -48,8 +51,15 @@ export function CoverageBar({
     order === 'scan' ? counts : t(`sort.label.${order}`, { coverage: counts });
 
   return (
-    <View style={styles.bar}>
-      <Text variant="caption" color="secondaryText" style={styles.label}>
+    <View style={[styles.bar, isLargeText && styles.wrappingBar]}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        style={[
+          styles.label,
+          isLargeText ? styles.wholeLabel : styles.flexibleLabel,
+        ]}
+      >
         {isWaiting ? t('coverage.loading') : label}
       </Text>
       {activity === 'refreshing' && <Spinner />}
@@ -81,37 +91,37 @@ export function CoverageBar({
   );
 }
 
-/** Why the rows are not all that they should be. */
-export function CoverageNotices({ browser, state }: CoverageBarProps) {
+/** Heads the list and scrolls with it, since the coverage line repeats that the list is partial. */
+export function PartialListNotice({ browser, state }: CoverageBarProps) {
   const { t } = useTranslation(['browser', 'common']);
   const isConnected = useAppSelector(selectIsConnected);
   const { unreachableNodes } = state.coverage;
-  const refreshList = () => browser.refresh();
-  // The header's banner already explains a lost connection.
-  if (!isConnected) return null;
-
+  if (!isConnected || unreachableNodes.length === 0) return null;
   return (
-    <>
-      {unreachableNodes.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('unreachable.title')}
-          message={t('unreachable.message', {
-            count: unreachableNodes.length,
-            nodes: unreachableNodes.map(markCode).join(', '),
-          })}
-          action={{ label: t('common:retry'), onPress: refreshList }}
-          style={styles.notice}
-        />
-      )}
-      {state.error && state.names.length > 0 && (
-        <ErrorNotice
-          error={state.error}
-          onRetry={refreshList}
-          style={styles.notice}
-        />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      title={t('unreachable.title')}
+      message={t('unreachable.message', {
+        count: unreachableNodes.length,
+        nodes: unreachableNodes.map(markCode).join(', '),
+      })}
+      action={{ label: t('common:retry'), onPress: () => browser.refresh() }}
+      style={styles.partialNotice}
+    />
+  );
+}
+
+/** Why further rows could not be loaded. */
+export function ListErrorNotice({ browser, state }: CoverageBarProps) {
+  const isConnected = useAppSelector(selectIsConnected);
+  // The header's banner already explains a lost connection.
+  if (!isConnected || !state.error || state.names.length === 0) return null;
+  return (
+    <ErrorNotice
+      error={state.error}
+      onRetry={() => browser.refresh()}
+      style={styles.errorNotice}
+    />
   );
 }
 
@@ -124,12 +134,16 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginTop: -spacing.xs,
   },
-  label: { flex: 1, paddingLeft: spacing.xs, marginVertical: spacing.sm },
+  wrappingBar: { flexWrap: 'wrap', rowGap: 0 },
+  label: { paddingLeft: spacing.xs },
+  flexibleLabel: { flex: 1, marginVertical: spacing.sm },
+  wholeLabel: { flexGrow: 1, flexShrink: 1, marginVertical: 6 },
   progress: {
     position: 'absolute',
     left: spacing.xs,
     right: spacing.xs,
     bottom: 5,
   },
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  partialNotice: { marginBottom: spacing.md },
+  errorNotice: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -9,7 +10,6 @@ import {
   ErrorState,
   markCode,
   SkeletonRows,
-  Text,
 } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useCanWrite } from '../../../hooks/useCanWrite';
@@ -45,23 +45,29 @@ export function EmptyList({ browser, state, onSearch }: EmptyListProps) {
   if (activity !== 'idle')
     return <SkeletonRows rowCount={isExactName ? 1 : 9} />;
 
+  if (error && isDenial(error) && !isExactName) {
+    return (
+      <EmptyState
+        isInline
+        icon={ShieldX}
+        iconColor="secondaryText"
+        title={t('empty.scanDeniedTitle')}
+        message={t('empty.scanDeniedHint')}
+        detail={error.detail}
+      />
+    );
+  }
+
   if (error) {
     const isDenied = isDenial(error);
-    const deniedTitle = isExactName ? undefined : t('empty.scanDeniedTitle');
     return (
       <ErrorState
         isInline
         error={error}
         isDenied={isDenied}
-        title={isDenied ? deniedTitle : t('empty.loadFailedTitle')}
+        title={isDenied ? undefined : t('empty.loadFailedTitle')}
         onRetry={isConnected ? () => browser.refresh() : undefined}
-      >
-        {isDenied && !isExactName && (
-          <Text variant="label" align="center">
-            {t('empty.scanDeniedHint')}
-          </Text>
-        )}
-      </ErrorState>
+      />
     );
   }
 

@@ -17,6 +17,7 @@ import { useGroupMenu } from '../hooks/useGroupMenu';
 import type { KeySelection } from '../hooks/useKeySelection';
 import { useListedRows } from '../hooks/useListedRows';
 import { useSortedNames } from '../hooks/useSortedNames';
+import { PartialListNotice } from './CoverageBar';
 import { EmptyList } from './EmptyList';
 import { GroupRow } from './GroupRow';
 import { KeyRow } from './KeyRow';
@@ -147,6 +148,9 @@ export const KeyRowList = memo(function KeyRowList({
       }}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
+      ListHeaderComponent={
+        <PartialListNotice browser={browser} state={state} />
+      }
       ListEmptyComponent={
         <EmptyList browser={browser} state={state} onSearch={onSearch} />
       }

@@ -1,12 +1,10 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, ButtonRow } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDeleteKeys } from '../../../components/write/useDeleteKeys';
 import { useSelectionTtlJob } from '../../../components/bulk/useSelectionTtlJob';
 import { useCanWrite } from '../../../hooks/useCanWrite';
+import { useHiddenSectionBar } from '../../../hooks/useHiddenSectionBar';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import type { ByteString } from '../../../lib/bytes/byteString';
 
@@ -29,27 +27,28 @@ export function SelectionBar({ selectedNames, onDone }: SelectionBarProps) {
     },
   );
   const isDisabled = !canWrite || isPending || selectedNames.size === 0;
+  useHiddenSectionBar(true);
 
   return (
     <BottomBar>
-      <Button
-        variant="secondary"
-        icon={ArrowRightLeft}
-        label={t('transfer:open')}
-        isDisabled={isPending || selectedNames.size === 0}
-        onPress={() => openSection('Transfer', { keys: [...selectedNames] })}
-      />
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={Timer}
+          size="small"
+          label={t('transfer:open')}
+          isDisabled={isPending || selectedNames.size === 0}
+          onPress={() => openSection('Transfer', { keys: [...selectedNames] })}
+        />
+        <Button
+          variant="secondary"
+          size="small"
           label={t('selection.setTtl')}
           isDisabled={isDisabled}
           onPress={() => run(setTtl)}
         />
         <Button
           variant="dangerSecondary"
-          icon={Trash2}
+          size="small"
           label={t('common:delete')}
           isDisabled={isDisabled}
           onPress={() => run(deleteKeys)}
