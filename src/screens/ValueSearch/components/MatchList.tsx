@@ -39,24 +39,26 @@ function SearchSummary({ state, onRetry }: Omit<MatchListProps, 'text'>) {
       {error && (
         <ErrorNotice title={t('failed')} error={error} onRetry={onRetry} />
       )}
-      <Card>
-        <StatRow>
-          <Stat
-            value={formatCount(matches.length)}
-            label={t('matches', { count: matches.length })}
-          />
-          <Stat
-            value={formatCount(searchedKeyCount)}
-            label={t('searched', { count: searchedKeyCount })}
-          />
-          <Stat value={formatSize(state.byteCount)} label={t('read')} />
-        </StatRow>
-        {skippedCount > 0 && (
-          <Text variant="caption" color="accentText">
-            {t('skipped.summary', { count: skippedCount })}
-          </Text>
-        )}
-      </Card>
+      {(!error || searchedKeyCount > 0) && (
+        <Card>
+          <StatRow>
+            <Stat
+              value={formatCount(matches.length)}
+              label={t('matches', { count: matches.length })}
+            />
+            <Stat
+              value={formatCount(searchedKeyCount)}
+              label={t('searched', { count: searchedKeyCount })}
+            />
+            <Stat value={formatSize(state.byteCount)} label={t('read')} />
+          </StatRow>
+          {skippedCount > 0 && (
+            <Text variant="caption" color="accentText">
+              {t('skipped.summary', { count: skippedCount })}
+            </Text>
+          )}
+        </Card>
+      )}
       {(status === 'cancelled' || status === 'limitReached') && (
         <Notice message={t(`status.${status}`, { limit: MAX_MATCH_COUNT })} />
       )}

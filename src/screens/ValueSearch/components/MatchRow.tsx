@@ -11,7 +11,7 @@ import {
 } from '../../../components/ui';
 import { formatName } from '../../../lib/bytes/nameText';
 import type { ValueMatch } from '../../../lib/valueSearch/SearchResults';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 
 const MAX_ELEMENT_NAME_BYTE_COUNT = 24;
 
@@ -22,6 +22,7 @@ export const MatchRow = memo(function MatchRow({
 }) {
   const { t } = useTranslation('valueSearch');
   const navigation = useNavigation();
+  const { isLargeText } = useLayout();
   const location =
     elementName === undefined
       ? ''
@@ -35,13 +36,17 @@ export const MatchRow = memo(function MatchRow({
         navigation.navigate('KeyDetail', { keyName: key, keyType: type })
       }
       title={
-        <View style={styles.title}>
+        <View style={[styles.title, isLargeText && styles.wrappingTitle]}>
           <TypeBadge type={type} />
           <KeyName name={key} />
         </View>
       }
       subtitle={
-        <Text variant="dataSmall" color="secondaryText" numberOfLines={3}>
+        <Text
+          variant="dataSmall"
+          color="secondaryText"
+          numberOfLines={isLargeText ? 6 : 3}
+        >
           {isDecoded && <Span weight="medium">{t('decoded')} · </Span>}
           {location}
           {before}
@@ -62,4 +67,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
+  wrappingTitle: { flexWrap: 'wrap', rowGap: spacing.xs },
 });

@@ -12,12 +12,13 @@ import {
 import { formatName } from '../../../lib/bytes/nameText';
 import { formatSize } from '../../../lib/format';
 import type { SearchTotals } from '../../../lib/valueSearch/SearchResults';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 
 /** The keys that were too large to search whole. Each opens, where it can be searched on its own. */
 export function SkippedKeys({ totals }: { totals: SearchTotals }) {
   const { t } = useTranslation('valueSearch');
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const { skippedKeys, skippedCount } = totals;
   if (skippedCount === 0) return null;
 
@@ -29,7 +30,7 @@ export function SkippedKeys({ totals }: { totals: SearchTotals }) {
           <ListRow
             key={key}
             aria-label={formatName(key)}
-            leading={<TypeBadge type={type} />}
+            leading={!isCompact && <TypeBadge type={type} />}
             title={<KeyName name={key} />}
             value={byteCount < Infinity ? formatSize(byteCount) : undefined}
             hasChevron

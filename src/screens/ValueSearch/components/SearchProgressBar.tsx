@@ -12,28 +12,29 @@ import {
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
-interface SearchBarProps {
+interface SearchProgressBarProps {
   search: ValueSearch;
   state: ValueSearchState;
 }
 
 /** The progress of a search that has not ended, with the way to stop it or go on. */
-export function SearchBar({ search, state }: SearchBarProps) {
+export function SearchProgressBar({ search, state }: SearchProgressBarProps) {
   const { t } = useTranslation('valueSearch');
   const isConnected = useAppSelector(selectIsConnected);
-  const { status, coverage } = state;
-  if (status !== 'running' && status !== 'budgetSpent') return null;
+  const { status, coverage, searchedKeyCount } = state;
+  // The scan counts a page only once all of its values have been searched.
+  const scannedKeyCount = Math.max(coverage.scannedKeyCount, searchedKeyCount);
 
   return (
-    <BottomBar>
+    <BottomBar isNarrow>
       <View style={styles.row}>
         <View style={styles.status}>
           <Text variant="caption" color="secondaryText">
-            {t(`status.${status}`)}
+            {t(status === 'running' ? 'status.running' : 'status.budgetSpent')}
           </Text>
           <ProgressBar
             label={t('progress')}
-            progress={getScannedFraction(coverage) ?? 0}
+            progress={getScannedFraction({ ...coverage, scannedKeyCount }) ?? 0}
           />
         </View>
         {status === 'running' ? (
