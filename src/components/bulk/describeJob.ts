@@ -12,6 +12,16 @@ import { markBold, markCode } from '../ui';
 
 export type OutcomeName = keyof OutcomeCounts | 'unsent';
 
+const OUTCOME_NAMES: readonly OutcomeName[] = [
+  'succeeded',
+  'missing',
+  'failed',
+  'unchanged',
+  'discarded',
+  'unknown',
+  'unsent',
+];
+
 export interface OutcomeDescription {
   name: OutcomeName;
   count: number;
@@ -66,21 +76,16 @@ function getOutcomeLabel(job: BulkJob, name: OutcomeName): string {
   return t(`bulk:job.outcome.unchanged.${ttlOperation}`);
 }
 
-/** The outcomes that every job of this kind reports, and any other that occurred. */
+/** The successes and failures, and any other outcome that occurred. */
 export function listOutcomes(job: BulkJob): OutcomeDescription[] {
   const { report } = job;
   const counts = {
     ...report.counts,
     unsent: report.status === 'running' ? 0 : getUnsentCount(report),
   };
-  const regularNames: OutcomeName[] =
-    job.kind === 'batch'
-      ? ['succeeded', 'failed']
-      : ['succeeded', 'missing', 'failed'];
-  const occasionalNames = (
-    ['unchanged', 'discarded', 'unknown', 'unsent'] as const
-  ).filter((name) => counts[name] > 0);
-  return [...regularNames, ...occasionalNames].map((name) => ({
+  return OUTCOME_NAMES.filter(
+    (name) => counts[name] > 0 || name === 'succeeded' || name === 'failed',
+  ).map((name) => ({
     name,
     count: counts[name],
     label: getOutcomeLabel(job, name),

@@ -41,7 +41,7 @@ export function CommandsEditor({ text }: { text: string }) {
   };
   const describeLength = () => {
     const limit = MAX_BATCH_LINE_COUNT;
-    if (lines.length === 0) return t('batch.hint', { limit });
+    if (lines.length === 0) return t('batch.hint');
     if (lines.length > limit) return t('batch.overLimit', { limit });
     return t('batch.lineCount', { count: lines.length });
   };

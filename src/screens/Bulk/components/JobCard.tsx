@@ -37,9 +37,9 @@ export function JobCard({ job }: { job: BulkJob }) {
   const session = useSession();
 
   const getSubject = () => {
-    if (job.kind === 'batch') return [];
+    if (job.kind === 'batch') return undefined;
     const { patternText } = job;
-    return [patternText ? markCode(patternText.trim()) : t('job.selection')];
+    return patternText ? markCode(patternText.trim()) : t('job.selection');
   };
   const target = t('job.target', { ...job.target });
 
@@ -51,7 +51,7 @@ export function JobCard({ job }: { job: BulkJob }) {
       <JobSummary
         state={getJobState(job.report)}
         title={getJobTitle(job)}
-        subtitle={[...getSubject(), target].join(' · ')}
+        subtitle={getSubject()}
         progress={describeProgress(job)}
         outcomes={listOutcomes(job)}
         onDismiss={() => dispatch(jobDismissed())}

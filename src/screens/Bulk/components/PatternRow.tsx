@@ -11,12 +11,13 @@ import {
 } from '../../../store/bulkCountThunks';
 import { selectIsJobRunning } from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 
 export function PatternRow() {
   const { t } = useTranslation('bulk');
   const dispatch = useAppDispatch();
   const workspace = useWorkspace();
+  const { isCompact } = useLayout();
   const patternText = useAppSelector((state) => state.bulk.patternText);
   const count = useAppSelector((state) => state.bulk.count);
   const isConnected = useAppSelector(selectIsConnected);
@@ -38,7 +39,7 @@ export function PatternRow() {
           isData
           isLabelHidden
           label={t('pattern')}
-          placeholder={t('patternPlaceholder')}
+          placeholder={t(isCompact ? 'pattern' : 'patternPlaceholder')}
           returnKeyType="search"
           value={patternText}
           editable={!isJobRunning}

@@ -54,7 +54,8 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
 
   return (
     <>
-      <ScreenScrollView isNarrow>
+      {/* The key returns the view to its top, where a job's card appears. */}
+      <ScreenScrollView isNarrow key={isJobRunning ? 'running' : 'idle'}>
         <PatternRow />
         {isReadOnly && <Notice message={t('readOnly')} />}
         {job && <JobCard job={job} />}
@@ -91,7 +92,7 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
       </ScreenScrollView>
       {isJobRunning && <CancelJobBar />}
       {hasMatches && isRunning(backup) && <CancelTransferBar kind="backup" />}
-      {hasMatches && !isRunning(backup) && (
+      {hasMatches && !isRunning(backup) && !isReadOnly && (
         <KeyActionBar
           kind={kind}
           keyCount={count}
