@@ -1,4 +1,4 @@
-import { Span, Text } from '../../../components/ui';
+import { HEADER_MAX_FONT_SCALE, Span, Text } from '../../../components/ui';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { getCommandPath } from '../../../lib/cli/argumentHint';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
@@ -33,7 +33,12 @@ export function ArgumentHint({ args, catalog }: ArgumentHintProps) {
     Math.min(firstPossibleIndex, activeIndex - MAX_PRECEDING_COUNT),
   );
   return (
-    <Text variant="dataSmall" color="secondaryText" numberOfLines={3}>
+    <Text
+      variant="dataSmall"
+      color="secondaryText"
+      numberOfLines={3}
+      maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+    >
       {path.join(' ')}
       {firstIndex > 0 && ' …'}
       {docs.slice(firstIndex).map(({ syntax }, offset) => {

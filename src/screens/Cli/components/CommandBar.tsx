@@ -6,6 +6,7 @@ import {
   BottomBar,
   Chip,
   ChipRow,
+  HEADER_MAX_FONT_SCALE,
   IconButton,
   Text,
 } from '../../../components/ui';
@@ -89,7 +90,11 @@ export function CommandBar({
       )}
       {canAssist && isKeyless && completions.length === 0 && <NodeChip />}
       {queuedCount !== undefined && (
-        <Text variant="caption" color="accentText">
+        <Text
+          variant="caption"
+          color="accentText"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {t('queued', { count: queuedCount })}
         </Text>
       )}

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { HighlightedInput } from '../../../components/HighlightedInput';
 import { createOutline } from '../../../components/ui/inputStyles';
 import { SyntaxText } from '../../../components/SyntaxText';
-import { Text } from '../../../components/ui';
+import { MAX_FONT_SCALE, Text } from '../../../components/ui/Text';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { highlightCommand } from '../../../lib/cli/highlight';
 import type { CliPrompt } from '../../../store/cliSlice';
@@ -19,7 +19,7 @@ import {
 import type { CommandEditor } from '../hooks/useCommandEditor';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
-const VERTICAL_PADDING = (TOUCH_TARGET - typography.data.lineHeight) / 2;
+const MAX_LARGE_TEXT_LINE_COUNT = 3;
 
 interface CommandInputProps {
   editor: CommandEditor;
@@ -35,14 +35,15 @@ function Prompt({ dbIndex, queuedCount }: CliPrompt) {
   const isInTransaction = queuedCount !== undefined;
   const labelKey = isInTransaction ? 'transactionPromptLabel' : 'promptLabel';
   return (
-    <Text
-      aria-label={t(labelKey, { dbIndex })}
-      variant="data"
-      color={isInTransaction ? 'accentText' : 'secondaryText'}
-      style={styles.prompt}
-    >
-      {`db${dbIndex}${isInTransaction ? '(TX)' : ''}›`}
-    </Text>
+    <View style={styles.prompt}>
+      <Text
+        aria-label={t(labelKey, { dbIndex })}
+        variant="data"
+        color={isInTransaction ? 'accentText' : 'secondaryText'}
+      >
+        {`db${dbIndex}${isInTransaction ? '(TX)' : ''}›`}
+      </Text>
+    </View>
   );
 }
 
@@ -56,7 +57,14 @@ export function CommandInput({
 }: CommandInputProps) {
   const { t } = useTranslation('cli');
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, fontScale } = useLayout();
+  const lineHeight =
+    typography.data.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  // One line is as tall as the Run button.
+  const padding = (TOUCH_TARGET - lineHeight) / 2;
+  const maxLineCount = isLargeText
+    ? MAX_LARGE_TEXT_LINE_COUNT
+    : MAX_VISIBLE_LINE_COUNT;
   const [isFocused, setIsFocused] = useState(false);
   const spans = highlightCommand(editor.line, catalog);
   return (
@@ -67,19 +75,26 @@ export function CommandInput({
         isInvalid && styles.invalidBox,
       ]}
     >
-      <Prompt {...prompt} />
-      <ScrollView keyboardShouldPersistTaps="always" style={styles.scrollView}>
+      {/* Large text needs the width, and the header and the bar say the same. */}
+      {!isLargeText && <Prompt {...prompt} />}
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={[
+          styles.scrollView,
+          { maxHeight: maxLineCount * lineHeight + 2 * padding },
+        ]}
+      >
         <HighlightedInput
           ref={editor.inputRef}
           {...editor.inputProps}
           aria-label={t('command')}
-          placeholder={t(isLargeText ? 'command' : 'placeholder')}
+          placeholder={t('placeholder')}
           returnKeyType="go"
           submitBehavior="submit"
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.text}
+          style={[styles.text, { paddingTop: padding, paddingBottom: padding }]}
         >
           {editor.line !== '' && <SyntaxText spans={spans} />}
         </HighlightedInput>
@@ -98,18 +113,15 @@ const useStyles = createStyles(({ colors }) => ({
   },
   focusedBox: createOutline(colors.accentStroke),
   invalidBox: createOutline(colors.dangerText),
-  prompt: { paddingLeft: spacing.md, paddingVertical: VERTICAL_PADDING },
-  scrollView: {
-    flex: 1,
-    maxHeight:
-      MAX_VISIBLE_LINE_COUNT * typography.data.lineHeight +
-      2 * VERTICAL_PADDING,
+  prompt: {
+    height: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
   },
+  scrollView: { flex: 1 },
   text: {
     ...typography.data,
     includeFontPadding: false,
-    paddingTop: VERTICAL_PADDING,
-    paddingBottom: VERTICAL_PADDING,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },

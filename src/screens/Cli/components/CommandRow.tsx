@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui';
 import type { CommandCatalog } from '../../../lib/cli/commandCatalog';
 import { highlightCommand } from '../../../lib/cli/highlight';
-import { spacing, typography } from '../../../theme';
+import { spacing, typography, useLayout } from '../../../theme';
 import { SyntaxText } from '../../../components/SyntaxText';
 
 /** The width of the prompt mark, by which replies are indented. */
@@ -19,9 +19,11 @@ interface CommandRowProps {
 }
 
 export function CommandRow({ command, catalog, trailing }: CommandRowProps) {
+  const { fontScale } = useLayout();
+  const firstLine = { minHeight: typography.data.lineHeight * fontScale };
   return (
     <View style={styles.row}>
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, firstLine]}>
         <Icon icon={ChevronRight} size={13} color="secondaryText" />
       </View>
       <SyntaxText
@@ -29,19 +31,14 @@ export function CommandRow({ command, catalog, trailing }: CommandRowProps) {
         numberOfLines={MAX_COMMAND_LINE_COUNT}
         style={styles.command}
       />
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={[styles.trailing, firstLine]}>{trailing}</View>
     </View>
   );
 }
 
-const lineBox = {
-  minHeight: typography.data.lineHeight,
-  justifyContent: 'center',
-} as const;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  prompt: { ...lineBox, width: PROMPT_WIDTH },
+  prompt: { justifyContent: 'center', width: PROMPT_WIDTH },
   command: { flex: 1 },
-  trailing: { ...lineBox, marginLeft: spacing.md },
+  trailing: { justifyContent: 'center', marginLeft: spacing.md },
 });

@@ -58,13 +58,6 @@ export const EntryRow = memo(function EntryRow({
         />
         <View style={styles.reply}>
           {entry.node !== undefined && <NodeLabel address={entry.node} />}
-          {entry.fullReplyByteCount !== undefined && (
-            <Text variant="caption" color="accentText">
-              {t('entry.tooLarge', {
-                size: formatSize(entry.fullReplyByteCount),
-              })}
-            </Text>
-          )}
           {entry.kind === 'failure' ? (
             <Text variant="label" weight="regular" color="dangerText">
               {blocks[0]?.trim()}
@@ -73,6 +66,13 @@ export const EntryRow = memo(function EntryRow({
             <SyntaxText spans={highlightReply(blocks[0] ?? '', false)} />
           )}
           {blocks.length <= 1 && isReplyPartial(item) && <PartialReplyNote />}
+          {entry.fullReplyByteCount !== undefined && !isExpanded && (
+            <Text variant="caption" color="accentText">
+              {t('entry.tooLarge', {
+                size: formatSize(entry.fullReplyByteCount),
+              })}
+            </Text>
+          )}
         </View>
       </Touchable>
       {isCollapsed && (

@@ -2,7 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  View,
+} from 'react-native';
 import { FloatingPill } from '../../../components/FloatingPill';
 import { Notice, Spinner, VirtualList } from '../../../components/ui';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
@@ -40,6 +45,7 @@ export const Transcript = memo(function Transcript({
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
   const isAtEnd = useRef(true);
   const listHeight = useRef(0);
+  const scrollOffset = useRef(0);
   // An expansion lasts until the transcript changes.
   const [expansion, setExpansion] = useState<{ id: string; items: unknown }>();
   const expandedId = expansion?.items === items ? expansion.id : undefined;
@@ -59,6 +65,16 @@ export const Transcript = memo(function Transcript({
     const hasShrunk = nativeEvent.layout.height < listHeight.current;
     listHeight.current = nativeEvent.layout.height;
     if (hasShrunk && isAtEnd.current) scrollToEnd();
+  };
+  const handleScroll = ({
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+  }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const visibleEnd = contentOffset.y + layoutMeasurement.height;
+    const isNearEnd = contentSize.height - visibleEnd < END_THRESHOLD;
+    // A growing command bar also moves the end away, so only a scroll upward leaves it.
+    const hasScrolledUp = contentOffset.y < scrollOffset.current;
+    scrollOffset.current = contentOffset.y;
+    if (isNearEnd || hasScrolledUp) isAtEnd.current = isNearEnd;
   };
   const expandEntry = useCallback(
     (id: string) => {
@@ -132,11 +148,7 @@ export const Transcript = memo(function Transcript({
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialScrollIndex}
         onLoad={scrollToEnd}
-        onScroll={({ nativeEvent }) => {
-          const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-          const visibleEnd = contentOffset.y + layoutMeasurement.height;
-          isAtEnd.current = contentSize.height - visibleEnd < END_THRESHOLD;
-        }}
+        onScroll={handleScroll}
         keyboardDismissMode="interactive"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
       />
