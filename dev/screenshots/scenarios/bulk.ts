@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import {
   openConnection,
+  openDrawer,
   openSection,
   pressButton,
   pressTab,
@@ -70,7 +71,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'empty-pattern',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page);
       await countKeys(page, '');
@@ -79,7 +79,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'counting',
-    devices: ['phone', 'tablet'],
     run: async ({ page, link }) => {
       await openBulk(page);
       link.holdReplies();
@@ -96,8 +95,15 @@ const states: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'no-matches',
+    run: async ({ page }) => {
+      await openBulk(page);
+      await countKeys(page, 'invoice:*');
+      await waitForText(page, 'keys match');
+    },
+  },
+  {
     state: 'denied',
-    devices: ['phone', 'tablet'],
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await openBulk(page);
@@ -107,7 +113,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'read-only',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page, 'Leaderboards');
       await countKeys(page, '*');
@@ -116,7 +121,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'offline',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await openBulk(page);
       await countKeys(page);
@@ -129,10 +133,19 @@ const states: Omit<Scenario, 'screen'>[] = [
   { state: 'deleting', run: holdDeletion },
   {
     state: 'drawer-progress',
-    devices: ['phone'],
     run: async (context) => {
       await holdDeletion(context);
-      await pressButton(context.page, 'Open menu');
+      await openDrawer(context.page);
+    },
+  },
+  {
+    state: 'cancelled',
+    run: async (context) => {
+      await holdDeletion(context);
+      await pressButton(context.page, 'Cancel');
+      context.link.setDelay(0);
+      context.link.releaseReplies();
+      await waitForText(context.page, 'Delete cancelled');
     },
   },
   {
@@ -163,7 +176,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'cluster-partial',
-    devices: ['phone', 'tablet'],
     prepare: seedCluster,
     run: async ({ page, ...environment }) => {
       await openBulk(page, CLUSTER_NAME);
@@ -175,7 +187,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   { state: 'ttl', run: ({ page }) => countForTtl(page) },
   {
     state: 'ttl-confirm',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await countForTtl(page);
       await pressButton(page, 'Set TTL on 1,200 keys');
@@ -184,7 +195,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'ttl-result',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await countForTtl(page);
       await pressButton(page, 'Set TTL on 1,200 keys');
@@ -231,7 +241,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'commands-reply',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       await submitBatch(page, 'HGETALL user:1001');
       await pressButton(page, /HGETALL/);
@@ -240,7 +249,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'commands-long',
-    devices: ['phone', 'tablet'],
     run: async ({ page }) => {
       const lines = Array.from(
         { length: 10_000 },

@@ -129,6 +129,15 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'cli',
+    state: 'confirm-write',
+    run: async ({ page }) => {
+      await openCli(page, 'Sessions EU');
+      await submitLine(page, 'EXPIRE session:9f2c41d07be3 60');
+      await waitForText(page, 'Run this command?');
+    },
+  },
+  {
+    screen: 'cli',
     state: 'flush',
     run: async ({ page }) => {
       await openCli(page, 'Sessions EU');

@@ -25,6 +25,13 @@ async function openTree(page: Page) {
   await pressButton(page, 'Show as tree');
 }
 
+async function selectRows(page: Page) {
+  await openList(page, 'Sessions EU');
+  await longPressElement(getRows(page).first());
+  await getRows(page).nth(2).click();
+  await waitForText(page, '2 selected');
+}
+
 const keysScenarios: Omit<Scenario, 'screen'>[] = [
   { state: 'list', run: ({ page }) => openList(page) },
   {
@@ -91,13 +98,33 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
       await waitForText(page, 'Copy pattern');
     },
   },
+  { state: 'selection', run: ({ page }) => selectRows(page) },
   {
-    state: 'selection',
+    state: 'selection-delete',
     run: async ({ page }) => {
-      await openList(page, 'Sessions EU');
-      await longPressElement(getRows(page).first());
-      await getRows(page).nth(2).click();
-      await waitForText(page, '2 selected');
+      await selectRows(page);
+      await pressButton(page, 'Delete');
+      await waitForText(page, 'Delete 2 keys?');
+    },
+  },
+  {
+    state: 'selection-ttl',
+    run: async ({ page }) => {
+      await selectRows(page);
+      await pressButton(page, 'Set TTL');
+      await pressButton(page, '1 hour');
+    },
+  },
+  {
+    state: 'load-more',
+    prepare: ({ server }) =>
+      server.seedKeys(20, (id) => ['SET', `invoice:${id}`, 'paid']),
+    run: async ({ page, link }) => {
+      await openList(page);
+      link.setDelay(400);
+      await searchKeys(page, 'invoice:*');
+      await waitForText(page, 'More matches may be');
+      await page.getByText('More matches may be').scrollIntoViewIfNeeded();
     },
   },
   {

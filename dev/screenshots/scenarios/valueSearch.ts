@@ -43,7 +43,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'running',
-    devices: ['phone'],
     run: async ({ page, link }) => {
       await openValueSearch(page);
       link.holdReplies('SCAN');
@@ -52,19 +51,29 @@ const states: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'stopped',
+    run: async ({ page, link }) => {
+      await openValueSearch(page);
+      link.holdReplies('SCAN');
+      await searchValues(page, EMAIL);
+      await pressButton(page, 'Stop');
+      link.releaseReplies();
+      await waitForText(page, 'was stopped');
+    },
+  },
+  {
     state: 'budget-spent',
-    devices: ['phone', 'small'],
     prepare: ({ server }) =>
       server.seedKeys(80, (id) => ['SETRANGE', `page:${id}`, 500_000, 'x']),
     run: async ({ page }) => {
       await openValueSearch(page);
       await searchValues(page, 'invoice-7');
-      await waitForText(page, 'Paused');
+      // The whole budget is downloaded and searched first.
+      await page.getByText('Paused').waitFor({ timeout: 60_000 });
     },
   },
   {
     state: 'no-matches',
-    devices: ['phone'],
     run: async ({ page }) => {
       await openValueSearch(page, 'Job queue');
       await searchValues(page, 'invoice-7');
@@ -73,7 +82,6 @@ const states: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'denied',
-    devices: ['phone'],
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await openValueSearch(page);
