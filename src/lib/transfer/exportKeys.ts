@@ -42,7 +42,9 @@ class KeyExport {
     failureCount: 0,
     unreachableNodes: [],
   };
-  private fraction = 0;
+  private listedKeyCount = 0;
+  /** The share of the keyspace that has been scanned. Undefined for a list of names. */
+  private scanFraction?: number;
 
   constructor(
     private readonly keyReader: KeyReader,
@@ -51,8 +53,8 @@ class KeyExport {
   ) {}
 
   async addNames(keys: readonly ByteString[]): Promise<void> {
+    this.listedKeyCount = keys.length;
     for (let offset = 0; offset < keys.length; offset += READ_KEY_COUNT) {
-      this.fraction = offset / keys.length;
       await this.addKeys(keys.slice(offset, offset + READ_KEY_COUNT));
     }
   }
@@ -65,10 +67,12 @@ class KeyExport {
     const { signal } = this.options;
     const lock = new Semaphore(1);
     const queuedKeys: ByteString[] = [];
+    this.scanFraction = 0;
     const result = await scanKeyspace(executor, {
       ...filter,
       signal,
       onBatch: async (keys) => {
+        this.listedKeyCount += keys.length;
         queuedKeys.push(...keys);
         if (queuedKeys.length < READ_KEY_COUNT) return;
         const batch = queuedKeys.splice(0, READ_KEY_COUNT);
@@ -81,7 +85,7 @@ class KeyExport {
         releaseLock();
       },
       onProgress: ({ scannedKeyCount, totalKeyCount }) => {
-        this.fraction = totalKeyCount ? scannedKeyCount / totalKeyCount : 0;
+        this.scanFraction = totalKeyCount ? scannedKeyCount / totalKeyCount : 0;
         this.reportProgress();
       },
     });
@@ -111,11 +115,15 @@ class KeyExport {
   }
 
   private reportProgress(): void {
-    const { keyCount } = this.report;
-    this.options.onProgress?.({
-      keyCount,
-      fraction: Math.min(1, this.fraction),
-    });
+    const { keyCount, failureCount } = this.report;
+    const readFraction =
+      (keyCount + failureCount) / Math.max(1, this.listedKeyCount);
+    // A scan counts for half of the work, and the reads of its matches for the rest.
+    const fraction =
+      this.scanFraction === undefined
+        ? readFraction
+        : (this.scanFraction * (1 + readFraction)) / 2;
+    this.options.onProgress?.({ keyCount, fraction: Math.min(1, fraction) });
   }
 }
 

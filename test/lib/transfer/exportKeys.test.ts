@@ -1,6 +1,9 @@
+import { asBytes } from '../../../src/lib/bytes/byteString';
+import { exportKeys } from '../../../src/lib/transfer/exportKeys';
 import { setUpServer } from '../../support/setUpServer';
 import {
   ALL_TYPES,
+  createFile,
   exportAll,
   importFile,
   listFailures,
@@ -15,6 +18,34 @@ const source = setUpServer();
 const target = setUpServer();
 
 describe('export', () => {
+  test.each([
+    ['names', { keys: ['a', 'b'].map(asBytes) }, 0.5],
+    ['a pattern', { pattern: asBytes('*') }, 0.75],
+  ])(
+    'advances the progress of %s with each read',
+    async (_name, selection, expectedFraction) => {
+      const value = 'x'.repeat(300_000);
+      await source.run('MSET', 'a', value, 'b', value);
+      const onProgress = jest.fn();
+
+      await exportKeys(
+        await openSession(source),
+        selection,
+        await createFile(),
+        {
+          ask: async () => true,
+          onProgress,
+        },
+      );
+
+      expect(onProgress).toHaveBeenCalledWith({
+        keyCount: 1,
+        fraction: expectedFraction,
+      });
+      expect(onProgress).toHaveBeenLastCalledWith({ keyCount: 2, fraction: 1 });
+    },
+  );
+
   test('writes text as text, and other bytes as base64', async () => {
     const file = await seedAndExport(source, [
       ['HSET', 'user', 'n\xc3\xa9', '\xff'],
