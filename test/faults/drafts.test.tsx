@@ -42,10 +42,15 @@ async function expectSettledDraft() {
 }
 
 describe.each([
-  ['a string', openStringEditor, ['GET', 'k']],
-  ['a hash field', openFieldEditor, ['HGET', 'k', 'f']],
-  ['a new key', openNewKeyForm, ['GET', 'k']],
-])('the draft of %s', (_name, openEditor, readCommand) => {
+  ['a string', openStringEditor, ['GET', 'k'], /but the change was made/],
+  [
+    'a hash field',
+    openFieldEditor,
+    ['HGET', 'k', 'f'],
+    /but the change was made/,
+  ],
+  ['a new key', openNewKeyForm, ['GET', 'k'], /may or may not have been made/],
+])('the draft of %s', (_name, openEditor, readCommand, expectedOutcome) => {
   async function typeDraft() {
     const app = await openEditor();
     await typeText('Value', DRAFT);
@@ -91,7 +96,7 @@ describe.each([
     await expectDraftToSave();
   });
 
-  test('is kept after a stall after the write, whose outcome is reported as unknown', async () => {
+  test('is kept after a stall after the write, with what is known of its outcome', async () => {
     const { recorder } = await typeDraft();
     recorder.holdReplies('EXEC');
     installFakeTimers();
@@ -112,7 +117,7 @@ describe.each([
       expect(screen.queryAllByLabelText(/^Loading/)).toHaveLength(0),
     );
     expect(screen.getByLabelText('Value')).toHaveDisplayValue(DRAFT);
-    expect(screen.getByText(/may or may not have been made/)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedOutcome)).toBeOnTheScreen();
     expect(
       recorder.commandNames.filter((name) => name === 'EXEC'),
     ).toHaveLength(1);

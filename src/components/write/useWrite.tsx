@@ -1,10 +1,17 @@
 import { useRef, useState } from 'react';
+import { useAppContext } from '../../contexts/AppContext';
 import { useSession } from '../../hooks/useSession';
+import type { Change, ChangeStatus } from '../../lib/changes/Change';
 import { type ErrorInfo, toErrorInfo } from '../../lib/errors';
 import { runWrite, type WriteTask } from '../../lib/write/runWrite';
 import { CANCELLED, type WriteOutcome } from '../../lib/write/WriteOutcome';
 import { type ConfirmOptions, useConfirm } from '../ui';
 import { WriteTarget } from './WriteTarget';
+
+const SETTLED_ERRORS: Partial<Record<ChangeStatus, ErrorInfo>> = {
+  applied: { code: 'connection.appliedUnanswered' },
+  notApplied: { code: 'connection.notAppliedUnanswered' },
+};
 
 export interface WriteRequest extends ConfirmOptions {
   /** Names the write in Changes, such as "Edit field". Defaults to `confirmLabel`. */
@@ -20,6 +27,7 @@ export interface WriteRequest extends ConfirmOptions {
 /** The write path as a screen uses it, with the confirmation sheet and the state of the latest write. */
 export function useWrite() {
   const session = useSession();
+  const { changeLog } = useAppContext().workspaces;
   const confirm = useConfirm();
   // State would let two presses within one frame through.
   const isRunning = useRef(false);
@@ -39,6 +47,17 @@ export function useWrite() {
       </>
     );
     return confirm({ ...options, content });
+  };
+
+  /** The error of an unknown outcome gives way to the answer, once a read has found it. */
+  const reportError = (info: ErrorInfo, change?: Change) => {
+    setError(info);
+    if (change?.status !== 'unknown') return;
+    changeLog.onSettled(change.id, ({ status }) =>
+      setError((current) =>
+        current === info ? (SETTLED_ERRORS[status] ?? info) : current,
+      ),
+    );
   };
 
   /** Never rejects. While an earlier write is under way, this one is cancelled. */
@@ -61,7 +80,7 @@ export function useWrite() {
     );
     isRunning.current = false;
     setIsPending(false);
-    if (outcome.error) setError(toErrorInfo(outcome.error));
+    if (outcome.error) reportError(toErrorInfo(outcome.error), outcome.change);
     return outcome;
   };
 
