@@ -92,6 +92,20 @@ test('a declined write on production is not sent and stays in the field', async 
   expect(app.recorder.commandNames).not.toContain('DEL');
 });
 
+test.each([
+  ['DEL k', 'It can change data in db 0.'],
+  ['SWAPDB 1 2', 'It can change the server, or data in any database.'],
+])(
+  'the confirmation of %s says what it can change',
+  async (line, expectedText) => {
+    await renderCli({ server, connection: { group: 'production' } });
+
+    await submitCommand(line);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('a read-only connection refuses a write and runs a read', async () => {
   await renderCli({ server, connection: { isReadOnly: true } });
 

@@ -43,7 +43,10 @@ export function useCommandRequest(catalog: CommandCatalog) {
     const context = node && isFlush ? 'node' : undefined;
     return {
       title: t(`confirm.${topic}.title`, { dbIndex, context }),
-      message: t(`confirm.${topic}.message`, { dbIndex, context }),
+      message:
+        topic === 'write' && isKeyless
+          ? t('confirm.write.keylessMessage')
+          : t(`confirm.${topic}.message`, { dbIndex, context }),
       confirmLabel: t(`confirm.${topic}.button`, { context }),
       changeTitle: t('changeTitle'),
       isDestructive: isWrite && riskyName !== undefined,
