@@ -75,7 +75,7 @@ export function useServerQuery<Params, Data>(
     if (!isUninitialized) await refetch();
   }, [isUninitialized, refetch]);
   const reload = useCallback(() => {
-    droppedReads.forget(originalArgs);
+    droppedReads.allowRead(originalArgs);
     return refresh();
   }, [droppedReads, originalArgs, refresh]);
 

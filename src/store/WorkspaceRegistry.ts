@@ -53,7 +53,7 @@ export class WorkspaceRegistry {
       confirmUnverifiedPrimary: async () =>
         this.confirmUnverifiedPrimary?.(session) ?? false,
     });
-    this.changeLog.observe(session);
+    this.changeLog.observeSession(session);
     confirmWithHaptics(session, this.services.triggerHaptic);
     const workspace = new Workspace(
       session,

@@ -26,7 +26,7 @@ function attachFeed(workspace: Workspace, feed: MessageFeed): AppThunk {
     session.stateChanges.subscribe(({ status }) => {
       if (status !== 'idle') return;
       for (const unsubscribe of unsubscribers) unsubscribe();
-      feed.close();
+      feed.cancelUpdate();
     });
   };
 }
@@ -52,7 +52,7 @@ export function transferPubSub(source: Workspace, target: Workspace): AppThunk {
     target.subscriber.inheritSubscriptions(
       source.subscriber.states.map((state) => state.subscription),
     );
-    source.feed.refresh();
+    source.feed.republishSnapshot();
   };
 }
 

@@ -31,14 +31,14 @@ export function runQueueOperation(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { workspaces }) => {
     const signal = workspace.queueJob.start();
-    const publish = (state: QueueOperation | null) => {
+    const publishOperation = (state: QueueOperation | null) => {
       const isCurrent =
         workspaces.active === workspace && workspace.queueJob.isLatest(signal);
       if (!isCurrent) return;
       dispatch(queueOperationSlice.actions.operationChanged(state));
     };
     let doneCount = 0;
-    const publishProgress = () => publish({ ...operation, doneCount });
+    const publishProgress = () => publishOperation({ ...operation, doneCount });
     const throttle = createThrottle(publishProgress, PROGRESS_INTERVAL_MS);
 
     publishProgress();
@@ -52,7 +52,7 @@ export function runQueueOperation(
       });
     } finally {
       throttle.cancel();
-      publish(null);
+      publishOperation(null);
     }
   };
 }

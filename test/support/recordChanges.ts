@@ -7,7 +7,7 @@ import { runWrite } from '../../src/lib/write/runWrite';
 /** Lists the writes of `session` in a log of their own, as the app does. */
 export function recordChanges(session: Session, byteLimit?: number) {
   const log = new ChangeLog(byteLimit);
-  log.observe(session);
+  log.observeSession(session);
   const questions = [];
   return {
     log,

@@ -25,17 +25,17 @@ export function setUpBullMq(library) {
       : new Redis({ host, port, maxRetriesPerRequest: null });
     closers.push(() => connection.disconnect());
     const options = { connection, prefix };
-    const track = (resource) => {
+    const closeAfterTest = (resource) => {
       closers.push(() => resource.close());
       // Closing a cluster connection that is still opening emits an error.
       resource.on('error', () => {});
       return resource;
     };
-    const queue = track(new library.Queue('mail', options));
+    const queue = closeAfterTest(new library.Queue('mail', options));
     await waitUntil(async () => Boolean(await queue.getVersion()));
 
     const startWorker = (processJob) =>
-      track(
+      closeAfterTest(
         // An idle worker that misses its wake-up waits longer than any test.
         new library.Worker('mail', processJob, { ...options, drainDelay: 600 }),
       );
@@ -56,7 +56,8 @@ export function setUpBullMq(library) {
       startWorker,
       waitForCount,
       runFailingWorker,
-      createFlowProducer: () => track(new library.FlowProducer(options)),
+      createFlowProducer: () =>
+        closeAfterTest(new library.FlowProducer(options)),
       /** Adds one job for each reason, and lets it fail. */
       async failJobs(reasons: string[], opts = {}) {
         await queue.addBulk(

@@ -70,7 +70,7 @@ export class KeyBrowser {
   start(): () => void {
     const stopKeyChanges = this.session.keyChanges.subscribe((change) => {
       this.summaries.invalidate(
-        this.pendingChanges.record(change, this.listing),
+        this.pendingChanges.recordChange(change, this.listing),
       );
       this.publishProgress();
       void this.applyPendingChanges();
@@ -174,7 +174,10 @@ export class KeyBrowser {
       return this.revalidate();
     }
     if (activity === 'refreshing' || pendingChanges.isEmpty) return;
-    const hasInserted = await pendingChanges.apply(listing, this.session.main);
+    const hasInserted = await pendingChanges.applyToListing(
+      listing,
+      this.session.main,
+    );
     if (!hasInserted) return this.publishProgress();
     this.publishState({ insertionCount: this.state.insertionCount + 1 });
   }

@@ -161,8 +161,8 @@ export class KeyListing {
     }
     const checkedNames = [...unconfirmedNames].slice(0, CHECKED_KEY_COUNT);
     await this.summaries.load(checkedNames);
-    const goneCount = checkedNames.filter((name) => !list.has(name)).length;
-    return goneCount <= CHECKED_KEY_COUNT / 2;
+    const missingCount = checkedNames.filter((name) => !list.has(name)).length;
+    return missingCount <= CHECKED_KEY_COUNT / 2;
   }
 
   /** Lists those of `names` that exist with the query's type. Returns true if one is new at the top. */

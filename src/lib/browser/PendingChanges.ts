@@ -56,7 +56,7 @@ export class PendingChanges {
    * Applies the part of `change` that needs no request, and holds the rest.
    * Returns the keys whose summaries are now stale, or undefined for all.
    */
-  record(
+  recordChange(
     change: KeyChange,
     listing: KeyListing,
   ): readonly ByteString[] | undefined {
@@ -85,7 +85,7 @@ export class PendingChanges {
   }
 
   /** Takes one round trip. Resolves with true if a key was inserted at the top. */
-  async apply(
+  async applyToListing(
     listing: KeyListing,
     executor: CommandExecutor,
   ): Promise<boolean> {

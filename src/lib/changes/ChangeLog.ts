@@ -56,7 +56,7 @@ export class ChangeLog {
   }
 
   /** Records the writes of `session`, and settles unknown outcomes as soon as it can read. */
-  observe(session: Session): void {
+  observeSession(session: Session): void {
     session.writes.subscribe((change) => {
       this.addChange(change);
       // Until it reconnects, a session can still be on the primary that a failover has replaced.

@@ -80,7 +80,7 @@ export class ClientMonitor {
     const atMs = Date.now();
     const clients = await fetchClients(node, session);
     const next = { atMs, clients, connectCount: session.state.connectCount };
-    const baseline = this.history.add(address, next);
+    const baseline = this.history.addReading(address, next);
     const reading = baseline ? addRates(next, baseline) : next;
     this.latest = { address, reading };
     return { clientCount, isLarge, reading };

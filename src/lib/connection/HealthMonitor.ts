@@ -14,8 +14,8 @@ import {
 
 const CONDITION_POLL_INTERVAL_MS = 1000;
 /** These last until someone acts, so they are checked less often. */
-const LASTING_KINDS = ['primaryDown', 'persistenceFailed', 'outOfMemory'];
-const LASTING_POLL_INTERVAL_MS = 3000;
+const PERSISTENT_KINDS = ['primaryDown', 'persistenceFailed', 'outOfMemory'];
+const PERSISTENT_POLL_INTERVAL_MS = 3000;
 
 interface NodeState {
   endpoint: Endpoint;
@@ -120,8 +120,8 @@ export class HealthMonitor {
     if (condition) {
       node.pollTimer = setTimeout(
         () => void this.checkNode(node),
-        LASTING_KINDS.includes(condition.kind)
-          ? LASTING_POLL_INTERVAL_MS
+        PERSISTENT_KINDS.includes(condition.kind)
+          ? PERSISTENT_POLL_INTERVAL_MS
           : CONDITION_POLL_INTERVAL_MS,
       );
     }

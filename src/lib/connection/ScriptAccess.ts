@@ -20,7 +20,7 @@ export class ScriptAccess {
   }
 
   /** Stops using `commandName`, so that an ACL log gets one entry and not one per read. */
-  exclude(commandName: ScriptCommandName): void {
+  excludeCommand(commandName: ScriptCommandName): void {
     if (this.candidates[0] === commandName) this.candidates.shift();
   }
 }

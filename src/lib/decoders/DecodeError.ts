@@ -14,8 +14,8 @@ export class DecodeError extends Error {
   }
 }
 
-export function throwTooLarge(what: string, limit: number): never {
-  throw new DecodeError('tooLarge', 0, `The ${what} exceeds ${limit}`);
+export function throwTooLarge(quantityName: string, limit: number): never {
+  throw new DecodeError('tooLarge', 0, `The ${quantityName} exceeds ${limit}`);
 }
 
 /** Returns `name`, unless it exceeds `MAX_NAME_BYTE_COUNT`. */

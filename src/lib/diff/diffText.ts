@@ -127,8 +127,8 @@ function groupRanges(ranges: ChangedRange[]): ChangedRange[][] {
   for (const range of ranges) {
     const group = groups.at(-1);
     const gap = range.beforeStart - (group?.at(-1)?.beforeEnd ?? -Infinity);
-    const hasRoom = group && group.length < MAX_RANGES_PER_DIFFERENCE;
-    if (hasRoom && gap <= 2 * CONTEXT_BYTE_COUNT) group.push(range);
+    const hasCapacity = group && group.length < MAX_RANGES_PER_DIFFERENCE;
+    if (hasCapacity && gap <= 2 * CONTEXT_BYTE_COUNT) group.push(range);
     else groups.push([range]);
   }
   return groups;

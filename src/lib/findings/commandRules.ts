@@ -29,7 +29,7 @@ const MIN_ERRORS_PER_SECOND = 1;
 const ROUTINE_ERRORS = ['MOVED', 'ASK', 'REDIRECT', 'NOSCRIPT', 'BUSYGROUP'];
 const REFUSED_WRITE_ERRORS = ['OOM', 'READONLY', 'MISCONF', 'NOREPLICAS'];
 
-export function getCommandName({ args }: RawSlowLogEntry): string {
+export function formatCommandName({ args }: RawSlowLogEntry): string {
   const name = asBytes(args[0]?.slice(0, MAX_COMMAND_NAME_LENGTH) ?? '');
   return toDisplayText(name).toUpperCase();
 }
@@ -48,7 +48,7 @@ export function findSlowCommand({
   );
   const callsByCommand = groupBy(
     loggedCalls.filter(({ durationMs }) => durationMs >= SLOW_CALL_MS),
-    getCommandName,
+    formatCommandName,
   );
   const getMaxMs = (calls: readonly RawSlowLogEntry[]) =>
     Math.max(...calls.map(({ durationMs }) => durationMs));
@@ -77,7 +77,7 @@ export function findSlowCommand({
     kind: 'slowCommand',
     severity: getMaxMs(calls) >= CRITICAL_CALL_MS ? 'critical' : 'warning',
     title: t('findings:slowCommand.title', {
-      command: getCommandName(calls[0]),
+      command: formatCommandName(calls[0]),
     }),
     evidence: [summary, ...source].join(' '),
     link: createLink('slowCalls'),

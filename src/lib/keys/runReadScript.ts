@@ -26,6 +26,6 @@ export async function runReadScript(
     .forKey(source.key)
     .runBatch([[commandName, script, keys.length, ...keys, ...args]]);
   if (!isScriptRefusal(reply)) return expectValue(reply);
-  source.scripts.exclude(commandName);
+  source.scripts.excludeCommand(commandName);
   return runReadScript(source, script, args, keys);
 }

@@ -166,7 +166,7 @@ export class CommandMonitor {
       histograms: parseHistograms(histogramReply),
       histogramError,
     };
-    const baseline = this.history.add(address, reading);
+    const baseline = this.history.addReading(address, reading);
     const interval = baseline && subtractReadings(reading, baseline);
     return { atMs, interval, histogramError };
   }

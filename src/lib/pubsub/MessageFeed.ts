@@ -145,13 +145,13 @@ export class MessageFeed {
   }
 
   /** Reports the present state at once, for a new listener. */
-  refresh(): void {
+  republishSnapshot(): void {
     this.publishSnapshot();
     this.scheduleUpdate();
   }
 
   /** Cancels the pending update. The feed stays usable. */
-  close(): void {
+  cancelUpdate(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
   }

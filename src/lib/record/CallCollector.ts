@@ -49,7 +49,7 @@ export class CallCollector {
   }
 
   /** Returns false if `line` is not a line of MONITOR. */
-  add(line: ByteString): boolean {
+  addLine(line: ByteString): boolean {
     const [prefix, seconds, database, address] = LINE_PREFIX.exec(line) ?? [];
     if (prefix === undefined || address === undefined) return false;
     // The commands of a script follow the call that runs it.

@@ -52,7 +52,7 @@ export class CaptureGuard {
   }
 
   /** Takes one round trip. Rejects unless the capture fits, and can be watched and killed. */
-  async prepare(): Promise<void> {
+  async checkPreconditions(): Promise<void> {
     const { watchClient, target, durationMs } = this.options;
     const [info, list, kill, wait] = await watchClient.runBatch([
       ['INFO'],

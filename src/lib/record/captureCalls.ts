@@ -69,7 +69,7 @@ async function prepareCapture(
       durationMs,
       roundTripMs: session.state.roundTripMs ?? 0,
     });
-    await guard.prepare();
+    await guard.checkPreconditions();
     if (!signal.aborted) {
       const collector = new CallCollector([deadlineEntry.address], key);
       return { client, guard, collector };
@@ -102,52 +102,56 @@ export async function captureCalls(
     isOver ? durationMs : Math.min(durationMs, Date.now() - startMs);
 
   return new Promise((resolve, reject) => {
-    const release = () => {
+    const releaseCapture = () => {
       timers.forEach(clearTimeout);
       clearInterval(progressTimer);
-      signal.removeEventListener('abort', stop);
+      signal.removeEventListener('abort', stopCapture);
       guard.stop();
       client.close();
     };
-    const finish = (outcome: Capture['outcome']) => {
+    const finishCapture = (outcome: Capture['outcome']) => {
       // The calls of the last moments were not read, so the elapsed time would understate the rate.
       const isTruncated = outcome === 'full' || outcome === 'overflow';
       const coveredMs = isTruncated ? collector.spanMs : getElapsedMs();
       resolve({ calls, durationMs: coveredMs, outcome });
-      release();
+      releaseCapture();
     };
-    const fail = (error: Error) => {
+    const failCapture = (error: Error) => {
       reject(error);
-      release();
+      releaseCapture();
     };
-    const stop = () => finish('stopped');
+    const stopCapture = () => finishCapture('stopped');
     const timers = [
       setTimeout(() => {
         isOver = true;
-        if (guard.isBehind) return finish('overflow');
+        if (guard.isBehind) return finishCapture('overflow');
         // The server closes the socket behind the last call that it has sent.
         guard.stop();
       }, durationMs),
-      setTimeout(() => finish('overflow'), durationMs + DRAIN_TIMEOUT_MS),
+      setTimeout(
+        () => finishCapture('overflow'),
+        durationMs + DRAIN_TIMEOUT_MS,
+      ),
     ];
     const progressTimer = setInterval(() => {
       const fraction = getElapsedMs() / durationMs;
       onProgress?.({ callCount: calls.length, fraction });
     }, PROGRESS_INTERVAL_MS);
 
-    signal.addEventListener('abort', stop);
+    signal.addEventListener('abort', stopCapture);
     client.closed.subscribe(() =>
-      finish(getElapsedMs() < durationMs ? 'closed' : 'finished'),
+      finishCapture(getElapsedMs() < durationMs ? 'closed' : 'finished'),
     );
     client.pushHandler = (reply) => {
-      const isCall = reply instanceof StatusReply && collector.add(reply.bytes);
-      if (collector.isFull) finish('full');
+      const isCall =
+        reply instanceof StatusReply && collector.addLine(reply.bytes);
+      if (collector.isFull) finishCapture('full');
       return isCall;
     };
-    guard.start(finish);
+    guard.start(finishCapture);
     client
       .runBatch([['MONITOR']])
       .then(([reply]) => expectAvailable(reply, 'MONITOR'))
-      .catch(fail);
+      .catch(failCapture);
   });
 }

@@ -139,7 +139,7 @@ export class KeyMetadataReader {
     const [reply] = await node.runBatch([
       ['EVAL_RO', SCRIPT, isCluster ? 0 : keys.length, ...keys],
     ]);
-    if (isScriptRefusal(reply)) this.options.scripts?.exclude('EVAL_RO');
+    if (isScriptRefusal(reply)) this.options.scripts?.excludeCommand('EVAL_RO');
     return Array.isArray(reply) ? reply : undefined;
   }
 

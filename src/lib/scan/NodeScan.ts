@@ -71,7 +71,7 @@ export class NodeScan {
   }
 
   /** Takes the first step, which gives the size of the node, and delivers no keys. */
-  async start(): Promise<void> {
+  async takeFirstStep(): Promise<void> {
     const [replies, step] = await Promise.all([
       this.cursor.runBatch([['COMMAND', 'INFO', 'KEYDB.CRON']]),
       this.requestStep(),
@@ -82,7 +82,7 @@ export class NodeScan {
   }
 
   /** Delivers matches until the node or `budget` ends. It can be called again with a new budget. */
-  async run(budget: ScanBudget): Promise<void> {
+  async deliverMatches(budget: ScanBudget): Promise<void> {
     const pendingSteps: Promise<unknown>[] = [];
     while (this.hasMore && !isSpent(budget) && !this.context.isStopped) {
       const step = await this.takeStep();

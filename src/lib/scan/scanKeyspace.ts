@@ -95,13 +95,13 @@ class KeyspaceScan implements ScanContext {
     };
   }
 
-  async run(): Promise<ScanResult['outcome']> {
+  async scanPrimaries(): Promise<ScanResult['outcome']> {
     const { nodeScans, budget } = this;
     const isSample = this.options.isSample && budget.keyCount < Infinity;
     await Promise.all(
       nodeScans.map(async (scan) => {
-        await Promise.all([this.checkSlots(scan), scan.start()]);
-        if (!isSample) await scan.run(budget);
+        await Promise.all([this.checkSlots(scan), scan.takeFirstStep()]);
+        if (!isSample) await scan.deliverMatches(budget);
       }),
     );
     if (isSample) await this.runSample();
@@ -126,7 +126,7 @@ class KeyspaceScan implements ScanContext {
         weight -= getWeight(scan);
         budget.keyCount -= keyCount;
         const quota = { keyCount, byteCount: Infinity };
-        await scan.run(quota);
+        await scan.deliverMatches(quota);
         budget.keyCount += quota.keyCount;
       });
       await Promise.all(runs);
@@ -160,7 +160,10 @@ export async function scanKeyspace(
   if (signal?.aborted) return { ...scan.getProgress(), outcome: 'cancelled' };
   signal?.addEventListener('abort', stopScan);
   try {
-    const outcome = await Promise.race([scan.waitUntilStopped(), scan.run()]);
+    const outcome = await Promise.race([
+      scan.waitUntilStopped(),
+      scan.scanPrimaries(),
+    ]);
     return { ...scan.getProgress(), outcome };
   } finally {
     scan.stop();

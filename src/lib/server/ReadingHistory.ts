@@ -22,7 +22,7 @@ export class ReadingHistory<Reading extends { atMs: number }> {
   }
 
   /** Returns the reading to subtract from `reading`: the oldest in the window, or else the previous one. */
-  add(address: string, reading: Reading): Reading | undefined {
+  addReading(address: string, reading: Reading): Reading | undefined {
     const previous = this.getLatest(address);
     const earlierReadings =
       previous && this.isComparable(previous, reading) ? this.readings : [];

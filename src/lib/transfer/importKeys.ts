@@ -99,18 +99,18 @@ class KeyImport {
       if (!shouldReplace && (hasScript || part.type === 'string')) {
         createdParts.push(part);
       } else {
-        const staged = this.stager.prepare(write);
+        const staged = this.stager.createStagedKey(write);
         commandsByKey.set(staged, this.listWrites(staged, part, true));
       }
     }
     const { script, hasStreamCounters } = this;
     await createKeys({ ...this.job, script, hasStreamCounters }, createdParts);
     await this.stageKeys([...commandsByKey.keys()], () =>
-      this.stager.write(commandsByKey),
+      this.stager.writeCommands(commandsByKey),
     );
     for (const write of largeWrites) {
       this.job.reportProgress();
-      const staged = this.stager.prepare(write);
+      const staged = this.stager.createStagedKey(write);
       await this.stageKeys([staged], () =>
         this.writeParts(staged, write.outline),
       );
@@ -147,10 +147,10 @@ class KeyImport {
   private async stageKeys(stagedKeys: StagedKey[], write: () => Promise<void>) {
     try {
       await write();
-      await this.replacements.check(stagedKeys);
-      await this.stager.commit(stagedKeys);
+      await this.replacements.failChangedKeys(stagedKeys);
+      await this.stager.commitKeys(stagedKeys);
     } finally {
-      await this.stager.discard(stagedKeys);
+      await this.stager.discardKeys(stagedKeys);
     }
   }
 
@@ -172,7 +172,7 @@ class KeyImport {
         TRANSACTION_LIMITS,
         getSize,
       )) {
-        await this.stager.write(new Map([[staged, chunk]]));
+        await this.stager.writeCommands(new Map([[staged, chunk]]));
         if (staged.hasFailed) return;
       }
       commands = [];

@@ -76,13 +76,13 @@ class PreviewBuilder {
       switch (comparison?.status) {
         case undefined:
           counts.new++;
-          this.newSizes.add(key, memoryByteCount);
+          this.newSizes.addSize(key, memoryByteCount);
           return ACTIONS.create;
         case 'different':
           if (counts.different++ < MAX_LISTED_DIFFERENCE_COUNT) {
             differences.push({ key, position, summary: comparison.summary });
           }
-          this.differentSizes.add(key, memoryByteCount);
+          this.differentSizes.addSize(key, memoryByteCount);
           checksums[index] = comparison.checksum;
           return ACTIONS.replace;
         case 'identical':
@@ -103,8 +103,8 @@ class PreviewBuilder {
     );
     return {
       ...this.preview,
-      newSizes: this.newSizes.list(),
-      differentSizes: this.differentSizes.list(),
+      newSizes: this.newSizes.listSizes(),
+      differentSizes: this.differentSizes.listSizes(),
     };
   }
 

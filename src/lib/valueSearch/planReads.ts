@@ -35,19 +35,19 @@ const toByteCount = (reply: RespReply | undefined) =>
   typeof reply === 'number' ? reply : Infinity;
 
 /** A collection's sampled size can miss one huge element, and a denied size says nothing. */
-async function measureKeys(
+async function refineSizes(
   executor: CommandExecutor,
   keys: SizedKey[],
   limits: typeof BATCH_LIMITS,
 ) {
-  const unsureKeys = keys.filter((key) =>
+  const estimatedKeys = keys.filter((key) =>
     isDocumentType(key.type)
       ? key.type === 'string' && key.byteCount === Infinity
       : key.byteCount <= MAX_WHOLE_BYTE_COUNT,
   );
   const getCost = (key: SizedKey) =>
     isDocumentType(key.type) ? 0 : key.byteCount;
-  for (const batch of splitIntoChunks(unsureKeys, limits, getCost)) {
+  for (const batch of splitIntoChunks(estimatedKeys, limits, getCost)) {
     const replies = await executor.runForKeys(
       batch.map(({ key, type }) => ({
         key,
@@ -75,7 +75,7 @@ export async function planReads(
       ? []
       : { key, type, byteCount: toByteCount(byteCount) },
   );
-  await measureKeys(executor, keys, limits);
+  await refineSizes(executor, keys, limits);
 
   const wholeKeys: SizedKey[] = [];
   const pagedKeys: SizedKey[] = [];
@@ -88,9 +88,9 @@ export async function planReads(
     } else if (byteCount <= MAX_WHOLE_BYTE_COUNT) {
       wholeKeys.push(key);
     } else {
-      const isHuge =
+      const isOversized =
         byteCount > MAX_COLLECTION_BYTE_COUNT && byteCount < Infinity;
-      (isHuge ? oversizedKeys : pagedKeys).push(key);
+      (isOversized ? oversizedKeys : pagedKeys).push(key);
     }
   }
   return {

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { maskArguments, type MaskOptions } from '../../lib/cli/maskSecrets';
 import { formatCommandLine } from '../../lib/cli/quoteArgument';
-import { getCommandName } from '../../lib/findings/commandRules';
+import { formatCommandName } from '../../lib/findings/commandRules';
 import { getCallerName } from '../../lib/server/Call';
 import { formatDateTime, formatLatency } from '../../lib/format';
 import { formatCodeBlock, formatHeading, formatList } from '../../lib/markdown';
@@ -51,7 +51,7 @@ function formatSlowCalls(
         getCallerName(call),
         argumentMask
           ? formatCommandLine(maskArguments(call.args, argumentMask))
-          : getCommandName(call),
+          : formatCommandName(call),
       ),
     );
   return lines.length > 0 ? formatCodeBlock(lines.join('\n')) : '';

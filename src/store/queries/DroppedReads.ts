@@ -11,7 +11,7 @@ export class DroppedReads {
   private readonly interruptedReads = new Set<string>();
 
   /** Resolves with an error if `read` drops the socket now or has before. Other failures reject. */
-  async run<Data>(
+  async runRead<Data>(
     argument: unknown,
     read: () => Promise<Data>,
   ): Promise<ReadResult<Data>> {
@@ -31,7 +31,7 @@ export class DroppedReads {
   }
 
   /** Allows the read again, as when the user asks for it. */
-  forget(argument: unknown): void {
+  allowRead(argument: unknown): void {
     const readId = JSON.stringify(argument);
     this.errors.delete(readId);
     this.interruptedReads.delete(readId);

@@ -52,7 +52,7 @@ export function defineQuery<Params, Data>(
           const { sessionId, params } = argument;
           try {
             const workspace = workspaces.get(sessionId);
-            const { data, error } = await droppedReads.run(argument, () =>
+            const { data, error } = await droppedReads.runRead(argument, () =>
               fetch(workspace, params, signal),
             );
             if (error === undefined) return { data };
@@ -66,7 +66,7 @@ export function defineQuery<Params, Data>(
         },
         async onCacheEntryAdded(argument, { cacheEntryRemoved }) {
           await cacheEntryRemoved;
-          droppedReads.forget(argument);
+          droppedReads.allowRead(argument);
         },
         providesTags(_data, error, { sessionId: id, params }) {
           const connectTag = { type: 'Connect', id } as const;

@@ -17,7 +17,7 @@ describe.each([
   { name: 'renameKey', transferKey: renameKey, expectedSourceValue: null },
   { name: 'duplicateKey', transferKey: duplicateKey, expectedSourceValue: '1' },
 ])('$name', ({ transferKey, expectedSourceValue }) => {
-  async function transfer(
+  async function runTransfer(
     source: string,
     target: string,
     shouldOverwrite = false,
@@ -33,7 +33,7 @@ describe.each([
   test('keeps the value and the TTL under a binary name', async () => {
     await server.run('SET', '\x00\x02', '1', 'EX', 600);
 
-    await transfer('\x00\x02', '\xac\xedid');
+    await runTransfer('\x00\x02', '\xac\xedid');
 
     expect(await server.run('MGET', '\x00\x02', '\xac\xedid')).toEqual([
       expectedSourceValue,
@@ -45,14 +45,14 @@ describe.each([
   test('changes nothing if the target exists', async () => {
     await server.run('MSET', 'a', '1', 'b', '2');
 
-    expect(await transfer('a', 'b')).toEqual({ status: 'targetExists' });
+    expect(await runTransfer('a', 'b')).toEqual({ status: 'targetExists' });
     expect(await server.run('MGET', 'a', 'b')).toEqual(['1', '2']);
   });
 
   test('overwrites the target on request', async () => {
     await server.run('MSET', 'a', '1', 'b', '2');
 
-    await transfer('a', 'b', true);
+    await runTransfer('a', 'b', true);
 
     expect(await server.run('MGET', 'a', 'b')).toEqual([
       expectedSourceValue,
@@ -61,7 +61,7 @@ describe.each([
   });
 
   test('reports a missing source', async () => {
-    await expect(transfer('a', 'b')).rejects.toMatchObject({
+    await expect(runTransfer('a', 'b')).rejects.toMatchObject({
       code: 'connection.keyMissing',
     });
   });
@@ -69,7 +69,7 @@ describe.each([
   test('does not treat the same name as a conflict', async () => {
     await server.run('SET', 'a', '1');
 
-    await expect(transfer('a', 'a')).rejects.toMatchObject({
+    await expect(runTransfer('a', 'a')).rejects.toMatchObject({
       code: 'keyDetail.sameName',
     });
   });

@@ -26,7 +26,7 @@ test('the methods that the server has are offered', async () => {
 });
 
 describe('OBJECT FREQ', () => {
-  const options = () => ({
+  const createOptions = () => ({
     endpoint: server,
     signal: new AbortController().signal,
   });
@@ -38,7 +38,7 @@ describe('OBJECT FREQ', () => {
 
     const { ranking, ...coverage } = await rankKeyFrequencies(
       session,
-      options(),
+      createOptions(),
     );
 
     expect(ranking[0].key).toBe('key:1234');
@@ -51,7 +51,9 @@ describe('OBJECT FREQ', () => {
       await server.createUser('~* +@all -object'),
     );
 
-    await expect(rankKeyFrequencies(session, options())).rejects.toMatchObject({
+    await expect(
+      rankKeyFrequencies(session, createOptions()),
+    ).rejects.toMatchObject({
       info: { code: 'record.denied', params: { command: 'OBJECT FREQ' } },
     });
   });

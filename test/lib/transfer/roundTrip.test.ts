@@ -38,7 +38,7 @@ const score = fc
 
 /** Mostly a few elements, and sometimes enough for several parts. */
 function listElements(element) {
-  const padding = (index) => `${index}`.padEnd(300, '\xff');
+  const createPadding = (index) => `${index}`.padEnd(300, '\xff');
   return fc
     .tuple(
       fc.array(element, { minLength: 1 }),
@@ -48,7 +48,7 @@ function listElements(element) {
       ...elements,
       ...Array.from({ length: count }, (_, index) => [
         ...elements[0].slice(0, -1),
-        padding(index),
+        createPadding(index),
       ]),
     ]);
 }

@@ -57,7 +57,7 @@ describe('a value over the server’s output buffer limit', () => {
     await subscription;
     await server.run('SET', 'k', 'small');
 
-    keySnapshotQuery.droppedReads.forget(argument);
+    keySnapshotQuery.droppedReads.allowRead(argument);
     const { data } = await subscription.refetch();
 
     expect(data.valueError).toBeUndefined();

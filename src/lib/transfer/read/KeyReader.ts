@@ -118,7 +118,7 @@ export class KeyReader {
         result.failures.push({ key: sizedKey.key, error: toKeyError(error) });
       }
     });
-    const completedParts = await this.fieldExpiries.complete(parts);
+    const completedParts = await this.fieldExpiries.addExpiries(parts);
     parts.forEach(({ key }, index) => {
       const part = completedParts[index];
       if (part instanceof ServerError) {

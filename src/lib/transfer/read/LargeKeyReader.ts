@@ -86,7 +86,7 @@ export class LargeKeyReader {
     };
     for await (const content of PART_READERS[type](source)) {
       assertNotAborted(this.options.signal);
-      const [part] = await this.fieldExpiries.complete([
+      const [part] = await this.fieldExpiries.addExpiries([
         { key, type, ...content, hasMore: true },
       ]);
       if (part instanceof ServerError) throw part;

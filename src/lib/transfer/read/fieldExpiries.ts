@@ -34,7 +34,7 @@ export class FieldExpiryReader {
   constructor(private readonly executor: CommandExecutor) {}
 
   /** Takes at most one round trip. Returns each of `parts`, or the refusal of its TTLs. */
-  async complete(
+  async addExpiries(
     parts: readonly KeyPart[],
   ): Promise<(KeyPart | ServerError)[]> {
     const hashes = parts.filter(

@@ -66,14 +66,16 @@ export class KeyStager {
     private readonly counter: KeyOutcomeCounter,
   ) {}
 
-  prepare(planned: PlannedKey): StagedKey {
+  createStagedKey(planned: PlannedKey): StagedKey {
     const { isCluster } = this.writer.session;
     const name = createStagingName(planned.outline.key, isCluster);
     return { ...planned, name, phase: 'unwritten' };
   }
 
   /** Runs the commands of each key as one transaction, all in one round trip. A key that fails is counted. */
-  async write(commandsByKey: ReadonlyMap<StagedKey, Command[]>): Promise<void> {
+  async writeCommands(
+    commandsByKey: ReadonlyMap<StagedKey, Command[]>,
+  ): Promise<void> {
     const stagedKeys = [...commandsByKey.keys()];
     if (!(await this.canRunTransactions(stagedKeys))) return;
     const requests = [...commandsByKey].map(([staged, commands]) => {
@@ -89,26 +91,26 @@ export class KeyStager {
         ],
       };
     });
-    const results = await this.send(stagedKeys, requests);
+    const results = await this.sendTransactions(stagedKeys, requests);
     for (const staged of stagedKeys) {
       const result = results.get(staged.name);
       if (result instanceof NodeFailure) throw result;
       const replies = isServerError(result) ? [result] : expectArray(result);
       const error = replies.find(isServerError);
       const wasRemoved = staged.length !== undefined && replies[0] === 0;
-      if (error || wasRemoved) this.fail(staged, error);
+      if (error || wasRemoved) this.failKey(staged, error);
       else staged.length = Number(replies.at(-1));
     }
   }
 
   /** Verifies the length of each key that has not failed, and then renames it and sets its TTL atomically. */
-  async commit(stagedKeys: readonly StagedKey[]): Promise<void> {
+  async commitKeys(stagedKeys: readonly StagedKey[]): Promise<void> {
     for (const staged of stagedKeys) {
       const { length, expiringFieldCount } = staged.outline;
       const missingCount = length - (staged.length ?? -Infinity);
       const isComplete =
         missingCount >= 0 && missingCount <= expiringFieldCount;
-      if (!staged.hasFailed && !isComplete) this.fail(staged);
+      if (!staged.hasFailed && !isComplete) this.failKey(staged);
     }
     const completeKeys = stagedKeys.filter(({ hasFailed }) => !hasFailed);
     if (completeKeys.length === 0) return;
@@ -118,27 +120,27 @@ export class KeyStager {
     }));
     const results = await this.counter.countUnanswered(
       completeKeys.map(({ outline }) => outline.key),
-      this.send(completeKeys, requests),
+      this.sendTransactions(completeKeys, requests),
     );
     for (const staged of completeKeys) {
       const result = results.get(staged.name);
       if (isServerError(result)) {
-        this.fail(staged, result);
+        this.failKey(staged, result);
         continue;
       }
       staged.phase = 'closed';
       const replies = expectArray(result);
       const renameReply = replies.at(staged.shouldReplace ? -3 : -2);
       if (staged.guardCommand && replies[0] === 0) {
-        this.failWith(staged, { code: 'transfer.changedSincePreview' });
+        this.failKeyWith(staged, { code: 'transfer.changedSincePreview' });
       } else if (renameReply === 1) this.counter.counts.succeeded++;
       else if (renameReply === 0) this.counter.counts.unchanged++;
-      else this.fail(staged);
+      else this.failKey(staged);
     }
   }
 
   /** Removes the staging keys that were not committed. Never rejects, since they also expire. */
-  async discard(stagedKeys: readonly StagedKey[]): Promise<void> {
+  async discardKeys(stagedKeys: readonly StagedKey[]): Promise<void> {
     const requests = stagedKeys
       .filter(({ phase }) => phase === 'open')
       .map(({ name }) => ({ key: name, commands: [['UNLINK', name]] }));
@@ -150,7 +152,7 @@ export class KeyStager {
   }
 
   /** Counts `staged` as failed, so that it is not committed. */
-  failWith(staged: StagedKey, error: ErrorInfo): void {
+  failKeyWith(staged: StagedKey, error: ErrorInfo): void {
     staged.hasFailed = true;
     this.counter.addFailure([staged.outline.key], error);
   }
@@ -169,11 +171,14 @@ export class KeyStager {
       },
     );
     const error = (await this.transactionCheck).find(isServerError);
-    if (error) for (const staged of stagedKeys) this.fail(staged, error);
+    if (error) for (const staged of stagedKeys) this.failKey(staged, error);
     return error === undefined;
   }
 
-  private send(stagedKeys: readonly StagedKey[], requests: KeyRequest[]) {
+  private sendTransactions(
+    stagedKeys: readonly StagedKey[],
+    requests: KeyRequest[],
+  ) {
     const { writer } = this;
     return writer.send(
       stagedKeys.map(({ outline }) => outline.key),
@@ -182,8 +187,9 @@ export class KeyStager {
   }
 
   /** Without `error`, the staging key was not what had been written. */
-  private fail(staged: StagedKey, error?: ServerError): void {
-    if (!error) return this.failWith(staged, { code: 'transfer.stagingLost' });
+  private failKey(staged: StagedKey, error?: ServerError): void {
+    if (!error)
+      return this.failKeyWith(staged, { code: 'transfer.stagingLost' });
     staged.hasFailed = true;
     this.counter.addWriteError([staged.outline.key], error);
   }

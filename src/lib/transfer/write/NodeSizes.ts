@@ -9,14 +9,14 @@ export class NodeSizes {
 
   constructor(private readonly executor: CommandExecutor) {}
 
-  add(key: ByteString, byteCount: number): void {
+  addSize(key: ByteString, byteCount: number): void {
     const address = formatEndpoint(this.executor.locateKey(key));
     const size = this.sizesByAddress.get(address);
     if (size) size.byteCount += byteCount;
     else this.sizesByAddress.set(address, { key, byteCount });
   }
 
-  list(): KeySize[] {
+  listSizes(): KeySize[] {
     return [...this.sizesByAddress.values()].filter(
       ({ byteCount }) => byteCount > 0,
     );

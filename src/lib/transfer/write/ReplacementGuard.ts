@@ -48,7 +48,7 @@ export class ReplacementGuard {
    * Fails each of `stagedKeys` whose key has changed. The digests precede the
    * comparison, so a write to a small key after it makes the commit fail.
    */
-  async check(stagedKeys: readonly StagedKey[]): Promise<void> {
+  async failChangedKeys(stagedKeys: readonly StagedKey[]): Promise<void> {
     const guardedKeys = stagedKeys.filter(
       ({ hasFailed, checksum }) => !hasFailed && checksum !== NO_CHECKSUM,
     );
@@ -61,9 +61,11 @@ export class ReplacementGuard {
       const comparison = comparisons.get(key);
       const digest = digests[index];
       if (comparison?.status === 'unreadable') {
-        this.stager.failWith(staged, comparison.error);
+        this.stager.failKeyWith(staged, comparison.error);
       } else if (comparison && comparison.checksum !== staged.checksum) {
-        this.stager.failWith(staged, { code: 'transfer.changedSincePreview' });
+        this.stager.failKeyWith(staged, {
+          code: 'transfer.changedSincePreview',
+        });
       } else if (typeof digest === 'string') {
         const keys = [key, staged.name];
         staged.guardCommand = this.script.createCommand(keys, [digest]);

@@ -31,18 +31,19 @@ export class RoomGuard {
     private readonly ask: AskTransferQuestion,
   ) {
     this.remainingSizes = new NodeSizes(executor);
-    for (const size of sizes) this.remainingSizes.add(size.key, size.byteCount);
+    for (const size of sizes)
+      this.remainingSizes.addSize(size.key, size.byteCount);
   }
 
   markWritten(key: ByteString, byteCount: number): void {
-    this.remainingSizes.add(key, -byteCount);
+    this.remainingSizes.addSize(key, -byteCount);
   }
 
   /** Asks once for each kind of risk. Throws `transfer.cancelled` if the user declines. */
   async checkRoom(): Promise<void> {
     // Asking again would fill the ACL log with denials of INFO.
     if (this.acceptedStatuses.has('unknown')) return;
-    const sizes = this.remainingSizes.list().flatMap(splitIntoRequests);
+    const sizes = this.remainingSizes.listSizes().flatMap(splitIntoRequests);
     const room = await checkServerRoom(this.executor, sizes);
     if (this.acceptedStatuses.has(room.status)) return;
     const requiredByteCount = sumKeySizes(sizes);

@@ -33,12 +33,12 @@ export async function fetchRows(
   const [reply] = replies;
   if (!(reply instanceof ServerError)) return read.parseReplies(replies);
   if (isScriptRefusal(reply)) {
-    scripts.exclude(commandName);
+    scripts.excludeCommand(commandName);
     return fetchRows(source, request);
   }
   // Plain commands report the cause more clearly than a script does, or else they work.
   const part = await fetchPlainRows(runner, key, request);
-  scripts.exclude(commandName);
+  scripts.excludeCommand(commandName);
   return part;
 }
 
