@@ -4,18 +4,16 @@ import { fetchAclUsers, parseAclUser } from '../../../src/lib/access/aclUsers';
 import { describeRules } from '../../../src/lib/access/describeRules';
 import { asBytes } from '../../../src/lib/bytes/byteString';
 import '../../../src/translations';
-import { openTestSession } from '../../support/openTestSession';
+import { openTestNode } from '../../support/openTestNode';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
 
-async function openNode(connection?: Parameters<typeof openTestSession>[1]) {
-  const { session } = await openTestSession(server, connection);
-  return session.main.forNode(server);
-}
-
 test('the users start with the connection’s own, and hold no password hash', async () => {
-  const node = await openNode(await server.createUser('~* +@all', 'oncall'));
+  const { node } = await openTestNode(
+    server,
+    await server.createUser('~* +@all', 'oncall'),
+  );
 
   const users = await fetchAclUsers(node);
 
@@ -46,7 +44,8 @@ test('denials are grouped by user, with the newest first', async () => {
   await client.run('AUTH', 'intruder', 'guess').catch(ignoreError);
   client.close();
 
-  const groups = await fetchDenials(await openNode());
+  const { node } = await openTestNode(server);
+  const groups = await fetchDenials(node);
 
   expect(groups).toMatchObject([
     { username: 'intruder', denials: [{ reason: 'auth', count: 1 }] },

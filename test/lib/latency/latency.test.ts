@@ -12,7 +12,7 @@ import {
   fetchSlowLog,
   type SlowLogEntry,
 } from '../../../src/lib/server/slowLog';
-import { openTestSession } from '../../support/openTestSession';
+import { openTestNode } from '../../support/openTestNode';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer({
@@ -26,14 +26,9 @@ const getDurationMs = ({ durationMs }: SlowLogEntry) => durationMs;
 const SLOW_CALL = ['EVAL', 'for i = 1, 20000000 do end', 0];
 const MIN_SLOW_MS = 5;
 
-async function openNode(connection?: Parameters<typeof openTestSession>[1]) {
-  const { session, recorder } = await openTestSession(server, connection);
-  return { session, recorder, node: session.main.forNode(server) };
-}
-
 describe('command statistics', () => {
   async function measureInterval(action: () => Promise<unknown>) {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
     const monitor = new CommandMonitor();
     await monitor.read(node);
     await action();
@@ -103,7 +98,8 @@ describe('command statistics', () => {
   });
 
   test('send a denied LATENCY HISTOGRAM once, and still give the rest', async () => {
-    const { node, recorder } = await openNode(
+    const { node, recorder } = await openTestNode(
+      server,
       await server.createUser('~* +@all -latency'),
     );
     const monitor = new CommandMonitor();
@@ -156,7 +152,7 @@ test.each([
 
 describe('the grouped slow log', () => {
   async function logCalls(commands: (string | number)[][]) {
-    const { session, node } = await openNode();
+    const { session, node } = await openTestNode(server);
     const catalog = await fetchCommandCatalog(session);
     await server.runAll([
       ['CLIENT', 'SETNAME', 'cron'],
@@ -219,7 +215,7 @@ describe('the grouped slow log', () => {
 });
 
 test('a slow command is a latency event', async () => {
-  const { node } = await openNode();
+  const { node } = await openTestNode(server);
   await server.runAll([SLOW_CALL]);
 
   const { events, thresholdMs } = await fetchLatencyEvents(node);
@@ -234,7 +230,7 @@ test('a slow command is a latency event', async () => {
   'a large request and a large reply are listed with their sizes',
   async () => {
     const byteCount = 2_000_000;
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
     await server.run('SET', 'page', 'x'.repeat(byteCount));
     await server.run('GET', 'page');
 
@@ -248,7 +244,7 @@ test('a slow command is a latency event', async () => {
 (isValkey ? test.skip : test)(
   'a server without COMMANDLOG has no large calls',
   async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
 
     expect(await fetchLargeCalls(node, [])).toEqual({
       requests: [],

@@ -4,7 +4,7 @@ import { waitUntil } from '../../../dev/waitUntil';
 import { trackHotKeys } from '../../../src/lib/record/hotKeys';
 import { rankKeyFrequencies } from '../../../src/lib/record/keyFrequencies';
 import { fetchRankingMethods } from '../../../src/lib/record/rankingMethods';
-import { openTestSession } from '../../support/openTestSession';
+import { openTestNode } from '../../support/openTestNode';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer({ config: ['maxmemory-policy allkeys-lfu'] });
@@ -12,13 +12,8 @@ const hasHotKeys = /^Redis.* v=(8\.([6-9]|\d\d)|9|\d\d)/.test(
   String(execFileSync(findServerBinary(), ['--version'])),
 );
 
-async function openNode(connection?: Parameters<typeof openTestSession>[1]) {
-  const { session, recorder } = await openTestSession(server, connection);
-  return { session, recorder, node: session.main.forNode(server) };
-}
-
 test('the methods that the server has are offered', async () => {
-  const { node } = await openNode();
+  const { node } = await openTestNode(server);
 
   expect(await fetchRankingMethods(node)).toEqual(
     hasHotKeys ? ['hotKeys', 'frequencies'] : ['frequencies'],
@@ -34,7 +29,7 @@ describe('OBJECT FREQ', () => {
   test('ranks the most used key first', async () => {
     await server.seedKeys(3000, (index) => ['SET', `key:${index}`, 'value']);
     await server.seedKeys(2000, () => ['GET', 'key:1234']);
-    const { session } = await openNode();
+    const { session } = await openTestNode(server);
 
     const { ranking, ...coverage } = await rankKeyFrequencies(
       session,
@@ -47,7 +42,8 @@ describe('OBJECT FREQ', () => {
 
   test('is named if an ACL denies it', async () => {
     await server.run('SET', 'a', 1);
-    const { session } = await openNode(
+    const { session } = await openTestNode(
+      server,
       await server.createUser('~* +@all -object'),
     );
 
@@ -69,7 +65,7 @@ describe('OBJECT FREQ', () => {
   );
 
   test('ranks keys over its duration, and leaves nothing on the server', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
 
     const tracking = trackHotKeys(node, { seconds: 2 });
     await waitUntil(() => server.run('HOTKEYS', 'GET'));
@@ -89,7 +85,7 @@ describe('OBJECT FREQ', () => {
     'only reads another client’s %s tracking',
     async (_name, commands, isActive) => {
       await server.runAll(commands);
-      const { node, recorder } = await openNode();
+      const { node, recorder } = await openTestNode(server);
 
       expect(await trackHotKeys(node)).toMatchObject({
         isOwn: false,
@@ -101,7 +97,7 @@ describe('OBJECT FREQ', () => {
 
   test('replaces a finished tracking that the user has discarded', async () => {
     await server.runAll([START, ['HOTKEYS', 'STOP']]);
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
     const discardedStartMs = (await trackHotKeys(node))?.startMs;
 
     expect(

@@ -15,19 +15,15 @@ import {
 import { flushDatabase } from '../../../src/lib/server/flushDatabase';
 import { fetchSlowLog } from '../../../src/lib/server/slowLog';
 import { applyWrite } from '../../support/applyWrite';
+import { openTestNode } from '../../support/openTestNode';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer({ config: ['slowlog-log-slower-than 0'] });
 
-async function openNode() {
-  const { session, recorder } = await openTestSession(server);
-  return { session, recorder, node: getFirstPrimary(session.main) };
-}
-
 describe('slow log', () => {
   test('lists the newest command first, in one round trip', async () => {
-    const { node, recorder } = await openNode();
+    const { node, recorder } = await openTestNode(server);
     await server.run('SET', 'a b', '\xff');
 
     const { entries, thresholdMs } = await fetchSlowLog(node, []);
@@ -38,7 +34,7 @@ describe('slow log', () => {
   });
 
   test('masks the connection’s own secret in any command', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
     await server.run('SET', 'url', 'redis://:hunter2@db');
 
     const { entries } = await fetchSlowLog(node, [encodeUtf8('hunter2')]);
@@ -56,10 +52,10 @@ describe('clients', () => {
   afterEach(() => worker.close());
 
   test('marks every socket of the session as its own, and none of another session', async () => {
-    const { session, node } = await openNode();
+    const { session, node } = await openTestNode(server);
     const cliClient = await session.openClient({ purpose: 'cli' });
     await cliClient.runBatch([['PING']]);
-    await openNode();
+    await openTestNode(server);
 
     const clients = await fetchClients(node, session);
 
@@ -70,7 +66,7 @@ describe('clients', () => {
   });
 
   test('marks the socket that read the list where SETNAME is denied', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
 
     const clients = await fetchClients(node, { isOwnClient: () => false });
 
@@ -78,7 +74,7 @@ describe('clients', () => {
   });
 
   test('a search ignores letter case and surrounding spaces', async () => {
-    const { session, node } = await openNode();
+    const { session, node } = await openTestNode(server);
 
     const matches = searchClients(
       await fetchClients(node, session),
@@ -89,7 +85,7 @@ describe('clients', () => {
   });
 
   test('a kill disconnects the client', async () => {
-    const { session, node } = await openNode();
+    const { session, node } = await openTestNode(server);
     const [client] = searchClients(await fetchClients(node, session), 'worker');
 
     expect(await applyWrite(session, killClient, node.endpoint, client)).toBe(
@@ -100,7 +96,7 @@ describe('clients', () => {
   });
 
   test('a kill spares a client that has the id but another address', async () => {
-    const { session, node } = await openNode();
+    const { session, node } = await openTestNode(server);
     const [client] = searchClients(await fetchClients(node, session), 'worker');
 
     const staleClient = { ...client, address: '127.0.0.1:1' };
@@ -113,7 +109,7 @@ describe('clients', () => {
 
 describe('configuration', () => {
   test('never holds the value of a secret', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
     await server.run('CONFIG', 'SET', 'masterauth', 'hunter2');
 
     const parameters = await fetchConfiguration(node);
@@ -125,7 +121,7 @@ describe('configuration', () => {
   });
 
   test('starts with the parameters that people change', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
 
     const parameters = await fetchConfiguration(node);
 
@@ -136,7 +132,7 @@ describe('configuration', () => {
   });
 
   test('a search accepts a name as INFO spells it', async () => {
-    const { node } = await openNode();
+    const { node } = await openTestNode(server);
 
     const parameters = await fetchConfiguration(node);
 
@@ -146,7 +142,7 @@ describe('configuration', () => {
   });
 
   test('a change that is not answered has an unknown outcome', async () => {
-    const { session, node, recorder } = await openNode();
+    const { session, node, recorder } = await openTestNode(server);
     recorder.holdReplies();
 
     const change = applyWrite(
@@ -201,7 +197,7 @@ describe('flush', () => {
   });
 
   test('announces that any key may have changed', async () => {
-    const { session } = await openNode();
+    const { session } = await openTestNode(server);
     const listener = jest.fn();
     session.keyChanges.subscribe(listener);
 
@@ -211,7 +207,7 @@ describe('flush', () => {
   });
 
   test('has an unknown outcome if the connection drops before the reply', async () => {
-    const { session, recorder } = await openNode();
+    const { session, recorder } = await openTestNode(server);
     recorder.holdReplies();
 
     const flush = applyWrite(session, flushDatabase);
