@@ -116,6 +116,11 @@ export interface Collection<Element extends CollectionElement> {
     source: KeySource,
     request: PageRequest,
   ) => Promise<ElementPage<Element>>;
+  /** Looks up the field or member `id` directly. Undefined if the key lacks it. */
+  fetchById?: (
+    source: KeySource,
+    id: ByteString,
+  ) => Promise<Element | undefined>;
   /** Reads all of an element that has an `excerpt`, whatever its size. */
   fetchWhole: (source: KeySource, element: Element) => Promise<Element>;
   /** What a filter searches. */

@@ -1,5 +1,6 @@
 import { EMPTY_BYTES } from '../bytes/byteString';
 import type { AdaptiveReader, KeySource } from '../keys/ValueReader';
+import { returnServerError, ServerError } from '../resp/reply';
 import {
   type Collection,
   type CollectionElement,
@@ -162,6 +163,19 @@ export function canFillListing(listing: ElementListing<unknown>): boolean {
   );
 }
 
+/** A filter that is a whole field or member finds it at once, however large the key is. */
+async function fetchExactMatch<Element extends CollectionElement>(
+  source: ElementSource<Element>,
+  { query, nextCursor }: ElementListing<Element>,
+): Promise<Element | undefined> {
+  if (query.filter === '' || nextCursor !== undefined) return undefined;
+  const match = await source.collection
+    .fetchById?.(source, query.filter)
+    .catch(returnServerError);
+  // If the lookup is refused, the search still reaches the element.
+  return match instanceof ServerError ? undefined : match;
+}
+
 async function appendPart<Element extends CollectionElement>(
   source: ElementSource<Element>,
   listing: ElementListing<Element>,
@@ -169,13 +183,19 @@ async function appendPart<Element extends CollectionElement>(
   const { collection } = source;
   const { query, visibleCount, elements } = listing;
   const missingCount = Math.max(1, visibleCount - elements.length);
-  const page = await collection.fetchPage(source, {
-    ...query,
-    cursor: listing.nextCursor ?? undefined,
-    count: query.filter === '' ? missingCount : MAX_PART_ROW_COUNT,
-    isLargeReadAllowed: listing.largeReadByteCount !== undefined,
-  });
-  return appendPage(collection, listing, page);
+  const [exactMatch, page] = await Promise.all([
+    fetchExactMatch(source, listing),
+    collection.fetchPage(source, {
+      ...query,
+      cursor: listing.nextCursor ?? undefined,
+      count: query.filter === '' ? missingCount : MAX_PART_ROW_COUNT,
+      isLargeReadAllowed: listing.largeReadByteCount !== undefined,
+    }),
+  ]);
+  const base = exactMatch
+    ? { ...listing, elements: [exactMatch], mayHaveExpiries: true }
+    : listing;
+  return appendPage(collection, base, page);
 }
 
 function countCopiedBytes({ elements }: ElementListing<CollectionElement>) {

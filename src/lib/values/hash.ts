@@ -146,6 +146,20 @@ export const HASH: Collection<HashField> = {
     return { id, value, excerpt };
   }),
 
+  async fetchById({ executor, key }, id) {
+    const runner = executor.forKey(key);
+    const [existsReply, sizeReply] = await runner.runBatch([
+      ['HEXISTS', key, id],
+      ['HSTRLEN', key, id],
+    ]);
+    if (expectNumber(existsReply) === 0) return undefined;
+    const isLarge = expectNumber(sizeReply) > MAX_READ_BYTE_COUNT;
+    return parseField(
+      id,
+      isLarge ? sizeReply : await runCommand(runner, ['HGET', key, id]),
+    );
+  },
+
   async fetchWhole(source, field) {
     const { executor, key } = source;
     const command =

@@ -1,3 +1,4 @@
+import { runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import { expectNumber } from '../resp/reply';
 import type { Collection } from './Collection';
@@ -20,6 +21,14 @@ export const SET: Collection<Member> = {
   describeElement: (member) => ({ value: getMemberBytes(member) }),
   createElement: ({ value }) => ({ id: value }),
   fetchPage: createPageFetcher('set', toMember),
+  async fetchById({ executor, key }, id) {
+    const reply = await runCommand(executor.forKey(key), [
+      'SISMEMBER',
+      key,
+      id,
+    ]);
+    return expectNumber(reply) === 1 ? { id } : undefined;
+  },
   fetchWhole: async (source, member) => ({
     id: await fetchWholeMember(source, member),
   }),

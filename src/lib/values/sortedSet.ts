@@ -1,4 +1,5 @@
 import { asBytes } from '../bytes/byteString';
+import { runCommand } from '../resp/CommandRunner';
 import type { Command } from '../resp/encodeCommands';
 import { expectOptionalBytes, type RespReply } from '../resp/reply';
 import type { Collection } from './Collection';
@@ -22,7 +23,7 @@ export interface ScoredMember extends Member {
 }
 
 function parseMember(
-  { id }: ScoredMember,
+  { id }: Member,
   scoreReply: RespReply | undefined,
 ): ScoredMember | undefined {
   const score = expectOptionalBytes(scoreReply);
@@ -53,6 +54,10 @@ export const SORTED_SET: Collection<ScoredMember> = {
     ...toMember(row, request),
     score: row.values[0] ?? '',
   })),
+  async fetchById({ executor, key }, id) {
+    const reply = await runCommand(executor.forKey(key), ['ZSCORE', key, id]);
+    return parseMember({ id }, reply);
+  },
   fetchWhole: async (source, member) => ({
     id: await fetchWholeMember(source, member),
     score: member.score,

@@ -106,6 +106,38 @@ describe.each(CASES)('a $collection.type', ({ collection, createAdd }) => {
   );
 });
 
+describe.each(CASES.filter(({ collection }) => collection.fetchById))(
+  'a filter of a $collection.type',
+  ({ collection, createAdd }) => {
+    test('lists the element of exactly that name first, before the search has reached it', async () => {
+      await seedInServer(createAdd('$index'), 100_000);
+      const key = await openCollection(server, collection);
+
+      const listing = await key.query('9');
+
+      expect(listIds(listing)[0]).toBe('9');
+      expect(listing.scannedCount).toBeLessThan(5000);
+    });
+
+    test('lists an exact match once', async () => {
+      await server.runAll([createAdd('ab'), createAdd('b')]);
+      const key = await openCollection(server, collection);
+
+      expect(listIds(await key.query('b'))).toEqual(['b', 'ab']);
+    });
+
+    test('searches on if the lookup is denied', async () => {
+      await server.run(...createAdd('a'));
+      const user = await server.createUser(
+        '~* +@all -hexists -sismember -zscore',
+      );
+      const key = await openCollection(server, collection, 'k', user);
+
+      expect(listIds(await key.query('a'))).toEqual(['a']);
+    });
+  },
+);
+
 test('a scan that ignores COUNT is still shown 100 at a time', async () => {
   await server.seedKeys(500, (index) => ['SADD', 'k', index]);
   const set = await openCollection(server, SET);
