@@ -4,8 +4,12 @@ import type {
   ServerNode,
 } from '../connection/CommandExecutor';
 import { groupByNode } from '../connection/groupByNode';
-import { getCountedBytes, getLimitBehavior } from '../server/memoryLimit';
-import { getNumberField, parseInfoReplies } from '../server/parseInfo';
+import {
+  fetchMemoryInfo,
+  getCountedBytes,
+  getLimitBehavior,
+} from '../server/memoryLimit';
+import { getNumberField } from '../server/parseInfo';
 import { splitIntoChunks } from '../splitIntoChunks';
 
 /** A cache at its limit evicts for every write, so one up to this size is no reason to ask. */
@@ -43,11 +47,7 @@ async function checkNodeRoom(
   node: ServerNode,
   requiredByteCount: number,
 ): Promise<ServerRoom> {
-  const replies = await node.runBatch([
-    ['INFO', 'memory'],
-    ['INFO', 'keyspace'],
-  ]);
-  const info = parseInfoReplies(...replies);
+  const info = await fetchMemoryInfo(node);
   const maxBytes = getNumberField(info, 'maxmemory');
   if (maxBytes === 0) return { status: 'fits' };
   const countedBytes = getCountedBytes(info);

@@ -1,5 +1,11 @@
+import type { CommandRunner } from '../resp/CommandRunner';
 import { sumKeyspaces } from './keyspace';
-import { getField, getNumberField, type InfoSections } from './parseInfo';
+import {
+  getField,
+  getNumberField,
+  type InfoSections,
+  parseInfoReplies,
+} from './parseInfo';
 
 /** The memory that counts toward `maxmemory`, which replicas' buffers do not. Undefined without `used_memory`. */
 export function getCountedBytes(info: InfoSections): number | undefined {
@@ -18,4 +24,33 @@ export function getLimitBehavior(info: InfoSections) {
     ({ expiringKeyCount }) => expiringKeyCount === 0,
   );
   return hasNoTtl ? 'lacksTtl' : 'evictsExpiring';
+}
+
+/** Has what `getCountedBytes` and `getLimitBehavior` read, and is empty if INFO is refused. */
+export async function fetchMemoryInfo(
+  node: CommandRunner,
+): Promise<InfoSections> {
+  const replies = await node.runBatch([
+    ['INFO', 'memory'],
+    ['INFO', 'keyspace'],
+  ]);
+  return parseInfoReplies(...replies);
+}
+
+export interface LimitExcess {
+  countedBytes: number;
+  behavior: ReturnType<typeof getLimitBehavior>;
+}
+
+/** Returns undefined if `node` would stay within a `maxmemory` of `maxBytes`, or does not say. */
+export async function findLimitExcess(
+  node: CommandRunner,
+  maxBytes: number,
+): Promise<LimitExcess | undefined> {
+  if (maxBytes === 0) return undefined;
+  const info = await fetchMemoryInfo(node);
+  const countedBytes = getCountedBytes(info) ?? 0;
+  return countedBytes > maxBytes
+    ? { countedBytes, behavior: getLimitBehavior(info) }
+    : undefined;
 }

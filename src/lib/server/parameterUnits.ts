@@ -97,3 +97,11 @@ export function normalizeParameterValue(name: string, text: string): string {
   const exponent = ['', 'k', 'm', 'g', 't'].indexOf(prefix.toLowerCase());
   return String(Math.round(Number(amount) * 1024 ** exponent));
 }
+
+/** Returns the bytes of a normalized size. The server reads `k`, `m` and `g` as powers of 1,000. */
+export function parseSizeValue(value: string): number | undefined {
+  const [, amount, prefix = ''] = /^(\d+)([kmg]?)$/i.exec(value) ?? [];
+  if (amount === undefined) return undefined;
+  const exponent = ['', 'k', 'm', 'g'].indexOf(prefix.toLowerCase());
+  return Number(amount) * 1000 ** exponent;
+}

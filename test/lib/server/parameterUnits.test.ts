@@ -1,6 +1,7 @@
 import {
   describeParameterValue,
   normalizeParameterValue,
+  parseSizeValue,
 } from '../../../src/lib/server/parameterUnits';
 import '../../../src/translations';
 
@@ -32,4 +33,13 @@ test.each([
   ['dbfilename', '1kb', '1kb'],
 ])('%s typed as "%s" is sent as %s', (name, text, expectedValue) => {
   expect(normalizeParameterValue(name, text)).toBe(expectedValue);
+});
+
+test.each([
+  ['500', 500],
+  ['500M', 500_000_000],
+  ['2g', 2_000_000_000],
+  ['many', undefined],
+])('the size "%s" is %s bytes', (value, expectedByteCount) => {
+  expect(parseSizeValue(value)).toBe(expectedByteCount);
 });
