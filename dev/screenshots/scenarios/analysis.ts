@@ -9,6 +9,7 @@ import {
 } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
 import { CLUSTER_NAME, killShard, seedCluster } from '../steps/cluster';
+import { scrollToText } from '../steps/server';
 
 async function openAnalysis(page: Page) {
   await openConnection(page);
@@ -98,7 +99,10 @@ const states: Omit<Scenario, 'screen'>[] = [
   ...['Largest keys', 'Types', 'Expiry'].map(
     (tab): Omit<Scenario, 'screen'> => ({
       state: tab.toLowerCase().replace(' ', '-'),
-      run: ({ page }) => showResults(page, tab),
+      run: async ({ page }) => {
+        await showResults(page, tab);
+        await scrollToText(page, tab);
+      },
     }),
   ),
   {
@@ -134,7 +138,7 @@ const states: Omit<Scenario, 'screen'>[] = [
       await openSection(page, 'Analysis');
       await killShard(environment);
       await pressButton(page, 'Analyze');
-      await waitForText(page, 'Covers the nodes');
+      await waitForText(page, 'Just now');
     },
   },
   {
@@ -157,7 +161,7 @@ const states: Omit<Scenario, 'screen'>[] = [
     aclRules: '~* +@all -scan',
     run: async ({ page }) => {
       await analyzeKeys(page);
-      await waitForText(page, 'The server doesn’t allow this');
+      await waitForText(page, 'Couldn’t analyze');
     },
   },
 ];

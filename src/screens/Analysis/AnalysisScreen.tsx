@@ -26,18 +26,18 @@ export function AnalysisScreen() {
   const actions = run && (
     <>
       <IconButton
+        icon={RefreshCw}
+        label={t('analyzeAgain')}
+        isDisabled={isRunning || !canAnalyze}
+        onPress={() => runAnalysis()}
+      />
+      <IconButton
         icon={Share}
         label={t('common:share')}
         isDisabled={isRunning || run.report.total.keyCount === 0}
         onPress={() =>
           share(formatAnalysisText(run, comparison, { name, dbIndex }))
         }
-      />
-      <IconButton
-        icon={RefreshCw}
-        label={t('analyzeAgain')}
-        isDisabled={isRunning || !canAnalyze}
-        onPress={() => runAnalysis()}
       />
     </>
   );

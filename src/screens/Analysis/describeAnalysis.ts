@@ -36,12 +36,13 @@ export function formatKeyCount({ keyCount }: Usage): string {
 function describeScannedShare(
   { status, coverage }: AnalysisReport,
   dbIndex: number,
-): string {
+): string | undefined {
   const fraction = getScannedFraction(coverage);
   const hasAllNodes = coverage.unreachableNodes.length === 0;
   if (status === 'finished') {
-    const key = hasAllNodes ? 'complete' : 'reachable';
-    return t(`analysis:coverage.${key}`, { dbIndex });
+    return hasAllNodes
+      ? t('analysis:coverage.complete', { dbIndex })
+      : undefined;
   }
   if (fraction === undefined) {
     if (status !== 'running') {
@@ -61,25 +62,24 @@ function describeScannedShare(
   });
 }
 
-/** States the share of the keyspace that the totals describe, and the pattern if there is one. */
+/**
+ * States the share of the keyspace that the totals describe, and the pattern if there is one.
+ * Returns undefined if only unreachable nodes are missing, since their notice says so.
+ */
 export function describeCoverage(
   { query, report }: AnalysisRun,
   dbIndex: number,
-): string {
+): string | undefined {
   const coverage = describeScannedShare(report, dbIndex);
-  if (parsePattern(query.patternText) === MATCH_ALL) return coverage;
+  if (!coverage || parsePattern(query.patternText) === MATCH_ALL)
+    return coverage;
   const pattern = query.patternText.trim();
-  const isComplete =
-    report.status === 'finished' &&
-    report.coverage.unreachableNodes.length === 0;
-  return isComplete
+  return report.status === 'finished'
     ? t('analysis:coverage.completePattern', { pattern, dbIndex })
     : t('analysis:coverage.withPattern', { coverage, pattern });
 }
 
-/** The headline figures, each marked as partial if a node is missing. */
-export function listFigures(report: AnalysisReport) {
-  const { total, largestKeys, coverage } = report;
+export function listFigures({ total, largestKeys }: AnalysisReport) {
   const [largestKey] = largestKeys;
   const figures: { label: string; value: string }[] = [
     { label: t('analysis:summary.keys'), value: formatCount(total.keyCount) },
@@ -93,11 +93,7 @@ export function listFigures(report: AnalysisReport) {
       },
     );
   }
-  if (coverage.unreachableNodes.length === 0) return figures;
-  return figures.map(({ label, value }) => ({
-    label: t('analysis:summary.partial', { label }),
-    value,
-  }));
+  return figures;
 }
 
 /** What the server refused to tell, each with its first error reply. */

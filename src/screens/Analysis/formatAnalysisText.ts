@@ -103,5 +103,5 @@ export function formatAnalysisText(
         : []),
     ]),
   ];
-  return { title, text: lines.join('\n') };
+  return { title, text: lines.filter((line) => line !== undefined).join('\n') };
 }

@@ -86,12 +86,11 @@ export const AnalysisContent = memo(function AnalysisContent({
   const { status, error, total, coverage } = run.report;
   const hasKeys = total.keyCount > 0;
   if (error && !hasKeys) {
-    const isDenied = isDenial(error);
     return (
       <ErrorState
-        title={isDenied ? undefined : t('failed')}
+        title={t('failed')}
         error={error}
-        isDenied={isDenied}
+        isDenied={isDenial(error)}
         onRetry={retryAnalysis}
       />
     );

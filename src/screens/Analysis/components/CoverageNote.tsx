@@ -20,16 +20,23 @@ export function CoverageNote({ run, isGrowthEstimated }: CoverageNoteProps) {
   const { dbIndex } = useSession();
   const now = useNow();
   const { report, startedAt } = run;
+  const note = [
+    describeCoverage(run, dbIndex),
+    isGrowthEstimated && t('growth.estimate'),
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <View accessible style={styles.note}>
-      <Text
-        variant="caption"
-        color={report.status === 'finished' ? 'secondaryText' : 'accentText'}
-        style={styles.coverage}
-      >
-        {describeCoverage(run, dbIndex)}
-        {isGrowthEstimated && `\n${t('growth.estimate')}`}
-      </Text>
+      {note !== '' && (
+        <Text
+          variant="caption"
+          color={report.status === 'finished' ? 'secondaryText' : 'accentText'}
+          style={styles.coverage}
+        >
+          {note}
+        </Text>
+      )}
       <Text variant="caption" color="secondaryText">
         {formatRelativeTime(startedAt, now)}
       </Text>
@@ -40,10 +47,11 @@ export function CoverageNote({ run, isGrowthEstimated }: CoverageNoteProps) {
 const useStyles = createStyles(({ colors }) => ({
   note: {
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.separator,
   },
-  coverage: { flex: 1 },
+  coverage: { flexGrow: 1, flexShrink: 1 },
 }));

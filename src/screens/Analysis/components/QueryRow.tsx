@@ -5,16 +5,19 @@ import { Button, TextField, useMenu } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { MATCH_ALL } from '../../../lib/scan/pattern';
 import { analysisQueryChanged } from '../../../store/analysisSlice';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { useAnalyze } from '../hooks/useAnalyze';
 
 const SAMPLE_LIMITS = [1000, 10_000, 100_000, 1_000_000, Infinity];
+/** With less room, the sample limit moves below the pattern. */
+const MIN_FIELD_WIDTH = 110;
 
 export function QueryRow() {
   const { t } = useTranslation('analysis');
   const dispatch = useAppDispatch();
   const showMenu = useMenu();
   const { runAnalysis } = useAnalyze();
+  const { fontScale } = useLayout();
   const query = useAppSelector((state) => state.analysis.query);
 
   const formatLimit = (count: number) =>
@@ -41,7 +44,7 @@ export function QueryRow() {
         placeholder={MATCH_ALL}
         returnKeyType="go"
         value={query.patternText}
-        containerStyle={styles.field}
+        containerStyle={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}
         onChangeText={(patternText) =>
           dispatch(analysisQueryChanged({ patternText }))
         }
@@ -67,5 +70,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  field: { flexGrow: 1, flexBasis: 110 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, ProgressBar, Text } from '../../../components/ui';
-import { type ColorName, spacing } from '../../../theme';
+import { type ColorName, spacing, useLayout } from '../../../theme';
 
 interface RankingRowProps {
   /** The accessibility label of `name`. */
@@ -28,6 +28,7 @@ export function RankingRow({
   color,
   onPress,
 }: RankingRowProps) {
+  const { isLargeText } = useLayout();
   return (
     <ListRow
       aria-label={[label, detail, value, change?.text]
@@ -35,9 +36,9 @@ export function RankingRow({
         .join(', ')}
       onPress={onPress}
       title={
-        <View style={styles.line}>
-          <View style={styles.name}>{name}</View>
-          <Text variant="label" weight="semibold" align="right">
+        <View style={!isLargeText && styles.line}>
+          <View style={!isLargeText && styles.name}>{name}</View>
+          <Text variant="label" weight="semibold">
             {value}
           </Text>
         </View>
@@ -49,7 +50,13 @@ export function RankingRow({
               {detail}
             </Text>
             {change && (
-              <Text variant="caption" weight="semibold" color={change.color}>
+              <Text
+                variant="caption"
+                weight={
+                  change.color === 'secondaryText' ? 'regular' : 'semibold'
+                }
+                color={change.color}
+              >
                 {change.text}
               </Text>
             )}

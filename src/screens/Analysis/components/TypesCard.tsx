@@ -30,7 +30,9 @@ export function TypesCard({ report }: { report: AnalysisReport }) {
         {types.map((usage) => (
           <UsageRow key={usage.type} usage={usage} report={report}>
             <TypeBadge type={usage.type} />
-            <Text color="secondaryText">{formatKeyCount(usage)}</Text>
+            <Text variant="label" weight="regular" color="secondaryText">
+              {formatKeyCount(usage)}
+            </Text>
           </UsageRow>
         ))}
       </View>
