@@ -52,7 +52,7 @@ export const scenarios: Scenario[] = [
       await openKeyRecording(page);
       await pressTab(page, '30 s');
       await pressButton(page, 'Record');
-      await waitForText(page, /^[1-9]\d$/);
+      await waitForText(page, /^[1-9]\d calls so far$/);
     },
   },
   {
@@ -61,7 +61,7 @@ export const scenarios: Scenario[] = [
     prepare: startTraffic,
     run: async ({ page }) => {
       await startRecording(page);
-      await waitForText(page, /calls in 5 s$/);
+      await waitForText(page, 'Calls in 5 s');
     },
   },
   {
@@ -85,7 +85,18 @@ export const scenarios: Scenario[] = [
     run: async ({ page }) => {
       await openKeyRecording(page);
       await pressButton(page, 'Record');
-      await waitForText(page, /calls on .* in 5 s$/);
+      await waitForText(page, 'Calls in 5 s');
+    },
+  },
+  {
+    screen: 'record',
+    state: 'stopped-empty',
+    run: async ({ page }) => {
+      await openKeyRecording(page);
+      await pressButton(page, 'Record');
+      await page.waitForTimeout(1000);
+      await pressButton(page, 'Stop');
+      await waitForText(page, 'No calls in');
     },
   },
   {

@@ -1,15 +1,20 @@
+import i18next from 'i18next';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Card, markCode, RichText } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { ByteString } from '../../../lib/bytes/byteString';
 import { formatName } from '../../../lib/bytes/nameText';
 import { selectIsConnected } from '../../../store/selectors';
-import { spacing } from '../../../theme';
 
 export const DEFAULT_RECORD_SECONDS = 5;
+
+export function describeCost(seconds: number, keyName?: ByteString): string {
+  if (keyName === undefined) return i18next.t('record:cost', { seconds });
+  const key = markCode(formatName(keyName));
+  return i18next.t('record:keyCost', { seconds, key });
+}
 
 interface RecordCardProps {
   seconds?: number;
@@ -30,11 +35,9 @@ export function RecordCard({
   const { t } = useTranslation('record');
   const isConnected = useAppSelector(selectIsConnected);
   return (
-    <Card style={styles.card}>
+    <Card>
       <RichText variant="label" weight="regular" color="secondaryText">
-        {keyName === undefined
-          ? t('cost', { seconds })
-          : t('keyCost', { seconds, key: markCode(formatName(keyName)) })}
+        {describeCost(seconds, keyName)}
       </RichText>
       {children}
       <Button
@@ -47,5 +50,3 @@ export function RecordCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md } });

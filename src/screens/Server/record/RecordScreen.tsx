@@ -1,3 +1,4 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { NodeLabel } from '../../../components/NodeLabel';
 import { SessionHeader } from '../../../components/SessionHeader';
 import {
+  Button,
+  EmptyState,
   IconButton,
   Notice,
   Screen,
   ScreenScrollView,
   SegmentedControl,
 } from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useSession } from '../../../hooks/useSession';
 import { formatEndpoint } from '../../../lib/connection/Connector';
@@ -21,9 +24,10 @@ import type { CaptureProgress } from '../../../lib/record/captureCalls';
 import { recordCalls } from '../../../lib/record/recordCalls';
 import type { ScreenProps } from '../../../routes';
 import { loadCommandCatalog } from '../../../store/queries/commandQueries';
+import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
-import { ProgressCard } from './ProgressCard';
-import { DEFAULT_RECORD_SECONDS, RecordCard } from './RecordCard';
+import { JobProgress } from './JobProgress';
+import { DEFAULT_RECORD_SECONDS, describeCost, RecordCard } from './RecordCard';
 import { RecordingView } from './RecordingView';
 import { ServerRankings } from './ServerRankings';
 import { useForegroundJob } from './useForegroundJob';
@@ -36,6 +40,7 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>) {
   const session = useSession();
   const dispatch = useAppDispatch();
   const isCluster = useIsCluster();
+  const isConnected = useAppSelector(selectIsConnected);
   const [seconds, setSeconds] = useState(DEFAULT_RECORD_SECONDS);
   const [endpoint, setEndpoint] = useState(node);
 
@@ -68,28 +73,77 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>) {
     void start();
   }, [navigation, shouldStart, start]);
 
-  const renderStart = () => (
-    <>
-      {error && (
-        <Notice
-          tone="warning"
-          title={t('notStarted')}
-          {...describeError(error)}
-        />
-      )}
-      {error && keyName === undefined && <ServerRankings node={node} />}
-      <RecordCard seconds={seconds} keyName={keyName} onRecord={() => start()}>
-        <SegmentedControl
-          options={DURATIONS_SECONDS.map((value) => ({
-            value,
-            label: t('seconds', { seconds: value }),
-          }))}
-          value={seconds}
-          onChange={setSeconds}
-        />
-      </RecordCard>
-    </>
+  const durationControl = (
+    <SegmentedControl
+      options={DURATIONS_SECONDS.map((value) => ({
+        value,
+        label: t('seconds', { seconds: value }),
+      }))}
+      value={seconds}
+      onChange={setSeconds}
+    />
   );
+
+  const renderContent = () => {
+    if (result) {
+      return (
+        <RecordingView
+          {...result}
+          keyName={keyName}
+          node={isCluster ? endpoint : undefined}
+        />
+      );
+    }
+    if (job.isRunning) {
+      return (
+        <EmptyState
+          icon={CircleDot}
+          iconColor="dangerText"
+          title={t('running')}
+          message={t('progress', { count: progress?.callCount ?? 0 })}
+        >
+          <JobProgress
+            label={t('running')}
+            fraction={progress?.fraction ?? 0}
+            onStop={job.stop}
+          />
+        </EmptyState>
+      );
+    }
+    if (error) {
+      return (
+        <ScreenScrollView isNarrow>
+          <Notice
+            tone="warning"
+            title={t('notStarted')}
+            {...describeError(error)}
+          />
+          {keyName === undefined && <ServerRankings node={node} />}
+          <RecordCard
+            seconds={seconds}
+            keyName={keyName}
+            onRecord={() => start()}
+          >
+            {durationControl}
+          </RecordCard>
+        </ScreenScrollView>
+      );
+    }
+    return (
+      <EmptyState
+        icon={CircleDot}
+        title={t(keyName === undefined ? 'intro' : 'keyIntro')}
+        message={describeCost(seconds, keyName)}
+      >
+        {durationControl}
+        <Button
+          label={t('start')}
+          isDisabled={!isConnected}
+          onPress={() => start()}
+        />
+      </EmptyState>
+    );
+  };
 
   return (
     <Screen>
@@ -111,26 +165,7 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>) {
           <NodeLabel address={formatEndpoint(endpoint)} />
         </View>
       )}
-      {result ? (
-        <RecordingView
-          {...result}
-          keyName={keyName}
-          node={isCluster ? endpoint : undefined}
-        />
-      ) : (
-        <ScreenScrollView isNarrow>
-          {job.isRunning ? (
-            <ProgressCard
-              count={progress?.callCount ?? 0}
-              label={t('progress')}
-              fraction={progress?.fraction ?? 0}
-              onStop={job.stop}
-            />
-          ) : (
-            renderStart()
-          )}
-        </ScreenScrollView>
-      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -9,11 +9,9 @@ import {
   Notice,
   SearchField,
   SegmentedControl,
-  Text,
 } from '../../../components/ui';
 import { useSession } from '../../../hooks/useSession';
 import type { ByteString } from '../../../lib/bytes/byteString';
-import { formatName } from '../../../lib/bytes/nameText';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import { formatClockTime, formatMilliseconds } from '../../../lib/format';
 import {
@@ -30,6 +28,7 @@ import { CallRow } from '../calls/CallRow';
 import { useCallSheet } from '../calls/useCallSheet';
 import { EntrySections } from '../components/EntrySections';
 import { formatFilter, RankedRow } from './RankedRow';
+import { RecordingSummary } from './RecordingSummary';
 
 const VIEWS = ['keys', 'commands', 'clients', 'calls'] as const;
 
@@ -44,12 +43,13 @@ interface RecordingViewProps {
 
 /** The rankings and the calls of a recording. A tap on a rank narrows all of them to it. */
 export function RecordingView({
-  recording: { calls: allCalls, durationMs, outcome },
+  recording,
   knowsKeys,
   keyName,
   node,
 }: RecordingViewProps) {
   const { t } = useTranslation(['record', 'server']);
+  const { calls: allCalls, durationMs, outcome } = recording;
   const { dbIndex } = useSession();
   const showCall = useCallSheet(node);
   const isForKey = keyName !== undefined;
@@ -69,12 +69,6 @@ export function RecordingView({
         : rankCalls(calls, view, isForKey ? 'writeCount' : 'callCount'),
     [calls, view, query, isForKey],
   );
-
-  const summary = t(isForKey ? 'keySummary' : 'summary', {
-    count: allCalls.length,
-    duration: formatMilliseconds(durationMs),
-    key: keyName === undefined ? '' : formatName(keyName),
-  });
 
   const renderRow = (row: RecordedCall | RankedValue) => {
     if ('dimension' in row) {
@@ -123,9 +117,13 @@ export function RecordingView({
       getKey={(row) => ('dimension' in row ? row.id : String(row.index))}
       renderEntry={renderRow}
     >
-      <View style={styles.summary}>
-        <Text variant="heading">{summary}</Text>
-      </View>
+      {allCalls.length > 0 && (
+        <RecordingSummary
+          recording={recording}
+          knowsWrites={knowsKeys}
+          keyName={keyName}
+        />
+      )}
       {outcome !== 'finished' && (
         <Notice
           tone={
@@ -164,7 +162,9 @@ export function RecordingView({
         <EmptyState
           isInline
           icon={SearchX}
-          title={t(allCalls.length === 0 ? 'empty.title' : 'server:noMatches')}
+          title={t(allCalls.length === 0 ? 'empty.title' : 'server:noMatches', {
+            duration: formatMilliseconds(durationMs),
+          })}
           message={describeEmptyView()}
         />
       )}
@@ -173,7 +173,6 @@ export function RecordingView({
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: spacing.xs },
   // The chip's touch target is taller than the chip.
   filter: { flexDirection: 'row', marginVertical: -spacing.sm },
 });

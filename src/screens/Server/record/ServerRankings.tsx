@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -8,6 +7,8 @@ import {
   markCode,
   Notice,
   RichText,
+  Stat,
+  Text,
   useConfirm,
 } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -28,28 +29,28 @@ import {
 import { rankKeyFrequencies } from '../../../lib/record/keyFrequencies';
 import type { ScanProgress } from '../../../lib/scan/scanKeyspace';
 import { rankingMethodsQuery } from '../../../store/queries/nodeQueries';
-import { spacing } from '../../../theme';
 import { NoteCard } from '../components/NoteCard';
 import { QuerySection } from '../components/QuerySection';
 import { formatInterval } from '../formatInterval';
+import { JobProgress } from './JobProgress';
 import { KeyRanking } from './KeyRanking';
-import { ProgressCard } from './ProgressCard';
 import { useForegroundJob } from './useForegroundJob';
 
 interface MethodCardProps {
   message: string;
   label: string;
   isLoading?: boolean;
+  hasResult: boolean;
   onPress: () => unknown;
 }
 
-function MethodCard({ message, ...buttonProps }: MethodCardProps) {
+function MethodCard({ message, hasResult, ...buttonProps }: MethodCardProps) {
   return (
-    <Card style={styles.card}>
+    <Card>
       <RichText variant="label" weight="regular" color="secondaryText">
         {message}
       </RichText>
-      <Button {...buttonProps} />
+      <Button variant={hasResult ? 'secondary' : 'primary'} {...buttonProps} />
     </Card>
   );
 }
@@ -113,6 +114,7 @@ function HotKeysRanking({ endpoint }: { endpoint: Endpoint }) {
           seconds: TRACKING_SECONDS,
         })}
         label={t('hotKeys.start')}
+        hasResult={hotKeys !== undefined}
         isLoading={tracking.isPending}
         onPress={() => tracking.run()}
       />
@@ -133,12 +135,14 @@ function FrequencyRanking({ endpoint }: { endpoint: Endpoint }) {
   if (isRunning) {
     const count = progress?.matchCount ?? 0;
     return (
-      <ProgressCard
-        count={count}
-        label={t('frequencies.progress')}
-        fraction={count / (progress?.totalKeyCount ?? Infinity)}
-        onStop={stop}
-      />
+      <Card>
+        <Stat value={formatCount(count)} label={t('frequencies.progress')} />
+        <JobProgress
+          label={t('frequencies.progress')}
+          fraction={count / (progress?.totalKeyCount ?? Infinity)}
+          onStop={stop}
+        />
+      </Card>
     );
   }
   return (
@@ -146,6 +150,7 @@ function FrequencyRanking({ endpoint }: { endpoint: Endpoint }) {
       <MethodCard
         message={t('frequencies.offer', { command: markCode('OBJECT FREQ') })}
         label={t('frequencies.start')}
+        hasResult={result !== undefined}
         onPress={() => start()}
       />
       {error && <ErrorNotice error={error} />}
@@ -161,7 +166,9 @@ function FrequencyRanking({ endpoint }: { endpoint: Endpoint }) {
             ranking={result.ranking}
             format={formatCount}
           />
-          <Notice message={t('frequencies.scale')} />
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('frequencies.scale')}
+          </Text>
         </>
       )}
     </>
@@ -193,5 +200,3 @@ export function ServerRankings({ node }: { node?: Endpoint }) {
     </QuerySection>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
