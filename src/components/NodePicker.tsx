@@ -6,13 +6,16 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useSession } from '../hooks/useSession';
 import { fetchNodeChoices } from '../lib/cluster/fetchNodeChoices';
 import { type Endpoint, formatEndpoint } from '../lib/connection/Connector';
-import { spacing } from '../theme';
+import { type ColorName, spacing, useLayout } from '../theme';
 import { Chip, showErrorToast, Text, useMenu } from './ui';
 
 const TOTALS_OPTION = 'totals';
+/** With less room, the chip moves below the label. */
+const MIN_LABEL_WIDTH = 72;
 
 interface NodePickerProps {
   label: string;
+  labelColor?: ColorName;
   menuTitle: string;
   /** Undefined stands for all primaries if `hasTotals`, and else for the first. */
   address?: string;
@@ -25,6 +28,7 @@ interface NodePickerProps {
 /** Names a cluster node, and lets the user choose another. */
 export function NodePicker({
   label,
+  labelColor = 'secondaryText',
   menuTitle,
   address,
   hasTotals = false,
@@ -34,6 +38,7 @@ export function NodePicker({
   const { t } = useTranslation('cluster');
   const session = useSession();
   const showMenu = useMenu();
+  const { fontScale } = useLayout();
   const selection = address ?? t(hasTotals ? 'allPrimaries' : 'firstPrimary');
 
   const chooseNode = async () => {
@@ -60,7 +65,11 @@ export function NodePicker({
 
   return (
     <View style={[styles.row, style]}>
-      <Text variant="caption" color="secondaryText" style={styles.label}>
+      <Text
+        variant="caption"
+        color={labelColor}
+        style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       <Chip
@@ -78,8 +87,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     marginVertical: -6,
   },
-  label: { flex: 1 },
 });

@@ -62,6 +62,7 @@ export function formatMilliseconds(durationMs: number): string {
 
 /** `423 µs`, `24 ms`, for durations that the server measures in microseconds. */
 export function formatLatency(durationMs: number): string {
+  if (durationMs > 0 && durationMs < 0.001) return '<1 µs';
   return durationMs < 1
     ? `${Math.round(durationMs * 1000)} µs`
     : formatMilliseconds(durationMs);

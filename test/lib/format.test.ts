@@ -54,6 +54,10 @@ test('a latency under a millisecond is in microseconds', () => {
   expect(formatLatency(0.423)).toBe('423 µs');
 });
 
+test('a latency under a microsecond is not shown as zero', () => {
+  expect(formatLatency(0.0001)).toBe('<1 µs');
+});
+
 test('a percentage has the requested fraction digits', () => {
   expect(formatPercent(0.9724, 1)).toBe('97.2%');
 });

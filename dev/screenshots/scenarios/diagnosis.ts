@@ -96,6 +96,7 @@ export const scenarios: Scenario[] = [
       await waitForText(page, /^Hit rate, last/);
       link.holdReplies();
       await waitForText(page, 'Figures from');
+      await waitForText(page, 'The server isn’t answering');
     },
   },
   {
@@ -123,6 +124,7 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'In sync');
       await killShard(environment);
       await waitForText(page, 'Unreachable');
+      await page.getByText('Unreachable').last().scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -53,7 +53,8 @@ export const scenarios: Scenario[] = [
       await openOverview(page);
       await page.waitForTimeout(5000);
       const chart = page.getByRole('img', { name: /^Operations per second/ });
-      await chart.hover({ position: { x: 305, y: 60 } });
+      const width = await chart.evaluate((element) => element.clientWidth);
+      await chart.hover({ position: { x: 0.85 * width, y: 60 } });
       await page.mouse.down();
       await waitForText(page, /^At \d\d:/);
     },
@@ -132,6 +133,7 @@ export const scenarios: Scenario[] = [
       await openOverview(page, CLUSTER_NAME);
       await pressButton(page, `Show node ${host}:${replicas[0]?.port}`);
       await waitForText(page, 'Replica · link up');
+      await waitForText(page, 'No problems found');
     },
   },
   {

@@ -68,6 +68,12 @@ async function openIncidentLatency(page: Page) {
   await waitForText(page, /^Server time, last ([5-9]|10) s/);
 }
 
+async function editParameter(page: Page) {
+  await openTab(page, 'Config', 'Often changed');
+  await pressButton(page, 'maxmemory');
+  await typeText(page, 'Value', '1.5 GB');
+}
+
 export const scenarios: Scenario[] = [
   {
     screen: 'server',
@@ -88,7 +94,10 @@ export const scenarios: Scenario[] = [
     screen: 'server',
     state: 'latency-denied',
     aclRules: '~* +@all -@admin',
-    run: ({ page }) => openTab(page, 'Latency', /^Server time, last/),
+    run: async ({ page }) => {
+      await openTab(page, 'Latency', /^Server time, last/);
+      await scrollToText(page, 'Slow log');
+    },
   },
   {
     screen: 'server',
@@ -106,7 +115,10 @@ export const scenarios: Scenario[] = [
       await server.run('CONFIG', 'SET', 'slowlog-log-slower-than', 500_000);
       await server.run('SLOWLOG', 'RESET');
     },
-    run: ({ page }) => openTab(page, 'Latency', 'No slow commands'),
+    run: async ({ page }) => {
+      await openTab(page, 'Latency', /^Server time, last/);
+      await scrollToText(page, 'Slow log');
+    },
   },
   {
     screen: 'server',
@@ -125,6 +137,17 @@ export const scenarios: Scenario[] = [
       await connectClients(page, environment);
       await openTab(page, 'Clients', 'cart-worker');
       await pressButton(page, /^cart-worker/);
+    },
+  },
+  {
+    screen: 'server',
+    state: 'client-kill',
+    run: async ({ page, ...environment }) => {
+      await connectClients(page, environment);
+      await openTab(page, 'Clients', 'cart-worker');
+      await pressButton(page, /^cart-worker/);
+      await pressButton(page, 'Kill client');
+      await waitForText(page, 'Kill this client?');
     },
   },
   {
@@ -153,12 +176,21 @@ export const scenarios: Scenario[] = [
   {
     screen: 'server',
     state: 'config-edit',
+    run: ({ page }) => editParameter(page),
+  },
+  {
+    screen: 'server',
+    state: 'config-confirm',
     run: async ({ page }) => {
-      await openTab(page, 'Config', /\d+ parameters/);
-      await typeText(page, 'Search configuration', 'maxmemory-policy');
-      await pressButton(page, 'maxmemory-policy');
-      await typeText(page, 'Value', 'allkeys-lru');
+      await editParameter(page);
       await pressButton(page, 'Save');
+      await waitForText(page, 'Change maxmemory?');
     },
+  },
+  {
+    screen: 'server',
+    state: 'config-denied',
+    aclRules: '~* +@all -@admin',
+    run: ({ page }) => openTab(page, 'Config', 'isn’t available'),
   },
 ];

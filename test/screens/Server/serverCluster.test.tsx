@@ -83,11 +83,24 @@ describe('with a killed primary', () => {
 
     await cluster.primaries[2].kill();
 
-    await screen.findByText('Partial totals: 2 of 3 primaries');
+    await screen.findByText('Partial: 2 of 3 primaries');
     expect(
       await screen.findByText(
         `Node ${formatEndpoint(cluster.primaries[2])} can’t be reached.`,
       ),
+    ).toBeOnTheScreen();
+  });
+
+  test('an empty keyspace is claimed only for the other primaries', async () => {
+    await renderCluster(cluster);
+    await cluster.runAll(
+      [0, 1].map((index) => ['DEL', findKeyOn(cluster, index)]),
+    );
+
+    await cluster.primaries[2].kill();
+
+    expect(
+      await screen.findByText('The primaries that answered have no keys.'),
     ).toBeOnTheScreen();
   });
 
@@ -101,8 +114,9 @@ describe('with a killed primary', () => {
     await pressButton('Flush');
 
     await screen.findByText(/^2 of 3 primaries confirmed the flush/);
-    expect(
-      screen.getByText(formatEndpoint(cluster.primaries[2])),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      `Node ${formatEndpoint(cluster.primaries[2])} can’t be reached.`,
+      { exact: false },
+    );
   });
 });

@@ -66,7 +66,12 @@ function FigureRow({
       aria-expanded={isExpanded}
       title={
         <View style={styles.title}>
-          <Text variant="data" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="data"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.name}
+          >
             {title}
           </Text>
           {isOwn && <Badge label={t('own')} color="accentText" />}
@@ -74,7 +79,7 @@ function FigureRow({
       }
       subtitle={
         <>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {details.filter(Boolean).join(' · ')}
           </Text>
           {bufferBytes >= NOTABLE_BUFFER_BYTES && (

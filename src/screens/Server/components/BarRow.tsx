@@ -35,7 +35,9 @@ export function BarRow({
     <>
       <View style={isLargeText ? undefined : styles.line}>
         <View style={!isLargeText && styles.fill}>{title}</View>
-        <View style={styles.line}>{figures}</View>
+        <View style={[styles.line, isLargeText && styles.wrapped]}>
+          {figures}
+        </View>
       </View>
       <View style={styles.line}>
         <View aria-hidden style={styles.fill}>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   fill: { flex: 1 },
   barLabel: { minWidth: 52 },
 });

@@ -30,7 +30,7 @@ interface EntryListProps<Entry> {
   getSection?: (entry: Entry) => string;
   /** A new value scrolls back to the first entry. */
   order?: string;
-  caption: string;
+  caption?: string;
   controls?: ReactNode;
   search?: Search;
   emptyState?: ReactElement;
@@ -89,7 +89,7 @@ export function EntryList<Entry>({
 
   return (
     <>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, !caption && styles.searchOnly]}>
         {search && (
           <SearchField
             label={search.label}
@@ -97,12 +97,18 @@ export function EntryList<Entry>({
             onChangeText={search.onChange}
           />
         )}
-        <View style={styles.captionRow}>
-          <Text variant="caption" color="secondaryText" style={styles.caption}>
-            {caption}
-          </Text>
-          {controls}
-        </View>
+        {caption !== undefined && (
+          <View style={styles.captionRow}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+            <View style={styles.controls}>{controls}</View>
+          </View>
+        )}
       </View>
       <VirtualList
         ref={listRef}
@@ -119,6 +125,7 @@ export function EntryList<Entry>({
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg },
+  searchOnly: { paddingBottom: spacing.sm },
   captionRow: {
     minHeight: 36,
     flexDirection: 'row',
@@ -126,9 +133,14 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
-    paddingLeft: spacing.xs,
   },
-  caption: { flexGrow: 1 },
-  firstSection: { paddingTop: 0, paddingBottom: spacing.md },
+  caption: { flexGrow: 1, paddingLeft: spacing.xs },
+  controls: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+  },
+  firstSection: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   section: { paddingTop: spacing.xl, paddingBottom: spacing.md },
 });

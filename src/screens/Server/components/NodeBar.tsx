@@ -7,8 +7,10 @@ import {
   type Endpoint,
   formatEndpoint,
 } from '../../../lib/connection/Connector';
+import { summarizeNodes } from '../../../lib/server/summarizeNodes';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
+import { useServerStatus } from '../hooks/useServerStatus';
 
 interface NodeBarProps {
   node?: Endpoint;
@@ -16,17 +18,39 @@ interface NodeBarProps {
   onSelect: (node: Endpoint | undefined) => void;
 }
 
-/** Names the cluster node that the open tab shows. */
+/** It stays in view while the tab scrolls, so it alone says that the totals are partial. */
+function TotalsBar({ onSelect }: Pick<NodeBarProps, 'onSelect'>) {
+  const { t } = useTranslation('server');
+  const { reading } = useServerStatus().status;
+  const { answeredNodes, failedNodes } = summarizeNodes(reading?.nodes ?? []);
+  const isPartial = failedNodes.length > 0;
+  return (
+    <NodePicker
+      hasTotals
+      label={t(isPartial ? 'nodes.partial' : 'nodes.totals', {
+        answeredCount: answeredNodes.length,
+        count: answeredNodes.length + failedNodes.length,
+      })}
+      labelColor={isPartial ? 'dangerText' : undefined}
+      menuTitle={t('nodes.picker')}
+      onSelect={onSelect}
+      style={styles.picker}
+    />
+  );
+}
+
+/** Names the cluster nodes that the open tab shows. */
 export function NodeBar({ node, hasTotals, onSelect }: NodeBarProps) {
   const { t } = useTranslation('server');
   const session = useSession();
   const isConnected = useAppSelector(selectIsConnected);
-  const [firstPrimary] =
-    isConnected && !hasTotals ? session.main.listPrimaries() : [];
+  if (hasTotals && !node) return <TotalsBar onSelect={onSelect} />;
+
+  const [firstPrimary] = isConnected ? session.main.listPrimaries() : [];
   const shownNode = node ?? firstPrimary?.endpoint;
   return (
     <NodePicker
-      label={t(hasTotals && !node ? 'nodes.totals' : 'nodes.picker')}
+      label={t('nodes.picker')}
       menuTitle={t('nodes.picker')}
       address={shownNode && formatEndpoint(shownNode)}
       hasTotals={hasTotals}

@@ -1,6 +1,7 @@
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
 import { useTranslation } from 'react-i18next';
 import { Chip, useMenu } from '../../../components/ui';
+import { useLayout } from '../../../theme';
 
 interface SortChipProps<Order> {
   orders: readonly Order[];
@@ -17,6 +18,7 @@ export function SortChip<Order extends string>({
 }: SortChipProps<Order>) {
   const { t } = useTranslation('server');
   const showMenu = useMenu();
+  const { isLargeText } = useLayout();
 
   const chooseOrder = async () => {
     const chosenOrder = await showMenu<Order>({
@@ -29,7 +31,7 @@ export function SortChip<Order extends string>({
 
   return (
     <Chip
-      icon={ArrowDownWideNarrow}
+      icon={isLargeText ? undefined : ArrowDownWideNarrow}
       label={getLabel(order)}
       accessibilityLabel={t('sort.choose', { order: getLabel(order) })}
       onPress={chooseOrder}

@@ -11,10 +11,10 @@ import {
   formatEndpoint,
 } from '../../../lib/connection/Connector';
 import type { ErrorInfo } from '../../../lib/errors';
-import { formatDateTime } from '../../../lib/format';
 import type { ServerStatus } from '../../../lib/server/ServerStatus';
 import type { PollResult } from '../../../lib/server/StatusReader';
 import { selectIsConnected } from '../../../store/selectors';
+import { formatShortDateTime } from '../formatFigure';
 import { useStaleness } from '../hooks/useStaleness';
 import { useServerStatus } from '../hooks/useServerStatus';
 import { StaleLabel } from './StaleLabel';
@@ -69,7 +69,7 @@ export function StatusContent({ node, children, footer }: StatusContentProps) {
 
   const renderStaleNotice = ({ atMs }: PollResult) => {
     if (isConnected && error) {
-      const title = t('stale', { time: formatDateTime(atMs) });
+      const title = t('stale', { time: formatShortDateTime(atMs) });
       return <ErrorNotice title={title} error={error} onRetry={reload} />;
     }
     return (showsNotice || !isConnected) && <StaleLabel atMs={atMs} />;

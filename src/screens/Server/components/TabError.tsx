@@ -42,12 +42,13 @@ export function TabError({
     );
   }
   const reason = error.code === 'connection.denied' ? 'byAcl' : 'disabled';
+  const denial = t(`denied.${reason}`, { command: markCode(command) });
   return (
     <EmptyState
       icon={ShieldX}
       iconColor="secondaryText"
       title={deniedTitle}
-      message={t(`denied.${reason}`, { command: markCode(command) })}
+      message={reason === 'byAcl' ? `${denial} ${t('denied.advice')}` : denial}
       detail={error.detail}
       isInline={isInline}
     >

@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, ListRow, Text, useSheet } from '../../../components/ui';
 import type { Endpoint } from '../../../lib/connection/Connector';
 import {
@@ -8,6 +9,7 @@ import {
   searchConfiguration,
 } from '../../../lib/server/configuration';
 import { describeParameterValue } from '../../../lib/server/parameterUnits';
+import { spacing, useLayout } from '../../../theme';
 import { ConfigSheet } from './ConfigSheet';
 import { EntryList } from '../components/EntryList';
 
@@ -26,6 +28,7 @@ export function ConfigList({
 }: ConfigListProps) {
   const { t } = useTranslation('config');
   const showSheet = useSheet();
+  const { isWide } = useLayout();
   const [query, setQuery] = useState(initialQuery);
   const matches = useMemo(
     () => searchConfiguration(parameters, query),
@@ -40,15 +43,20 @@ export function ConfigList({
       <ListRow
         aria-label={name}
         accessibilityHint={valueText}
-        title={<Text variant="data">{name}</Text>}
-        subtitle={
-          <Text
-            variant="dataSmall"
-            color={(readableValue ?? displayValue) ? 'hash' : 'secondaryText'}
-            numberOfLines={3}
-          >
-            {valueText}
-          </Text>
+        title={
+          <View style={isWide && styles.columns}>
+            <Text variant="data" style={isWide && styles.column}>
+              {name}
+            </Text>
+            <Text
+              variant="dataSmall"
+              color={(readableValue ?? displayValue) ? 'hash' : 'secondaryText'}
+              numberOfLines={3}
+              style={isWide && styles.column}
+            >
+              {valueText}
+            </Text>
+          </View>
         }
         hasChevron
         onPress={() =>
@@ -64,15 +72,12 @@ export function ConfigList({
     );
   };
 
-  const counts = { count: matches.length, totalCount: parameters.length };
-  const isFiltered = counts.count < counts.totalCount;
   return (
     <EntryList
       entries={matches}
       getKey={(parameter) => parameter.name}
       renderEntry={renderParameter}
       getSection={({ isCommon }) => t(isCommon ? 'common' : 'others')}
-      caption={t(isFiltered ? 'matchCount' : 'count', counts)}
       search={{
         label: t('search'),
         query,
@@ -91,3 +96,8 @@ export function ConfigList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { flex: 1 },
+});

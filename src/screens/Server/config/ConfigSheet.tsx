@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Card,
   ErrorNotice,
   SheetLayout,
   showToast,
   TextField,
 } from '../../../components/ui';
+import { DifferenceCard } from '../../../components/value/DifferenceCard';
 import { useWrite } from '../../../components/write/useWrite';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanWrite } from '../../../hooks/useCanWrite';
@@ -32,7 +32,6 @@ import {
   describeParameterValue,
   normalizeParameterValue,
 } from '../../../lib/server/parameterUnits';
-import { FieldTable } from '../components/FieldTable';
 
 interface ConfigSheetProps {
   parameter: ConfigParameter;
@@ -46,7 +45,7 @@ export function ConfigSheet({
   endpoint,
   onClose,
 }: ConfigSheetProps) {
-  const { t } = useTranslation(['config', 'common']);
+  const { t } = useTranslation(['config', 'common', 'value']);
   const isCluster = useIsCluster();
   const canWrite = useCanWrite();
   const { submitWrite, isPending, error: writeError } = useWrite();
@@ -56,6 +55,8 @@ export function ConfigSheet({
   const isDirty = text !== original.text;
   useUnsavedChanges(isDirty);
   const typedValue = normalizeParameterValue(name, text);
+  const readableText = describeParameterValue(name, typedValue);
+  const valueHint = readableText === text ? undefined : readableText;
   // The field of a secret starts empty, and saving it empty removes the secret.
   const canSave = canWrite && (isDirty || (isSecret && displayValue !== ''));
 
@@ -77,14 +78,16 @@ export function ConfigSheet({
         ? t('confirmMessageNode', { address: formatEndpoint(endpoint) })
         : t('confirmMessage'),
       content: (
-        <Card>
-          <FieldTable
-            fields={[
-              [t('from'), describeValue(displayValue)],
-              [t('to'), describeValue(newDisplayValue)],
-            ]}
-          />
-        </Card>
+        <DifferenceCard
+          difference={{
+            before: [{ text: describeValue(displayValue), isChanged: true }],
+            after: [{ text: describeValue(newDisplayValue), isChanged: true }],
+          }}
+          labels={{
+            before: t('value:change.before'),
+            after: t('value:change.after'),
+          }}
+        />
       ),
       confirmLabel: t('confirm'),
       changeTitle: t('changeTitle'),
@@ -131,9 +134,7 @@ export function ConfigSheet({
         isData
         isSecret={isSecret}
         label={t('value')}
-        hint={
-          isSecret ? t('secretHint') : describeParameterValue(name, typedValue)
-        }
+        hint={isSecret ? t('secretHint') : valueHint}
         value={text}
         onChangeText={setText}
         onSubmit={() => canSave && save.run()}

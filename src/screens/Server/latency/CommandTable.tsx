@@ -28,6 +28,7 @@ import { formatP99 } from './formatLatencyReport';
 const SLOW_CALL_MS = 10;
 /** Fewer can be this tab's own reads, where an ACL denies them. */
 const MIN_PINNED_FAILURE_COUNT = 3;
+const WIDE_ROW_COUNT = 6;
 
 interface CommandRowProps {
   command: CommandLoad;
@@ -42,6 +43,10 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
   const durationMs = hasP99 ? command.p99Ms : command.averageMs;
   const rate = formatRate(callRate);
   const rateText = t('commands.rate', { rate });
+  const duration = formatFigure(durationMs, hasP99 ? formatP99 : formatLatency);
+  const durationText = t(hasP99 ? 'commands.p99' : 'commands.average', {
+    duration,
+  });
   return (
     <BarRow
       title={
@@ -69,9 +74,10 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
             weight="semibold"
             align="right"
             color={(durationMs ?? 0) >= SLOW_CALL_MS ? 'dangerText' : 'text'}
+            aria-label={durationText}
             style={styles.durationColumn}
           >
-            {formatFigure(durationMs, hasP99 ? formatP99 : formatLatency)}
+            {isLargeText ? durationText : duration}
           </Text>
         </>
       }
@@ -89,7 +95,7 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
 
 function ColumnHeadings({ hasP99 }: { hasP99: boolean }) {
   const { t } = useTranslation('latency');
-  const { isCompact, isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   const textProps = {
     variant: 'caption',
     weight: 'semibold',
@@ -98,11 +104,9 @@ function ColumnHeadings({ hasP99 }: { hasP99: boolean }) {
   } as const;
   return (
     <>
-      {!isLargeText && (
-        <Text {...textProps} style={styles.heading}>
-          {t(isCompact ? 'commands.shortRateColumn' : 'commands.rateColumn')}
-        </Text>
-      )}
+      <Text {...textProps} style={styles.heading}>
+        {t(isCompact ? 'commands.shortRateColumn' : 'commands.rateColumn')}
+      </Text>
       <Text
         {...textProps}
         style={[styles.heading, styles.durationColumn, styles.lastHeading]}
@@ -116,6 +120,7 @@ function ColumnHeadings({ hasP99 }: { hasP99: boolean }) {
 /** Where the server's time went between two readings. */
 export function CommandTable({ stats }: { stats: CommandStats }) {
   const { t } = useTranslation(['latency', 'server']);
+  const { isWide, isLargeText } = useLayout();
   const { atMs, interval, histogramError } = stats;
   const { showsNotice } = useStaleness(atMs);
   if (interval === undefined) {
@@ -143,13 +148,14 @@ export function CommandTable({ stats }: { stats: CommandStats }) {
         title={t('commands.intervalTitle', {
           duration: formatInterval(durationMs),
         })}
-        trailing={<ColumnHeadings hasP99={hasP99} />}
+        trailing={!isLargeText && <ColumnHeadings hasP99={hasP99} />}
       />
       {commands.length === 0 ? (
         <NoteCard message={t('commands.empty')} />
       ) : (
         <ExpandableRows
           items={commands}
+          initialCount={isWide ? WIDE_ROW_COUNT : undefined}
           isPinned={({ failureRate }) =>
             (failureRate * durationMs) / 1000 >= MIN_PINNED_FAILURE_COUNT
           }

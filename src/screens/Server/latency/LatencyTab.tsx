@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionLabel } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { CardColumns, SectionLabel } from '../../../components/ui';
 import { useCanPoll } from '../../../hooks/useCanPoll';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import {
@@ -18,6 +19,7 @@ import {
   latencyEventsQuery,
   slowLogQuery,
 } from '../../../store/queries/nodeQueries';
+import { spacing } from '../../../theme';
 import { combineQueries } from '../combineQueries';
 import { QueryActions } from '../components/QueryActions';
 import { QuerySection } from '../components/QuerySection';
@@ -101,37 +103,50 @@ function LatencyContent({ node }: TabProps) {
       renderEntry={(entry) => <SlowLogRow entry={entry} node={node} />}
       refreshControl={refreshControl}
     >
-      <QuerySection title={t('commands.title')} command="INFO" query={stats}>
-        {(content) => <CommandTable stats={content} />}
-      </QuerySection>
-      <QuerySection
-        title={t('slowLog.title')}
-        command="SLOWLOG GET"
-        query={slowLog}
-      >
-        {(content) => <SlowLogGroups slowLog={content} node={node} />}
-      </QuerySection>
-      <SectionLabel title={t('hotKeys')} />
-      <RecordCard
-        onRecord={() =>
-          navigation.navigate('Record', { node, shouldStart: true })
-        }
-      />
-      <QuerySection
-        isOptional
-        title={t('largeCalls.title')}
-        command="COMMANDLOG GET"
-        query={largeCalls}
-      >
-        {(content) => <LargeCallSections largeCalls={content} node={node} />}
-      </QuerySection>
-      <QuerySection
-        title={t('events.title')}
-        command="LATENCY LATEST"
-        query={events}
-      >
-        {(content) => <LatencyEventList {...content} />}
-      </QuerySection>
+      <CardColumns>
+        <View style={styles.column}>
+          <QuerySection
+            title={t('commands.title')}
+            command="INFO"
+            query={stats}
+          >
+            {(content) => <CommandTable stats={content} />}
+          </QuerySection>
+        </View>
+        <View style={styles.column}>
+          <QuerySection
+            title={t('slowLog.title')}
+            command="SLOWLOG GET"
+            query={slowLog}
+          >
+            {(content) => <SlowLogGroups slowLog={content} node={node} />}
+          </QuerySection>
+          <SectionLabel title={t('hotKeys')} />
+          <RecordCard
+            onRecord={() =>
+              navigation.navigate('Record', { node, shouldStart: true })
+            }
+          />
+
+          <QuerySection
+            isOptional
+            title={t('largeCalls.title')}
+            command="COMMANDLOG GET"
+            query={largeCalls}
+          >
+            {(content) => (
+              <LargeCallSections largeCalls={content} node={node} />
+            )}
+          </QuerySection>
+          <QuerySection
+            title={t('events.title')}
+            command="LATENCY LATEST"
+            query={events}
+          >
+            {(content) => <LatencyEventList {...content} />}
+          </QuerySection>
+        </View>
+      </CardColumns>
       {log && entries.length > 0 && (
         <SlowLogHeading slowLog={log} order={order} onSort={setOrder} />
       )}
@@ -143,3 +158,5 @@ export const latencyTab: ServerTab = {
   Content: LatencyContent,
   Actions: LatencyActions,
 };
+
+const styles = StyleSheet.create({ column: { gap: spacing.md } });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ListRow, RowGroup, SectionLabel } from '../../../components/ui';
 import { useCommandCatalog } from '../../../hooks/useCommandCatalog';
 import type { Endpoint } from '../../../lib/connection/Connector';
-import { formatDateTime, formatLatency } from '../../../lib/format';
+import { formatLatency } from '../../../lib/format';
 import { findLoggedKey } from '../../../lib/latency/groupCalls';
 import {
   MAX_SLOW_LOG_ENTRY_COUNT,
@@ -14,6 +14,7 @@ import { spacing } from '../../../theme';
 import { CallRow } from '../calls/CallRow';
 import { useCallSheet } from '../calls/useCallSheet';
 import { SortChip } from '../components/SortChip';
+import { formatShortDateTime } from '../formatFigure';
 import { useShowLocation } from '../hooks/useShowLocation';
 import { CallGroups, type Measure } from './CallGroups';
 
@@ -121,7 +122,7 @@ export function SlowLogRow({ entry, node }: SlowLogRowProps) {
     <CallRow
       commandLine={entry.commandLine}
       details={[
-        formatDateTime(entry.atMs),
+        formatShortDateTime(entry.atMs),
         entry.clientName || entry.clientAddress,
       ]}
       figure={amount}

@@ -8,6 +8,7 @@ import {
   Text,
 } from '../../../components/ui';
 import type { ServerEvent } from '../../../lib/server/events';
+import { useLayout } from '../../../theme';
 import { formatTime } from '../formatFigure';
 
 const INITIAL_EVENT_COUNT = 5;
@@ -20,6 +21,7 @@ interface EventListProps {
 /** What changed while the app watched, newest first. */
 export function EventList({ events, namesNodes }: EventListProps) {
   const { t } = useTranslation('server');
+  const { isLargeText } = useLayout();
   if (events.length === 0) return null;
 
   return (
@@ -32,12 +34,18 @@ export function EventList({ events, namesNodes }: EventListProps) {
           <ListRow
             key={`${atMs} ${address} ${text}`}
             leading={
-              <Text variant="caption" color="secondaryText">
-                {formatTime(atMs)}
-              </Text>
+              !isLargeText && (
+                <Text variant="caption" color="secondaryText">
+                  {formatTime(atMs)}
+                </Text>
+              )
             }
             title={<Text variant="label">{text}</Text>}
-            subtitle={namesNodes ? address : undefined}
+            subtitle={
+              [isLargeText && formatTime(atMs), namesNodes && address]
+                .filter(Boolean)
+                .join(' · ') || undefined
+            }
             trailing={
               severity !== 'notice' && (
                 <Icon {...SEVERITY_STYLES[severity]} size={16} />

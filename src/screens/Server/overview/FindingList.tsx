@@ -42,7 +42,12 @@ function FindingRow({ finding, source, onPress }: FindingRowProps) {
         <Icon {...SEVERITY_STYLES[severity]} />
       </View>
       <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
+        <View style={styles.title}>
+          <Text variant="heading" style={styles.fill}>
+            {title}
+          </Text>
+          {link && <Icon icon={ChevronRight} size={16} color="secondaryText" />}
+        </View>
         {!!source && (
           <Text variant="dataSmall" color="secondaryText">
             {source}
@@ -69,9 +74,6 @@ function FindingRow({ finding, source, onPress }: FindingRowProps) {
   return (
     <Touchable {...rowProps} onPress={onPress}>
       {content}
-      <View style={styles.icon}>
-        <Icon icon={ChevronRight} size={16} color="secondaryText" />
-      </View>
     </Touchable>
   );
 }
@@ -151,5 +153,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   icon: { paddingTop: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
   texts: { flex: 1, gap: 2 },
 });

@@ -46,7 +46,11 @@ export function FlushFailureSheet({
       {failures.map(({ address, error }) => (
         <ErrorNotice
           key={address}
-          title={primaryCount > 1 ? address : undefined}
+          title={
+            primaryCount > 1 && error.params?.address !== address
+              ? address
+              : undefined
+          }
           error={error}
         />
       ))}

@@ -10,7 +10,6 @@ import {
 import type { DatabaseStats } from '../../../lib/server/keyspace';
 import { spacing, useLayout } from '../../../theme';
 import { describeDatabase } from './describeMetrics';
-import { PartialBadge } from './PartialBadge';
 
 const FIGURE_COLUMNS = ['keys', 'expires', 'averageTtl'] as const;
 
@@ -43,24 +42,23 @@ function DatabaseRow({ database }: { database: DatabaseStats }) {
 interface KeyspaceTableProps {
   /** Undefined if the server does not report them. */
   databases?: readonly DatabaseStats[];
+  /** A primary's figures are missing. */
   isPartial: boolean;
 }
 
 export function KeyspaceTable({ databases, isPartial }: KeyspaceTableProps) {
   const { t } = useTranslation('server');
   const { isCompact } = useLayout();
+  const emptyKey = isPartial ? 'keyspace.partlyEmpty' : 'keyspace.empty';
   return (
     <>
-      <SectionLabel
-        title={t('keyspace.title')}
-        trailing={isPartial && <PartialBadge />}
-      />
+      <SectionLabel title={t('keyspace.title')} />
       <RowGroup>
         {!databases?.length && (
           <ListRow
             title={
               <Text color="secondaryText">
-                {t(databases ? 'keyspace.empty' : 'keyspace.unknown')}
+                {t(databases ? emptyKey : 'keyspace.unknown')}
               </Text>
             }
           />

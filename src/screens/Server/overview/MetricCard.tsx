@@ -6,7 +6,6 @@ import type { ChartPoint } from '../../../lib/server/metricHistory';
 import { type ColorName, spacing } from '../../../theme';
 import { formatFigure, formatTime } from '../formatFigure';
 import { MetricChart } from './MetricChart';
-import { PartialBadge } from './PartialBadge';
 
 const AXIS_MAX_FONT_SCALE = 1.4;
 
@@ -17,7 +16,6 @@ interface MetricCardProps {
   aside?: ReactNode;
   /** Shown between the figure and the chart. */
   children?: ReactNode;
-  isPartial: boolean;
   /** The chart ends at the present. */
   isLive: boolean;
   points: ChartPoint[];
@@ -65,7 +63,6 @@ export function MetricCard({
   value,
   aside,
   children,
-  isPartial,
   isLive,
   points,
   formatValue,
@@ -97,7 +94,6 @@ export function MetricCard({
       <View style={styles.header}>
         <View style={styles.figure}>
           <Stat {...figure} />
-          {isPartial && <PartialBadge />}
         </View>
         {aside}
       </View>
@@ -129,7 +125,7 @@ export function MetricCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
+  figure: { flexGrow: 1, maxWidth: '100%' },
   chart: { marginTop: 'auto', gap: spacing.xs },
   peak: { marginBottom: -spacing.sm },
   axis: { flexDirection: 'row' },

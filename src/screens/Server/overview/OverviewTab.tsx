@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui';
 import { listNodeHistory } from '../../../lib/server/metricHistory';
 import { findInterval } from '../../../lib/server/rates';
 import { selectByNode } from '../../../lib/server/ServerStatus';
@@ -17,12 +15,10 @@ import { PerformancePanel } from './PerformancePanel';
 import { RateCard } from './RateCard';
 
 function Overview({ status }: { status: ShownStatus }) {
-  const { t } = useTranslation('server');
   const { reading, address, samples } = status;
   const showsTotals = reading.isCluster && address === undefined;
   const summary = summarizeNodes(reading.nodes, address);
   const { answeredNodes, failedNodes } = summary;
-  const isPartial = failedNodes.length > 0;
   const hasRates = answeredNodes.every((node) =>
     findInterval(listNodeHistory(samples, node.address)),
   );
@@ -36,14 +32,6 @@ function Overview({ status }: { status: ShownStatus }) {
         isLive={status.isLive}
         hasRates={hasRates}
       />
-      {isPartial && (
-        <Notice
-          message={t('nodes.partialTitle', {
-            answeredCount: answeredNodes.length,
-            count: answeredNodes.length + failedNodes.length,
-          })}
-        />
-      )}
       <PerformancePanel status={status} summary={summary} />
       <EventList
         events={selectByNode(status.events, address)}
@@ -51,7 +39,10 @@ function Overview({ status }: { status: ShownStatus }) {
       />
       <RateCard summary={summary} samples={samples} />
       {showsTotals && <NodeList nodes={reading.nodes} />}
-      <KeyspaceTable databases={summary.keyspace} isPartial={isPartial} />
+      <KeyspaceTable
+        databases={summary.keyspace}
+        isPartial={failedNodes.length > 0}
+      />
       {!showsTotals && info && <InfoCards info={info} />}
     </>
   );

@@ -47,14 +47,13 @@ interface PerformancePanelProps {
 export function PerformancePanel({ status, summary }: PerformancePanelProps) {
   const { samples, address, isLive } = status;
   const { isWide, isLargeText } = useLayout();
-  const { metrics, memoryUsage, failedNodes } = summary;
+  const { metrics, memoryUsage } = summary;
   const figures = describeFigures(summary, samples);
   const memoryPoints = listChartPoints(samples, 'usedMemoryBytes', address);
-  const sharedProps = { isLive, isPartial: failedNodes.length > 0 };
   const columnStyle = isWide && !isLargeText ? styles.column : styles.full;
   const minorChartHeight = isWide ? LARGE_CHART_HEIGHT : SMALL_CHART_HEIGHT;
   const renderAside = (figure: typeof figures.hitRate) => (
-    <View style={!isLargeText && styles.aside}>
+    <View style={isLargeText ? styles.full : styles.aside}>
       <Stat {...figure} />
     </View>
   );
@@ -63,12 +62,12 @@ export function PerformancePanel({ status, summary }: PerformancePanelProps) {
     <View style={styles.charts}>
       <MetricCard
         {...figures.memory}
-        {...sharedProps}
+        isLive={isLive}
         aside={<MemoryChange points={memoryPoints} />}
         points={memoryPoints}
         formatValue={formatSize}
         color="string"
-        chartHeight={SMALL_CHART_HEIGHT}
+        chartHeight={minorChartHeight}
         style={styles.full}
       >
         {memoryUsage && (
@@ -77,7 +76,7 @@ export function PerformancePanel({ status, summary }: PerformancePanelProps) {
       </MetricCard>
       <MetricCard
         {...figures.operations}
-        {...sharedProps}
+        isLive={isLive}
         aside={renderAside(figures.hitRate)}
         points={listChartPoints(samples, 'opsPerSecond', address)}
         formatValue={formatCount}
@@ -88,7 +87,7 @@ export function PerformancePanel({ status, summary }: PerformancePanelProps) {
       />
       <MetricCard
         {...figures.clients}
-        {...sharedProps}
+        isLive={isLive}
         aside={renderAside(figures.uptime)}
         points={listChartPoints(samples, 'clientCount', address)}
         formatValue={formatCount}

@@ -5,7 +5,6 @@ import type { MetricSample } from '../../../lib/server/metricHistory';
 import type { NodeSummary } from '../../../lib/server/summarizeNodes';
 import { spacing, useLayout } from '../../../theme';
 import { listRateFigures } from './describeMetrics';
-import { PartialBadge } from './PartialBadge';
 
 interface RateCardProps {
   summary: NodeSummary;
@@ -19,10 +18,7 @@ export function RateCard({ summary, samples }: RateCardProps) {
   const columnCount = (isLargeText ? 1 : 2) * (isWide ? 3 : 1);
   return (
     <>
-      <SectionLabel
-        title={t('rates.title')}
-        trailing={summary.failedNodes.length > 0 && <PartialBadge />}
-      />
+      <SectionLabel title={t('rates.title')} />
       <Card style={styles.grid}>
         {listRateFigures(summary, samples).map(({ label, value }) => (
           <View

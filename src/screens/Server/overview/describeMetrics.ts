@@ -8,7 +8,6 @@ import {
   formatPercent,
   formatSize,
 } from '../../../lib/format';
-import { countSlots } from '../../../lib/server/fetchMembers';
 import type { DatabaseStats } from '../../../lib/server/keyspace';
 import {
   MEMORY_PARTS,
@@ -135,8 +134,8 @@ export function describeDatabase(database: DatabaseStats) {
 }
 
 function describeSlots(slotRanges: readonly SlotRange[]): string {
+  if (slotRanges.length === 0) return t('server:nodes.noSlots');
   return t('server:nodes.slots', {
-    count: countSlots(slotRanges),
     ranges: slotRanges
       .map(({ first, last }) => (first === last ? first : `${first}–${last}`))
       .join(', '),

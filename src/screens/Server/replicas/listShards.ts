@@ -1,11 +1,11 @@
 import { t } from 'i18next';
+import { describeError } from '../../../lib/describeError';
 import {
   assessPrimaryLink,
   assessReplica,
   formatLagDuration,
   type ReplicaAssessment,
 } from '../../../lib/findings/assessReplica';
-import { describeFailure } from '../../../lib/findings/clusterRules';
 import { formatByteRate } from '../../../lib/findings/formatRate';
 import { listRecentEvents } from '../../../lib/findings/lifecycleRules';
 import { listLostReplicas } from '../../../lib/findings/replicationRules';
@@ -44,6 +44,11 @@ function createRow(
   return { address, depth, state, label, detail };
 }
 
+function createUnreachableRow({ address, error }: NodeStatus, depth: number) {
+  const { message, detail } = describeError(error);
+  return createRow(address, depth, 'unreachable', detail ?? message);
+}
+
 function createReplicaRow(
   address: string,
   depth: number,
@@ -74,7 +79,7 @@ function listReportedRows(
 ): TopologyRow[] {
   const { address, info } = node;
   if (info === undefined) {
-    return [createRow(address, 0, 'unreachable', describeFailure(node))];
+    return [createUnreachableRow(node, 0)];
   }
   const replication = parseReplication(info);
   if (replication === undefined) return [];
@@ -110,7 +115,7 @@ function listReportedRows(
 function listUnlistedRows(node: NodeStatus, isPrimaryUp: boolean) {
   const { address, info } = node;
   if (info === undefined) {
-    return [createRow(address, 1, 'unreachable', describeFailure(node))];
+    return [createUnreachableRow(node, 1)];
   }
   const link = parseReplication(info)?.primary;
   if (link === undefined || (isPrimaryUp && link.state !== 'down')) return [];
