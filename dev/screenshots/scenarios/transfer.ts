@@ -9,6 +9,7 @@ import {
 } from '../../browser/pageActions';
 import { mapRange } from '../../sample-data/sampleValues';
 import type { Scenario } from '../Scenario';
+import { limitFreeMemory } from '../steps/server';
 
 const HEADER = '{"format":"keyloupe-keys","version":1}';
 /** That of the sample connection "Sessions EU". */
@@ -30,8 +31,8 @@ const seedFlags: Scenario['prepare'] = async ({ server }) => {
   ]);
 };
 
-async function openTransfer(page: Page, tab: string) {
-  await openConnection(page);
+async function openTransfer(page: Page, tab: string, connectionName?: string) {
+  await openConnection(page, connectionName);
   await openSection(page, 'Transfer');
   await pressTab(page, tab);
 }
@@ -78,6 +79,15 @@ const listStringLines = (count: number, value: string) =>
     JSON.stringify({ key: `page:${index}`, type: 'string', value }),
   );
 
+const pickLargeFile = (page: Page) =>
+  pickFile(page, listStringLines(500, 'x'.repeat(10_000)));
+
+async function startExport(page: Page, pattern: string) {
+  await openTransfer(page, 'Export');
+  await typeText(page, 'Pattern', pattern);
+  await pressButton(page, 'Export');
+}
+
 async function countForDeletion(page: Page) {
   await openConnection(page, 'Sessions EU');
   await openSection(page, 'Bulk');
@@ -108,6 +118,14 @@ const states: Omit<Scenario, 'screen'>[] = [
       link.holdReplies();
       await pressButton(page, 'Preview');
       await waitForText(page, 'Reading keys');
+    },
+  },
+  {
+    state: 'no-match',
+    run: async ({ page }) => {
+      await fillCopyForm(page);
+      await pressButton(page, 'Preview');
+      await waitForText(page, 'No keys match');
     },
   },
   {
@@ -142,10 +160,31 @@ const states: Omit<Scenario, 'screen'>[] = [
     state: 'exported',
     aclRules: '~* +@all -xinfo',
     run: async ({ page }) => {
-      await openTransfer(page, 'Export');
-      await typeText(page, 'Pattern', '*');
-      await pressButton(page, 'Export');
+      await startExport(page, '*');
       await waitForText(page, 'keys exported');
+    },
+  },
+  {
+    state: 'export-denied',
+    aclRules: '~* +@all -scan',
+    run: async ({ page }) => {
+      await startExport(page, '*');
+      await waitForText(page, 'Nothing was exported');
+    },
+  },
+  {
+    state: 'large-read',
+    run: async ({ page, server }) => {
+      await server.run('RPUSH', 'reports', 'x'.repeat(3_000_000));
+      await startExport(page, 'reports');
+      await waitForText(page, 'at once?');
+    },
+  },
+  {
+    state: 'import-read-only',
+    run: async ({ page }) => {
+      await openTransfer(page, 'Import', 'Leaderboards');
+      await waitForText(page, 'This connection is read-only');
     },
   },
   {
@@ -170,11 +209,29 @@ const states: Omit<Scenario, 'screen'>[] = [
   {
     state: 'import-evicts',
     run: async ({ page, server }) => {
-      await pickFile(page, listStringLines(500, 'x'.repeat(10_000)));
-      await server.run('CONFIG', 'SET', 'maxmemory-policy', 'allkeys-lru');
-      await server.run('CONFIG', 'SET', 'maxmemory', '6mb');
+      await pickLargeFile(page);
+      await limitFreeMemory(server, 2_000_000);
       await pressButton(page, 'Import 500 keys');
       await waitForText(page, 'This would evict other keys');
+    },
+  },
+  {
+    state: 'import-full-server',
+    run: async ({ page, server }) => {
+      await pickLargeFile(page);
+      await limitFreeMemory(server, 2_000_000);
+      await server.run('CONFIG', 'SET', 'maxmemory-policy', 'noeviction');
+      await pressButton(page, 'Import 500 keys');
+      await waitForText(page, 'The server has no room');
+    },
+  },
+  {
+    state: 'import-unknown-memory',
+    aclRules: '~* +@all -info',
+    run: async ({ page }) => {
+      await pickLargeFile(page);
+      await pressButton(page, 'Import 500 keys');
+      await waitForText(page, 'free memory is unknown');
     },
   },
   {

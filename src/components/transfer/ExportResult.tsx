@@ -18,6 +18,7 @@ export function ExportResult({ kind, exported }: ExportResultProps) {
   const dispatch = useAppDispatch();
   const { report, fileName, byteCount, isSaved } = exported;
   const saveState = isSaved ? 'saved' : 'unsaved';
+  const leftOutText = t('leftOut', { count: report.failureCount });
   const hasProblem =
     (kind === 'backup' && !isSaved) ||
     report.failureCount + report.unreachableNodes.length > 0;
@@ -27,16 +28,24 @@ export function ExportResult({ kind, exported }: ExportResultProps) {
       <JobSummary
         state={hasProblem ? 'problem' : 'success'}
         title={t(`exported.${kind}.${saveState}`, { count: report.keyCount })}
-        subtitle={`${formatSize(byteCount)} · ${fileName}`}
+        subtitle={[
+          formatSize(byteCount),
+          report.failureCount > 0 && leftOutText,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
         onDismiss={() => dispatch(discardTransfer(kind))}
       >
-        <Text color="secondaryText">
+        <Text selectable variant="dataSmall">
+          {fileName}
+        </Text>
+        <Text variant="label" weight="regular" color="secondaryText">
           {t(`exported.${kind}.${saveState}Message`)}
         </Text>
       </JobSummary>
       <SourceNotices report={report} />
       <FailureList
-        title={t('leftOut', { count: report.failureCount })}
+        title={t('leftOutTitle')}
         failures={report.failures}
         totalCount={report.failureCount}
       />

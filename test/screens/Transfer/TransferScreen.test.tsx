@@ -13,6 +13,8 @@ import { countMatches, deleteMatches } from '../Bulk/bulkActions';
 const server = setUpServer();
 const production = setUpServer();
 
+beforeEach(() => production.run('CONFIG', 'SET', 'maxmemory', 0));
+
 const KEY_FILE = [
   '{"format":"keyloupe-keys","version":1}',
   '{"key":"flag:a","type":"string","value":"on"}',
@@ -79,12 +81,23 @@ test('the switch adds the keys that differ to a copy', async () => {
   expect(await production.run('GET', 'flag:b')).toBe('on');
 });
 
+test('a memory warning names the destination', async () => {
+  await previewCopy();
+  await production.run('CONFIG', 'SET', 'maxmemory', 1);
+
+  await pressButton('Copy 1 key');
+  await pressButton('Copy');
+
+  await screen.findByText('The server has no room');
+  expect(screen.getByText(/^Flags prod/)).toBeOnTheScreen();
+});
+
 test('a key that differs opens with both versions', async () => {
   await previewCopy();
 
   await pressButton(/flag:b/);
 
-  expect(await screen.findByText('Now')).toBeOnTheScreen();
+  expect(await screen.findByText('Before')).toBeOnTheScreen();
 });
 
 test('a tree group is exported and saved', async () => {
@@ -115,9 +128,7 @@ test('an export is imported after its preview', async () => {
 test('a preview says that expired keys are not imported', async () => {
   await pickFile(KEY_FILE.replace('"on"', '"on","expiresAt":1'));
 
-  expect(
-    await screen.findByText(/^1 key won’t be written, because its TTL/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 key has expired/)).toBeOnTheScreen();
 });
 
 test('a bad line is named, and nothing is imported', async () => {

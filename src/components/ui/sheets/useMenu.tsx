@@ -12,6 +12,8 @@ export interface MenuOption<Value> {
   value: Value;
   label: string;
   icon?: IconComponent;
+  /** Shown before the label, instead of `icon`. */
+  leading?: ReactNode;
   /** Shown below the label. */
   description?: string;
   /** Shown at the end of the row. */
@@ -63,6 +65,7 @@ export function MenuSheet<Value>({
             aria-label={option.label}
             accessibilityHint={option.detail ?? option.description}
             icon={option.icon}
+            leading={option.leading}
             color={color}
             title={
               <Text

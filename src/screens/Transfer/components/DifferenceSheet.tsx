@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   ErrorNotice,
   ListRow,
   markCode,
@@ -70,12 +71,7 @@ function VersionChange({ current, stored }: Required<KeyVersions>) {
       {current.value === stored.value ? (
         <Text color="secondaryText">{t('difference.sameValue')}</Text>
       ) : (
-        <ValueChange
-          before={current.value}
-          after={stored.value}
-          beforeLabel={t('difference.current')}
-          afterLabel={t('difference.stored')}
-        />
+        <ValueChange before={current.value} after={stored.value} />
       )}
     </>
   );
@@ -85,6 +81,7 @@ interface DifferenceSheetProps {
   name: ByteString;
   destination: Destination;
   fetchVersions: () => Promise<KeyVersions>;
+  onClose: () => void;
 }
 
 /** How replacing one key would change it. */
@@ -92,8 +89,9 @@ export function DifferenceSheet({
   name,
   destination,
   fetchVersions,
+  onClose,
 }: DifferenceSheetProps) {
-  const { t } = useTranslation('transfer');
+  const { t } = useTranslation(['transfer', 'common']);
   const [versions, setVersions] = useState<KeyVersions>();
   const { run, error } = useAsyncAction(async () =>
     setVersions(await fetchVersions()),
@@ -102,7 +100,17 @@ export function DifferenceSheet({
   const { current, stored } = versions ?? {};
 
   return (
-    <SheetLayout title={markCode(formatName(name))}>
+    <SheetLayout
+      title={t('difference.title')}
+      message={markCode(formatName(name))}
+      buttons={
+        <Button
+          variant="secondary"
+          label={t('common:close')}
+          onPress={onClose}
+        />
+      }
+    >
       <ChangeTarget change={destination} />
       {error?.code === 'transfer.tooLargeToShow' ? (
         <Notice message={t('errors.tooLargeToShow', { ...error.params })} />

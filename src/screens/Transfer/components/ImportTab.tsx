@@ -7,6 +7,7 @@ import {
   Notice,
   RowGroup,
   showErrorToast,
+  Text,
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useOpenSection } from '../../../hooks/useOpenSection';
@@ -53,7 +54,7 @@ export function ImportTab() {
           <ListRow
             hasChevron
             icon={FileInput}
-            title={transfer.subject}
+            title={<Text variant="data">{transfer.subject}</Text>}
             accessibilityHint={t('start.importAnother')}
             isDisabled={!isConnected}
             onPress={pickFile}

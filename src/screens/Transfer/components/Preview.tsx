@@ -59,11 +59,12 @@ export function Preview({ kind, previewed }: PreviewProps) {
   const showDifference = (difference: KeyDifference) => {
     const fetchVersions = () =>
       dispatch(fetchDifference(workspace, kind, previewed, difference));
-    return showSheet(() => (
+    return showSheet((close) => (
       <DifferenceSheet
         name={difference.key}
         destination={previewed.destination}
         fetchVersions={fetchVersions}
+        onClose={() => close()}
       />
     ));
   };

@@ -39,9 +39,9 @@ export function WriteButton({ kind, previewed }: WriteButtonProps) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const confirm = useConfirm();
-  const ask = useTransferQuestions();
   const canWrite = useCanWrite();
   const { preview, destination, shouldReplace } = previewed;
+  const ask = useTransferQuestions(destination);
   const label = t(`write.${kind}`, {
     count: countWrites(preview, shouldReplace),
   });

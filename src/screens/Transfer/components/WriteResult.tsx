@@ -34,7 +34,7 @@ export function WriteResult({ kind, written }: WriteResultProps) {
       <JobSummary
         state={getJobState(report)}
         title={getWriteTitle(kind, written)}
-        subtitle={subtitle.join(' · ')}
+        subtitle={subtitle.join('\n')}
         progress={describeRunningTransfer(kind, written)}
         outcomes={listWriteOutcomes(kind, written)}
         onDismiss={() => dispatch(discardTransfer(kind))}

@@ -5,7 +5,10 @@ import type {
   AskTransferQuestion,
   TransferQuestion,
 } from '../../lib/transfer/TransferOptions';
+import type { Destination } from '../../store/transferSlice';
 import { type ConfirmOptions, markCode, useConfirm } from '../ui';
+import { ChangeTarget } from '../write/ChangeTarget';
+import { TargetFrame } from '../write/WriteTarget';
 
 function describeQuestion(question: TransferQuestion): ConfirmOptions {
   if (question.kind === 'largeRead') {
@@ -34,7 +37,15 @@ function describeQuestion(question: TransferQuestion): ConfirmOptions {
   };
 }
 
-export function useTransferQuestions(): AskTransferQuestion {
+/** The questions of a write name its `destination`, which need not be the header's connection. */
+export function useTransferQuestions(
+  destination?: Destination,
+): AskTransferQuestion {
   const confirm = useConfirm();
-  return (question) => confirm(describeQuestion(question));
+  const content = destination && (
+    <TargetFrame>
+      <ChangeTarget change={destination} />
+    </TargetFrame>
+  );
+  return (question) => confirm({ ...describeQuestion(question), content });
 }

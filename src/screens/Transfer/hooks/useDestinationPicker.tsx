@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ConnectionAvatar } from '../../../components/connections/ConnectionAvatar';
 import { useMenu } from '../../../components/ui';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSession } from '../../../hooks/useSession';
@@ -36,7 +37,8 @@ export function useDestinationPicker() {
         .map((connection) => ({
           value: connection,
           label: connection.name,
-          detail: connection.isReadOnly
+          leading: <ConnectionAvatar connection={connection} size="medium" />,
+          description: connection.isReadOnly
             ? t('destination.readOnly')
             : connection.group,
           isDisabled: connection.isReadOnly,
