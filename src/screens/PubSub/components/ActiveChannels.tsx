@@ -56,7 +56,7 @@ export function ActiveChannels({ kind, query, onSelect }: ActiveChannelsProps) {
 
   return (
     <View style={styles.section}>
-      <Text variant="label" color="secondaryText">
+      <Text variant="caption" color="secondaryText">
         {t('add.active')}
       </Text>
       <View style={styles.chips}>

@@ -48,18 +48,13 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
         keyExtractor={(item) => String(item.id)}
         getItemType={(item) => item.kind}
         renderItem={({ item, index }) => (
-          <View style={index === 0 && styles.firstRow}>
-            <GroupedRow
-              isFirst={index === 0}
-              isLast={index === items.length - 1}
-            >
-              {item.kind === 'gap' ? (
-                <GapRow gap={item} />
-              ) : (
-                <MessageRow message={item} />
-              )}
-            </GroupedRow>
-          </View>
+          <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
+            {item.kind === 'gap' ? (
+              <GapRow gap={item} />
+            ) : (
+              <MessageRow message={item} />
+            )}
+          </GroupedRow>
         )}
         // A burst replaces every rendered row on each update.
         {...(!isHeld && { drawDistance: 0 })}
@@ -85,11 +80,5 @@ export function FeedList({ items }: { items: readonly FeedItem[] }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // Offsets the top border: FlashList ignores a one-point change when the row moves down.
-  firstRow: { marginTop: -1 },
-  content: {
-    paddingTop: 1,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

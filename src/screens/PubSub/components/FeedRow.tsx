@@ -79,9 +79,13 @@ export const MessageRow = memo(function MessageRow({
 export function GapRow({ gap }: { gap: FeedGap }) {
   const { t } = useTranslation('pubsub');
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
-    <View accessible style={[styles.message, styles.heading, styles.gap]}>
-      <Icon icon={Unplug} size={16} color="accentText" />
+    <View
+      accessible
+      style={[styles.message, !isCompact && styles.heading, styles.gap]}
+    >
+      {!isCompact && <Icon icon={Unplug} size={16} color="accentText" />}
       <Text variant="caption" color="accentText" style={styles.fill}>
         {t('gap')}
       </Text>

@@ -2,12 +2,23 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, StatusDot, Text } from '../../../components/ui';
+import {
+  HEADER_MAX_FONT_SCALE,
+  IconButton,
+  StatusDot,
+  Text,
+} from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { formatClockTime } from '../../../lib/format';
 import { countMessages } from '../../../lib/pubsub/MessageFeed';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
+
+/** The row never scrolls, so like the header it limits its text size. */
+const CAPTION_PROPS = {
+  variant: 'caption',
+  maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE,
+} as const;
 
 interface FeedStatusProps {
   isFiltered: boolean;
@@ -56,23 +67,23 @@ export function FeedStatus({
     <View style={styles.row}>
       <StatusDot status={dot} />
       <View style={styles.status}>
-        <Text variant="caption" color="secondaryText">
+        <Text {...CAPTION_PROPS} color="secondaryText">
           {label}
         </Text>
         {latestGap && (
-          <Text variant="caption" color="accentText">
+          <Text {...CAPTION_PROPS} color="accentText">
             {t('status.gap', { time: formatClockTime(latestGap.receivedAt) })}
           </Text>
         )}
       </View>
       <View style={styles.counts}>
-        <Text variant="caption" color="secondaryText" align="right">
+        <Text {...CAPTION_PROPS} color="secondaryText" align="right">
           {t(isFiltered ? 'matchCount' : 'messageCount', {
             count: countMessages(items),
           })}
         </Text>
         {droppedCount > 0 && (
-          <Text variant="caption" color="accentText" align="right">
+          <Text {...CAPTION_PROPS} color="accentText" align="right">
             {t('droppedCount', { count: droppedCount })}
           </Text>
         )}

@@ -6,7 +6,6 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useIsCluster } from '../../../hooks/useIsCluster';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import { useServerQuery } from '../../../hooks/useServerQuery';
-import { formatName } from '../../../lib/bytes/nameText';
 import {
   isSilenced,
   listNotificationFlags,
@@ -42,7 +41,6 @@ export function KeyspaceNotice({ style }: { style: StyleProp<ViewStyle> }) {
       icon={BellOff}
       title={t('notifications.offTitle')}
       message={t('notifications.offMessage', {
-        name: markCode(formatName(silencedTarget.name)),
         parameter: markCode(NOTIFICATION_PARAMETER),
         flags: markCode(flags),
       })}

@@ -58,17 +58,19 @@ export const SubscriptionChips = memo(function SubscriptionChips({
         </ScrollView>
         <Chip isSelected icon={Plus} label={t('common:add')} onPress={onAdd} />
       </View>
-      {failure && (
-        <ErrorNotice
-          title={t('subscriptionFailed', {
-            name: formatName(failure.subscription.name),
-          })}
-          error={failure.error}
-          onRetry={() => workspace.subscriber.retry()}
-          style={styles.notice}
-        />
-      )}
-      <KeyspaceNotice style={styles.notice} />
+      <ScrollView style={styles.notices}>
+        {failure && (
+          <ErrorNotice
+            title={t('subscriptionFailed', {
+              name: formatName(failure.subscription.name),
+            })}
+            error={failure.error}
+            onRetry={() => workspace.subscriber.retry()}
+            style={styles.notice}
+          />
+        )}
+        <KeyspaceNotice style={styles.notice} />
+      </ScrollView>
     </>
   );
 });
@@ -78,5 +80,7 @@ const styles = StyleSheet.create({
   // Add follows the chips, and stays in view when they overflow.
   chips: { flexGrow: 0, flexShrink: 1, marginRight: 6 },
   chipsContent: { gap: 6, paddingLeft: spacing.lg },
+  // A long notice scrolls, so that it leaves room for the feed.
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
   notice: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
 });
