@@ -84,13 +84,12 @@ export const scenarios: Scenario[] = [
     await waitForText(page, /^500$/);
   }),
   createScenario('unknown-revert', async ({ page, server, link }) => {
-    link.setDelay(300);
     await deleteLimit(page);
     link.holdReplies('RESTORE');
     await pressButton(page, 'Undo');
     await waitUntil(async () => (await server.run('EXISTS', LIMIT)) === 1);
-    link.cutAfter('reply', 0);
-    link.releaseReplies();
+    // Replies stay held, so that no reconnect settles the outcome.
+    link.dropSockets();
     await waitForText(page, 'The outcome is unknown');
   }),
   createScenario('cut-copy', async ({ page, server, link }) => {

@@ -18,7 +18,7 @@ import {
   type UndoPlan,
 } from '../../lib/keys/planUndo';
 import { sumKeySizes } from '../../lib/keys/serverRoom';
-import { markCode, showErrorToast, showToast, useConfirm } from '../ui';
+import { markCode, Notice, showErrorToast, showToast, useConfirm } from '../ui';
 import { UndoCopySwitch } from './UndoCopySwitch';
 import { useChangeToast } from './useChangeToast';
 import { useWrite } from './useWrite';
@@ -89,6 +89,12 @@ export function useDeleteKeys() {
       isDestructive: true,
     });
 
+  const describeUndo = ({ status }: UndoPlan) =>
+    t(`delete.undo.${status}`, {
+      size: formatSize(MAX_UNDO_BYTE_COUNT),
+      keyCount: formatCount(MAX_UNDO_KEY_COUNT),
+    });
+
   const describeDeletion = (keys: Keys, plan: UndoPlan, hasDraft: boolean) =>
     [
       t('delete.message', {
@@ -97,11 +103,7 @@ export function useDeleteKeys() {
       }),
       hasDraft && t('delete.draft'),
       plan.needsConsent && t('delete.undo.needsConsent'),
-      !(plan.needsConsent && plan.status === 'available') &&
-        t(`delete.undo.${plan.status}`, {
-          size: formatSize(MAX_UNDO_BYTE_COUNT),
-          keyCount: formatCount(MAX_UNDO_KEY_COUNT),
-        }),
+      !plan.needsConsent && plan.status === 'available' && describeUndo(plan),
     ]
       .filter(Boolean)
       .join(' ');
@@ -120,11 +122,18 @@ export function useDeleteKeys() {
         title: t('delete.title', { count }),
         changeTitle: t('delete.changeTitle', { count }),
         message: describeDeletion(keys, plan, hasDraft),
-        content: plan.needsConsent && (
-          <UndoCopySwitch
-            byteCount={byteCount}
-            onChange={(value) => (isCopyRequested = value)}
-          />
+        content: (
+          <>
+            {plan.status !== 'available' && (
+              <Notice tone="warning" message={describeUndo(plan)} />
+            )}
+            {plan.needsConsent && (
+              <UndoCopySwitch
+                byteCount={byteCount}
+                onChange={(value) => (isCopyRequested = value)}
+              />
+            )}
+          </>
         ),
         confirmLabel: t('common:delete'),
         isDestructive: true,

@@ -13,8 +13,6 @@ import {
   useSheet,
   VirtualList,
 } from '../../components/ui';
-import { MAX_COPY_BYTE_COUNT } from '../../lib/changes/ChangeLog';
-import { formatSize } from '../../lib/format';
 import { spacing } from '../../theme';
 import { ChangeRow } from './components/ChangeRow';
 import { ChangeSheet } from './components/ChangeSheet';
@@ -70,7 +68,7 @@ export function ChangesScreen() {
           )}
           ListFooterComponent={
             <Text variant="caption" color="secondaryText" style={styles.footer}>
-              {t('footer', { size: formatSize(MAX_COPY_BYTE_COUNT) })}
+              {t('footer')}
             </Text>
           }
         />
