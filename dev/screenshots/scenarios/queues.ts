@@ -36,6 +36,16 @@ export const scenarios: Scenario[] = [
   { screen: 'queues', state: 'intro', run: ({ page }) => openQueues(page) },
   {
     screen: 'queues',
+    state: 'searching',
+    run: async ({ page, link }) => {
+      await openQueues(page);
+      link.holdReplies('SCAN');
+      await pressButton(page, 'Find queues');
+      await waitForText(page, 'Looking for queues');
+    },
+  },
+  {
+    screen: 'queues',
     state: 'empty',
     run: async ({ page }) => {
       await findQueues(page, 'Checkout cache');

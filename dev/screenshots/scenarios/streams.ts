@@ -49,6 +49,11 @@ export const scenarios: Scenario[] = [
       await typeText(page, 'Group name', 'audit');
       await pressTab(page, 'ID or time');
     },
+    async 'trim-form'(page) {
+      await pressButton(page, 'Trim');
+      await pressTab(page, 'By age');
+      await typeText(page, 'Remove entries older than', '1h');
+    },
     async trim(page) {
       await pressButton(page, 'Trim');
       await typeText(page, 'Entries to keep', '500');
@@ -124,6 +129,11 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Group actions');
       await pressButton(page, /Move position/);
       await waitForText(page, 'Continue');
+    },
+    async delete(page) {
+      await pressButton(page, 'Group actions');
+      await pressButton(page, 'Delete group');
+      await waitForText(page, 'Delete this group?');
     },
   }),
 ];

@@ -1,4 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,8 @@ import { Badge, Icon, Stat, StatRow, Text } from '../ui';
 const TREND_STYLES = {
   growing: { icon: TrendingUp, color: 'dangerText' },
   shrinking: { icon: TrendingDown, color: 'successText' },
-  steady: { icon: Minus, color: 'secondaryText' },
-  measuring: { icon: Minus, color: 'secondaryText' },
+  steady: { icon: MoveRight, color: 'secondaryText' },
+  measuring: { icon: Hourglass, color: 'secondaryText' },
 } as const;
 
 function getTrendName({ trend }: QueueStatus): keyof typeof TREND_STYLES {
@@ -39,7 +40,6 @@ export function QueueOverview({ status }: { status: QueueStatus }) {
         />
       </StatRow>
       <View style={styles.trend}>
-        {isPaused && <Badge label={t('paused')} color="accentText" />}
         <Icon icon={icon} size={14} color={color} />
         <Text variant="caption" color={color} style={styles.text}>
           {t(`trend.${trendName}`, {
@@ -47,6 +47,7 @@ export function QueueOverview({ status }: { status: QueueStatus }) {
             span: formatDuration((trend?.spanMs ?? 0) / 1000),
           })}
         </Text>
+        {isPaused && <Badge label={t('paused')} color="accentText" />}
       </View>
     </>
   );

@@ -1,3 +1,4 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EntryId } from '../../lib/streams/entryId';
@@ -11,6 +12,7 @@ export function JumpSheet({ onClose }: { onClose: (id?: EntryId) => void }) {
   const submit = () => position && onClose(position.id);
   return (
     <FormSheet
+      icon={LocateFixed}
       title={t('jump.title')}
       message={t('jump.message')}
       submitLabel={t('jump.submit')}

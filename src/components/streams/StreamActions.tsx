@@ -8,7 +8,7 @@ import type { EntryId } from '../../lib/streams/entryId';
 import type { PageCursor } from '../../lib/values/Collection';
 import { selectIsConnected } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { Chip, useSheet } from '../ui';
+import { Chip, ChipRow, useSheet } from '../ui';
 import { JumpSheet } from './JumpSheet';
 import { NewGroupSheet } from './NewGroupSheet';
 import { TrimSheet } from './TrimSheet';
@@ -36,35 +36,32 @@ export function StreamActions({ keyName, onJump }: StreamActionsProps) {
 
   return (
     <View style={styles.actions}>
-      <Chip
-        label={t('actions.follow')}
-        onPress={() => navigation.navigate('StreamFollow', { keyName })}
-      />
-      <Chip
-        label={t('actions.jump')}
-        isDisabled={!isConnected}
-        onPress={jump}
-      />
-      <Chip
-        label={t('actions.trim')}
-        isDisabled={!canWrite}
-        onPress={() => showWriteSheet(TrimSheet)}
-      />
-      <Chip
-        label={t('actions.newGroup')}
-        isDisabled={!canWrite}
-        onPress={() => showWriteSheet(NewGroupSheet)}
-      />
+      <ChipRow>
+        <Chip
+          label={t('actions.follow')}
+          onPress={() => navigation.navigate('StreamFollow', { keyName })}
+        />
+        <Chip
+          label={t('actions.jump')}
+          isDisabled={!isConnected}
+          onPress={jump}
+        />
+        <Chip
+          label={t('actions.trim')}
+          isDisabled={!canWrite}
+          onPress={() => showWriteSheet(TrimSheet)}
+        />
+        <Chip
+          label={t('actions.newGroup')}
+          isDisabled={!canWrite}
+          onPress={() => showWriteSheet(NewGroupSheet)}
+        />
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than its pill.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginVertical: -spacing.xs,
-  },
+  // The row scrolls through the gutter, and a chip's target is taller than its pill.
+  actions: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
 });

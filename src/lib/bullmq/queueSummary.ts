@@ -60,6 +60,21 @@ function parseStatus([metaReply, ...replies]: RespReply[]): QueueStatus {
   return { ...meta, counts, backlogCount };
 }
 
+/** The IDs of `summaries`, by descending backlog and then by failed jobs. */
+export function rankQueues(summaries: readonly QueueSummary[]): QueueId[] {
+  const getBacklogCount = ({ status }: QueueSummary) =>
+    status?.backlogCount ?? 0;
+  const getFailedCount = ({ status }: QueueSummary) =>
+    status?.counts.failed ?? 0;
+  return [...summaries]
+    .sort(
+      (a, b) =>
+        getBacklogCount(b) - getBacklogCount(a) ||
+        getFailedCount(b) - getFailedCount(a),
+    )
+    .map(({ id }) => id);
+}
+
 /** Reads all `queues` in one round trip, and adds their backlogs to `history`. A queue that fails costs only its own figures. */
 export async function fetchQueueSummaries(
   executor: CommandExecutor,

@@ -18,9 +18,10 @@ import { formatName } from '../../lib/bytes/nameText';
 import type { PendingEntry } from '../../lib/streams/groupSnapshot';
 import type { Consumer } from '../../lib/streams/groupState';
 import type { ScreenProps } from '../../routes';
-import { GroupHeader } from './components/GroupHeader';
+import { GroupSummary } from './components/GroupSummary';
 import { PendingActionBar } from './components/PendingActionBar';
 import { PendingEntrySheet } from './components/PendingEntrySheet';
+import { PendingHeader } from './components/PendingHeader';
 import { PendingRow } from './components/PendingRow';
 import { useGroupActions } from './hooks/useGroupActions';
 import { useGroupView } from './hooks/useGroupView';
@@ -43,6 +44,7 @@ export function ConsumerGroupScreen({ route }: ScreenProps<'ConsumerGroup'>) {
     if (await removeConsumer(consumer)) view.showConsumer(undefined);
   };
 
+  const emptyState = view.consumer === undefined ? 'empty' : 'consumerEmpty';
   const footer = (
     <>
       {!page && !error && <SkeletonRows rowCount={4} />}
@@ -51,8 +53,8 @@ export function ConsumerGroupScreen({ route }: ScreenProps<'ConsumerGroup'>) {
           isInline
           icon={CircleCheck}
           iconColor="successText"
-          title={t('pending.emptyTitle')}
-          message={t('pending.emptyMessage')}
+          title={t(`pending.${emptyState}.title`)}
+          message={t(`pending.${emptyState}.message`)}
         />
       )}
       <Pager
@@ -87,13 +89,11 @@ export function ConsumerGroupScreen({ route }: ScreenProps<'ConsumerGroup'>) {
         <PagedList
           rows={page?.entries ?? []}
           pageIndex={pageIndex}
+          summary={
+            <GroupSummary keyName={keyName} snapshot={snapshot} view={view} />
+          }
           header={
-            <GroupHeader
-              keyName={keyName}
-              snapshot={snapshot}
-              view={view}
-              onDeleteConsumer={deleteConsumer}
-            />
+            <PendingHeader view={view} onDeleteConsumer={deleteConsumer} />
           }
           footer={footer}
           renderRow={(entry) => (

@@ -49,8 +49,8 @@ export function QueueCard({ summary }: { summary: QueueSummary }) {
 }
 
 const styles = StyleSheet.create({
-  target: { marginBottom: spacing.md },
-  card: { gap: 10 },
+  target: { flexGrow: 1 },
+  card: { flexGrow: 1, gap: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: 1 },
 });

@@ -21,6 +21,16 @@ async function openEmails() {
   return app;
 }
 
+test('lists the queue with the largest backlog first', async () => {
+  await renderApp({ server });
+  await openSection('Queues');
+
+  await pressButton('Find queues');
+
+  const [firstCard] = await screen.findAllByRole('button', { name: /Backlog/ });
+  expect(firstCard).toHaveTextContent(/^bull:emails/);
+});
+
 test('a retry of one reason is running work, and reports its count', async () => {
   const { recorder } = await openEmails();
   await pressButton(/124 jobs/);

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/streams/FormSheet';
 import {
@@ -18,12 +19,19 @@ import type { Consumer } from '../../../lib/streams/groupState';
 interface ClaimSheetProps {
   title: string;
   message: string;
+  /** Says which entries the claim covers. */
+  scope: ReactNode;
   consumers: readonly Consumer[];
   onClose: (consumer?: ByteString) => void;
 }
 
 /** Chooses the new owner, and confirms the claim. The consumers that were seen last come first. */
-export function ClaimSheet({ consumers, onClose, ...texts }: ClaimSheetProps) {
+export function ClaimSheet({
+  scope,
+  consumers,
+  onClose,
+  ...texts
+}: ClaimSheetProps) {
   const { t } = useTranslation('streams');
   const [chosenName, setChosenName] = useState<ByteString>();
   const [typedName, setTypedName] = useState('');
@@ -51,6 +59,7 @@ export function ClaimSheet({ consumers, onClose, ...texts }: ClaimSheetProps) {
   return (
     <FormSheet
       {...texts}
+      icon={UserRoundCheck}
       submitLabel={t('claim.confirm')}
       canSubmit={name !== undefined}
       onSubmit={() => onClose(name)}
@@ -71,6 +80,7 @@ export function ClaimSheet({ consumers, onClose, ...texts }: ClaimSheetProps) {
           setChosenName(undefined);
         }}
       />
+      {scope}
       <WriteTarget />
     </FormSheet>
   );

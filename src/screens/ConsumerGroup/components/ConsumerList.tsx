@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CountFigure } from '../../../components/queues/CountFigure';
-import { ExpandableRows, ListRow, Notice, Text } from '../../../components/ui';
+import { FilterRow } from '../../../components/queues/FilterRow';
+import { ExpandableRows, Notice, Text } from '../../../components/ui';
 import { formatName } from '../../../lib/bytes/nameText';
 import { formatDuration, formatSize } from '../../../lib/format';
 import {
@@ -37,7 +38,7 @@ export function ConsumerList({ snapshot, view }: ConsumerListProps) {
     const isShown = name === view.consumer;
     const isStuck = pendingCount > 0 && idleMs > STUCK_THRESHOLD_MS;
     return (
-      <ListRow
+      <FilterRow
         key={name}
         title={
           <Text variant="data" numberOfLines={1} ellipsizeMode="middle">
@@ -55,7 +56,6 @@ export function ConsumerList({ snapshot, view }: ConsumerListProps) {
         figures={
           <CountFigure count={pendingCount} unit={t('consumers.pending')} />
         }
-        hasChevron
         isSelected={isShown}
         onPress={() => view.showConsumer(isShown ? undefined : name)}
       />

@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   markCode,
+  RichText,
   useSheet,
 } from '../../../components/ui';
 import type { WriteRequest } from '../../../components/write/useWrite';
@@ -48,9 +49,15 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
     });
   };
 
+  const scope = (
+    <RichText variant="caption" color="secondaryText">
+      {describeSelection()}
+    </RichText>
+  );
+
   const getTexts = (kind: PendingAction['kind']) => ({
     title: t(`${kind}.title`, { count }),
-    message: `${describeSelection()} ${t(`${kind}.message`)}`,
+    message: t(`${kind}.message`),
   });
 
   const apply = async (
@@ -76,6 +83,7 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
     const consumer = await showSheet<ByteString>((close) => (
       <ClaimSheet
         {...getTexts('claim')}
+        scope={scope}
         consumers={view.snapshot?.consumers ?? []}
         onClose={close}
       />
@@ -87,7 +95,7 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
   const acknowledge = () =>
     apply(
       { kind: 'acknowledge' },
-      { alwaysConfirm: true, isDestructive: true },
+      { content: scope, alwaysConfirm: true, isDestructive: true },
     );
 
   return (

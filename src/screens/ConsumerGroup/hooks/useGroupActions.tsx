@@ -4,12 +4,16 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import {
   markCode,
+  Notice,
   showErrorToast,
   useMenu,
   useSheet,
 } from '../../../components/ui';
 import { useChangeToast } from '../../../components/write/useChangeToast';
-import { useWrite } from '../../../components/write/useWrite';
+import {
+  useWrite,
+  type WriteRequest,
+} from '../../../components/write/useWrite';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import { formatName } from '../../../lib/bytes/nameText';
 import type { Consumer, GroupAddress } from '../../../lib/streams/groupState';
@@ -33,13 +37,13 @@ export function useGroupActions(
 
   const submitDeletion = async (
     kind: 'deleteGroup' | 'deleteConsumer',
-    sentences: (string | false)[],
+    texts: Pick<WriteRequest, 'message' | 'content'>,
     task: WriteTask<void>,
   ): Promise<boolean> => {
     const { status, change, error } = await submitWrite(
       {
+        ...texts,
         title: t(`${kind}.title`),
-        message: sentences.filter(Boolean).join(' '),
         confirmLabel: t('common:delete'),
         changeTitle: t(`${kind}.label`),
         isDestructive: true,
@@ -59,29 +63,32 @@ export function useGroupActions(
   const removeConsumer = ({ name, pendingCount }: Consumer) =>
     submitDeletion(
       'deleteConsumer',
-      [
-        t('deleteConsumer.message', {
+      {
+        message: t('deleteConsumer.message', {
           name: markCode(formatName(name)),
           count: pendingCount,
         }),
-      ],
+      },
       (writer) => deleteConsumer(writer, address, name, pendingCount),
     );
 
-  const removeGroup = ({ consumerCount, pendingCount, lag }: ConsumerGroup) =>
-    submitDeletion(
+  const removeGroup = ({ consumerCount, pendingCount, lag }: ConsumerGroup) => {
+    const name = markCode(formatName(address.group));
+    const losses = [
+      pendingCount && t('deleteGroup.pending', { count: pendingCount }),
+      lag && t('deleteGroup.unread', { count: lag }),
+    ].filter(Boolean);
+    return submitDeletion(
       'deleteGroup',
-      [
-        t('deleteGroup.message', {
-          name: markCode(formatName(address.group)),
-          count: consumerCount,
-        }),
-        t('deleteGroup.pending', { count: pendingCount }),
-        !!lag && t('deleteGroup.unread', { count: lag }),
-        t('irreversible'),
-      ],
+      {
+        message: `${t('deleteGroup.message', { name, count: consumerCount })} ${t('irreversible')}`,
+        content: losses.length > 0 && (
+          <Notice tone="warning" message={losses.join('\n')} />
+        ),
+      },
       (writer) => deleteGroup(writer, address, pendingCount),
     );
+  };
 
   const showGroupMenu = async (group: ConsumerGroup) => {
     const action = await showMenu({

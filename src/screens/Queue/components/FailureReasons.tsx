@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { CountFigure } from '../../../components/queues/CountFigure';
+import { FilterRow } from '../../../components/queues/FilterRow';
 import { ProgressRow } from '../../../components/queues/ProgressRow';
 import {
   Card,
   ErrorNotice,
   ExpandableRows,
-  ListRow,
   Notice,
   SectionLabel,
   SkeletonRows,
@@ -37,7 +37,7 @@ export function FailureReasons({
     const isSelected = group.digest === selectedDigest;
     const count = group.jobs.length;
     return (
-      <ListRow
+      <FilterRow
         key={group.digest}
         title={
           <Text variant="dataSmall" numberOfLines={isSelected ? undefined : 2}>
@@ -47,7 +47,6 @@ export function FailureReasons({
         figures={
           <CountFigure count={count} unit={t('reasons.unit', { count })} />
         }
-        hasChevron
         isSelected={isSelected}
         onPress={() => onSelect(isSelected ? undefined : group.digest)}
       />

@@ -58,7 +58,7 @@ export function QueueContent({
     await Promise.all([reloadStatus(), list.reload()]);
   };
 
-  const header = (
+  const summary = (
     <>
       {statusError && (
         <ErrorNotice
@@ -84,6 +84,11 @@ export function QueueContent({
           onSelect={(digest) => list.showJobs({ state, digest })}
         />
       )}
+    </>
+  );
+
+  const header = (
+    <>
       <SectionLabel title={t(`jobs.order.${group ? 'reason' : state}`)} />
       {error && <ErrorNotice error={error} onRetry={refresh} />}
     </>
@@ -117,6 +122,7 @@ export function QueueContent({
       <PagedList
         rows={page?.jobs ?? []}
         pageIndex={pageIndex}
+        summary={summary}
         header={header}
         footer={footer}
         renderRow={(job) => (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/ui';
+import { Chip, ChipRow } from '../../../components/ui';
 import { JOB_STATES, type JobState } from '../../../lib/bullmq/layout';
 import type { QueueStatus } from '../../../lib/bullmq/queueSummary';
+import { spacing } from '../../../theme';
 
 /** Most queues never use these, so they appear only with a job in them. */
 const RARE_STATES: JobState[] = ['paused', 'prioritized', 'waiting-children'];
@@ -22,23 +23,26 @@ export function StateTabs({ counts, selectedState, onSelect }: StateTabsProps) {
       !RARE_STATES.includes(state),
   );
   return (
-    <View role="tablist" style={styles.tabs}>
-      {states.map((state) => (
-        <Chip
-          key={state}
-          role="tab"
-          label={t('stateCount', {
-            state: t(`states.${state}`),
-            count: counts[state],
-          })}
-          isSelected={state === selectedState}
-          onPress={() => onSelect(state)}
-        />
-      ))}
+    <View style={styles.tabs}>
+      <ChipRow role="tablist">
+        {states.map((state) => (
+          <Chip
+            key={state}
+            role="tab"
+            label={t('stateCount', {
+              state: t(`states.${state}`),
+              count: counts[state],
+            })}
+            isSelected={state === selectedState}
+            onPress={() => onSelect(state)}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  // The row scrolls through the list's gutter.
+  tabs: { marginHorizontal: -spacing.lg },
 });
