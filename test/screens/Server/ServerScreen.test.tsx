@@ -98,6 +98,37 @@ test('a parameter changes after a confirmation', async () => {
   );
 });
 
+test.each([
+  ['allkeys-lru', /will evict keys until the rest fits/],
+  ['noeviction', /will refuse writes/],
+])(
+  'a maxmemory below the memory in use is warned of under %s',
+  async (policy, expectedWarning) => {
+    await server.run('CONFIG', 'SET', 'maxmemory-policy', policy);
+    await renderServer();
+    await openParameter('maxmemory');
+
+    await typeText('Value', '500');
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Change anyway' })).toBeEnabled();
+  },
+);
+
+test.each(['4 GB', '0 MB'])(
+  'a maxmemory of %s needs no warning',
+  async (text) => {
+    await renderServer();
+    await openParameter('maxmemory');
+
+    await typeText('Value', text);
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Change' })).toBeEnabled();
+  },
+);
+
 test('a refused value stays in its field beside the server’s message', async () => {
   await renderServer();
   await openParameter('maxmemory-samples');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorNotice,
+  Notice,
   SheetLayout,
   showToast,
   TextField,
@@ -13,6 +14,7 @@ import { useWrite } from '../../../components/write/useWrite';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCanWrite } from '../../../hooks/useCanWrite';
 import { useIsCluster } from '../../../hooks/useIsCluster';
+import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChanges } from '../../../hooks/useUnsavedChanges';
 import { encodeUtf8 } from '../../../lib/bytes/byteString';
 import {
@@ -23,14 +25,17 @@ import {
   type Endpoint,
   formatEndpoint,
 } from '../../../lib/connection/Connector';
+import { formatSize } from '../../../lib/format';
 import {
   type ConfigParameter,
   createParameter,
   setParameter,
 } from '../../../lib/server/configuration';
+import { findLimitExcess } from '../../../lib/server/memoryLimit';
 import {
   describeParameterValue,
   normalizeParameterValue,
+  parseSizeValue,
 } from '../../../lib/server/parameterUnits';
 
 interface ConfigSheetProps {
@@ -46,9 +51,10 @@ export function ConfigSheet({
   onClose,
 }: ConfigSheetProps) {
   const { t } = useTranslation(['config', 'common', 'value']);
+  const session = useSession();
   const isCluster = useIsCluster();
   const canWrite = useCanWrite();
-  const { submitWrite, isPending, error: writeError } = useWrite();
+  const { submitWrite, error: writeError } = useWrite();
   const { name, isSecret, displayValue } = parameter;
   const original = toEditableText(parameter.value);
   const [text, setText] = useState(original.text);
@@ -66,30 +72,51 @@ export function ConfigSheet({
     return readableValue ? `${readableValue} (${storedValue})` : storedValue;
   };
 
+  /** A `maxmemory` below the memory in use evicts keys, or stops writes, at once. */
+  const fetchWarning = async () => {
+    const maxBytes = parseSizeValue(typedValue);
+    if (name !== 'maxmemory' || maxBytes === undefined) return undefined;
+    const node = session.main.forNode(endpoint);
+    const excess = await findLimitExcess(node, maxBytes);
+    return (
+      excess && {
+        title: t('belowUsage.title', { size: formatSize(excess.countedBytes) }),
+        message: t(`belowUsage.${excess.behavior}`),
+      }
+    );
+  };
+
   const save = useAsyncAction(async () => {
     const value = parseEditableText({
       ...original,
       text: isSecret ? text : typedValue,
     });
     const newDisplayValue = createParameter(name, value).displayValue;
+    const warning = await fetchWarning();
     const request = {
       title: t('confirmTitle', { name }),
       message: isCluster
         ? t('confirmMessageNode', { address: formatEndpoint(endpoint) })
         : t('confirmMessage'),
       content: (
-        <DifferenceCard
-          difference={{
-            before: [{ text: describeValue(displayValue), isChanged: true }],
-            after: [{ text: describeValue(newDisplayValue), isChanged: true }],
-          }}
-          labels={{
-            before: t('value:change.before'),
-            after: t('value:change.after'),
-          }}
-        />
+        <>
+          <DifferenceCard
+            difference={{
+              before: [{ text: describeValue(displayValue), isChanged: true }],
+              after: [
+                { text: describeValue(newDisplayValue), isChanged: true },
+              ],
+            }}
+            labels={{
+              before: t('value:change.before'),
+              after: t('value:change.after'),
+            }}
+          />
+          {warning && <Notice tone="danger" {...warning} />}
+        </>
       ),
-      confirmLabel: t('confirm'),
+      confirmLabel: t(warning ? 'confirmAnyway' : 'confirm'),
+      isDestructive: warning !== undefined,
       changeTitle: t('changeTitle'),
       alwaysConfirm: true,
     };
@@ -124,7 +151,7 @@ export function ConfigSheet({
           <Button
             label={t('common:save')}
             isDisabled={!canSave}
-            isLoading={isPending}
+            isLoading={save.isPending}
             onPress={() => save.run()}
           />
         </>
