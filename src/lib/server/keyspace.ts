@@ -79,3 +79,14 @@ export async function fetchKeyspace(
   if (databases) return databases;
   throw new AppError('connection.unsupported', 'INFO has no keyspace section');
 }
+
+/** Returns the database with the most keys, if it has more than `dbIndex`. */
+export function findLargerDatabase(
+  keyspace: readonly DatabaseStats[],
+  dbIndex: number,
+): DatabaseStats | undefined {
+  const current = keyspace.find((database) => database.dbIndex === dbIndex);
+  return keyspace
+    .filter(({ keyCount }) => keyCount > (current?.keyCount ?? 0))
+    .sort((first, second) => second.keyCount - first.keyCount)[0];
+}

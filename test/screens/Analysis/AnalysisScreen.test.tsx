@@ -38,6 +38,21 @@ test('shows the totals, and the keys with and without a TTL', async () => {
   expect(screen.getByText('1 never expires')).toBeOnTheScreen();
 });
 
+test('an analysis leads to the database that holds more keys', async () => {
+  await server.runAll([
+    ['SELECT', 3],
+    ['MSET', 'a', 1, 'b', 1, 'c', 1],
+    ['SELECT', 0],
+  ]);
+  await analyzeSmallDatabase();
+  await screen.findByText(/db 3 holds more: 3 keys/);
+
+  await pressButton('Switch to db 3');
+  await pressButton('Analyze');
+
+  expect(await screen.findByText('Covers all of db 3')).toBeOnTheScreen();
+});
+
 test('a largest key opens in Key Detail', async () => {
   await analyzeSmallDatabase();
 

@@ -21,6 +21,7 @@ import type { AnalysisRun } from '../../../store/analysisSlice';
 import { describeCoverage, listRefusals } from '../describeAnalysis';
 import { useAnalyze } from '../hooks/useAnalyze';
 import { AnalysisBar } from './AnalysisBar';
+import { LargerDatabaseNotice } from './LargerDatabaseNotice';
 import { ReportCards } from './ReportCards';
 
 function NoKeys({ run }: { run: AnalysisRun }) {
@@ -107,6 +108,7 @@ export const AnalysisContent = memo(function AnalysisContent({
             onRetry={retryAnalysis}
           />
         )}
+        <LargerDatabaseNotice />
         <UnreachableNodesNotice addresses={coverage.unreachableNodes} />
         {coverage.isInexact && <InexactScanNotice />}
         {listRefusals(run.report).map((refusal, index) => (
