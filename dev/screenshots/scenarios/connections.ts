@@ -367,7 +367,7 @@ const importScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'damaged',
     run: async ({ page }) => {
       await openImport(page, exportText.slice(0, 400));
-      await page.getByText(/cut short/).hover();
+      await waitForText(page, 'cut short');
     },
   },
   { state: 'file', run: ({ page }) => importFile(page, 'another-rdm.ano') },

@@ -42,11 +42,12 @@ export function ErrorState({
   const isNotReady = NOT_READY_CODES.includes(toErrorInfo(error).code);
   const isCalm = isDenied || isNotReady;
   const failureIcon = isDenied ? ShieldX : TriangleAlert;
+  const icon = isNotReady ? Hourglass : failureIcon;
   const { message, detail } = describeError(error);
   const isExplained = useIsExplainedByBanner(error);
   return (
     <EmptyState
-      icon={isNotReady ? Hourglass : failureIcon}
+      icon={isExplained ? undefined : icon}
       iconColor={isCalm ? 'secondaryText' : 'dangerText'}
       title={
         title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title')

@@ -10,19 +10,22 @@ import {
   radius,
   SECTION_BAR_HEIGHT,
   spacing,
+  useLayout,
 } from '../../theme';
 import { announceMessage } from './announcement';
 import { Button } from './Button';
+import { HEADER_MAX_FONT_SCALE } from './Header';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { type Action, type Tone, TONES } from './Notice';
 import { RichText } from './RichText';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 /** Clears a bottom bar or a floating button. */
 const BOTTOM_OFFSET = 88;
+const MAX_LINE_COUNT = 6;
 
 export interface ToastOptions {
   message: string;
@@ -74,39 +77,40 @@ function ToastCard({
   iconAction,
 }: ToastOptions) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
+  const runAction = ({ onPress }: Action) => {
+    hideToast();
+    return onPress();
+  };
   return (
-    <View style={styles.card}>
-      <Icon icon={TONES[tone].icon} color={TONES[tone].color} />
-      <View style={styles.texts}>
-        <RichText numberOfLines={4}>{message}</RichText>
-        {!!detail && (
-          <Text variant="dataSmall" color="secondaryText" numberOfLines={4}>
-            {detail}
-          </Text>
-        )}
+    <View style={[styles.card, !isCompact && styles.row]}>
+      <View style={[styles.row, !isCompact && styles.fill]}>
+        <Icon icon={TONES[tone].icon} color={TONES[tone].color} />
+        <View style={[styles.texts, styles.fill]}>
+          <RichText numberOfLines={MAX_LINE_COUNT}>{message}</RichText>
+          {!!detail && (
+            <Text variant="dataSmall" color="secondaryText" numberOfLines={MAX_LINE_COUNT}>
+              {detail}
+            </Text>
+          )}
+        </View>
       </View>
-      {action && (
-        <Button
-          variant="link"
-          label={action.label}
-          onPress={() => {
-            hideToast();
-            return action.onPress();
-          }}
-        />
-      )}
-      {iconAction && (
-        <IconButton
-          icon={iconAction.icon}
-          label={iconAction.label}
-          size={20}
-          color="secondaryText"
-          style={styles.iconAction}
-          onPress={() => {
-            hideToast();
-            return iconAction.onPress();
-          }}
-        />
+      {(action ?? iconAction) && (
+        <View style={[styles.row, isCompact && styles.actionsBelow]}>
+          {action && (
+            <Button variant="link" label={action.label} onPress={() => runAction(action)} />
+          )}
+          {iconAction && (
+            <IconButton
+              icon={iconAction.icon}
+              label={iconAction.label}
+              size={20}
+              color="secondaryText"
+              style={styles.iconAction}
+              onPress={() => runAction(iconAction)}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -115,7 +119,7 @@ function ToastCard({
 const toastConfig = {
   // The library keeps a hidden toast mounted, where its action would stay reachable.
   app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible && <ToastCard {...props} />,
+    isVisible && <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}><ToastCard {...props} /></MaxFontScaleContext>,
   // The library renders this type until the first toast is shown.
   success: () => null,
 };
@@ -147,9 +151,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: '92%',
     maxWidth: 480,
     minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderColor: colors.separator,
@@ -157,6 +159,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.opaqueSurface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  actionsBelow: { alignSelf: 'flex-end', marginTop: -spacing.md },
   iconAction: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  texts: { gap: 2, paddingVertical: spacing.md },
 }));

@@ -42,7 +42,7 @@ export function HealthSummary({
 }: HealthSummaryProps) {
   const { t } = useTranslation('health');
   const dispatch = useAppDispatch();
-  const { isCompact } = useLayout();
+  const { isLargeText } = useLayout();
   const { checks, isRunning, finishedAtMs } = useAppSelector(
     (state) => state.health,
   );
@@ -74,8 +74,8 @@ export function HealthSummary({
 
   return (
     <View style={styles.summary}>
-      <Card style={!isCompact && styles.row}>
-        <View accessible style={[styles.texts, !isCompact && styles.fill]}>
+      <Card style={!isLargeText && styles.row}>
+        <View accessible style={[styles.texts, !isLargeText && styles.fill]}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="secondaryText">
             {hasFinished ? (
