@@ -109,17 +109,16 @@ export const scenarios: Scenario[] = [
   ),
   createRefusalScenario('out-of-memory', 'OOM', 'The server is out of memory'),
   createRefusalScenario('write-pause', 'PAUSE', 'Writes are paused'),
-  ...['Server', 'Queues'].map((section): Scenario => ({
+  {
     screen: 'condition',
-    state: `busy-${section.toLowerCase()}`,
+    state: 'busy-server',
     prepare: prepareRefusal('BUSY'),
     run: async ({ page }) => {
       await openConnection(page);
-      await openSection(page, section);
-      await page.getByRole('heading', { name: section, exact: true }).waitFor();
-      await waitForText(page, /^BUSY /);
+      await openSection(page, 'Server');
+      await waitForText(page, 'Couldn’t read the server’s figures');
     },
-  })),
+  },
   {
     screen: 'condition',
     state: 'collapsed',

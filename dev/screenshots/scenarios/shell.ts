@@ -84,6 +84,8 @@ export const scenarios: Scenario[] = [
   {
     screen: 'session',
     state: 'section-bar',
+    // The tablet's permanent drawer replaces the bar.
+    devices: ['phone', 'small', 'landscape', 'large-text'],
     run: async ({ page }) => {
       await openConnection(page, 'Sessions EU');
       await openSection(page, 'Server');
@@ -169,6 +171,7 @@ export const scenarios: Scenario[] = [
   {
     screen: 'session',
     state: 'offline-before-connect',
+    expectedError: 'ERR_INTERNET_DISCONNECTED',
     run: async ({ page }) => {
       await waitForText(page, 'Check all');
       await page.context().setOffline(true);

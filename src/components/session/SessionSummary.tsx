@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { isProductionGroup } from '../../lib/connection/Connection';
 import { formatMilliseconds } from '../../lib/format';
 import { selectActiveConnection, selectIsOffline } from '../../store/selectors';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { ConnectionAvatar } from '../connections/ConnectionAvatar';
 import { Badge, StatusDot, Text } from '../ui';
 import { useSessionStatus } from './useSessionStatus';
@@ -16,6 +16,8 @@ export function SessionSummary() {
   const isOffline = useAppSelector(selectIsOffline);
   const { profile, roundTripMs } = useAppSelector((state) => state.session);
   const status = useSessionStatus();
+  // Large text needs the avatar's width for the name.
+  const { isLargeText } = useLayout();
   if (connection === undefined) return null;
 
   const statusText = isOffline ? t('status.offline') : status.label;
@@ -28,21 +30,21 @@ export function SessionSummary() {
 
   return (
     <View accessible accessibilityHint={statusText} style={styles.summary}>
-      <ConnectionAvatar connection={connection} />
+      {!isLargeText && <ConnectionAvatar connection={connection} />}
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {connection.name}
-        </Text>
-        <View style={styles.details}>
-          <View style={styles.status}>
-            <StatusDot status={status.dot} />
-            <Text variant="caption" color="secondaryText" style={styles.shrink}>
-              {summary}
-            </Text>
-          </View>
+        <View style={styles.line}>
+          <Text variant="heading" numberOfLines={2} style={styles.shrink}>
+            {connection.name}
+          </Text>
           {isProductionGroup(connection.group) && (
             <Badge label={t('marks.production')} color="dangerText" />
           )}
+        </View>
+        <View style={styles.line}>
+          <StatusDot status={status.dot} />
+          <Text variant="caption" color="secondaryText" style={styles.shrink}>
+            {summary}
+          </Text>
         </View>
       </View>
     </View>
@@ -52,18 +54,6 @@ export function SessionSummary() {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: spacing.xs,
-  },
-  status: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
 });

@@ -120,7 +120,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  secondRow: { marginTop: -spacing.xs, paddingLeft: TOUCH_TARGET + spacing.xs, paddingRight: spacing.sm },
+  secondRow: {
+    marginTop: -spacing.xs,
+    paddingLeft: TOUCH_TARGET + spacing.xs,
+    paddingRight: spacing.sm,
+  },
   titles: { flex: 1 },
   indented: { paddingLeft: spacing.md },
 });

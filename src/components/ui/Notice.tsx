@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsExplainedByBanner } from '../../contexts/BannerErrorContext';
@@ -36,6 +36,8 @@ export const TONES = {
 
 /** A longer label beside the text would squeeze it on a phone or in a tablet's pane. */
 const MAX_INLINE_LABEL_LENGTH = 10;
+/** From this width, any actions fit beside the text. */
+const WIDE_MIN_WIDTH = 560;
 
 export type Tone = keyof typeof TONES;
 
@@ -78,7 +80,8 @@ export function Notice({
   const textScale = Math.min(fontScale, useContext(MaxFontScaleContext));
   const lineHeight = typography.label.lineHeight * textScale;
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
-  const isStacked = isCompact || hasLongLabel || !!detail;
+  const [isWide, setIsWide] = useState(false);
+  const isStacked = isCompact || (!isWide && (hasLongLabel || !!detail));
   const { color, tint } = TONES[tone];
   useAnnouncement(
     tone === 'info' ? undefined : [title, message].filter(Boolean).join('. '),
@@ -92,7 +95,12 @@ export function Notice({
           borderColor: withAlpha(colors[tint], 0.28),
         };
   return (
-    <View style={[styles.notice, !isStacked && styles.row, toneStyle, style]}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsWide(nativeEvent.layout.width / textScale >= WIDE_MIN_WIDTH)
+      }
+      style={[styles.notice, !isStacked && styles.row, toneStyle, style]}
+    >
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}

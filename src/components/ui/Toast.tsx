@@ -89,7 +89,11 @@ function ToastCard({
         <View style={[styles.texts, styles.fill]}>
           <RichText numberOfLines={MAX_LINE_COUNT}>{message}</RichText>
           {!!detail && (
-            <Text variant="dataSmall" color="secondaryText" numberOfLines={MAX_LINE_COUNT}>
+            <Text
+              variant="dataSmall"
+              color="secondaryText"
+              numberOfLines={MAX_LINE_COUNT}
+            >
               {detail}
             </Text>
           )}
@@ -98,7 +102,11 @@ function ToastCard({
       {(action ?? iconAction) && (
         <View style={[styles.row, isCompact && styles.actionsBelow]}>
           {action && (
-            <Button variant="link" label={action.label} onPress={() => runAction(action)} />
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={() => runAction(action)}
+            />
           )}
           {iconAction && (
             <IconButton
@@ -119,7 +127,11 @@ function ToastCard({
 const toastConfig = {
   // The library keeps a hidden toast mounted, where its action would stay reachable.
   app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible && <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}><ToastCard {...props} /></MaxFontScaleContext>,
+    isVisible && (
+      <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
+        <ToastCard {...props} />
+      </MaxFontScaleContext>
+    ),
   // The library renders this type until the first toast is shown.
   success: () => null,
 };
