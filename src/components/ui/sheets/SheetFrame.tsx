@@ -133,6 +133,7 @@ export function SheetFrame({
           style={[
             styles.panel,
             isWide ? styles.dialog : styles.sheet,
+            isWide && isOpen && !isTop && styles.coveredDialog,
             slideStyle,
           ]}
         >
@@ -173,6 +174,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: radius.sheet,
   },
+  // Dialogs have one width, so a lower one would show above and below the top one.
+  coveredDialog: { opacity: 0 },
   handle: {
     width: 36,
     height: 4,

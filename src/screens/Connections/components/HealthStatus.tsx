@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components/ui';
-import { spacing, useLayout } from '../../../theme';
+import { MAX_FONT_SCALE } from '../../../components/ui/Text';
+import { typography, useLayout } from '../../../theme';
 import type { HealthDescription } from '../describeHealth';
 
 export function HealthLine({ icon, color, text }: HealthDescription) {
+  const height =
+    typography.caption.lineHeight *
+    Math.min(useLayout().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height }]}>
         <Icon icon={icon} size={14} color={color} />
       </View>
       <Text
@@ -24,11 +28,13 @@ export function HealthLine({ icon, color, text }: HealthDescription) {
 
 export function HealthFigures({ figures }: HealthDescription) {
   const { isCompact } = useLayout();
+  const lines =
+    isCompact && figures.length > 1 ? [figures.join(' · ')] : figures;
   return (
-    <View style={isCompact ? styles.figureRow : styles.figureColumn}>
-      {figures.map((figure) => (
-        <Text key={figure} variant="caption" color="secondaryText">
-          {figure}
+    <View style={!isCompact && styles.figureColumn}>
+      {lines.map((line) => (
+        <Text key={line} variant="caption" color="secondaryText">
+          {line}
         </Text>
       ))}
     </View>
@@ -37,8 +43,7 @@ export function HealthFigures({ figures }: HealthDescription) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 5 },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
-  figureRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   figureColumn: { alignItems: 'flex-end', gap: 2 },
 });
