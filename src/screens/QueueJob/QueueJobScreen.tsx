@@ -1,17 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { LoadingContent } from '../../components/queues/LoadingContent';
 import { RefreshButton } from '../../components/queues/RefreshButton';
 import { RetryBar } from '../../components/queues/RetryBar';
 import { SessionHeader } from '../../components/SessionHeader';
-import { ErrorNotice, Screen, ScreenScrollView } from '../../components/ui';
+import {
+  CardColumns,
+  ErrorNotice,
+  Screen,
+  ScreenScrollView,
+} from '../../components/ui';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import type { JobContent } from '../../lib/bullmq/jobDetails';
 import { formatName } from '../../lib/bytes/nameText';
 import type { ScreenProps } from '../../routes';
 import { jobDetailsQuery } from '../../store/queries/queueQueries';
 import { spacing } from '../../theme';
 import { JobFacts } from './JobFacts';
 import { JobSection } from './JobSection';
+
+const isFailureContent = ({ field }: JobContent) =>
+  field === 'failedReason' || field === 'stacktrace';
 
 export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
   const { t } = useTranslation('queues');
@@ -25,6 +35,15 @@ export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
   const job = error?.code === 'queues.jobMissing' ? undefined : data;
   const failedAt = job?.failedAt;
 
+  const renderSection = (content: JobContent) => (
+    <JobSection
+      key={content.field}
+      queue={queue}
+      jobId={jobId}
+      content={content}
+    />
+  );
+
   return (
     <Screen>
       <SessionHeader
@@ -33,10 +52,7 @@ export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
         actions={<RefreshButton onPress={reload} />}
       />
       {job ? (
-        <ScreenScrollView
-          refreshControl={refreshControl}
-          contentContainerStyle={{ gap: spacing.sm }}
-        >
+        <ScreenScrollView refreshControl={refreshControl}>
           {error && (
             <ErrorNotice
               title={t('job.refreshFailed')}
@@ -44,15 +60,17 @@ export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
               onRetry={reload}
             />
           )}
-          <JobFacts job={job} />
-          {job.contents.map((content) => (
-            <JobSection
-              key={content.field}
-              queue={queue}
-              jobId={jobId}
-              content={content}
-            />
-          ))}
+          <CardColumns>
+            <View style={styles.column}>
+              <JobFacts job={job} />
+              {job.contents.filter(isFailureContent).map(renderSection)}
+            </View>
+            <View style={styles.column}>
+              {job.contents
+                .filter((content) => !isFailureContent(content))
+                .map(renderSection)}
+            </View>
+          </CardColumns>
         </ScreenScrollView>
       ) : (
         <LoadingContent
@@ -70,3 +88,7 @@ export function QueueJobScreen({ route }: ScreenProps<'QueueJob'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.sm },
+});

@@ -1,5 +1,5 @@
 import ListTodo from 'lucide-react-native/icons/list-todo';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressRow } from '../../components/queues/ProgressRow';
@@ -85,7 +85,7 @@ export function QueuesScreen() {
         actions={
           !!search?.queues.length && (
             <IconButton
-              icon={RefreshCw}
+              icon={ScanSearch}
               label={t('search.again')}
               isDisabled={!isConnected || progress !== undefined}
               onPress={startSearch}
