@@ -81,9 +81,8 @@ export function formatRelativeTime(timestampMs: number, nowMs: number): string {
 
   if (minutes < 1) return t('format.justNow');
   if (minutes < 60) return t('format.minutesAgo', { minutes });
-  if (time.isSame(now, 'day')) {
-    return t('format.hoursAgo', { hours: now.diff(time, 'hour') });
-  }
+  const hours = now.diff(time, 'hour');
+  if (hours < 24) return t('format.hoursAgo', { hours });
   if (time.isSame(now.subtract(1, 'day'), 'day')) return t('format.yesterday');
   return time.format(now.diff(time, 'month') < 11 ? 'D MMM' : 'D MMM YYYY');
 }

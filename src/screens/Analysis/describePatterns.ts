@@ -40,9 +40,10 @@ export function getGrowthColor({ difference }: Growth): ColorName {
 /** `Since 09:41`, `Since yesterday`, `Since 3 Jan` */
 export function describeBaseline(startedAt: number, nowMs: number): string {
   const startTime = dayjs(startedAt);
-  const time = startTime.isSame(nowMs, 'day')
-    ? startTime.format('HH:mm')
-    : formatRelativeTime(startedAt, nowMs);
+  const time =
+    dayjs(nowMs).diff(startTime, 'hour') < 24
+      ? startTime.format('HH:mm')
+      : formatRelativeTime(startedAt, nowMs);
   return t('analysis:growth.since', {
     time: time.charAt(0).toLowerCase() + time.slice(1),
   });

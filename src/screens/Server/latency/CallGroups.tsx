@@ -55,7 +55,11 @@ export function CallGroups<Entry extends LoggedCall>({
           callerNames.length > 1
             ? t('groups.clientCount', { count: callerNames.length })
             : callerNames.join(''),
-          formatRelativeTime(group.latestAtMs, Date.now()),
+          // No-break spaces keep the time on one line.
+          formatRelativeTime(group.latestAtMs, Date.now()).replace(
+            / /g,
+            '\u00a0',
+          ),
         ]}
         figure={amount}
         onPress={() =>

@@ -12,6 +12,7 @@ import {
 } from '../../../components/ui';
 import { groupByShard } from '../../../lib/server/fetchMembers';
 import type { NodeStatus } from '../../../lib/server/StatusReader';
+import { useLayout } from '../../../theme';
 import { useShowLocation } from '../hooks/useShowLocation';
 import { describeNode } from './describeMetrics';
 
@@ -23,7 +24,8 @@ interface NodeListProps {
 function NodeRow({ node, onPress }: { node: NodeStatus; onPress: () => void }) {
   const { t } = useTranslation('server');
   const { role, slots, memory, link, isHealthy } = describeNode(node);
-  const roleAndSlots = slots ? `${role} · ${slots}` : role;
+  const separator = useLayout().isCompact ? '\n' : ' · ';
+  const roleAndSlots = slots ? role + separator + slots : role;
   return (
     <ListRow
       aria-label={t('nodes.show', { address: node.address })}
