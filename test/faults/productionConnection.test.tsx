@@ -203,6 +203,7 @@ describe('a production connection', () => {
 
       await pressButton('Undo');
 
+      await screen.findByText(/^This takes back “.+” on /);
       await expectWriteOnlyAfterConfirmation(
         recorder,
         title,

@@ -60,7 +60,10 @@ function describeQuestion(
       return {
         icon: Undo,
         title: t('changes:revert.confirmTitle'),
-        message: `${change.title}: ${markCode(describeTarget(change))}`,
+        message: t('changes:revert.confirmMessage', {
+          title: change.title,
+          target: markCode(describeTarget(change)),
+        }),
         confirmLabel: t('changes:revert.action'),
       };
     case 'memory': {
