@@ -11,6 +11,7 @@ import { limitFreeMemory } from '../steps/server';
 
 const CART = 'cart:8f2c41';
 const EXPORT = 'cache:catalog:export';
+const LONG_NAME = 'tenant:acme:checkout:session:4f9c2e71-8b3a-4d56-a0e2:lock';
 
 type Context = Parameters<Scenario['run']>[0];
 
@@ -42,6 +43,11 @@ async function openCurrencyField(page: Page) {
 async function pressAndWait(page: Page, button: string | RegExp, text: string) {
   await pressButton(page, button);
   await waitForText(page, text);
+}
+
+async function openDuplicateSheet(page: Page) {
+  await pressButton(page, 'Key actions');
+  await pressAndWait(page, 'Duplicate key', 'New name');
 }
 
 export const scenarios: Scenario[] = [
@@ -127,10 +133,13 @@ export const scenarios: Scenario[] = [
     await typeText(page, 'New name', 'user:1001');
     await pressAndWait(page, 'Rename', 'already exists');
   }),
+  createScenario('actions', CART, ({ page }) =>
+    pressAndWait(page, 'Key actions', 'Duplicate key'),
+  ),
+  createScenario('duplicate', CART, ({ page }) => openDuplicateSheet(page)),
   createScenario('evicting-duplicate', EXPORT, async ({ page, server }) => {
     await limitFreeMemory(server, 1_000_000);
-    await pressButton(page, 'Key actions');
-    await pressAndWait(page, 'Duplicate key', 'New name');
+    await openDuplicateSheet(page);
     await pressAndWait(page, 'Duplicate', 'would evict other keys');
   }),
   createScenario('ttl', CART, ({ page }) =>
@@ -151,6 +160,23 @@ export const scenarios: Scenario[] = [
     await server.run('DEL', CART);
     await pressAndWait(page, 'Refresh', 'This key is gone');
   }),
+  createScenario('replaced', CART, async ({ page, server }) => {
+    await server.run('SET', CART, 'expired');
+    await pressAndWait(page, 'Refresh', 'Its type changed');
+  }),
+  createScenario(
+    'long-name',
+    LONG_NAME,
+    async ({ page }) => {
+      await page.getByRole('heading', { name: LONG_NAME }).click();
+      await waitForText(page, 'Copy key name');
+    },
+    {
+      prepare: async ({ server }) => {
+        await server.run('SET', LONG_NAME, Math.floor(Date.now() / 1000));
+      },
+    },
+  ),
   createScenario('denied', CART, undefined, { aclRules: '~* +@all -hscan' }),
   {
     screen: 'key-detail',

@@ -267,6 +267,18 @@ const newKeyScenarios: Omit<Scenario, 'screen'>[] = [
     },
   },
   {
+    state: 'invalid-score',
+    async run({ page }) {
+      await openNewKey(page);
+      await typeText(page, 'Name', 'leaderboard:daily');
+      await selectType(page, 'Sorted set');
+      await typeText(page, 'Member', 'ada_1001');
+      await typeText(page, 'Score', '12,5');
+      await pressButton(page, 'Save');
+      await waitForText(page, 'with a dot');
+    },
+  },
+  {
     state: 'json',
     async run({ page }) {
       await openNewKey(page, 'JSON documents');
