@@ -275,7 +275,7 @@ const newKeyScenarios: Omit<Scenario, 'screen'>[] = [
       await typeText(page, 'Member', 'ada_1001');
       await typeText(page, 'Score', '12,5');
       await pressButton(page, 'Save');
-      await waitForText(page, 'with a dot');
+      await page.getByText('with a dot').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -285,7 +285,7 @@ const newKeyScenarios: Omit<Scenario, 'screen'>[] = [
       await typeText(page, 'Name', 'config:returns');
       await selectType(page, 'JSON');
       await typeText(page, 'Value', '{\n  "days": 30,\n  “free”: true\n}');
-      await waitForText(page, 'curly quote');
+      await page.getByText('curly quote').scrollIntoViewIfNeeded();
     },
   },
 ];

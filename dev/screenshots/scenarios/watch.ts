@@ -39,8 +39,15 @@ export const scenarios: Scenario[] = [
       await watchKey(page, QUEUE);
       await server.run('LPOP', QUEUE);
       await waitForText(page, '1 change so far');
-      await server.run('DEL', QUEUE);
-      await waitForText(page, '2 changes so far');
+    },
+  },
+  {
+    screen: 'watch',
+    state: 'gone',
+    run: async ({ page, server }) => {
+      await watchKey(page, CART);
+      await server.run('DEL', CART);
+      await waitForText(page, '1 change so far');
     },
   },
 ];

@@ -7,7 +7,7 @@ import {
   EXPIRY_WARNING_SECONDS,
   getRemainingSeconds,
 } from '../../lib/keys/ttl';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { Text, TypeBadge } from '../ui';
 
 const factProps = {
@@ -60,8 +60,9 @@ interface KeyFactsProps {
 
 /** The type, TTL, memory and length of a key, on one line. */
 export function KeyFacts({ type, metadata, lengthText }: KeyFactsProps) {
+  const columnGap = spacing.md * useLayout().fontScale;
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, { columnGap }]}>
       {type !== undefined && <TypeBadge type={type} />}
       {metadata && <MetadataFacts {...metadata} />}
       {metadata && !!lengthText && <Text {...factProps}>{lengthText}</Text>}
@@ -75,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
     rowGap: 2,
   },
 });

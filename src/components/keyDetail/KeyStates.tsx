@@ -8,15 +8,10 @@ import { Button, EmptyState, ErrorState, markCode } from '../ui';
 
 interface MissingKeyStateProps {
   keyName: ByteString;
-  onRetry: () => Promise<void>;
   onClose: () => void;
 }
 
-export function MissingKeyState({
-  keyName,
-  onRetry,
-  onClose,
-}: MissingKeyStateProps) {
+export function MissingKeyState({ keyName, onClose }: MissingKeyStateProps) {
   const { t } = useTranslation(['keyDetail', 'common']);
   return (
     <EmptyState
@@ -25,11 +20,6 @@ export function MissingKeyState({
       message={t('missing.message', { name: markCode(formatName(keyName)) })}
     >
       <Button label={t('common:close')} onPress={onClose} />
-      <Button
-        label={t('missing.retry')}
-        variant="secondary"
-        onPress={onRetry}
-      />
     </EmptyState>
   );
 }

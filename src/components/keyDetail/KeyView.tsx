@@ -114,9 +114,7 @@ export function KeyView<Value>({
       return <KeyErrorState error={error} onRetry={reload} />;
     }
     if (isMissing) {
-      return (
-        <MissingKeyState keyName={keyName} onRetry={reload} onClose={onClose} />
-      );
+      return <MissingKeyState keyName={keyName} onClose={onClose} />;
     }
     return (
       <ScreenScrollView refreshControl={refreshControl}>

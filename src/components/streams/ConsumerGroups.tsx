@@ -6,7 +6,7 @@ import { formatName } from '../../lib/bytes/nameText';
 import type { ErrorInfo } from '../../lib/errors';
 import { formatCount } from '../../lib/format';
 import type { ConsumerGroup } from '../../lib/values/streamGroups';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import {
   ErrorNotice,
   ExpandableRows,
@@ -17,8 +17,9 @@ import {
 
 function GroupFigure({ count, label }: { count?: number; label: string }) {
   const { t } = useTranslation('collections');
+  const { isLargeText } = useLayout();
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={isLargeText ? styles.inlineFigure : styles.figure}>
       <Text variant="label" weight="semibold">
         {count === undefined ? t('groups.unknown') : formatCount(count)}
       </Text>
@@ -84,6 +85,16 @@ export function ConsumerGroups({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  figures: { flexDirection: 'row', gap: spacing.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: spacing.md,
+  },
+  inlineFigure: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
   figure: { minWidth: 56, alignItems: 'flex-end' },
 });

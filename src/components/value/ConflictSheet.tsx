@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useTranslation } from 'react-i18next';
 import type { ByteString } from '../../lib/bytes/byteString';
@@ -6,6 +5,7 @@ import { toExportText } from '../../lib/bytes/escapedText';
 import type { DiffOptions } from '../../lib/diff/diffValues';
 import { Button, ButtonRow, SheetLayout } from '../ui';
 import { useCopy } from '../useCopy';
+import { WriteTarget } from '../write/WriteTarget';
 import { ValueChange } from './ValueChange';
 
 export type ConflictChoice = 'local' | 'remote';
@@ -28,19 +28,11 @@ export function ConflictSheet({
 }: ConflictSheetProps) {
   const { t } = useTranslation('value');
   const copy = useCopy();
-  const renderCopyButton = (label: string, bytes: ByteString | undefined) =>
-    bytes !== undefined && (
-      <Button
-        variant="link"
-        icon={Copy}
-        label={label}
-        onPress={() => copy(toExportText(bytes))}
-      />
-    );
 
   return (
     <SheetLayout
       icon={GitCompareArrows}
+      tone={isRepeated ? 'danger' : 'accent'}
       title={t(isRepeated ? 'conflict.repeatedTitle' : 'conflict.title')}
       message={t(isRepeated ? 'conflict.repeatedMessage' : 'conflict.message')}
     >
@@ -51,10 +43,7 @@ export function ConflictSheet({
         beforeLabel={t('conflict.remote')}
         afterLabel={t('conflict.local')}
       />
-      <ButtonRow>
-        {renderCopyButton(t('conflict.copyRemote'), remoteValue)}
-        {renderCopyButton(t('conflict.copyLocal'), localValue)}
-      </ButtonRow>
+      <WriteTarget />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -62,15 +51,25 @@ export function ConflictSheet({
           onPress={() => onDone('remote')}
         />
         <Button
+          variant={isRepeated ? 'danger' : 'primary'}
           label={t(isRepeated ? 'conflict.overwrite' : 'conflict.saveLocal')}
           onPress={() => onDone('local')}
         />
       </ButtonRow>
-      <Button
-        variant="link"
-        label={t('conflict.keepEditing')}
-        onPress={() => onDone(undefined)}
-      />
+      <ButtonRow>
+        {remoteValue !== undefined && (
+          <Button
+            variant="link"
+            label={t('conflict.copyRemote')}
+            onPress={() => copy(toExportText(remoteValue))}
+          />
+        )}
+        <Button
+          variant="link"
+          label={t('conflict.keepEditing')}
+          onPress={() => onDone(undefined)}
+        />
+      </ButtonRow>
     </SheetLayout>
   );
 }

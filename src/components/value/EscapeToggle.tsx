@@ -46,7 +46,7 @@ export function EscapeToggle({
       aria-checked={value.isEscaped}
       feedback="opacity"
       onPress={toggleForm}
-      style={styles.target}
+      style={[styles.target, isMultiline && styles.topTarget]}
     >
       <View style={[styles.pill, value.isEscaped && styles.checkedPill]}>
         <Text
@@ -66,10 +66,10 @@ const useStyles = createStyles(({ colors }) => ({
   target: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
   },
+  topTarget: { alignSelf: 'flex-start' },
   pill: {
     paddingHorizontal: 6,
     paddingVertical: 2,

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, TOUCH_TARGET } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { spacing, TOUCH_TARGET, useLayout } from '../../theme';
+import { CARD_PADDING, Icon, Text, Touchable } from '../ui';
 
 const CHEVRON_SIZE = 16;
 /** Deeper rows keep this indentation, so that their text stays on screen. */
@@ -11,6 +11,7 @@ const MAX_INDENT_DEPTH = 8;
 
 interface TreeRowLayoutProps {
   name?: string;
+  /** Undefined for a row of a flat list, which has no room for a chevron. */
   depth?: number;
   /** Undefined for a row without children. */
   isExpanded?: boolean;
@@ -24,31 +25,37 @@ interface TreeRowLayoutProps {
 
 export function TreeRowLayout({
   name,
-  depth = 0,
+  depth,
   isExpanded,
   onPress,
   accessory,
   trailing,
   children,
 }: TreeRowLayoutProps) {
-  const indent = Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg;
+  const columnGap = spacing.sm * useLayout().fontScale;
+  const paddingLeft =
+    depth === undefined
+      ? CARD_PADDING
+      : spacing.sm + Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg;
   return (
     <View style={styles.row}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={onPress}
-        style={[styles.target, { paddingLeft: spacing.sm + indent }]}
+        style={[styles.target, { paddingLeft }]}
       >
-        <View style={styles.chevron}>
-          {isExpanded !== undefined && (
-            <Icon
-              icon={isExpanded ? ChevronDown : ChevronRight}
-              size={CHEVRON_SIZE}
-              color="secondaryText"
-            />
-          )}
-        </View>
-        <View style={styles.parts}>
+        {depth !== undefined && (
+          <View style={styles.chevron}>
+            {isExpanded !== undefined && (
+              <Icon
+                icon={isExpanded ? ChevronDown : ChevronRight}
+                size={CHEVRON_SIZE}
+                color="secondaryText"
+              />
+            )}
+          </View>
+        )}
+        <View style={[styles.parts, { columnGap }]}>
           {name !== undefined && (
             <Text
               variant="data"
@@ -77,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: 2,
+    paddingVertical: 6,
     paddingRight: spacing.md,
   },
   chevron: { width: CHEVRON_SIZE },
@@ -86,7 +93,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
   },
   name: { maxWidth: '100%' },
 });

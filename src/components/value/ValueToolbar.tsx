@@ -105,8 +105,8 @@ function FormatButton({ label, isSelected, onPress }: FormatControl) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  views: { flexGrow: 1, maxWidth: '100%' },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  views: { flex: 1 },
   format: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

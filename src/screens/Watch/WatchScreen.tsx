@@ -64,11 +64,13 @@ export function WatchScreen({ route, navigation }: ScreenProps<'Watch'>) {
           </View>
         }
         ListFooterComponent={
-          <Text variant="caption" color="secondaryText" style={styles.footer}>
-            {changeCount > events.length
-              ? t('footer.dropped', { count: events.length })
-              : t('footer.hint')}
-          </Text>
+          changeCount > 0 ? (
+            <Text variant="caption" color="secondaryText" style={styles.footer}>
+              {changeCount > events.length
+                ? t('footer.dropped', { count: events.length })
+                : t('footer.hint')}
+            </Text>
+          ) : null
         }
       />
     );

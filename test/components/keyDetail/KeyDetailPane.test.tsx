@@ -235,7 +235,7 @@ test('a key that is created again returns to the list with its new type', async 
   await screen.findByText('This key is gone');
   await server.run('HSET', 'k', 'f', 'v');
 
-  await pressButton('Check again');
+  await pressButton('Refresh');
   await screen.findByRole('button', { name: 'f, v' });
   await pressButton('Back');
 

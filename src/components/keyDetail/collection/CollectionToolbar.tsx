@@ -8,8 +8,6 @@ import type { CollectionType } from '../../../lib/values/Collection';
 import { spacing, useLayout } from '../../../theme';
 import { Button, IconButton, SearchField } from '../../ui';
 
-const MIN_FILTER_WIDTH = 140;
-
 interface CollectionToolbarProps {
   type: CollectionType;
   filterText: string;
@@ -30,17 +28,21 @@ export function CollectionToolbar({
 }: CollectionToolbarProps) {
   const { t } = useTranslation(['collections', 'common']);
   const canWrite = useCanWrite();
-  const { fontScale } = useLayout();
+  const { isCompact } = useLayout();
+  const addProps = {
+    label: t('common:add'),
+    icon: Plus,
+    isDisabled: !canWrite,
+    onPress: onAdd,
+  };
   return (
     <View style={styles.toolbar}>
       <SearchField
         label={t(`${type}.filter`)}
+        placeholder={isCompact ? t('filter') : t(`${type}.filter`)}
         value={filterText}
         onChangeText={onFilterTextChange}
-        containerStyle={[
-          styles.filter,
-          { minWidth: MIN_FILTER_WIDTH * fontScale },
-        ]}
+        containerStyle={styles.filter}
       />
       {onToggleOrder && (
         <IconButton
@@ -48,20 +50,21 @@ export function CollectionToolbar({
           label={t(isReversed ? 'order.lowestFirst' : 'order.highestFirst')}
           variant="secondary"
           onPress={onToggleOrder}
+          style={styles.iconButton}
         />
       )}
-      <Button
-        label={t('common:add')}
-        icon={Plus}
-        size="small"
-        isDisabled={!canWrite}
-        onPress={onAdd}
-      />
+      {isCompact ? (
+        <IconButton {...addProps} variant="primary" style={styles.iconButton} />
+      ) : (
+        <Button {...addProps} size="small" />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  toolbar: { flexDirection: 'row', gap: spacing.sm },
   filter: { flex: 1 },
+  // As high as the filter, which grows with the text size.
+  iconButton: { height: 'auto' },
 });

@@ -65,7 +65,7 @@ function ActionTile({
     <Touchable
       aria-label={label}
       feedback="opacity"
-      style={[styles.tile, { flexBasis }]}
+      style={[styles.tile, isLargeText && styles.wideTile, { flexBasis }]}
       {...props}
     >
       <Icon icon={icon} color={color} />
@@ -171,4 +171,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.controlSurface,
   },
+  wideTile: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -36,7 +36,7 @@ export function ElementDetails<Element extends CollectionElement>({
       title={t(`${type}.editTitle`, { id: element.id })}
       message={
         pairs &&
-        [markCode(element.id), summary.detail].filter(Boolean).join(' · ')
+        [markCode(element.id), summary.detail].filter(Boolean).join('\n')
       }
       buttons={
         <Button

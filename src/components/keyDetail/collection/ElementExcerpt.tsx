@@ -12,7 +12,7 @@ import { ElementActions } from './ElementActions';
 import type { ElementDetailsProps } from './ElementDetails';
 import { ElementRow } from './ElementRow';
 
-const EXCERPT_LINE_COUNT = 5;
+const EXCERPT_LINE_COUNT = 3;
 
 interface ElementExcerptProps<
   Element extends CollectionElement,
@@ -46,6 +46,7 @@ export function ElementExcerpt<Element extends CollectionElement>({
     if (!isLarge) void loadWhole();
   }, [isLarge, loadWhole]);
 
+  const summary = view.summarize(element);
   const hint = canLoad
     ? t(
         `excerpt.${collection.isRemovedByValue ? 'loadableMember' : 'loadable'}`,
@@ -74,9 +75,11 @@ export function ElementExcerpt<Element extends CollectionElement>({
       <ElementActions {...props} onRemoved={onClose} />
       <RowGroup>
         <ElementRow
-          {...view.summarize(element)}
+          {...summary}
+          // The title has the index, and the notice the size of a large element.
+          index={undefined}
+          wholeByteCount={isLarge && summary.text ? undefined : byteCount}
           type={collection.type}
-          wholeByteCount={byteCount}
           maxLineCount={EXCERPT_LINE_COUNT}
         />
       </RowGroup>

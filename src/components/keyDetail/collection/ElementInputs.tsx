@@ -116,5 +116,5 @@ export function ElementInputs({
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start' },
   // A long value scrolls in its field, so that Save stays within reach.
-  value: { maxHeight: 240 },
+  value: { minHeight: 68, maxHeight: 240 },
 });

@@ -5,9 +5,12 @@ import { useNow } from '../../../hooks/useNow';
 import { formatDuration, formatSize } from '../../../lib/format';
 import { getRemainingSeconds } from '../../../lib/keys/ttl';
 import type { CollectionType } from '../../../lib/values/Collection';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { Icon, ListRow, Text } from '../../ui';
 import type { ElementSummary } from './CollectionView';
+
+/** Holds two digits. */
+const MIN_INDEX_WIDTH = 16;
 
 function Countdown({ expiresAt }: { expiresAt: number }) {
   const { t } = useTranslation('collections');
@@ -43,6 +46,7 @@ export function ElementRow({
   onPress,
 }: ElementRowProps) {
   const { t } = useTranslation('collections');
+  const { fontScale } = useLayout();
   const size = wholeByteCount ? formatSize(wholeByteCount) : undefined;
   const displayedText = text || t(size ? 'row.notLoaded' : 'row.empty');
   const hasLabel = label !== undefined;
@@ -73,7 +77,11 @@ export function ElementRow({
         .join(', ')}
       leading={
         index !== undefined && (
-          <Text variant="dataSmall" color={type} style={styles.index}>
+          <Text
+            variant="dataSmall"
+            color={type}
+            style={{ minWidth: MIN_INDEX_WIDTH * fontScale }}
+          >
             {index}
           </Text>
         )
@@ -88,24 +96,20 @@ export function ElementRow({
           {displayedText}
         </Text>
       }
+      figures={
+        size !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {size}
+          </Text>
+        )
+      }
       trailing={
-        <>
-          {size !== undefined && (
-            <Text variant="caption" color="secondaryText">
-              {size}
-            </Text>
-          )}
-          {!hasLabel && detail !== undefined && (
-            <Text
-              variant="data"
-              color={type}
-              align="right"
-              style={styles.score}
-            >
-              {detail}
-            </Text>
-          )}
-        </>
+        !hasLabel &&
+        detail !== undefined && (
+          <Text variant="data" color={type} align="right" style={styles.score}>
+            {detail}
+          </Text>
+        )
       }
       hasChevron={onPress !== undefined}
       onPress={onPress}
@@ -122,7 +126,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   label: { flexShrink: 1 },
-  index: { minWidth: 18 },
   score: { maxWidth: '55%' },
   countdown: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -13,7 +13,7 @@ import {
 } from '../../../lib/values/elementListing';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing } from '../../../theme';
-import { Button, EmptyState, Text } from '../../ui';
+import { Button, EmptyState, Notice, Text } from '../../ui';
 
 interface ListingFooterProps {
   type: CollectionType;
@@ -84,19 +84,21 @@ export function ListingFooter({
     return isFiltered ? t('footer.keepSearching') : t('common:loadMore');
   };
   const notes = [
-    getStatus(),
+    (count > 0 || !largeReadByteCount) && getStatus(),
     unsearchedNote,
-    largeReadByteCount && t('footer.large'),
     isFull && t('footer.full', { size: formatSize(MAX_LISTING_BYTE_COUNT) }),
   ].filter((note) => typeof note === 'string');
 
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, count > 0 && styles.belowRows]}>
       {notes.map((note) => (
         <Text key={note} variant="caption" color="secondaryText" align="center">
           {note}
         </Text>
       ))}
+      {!!largeReadByteCount && (
+        <Notice tone="warning" message={t('footer.large')} />
+      )}
       {hasMore && (
         <Button
           label={getButtonLabel()}
@@ -111,5 +113,6 @@ export function ListingFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.md, paddingTop: spacing.md },
+  footer: { gap: spacing.md },
+  belowRows: { paddingTop: spacing.md },
 });

@@ -59,5 +59,5 @@ export function DocumentEditor({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  hint: { flex: 1, paddingLeft: spacing.xs },
+  hint: { flex: 1, paddingLeft: spacing.xs, paddingVertical: spacing.xs },
 });

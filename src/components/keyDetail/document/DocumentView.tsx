@@ -185,7 +185,7 @@ export function DocumentView({ isJsonKey, ...props }: DocumentViewProps) {
           refreshControl={refreshControl}
         />
       )}
-      {(editorText || isChanged) && (
+      {(isFocused || isChanged) && (
         <SaveBar
           draft={draft}
           canWrite={canWrite}

@@ -14,7 +14,7 @@ import {
 import { BytesField } from '../../../components/value/BytesField';
 import type { CollectionType } from '../../../lib/values/Collection';
 import { hasMembers } from '../../../lib/values/keyTypes';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import {
   createRow,
   type ElementRow,
@@ -23,6 +23,9 @@ import {
   type RowErrors,
   validateRows,
 } from '../newKeyForm';
+
+/** A field's label and the gap below it, at the default text size. */
+const LABEL_HEIGHT = 22;
 
 interface ElementRowsProps {
   type: CollectionType;
@@ -93,6 +96,7 @@ function ElementInputs({
   onRemove,
 }: ElementInputsProps) {
   const { t } = useTranslation('value');
+  const { fontScale } = useLayout();
 
   function getLabel(input: 'field' | 'value' | 'member' | 'score'): string {
     const label = t(`newKey.inputs.${input}`);
@@ -134,7 +138,7 @@ function ElementInputs({
           color="secondaryText"
           label={t('newKey.removeRow', { number })}
           onPress={onRemove}
-          style={styles.remove}
+          style={[styles.remove, { marginTop: LABEL_HEIGHT * fontScale }]}
         />
       )}
     </View>
@@ -144,6 +148,5 @@ function ElementInputs({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, padding: CARD_PADDING },
   inputs: { flex: 1, gap: spacing.sm },
-  // Level with the first input, below its label.
-  remove: { marginTop: 22, marginRight: -spacing.sm },
+  remove: { marginRight: -spacing.sm },
 });

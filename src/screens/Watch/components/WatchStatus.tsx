@@ -1,7 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice, Notice } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+} from '../../../components/ui';
 import { formatSize } from '../../../lib/format';
 import { isDocumentType, MISSING_TYPE } from '../../../lib/keys/keyType';
 import { countSampleBytes, type KeySample } from '../../../lib/watch/KeySample';
@@ -39,15 +44,22 @@ export function WatchStatus({
   const interval = isWatching
     ? t('interval', { count: getSampleDelayMs(sample) / 1000 })
     : t('paused');
+  const status = {
+    icon: isWatching ? Eye : Pause,
+    title: t('changeCount', { count: changeCount }),
+    message: [interval, describeCoverage()].filter(Boolean).join(' '),
+  };
+  const action = { label: t('record'), onPress: onRecord };
 
   return (
     <>
-      <Notice
-        icon={isWatching ? Eye : Pause}
-        title={t('changeCount', { count: changeCount })}
-        message={[interval, describeCoverage()].filter(Boolean).join(' ')}
-        action={{ label: t('record'), onPress: onRecord }}
-      />
+      {changeCount === 0 ? (
+        <EmptyState {...status} isInline>
+          <Button {...action} variant="secondary" />
+        </EmptyState>
+      ) : (
+        <Notice {...status} action={action} />
+      )}
       {valueError && <ErrorNotice error={valueError} />}
     </>
   );

@@ -50,7 +50,7 @@ describe('saving', () => {
     await typeText('Value', 'b');
     await typeText('Value', 'a');
 
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   it('saves exact bytes from the escaped form', async () => {
@@ -103,6 +103,14 @@ describe('when another client changes the string before the save', () => {
     expect(await server.run('GET', 'k')).toBe('their words');
   });
 
+  it('names the connection that "Save mine" writes to', () => {
+    const sheet = screen.container.queryAll(
+      ({ props }) => props.role === 'dialog',
+    )[0];
+
+    expect(sheet).toHaveTextContent(/· db\s0/);
+  });
+
   it('writes the draft on "Save mine"', async () => {
     await pressButton('Save mine');
 
@@ -131,7 +139,7 @@ describe('Format', () => {
   });
 
   it('is only a view, with nothing to save', () => {
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   it('saves an edit with every digit and the stored whitespace', async () => {
