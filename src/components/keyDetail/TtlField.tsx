@@ -11,7 +11,6 @@ const PRESETS = [
   { name: 'minute', text: '60' },
   { name: 'hour', text: '3600' },
   { name: 'day', text: '86400' },
-  { name: 'week', text: '604800' },
 ] as const;
 
 interface TtlFieldProps {
@@ -65,5 +64,5 @@ export function TtlField({ label, ...fieldProps }: TtlFieldProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
 /** Keeps three segments on one line of a phone under the largest text. */
-const LABEL_MAX_FONT_SCALE = 1.5;
+export const SEGMENT_MAX_FONT_SCALE = 1.5;
 /** More segments than this take the width of their labels. */
 const MAX_EQUAL_SEGMENT_COUNT = 2;
 
@@ -54,7 +54,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 color={isSelected ? 'text' : 'secondaryText'}
                 align="center"
-                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={SEGMENT_MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>

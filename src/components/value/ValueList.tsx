@@ -24,6 +24,8 @@ import { HexBlockLines, TextBlockLines } from './ValueBlocks';
 import { type TreeActions, ValueTreeRow } from './ValueTreeRow';
 
 const MAX_RECYCLED_ITEM_COUNT = 4;
+/** The card's border and padding on both sides. */
+const LINE_INSET_WIDTH = 2 * (CODE_PADDING + 1);
 
 type ValueItem = TextBlock | HexBlock | TreeRow;
 
@@ -95,7 +97,12 @@ export function ValueList({
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) =>
+            display.setLineWidth(nativeEvent.layout.width - LINE_INSET_WIDTH)
+          }
+        >
           {header}
           <DecodingNote display={display} />
           {hasItems ? (

@@ -19,6 +19,7 @@ import {
   Touchable,
   ErrorNotice,
 } from '../ui';
+import { SEGMENT_MAX_FONT_SCALE } from '../ui/SegmentedControl';
 import type { ValueDisplay } from './useValueDisplay';
 import { type ExportSource, useValueMenu } from './useValueMenu';
 
@@ -96,7 +97,12 @@ function FormatButton({ label, isSelected, onPress }: FormatControl) {
     >
       <Icon icon={Braces} size={16} color={color} />
       {!isLabelHidden && (
-        <Text variant="label" weight="semibold" color={color}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={SEGMENT_MAX_FONT_SCALE}
+        >
           {label}
         </Text>
       )}

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { type TaskState, useTask } from '../../hooks/useTask';
 import type { ByteString } from '../../lib/bytes/byteString';
 import { decodeLayers, type Decoding } from '../../lib/decoders/decodeLayers';
 import { type Format, JSON_FORMAT } from '../../lib/decoders/formats';
+import { fitBytesPerLine } from '../../lib/viewer/hexDump';
 import {
   getLikelyView,
   isJsonText,
@@ -11,11 +11,13 @@ import {
   prepareView,
   type ValueView,
 } from '../../lib/viewer/prepareView';
-import { useLayout } from '../../theme';
+import { typography, useLayout } from '../../theme';
+import { MAX_FONT_SCALE } from '../ui/Text';
 
-/** The window widths, in points at the default text size, that fit a line of the hex dump. */
-const MIN_WIDTH_FOR_8_BYTES = 356;
-const MIN_WIDTH_FOR_16_BYTES = 1340;
+/** A monospace character is 0.6 of the font size wide. */
+const HEX_CHARACTER_WIDTH = 0.6 * typography.dataSmall.fontSize;
+/** Applies until the list is measured. */
+const INITIAL_LINE_WIDTH = 300;
 
 interface DisplayOptions {
   isFormatted: boolean;
@@ -35,13 +37,9 @@ export interface ValueDisplay {
   /** The choice under "Decode as". */
   format?: Format;
   selectFormat: (format: Format | undefined) => void;
+  /** Reports the width, in points, that a line of the value may take. */
+  setLineWidth: (width: number) => void;
   prepared: TaskState<PreparedView | undefined>;
-}
-
-function useHexBytesPerLine(): number {
-  const scaledWidth = useWindowDimensions().width / useLayout().fontScale;
-  if (scaledWidth >= MIN_WIDTH_FOR_16_BYTES) return 16;
-  return scaledWidth >= MIN_WIDTH_FOR_8_BYTES ? 8 : 4;
 }
 
 /** Decodes `bytes` and prepares a view, in slices. The likely view is shown until the user selects another. */
@@ -66,7 +64,13 @@ export function useValueDisplay(
     [selectedView, likelyView].find((item) => item && views.includes(item)) ??
     'text';
 
-  const hexBytesPerLine = useHexBytesPerLine();
+  const [lineWidth, setLineWidth] = useState(INITIAL_LINE_WIDTH);
+  const fontScale = Math.min(useLayout().fontScale, MAX_FONT_SCALE);
+  // The text view has no hex dump, so a resize must not prepare it again.
+  const columnCount =
+    view === 'text' ? 0 : lineWidth / (HEX_CHARACTER_WIDTH * fontScale);
+  const shownBytes = view === 'decoded' && decoding ? decoding.content : bytes;
+  const hexBytesPerLine = fitBytesPerLine(shownBytes.length, columnCount);
   const prepared = useTask(
     useCallback(
       function* prepareSelectedView() {
@@ -89,6 +93,7 @@ export function useValueDisplay(
       setFormat(nextFormat);
       selectView(undefined);
     },
+    setLineWidth,
     prepared: error ? { error } : prepared,
   };
 }

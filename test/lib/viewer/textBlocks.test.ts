@@ -5,7 +5,11 @@ import {
   encodeUtf8,
 } from '../../../src/lib/bytes/byteString';
 import { unescapeText } from '../../../src/lib/bytes/escapedText';
-import { listHexBlocks, listHexLines } from '../../../src/lib/viewer/hexDump';
+import {
+  fitBytesPerLine,
+  listHexBlocks,
+  listHexLines,
+} from '../../../src/lib/viewer/hexDump';
 import {
   listTextLines,
   splitTextBlocks,
@@ -101,3 +105,16 @@ it('dumps offsets, hex digits and printable characters', () => {
     { offset: '0004', hex: '63         ', ascii: 'c' },
   ]);
 });
+
+test.each([
+  { byteCount: 100, columnCount: 39, expectedCount: 8 },
+  { byteCount: 100, columnCount: 38, expectedCount: 6 },
+  { byteCount: 1_000_000, columnCount: 39, expectedCount: 6 },
+  { byteCount: 100, columnCount: 200, expectedCount: 16 },
+  { byteCount: 100, columnCount: 10, expectedCount: 4 },
+])(
+  'a hex dump of $byteCount bytes has $expectedCount per line in $columnCount columns',
+  ({ byteCount, columnCount, expectedCount }) => {
+    expect(fitBytesPerLine(byteCount, columnCount)).toBe(expectedCount);
+  },
+);

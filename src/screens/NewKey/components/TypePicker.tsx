@@ -33,5 +33,5 @@ export function TypePicker() {
 const styles = StyleSheet.create({
   // The chips' touch targets already pad them.
   picker: { marginBottom: -spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
