@@ -1,9 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
+import type { ReactElement, ReactNode } from 'react';
 import { RowGroup } from './Card';
-
-const PAGE_ROW_COUNT = 50;
+import { useExpandableItems } from './useExpandableItems';
 
 interface ExpandableRowsProps<Item> {
   items: readonly Item[];
@@ -27,32 +24,19 @@ export function ExpandableRows<Item>({
   heading,
   footer,
 }: ExpandableRowsProps<Item>) {
-  const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(initialCount);
-  const selectItems = (count: number) =>
-    // One more item takes no more room than the button that would show it.
-    items.length <= count + 1
-      ? items
-      : items.filter((item, index) => index < count || isPinned?.(item));
-  const shownItems = selectItems(rowCount);
-  const nextRowCount = rowCount + PAGE_ROW_COUNT;
-  const addedCount = selectItems(nextRowCount).length - shownItems.length;
-  const isComplete = shownItems.length === items.length;
-
+  const { shownItems, showMoreButton } = useExpandableItems(
+    items,
+    initialCount,
+    isPinned,
+  );
   return (
     <>
       <RowGroup>
         {heading}
         {shownItems.map(renderRow)}
-        {!isComplete && (
-          <Button
-            variant="link"
-            label={t('showMore', { count: addedCount })}
-            onPress={() => setRowCount(nextRowCount)}
-          />
-        )}
+        {showMoreButton}
       </RowGroup>
-      {isComplete && footer}
+      {!showMoreButton && footer}
     </>
   );
 }

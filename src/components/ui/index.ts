@@ -45,4 +45,5 @@ export {
   type ToastOptions,
 } from './Toast';
 export { Touchable } from './Touchable';
+export { useExpandableItems } from './useExpandableItems';
 export { VirtualList } from './VirtualList';

@@ -5,6 +5,7 @@ import {
   ListRow,
   SectionLabel,
   Text,
+  useExpandableItems,
 } from '../../../components/ui';
 import { useSession } from '../../../hooks/useSession';
 import type { Denial, UserDenials } from '../../../lib/access/aclLog';
@@ -13,6 +14,9 @@ import { getCallerName } from '../../../lib/server/Call';
 import { NoteCard } from '../components/NoteCard';
 import { useShowLocation } from '../hooks/useShowLocation';
 import { describeDenial } from './describeAccess';
+
+/** A client that guesses user names fills the log with a user for each entry. */
+const INITIAL_USER_COUNT = 5;
 
 function DenialRow({ denial }: { denial: Denial }) {
   const { t } = useTranslation(['access', 'clients']);
@@ -47,11 +51,15 @@ function DenialRow({ denial }: { denial: Denial }) {
 
 export function DenialList({ groups }: { groups: readonly UserDenials[] }) {
   const { t } = useTranslation('access');
+  const { shownItems, showMoreButton } = useExpandableItems(
+    groups,
+    INITIAL_USER_COUNT,
+  );
   return (
     <>
       <SectionLabel title={t('denials.title')} />
       {groups.length === 0 && <NoteCard message={t('denials.empty')} />}
-      {groups.map(({ username, denials }) => (
+      {shownItems.map(({ username, denials }) => (
         <ExpandableRows
           key={username}
           heading={
@@ -73,6 +81,7 @@ export function DenialList({ groups }: { groups: readonly UserDenials[] }) {
           )}
         />
       ))}
+      {showMoreButton}
     </>
   );
 }
