@@ -129,3 +129,15 @@ test('Access lists a failed sign-in and the rules of a user', async () => {
     ),
   ).toBeOnTheScreen();
 });
+
+test('Access lists the denials of further users on request', async () => {
+  await server.run('ACL', 'LOG', 'RESET');
+  for (let index = 0; index < 8; index++) {
+    await server.run('AUTH', `guess-${index}`, 'wrong').catch(() => undefined);
+  }
+  await openTab('Access');
+
+  await pressButton('Show 3 more');
+
+  expect(screen.getAllByText('Failed sign-in')).toHaveLength(8);
+});
