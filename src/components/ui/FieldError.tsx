@@ -1,14 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './announcement';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { RichText } from './RichText';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon icon={CircleAlert} size={16} color="dangerText" />
+      <FirstLineIcon
+        variant="caption"
+        icon={CircleAlert}
+        size={16}
+        color="dangerText"
+      />
       <RichText variant="caption" color="dangerText" style={styles.message}>
         {message}
       </RichText>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsExplainedByBanner } from '../../contexts/BannerErrorContext';
@@ -11,7 +11,6 @@ import {
   type ColorName,
   radius,
   spacing,
-  typography,
   useLayout,
   useTheme,
   withAlpha,
@@ -19,9 +18,10 @@ import {
 import { useAnnouncement } from './announcement';
 import { Button } from './Button';
 import { CARD_PADDING } from './Card';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Icon, type IconComponent } from './Icon';
 import { RichText } from './RichText';
-import { MaxFontScaleContext, Text } from './Text';
+import { Text } from './Text';
 import type { PressHandler } from './Touchable';
 
 export const TONES = {
@@ -77,8 +77,6 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { isCompact, fontScale } = useLayout();
-  const textScale = Math.min(fontScale, useContext(MaxFontScaleContext));
-  const lineHeight = typography.label.lineHeight * textScale;
   const hasLongLabel = (action?.label.length ?? 0) > MAX_INLINE_LABEL_LENGTH;
   const [isWide, setIsWide] = useState(false);
   const isStacked = isCompact || (!isWide && (hasLongLabel || !!detail));
@@ -97,7 +95,7 @@ export function Notice({
   return (
     <View
       onLayout={({ nativeEvent }) =>
-        setIsWide(nativeEvent.layout.width / textScale >= WIDE_MIN_WIDTH)
+        setIsWide(nativeEvent.layout.width / fontScale >= WIDE_MIN_WIDTH)
       }
       style={[styles.notice, !isStacked && styles.row, toneStyle, style]}
     >
@@ -106,9 +104,7 @@ export function Notice({
         role={tone === 'danger' ? 'alert' : undefined}
         style={[styles.body, !isStacked && styles.fill]}
       >
-        <View style={[styles.icon, { height: lineHeight }]}>
-          <Icon icon={icon} color={color} />
-        </View>
+        <FirstLineIcon variant="label" icon={icon} color={color} />
         <View style={[styles.texts, styles.fill]}>
           {!!title && (
             <View style={styles.row}>
@@ -177,7 +173,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   body: { flexDirection: 'row', gap: 10, paddingVertical: spacing.md },
   fill: { flex: 1 },
-  icon: { justifyContent: 'center' },
   texts: { gap: 2 },
   actions: {
     flexDirection: 'row',

@@ -13,6 +13,7 @@ export { Fab } from './Fab';
 export { FieldError } from './FieldError';
 export { FormSwitchRow, FormTextField, getFieldError } from './FormFields';
 export { Header, HEADER_MAX_FONT_SCALE, type HeaderProps } from './Header';
+export { FirstLineIcon } from './FirstLineIcon';
 export { Icon, type IconComponent, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyName } from './KeyName';

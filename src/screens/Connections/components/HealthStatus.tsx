@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../../components/ui';
-import { MAX_FONT_SCALE } from '../../../components/ui/Text';
-import { typography, useLayout } from '../../../theme';
+import { FirstLineIcon, Text } from '../../../components/ui';
+import { useLayout } from '../../../theme';
 import type { HealthDescription } from '../describeHealth';
 
 export function HealthLine({ icon, color, text }: HealthDescription) {
-  const height =
-    typography.caption.lineHeight *
-    Math.min(useLayout().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.line}>
-      <View style={[styles.icon, { height }]}>
-        <Icon icon={icon} size={14} color={color} />
-      </View>
+      <FirstLineIcon variant="caption" icon={icon} size={14} color={color} />
       <Text
         variant="caption"
         weight="medium"
@@ -43,7 +37,6 @@ export function HealthFigures({ figures }: HealthDescription) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 5 },
-  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
   figureColumn: { alignItems: 'flex-end', gap: 2 },
 });
