@@ -1,5 +1,6 @@
 import { useContext, useSyncExternalStore } from 'react';
 import { IsSectionHiddenContext } from '../contexts/SectionContext';
+import { getRemainingSeconds } from '../lib/keys/ttl';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -43,6 +44,12 @@ function useClock<Value>(getValue: () => Value): Value {
  */
 export function useNow(): number {
   return useClock(getTime);
+}
+
+/** The whole seconds until `expiresAt`. */
+export function useRemainingSeconds(expiresAt: number): number {
+  // The last tick can precede the read of a TTL, which would show more than that TTL.
+  return getRemainingSeconds(expiresAt, Math.max(useNow(), Date.now()));
 }
 
 /** True once `timeMs` has passed. Unlike `useNow`, it renders only when that changes. */

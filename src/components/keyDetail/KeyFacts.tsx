@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useRemainingSeconds } from '../../hooks/useNow';
 import { formatSize, formatTtl } from '../../lib/format';
 import type { KeyMetadata } from '../../lib/keys/keySnapshot';
-import {
-  EXPIRY_WARNING_SECONDS,
-  getRemainingSeconds,
-} from '../../lib/keys/ttl';
+import { EXPIRY_WARNING_SECONDS } from '../../lib/keys/ttl';
 import { spacing, useLayout } from '../../theme';
 import { Text, TypeBadge } from '../ui';
 
@@ -17,11 +14,7 @@ const factProps = {
 
 function Countdown({ expiresAt }: { expiresAt: number }) {
   const { t } = useTranslation('keyDetail');
-  // useNow lags by up to a second, which would show more than the TTL that was set.
-  const seconds = getRemainingSeconds(
-    expiresAt,
-    Math.max(useNow(), Date.now()),
-  );
+  const seconds = useRemainingSeconds(expiresAt);
   return (
     <Text
       {...factProps}

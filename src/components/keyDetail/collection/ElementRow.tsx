@@ -1,9 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../../hooks/useNow';
+import { useRemainingSeconds } from '../../../hooks/useNow';
 import { formatDuration, formatSize } from '../../../lib/format';
-import { getRemainingSeconds } from '../../../lib/keys/ttl';
 import type { CollectionType } from '../../../lib/values/Collection';
 import { spacing, useLayout } from '../../../theme';
 import { Icon, ListRow, Text } from '../../ui';
@@ -14,7 +13,7 @@ const MIN_INDEX_WIDTH = 16;
 
 function Countdown({ expiresAt }: { expiresAt: number }) {
   const { t } = useTranslation('collections');
-  const seconds = getRemainingSeconds(expiresAt, useNow());
+  const seconds = useRemainingSeconds(expiresAt);
   return (
     <View style={styles.countdown}>
       <Icon icon={Timer} size={12} color="secondaryText" />
