@@ -43,7 +43,7 @@ export function RetryBar({
   };
   const refusal = getRefusal();
 
-  const retry = () => {
+  const startRetry = () => {
     const name = markCode(formatName(splitQueueId(queue).name));
     return startOperation(
       {
@@ -78,7 +78,7 @@ export function RetryBar({
         icon={RotateCcw}
         label={t('retry.label', { count })}
         isDisabled={!canStart || refusal !== undefined}
-        onPress={retry}
+        onPress={startRetry}
       />
     </BottomBar>
   );

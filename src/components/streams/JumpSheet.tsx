@@ -9,7 +9,7 @@ export function JumpSheet({ onClose }: { onClose: (id?: EntryId) => void }) {
   const { t } = useTranslation('streams');
   const [text, setText] = useState('');
   const position = tryParsePosition(text);
-  const submit = () => position && onClose(position.id);
+  const submitPosition = () => position && onClose(position.id);
   return (
     <FormSheet
       icon={LocateFixed}
@@ -17,7 +17,7 @@ export function JumpSheet({ onClose }: { onClose: (id?: EntryId) => void }) {
       message={t('jump.message')}
       submitLabel={t('jump.submit')}
       canSubmit={position !== undefined}
-      onSubmit={submit}
+      onSubmit={submitPosition}
       onCancel={() => onClose()}
     >
       <PositionField
@@ -25,7 +25,7 @@ export function JumpSheet({ onClose }: { onClose: (id?: EntryId) => void }) {
         label={t('position.label')}
         value={text}
         onChangeText={setText}
-        onSubmit={submit}
+        onSubmit={submitPosition}
       />
     </FormSheet>
   );

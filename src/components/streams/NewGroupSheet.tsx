@@ -23,7 +23,7 @@ export function NewGroupSheet({ keyName, onClose }: NewGroupSheetProps) {
   const [name, setName] = useState('');
   const group = encodeUtf8(name.trim());
 
-  const submit = async () => {
+  const submitGroup = async () => {
     if (position === undefined) return;
     const outcome = await submitWrite(
       {
@@ -53,7 +53,7 @@ export function NewGroupSheet({ keyName, onClose }: NewGroupSheetProps) {
       canSubmit={group !== '' && position !== undefined}
       isWriting={isPending}
       error={error}
-      onSubmit={submit}
+      onSubmit={submitGroup}
       onCancel={onClose}
     >
       <TextField

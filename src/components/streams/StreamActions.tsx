@@ -25,7 +25,7 @@ export function StreamActions({ keyName, onJump }: StreamActionsProps) {
   const canWrite = useCanWrite();
   const isConnected = useAppSelector(selectIsConnected);
 
-  const jump = async () => {
+  const jumpToPosition = async () => {
     const position = await showSheet<EntryId>((close) => (
       <JumpSheet onClose={close} />
     ));
@@ -44,7 +44,7 @@ export function StreamActions({ keyName, onJump }: StreamActionsProps) {
         <Chip
           label={t('actions.jump')}
           isDisabled={!isConnected}
-          onPress={jump}
+          onPress={jumpToPosition}
         />
         <Chip
           label={t('actions.trim')}

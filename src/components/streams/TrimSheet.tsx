@@ -35,7 +35,7 @@ export function TrimSheet({ keyName, onClose }: TrimSheetProps) {
     return olderThan && { olderThan };
   };
   const rule = getRule();
-  const submit = () => rule && trim.start(rule);
+  const submitRule = () => rule && trim.startTrim(rule);
 
   return (
     <FormSheet
@@ -47,7 +47,7 @@ export function TrimSheet({ keyName, onClose }: TrimSheetProps) {
       isPending={trim.countedCount !== undefined}
       isWriting={trim.isWriting}
       error={trim.error}
-      onSubmit={submit}
+      onSubmit={submitRule}
       onCancel={onClose}
     >
       <SegmentedControl
@@ -63,14 +63,14 @@ export function TrimSheet({ keyName, onClose }: TrimSheetProps) {
           value={lengthText}
           error={lengthText === '' ? undefined : lengthError}
           onChangeText={setLengthText}
-          onSubmit={submit}
+          onSubmit={submitRule}
         />
       ) : (
         <PositionField
           label={t('trim.olderThan')}
           value={ageText}
           onChangeText={setAgeText}
-          onSubmit={submit}
+          onSubmit={submitRule}
         />
       )}
       {!!trim.countedCount && (

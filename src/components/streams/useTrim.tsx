@@ -34,7 +34,7 @@ export function useTrim(keyName: ByteString, onDone: () => void) {
   const write = useWrite();
   const count = useStoppableRead<number>();
 
-  const start = async (rule: TrimRule) => {
+  const startTrim = async (rule: TrimRule) => {
     const plan = await count.run(0, (reader, options) =>
       planTrim(createKeySource(session, keyName, reader), rule, options),
     );
@@ -65,7 +65,7 @@ export function useTrim(keyName: ByteString, onDone: () => void) {
   };
 
   return {
-    start,
+    startTrim,
     /** Undefined unless it is counting. */
     countedCount: count.progress,
     stopCounting: count.stop,

@@ -40,7 +40,7 @@ export function ErrorState({
 }: ErrorStateProps) {
   const { t } = useTranslation();
   const isNotReady = NOT_READY_CODES.includes(toErrorInfo(error).code);
-  const isCalm = isDenied || isNotReady;
+  const isInformational = isDenied || isNotReady;
   const failureIcon = isDenied ? ShieldX : TriangleAlert;
   const icon = isNotReady ? Hourglass : failureIcon;
   const { message, detail } = describeError(error);
@@ -48,7 +48,7 @@ export function ErrorState({
   return (
     <EmptyState
       icon={isExplained ? undefined : icon}
-      iconColor={isCalm ? 'secondaryText' : 'dangerText'}
+      iconColor={isInformational ? 'secondaryText' : 'dangerText'}
       title={
         title ?? t(isDenied ? 'errorState.deniedTitle' : 'errorState.title')
       }
@@ -59,7 +59,7 @@ export function ErrorState({
       {onRetry && (
         <Button
           label={t('retry')}
-          variant={isCalm ? 'secondary' : 'primary'}
+          variant={isInformational ? 'secondary' : 'primary'}
           onPress={onRetry}
         />
       )}

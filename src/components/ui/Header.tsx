@@ -71,8 +71,9 @@ export function Header({
     ) : (
       subtitle
     );
-  const isCrowded = titleWidth < minSubtitleWidth;
-  const isSubtitleBelow = (isCompact || isCrowded) && !!subtitle && !!actions;
+  const isTitleNarrow = titleWidth < minSubtitleWidth;
+  const isSubtitleBelow =
+    (isCompact || isTitleNarrow) && !!subtitle && !!actions;
 
   return (
     <View style={[styles.header, isSubtitleBelow && styles.twoRowHeader]}>

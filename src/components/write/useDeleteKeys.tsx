@@ -11,13 +11,13 @@ import { describeError } from '../../lib/describeError';
 import { isUnanswered } from '../../lib/errors';
 import { formatCount, formatSize } from '../../lib/format';
 import { deleteKeys } from '../../lib/keys/deleteKeys';
+import { sumKeySizes } from '../../lib/keys/keySizes';
 import {
   MAX_UNDO_BYTE_COUNT,
   MAX_UNDO_KEY_COUNT,
   planUndo,
   type UndoPlan,
 } from '../../lib/keys/planUndo';
-import { sumKeySizes } from '../../lib/keys/serverRoom';
 import { markCode, Notice, showErrorToast, showToast, useConfirm } from '../ui';
 import { UndoCopySwitch } from './UndoCopySwitch';
 import { useChangeToast } from './useChangeToast';

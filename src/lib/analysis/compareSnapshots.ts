@@ -52,7 +52,7 @@ export function compareSnapshots(
   };
 
   const currentGlobs = new Set(current.patterns.map(({ glob }) => glob));
-  const vanishedGlobs = baseline.patterns
+  const removedGlobs = baseline.patterns
     .map(({ glob }) => asBytes(glob))
     .filter((glob) => !currentGlobs.has(glob));
   // Keys that had a row each may have become the first keys of a pattern.
@@ -71,7 +71,7 @@ export function compareSnapshots(
       continue;
     }
     // The same keys may have been grouped under a wider or a narrower pattern.
-    const isRegrouped = vanishedGlobs.some(
+    const isRegrouped = removedGlobs.some(
       (other) => matchesGlob(other, glob) || matchesGlob(glob, other),
     );
     const growth = getGrowth(usage, createUsage());

@@ -5,7 +5,7 @@ import {
   type Isolation,
   runCheckAndSet,
 } from '../keys/checkAndSet';
-import type { KeySize } from '../keys/serverRoom';
+import type { KeySize } from '../keys/keySizes';
 import type { Writer } from '../write/Writer';
 
 /** The checked write that takes a change back. */

@@ -4,11 +4,8 @@ import {
   findUncheckedFallback,
   type UncheckedReason,
 } from '../keys/checkAndSet';
-import {
-  findMemoryShortage,
-  type KeySize,
-  type MemoryShortage,
-} from '../keys/serverRoom';
+import { findMemoryShortage, type MemoryShortage } from '../keys/headroom';
+import type { KeySize } from '../keys/keySizes';
 import { runWrite } from '../write/runWrite';
 import { CANCELLED, type WriteOutcome } from '../write/WriteOutcome';
 import type { Change } from './Change';

@@ -4,6 +4,7 @@ import { AppError } from '../errors';
 import { expectNumber, expectValue } from '../resp/reply';
 import type { Writer } from '../write/Writer';
 import type { CheckAndSet } from './checkAndSet';
+import { findMemoryShortage, type MemoryShortage } from './headroom';
 import {
   createRestoreCommand,
   getCopyByteLimit,
@@ -13,11 +14,7 @@ import {
   measureKeys,
   parseDump,
 } from './keyDump';
-import {
-  findMemoryShortage,
-  isLargeWrite,
-  type MemoryShortage,
-} from './serverRoom';
+import { isLargeWrite } from './keySizes';
 
 /** The copy passes through the device. */
 const MAX_COPY_BYTE_COUNT = 64 * 1024 * 1024;

@@ -6,13 +6,13 @@ import { toWriteFailure } from '../write/WriteOutcome';
 import type { Writer } from '../write/Writer';
 import { runCheckAndSet } from './checkAndSet';
 import { listDumpCommands, parseDump } from './keyDump';
+import { isLargeWrite, type KeySize, splitIntoBatches } from './keySizes';
 import {
   checkSameKeysExist,
   createRestoreRevert,
   type DeletedKey,
   getSingleValue,
 } from './restoreKeys';
-import { isLargeWrite, type KeySize, splitIntoBatches } from './serverRoom';
 import { runTransactions } from './transaction';
 
 type KeyStatus = keyof ChangeCounts;

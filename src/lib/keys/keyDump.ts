@@ -7,7 +7,7 @@ import {
   type RespReply,
   ServerError,
 } from '../resp/reply';
-import { type KeySize, sumKeySizes } from './serverRoom';
+import { type KeySize, sumKeySizes } from './keySizes';
 
 /** The app copies more than this only after the user confirms the size. */
 const MAX_UNASKED_BYTE_COUNT = 1024 * 1024;

@@ -3,8 +3,9 @@ import type { Session } from '../connection/Session';
 import { hasErrorCode } from '../errors';
 import type { RespClient } from '../resp/RespClient';
 import { isUnavailable, ServerError } from '../resp/reply';
+import { findMemoryShortage } from './headroom';
 import { getCopyByteLimit, measureKeys } from './keyDump';
-import { findMemoryShortage, type KeySize, sumKeySizes } from './serverRoom';
+import { type KeySize, sumKeySizes } from './keySizes';
 
 export const MAX_UNDO_BYTE_COUNT = 16 * 1024 * 1024;
 export const MAX_UNDO_KEY_COUNT = 5000;
@@ -27,7 +28,7 @@ export type UndoPlan =
         | 'sizeUnknown'
         | 'denied'
         | 'outOfMemory'
-        | 'noRoom'
+        | 'noHeadroom'
         | 'copyFailed';
       sizes?: undefined;
       needsConsent?: undefined;
@@ -86,7 +87,7 @@ async function planCopy(
   const shortage = await findMemoryShortage(main, sizes);
   const isHarmful =
     shortage && (shortage.status === 'evicts' || shortage.freeByteCount > 0);
-  if (isHarmful) return { status: 'noRoom' };
+  if (isHarmful) return { status: 'noHeadroom' };
   return { status: 'available', sizes, needsConsent: byteCount > byteLimit };
 }
 

@@ -10,7 +10,7 @@ import {
   isBusyKeyError,
   type KeyDump,
 } from './keyDump';
-import { isLargeWrite, type KeySize, splitIntoBatches } from './serverRoom';
+import { isLargeWrite, type KeySize, splitIntoBatches } from './keySizes';
 
 const MAX_COMPARED_BYTE_COUNT = 64 * 1024;
 

@@ -13,8 +13,8 @@ import {
   createSourceMissingError,
   type KeyTransfer,
 } from './copyAcrossSlots';
+import { findMemoryShortage } from './headroom';
 import { checkKeysExist, measureKeys } from './keyDump';
-import { findMemoryShortage } from './serverRoom';
 
 export type { KeyTransfer };
 

@@ -7,7 +7,7 @@ import {
   parseClientLine,
 } from '../server/clients';
 import { parseInfoReplies } from '../server/parseInfo';
-import { checkCaptureRoom, MAX_BUFFER_BYTES } from './checkCaptureRoom';
+import { checkCaptureHeadroom, MAX_BUFFER_BYTES } from './checkCaptureHeadroom';
 import { expectAvailable } from './expectAvailable';
 
 const CHECK_INTERVAL_MS = 100;
@@ -61,7 +61,7 @@ export class CaptureGuard {
       createKillCommand({ id: target.id, address: 'none:0' }),
       ['WAIT', UNREACHABLE_REPLICA_COUNT, 1],
     ]);
-    checkCaptureRoom(
+    checkCaptureHeadroom(
       parseInfoReplies(expectAvailable(info, 'INFO')),
       durationMs,
     );

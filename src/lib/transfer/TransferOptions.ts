@@ -1,13 +1,13 @@
 import type { ByteString } from '../bytes/byteString';
 import { AppError, hasErrorCode } from '../errors';
-import type { MemoryShortage } from '../keys/serverRoom';
+import type { MemoryShortage } from '../keys/headroom';
 
 export type TransferQuestion =
   /** `key` has an element or a document that the server can only send in one reply. */
   | { kind: 'largeRead'; key: ByteString; byteCount: number }
   | { kind: 'shortage'; shortage: MemoryShortage }
   /** The server does not report its memory. */
-  | { kind: 'unknownRoom'; requiredByteCount: number };
+  | { kind: 'unknownHeadroom'; requiredByteCount: number };
 
 /** Resolves with true to go on. */
 export type AskTransferQuestion = (

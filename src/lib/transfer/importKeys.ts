@@ -28,14 +28,14 @@ import { CREATE_SCRIPT, createKeys } from './write/createKeys';
 import { KeyStager, type PlannedKey, type StagedKey } from './write/KeyStager';
 import { listPartWrites } from './write/listPartWrites';
 import { ReplacementGuard } from './write/ReplacementGuard';
-import { RoomGuard } from './write/RoomGuard';
+import { HeadroomGuard } from './write/HeadroomGuard';
 
 /** What one script or transaction writes in a few milliseconds. */
 const MAX_SMALL_BYTE_COUNT = 64 * 1024;
 const MAX_SMALL_VALUE_COUNT = 1000;
 /** Here `byteCount` counts arguments. */
 const TRANSACTION_LIMITS = { count: 1000, byteCount: 5000 };
-/** The memory that is written to a large key between two checks of the server's room. */
+/** The memory that is written to a large key between two checks of the server's headroom. */
 const STEP_BYTE_COUNT = 512 * 1024;
 
 export interface ImportOptions extends JobOptions<KeyJobReport> {
@@ -66,7 +66,7 @@ class KeyImport {
   constructor(
     private readonly job: CountedJob,
     private readonly file: LocalFile,
-    private readonly room: RoomGuard,
+    private readonly headroom: HeadroomGuard,
     private readonly signal?: AbortSignal,
   ) {
     this.script = new CachedScript(job.reader, CREATE_SCRIPT);
@@ -82,7 +82,7 @@ class KeyImport {
       hasType((type) => type === 'stream') && this.detectStreamCounters(),
       writes.some(({ shouldReplace }) => shouldReplace) &&
         this.replacements.loadScript(),
-      this.waitForRoom(),
+      this.waitForHeadroom(),
     ]);
 
     const createdParts: KeyPart[] = [];
@@ -95,7 +95,7 @@ class KeyImport {
         largeWrites.push(write);
         continue;
       }
-      this.room.markWritten(outline.key, outline.memoryByteCount);
+      this.headroom.markWritten(outline.key, outline.memoryByteCount);
       if (!shouldReplace && (hasScript || part.type === 'string')) {
         createdParts.push(part);
       } else {
@@ -131,10 +131,10 @@ class KeyImport {
     this.hasStreamCounters = Array.isArray(entry) && Number(entry[1]) < 0;
   }
 
-  private async waitForRoom(): Promise<void> {
+  private async waitForHeadroom(): Promise<void> {
     this.job.counter.assertServerAvailable();
     assertNotAborted(this.signal);
-    await this.room.checkRoom();
+    await this.headroom.checkHeadroom();
     await this.job.waitUntilReady();
     assertNotAborted(this.signal);
   }
@@ -164,8 +164,8 @@ class KeyImport {
       isNew &&= commands.length === 0;
       if (part.hasMore && byteCount < STEP_BYTE_COUNT) continue;
 
-      await this.waitForRoom();
-      this.room.markWritten(part.key, byteCount);
+      await this.waitForHeadroom();
+      this.headroom.markWritten(part.key, byteCount);
       const getSize = (command: Command) => command.length;
       for (const chunk of splitIntoChunks(
         commands,
@@ -196,7 +196,7 @@ export function importKeys(
   const sizes = shouldReplace ? [...newSizes, ...differentSizes] : newSizes;
 
   const writeFile = async (job: CountedJob) => {
-    const room = new RoomGuard(job.reader, sizes, ask);
+    const headroom = new HeadroomGuard(job.reader, sizes, ask);
     const planWrites = (batch: StoredKey[], batchIndex: number) =>
       batch.flatMap((outline, index): PlannedWrite[] => {
         const action = preview.actions[batchIndex]?.[index];
@@ -204,14 +204,14 @@ export function importKeys(
         if (action !== ACTIONS.create && !isReplacement) return [];
         if (isExpired(outline)) {
           job.counter.counts.missing++;
-          room.markWritten(outline.key, outline.memoryByteCount);
+          headroom.markWritten(outline.key, outline.memoryByteCount);
           return [];
         }
         const checksum = preview.checksums[batchIndex]?.[index] ?? NO_CHECKSUM;
         return [{ outline, shouldReplace: isReplacement, checksum }];
       });
 
-    const keyImport = new KeyImport(job, file, room, signal);
+    const keyImport = new KeyImport(job, file, headroom, signal);
     try {
       let batchIndex = 0;
       for await (const batch of readKeyFile(file, signal)) {

@@ -30,7 +30,7 @@ const server = setUpServer();
 const stopAfterTest = setUpCleanup();
 const MB = 1024 * 1024;
 const createNoise = (byteCount) => randomBytes(byteCount).toString('latin1');
-const isKeyGone = async () => (await server.run('EXISTS', 'k')) === 0;
+const isKeyMissing = async () => (await server.run('EXISTS', 'k')) === 0;
 
 async function openDeletion(names, { link = server, ...credentials } = {}) {
   const { session, recorder } = await openTestSession(link, credentials);
@@ -127,7 +127,12 @@ describe('a deletion', () => {
     await server.run('SET', 'k', 'v');
     const deletion = await openDeletion(['k']);
     const { recorder, runDeletion } = deletion;
-    const outcome = await dropReply(recorder, 'UNLINK', runDeletion, isKeyGone);
+    const outcome = await dropReply(
+      recorder,
+      'UNLINK',
+      runDeletion,
+      isKeyMissing,
+    );
 
     const settledChange = await deletion.waitUntilSettled();
     await deletion.revert();
@@ -296,7 +301,7 @@ describe('over maxmemory', () => {
     const { sizes } = await planUndo(session, keys);
     await write(deleteKeys, keys, { copySizes: sizes });
 
-    expect(await isKeyGone()).toBe(true);
+    expect(await isKeyMissing()).toBe(true);
   });
 
   test.each([

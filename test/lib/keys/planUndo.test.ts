@@ -4,7 +4,6 @@ import {
   MAX_UNDO_KEY_COUNT,
   planUndo,
 } from '../../../src/lib/keys/planUndo';
-import { checkServerRoom } from '../../../src/lib/keys/serverRoom';
 import { exhaustMemory, limitMemory } from '../../support/limitMemory';
 import { openTestSession } from '../../support/openTestSession';
 import { setUpServer } from '../../support/setUpServer';
@@ -104,7 +103,7 @@ describe('planUndo', () => {
     await server.run('SETRANGE', 'k', 3 * MB, 'x');
     await limitMemory(server, 'allkeys-lru', 2 * MB);
 
-    expect((await planFor(['k'])).status).toBe('noRoom');
+    expect((await planFor(['k'])).status).toBe('noHeadroom');
   });
 
   test('promises no immediate Undo over maxmemory', async () => {
@@ -126,44 +125,5 @@ describe('planUndo', () => {
     await server.run('CLIENT', 'UNPAUSE');
     expect(plan.status).toBe('unconfirmed');
     expect(replies).toEqual(['v']);
-  });
-});
-
-describe('checkServerRoom', () => {
-  async function checkRoom(byteCount, credentials = {}) {
-    const { session } = await openTestSession(server, credentials);
-    const sizes = [{ key: asBytes('k'), byteCount }];
-    return (await checkServerRoom(session.main, sizes)).status;
-  }
-
-  test('a server without a limit has room', async () => {
-    expect(await checkRoom(1000 * MB)).toBe('fits');
-  });
-
-  test.each([
-    ['allkeys-lru', MB, 'fits'],
-    ['allkeys-lru', 8 * MB, 'evicts'],
-    ['noeviction', 8 * MB, 'refused'],
-    ['volatile-lru', 8 * MB, 'refused'],
-  ])(
-    'with %s and 4 MB free, a write of %d bytes is: %s',
-    async (policy, byteCount, expectedStatus) => {
-      await limitMemory(server, policy, 4 * MB);
-
-      expect(await checkRoom(byteCount)).toBe(expectedStatus);
-    },
-  );
-
-  test('a volatile policy evicts once a key has a TTL', async () => {
-    await server.run('SET', 'other', 'v', 'EX', 600);
-    await limitMemory(server, 'volatile-lru', 4 * MB);
-
-    expect(await checkRoom(8 * MB)).toBe('evicts');
-  });
-
-  test('the room is unknown if INFO is denied', async () => {
-    const credentials = await server.createUser('~* +@all -info');
-
-    expect(await checkRoom(1, credentials)).toBe('unknown');
   });
 });

@@ -213,7 +213,9 @@ describe('a recording does not start', () => {
 
     const { recording, recorder } = await startRecording();
 
-    await expect(recording).rejects.toMatchObject({ code: 'record.noRoom' });
+    await expect(recording).rejects.toMatchObject({
+      code: 'record.noHeadroom',
+    });
     expect(recorder.commandNames).not.toContain('MONITOR');
     await waitUntil(() => recorder.openSocketCount === 1);
   });
@@ -227,7 +229,9 @@ describe('a recording does not start', () => {
 
     const { recording } = await startRecording();
 
-    await expect(recording).rejects.toMatchObject({ code: 'record.noRoom' });
+    await expect(recording).rejects.toMatchObject({
+      code: 'record.noHeadroom',
+    });
   });
 
   test.each([

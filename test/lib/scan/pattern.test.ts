@@ -12,7 +12,7 @@ import { setUpServer } from '../../support/setUpServer';
 const PROPERTY_OPTIONS = { seed: 6379, numRuns: 1000 };
 const createText = (alphabet: string, maxLength: number) =>
   fc.string({ unit: fc.constantFrom(...alphabet), maxLength }).map(asBytes);
-const awkwardBytes = createText('a: \\*?[]^-xn0\n\x00\xc3\xa9\xff', 8);
+const specialBytes = createText('a: \\*?[]^-xn0\n\x00\xc3\xa9\xff', 8);
 
 describe('parsePattern', () => {
   test.each([
@@ -44,7 +44,7 @@ test('a prefix pattern escapes glob characters', () => {
 
 test('a prefix pattern parses back to the exact bytes of any prefix', async () => {
   await fc.assert(
-    fc.property(awkwardBytes, (prefix) => {
+    fc.property(specialBytes, (prefix) => {
       expect(parsePattern(formatPrefixPattern(prefix))).toBe(
         `${escapeGlob(prefix)}*`,
       );
@@ -55,7 +55,7 @@ test('a prefix pattern parses back to the exact bytes of any prefix', async () =
 
 test('the exact name of an escaped name is that name', async () => {
   await fc.assert(
-    fc.property(awkwardBytes, (name) => {
+    fc.property(specialBytes, (name) => {
       expect(getExactName(escapeGlob(name))).toBe(name);
     }),
     PROPERTY_OPTIONS,

@@ -36,7 +36,7 @@ const { reply: anyReply } = fc.letrec<{ reply: RespReply }>((tie) => ({
   ),
 }));
 
-function givesListOrAppError(parse: () => unknown): boolean {
+function returnsListOrThrowsAppError(parse: () => unknown): boolean {
   try {
     return Array.isArray(parse());
   } catch (error) {
@@ -76,7 +76,7 @@ test('any SLOWLOG reply gives entries or a typed error', async () => {
 
   await fc.assert(
     fc.property(fc.oneof(anyReply, fc.array(nearEntry)), (reply) =>
-      givesListOrAppError(() => runTask(parseSlowLog(reply, []))),
+      returnsListOrThrowsAppError(() => runTask(parseSlowLog(reply, []))),
     ),
     PROPERTY_OPTIONS,
   );
@@ -85,7 +85,7 @@ test('any SLOWLOG reply gives entries or a typed error', async () => {
 test('any CONFIG GET reply gives parameters or a typed error', async () => {
   await fc.assert(
     fc.property(fc.oneof(anyReply, fc.array(anyBytes)), (reply) =>
-      givesListOrAppError(() => parseConfiguration(reply)),
+      returnsListOrThrowsAppError(() => parseConfiguration(reply)),
     ),
     PROPERTY_OPTIONS,
   );

@@ -143,7 +143,7 @@ describe.each([
 ])(
   'the revert of a $collection.type edit that was changed since',
   (testCase) => {
-    async function meetConflict() {
+    async function causeConflict() {
       const key = await openCase(testCase);
       const edit = await key.update(key.page.elements[0].id, DRAFT);
       await server.run(...testCase.write);
@@ -152,11 +152,11 @@ describe.each([
     }
 
     test('reports the current value', async () => {
-      expect((await meetConflict()).conflict.current).toBe('9');
+      expect((await causeConflict()).conflict.current).toBe('9');
     });
 
     test('overwrites it on request', async () => {
-      const { edit, conflict, page, fetchPage } = await meetConflict();
+      const { edit, conflict, page, fetchPage } = await causeConflict();
 
       await edit.runUndo(conflict.overwrite);
 

@@ -1,7 +1,7 @@
 import type { ByteString } from '../../bytes/byteString';
 import type { CommandExecutor } from '../../connection/CommandExecutor';
 import { formatEndpoint } from '../../connection/Connector';
-import type { KeySize } from '../../keys/serverRoom';
+import type { KeySize } from '../../keys/keySizes';
 
 /** Sums sizes by node. One key of each node stands for it. */
 export class NodeSizes {

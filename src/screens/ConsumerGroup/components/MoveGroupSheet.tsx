@@ -25,7 +25,7 @@ export function MoveGroupSheet({ address, onClose }: MoveGroupSheetProps) {
   const planning = useStoppableRead<true>();
   const { position, positionInput } = useGroupPositionInput();
 
-  const submit = async () => {
+  const submitMove = async () => {
     if (position === undefined) return;
     const { key, group } = address;
     const move = await planning.run(true, (reader) =>
@@ -67,7 +67,7 @@ export function MoveGroupSheet({ address, onClose }: MoveGroupSheetProps) {
       isPending={planning.progress}
       isWriting={write.isPending}
       error={planning.error ?? write.error}
-      onSubmit={submit}
+      onSubmit={submitMove}
       onCancel={onClose}
     >
       {positionInput}

@@ -60,7 +60,7 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
     message: t(`${kind}.message`),
   });
 
-  const apply = async (
+  const applyAction = async (
     action: PendingAction,
     request: Partial<WriteRequest>,
   ) => {
@@ -79,7 +79,7 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
     if (isSent) view.showFirstPage();
   };
 
-  const claim = async () => {
+  const claimEntries = async () => {
     const consumer = await showSheet<ByteString>((close) => (
       <ClaimSheet
         {...getTexts('claim')}
@@ -89,11 +89,11 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
       />
     ));
     if (consumer === undefined) return;
-    await apply({ kind: 'claim', consumer }, { isConfirmed: true });
+    await applyAction({ kind: 'claim', consumer }, { isConfirmed: true });
   };
 
-  const acknowledge = () =>
-    apply(
+  const acknowledgeEntries = () =>
+    applyAction(
       { kind: 'acknowledge' },
       { content: scope, alwaysConfirm: true, isDestructive: true },
     );
@@ -105,12 +105,12 @@ export function PendingActionBar({ address, view }: PendingActionBarProps) {
           variant="secondary"
           label={t('acknowledge.label', { count })}
           isDisabled={!canStart}
-          onPress={acknowledge}
+          onPress={acknowledgeEntries}
         />
         <Button
           label={t('claim.label', { count })}
           isDisabled={!canStart}
-          onPress={claim}
+          onPress={claimEntries}
         />
       </ButtonRow>
     </BottomBar>

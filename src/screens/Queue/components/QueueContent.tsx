@@ -36,7 +36,7 @@ interface QueueContentProps {
   /** Why `status` may be out of date. */
   statusError?: ErrorInfo;
   reloadStatus: () => Promise<void>;
-  renderHeader: (refresh: () => Promise<void>) => ReactNode;
+  renderHeader: (refreshQueue: () => Promise<void>) => ReactNode;
 }
 
 export function QueueContent({

@@ -26,13 +26,16 @@ function findFreeByteCount(info: InfoSections): number | undefined {
 }
 
 /** Throws unless the server could hold the whole capture, as it must if the phone reads none of it. */
-export function checkCaptureRoom(info: InfoSections, durationMs: number): void {
+export function checkCaptureHeadroom(
+  info: InfoSections,
+  durationMs: number,
+): void {
   const freeByteCount = findFreeByteCount(info);
   const inputKbps = getNumberField(info, 'instantaneous_input_kbps');
   const commandRate = getNumberField(info, 'instantaneous_ops_per_sec') ?? 0;
   if (freeByteCount === undefined || inputKbps === undefined) {
     throw new AppError(
-      'record.roomUnknown',
+      'record.headroomUnknown',
       'INFO lacks the memory limit or instantaneous_input_kbps',
     );
   }
@@ -42,7 +45,7 @@ export function checkCaptureRoom(info: InfoSections, durationMs: number): void {
     (byteRate * MAX_EXPANSION * durationMs) / 1000 + 2 * MAX_BUFFER_BYTES;
   if (requiredByteCount <= freeByteCount) return;
   throw new AppError(
-    'record.noRoom',
+    'record.noHeadroom',
     `The capture needs ${requiredByteCount} bytes, and ${freeByteCount} are free`,
     {
       params: {

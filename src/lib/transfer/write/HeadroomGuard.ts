@@ -1,29 +1,24 @@
 import type { ByteString } from '../../bytes/byteString';
 import type { CommandExecutor } from '../../connection/CommandExecutor';
 import { AppError } from '../../errors';
-import {
-  checkServerRoom,
-  isLargeWrite,
-  type KeySize,
-  type ServerRoom,
-  sumKeySizes,
-} from '../../keys/serverRoom';
+import { checkHeadroom, type Headroom } from '../../keys/headroom';
+import { isLargeWrite, type KeySize, sumKeySizes } from '../../keys/keySizes';
 import type { AskTransferQuestion } from '../TransferOptions';
 import { NodeSizes } from './NodeSizes';
 
 /** The server buffers no more than about this much of a transfer at once. */
 const REQUEST_BYTE_COUNT = 512 * 1024;
 
-/** `checkServerRoom` takes the largest size for that of a request. */
+/** `checkHeadroom` takes the largest size for that of a request. */
 function splitIntoRequests({ key, byteCount }: KeySize): KeySize[] {
   const length = Math.ceil(byteCount / REQUEST_BYTE_COUNT);
   return Array.from({ length }, () => ({ key, byteCount: byteCount / length }));
 }
 
 /** Checks that the destination has memory for all that is still to be written. */
-export class RoomGuard {
+export class HeadroomGuard {
   private readonly remainingSizes: NodeSizes;
-  private readonly acceptedStatuses = new Set<ServerRoom['status']>(['fits']);
+  private readonly acceptedStatuses = new Set<Headroom['status']>(['fits']);
 
   constructor(
     private readonly executor: CommandExecutor,
@@ -40,21 +35,24 @@ export class RoomGuard {
   }
 
   /** Asks once for each kind of risk. Throws `transfer.cancelled` if the user declines. */
-  async checkRoom(): Promise<void> {
+  async checkHeadroom(): Promise<void> {
     // Asking again would fill the ACL log with denials of INFO.
     if (this.acceptedStatuses.has('unknown')) return;
     const sizes = this.remainingSizes.listSizes().flatMap(splitIntoRequests);
-    const room = await checkServerRoom(this.executor, sizes);
-    if (this.acceptedStatuses.has(room.status)) return;
+    const headroom = await checkHeadroom(this.executor, sizes);
+    if (this.acceptedStatuses.has(headroom.status)) return;
     const requiredByteCount = sumKeySizes(sizes);
     const isAccepted =
-      'freeByteCount' in room
-        ? await this.ask({ kind: 'shortage', shortage: room })
+      'freeByteCount' in headroom
+        ? await this.ask({ kind: 'shortage', shortage: headroom })
         : !isLargeWrite(sizes) ||
-          (await this.ask({ kind: 'unknownRoom', requiredByteCount }));
+          (await this.ask({ kind: 'unknownHeadroom', requiredByteCount }));
     if (!isAccepted) {
-      throw new AppError('transfer.cancelled', `The room is ${room.status}`);
+      throw new AppError(
+        'transfer.cancelled',
+        `The headroom is ${headroom.status}`,
+      );
     }
-    this.acceptedStatuses.add(room.status);
+    this.acceptedStatuses.add(headroom.status);
   }
 }
