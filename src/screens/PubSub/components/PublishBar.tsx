@@ -52,7 +52,7 @@ function Delivery({
 
 export function PublishBar() {
   const { t } = useTranslation('pubsub');
-  const { isLargeText } = useLayout();
+  const { isLargeText, isWide } = useLayout();
   const isConnected = useAppSelector(selectIsConnected);
   const isCluster = useIsCluster();
   const messageRef = useRef<TextInputInstance>(null);
@@ -65,7 +65,7 @@ export function PublishBar() {
   );
   useUnsavedChanges(message !== '');
   const submitMessage = () => publishDraft({ channel, message, isSharded });
-  const isStacked = isLargeText || isCluster;
+  const isStacked = isLargeText || (isCluster && !isWide);
 
   const channelField = (
     <TextField
@@ -84,6 +84,14 @@ export function PublishBar() {
       containerStyle={isStacked ? styles.fill : styles.channel}
     />
   );
+  const shardChip = isCluster && (
+    <Chip
+      icon={Boxes}
+      label={t('publish.sharded')}
+      isSelected={isSharded}
+      onPress={() => setIsSharded(!isSharded)}
+    />
+  );
 
   return (
     <BottomBar>
@@ -95,18 +103,12 @@ export function PublishBar() {
       {isStacked && (
         <View style={styles.row}>
           {channelField}
-          {isCluster && (
-            <Chip
-              icon={Boxes}
-              label={t('publish.sharded')}
-              isSelected={isSharded}
-              onPress={() => setIsSharded(!isSharded)}
-            />
-          )}
+          {shardChip}
         </View>
       )}
       <View style={styles.row}>
         {!isStacked && channelField}
+        {!isStacked && shardChip}
         <TextField
           ref={messageRef}
           isData
