@@ -12,6 +12,7 @@ import {
   useListContentStyle,
   VirtualList,
 } from '../../components/ui';
+import { NARROW_CONTENT_WIDTH } from '../../components/ui/Screen';
 import { MISSING_TYPE } from '../../lib/keys/keyType';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
@@ -79,12 +80,18 @@ export function WatchScreen({ route, navigation }: ScreenProps<'Watch'>) {
   return (
     <Screen>
       <SessionHeader title={<KeyTitle keyName={keyName} />} leading="back" />
-      {renderContent()}
+      <View style={styles.content}>{renderContent()}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    width: '100%',
+    maxWidth: NARROW_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
   header: { gap: spacing.md },
   footer: { paddingTop: spacing.lg, paddingHorizontal: spacing.xs },
 });

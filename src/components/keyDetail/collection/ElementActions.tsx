@@ -57,19 +57,24 @@ function ActionTile({
   ...props
 }: ActionTileProps) {
   const styles = useStyles();
-  const { fontScale, isCompact, isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   // Equal widths leave the longest label no padding in a narrow window.
-  const flexBasis =
-    isCompact && !isLargeText ? 'auto' : MIN_TILE_WIDTH * fontScale;
+  const flexBasis = isCompact ? 'auto' : MIN_TILE_WIDTH;
   return (
     <Touchable
       aria-label={label}
       feedback="opacity"
-      style={[styles.tile, isLargeText && styles.wideTile, { flexBasis }]}
+      style={[styles.tile, { flexBasis }, isLargeText && styles.wideTile]}
       {...props}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="caption" weight="medium" color={color} align="center">
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -171,5 +176,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.controlSurface,
   },
-  wideTile: { flexDirection: 'row', gap: spacing.sm },
+  // Two in a row.
+  wideTile: { flexBasis: '40%', flexDirection: 'row', gap: spacing.sm },
+  label: { flexShrink: 1 },
 }));

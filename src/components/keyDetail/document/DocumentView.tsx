@@ -185,7 +185,7 @@ export function DocumentView({ isJsonKey, ...props }: DocumentViewProps) {
           refreshControl={refreshControl}
         />
       )}
-      {(isFocused || isChanged) && (
+      {(isFocused || isChanged || (editorText && saving.error)) && (
         <SaveBar
           draft={draft}
           canWrite={canWrite}

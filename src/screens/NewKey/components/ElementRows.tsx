@@ -96,7 +96,9 @@ function ElementInputs({
   onRemove,
 }: ElementInputsProps) {
   const { t } = useTranslation('value');
-  const { fontScale } = useLayout();
+  const { fontScale, isWide, isLargeText } = useLayout();
+  const isSideBySide = isWide && !isLargeText;
+  const containerStyle = isSideBySide && styles.column;
 
   function getLabel(input: 'field' | 'value' | 'member' | 'score'): string {
     const label = t(`newKey.inputs.${input}`);
@@ -105,12 +107,13 @@ function ElementInputs({
 
   return (
     <View style={styles.row}>
-      <View style={styles.inputs}>
+      <View style={[styles.inputs, isSideBySide && styles.columns]}>
         {hasRowInput(type, 'field') && (
           <BytesField
             label={getLabel('field')}
             value={row.field}
             error={errors?.field}
+            containerStyle={containerStyle}
             onChange={(field) => onChange({ ...row, field })}
           />
         )}
@@ -118,6 +121,7 @@ function ElementInputs({
           label={getLabel(hasMembers(type) ? 'member' : 'value')}
           value={row.value}
           error={errors?.value}
+          containerStyle={containerStyle}
           onChange={(value) => onChange({ ...row, value })}
         />
         {hasRowInput(type, 'score') && (
@@ -125,6 +129,7 @@ function ElementInputs({
             label={getLabel('score')}
             value={row.score}
             error={errors?.score}
+            containerStyle={containerStyle}
             onChangeText={(score) => onChange({ ...row, score })}
             keyboardType="numbers-and-punctuation"
             isData
@@ -148,5 +153,7 @@ function ElementInputs({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, padding: CARD_PADDING },
   inputs: { flex: 1, gap: spacing.sm },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
   remove: { marginRight: -spacing.sm },
 });
