@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../../theme';
 import { Icon, type IconComponent } from '../Icon';
 import { ListRow } from '../ListRow';
+import { RichText } from '../RichText';
 import { Text } from '../Text';
 import { SHEET_PADDING } from './SheetLayout';
 import { useSheet } from './useSheet';
@@ -45,14 +46,14 @@ export function MenuSheet<Value>({
   return (
     <View style={styles.menu}>
       {!!title && (
-        <Text
+        <RichText
           role="heading"
           variant="title"
           numberOfLines={2}
           style={styles.title}
         >
           {title}
-        </Text>
+        </RichText>
       )}
       {notice && <View style={styles.notice}>{notice}</View>}
       {options.map((option, index) => {

@@ -5,7 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMenu } from '../../../components/ui';
+import { markCode, useMenu } from '../../../components/ui';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useCopy } from '../../../components/useCopy';
 import { useWorkspace } from '../../../hooks/useSession';
@@ -37,7 +37,7 @@ export function useEntryMenu(
       const isRunning = store.getState().cli.runningCommand !== undefined;
       const isReplyTooLong = reply.length > MAX_COPIED_BYTE_COUNT;
       const choice = await showMenu({
-        title: liveCommand,
+        title: markCode(liveCommand),
         options: [
           {
             value: 'run',

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMenu } from '../../../components/ui';
+import { markCode, useMenu } from '../../../components/ui';
 import { useCopy } from '../../../components/useCopy';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import type { ByteString } from '../../../lib/bytes/byteString';
@@ -21,7 +21,7 @@ export function useGroupMenu(onSearch: (patternText: string) => void) {
     async (prefix: ByteString) => {
       const pattern = formatPrefixPattern(prefix);
       const action = await showMenu({
-        title: pattern,
+        title: markCode(pattern),
         options: [
           { value: 'search', label: t('group.showKeys'), icon: Search },
           {
