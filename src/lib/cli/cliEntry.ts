@@ -95,7 +95,8 @@ export function formatStoredCommand(args: CommandArguments): string {
 
 function formatFailure(error: unknown) {
   const { message, detail } = describeError(error);
-  return { text: [message, detail].join(' ').trim(), isTruncated: false };
+  const text = detail ? `${message} (${detail})` : message;
+  return { text, isTruncated: false };
 }
 
 /** Returns the fields of an entry that follow from the command and its outcome. */

@@ -13,7 +13,7 @@ export function NodeChip() {
   return (
     <NodePicker
       label={t('node.label')}
-      menuTitle={t('node.title')}
+      menuTitle={t('node.label')}
       address={formatEndpoint(endpoint)}
       onSelect={(chosen) => chosen && dispatch(keylessNodeChosen(chosen))}
     />
