@@ -118,3 +118,9 @@ export const {
 } = bulkSlice.actions;
 
 export const { selectIsJobRunning } = bulkSlice.selectors;
+
+export function getEmptyPatternError(count?: CountState) {
+  return count?.status === 'failed' && count.error.code === 'bulk.emptyPattern'
+    ? count.error
+    : undefined;
+}

@@ -76,8 +76,6 @@ export function CountCard({ count, kind }: CountCardProps) {
     return <RunningCount progress={count.progress} />;
   }
   if (count.status === 'failed') {
-    // The pattern field shows this error.
-    if (count.error.code === 'bulk.emptyPattern') return null;
     return (
       <ErrorNotice
         title={t('count.failed')}

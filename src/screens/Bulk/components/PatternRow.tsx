@@ -9,7 +9,10 @@ import {
   discardCount,
   startCount,
 } from '../../../store/bulkCountThunks';
-import { selectIsJobRunning } from '../../../store/bulkSlice';
+import {
+  getEmptyPatternError,
+  selectIsJobRunning,
+} from '../../../store/bulkSlice';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing, useLayout } from '../../../theme';
 
@@ -23,8 +26,7 @@ export function PatternRow() {
   const isConnected = useAppSelector(selectIsConnected);
   const isJobRunning = useAppSelector(selectIsJobRunning);
   const canCount = isConnected && !isJobRunning;
-  const isPatternEmpty =
-    count?.status === 'failed' && count.error.code === 'bulk.emptyPattern';
+  const patternError = getEmptyPatternError(count);
 
   const countMatches = () => {
     if (!canCount) return;
@@ -66,8 +68,8 @@ export function PatternRow() {
           />
         )}
       </View>
-      {isPatternEmpty && (
-        <FieldError message={describeError(count.error).message} />
+      {patternError && (
+        <FieldError message={describeError(patternError).message} />
       )}
     </View>
   );

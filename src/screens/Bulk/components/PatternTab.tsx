@@ -15,7 +15,11 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import type { LaunchJob } from '../../../components/bulk/useJobLauncher';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
-import { bulkDraftChanged, selectIsJobRunning } from '../../../store/bulkSlice';
+import {
+  bulkDraftChanged,
+  getEmptyPatternError,
+  selectIsJobRunning,
+} from '../../../store/bulkSlice';
 import { selectActiveConnection } from '../../../store/selectors';
 import { isRunning } from '../../../store/transferSlice';
 import { useVisibleJob } from '../hooks/useVisibleJob';
@@ -49,6 +53,9 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
     kind === 'delete' ? state.transfer.transfers.backup : undefined,
   );
   const ttlForm = { ttlText, isOnlyWithoutTtl };
+  // The pattern field shows the error of an empty pattern.
+  const hasCount =
+    count !== undefined && getEmptyPatternError(count) === undefined;
   const hasMatches =
     !isJobRunning && count?.status === 'finished' && count.keys.length > 0;
 
@@ -70,8 +77,8 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
         {backup?.phase === 'exported' && (
           <ExportResult kind="backup" exported={backup} />
         )}
-        {count && !isJobRunning && <CountCard count={count} kind={kind} />}
-        {hasMatches && kind === 'ttl' && (
+        {hasCount && !isJobRunning && <CountCard count={count} kind={kind} />}
+        {hasMatches && kind === 'ttl' && !isReadOnly && (
           <TtlJobFields
             form={ttlForm}
             onChange={(changes) => dispatch(bulkDraftChanged(changes))}
@@ -81,7 +88,7 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
         {count?.status === 'running' && !isJobRunning && (
           <SkeletonRows rowCount={4} />
         )}
-        {!count && !job && (
+        {!hasCount && !job && (
           <EmptyState
             isInline
             icon={kind === 'delete' ? Trash : Timer}
