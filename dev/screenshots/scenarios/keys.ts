@@ -123,8 +123,8 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
       await openList(page);
       link.setDelay(400);
       await searchKeys(page, 'invoice:*');
-      await waitForText(page, 'More matches may be');
-      await page.getByText('More matches may be').scrollIntoViewIfNeeded();
+      await waitForText(page, 'More keys may match');
+      await page.getByText('More keys may match').scrollIntoViewIfNeeded();
     },
   },
   {

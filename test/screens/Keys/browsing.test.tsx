@@ -214,10 +214,10 @@ test('a key that was gone and is created again is listed with its new type', asy
   await within(await findRow('lock')).findByText('string');
   await server.run('DEL', 'lock');
   await pressButton('lock');
-  await findRow('Check again');
+  await screen.findByText('This key is gone');
   await server.run('SADD', 'lock', 'owner');
 
-  await pressButton('Check again');
+  await pressButton('Refresh');
   await screen.findByText('owner');
   await pressButton('Back');
 

@@ -41,6 +41,21 @@ test('a match of Search in values opens its key', async () => {
   expect(await screen.findByDisplayValue('second')).toBeOnTheScreen();
 });
 
+test('Search in values offers Search again once its text is edited', async () => {
+  await renderApp({ server });
+  await pressButton('List options');
+  await pressButton('Search in values');
+  const field = await screen.findByLabelText('Text to find');
+  await fireEvent.changeText(field, 'third');
+  await pressButton('Search');
+  await screen.findByText('No matches');
+
+  await fireEvent.changeText(field, 'fir');
+  await pressButton('Search');
+
+  expect(await screen.findByText('fir')).toBeOnTheScreen();
+});
+
 test('the Back button of Android returns from a key to the list', async () => {
   await renderApp({ server });
   await pressButton('a:1');

@@ -116,11 +116,13 @@ export const BrowserHeader = memo(function BrowserHeader({
       title={t('title')}
       actions={
         <>
-          <IconButton
-            icon={isTree ? List : ListTree}
-            label={t(isTree ? 'showList' : 'showTree')}
-            onPress={() => onTreeChange(!isTree)}
-          />
+          {(hasKeys || !hasNewKeyButton) && (
+            <IconButton
+              icon={isTree ? List : ListTree}
+              label={t(isTree ? 'showList' : 'showTree')}
+              onPress={() => onTreeChange(!isTree)}
+            />
+          )}
           {hasNewKeyButton && (
             <IconButton
               icon={Plus}

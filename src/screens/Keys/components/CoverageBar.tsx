@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import type { BrowserState, KeyBrowser } from '../../../lib/browser/KeyBrowser';
 import type { SortOrder } from '../../../lib/browser/sortNames';
 import { getScannedFraction } from '../../../lib/scan/NodeCursor';
+import { isUnfiltered } from '../../../lib/scan/ScanFilter';
 import { selectIsConnected } from '../../../store/selectors';
 import { spacing, TOUCH_TARGET, useLayout } from '../../../theme';
 import { describeCoverage } from '../describeCoverage';
@@ -37,7 +38,8 @@ export function CoverageBar({
   const isEmpty = names.length === 0;
   if (isEmpty && error) return null;
   // The list's empty state says the same.
-  if (isEmpty && isIdle && query.exactName !== undefined) return null;
+  const isSelfEvident = query.exactName !== undefined || isUnfiltered(query);
+  if (isEmpty && isIdle && isSelfEvident && !isOutdated) return null;
 
   const isWaiting = isEmpty && !isIdle && coverage.scannedKeyCount === 0;
   // An empty, idle list offers the search in its own message.

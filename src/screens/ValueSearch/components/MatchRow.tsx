@@ -22,7 +22,7 @@ export const MatchRow = memo(function MatchRow({
 }) {
   const { t } = useTranslation('valueSearch');
   const navigation = useNavigation();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const location =
     elementName === undefined
       ? ''
@@ -36,7 +36,7 @@ export const MatchRow = memo(function MatchRow({
         navigation.navigate('KeyDetail', { keyName: key, keyType: type })
       }
       title={
-        <View style={[styles.title, isLargeText && styles.wrappingTitle]}>
+        <View style={[styles.title, isCompact && styles.wrappingTitle]}>
           <TypeBadge type={type} />
           <KeyName name={key} />
         </View>
