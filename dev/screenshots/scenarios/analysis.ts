@@ -22,7 +22,7 @@ async function analyzeKeys(page: Page, pattern = '*') {
   await pressButton(page, 'Analyze');
 }
 
-async function showResults(page: Page, tab = 'Patterns') {
+async function showResults(page: Page, tab: string | RegExp = 'Patterns') {
   await analyzeKeys(page);
   await waitForText(page, 'Covers all');
   // A wide window shows every section at once.
@@ -100,8 +100,10 @@ const states: Omit<Scenario, 'screen'>[] = [
     (tab): Omit<Scenario, 'screen'> => ({
       state: tab.toLowerCase().replace(' ', '-'),
       run: async ({ page }) => {
-        await showResults(page, tab);
-        await scrollToText(page, tab);
+        // Large text shortens "Largest keys" to its first word.
+        const label = new RegExp(`^${tab.replace(' keys', '( keys)?')}$`);
+        await showResults(page, label);
+        await scrollToText(page, label);
       },
     }),
   ),

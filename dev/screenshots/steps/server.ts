@@ -23,7 +23,7 @@ export async function openTab(
   await waitForText(page, expectedText);
 }
 
-export function scrollToText(page: Page, text: string) {
+export function scrollToText(page: Page, text: string | RegExp) {
   return page
     .getByText(text, { exact: true })
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));

@@ -28,7 +28,7 @@ type SectionName = keyof typeof SECTIONS;
 /** A phone shows one section at a time, and a wide window shows all. */
 export function ReportCards({ run }: { run: AnalysisRun }) {
   const { t } = useTranslation('analysis');
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   const [tab, setTab] = useState<SectionName>('patterns');
   const { report } = run;
   const names = (Object.keys(SECTIONS) as SectionName[]).filter(
@@ -64,7 +64,11 @@ export function ReportCards({ run }: { run: AnalysisRun }) {
           <SegmentedControl
             options={names.map((value) => ({
               value,
-              label: t(`tabs.${value}`),
+              label: t(
+                isLargeText && value === 'largestKeys'
+                  ? 'tabs.largest'
+                  : `tabs.${value}`,
+              ),
             }))}
             value={selectedName}
             onChange={setTab}

@@ -20,11 +20,13 @@ interface UsageRowProps {
 
 /** A line of a card's table. */
 export function UsageRow({ usage, report, children }: UsageRowProps) {
-  const { fontScale, isCompact } = useLayout();
+  const { fontScale, isCompact, isLargeText } = useLayout();
   const hasShare = !isCompact || !hasSizes(report);
   return (
     <View accessible style={styles.row}>
-      <View style={styles.label}>{children}</View>
+      <View style={[styles.label, !isLargeText && styles.inlineLabel]}>
+        {children}
+      </View>
       {hasSizes(report) && (
         <Text
           variant="label"
@@ -51,8 +53,8 @@ export function UsageRow({ usage, report, children }: UsageRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: {
-    flex: 1,
+  label: { flex: 1, alignItems: 'flex-start' },
+  inlineLabel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

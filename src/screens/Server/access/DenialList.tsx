@@ -1,6 +1,7 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import {
+  CardColumns,
   ExpandableRows,
   ListRow,
   SectionLabel,
@@ -59,28 +60,32 @@ export function DenialList({ groups }: { groups: readonly UserDenials[] }) {
     <>
       <SectionLabel title={t('denials.title')} />
       {groups.length === 0 && <NoteCard message={t('denials.empty')} />}
-      {shownItems.map(({ username, denials }) => (
-        <ExpandableRows
-          key={username}
-          heading={
-            <ListRow
-              icon={UserX}
-              title={username}
-              value={t('denials.total', {
-                count: denials.reduce((sum, { count }) => sum + count, 0),
-              })}
+      {groups.length > 0 && (
+        <CardColumns>
+          {shownItems.map(({ username, denials }) => (
+            <ExpandableRows
+              key={username}
+              heading={
+                <ListRow
+                  icon={UserX}
+                  title={username}
+                  value={t('denials.total', {
+                    count: denials.reduce((sum, { count }) => sum + count, 0),
+                  })}
+                />
+              }
+              items={denials}
+              initialCount={4}
+              renderRow={(denial) => (
+                <DenialRow
+                  key={`${denial.reason} ${denial.object}`}
+                  denial={denial}
+                />
+              )}
             />
-          }
-          items={denials}
-          initialCount={4}
-          renderRow={(denial) => (
-            <DenialRow
-              key={`${denial.reason} ${denial.object}`}
-              denial={denial}
-            />
-          )}
-        />
-      ))}
+          ))}
+        </CardColumns>
+      )}
       {showMoreButton}
     </>
   );

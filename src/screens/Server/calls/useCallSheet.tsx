@@ -61,7 +61,7 @@ function CallSheet({
           />
           <Button
             variant="secondary"
-            label={t('call.copy')}
+            label={t('common:copy')}
             onPress={() => copy(call.commandLine)}
           />
         </>

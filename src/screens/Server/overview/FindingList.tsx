@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SEVERITY_STYLES } from '../../../components/severityStyles';
 import {
   CARD_PADDING,
+  FirstLineIcon,
   Icon,
   ListRow,
   RowGroup,
@@ -38,15 +39,20 @@ function FindingRow({ finding, source, onPress }: FindingRowProps) {
   };
   const content = (
     <>
-      <View style={styles.icon}>
-        <Icon {...SEVERITY_STYLES[severity]} />
-      </View>
+      <FirstLineIcon variant="heading" {...SEVERITY_STYLES[severity]} />
       <View style={styles.texts}>
         <View style={styles.title}>
           <Text variant="heading" style={styles.fill}>
             {title}
           </Text>
-          {link && <Icon icon={ChevronRight} size={16} color="secondaryText" />}
+          {link && (
+            <FirstLineIcon
+              variant="heading"
+              icon={ChevronRight}
+              size={16}
+              color="secondaryText"
+            />
+          )}
         </View>
         {!!source && (
           <Text variant="dataSmall" color="secondaryText">
@@ -152,8 +158,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.md,
   },
-  icon: { paddingTop: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
   texts: { flex: 1, gap: 2 },
 });

@@ -8,7 +8,12 @@ import {
   SEVERITY_STYLES,
   type StatusStyle,
 } from '../../../components/severityStyles';
-import { CARD_PADDING, Icon, Text } from '../../../components/ui';
+import {
+  CARD_PADDING,
+  FirstLineIcon,
+  Icon,
+  Text,
+} from '../../../components/ui';
 import { spacing } from '../../../theme';
 import type { RowState, TopologyRow } from './listShards';
 
@@ -31,7 +36,8 @@ export function TopologyRowView({ row }: { row: TopologyRow }) {
   const marginLeft = Math.max(0, depth - 1) * spacing.xl;
   return (
     <View accessible style={[styles.row, { marginLeft }]}>
-      <Icon
+      <FirstLineIcon
+        variant="data"
         icon={depth === 0 ? Server : CornerDownRight}
         color="secondaryText"
       />
