@@ -58,7 +58,7 @@ export const SubscriptionChips = memo(function SubscriptionChips({
         </ScrollView>
         <Chip isSelected icon={Plus} label={t('common:add')} onPress={onAdd} />
       </View>
-      <ScrollView style={styles.notices}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.notices}>
         {failure && (
           <ErrorNotice
             title={t('subscriptionFailed', {
