@@ -111,9 +111,7 @@ test('the deletion of a pattern states the bytes that it frees', async () => {
 
   await pressButton('Delete');
 
-  expect(
-    await findStat(`≈ ${byteCount} B`, 'freed by deleting'),
-  ).toBeOnTheScreen();
+  expect(await findStat(`≈ ${byteCount} B`, 'in memory')).toBeOnTheScreen();
 });
 
 test('Set TTL on a pattern leaves the other keys that its glob matches', async () => {

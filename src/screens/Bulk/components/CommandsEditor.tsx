@@ -15,7 +15,7 @@ import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useReadClipboard } from '../../../hooks/useReadClipboard';
 import { MAX_BATCH_LINE_COUNT, splitLines } from '../../../lib/bulk/parseBatch';
 import { bulkDraftChanged } from '../../../store/bulkSlice';
-import { spacing } from '../../../theme';
+import { spacing, useLayout } from '../../../theme';
 import { useReplaceCommands } from '../hooks/useReplaceCommands';
 
 /** A text field lays out all of its text at once, so a longer batch shows as a preview. */
@@ -26,6 +26,7 @@ const MAX_PREVIEW_LINE_LENGTH = 200;
 export function CommandsEditor({ text }: { text: string }) {
   const { t } = useTranslation(['bulk', 'common']);
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
   const readClipboard = useReadClipboard();
   const replaceCommands = useReplaceCommands();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -67,7 +68,7 @@ export function CommandsEditor({ text }: { text: string }) {
           label={t('batch.label')}
           placeholder={t('batch.placeholder')}
           value={text}
-          inputStyle={styles.input}
+          inputStyle={isLargeText ? styles.largeInput : styles.input}
           onChangeText={(commandsText) =>
             dispatch(bulkDraftChanged({ commandsText }))
           }
@@ -107,7 +108,8 @@ export function CommandsEditor({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   input: { height: 168 },
+  largeInput: { height: 264 },
   preview: { gap: 0 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  length: { flex: 1, paddingLeft: spacing.xs },
+  length: { flex: 1, paddingLeft: spacing.xs, paddingVertical: spacing.xs },
 });

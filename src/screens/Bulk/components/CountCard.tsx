@@ -95,11 +95,7 @@ export function CountCard({ count, kind }: CountCardProps) {
           {summary.byteCount !== undefined && (
             <Stat
               value={`≈ ${formatSize(summary.byteCount)}`}
-              label={t(
-                kind === 'delete'
-                  ? 'analysis:matches.freed'
-                  : 'analysis:matches.size',
-              )}
+              label={t('analysis:matches.size')}
             />
           )}
         </StatRow>

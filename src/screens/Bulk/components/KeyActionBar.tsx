@@ -1,5 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
@@ -14,6 +15,7 @@ import { UnreachableNodesNotice } from '../../../components/bulk/UnreachableNode
 import {
   BottomBar,
   Button,
+  ButtonRow,
   markCode,
   showErrorToast,
 } from '../../../components/ui';
@@ -27,6 +29,7 @@ import { useCanWrite } from '../../../hooks/useCanWrite';
 import type { KeyCount } from '../../../lib/bulk/countKeys';
 import type { KeyAction } from '../../../lib/bulk/runKeyJob';
 import { startKeyJob } from '../../../store/bulkJobThunks';
+import { useLayout } from '../../../theme';
 import { BackupButton } from './BackupButton';
 
 interface KeyActionBarProps {
@@ -44,6 +47,7 @@ export function KeyActionBar({
   launchJob,
 }: KeyActionBarProps) {
   const { t } = useTranslation(['bulk', 'transfer']);
+  const { isWide, isShort } = useLayout();
   const canWrite = useCanWrite();
   const { submitWrite } = useWrite();
   const patternText = useAppSelector((state) => state.bulk.patternText);
@@ -92,26 +96,30 @@ export function KeyActionBar({
       },
     );
 
+  // A phone in portrait is too narrow for both labels in one row.
+  const Buttons = isWide || isShort ? ButtonRow : Fragment;
   const operation = ttlOptions ? getTtlOperation(ttlOptions) : 'expire';
   return (
     <BottomBar isNarrow>
-      {kind === 'delete' && <BackupButton keys={keys} />}
-      {kind === 'delete' ? (
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('delete.button', { count })}
-          isDisabled={!canWrite || (hasBackup && !backup.isSaved)}
-          onPress={deleteKeys}
-        />
-      ) : (
-        <Button
-          icon={Timer}
-          label={t(`ttl.${operation}.button`, { count })}
-          isDisabled={!canWrite || ttlOptions === undefined}
-          onPress={setTtl}
-        />
-      )}
+      <Buttons>
+        {kind === 'delete' && <BackupButton keys={keys} />}
+        {kind === 'delete' ? (
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={t('delete.button', { count })}
+            isDisabled={!canWrite || (hasBackup && !backup.isSaved)}
+            onPress={deleteKeys}
+          />
+        ) : (
+          <Button
+            icon={Timer}
+            label={t(`ttl.${operation}.button`, { count })}
+            isDisabled={!canWrite || ttlOptions === undefined}
+            onPress={setTtl}
+          />
+        )}
+      </Buttons>
     </BottomBar>
   );
 }

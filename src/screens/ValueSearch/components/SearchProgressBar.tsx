@@ -48,6 +48,7 @@ export function SearchProgressBar({ search, state }: SearchProgressBarProps) {
           <Button
             label={t('extend', { size: formatSize(BUDGET_STEP_BYTE_COUNT) })}
             isDisabled={!isConnected}
+            style={styles.button}
             onPress={() => void search.extendBudget()}
           />
         )}
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  status: { flexGrow: 1, flexBasis: 96, gap: spacing.sm },
-  button: { minWidth: 96 },
+  // It takes a shared row's spare width, and a wrapped button fills its own row.
+  status: { flexGrow: 100, flexBasis: 96, gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: 96 },
 });
