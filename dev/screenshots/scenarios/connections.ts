@@ -16,6 +16,7 @@ import { startServer } from '../../server/startServer';
 import { startSshServer } from '../../server/startSshServer';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
 import { scrollToText } from '../steps/server';
+import { disableNetwork } from '../steps/shell';
 
 type Context = ScenarioEnvironment & { page: Page };
 
@@ -154,7 +155,7 @@ const listScenarios: Omit<Scenario, 'screen'>[] = [
     state: 'offline',
     run: async ({ page }) => {
       await waitForText(page, 'Check all');
-      await page.context().setOffline(true);
+      await disableNetwork(page);
       await waitForText(page, 'You’re offline');
     },
   },

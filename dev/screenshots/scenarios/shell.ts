@@ -8,7 +8,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { Scenario, ScenarioEnvironment } from '../Scenario';
-import { openKeyList } from '../steps/shell';
+import { disableNetwork, openKeyList } from '../steps/shell';
 
 const NAME_SUFFIX = ' of the European storefront, primary';
 const LONG_NAME = `Sessions EU${NAME_SUFFIX}`;
@@ -146,7 +146,8 @@ export const scenarios: Scenario[] = [
     state: 'offline',
     run: async ({ page }) => {
       await openConnection(page, 'Leaderboards');
-      await page.context().setOffline(true);
+      await waitForText(page, /^zset$/);
+      await disableNetwork(page);
       await waitForText(page, 'You’re offline');
     },
   },
@@ -174,7 +175,7 @@ export const scenarios: Scenario[] = [
     expectedError: 'ERR_INTERNET_DISCONNECTED',
     run: async ({ page }) => {
       await waitForText(page, 'Check all');
-      await page.context().setOffline(true);
+      await disableNetwork(page);
       await openSection(page, 'Checkout cache');
       await waitForText(page, 'as soon as the network is back');
     },
