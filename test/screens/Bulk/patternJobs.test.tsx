@@ -72,7 +72,7 @@ test('switching the connection discards the count', async () => {
 test('a read-only connection can count but not delete', async () => {
   await openCountedBulk({ isReadOnly: true });
 
-  expect(queryDeleteButton()).toBeNull();
+  expect(queryDeleteButton()).toBeDisabled();
 });
 
 test('Cancel stops after the current batch, and the rest is recounted', async () => {

@@ -99,7 +99,7 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
       </ScreenScrollView>
       {isJobRunning && <CancelJobBar />}
       {hasMatches && isRunning(backup) && <CancelTransferBar kind="backup" />}
-      {hasMatches && !isRunning(backup) && !isReadOnly && (
+      {hasMatches && !isRunning(backup) && (
         <KeyActionBar
           kind={kind}
           keyCount={count}
