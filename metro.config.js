@@ -1,7 +1,9 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const createTransformOptions = require('./scripts/createTransformOptions');
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
+  transformer: { getTransformOptions: async () => createTransformOptions() },
   resolver: {
     // quick-crypto is the phone's implementation of Node's `crypto`.
     resolveRequest: (context, moduleName, platform) =>
