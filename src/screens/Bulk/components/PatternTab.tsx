@@ -78,7 +78,7 @@ export function PatternTab({ kind, launchJob }: PatternTabProps) {
           <ExportResult kind="backup" exported={backup} />
         )}
         {hasCount && !isJobRunning && <CountCard count={count} kind={kind} />}
-        {hasMatches && kind === 'ttl' && !isReadOnly && (
+        {hasMatches && kind === 'ttl' && (
           <TtlJobFields
             form={ttlForm}
             onChange={(changes) => dispatch(bulkDraftChanged(changes))}
