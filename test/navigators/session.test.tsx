@@ -49,6 +49,15 @@ describe('a screen that needs a session', () => {
     await act(() => network.setOnline(false));
     expect(screen.getByText(/Actions are paused/)).toBeOnTheScreen();
   });
+
+  test('disables Check all while offline', async () => {
+    const { network } = await renderApp({ server });
+    await openSection('All connections');
+
+    await act(() => network.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Check all' })).toBeDisabled();
+  });
 });
 
 describe('the drawer', () => {

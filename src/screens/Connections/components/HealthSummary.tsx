@@ -13,6 +13,7 @@ import { useNow } from '../../../hooks/useNow';
 import { isUnhealthyOrFailed } from '../../../lib/findings/checkHealth';
 import { formatRelativeTime } from '../../../lib/format';
 import { checkAllConnections } from '../../../store/healthThunks';
+import { selectIsOffline } from '../../../store/selectors';
 import { spacing, useLayout } from '../../../theme';
 
 interface CheckTimeProps {
@@ -43,6 +44,7 @@ export function HealthSummary({
   const { t } = useTranslation('health');
   const dispatch = useAppDispatch();
   const { isLargeText } = useLayout();
+  const isOffline = useAppSelector(selectIsOffline);
   const { checks, isRunning, finishedAtMs } = useAppSelector(
     (state) => state.health,
   );
@@ -91,6 +93,7 @@ export function HealthSummary({
           icon={HeartPulse}
           label={t('checkAll')}
           isLoading={isRunning}
+          isDisabled={isOffline}
           onPress={() => dispatch(checkAllConnections())}
         />
       </Card>
