@@ -20,12 +20,13 @@ function useChangeActions() {
   const showChangeToast = (
     recorded: Change | undefined,
     options: ToastOptions,
+    undoLabel: string = t('common:undo'),
   ) => {
     // The toast holds only the ID, so that the byte limit can free the copy.
     const id = recorded?.id ?? '';
     const change = changeLog.get(id);
     const undoAction = {
-      label: t('common:undo'),
+      label: undoLabel,
       onPress: () => undoChange(id),
     };
     showToast({
@@ -55,11 +56,15 @@ function useChangeActions() {
         : t(`revert.outcome.${name}`),
       name === 'other' && cause?.message,
     ];
-    showChangeToast(reverted, {
-      tone: isDone ? 'success' : cause ? 'danger' : 'info',
-      message: sentences.filter(Boolean).join(' '),
-      detail: cause?.detail,
-    });
+    showChangeToast(
+      reverted,
+      {
+        tone: isDone ? 'success' : cause ? 'danger' : 'info',
+        message: sentences.filter(Boolean).join(' '),
+        detail: cause?.detail,
+      },
+      t(cause ? 'common:retry' : 'common:undo'),
+    );
     if (change?.status === 'unknown') {
       changeLog.onSettled(change.id, (settled) =>
         reportRevert(reverted, settled),

@@ -107,6 +107,19 @@ test('an Undo whose reply is lost says so, and then what a read has found', asyn
   expect(await screen.findByText('Change reverted')).toBeOnTheScreen();
 });
 
+test('an Undo that the server refuses offers Retry', async () => {
+  await deleteKey();
+  await server.run('ACL', 'SETUSER', 'default', '-restore');
+  await pressButton('Undo');
+  await screen.findByRole('button', { name: 'Retry' });
+  await server.run('ACL', 'SETUSER', 'default', '+restore');
+
+  await pressButton('Retry');
+
+  await screen.findByText('Change reverted');
+  expect(await server.run('GET', 'k')).toBe('old-token');
+});
+
 test('the toast leads to Changes, which shares values only on request', async () => {
   const { shares } = await deleteKey();
   await pressButton('Changes');
