@@ -99,10 +99,11 @@ export function useConnectionTest(
       },
     });
     if (signal.aborted) return;
-    setProgress({ stages, result });
+    // An error that the user's answer settles is not shown as a failure.
     if (!result.isSuccess && (await resolveError(draft, result.error))) {
-      await runTest();
+      return runTest();
     }
+    if (!signal.aborted) setProgress({ stages, result });
   };
 
   return { ...useAsyncAction(runTest), progress };
