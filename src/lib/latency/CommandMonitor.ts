@@ -33,6 +33,8 @@ export interface CommandLoad {
   averageMs?: number;
   /** An upper bound: the histogram's buckets double in width. */
   p99Ms?: number;
+  /** True for monitoring that takes little of the server's time. */
+  isRoutine: boolean;
 }
 
 export interface CommandInterval {
@@ -105,8 +107,9 @@ function subtractReadings(next: Reading, baseline: Reading): CommandInterval {
     const earlier = baseline.counters.get(name) ?? NO_CALLS;
     const callCount = counters.callCount - earlier.callCount;
     const serverTimeMs = (counters.microseconds - earlier.microseconds) / 1000;
+    const commandName = name.replace('|', ' ').toUpperCase();
     return {
-      name: name.replace('|', ' ').toUpperCase(),
+      name: commandName,
       serverTimeMs,
       callRate: toRate(callCount),
       failureRate: toRate(counters.failureCount - earlier.failureCount),
@@ -115,22 +118,22 @@ function subtractReadings(next: Reading, baseline: Reading): CommandInterval {
         next.histograms.get(name) ?? [],
         baseline.histograms.get(name) ?? [],
       ),
+      isRoutine:
+        MONITORING_COMMAND.test(commandName) &&
+        serverTimeMs < durationMs * MAX_MONITORING_FRACTION,
     };
   });
   const errorRates = [...next.errorCounts].map(([name, count]) => ({
     name,
     rate: toRate(count - (baseline.errorCounts.get(name) ?? 0)),
   }));
-  const isRoutine = ({ name, serverTimeMs }: CommandLoad) =>
-    MONITORING_COMMAND.test(name) &&
-    serverTimeMs < durationMs * MAX_MONITORING_FRACTION;
   return {
     durationMs,
     commands: commands
       .filter(({ callRate, failureRate }) => callRate + failureRate > 0)
       .sort(
         (first, second) =>
-          Number(isRoutine(first)) - Number(isRoutine(second)) ||
+          Number(first.isRoutine) - Number(second.isRoutine) ||
           second.serverTimeMs - first.serverTimeMs,
       ),
     errorRates: errorRates

@@ -54,7 +54,7 @@ function CommandRow({ command, totalTimeMs, hasP99 }: CommandRowProps) {
           <Text
             variant="data"
             weight="bold"
-            color="accentText"
+            color={command.isRoutine ? 'secondaryText' : 'accentText'}
             style={styles.name}
           >
             {name}
