@@ -193,7 +193,7 @@ const keysScenarios: Omit<Scenario, 'screen'>[] = [
   },
   {
     state: 'restricted-keys',
-    aclRules: '~cache:* ~user:* +@all',
+    aclRules: '~user:* +@all',
     run: ({ page }) => openList(page),
   },
   {

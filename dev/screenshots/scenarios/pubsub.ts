@@ -8,6 +8,7 @@ import {
   waitForText,
 } from '../../browser/pageActions';
 import type { AdminClient } from '../../server/AdminClient';
+import { waitUntil } from '../../waitUntil';
 import type { Scenario } from '../Scenario';
 import { CLUSTER_NAME, seedCluster } from '../steps/cluster';
 
@@ -101,8 +102,13 @@ export const scenarios: Scenario[] = [
     state: 'scrolled',
     run: async ({ page, server }) => {
       await openFeed(page, server, 200);
-      await page.getByLabel('Messages', { exact: true }).hover();
-      await page.mouse.wheel(0, 300);
+      const feed = page.getByLabel('Messages', { exact: true });
+      await feed.hover();
+      // The feed can scroll only once enough messages have arrived.
+      await waitUntil(async () => {
+        await page.mouse.wheel(0, 300);
+        return feed.evaluate(({ scrollTop }) => scrollTop > 0);
+      });
       await publishSamples(page, server);
       await waitForText(page, /new messages?/);
     },

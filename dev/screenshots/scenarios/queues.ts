@@ -62,7 +62,7 @@ export const scenarios: Scenario[] = [
         ['SELECT', 1],
         ['LPUSH', 'bull:emails:wait', 601, 602, 603],
       ]);
-      await waitForText(page, /^Growing/);
+      await waitForText(page, /^Backlog growing/);
     },
   },
   {

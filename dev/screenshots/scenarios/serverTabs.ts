@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
   },
   {
     screen: 'server',
-    state: 'slow-log',
+    state: 'large-commands',
     prepare: seedSlowLog,
     run: async ({ page }) => {
       await openTab(page, 'Latency', /^Server time, last/);

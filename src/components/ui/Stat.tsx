@@ -50,5 +50,10 @@ export function StatRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   stat: { gap: 2 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    columnGap: spacing.md,
+  },
 });

@@ -99,6 +99,11 @@ export function CountCard({ count, kind }: CountCardProps) {
             />
           )}
         </StatRow>
+        {keys.length === 0 && !isPartial && (
+          <Text variant="label" weight="regular" color="secondaryText">
+            {t('count.noMatches')}
+          </Text>
+        )}
         {(summary.types.length > 0 || isPartial) && (
           <View style={styles.row}>
             <Text variant="label" weight="regular" color="secondaryText">
