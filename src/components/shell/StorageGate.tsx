@@ -12,9 +12,11 @@ import {
   Button,
   EmptyState,
   FieldError,
+  HEADER_MAX_FONT_SCALE,
   Notice,
   Screen,
 } from '../ui';
+import { MaxFontScaleContext } from '../ui/Text';
 import { Cover } from './Cover';
 
 function getDocumentKind({ key }: StorageFailure) {
@@ -59,16 +61,18 @@ function SaveFailureBar({ failure }: { failure: StorageFailure }) {
   const dispatch = useAppDispatch();
   return (
     <BottomBar isNarrow>
-      <Notice
-        tone="danger"
-        title={t(`saveFailed.${getDocumentKind(failure)}`)}
-        message={t('saveFailed.message')}
-        detail={failure.detail}
-        action={{
-          label: t('common:dismiss'),
-          onPress: () => dispatch(storageFailureDismissed(failure.key)),
-        }}
-      />
+      <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
+        <Notice
+          tone="danger"
+          title={t(`saveFailed.${getDocumentKind(failure)}`)}
+          message={t('saveFailed.message')}
+          detail={failure.detail}
+          action={{
+            label: t('common:dismiss'),
+            onPress: () => dispatch(storageFailureDismissed(failure.key)),
+          }}
+        />
+      </MaxFontScaleContext>
     </BottomBar>
   );
 }

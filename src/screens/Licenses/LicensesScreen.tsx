@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Button,
   EmptyState,
   GroupedRow,
   Header,
@@ -22,7 +23,7 @@ import licenses from './licenses.json';
 type LicensedPackage = (typeof licenses.packages)[number];
 
 export function LicensesScreen() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const showSheet = useSheet();
   const listContentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
@@ -33,8 +34,18 @@ export function LicensesScreen() {
   const listRef = useScrollReset<LicensedPackage>(normalizedQuery);
 
   const showLicense = ({ name, license, textIndex }: LicensedPackage) =>
-    showSheet(() => (
-      <SheetLayout title={name} message={license}>
+    showSheet<void>((close) => (
+      <SheetLayout
+        title={name}
+        message={license}
+        buttons={
+          <Button
+            variant="secondary"
+            label={t('common:close')}
+            onPress={() => close()}
+          />
+        }
+      >
         <Text selectable variant="caption" color="secondaryText">
           {licenses.texts[textIndex] || t('licenses.noText')}
         </Text>

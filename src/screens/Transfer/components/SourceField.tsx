@@ -9,6 +9,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { changeTransferSource } from '../../../store/transferThunks';
+import { useLayout } from '../../../theme';
 
 interface SourceFieldProps {
   isDisabled: boolean;
@@ -19,6 +20,7 @@ interface SourceFieldProps {
 export function SourceField({ isDisabled, onSubmit }: SourceFieldProps) {
   const { t } = useTranslation('transfer');
   const dispatch = useAppDispatch();
+  const { isLargeText } = useLayout();
   const { patternText, keys } = useAppSelector(
     (state) => state.transfer.source,
   );
@@ -51,7 +53,7 @@ export function SourceField({ isDisabled, onSubmit }: SourceFieldProps) {
       isData
       isLabelHidden
       label={t('pattern')}
-      placeholder={t('patternPlaceholder')}
+      placeholder={t(isLargeText ? 'pattern' : 'patternPlaceholder')}
       returnKeyType="go"
       value={patternText}
       editable={!isDisabled}
