@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { HEADER_MAX_FONT_SCALE } from '../ui';
-import { MaxFontScaleContext } from '../ui/Text';
+import { FixedArea } from '../ui';
 
-/** Holds a notice below the header. It does not scroll, so its text grows only as far as the header's. */
+/** Holds a notice below the header. */
 export function Banner({ children }: { children: ReactNode }) {
   return (
     <View style={styles.banner}>
-      <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
-        {children}
-      </MaxFontScaleContext>
+      <FixedArea>{children}</FixedArea>
     </View>
   );
 }

@@ -12,11 +12,10 @@ import {
   Button,
   EmptyState,
   FieldError,
-  HEADER_MAX_FONT_SCALE,
+  FixedArea,
   Notice,
   Screen,
 } from '../ui';
-import { MaxFontScaleContext } from '../ui/Text';
 import { Cover } from './Cover';
 
 function getDocumentKind({ key }: StorageFailure) {
@@ -61,7 +60,7 @@ function SaveFailureBar({ failure }: { failure: StorageFailure }) {
   const dispatch = useAppDispatch();
   return (
     <BottomBar isNarrow>
-      <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
+      <FixedArea>
         <Notice
           tone="danger"
           title={t(`saveFailed.${getDocumentKind(failure)}`)}
@@ -72,7 +71,7 @@ function SaveFailureBar({ failure }: { failure: StorageFailure }) {
             onPress: () => dispatch(storageFailureDismissed(failure.key)),
           }}
         />
-      </MaxFontScaleContext>
+      </FixedArea>
     </BottomBar>
   );
 }

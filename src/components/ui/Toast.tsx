@@ -14,12 +14,12 @@ import {
 } from '../../theme';
 import { announceMessage } from './announcement';
 import { Button } from './Button';
-import { HEADER_MAX_FONT_SCALE } from './Header';
+import { FixedArea } from './FixedArea';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { type Action, type Tone, TONES } from './Notice';
 import { RichText } from './RichText';
-import { MaxFontScaleContext, Text } from './Text';
+import { Text } from './Text';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
@@ -128,9 +128,9 @@ const toastConfig = {
   // The library keeps a hidden toast mounted, where its action would stay reachable.
   app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
     isVisible && (
-      <MaxFontScaleContext value={HEADER_MAX_FONT_SCALE}>
+      <FixedArea>
         <ToastCard {...props} />
-      </MaxFontScaleContext>
+      </FixedArea>
     ),
   // The library renders this type until the first toast is shown.
   success: () => null,

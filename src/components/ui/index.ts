@@ -14,6 +14,7 @@ export { FieldError } from './FieldError';
 export { FormSwitchRow, FormTextField, getFieldError } from './FormFields';
 export { Header, HEADER_MAX_FONT_SCALE, type HeaderProps } from './Header';
 export { FirstLineIcon } from './FirstLineIcon';
+export { FixedArea } from './FixedArea';
 export { Icon, type IconComponent, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyName } from './KeyName';
